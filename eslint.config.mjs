@@ -1,0 +1,57 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import ts from 'typescript-eslint';
+
+const wall = (regex, message) => ({ regex, message });
+const folder = names => `^\\.{1,2}/(\\.\\./)*(${names})/`;
+
+const NATIVE_ONLY = [
+  '@dr\\.pogodin/react-native-fs',
+  '@notifee/react-native',
+  '@react-native-async-storage/async-storage',
+  '@react-native-community/netinfo',
+  'react-native-(biometrics|blob-util|keyboard-controller|keychain|nitro-.*|pdf|quick-.*|share|vision-camera)',
+].join('|');
+
+const tooling = wall(folder('dev|test'), 'Nothing shipped imports dev/ or test/.');
+const server = wall(folder('functions'), 'Only the contract joins this code to the server.');
+const app = wall(folder('src'), 'Only the contract joins this code to the app.');
+const react = wall('^react', 'domain/ holds pure rules.');
+const firebase = wall('^@?firebase', 'Reach Firebase through the backend that is handed in.');
+const adapters = wall(folder('(src/)?native'), 'Use the device that is handed in.');
+const nativeOnly = wall(`^(${NATIVE_ONLY})($|/)`, 'Native-only libraries belong in src/native/.');
+
+const walled = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+export default ts.config(
+  { ignores: ['.local/', 'android/', 'ios/', '**/lib/'] },
+  js.configs.recommended,
+  ts.configs.strict,
+  reactHooks.configs['recommended-latest'],
+  {
+    rules: {
+      eqeqeq: 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  { files: ['App.tsx', 'src/**', 'domain/**', 'functions/**'], rules: { 'no-console': 'error' } },
+  walled(['index.js'], tooling, server),
+  walled(['domain/**'], tooling, server, app, react, firebase),
+  walled(['functions/**'], tooling, app),
+  walled(['App.tsx', 'src/**'], tooling, server, firebase, adapters, nativeOnly),
+  walled(['src/services/firebase*.ts'], tooling, server, adapters, nativeOnly),
+  walled(['src/native/**'], tooling, server),
+);

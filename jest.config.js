@@ -1,0 +1,35 @@
+const ESM_ONLY = 'lodash-es|p-map|uuid';
+const UNBUILT =
+  '@?react-native|@react-navigation|@reduxjs|react-redux|immer|twrnc|gifted-charts|standard-navigation';
+
+const onNode = name => ({
+  displayName: name,
+  testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+  modulePathIgnorePatterns: ['<rootDir>/.local/'],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY})/)`],
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        configFile: false,
+        presets: [['@babel/env', { targets: { node: 'current' } }], '@babel/typescript'],
+      },
+    ],
+  },
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    onNode('domain'),
+    onNode('server'),
+    onNode('rules'),
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+      modulePathIgnorePatterns: ['<rootDir>/.local/'],
+      transformIgnorePatterns: [`node_modules/(?!(${UNBUILT}|${ESM_ONLY}))`],
+    },
+  ],
+};
