@@ -1,0 +1,26 @@
+import type * as v from 'valibot';
+import type { Area } from './changes';
+
+/** London. */
+export const REGION = 'europe-west2';
+
+/**
+ * Who may make a call.
+ * - visitor: any token, an anonymous one too.
+ * - password: a token from an e-mail address and password, and no other kind.
+ * - locked: a session, even one that has gone idle.
+ * - customer: a session that is not idle.
+ * - agent: the same, with a staff document.
+ */
+export type Access = 'visitor' | 'password' | 'locked' | 'customer' | 'agent';
+
+export interface CallDefinition {
+  access: Access;
+  input: v.GenericSchema;
+  output: v.GenericSchema<unknown, object>;
+  /** Marks a read, and lists the areas whose changes make its answer stale. */
+  watches?: readonly Area[];
+}
+
+export const defineCalls = <const Calls extends Record<string, CallDefinition>>(calls: Calls) =>
+  calls;

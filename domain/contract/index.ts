@@ -1,0 +1,35 @@
+import type * as v from 'valibot';
+import { accountCalls } from '../accounts/calls';
+import { feeCalls } from '../fees/calls';
+import { signInCalls } from '../signIn/calls';
+import { transactionCalls } from '../transactions/calls';
+import type { Instant } from '../time/clock';
+import type { CallDefinition } from './define';
+
+/** Every callable. The server builds its functions from this, and the app its client. */
+export const contract = {
+  ...accountCalls,
+  ...feeCalls,
+  ...signInCalls,
+  ...transactionCalls,
+};
+
+export type Contract = typeof contract;
+export type CallName = keyof Contract;
+export type Input<Name extends CallName> = v.InferInput<Contract[Name]['input']>;
+export type Output<Name extends CallName> = v.InferOutput<Contract[Name]['output']>;
+
+/** The calls that change nothing, and so may be cached and retried. */
+export type ReadName = {
+  [Name in CallName]: Contract[Name] extends { watches: unknown } ? Name : never;
+}[CallName];
+
+/** Every answer also carries the bank's business time. */
+export type Answer<Name extends CallName> = Output<Name> & { serverTime: Instant };
+
+export const CALL_NAMES = Object.keys(contract) as CallName[];
+
+export const isCallName = (name: unknown): name is CallName =>
+  CALL_NAMES.some(known => known === name);
+
+export const definitionOf = (name: CallName): CallDefinition => contract[name];

@@ -1,0 +1,10 @@
+import * as v from 'valibot';
+import { id } from '../contract/fields';
+
+/** What a notice or a notification opens. */
+export const linkSchema = v.variant('to', [
+  v.object({ to: v.picklist(['notices', 'fees', 'prices', 'messages', 'savings', 'loan']) }),
+  v.object({ to: v.picklist(['transaction', 'payment', 'cheque', 'application']), id }),
+]);
+
+export type Link = v.InferOutput<typeof linkSchema>;

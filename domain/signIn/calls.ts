@@ -1,0 +1,75 @@
+import * as v from 'valibot';
+import { changeCountsSchema } from '../contract/changes';
+import { defineCalls } from '../contract/define';
+import { count, id, nothing, requiredText } from '../contract/fields';
+import { CODE_LENGTH, IDLE_LOCK } from './policy';
+
+const WRONG_SHAPE = `Enter the ${CODE_LENGTH} digits from our text`;
+
+export const code = v.pipe(
+  v.string(),
+  v.maxLength(32, WRONG_SHAPE),
+  v.transform(typed => typed.replace(/[\s-]/g, '')),
+  v.digits(WRONG_SHAPE),
+  v.length(CODE_LENGTH, WRONG_SHAPE),
+);
+
+/** A texted code, or the server's challenge signed after a biometric prompt. */
+export const proofSchema = v.variant('by', [
+  v.strictObject({ by: v.literal('code'), code }),
+  v.strictObject({
+    by: v.literal('biometrics'),
+    signature: v.pipe(v.string(), v.maxLength(1024), v.base64()),
+  }),
+]);
+
+export type Proof = v.InferOutput<typeof proofSchema>;
+
+/** Times are lengths, not moments, so the phone's clock needn't agree with the server's. */
+export const codeSentSchema = v.object({
+  mobileEnding: v.string(),
+  expiresInMs: count,
+  resendInMs: count,
+  triesLeft: count,
+});
+
+export type CodeSent = v.InferOutput<typeof codeSentSchema>;
+
+export const deviceName = requiredText(60, 'Name the device');
+
+/** `changes` lets the listener tell what has changed since, with no refetch to be sure. */
+export const sessionGrantSchema = v.object({
+  token: v.string(),
+  userId: id,
+  sessionId: id,
+  changes: changeCountsSchema,
+});
+
+export type SessionGrant = v.InferOutput<typeof sessionGrantSchema>;
+
+export const signInCalls = defineCalls({
+  requestSignInCode: { access: 'password', input: nothing, output: codeSentSchema },
+  answerSignInCode: {
+    access: 'password',
+    input: v.strictObject({
+      code,
+      deviceName,
+      /** A session that this phone signed out of while offline, which can now be ended. */
+      abandonedSessionId: v.optional(id),
+    }),
+    output: sessionGrantSchema,
+  },
+  requestUnlockCode: { access: 'locked', input: nothing, output: codeSentSchema },
+  requestUnlockChallenge: {
+    access: 'locked',
+    input: nothing,
+    output: v.object({ challenge: v.string() }),
+  },
+  unlock: { access: 'locked', input: v.strictObject({ proof: proofSchema }), output: nothing },
+  signOut: { access: 'locked', input: nothing, output: nothing },
+  keepAlive: {
+    access: 'customer',
+    input: v.strictObject({ idleMs: v.pipe(count, v.maxValue(IDLE_LOCK)) }),
+    output: nothing,
+  },
+});

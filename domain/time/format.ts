@@ -1,0 +1,46 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { daysBetween, firstDayOf, type IsoDate, type IsoMonth } from './calendar';
+import type { Instant } from './clock';
+import { ukDate, ukMinutes } from './ukTime';
+
+const sameYear = (a: IsoDate, b: IsoDate) => a.slice(0, 4) === b.slice(0, 4);
+
+/** "1 Mar 2026" */
+export const formatDate = (date: IsoDate): string => format(parseISO(date), 'd MMM yyyy');
+
+/** "1 Mar" */
+export const formatDayAndMonth = (date: IsoDate): string => format(parseISO(date), 'd MMM');
+
+/** "Sun" */
+export const formatWeekday = (date: IsoDate): string => format(parseISO(date), 'EEE');
+
+/** "March 2026" */
+export const formatMonth = (month: IsoMonth): string =>
+  format(parseISO(firstDayOf(month)), 'MMMM yyyy');
+
+/** "2 Mar to 1 Apr 2026" */
+export const formatPeriod = ({ from, to }: { from: IsoDate; to: IsoDate }): string =>
+  `${sameYear(from, to) ? formatDayAndMonth(from) : formatDate(from)} to ${formatDate(to)}`;
+
+/** "Today", "Yesterday", "6 Jan" or, in another year, "14 Dec 2026" */
+export function formatRecentDate(date: IsoDate, today: IsoDate): string {
+  const age = daysBetween(date, today);
+  if (age === 0) return 'Today';
+  if (age === 1) return 'Yesterday';
+  return sameYear(date, today) ? formatDayAndMonth(date) : formatDate(date);
+}
+
+/** "9:30am" or "5pm", from minutes after midnight */
+export function formatTimeOfDay(minutes: number): string {
+  const hour = Math.floor(minutes / 60) % 24;
+  const past = minutes % 60 ? `:${String(minutes % 60).padStart(2, '0')}` : '';
+  return `${hour % 12 || 12}${past}${hour < 12 ? 'am' : 'pm'}`;
+}
+
+/** "9:30am", in UK time */
+export const formatTime = (instant: Instant): string => formatTimeOfDay(ukMinutes(instant));
+
+/** "1 Mar 2026 at 9:30am", in UK time */
+export const formatMoment = (instant: Instant): string =>
+  `${formatDate(ukDate(instant))} at ${formatTime(instant)}`;

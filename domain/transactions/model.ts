@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { id, instant, isoDate, positivePence, signedPence } from '../contract/fields';
+import { CATEGORIES } from './categories';
+
+/** A `payment` is one that the customer made. An `external` entry was started by someone else. */
+const CAUSES = ['monthlyFee', 'payment', 'external', 'cheque', 'ownTransfer', 'interest'] as const;
+
+/** The sum itself, the bank's charge for it, or the refund of that charge. */
+const LEGS = ['amount', 'charge', 'reversal'] as const;
+
+export const transactionSchema = v.object({
+  id,
+  accountId: id,
+  cause: v.picklist(CAUSES),
+  /** Which one: a fee's due date, or the id of a payment, cheque or move. */
+  causeId: id,
+  leg: v.picklist(LEGS),
+  direction: v.picklist(['in', 'out']),
+  amountPence: positivePence,
+  counterparty: v.string(),
+  reference: v.string(),
+  category: v.picklist(CATEGORIES),
+  userCategory: v.boolean(),
+  note: v.nullable(v.string()),
+  carbonKg: v.nullable(v.number()),
+  status: v.picklist(['pending', 'posted', 'failed']),
+  /** Unique within its account, and in ledger order. A pending entry moves when it posts. */
+  postedAt: instant,
+  balanceAfterPence: v.nullable(signedPence),
+  /** The days that a monthly fee or interest covers. */
+  period: v.nullable(v.object({ from: isoDate, to: isoDate })),
+});
+
+export type Transaction = v.InferOutput<typeof transactionSchema>;
+
+export type PostingKey = Pick<Transaction, 'cause' | 'causeId' | 'leg'>;
+
+/** The same cause always gives the same id, which is why a repeat can't post twice. */
+export const postingId = (accountId: string, { cause, causeId, leg }: PostingKey): string =>
+  [accountId, cause, causeId, leg].join('_');
+
+/** Account ids are UUIDs, so they hold no underscore. */
+export const accountIdOf = (transactionId: string): string => transactionId.replace(/_.*/, '');
+
+export const signedAmount = (entry: Pick<Transaction, 'direction' | 'amountPence'>): number =>
+  entry.direction === 'in' ? entry.amountPence : -entry.amountPence;
