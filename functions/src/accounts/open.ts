@@ -1,0 +1,65 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { type Account, SORT_CODE } from '../../../domain/accounts/model';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { openingFeeState } from '../../../domain/fees/nextFee';
+import { pricesOn } from '../../../domain/fees/prices';
+import { feeFreeUntil } from '../../../domain/fees/schedule';
+import { type Bank, today } from '../core/bank';
+import { markChanged } from '../core/changes';
+import { readAll, type Tx } from '../core/documents';
+import { priceVersions } from '../fees/priceList';
+import { users } from '../people/records';
+import { accountNumbers, type AccountRecord, accounts } from './records';
+
+interface Opening {
+  userId: string;
+  businessId: string;
+  kind: Account['kind'];
+  internalSwitch: boolean;
+  interestRateBps?: number;
+}
+
+async function unusedNumber(tx: Tx, bank: Bank): Promise<string> {
+  for (;;) {
+    const number = String(randomInt(10_000_000, 100_000_000));
+    if (!(await tx.get(accountNumbers(bank).doc(number))).exists) return number;
+  }
+}
+
+/** Opens an account today. It reads before it writes, so call it before any other write. */
+export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise<AccountRecord> {
+  const { userId, businessId, kind, internalSwitch } = opening;
+  const userRef = users(bank).doc(userId);
+  const { user, prices } = await readAll(tx, { user: userRef, prices: priceVersions(bank) });
+  if (!user) throw notFound('customer');
+  if (user.accountIds[kind]) {
+    throw new Refusal('conflict', `This customer already has a ${kind} account.`);
+  }
+
+  const paysFee = kind === 'current';
+  const openedAt = today(bank);
+  const terms = { openedAt, feeFreeUntil: paysFee ? feeFreeUntil(openedAt, internalSwitch) : null };
+  const account: AccountRecord = {
+    id: randomUUID(),
+    ownerUserId: userId,
+    businessId,
+    kind,
+    sortCode: SORT_CODE,
+    accountNumber: await unusedNumber(tx, bank),
+    status: 'active',
+    balancePence: 0,
+    availablePence: 0,
+    lastPostedAt: 0,
+    postedCount: 0,
+    pendingCount: 0,
+    interestRateBps: opening.interestRateBps ?? null,
+    monthlyFeePence: paysFee ? pricesOn(prices, openedAt).monthlyFeePence : 0,
+    ...terms,
+    ...openingFeeState(terms, paysFee),
+  };
+  tx.create(accounts(bank).doc(account.id), account);
+  tx.create(accountNumbers(bank).doc(account.accountNumber), { accountId: account.id });
+  tx.update(userRef, { accountIds: { ...user.accountIds, [kind]: account.id } });
+  markChanged(tx, bank, userId, 'account');
+  return account;
+}

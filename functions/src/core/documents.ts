@@ -1,0 +1,63 @@
+import type {
+  CollectionReference,
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
+import type { Bank } from './bank';
+
+/** Firestore's transaction. In this project a `Transaction` is a line in the ledger. */
+export type Tx = Transaction;
+
+// Only the server writes these documents, through these same types, so they are not parsed again.
+export const collectionAt = <Stored>(bank: Bank, path: string) =>
+  bank.db.collection(path) as CollectionReference<Stored>;
+
+export const documentAt = <Stored>(bank: Bank, path: string) =>
+  bank.db.doc(path) as DocumentReference<Stored>;
+
+/** Several documents that are read together and make one value. */
+export interface Gathered<Value> {
+  refs: DocumentReference<unknown>[];
+  build(dataAt: <Stored>(ref: DocumentReference<Stored>) => Stored | undefined): Value;
+}
+
+type Readable = DocumentReference<unknown> | Gathered<unknown> | null;
+
+type ValueOf<Source> =
+  Source extends Gathered<infer Value>
+    ? Value
+    : Source extends DocumentReference<infer Stored>
+      ? Stored | undefined
+      : undefined;
+
+const refsOf = (source: Readable) =>
+  source === null ? [] : 'refs' in source ? source.refs : [source];
+
+/**
+ * Reads everything in one `getAll`. Under contention that aborts far less often than separate
+ * reads do. A null source, like a missing document, gives undefined.
+ */
+export async function readAll<Sources extends Record<string, Readable>>(
+  reader: Tx | Firestore,
+  sources: Sources,
+): Promise<{ [Name in keyof Sources]: ValueOf<Sources[Name]> }> {
+  const refs = Object.values(sources).flatMap(refsOf) as DocumentReference[];
+  const snapshots: DocumentSnapshot[] = refs.length > 0 ? await reader.getAll(...refs) : [];
+  const byPath = new Map(snapshots.map(snapshot => [snapshot.ref.path, snapshot]));
+  const dataAt = <Stored>(ref: DocumentReference<Stored>) =>
+    byPath.get(ref.path)?.data() as Stored | undefined;
+  const valueOf = (source: Readable) =>
+    source === null ? undefined : 'refs' in source ? source.build(dataAt) : dataAt(source);
+
+  return Object.fromEntries(
+    Object.entries(sources).map(([name, source]) => [name, valueOf(source)]),
+  ) as { [Name in keyof Sources]: ValueOf<Sources[Name]> };
+}
+
+export const readOne = async <Stored>(ref: DocumentReference<Stored>) => (await ref.get()).data();
+
+export const readMany = async <Stored>(query: Query<Stored>) =>
+  (await query.get()).docs.map(doc => doc.data());

@@ -1,0 +1,74 @@
+import type { Access } from '../../../domain/contract/define';
+import { Refusal } from '../../../domain/contract/refusal';
+import { staff, type StaffRecord, type UserRecord, users } from '../people/records';
+import { isIdle, type SessionRecord, sessionsOf } from '../signIn/sessions';
+import type { Bank } from './bank';
+import { readAll } from './documents';
+
+/** What a verified Firebase ID token says. */
+export interface Identity {
+  uid: string;
+  provider: string;
+  sessionId: string | null;
+}
+
+export interface Customer extends Identity {
+  user: UserRecord;
+  session: SessionRecord;
+}
+
+export interface Agent extends Customer {
+  staff: StaffRecord;
+}
+
+export interface Callers {
+  visitor: Identity;
+  password: Identity & { user: UserRecord };
+  locked: Customer;
+  customer: Customer;
+  agent: Agent;
+}
+
+const signInFirst = () => new Refusal('signed_out', 'Sign in to carry on.');
+
+async function admitByPassword(bank: Bank, identity: Identity) {
+  if (identity.provider !== 'password') throw signInFirst();
+  const { user } = await readAll(bank.db, { user: users(bank).doc(identity.uid) });
+  // Anyone can make an Auth user with a password. Only one that the bank set up counts.
+  if (!user?.hasPassword) {
+    throw new Refusal('not_allowed', 'Those details are not linked to a Coppice account.');
+  }
+  return { ...identity, user };
+}
+
+async function admitBySession(bank: Bank, identity: Identity, access: Access) {
+  if (!identity.sessionId) throw signInFirst();
+  // Callables ignore token revocation, so the session document is checked every time.
+  const { session, user, member } = await readAll(bank.db, {
+    session: sessionsOf(bank, identity.uid).doc(identity.sessionId),
+    user: users(bank).doc(identity.uid),
+    member: access === 'agent' ? staff(bank).doc(identity.uid) : null,
+  });
+  if (!session || !user) {
+    throw new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
+  }
+  if (access !== 'locked' && isIdle(bank, session)) {
+    throw new Refusal('session_locked', 'Coppice is locked. Unlock it to carry on.');
+  }
+  if (access !== 'agent') return { ...identity, user, session };
+  if (!member) throw new Refusal('not_allowed', 'Only Coppice staff can do that.');
+  return { ...identity, user, session, staff: member };
+}
+
+/** Says who is calling, or refuses someone below the call's level. */
+export async function admit(
+  bank: Bank,
+  access: Access,
+  identity: Identity | null,
+): Promise<Callers[Access]> {
+  if (!identity) throw signInFirst();
+  if (access === 'visitor') return identity;
+  return access === 'password'
+    ? admitByPassword(bank, identity)
+    : admitBySession(bank, identity, access);
+}

@@ -1,0 +1,15 @@
+import type * as v from 'valibot';
+import type { CallDefinition } from '../../../domain/contract/define';
+import type { Bank } from './bank';
+import type { Callers } from './gate';
+
+/** A handler is given an admitted caller and parsed input. Its output is cut to the contract. */
+export type Handler<Call extends CallDefinition> = (
+  bank: Bank,
+  caller: Callers[Call['access']],
+  input: v.InferOutput<Call['input']>,
+) => Promise<v.InferInput<Call['output']>>;
+
+export type Handlers<Calls extends Record<string, CallDefinition>> = {
+  [Name in keyof Calls]: Handler<Calls[Name]>;
+};

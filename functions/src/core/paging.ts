@@ -1,0 +1,41 @@
+import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Page } from '../../../domain/contract/fields';
+
+export const PAGE_SIZE = 25;
+
+type NumberField<Stored> = {
+  [Field in keyof Stored & string]: Stored[Field] extends number | null ? Field : never;
+}[keyof Stored & string];
+
+interface PageRequest<Stored> {
+  by: NumberField<Stored>;
+  cursor?: string;
+  size?: number;
+  order?: 'asc' | 'desc';
+}
+
+/** One page of `query`, highest first unless `order` says otherwise. Ids break ties. */
+export async function readPage<Stored>(
+  query: Query<Stored>,
+  { by, cursor, size = PAGE_SIZE, order = 'desc' }: PageRequest<Stored>,
+): Promise<Page<Stored>> {
+  const ordered = query.orderBy(by, order).orderBy(FieldPath.documentId(), order);
+  const [value, id] = cursor?.split(':') ?? [];
+  const from = id ? ordered.startAfter(Number(value), id) : ordered;
+  const { docs } = await from.limit(size + 1).get();
+  const last = docs.length > size ? docs[size - 1] : undefined;
+  return {
+    items: docs.slice(0, size).map(doc => doc.data()),
+    next: last ? `${last.get(by)}:${last.id}` : null,
+  };
+}
+
+/** Every result of `query`, a batch at a time. */
+export async function* batchesOf<Stored>(query: Query<Stored>, size: number) {
+  let last: QueryDocumentSnapshot<Stored> | undefined;
+  do {
+    const { docs } = await (last ? query.startAfter(last) : query).limit(size).get();
+    yield docs;
+    last = docs[size - 1];
+  } while (last);
+}

@@ -1,0 +1,12 @@
+import type { PriceVersion } from '../../../domain/fees/prices';
+import type { Bank } from '../core/bank';
+import { documentAt, type Gathered } from '../core/documents';
+
+export const priceListDoc = (bank: Bank) =>
+  documentAt<{ versions: PriceVersion[] }>(bank, 'reference/prices');
+
+/** For `readAll`: every published version, in date order. */
+export function priceVersions(bank: Bank): Gathered<PriceVersion[]> {
+  const ref = priceListDoc(bank);
+  return { refs: [ref], build: dataAt => dataAt(ref)?.versions ?? [] };
+}

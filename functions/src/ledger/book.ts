@@ -1,0 +1,42 @@
+import { notFound } from '../../../domain/contract/refusal';
+import type { Category } from '../../../domain/transactions/categories';
+import { postingId, type PostingKey } from '../../../domain/transactions/model';
+import { type AccountRecord, accounts } from '../accounts/records';
+import type { Bank } from '../core/bank';
+import type { Gathered } from '../core/documents';
+import { overridesOf, type TransactionRecord, transactionsOf } from './records';
+
+/** One account as one Firestore transaction sees it. `post` keeps it up to date as it goes. */
+export interface Book {
+  bank: Bank;
+  account: AccountRecord;
+  overrides: Map<string, Category>;
+  entries: Map<string, TransactionRecord | undefined>;
+}
+
+/** For `readAll`: all that is needed to post these entries, and no others, to an account. */
+export function bookOf(bank: Bank, accountId: string, keys: PostingKey[]): Gathered<Book> {
+  const accountRef = accounts(bank).doc(accountId);
+  const overridesRef = overridesOf(bank, accountId);
+  const entryRefs = keys.map(key => transactionsOf(bank, accountId).doc(postingId(accountId, key)));
+  return {
+    refs: [accountRef, overridesRef, ...entryRefs],
+    build(dataAt) {
+      const account = dataAt(accountRef);
+      if (!account) throw notFound('account');
+      return {
+        bank,
+        account,
+        overrides: new Map(dataAt(overridesRef)?.overrides.map(rule => [rule.key, rule.category])),
+        entries: new Map(entryRefs.map(ref => [ref.id, dataAt(ref)])),
+      };
+    },
+  };
+}
+
+/** The entry under this key, if there is one yet. */
+export function entryIn(book: Book, key: PostingKey): TransactionRecord | undefined {
+  const id = postingId(book.account.id, key);
+  if (!book.entries.has(id)) throw new Error(`${id} was not named to bookOf`);
+  return book.entries.get(id);
+}

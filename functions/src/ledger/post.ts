@@ -1,0 +1,111 @@
+import * as v from 'valibot';
+import { positivePence } from '../../../domain/contract/fields';
+import { Refusal } from '../../../domain/contract/refusal';
+import { formatPence } from '../../../domain/money/format';
+import { carbonOf } from '../../../domain/transactions/carbon';
+import { categorise, counterpartyKey } from '../../../domain/transactions/categories';
+import {
+  postingId,
+  type PostingKey,
+  signedAmount,
+  type Transaction,
+} from '../../../domain/transactions/model';
+import { searchWordsOf } from '../../../domain/transactions/searchWords';
+import { accounts } from '../accounts/records';
+import { markChanged } from '../core/changes';
+import type { Tx } from '../core/documents';
+import { type Book, entryIn } from './book';
+import { type TransactionRecord, transactionsOf } from './records';
+import { addToTotals } from './totals';
+
+export type Posting = PostingKey &
+  Pick<Transaction, 'direction' | 'amountPence' | 'counterparty' | 'reference'> &
+  Partial<Pick<Transaction, 'status' | 'period'>>;
+
+export const insufficientFunds = (availablePence: number): Refusal =>
+  new Refusal(
+    'insufficient_funds',
+    `There isn't enough in the account. You have ${formatPence(availablePence)} available.`,
+    { availablePence },
+  );
+
+function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' | 'userCategory'> {
+  if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
+  if (posting.cause === 'ownTransfer') return { category: 'transfers', userCategory: false };
+  if (posting.cause === 'interest') return { category: 'other', userCategory: false };
+  const chosen = book.overrides.get(counterpartyKey(posting.counterparty));
+  return { category: chosen ?? categorise(posting), userCategory: chosen !== undefined };
+}
+
+function newEntry(book: Book, posting: Posting, postedAt: number): TransactionRecord {
+  const { cause, causeId, leg, direction, counterparty, reference, period = null } = posting;
+  const amountPence = v.parse(positivePence, posting.amountPence);
+  const { category, userCategory } = categoryOf(book, posting);
+  const entry: Transaction = {
+    id: postingId(book.account.id, posting),
+    accountId: book.account.id,
+    cause,
+    causeId,
+    leg,
+    direction,
+    amountPence,
+    counterparty,
+    reference,
+    period,
+    category,
+    userCategory,
+    carbonKg: carbonOf({ direction, amountPence, category }),
+    note: null,
+    status: 'pending',
+    postedAt,
+    balanceAfterPence: null,
+  };
+  return { ...entry, searchWords: searchWordsOf(entry) };
+}
+
+/** Money on its way out is held at once. Money on its way in can't be spent until it posts. */
+function effectOnAvailable(entry: Transaction | undefined): number {
+  if (entry?.status === 'posted') return signedAmount(entry);
+  return entry?.status === 'pending' ? Math.min(0, signedAmount(entry)) : 0;
+}
+
+/**
+ * The only writer of balances. It records an entry as posted (the default) or pending, or takes a
+ * pending one on to posted or failed. A repeat changes nothing and gives the entry as it stands.
+ */
+export function post(tx: Tx, book: Book, posting: Posting): Transaction {
+  const { bank, account } = book;
+  const { status = 'posted' } = posting;
+  const earlier = entryIn(book, posting);
+  if (earlier && (earlier.status !== 'pending' || status === 'pending')) return earlier;
+  if (account.status === 'closed') throw new Refusal('account_inactive', 'That account is closed.');
+
+  // Strictly increasing, even if the clock is not, so that time order is ledger order.
+  const now = Math.max(bank.clock.now(), account.lastPostedAt + 1);
+  const entry = { ...(earlier ?? newEntry(book, posting, now)), status };
+  const change = effectOnAvailable(entry) - effectOnAvailable(earlier);
+  const kept = {
+    balancePence: account.balancePence + (status === 'posted' ? signedAmount(entry) : 0),
+    availablePence: account.availablePence + change,
+    lastPostedAt: now,
+    postedCount: account.postedCount + (status === 'posted' ? 1 : 0),
+    pendingCount: account.pendingCount + (status === 'pending' ? 1 : 0) - (earlier ? 1 : 0),
+  };
+  // The monthly fee is the only way below zero.
+  if (change < 0 && kept.availablePence < 0 && entry.cause !== 'monthlyFee') {
+    throw insufficientFunds(account.availablePence);
+  }
+
+  if (status === 'posted') {
+    entry.postedAt = now;
+    entry.balanceAfterPence = kept.balancePence;
+    addToTotals(tx, bank, entry, kept.balancePence);
+  }
+  tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
+  tx.update(accounts(bank).doc(account.id), kept);
+  markChanged(tx, bank, account.ownerUserId, 'account');
+
+  book.account = { ...account, ...kept };
+  book.entries.set(entry.id, entry);
+  return entry;
+}

@@ -1,0 +1,34 @@
+import type { IsoDate, IsoMonth } from '../../../domain/time/calendar';
+import type { Category } from '../../../domain/transactions/categories';
+import type { Transaction } from '../../../domain/transactions/model';
+import type { Bank } from '../core/bank';
+import { collectionAt, documentAt } from '../core/documents';
+
+export interface TransactionRecord extends Transaction {
+  searchWords: string[];
+}
+
+/** What posted in one UK month. Moves between a customer's own accounts only change balances. */
+export interface MonthTotals {
+  month: IsoMonth;
+  days: Record<IsoDate, { inPence?: number; outPence?: number; closingPence: number }>;
+  spending?: Partial<Record<Category, { pence: number; carbonGrams: number }>>;
+  /** The bank's fees and charges, less refunds. */
+  chargesPence?: number;
+}
+
+export const transactionsOf = (bank: Bank, accountId: string) =>
+  collectionAt<TransactionRecord>(bank, `accounts/${accountId}/transactions`);
+
+export const monthsOf = (bank: Bank, accountId: string) =>
+  collectionAt<MonthTotals>(bank, `accounts/${accountId}/months`);
+
+/**
+ * The categories that the customer chose, by `counterpartyKey`. They share one document so that a
+ * posting can read them before it knows who it is for.
+ */
+export const overridesOf = (bank: Bank, accountId: string) =>
+  documentAt<{ overrides: { key: string; category: Category }[] }>(
+    bank,
+    `accounts/${accountId}/rules/categories`,
+  );

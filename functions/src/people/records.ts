@@ -1,0 +1,45 @@
+import type { BusinessType, Residence } from '../../../domain/people/fields';
+import type { IsoDate } from '../../../domain/time/calendar';
+import type { Instant } from '../../../domain/time/clock';
+import type { Bank } from '../core/bank';
+import { collectionAt } from '../core/documents';
+
+/** A password alone can edit the Auth user, so all that the bank trusts is kept here instead. */
+export interface UserRecord {
+  id: string;
+  email: string;
+  /** Confirmed by a code, in E.164 form. */
+  mobile: string;
+  fullName: string;
+  dob: IsoDate;
+  residenceCountry: Residence;
+  biometricsOn: boolean;
+  /** Whether the bank has set up an e-mail and password sign-in for them. */
+  hasPassword: boolean;
+  businessId: string | null;
+  accountIds: { current?: string; savings?: string };
+  createdAt: Instant;
+}
+
+export interface BusinessRecord {
+  id: string;
+  ownerUserId: string;
+  type: BusinessType;
+  name: string;
+  registryNumber: string | null;
+  soleDirectorShareholder: boolean;
+  soleOwner: boolean;
+  turnoverPence: number;
+  industry: string;
+  address: string;
+}
+
+/** Having one of these is what makes a user an agent. */
+export interface StaffRecord {
+  /** The name that customers see. */
+  firstName: string;
+}
+
+export const users = (bank: Bank) => collectionAt<UserRecord>(bank, 'users');
+export const businesses = (bank: Bank) => collectionAt<BusinessRecord>(bank, 'businesses');
+export const staff = (bank: Bank) => collectionAt<StaffRecord>(bank, 'staff');

@@ -1,0 +1,52 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
+import * as v from 'valibot';
+import { type Answer, type CallName, definitionOf } from '../../domain/contract';
+import { Refusal } from '../../domain/contract/refusal';
+import { audited } from './core/audit';
+import type { Bank } from './core/bank';
+import { admit, type Identity } from './core/gate';
+import { handlers } from './handlers';
+
+const LONGEST_FIELD_NAME = 60;
+
+function parseInput(schema: v.GenericSchema, data: unknown): unknown {
+  // Valibot's own messages quote the input, which could be huge or secret, so they are blanked.
+  const parsed = v.safeParse(schema, data, { abortEarly: true, message: '' });
+  if (parsed.success) return parsed.output;
+  const [issue] = parsed.issues;
+  const field = v.getDotPath(issue)?.slice(0, LONGEST_FIELD_NAME);
+  const fallback = field ? `Check the value of "${field}".` : "We couldn't read that request.";
+  throw new Refusal('invalid_input', issue.message || fallback);
+}
+
+const lostToContention = (error: unknown) =>
+  error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
+
+/** Answers one call: admit the caller, parse the input, run the handler, trim the output. */
+export async function serve<Name extends CallName>(
+  bank: Bank,
+  name: Name,
+  identity: Identity | null,
+  data: unknown,
+): Promise<Answer<Name>> {
+  const definition = definitionOf(name);
+  const caller = await admit(bank, definition.access, identity);
+  const input = parseInput(definition.input, data);
+  // `handlers` is checked against the contract call by call; a name in a variable loses that link.
+  const handler = handlers[name] as (
+    bank: Bank,
+    caller: Identity,
+    input: unknown,
+  ) => Promise<unknown>;
+  const run = (inBank: Bank) => handler(inBank, caller, input);
+
+  try {
+    const output = await (definition.access === 'agent'
+      ? audited(bank, { agentId: caller.uid, call: name, input }, run)
+      : run(bank));
+    const answer = v.parse(definition.output, output, { message: `${name} broke its contract` });
+    return { ...answer, serverTime: bank.clock.now() } as Answer<Name>;
+  } catch (error) {
+    throw lostToContention(error) ? new Refusal('busy', "We're busy just now. Try again.") : error;
+  }
+}

@@ -1,0 +1,54 @@
+import { createHmac } from 'node:crypto';
+import { Refusal } from '../../../domain/contract/refusal';
+import { countOf } from '../../../domain/text/words';
+import { type Instant, MINUTE } from '../../../domain/time/clock';
+import type { Bank } from '../core/bank';
+import { documentAt, type Gathered } from '../core/documents';
+
+interface Outstanding {
+  /** What an answer allows, such as one payment of one amount. It is good for nothing else. */
+  purpose: string;
+  issuedAt: Instant;
+}
+
+/** One person's tries, shared by every kind of proof, and what they have been asked to prove. */
+export interface Guard {
+  subject: string;
+  wrongTries: number;
+  lockedUntil: Instant;
+  code: (Outstanding & { mobile: string; salt: string; hash: string }) | null;
+  challenge: (Outstanding & { text: string }) | null;
+}
+
+export const guardDoc = (bank: Bank, subject: string) =>
+  documentAt<Guard>(bank, `guards/${subject}`);
+
+/** When a mobile number was sent each code that nobody has yet answered. */
+export const codesSentTo = (bank: Bank, mobile: string) =>
+  documentAt<{ sentAt: Instant[] }>(bank, `codesSent/${mobile}`);
+
+/** For `readAll`. The subject is usually a user's id. */
+export function guardOf(bank: Bank, subject: string): Gathered<Guard> {
+  const ref = guardDoc(bank, subject);
+  return {
+    refs: [ref],
+    build: dataAt =>
+      dataAt(ref) ?? { subject, wrongTries: 0, lockedUntil: 0, code: null, challenge: null },
+  };
+}
+
+export const hashCode = (code: string, salt: string): string =>
+  createHmac('sha256', salt).update(code).digest('hex');
+
+export const inMinutes = (waitMs: number): string => countOf(Math.ceil(waitMs / MINUTE), 'minute');
+
+export const lockedOut = (waitMs: number): Refusal =>
+  new Refusal(
+    'locked_out',
+    `Sign-in is locked after three wrong codes. Try again in ${inMinutes(waitMs)}.`,
+    { waitMs },
+  );
+
+export function refuseIfLockedOut(guard: Guard, now: Instant): void {
+  if (guard.lockedUntil > now) throw lockedOut(guard.lockedUntil - now);
+}

@@ -1,0 +1,88 @@
+import { randomUUID, timingSafeEqual, verify } from 'node:crypto';
+import { Refusal } from '../../../domain/contract/refusal';
+import type { Proof } from '../../../domain/signIn/calls';
+import { CODE_LIFE, CODE_TRIES, LOCK_OUT } from '../../../domain/signIn/policy';
+import { countOf } from '../../../domain/text/words';
+import type { Bank } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { transact } from '../core/transact';
+import {
+  codesSentTo,
+  type Guard,
+  guardDoc,
+  guardOf,
+  hashCode,
+  lockedOut,
+  refuseIfLockedOut,
+} from './guard';
+
+interface Attempt {
+  purpose: string;
+  proof: Proof;
+  /** The calling device's biometric key. Without one, no signature is right. */
+  publicKey?: string | null;
+}
+
+/** Gives the text that the device must sign, after a biometric prompt, for this purpose. */
+export function issueChallenge(bank: Bank, subject: string, purpose: string) {
+  return transact(bank, async tx => {
+    const { guard } = await readAll(tx, { guard: guardOf(bank, subject) });
+    const issuedAt = bank.securityClock.now();
+    refuseIfLockedOut(guard, issuedAt);
+    const text = `${purpose}:${randomUUID()}`;
+    tx.set(guardDoc(bank, subject), { ...guard, challenge: { purpose, issuedAt, text } });
+    return { challenge: text };
+  });
+}
+
+function isRight({ code, challenge }: Guard, { proof, publicKey }: Attempt): boolean {
+  if (proof.by === 'code') {
+    if (!code) return false;
+    return timingSafeEqual(Buffer.from(hashCode(proof.code, code.salt)), Buffer.from(code.hash));
+  }
+  if (!challenge || !publicKey) return false;
+  return verify(
+    'sha256',
+    Buffer.from(challenge.text),
+    { key: Buffer.from(publicKey, 'base64'), format: 'der', type: 'spki' },
+    Buffer.from(proof.signature, 'base64'),
+  );
+}
+
+/**
+ * Uses up a right proof, in the caller's transaction. A wrong one gives a refusal, which the
+ * caller must return from `transact`, not throw, so that the try is counted.
+ */
+export function spendProof(tx: Tx, bank: Bank, guard: Guard, attempt: Attempt): Refusal | null {
+  const now = bank.securityClock.now();
+  refuseIfLockedOut(guard, now);
+  const asked = attempt.proof.by === 'code' ? guard.code : guard.challenge;
+  if (asked?.purpose !== attempt.purpose || now - asked.issuedAt >= CODE_LIFE) {
+    throw new Refusal('code_expired', 'That code has expired or been used. Ask for a new one.');
+  }
+
+  const ref = guardDoc(bank, guard.subject);
+  const cleared = { ...guard, wrongTries: 0, code: null, challenge: null };
+  if (isRight(guard, attempt)) {
+    tx.set(ref, cleared);
+    if ('mobile' in asked) tx.delete(codesSentTo(bank, asked.mobile));
+    return null;
+  }
+
+  const triesLeft = CODE_TRIES - guard.wrongTries - 1;
+  if (triesLeft === 0) {
+    tx.set(ref, { ...cleared, lockedUntil: now + LOCK_OUT });
+    return lockedOut(LOCK_OUT);
+  }
+  tx.set(ref, { ...guard, wrongTries: guard.wrongTries + 1 });
+  const message = `That code isn't right. You have ${countOf(triesLeft, 'try', 'tries')} left.`;
+  return new Refusal('wrong_code', message, { triesLeft });
+}
+
+/** Checks a proof in a transaction of its own, and throws unless it is right. */
+export async function requireProof(bank: Bank, subject: string, attempt: Attempt): Promise<void> {
+  await transact(bank, async tx => {
+    const { guard } = await readAll(tx, { guard: guardOf(bank, subject) });
+    return spendProof(tx, bank, guard, attempt);
+  });
+}

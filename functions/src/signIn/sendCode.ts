@@ -1,0 +1,96 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import * as logger from 'firebase-functions/logger';
+import { Refusal } from '../../../domain/contract/refusal';
+import type { CodeSent } from '../../../domain/signIn/calls';
+import {
+  CODE_LENGTH,
+  CODE_LIFE,
+  CODE_TRIES,
+  CODES_PER_NUMBER,
+  RESEND_AFTER,
+} from '../../../domain/signIn/policy';
+import type { Instant } from '../../../domain/time/clock';
+import type { Bank } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { connected } from '../core/providers';
+import { transact } from '../core/transact';
+import { codesSentTo, guardDoc, guardOf, hashCode, inMinutes, refuseIfLockedOut } from './guard';
+
+interface CodeRequest {
+  subject: string;
+  mobile: string;
+  purpose: string;
+  /** Ends the sentence "123456 is your Coppice code to …". */
+  action: string;
+}
+
+async function readStanding(tx: Tx, bank: Bank, { subject, mobile }: CodeRequest, now: Instant) {
+  const { guard, sent } = await readAll(tx, {
+    guard: guardOf(bank, subject),
+    sent: codesSentTo(bank, mobile),
+  });
+  return { guard, sentAt: sent?.sentAt.filter(at => now - at < CODES_PER_NUMBER.window) ?? [] };
+}
+
+function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string, now: Instant) {
+  const { subject, mobile, purpose } = request;
+  return transact(bank, async tx => {
+    const { guard, sentAt } = await readStanding(tx, bank, request, now);
+    refuseIfLockedOut(guard, now);
+    const triesLeft = CODE_TRIES - guard.wrongTries;
+    if (guard.code?.purpose === purpose && now - guard.code.issuedAt < RESEND_AFTER) {
+      return { isNew: false, age: Math.max(0, now - guard.code.issuedAt), triesLeft };
+    }
+    if (sentAt.length >= CODES_PER_NUMBER.limit) {
+      const waitMs = Math.min(...sentAt) + CODES_PER_NUMBER.window - now;
+      const message = `We've sent several codes already. Try again in ${inMinutes(waitMs)}.`;
+      throw new Refusal('rate_limited', message, { waitMs });
+    }
+    tx.set(guardDoc(bank, subject), {
+      ...guard,
+      code: { purpose, mobile, salt, hash: hashCode(code, salt), issuedAt: now },
+    });
+    tx.set(codesSentTo(bank, mobile), { sentAt: [...sentAt, now] });
+    return { isNew: true, age: 0, triesLeft };
+  });
+}
+
+/** A text that never left shouldn't make the customer wait, or count against their number. */
+function withdrawCode(bank: Bank, request: CodeRequest, salt: string, issuedAt: Instant) {
+  return transact(bank, async tx => {
+    const { guard, sentAt } = await readStanding(tx, bank, request, issuedAt);
+    if (guard.code?.salt !== salt) return;
+    tx.set(guardDoc(bank, request.subject), { ...guard, code: null });
+    tx.set(codesSentTo(bank, request.mobile), { sentAt: sentAt.slice(0, -1) });
+  });
+}
+
+/**
+ * Texts a new code, which replaces any earlier one and brings no new tries. Asked again too soon,
+ * it sends nothing and describes the code that stands.
+ */
+export async function sendCode(bank: Bank, request: CodeRequest): Promise<CodeSent> {
+  const sms = connected(bank, 'sms');
+  const now = bank.securityClock.now();
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const salt = randomUUID();
+  const { isNew, age, triesLeft } = await storeCode(bank, request, code, salt, now);
+
+  if (isNew) {
+    const body = `${code} is your Coppice code to ${request.action}. Never share it, even with us.`;
+    try {
+      await sms.send({ id: randomUUID(), to: request.mobile, body });
+    } catch {
+      // The provider's error is left out, as it may quote the text.
+      logger.error('The SMS provider did not take a code');
+      await withdrawCode(bank, request, salt, now);
+      throw new Refusal('provider_failed', "We couldn't send your code. Try again in a moment.");
+    }
+  }
+  return {
+    mobileEnding: request.mobile.slice(-3),
+    expiresInMs: CODE_LIFE - age,
+    resendInMs: RESEND_AFTER - age,
+    triesLeft,
+  };
+}

@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import type { SessionGrant } from '../../../domain/signIn/calls';
+import { IDLE_LOCK } from '../../../domain/signIn/policy';
+import type { Instant } from '../../../domain/time/clock';
+import type { Bank } from '../core/bank';
+import { changesOf } from '../core/changes';
+import { collectionAt, readOne } from '../core/documents';
+
+/** One signed-in device. Deleting it ends that device's access. */
+export interface SessionRecord {
+  id: string;
+  deviceName: string;
+  createdAt: Instant;
+  lastActiveAt: Instant;
+  /** The public half of the device's biometric key, as base64 SPKI. */
+  publicKey: string | null;
+}
+
+export const sessionsOf = (bank: Bank, userId: string) =>
+  collectionAt<SessionRecord>(bank, `users/${userId}/sessions`);
+
+export const isIdle = (bank: Bank, session: SessionRecord): boolean =>
+  bank.securityClock.now() - session.lastActiveAt >= IDLE_LOCK;
+
+/** Call it only once the user has proved who they are. */
+export async function startSession(
+  bank: Bank,
+  userId: string,
+  deviceName: string,
+): Promise<SessionGrant> {
+  const sessionId = randomUUID();
+  const now = bank.securityClock.now();
+  const [token, changes = {}] = await Promise.all([
+    bank.auth.createCustomToken(userId, { sessionId }),
+    readOne(changesOf(bank, userId)),
+  ]);
+  await sessionsOf(bank, userId)
+    .doc(sessionId)
+    .create({ id: sessionId, deviceName, createdAt: now, lastActiveAt: now, publicKey: null });
+  return { token, userId, sessionId, changes };
+}
