@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Launch } from './src/components/common/Launch';
+import { RuntimeContext } from './src/hooks/useRuntime';
+import { Shell } from './src/navigation/Shell';
+import { type Runtime, startRuntime } from './src/services/runtime';
+import { ThemeProvider } from './src/theme';
+import type { Backend } from './src/types/backend';
+import type { Device } from './src/types/device';
+
+export function App({ device, backend }: { device: Device; backend: Backend }) {
+  const [runtime, setRuntime] = useState<Runtime>();
+  const [failed, setFailed] = useState(false);
+
+  useEffect(() => {
+    startRuntime(device, backend).then(setRuntime, () => setFailed(true));
+  }, [device, backend]);
+
+  if (!runtime) return <Launch failed={failed} />;
+  return (
+    <RuntimeContext value={runtime}>
+      <Provider store={runtime.store}>
+        <QueryClientProvider client={runtime.queries}>
+          <SafeAreaProvider initialMetrics={device.safeArea}>
+            <device.keyboard.Provider>
+              <ThemeProvider>
+                <Shell />
+              </ThemeProvider>
+            </device.keyboard.Provider>
+          </SafeAreaProvider>
+        </QueryClientProvider>
+      </Provider>
+    </RuntimeContext>
+  );
+}

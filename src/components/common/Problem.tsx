@@ -1,0 +1,14 @@
+import { useOnline } from '../../hooks/useOnline';
+import { NoAnswer } from '../../services/noAnswer';
+import { problemText } from '../../utils/problem';
+import { Callout } from '../ui';
+import { OfflineNote } from './OfflineNote';
+
+/** Why an action failed, beside the button that started it. */
+export function Problem({ error }: { error: unknown }) {
+  const isOnline = useOnline();
+  if (!error) return null;
+  if (!isOnline && error instanceof NoAnswer)
+    return <OfflineNote text="Connect, then try again." />;
+  return <Callout alert tone="red" icon="error-outline" text={problemText(error)} />;
+}

@@ -1,0 +1,50 @@
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
+import { Text, View } from 'react-native';
+import { useTheme } from '../../theme';
+import { Icon, type IconName, Tappable } from '../ui';
+
+const TABS = [
+  { route: 'Home', icon: 'home' },
+  { route: 'Transactions', icon: 'receipt-long' },
+  { route: 'More', icon: 'menu' },
+] as const satisfies { route: keyof ReactNavigation.RootParamList; icon: IconName }[];
+
+/** Leaves Home mounted at the bottom of the stack, with at most this one tab above it. */
+const switchTo =
+  (name: string) =>
+  ({ routes }: { routes: { name: string; key: string }[] }) => {
+    const home = routes.find(route => route.name === 'Home') ?? { name: 'Home' };
+    const tab = routes.find(route => route.name === name) ?? { name };
+    return CommonActions.reset({ routes: name === 'Home' ? [home] : [home, tab] });
+  };
+
+export function TabBar() {
+  const { tw } = useTheme();
+  const navigation = useNavigation();
+  const current = useRoute().name;
+  return (
+    <View role="tablist" style={tw`flex-row px-1`}>
+      {TABS.map(({ route, icon }) => {
+        const color = route === current ? 'green' : 'secondary';
+        return (
+          <Tappable
+            key={route}
+            role="tab"
+            aria-label={route}
+            aria-selected={route === current}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={route}
+            classes="grow items-center justify-end gap-1 py-2 rounded-control"
+            onPress={() => navigation.dispatch(switchTo(route))}
+          >
+            <Icon name={icon} color={color} />
+            {/* As in the platforms' own tab bars, the labels keep their size so that all fit. */}
+            <Text allowFontScaling={false} style={tw`font-strong text-[12px] text-${color}`}>
+              {route}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,10 @@
+export { Freshness } from './Freshness';
+export { Loaded, NotLoaded } from './Loaded';
+export { Mark } from './Mark';
+export { OfflineNote } from './OfflineNote';
+export { PagedList } from './PagedList';
+export { Placeholder } from './Placeholder';
+export { Problem } from './Problem';
+export { Receipt } from './Receipt';
+export { Screen } from './Screen';
+export { Waiting } from './Waiting';

@@ -1,0 +1,20 @@
+import { View } from 'react-native';
+import { plainWords } from '../../../domain/text/words';
+import { useTheme } from '../../theme';
+import { Text } from '../ui';
+
+/** A name's initials. At large text it gives its room to the name itself. */
+export function Avatar({ name }: { name: string }) {
+  const { tw, isLargeText } = useTheme();
+  if (isLargeText) return null;
+  const initials = plainWords(name)
+    .slice(0, 2)
+    .map(([letter]) => letter?.toUpperCase());
+  return (
+    <View aria-hidden style={tw`size-12 rounded-full bg-title items-center justify-center`}>
+      <Text variant="strong" color="card">
+        {initials.join('')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { TextInput, View } from 'react-native';
+import { CODE_LENGTH } from '../../../domain/signIn/policy';
+import type { FieldProps } from '../../hooks/useForm';
+import { useNoteActivity } from '../../hooks/useRuntime';
+import { useTheme } from '../../theme';
+import { Field, inputBox, NO_RING, Text } from '../ui';
+
+const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);
+
+/** One real input drawn as six boxes, so that paste and autofill work. */
+export function CodeBoxes({ value, onChange, error }: FieldProps<string>) {
+  const { tw } = useTheme();
+  const noteActivity = useNoteActivity();
+  const [focused, setFocused] = useState(false);
+  const caret = Math.min(value.length, CODE_LENGTH - 1);
+  return (
+    <Field error={error}>
+      <View>
+        <View aria-hidden style={tw`flex-row gap-2`}>
+          {PLACES.map(place => (
+            <View
+              key={place}
+              style={tw`${inputBox(error, focused && place === caret)} flex-1 h-15 items-center justify-center`}
+            >
+              <Text variant="title">{value[place]}</Text>
+            </View>
+          ))}
+        </View>
+        <TextInput
+          aria-label={`${CODE_LENGTH}-digit code`}
+          autoFocus
+          caretHidden
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          selectionColor="transparent"
+          style={[tw`absolute inset-0 text-transparent`, NO_RING]}
+          value={value}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onChangeText={typed => {
+            noteActivity();
+            onChange(typed.replace(/\D/g, '').slice(0, CODE_LENGTH));
+          }}
+        />
+      </View>
+    </Field>
+  );
+}

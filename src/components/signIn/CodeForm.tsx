@@ -1,0 +1,106 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { View } from 'react-native';
+import * as v from 'valibot';
+import { isRefusal } from '../../../domain/contract/refusal';
+import { code as codeSchema, type CodeSent } from '../../../domain/signIn/calls';
+import { CODE_LENGTH } from '../../../domain/signIn/policy';
+import { countOf } from '../../../domain/text/words';
+import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { useTheme } from '../../theme';
+import { Placeholder, Problem } from '../common';
+import { Button, Text } from '../ui';
+import { CodeBoxes } from './CodeBoxes';
+
+interface CodeFormProps {
+  sent: CodeSent;
+  confirmLabel?: string;
+  onSubmit(code: string): Promise<unknown>;
+  onResend(): Promise<CodeSent>;
+}
+
+const timed = (sent: CodeSent) => ({
+  triesLeft: sent.triesLeft,
+  expiresAt: Date.now() + sent.expiresInMs,
+  resendAt: Date.now() + sent.resendInMs,
+});
+
+const asClock = (seconds: number) =>
+  `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+
+/** Takes a texted code, for any purpose. Tries are few, so it never submits by itself. */
+export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }: CodeFormProps) {
+  const { tw } = useTheme();
+  const [standing, setStanding] = useState(() => timed(sent));
+  const [typed, setTyped] = useState('');
+  const [shapeError, setShapeError] = useState<string>();
+  const secondsLeft = useSecondsUntil(standing.expiresAt);
+  const secondsToResend = useSecondsUntil(standing.resendAt);
+
+  const answer = useMutation({
+    mutationFn: (code: string) => onSubmit(code),
+    onError(error) {
+      if (!isRefusal(error, 'wrong_code', 'code_expired', 'locked_out')) return;
+      const { triesLeft, waitMs = 0 } = error.figures;
+      setTyped('');
+      setStanding(
+        triesLeft
+          ? { ...standing, triesLeft }
+          : { triesLeft: 0, expiresAt: 0, resendAt: Date.now() + waitMs },
+      );
+    },
+  });
+  const resend = useMutation({
+    mutationFn: () => onResend(),
+    onMutate: () => answer.reset(),
+    onSuccess(again) {
+      setTyped('');
+      setStanding(timed(again));
+    },
+  });
+
+  function submit() {
+    const parsed = v.safeParse(codeSchema, typed);
+    setShapeError(parsed.issues?.[0].message);
+    resend.reset();
+    if (parsed.success) answer.mutate(parsed.output);
+  }
+
+  return (
+    <View style={tw`gap-3`}>
+      <Placeholder
+        icon="verified-user"
+        tone="green"
+        title="Enter your code"
+        text={`We've texted ${CODE_LENGTH} digits to your mobile ending\u00a0${sent.mobileEnding}.`}
+      />
+      <CodeBoxes
+        value={typed}
+        error={shapeError}
+        onChange={digits => {
+          setShapeError(undefined);
+          setTyped(digits);
+        }}
+      />
+      <Text variant="small" color="secondary" centred>
+        {secondsLeft > 0
+          ? `Expires in ${asClock(secondsLeft)} · ${countOf(standing.triesLeft, 'try', 'tries')} left`
+          : 'This code can no longer be used.'}
+      </Text>
+      <Problem error={resend.error ?? answer.error} />
+      <Button
+        label={confirmLabel}
+        busy={answer.isPending}
+        disabled={secondsLeft === 0}
+        onPress={submit}
+      />
+      <Button
+        kind="link"
+        label={`Send a new code${secondsToResend > 0 ? ` in ${asClock(secondsToResend)}` : ''}`}
+        busy={resend.isPending}
+        disabled={secondsToResend > 0}
+        onPress={resend.mutate}
+      />
+    </View>
+  );
+}

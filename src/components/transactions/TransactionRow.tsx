@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import type { Transaction } from '../../../domain/transactions/model';
+import { Row } from '../ui';
+import { transactionLook } from './transactionLook';
+
+interface TransactionRowProps {
+  transaction: Transaction;
+  /** Follows the category: a date where there are no date headings, or else the reference. */
+  aside: string;
+}
+
+export const TransactionRow = memo(function TransactionRow({
+  transaction,
+  aside,
+}: TransactionRowProps) {
+  const navigation = useNavigation();
+  const { category, status, amount, amountColor } = transactionLook(transaction);
+  return (
+    <Row
+      emblem={category}
+      title={transaction.counterparty}
+      subtitle={[category.label, aside].filter(Boolean).join(' · ')}
+      status={transaction.status === 'posted' ? undefined : status}
+      figure={amount}
+      figureColor={amountColor}
+      onPress={() => navigation.navigate('Transaction', { transactionId: transaction.id })}
+    />
+  );
+});

@@ -1,0 +1,50 @@
+import { useTheme } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+const BOX = 'min-h-13 px-4 border-2';
+
+const KINDS = {
+  primary: { box: `${BOX} bg-green border-green`, pressed: 'bg-green-pressed', color: 'card' },
+  outline: { box: `${BOX} bg-card border-green`, pressed: 'bg-selected', color: 'green' },
+  danger: { box: `${BOX} bg-card border-red`, pressed: 'bg-red-tint', color: 'red' },
+  link: { box: 'px-3', pressed: 'bg-selected', color: 'green' },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  kind?: keyof typeof KINDS;
+  icon?: IconName;
+  busy?: boolean;
+  disabled?: boolean;
+}
+
+export function Button({ label, onPress, kind = 'primary', icon, busy, disabled }: ButtonProps) {
+  const { tw } = useTheme();
+  const isLink = kind === 'link';
+  const color = disabled ? 'secondary' : KINDS[kind].color;
+  const box = disabled && !isLink ? `${BOX} bg-sunken border-line` : KINDS[kind].box;
+  return (
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={disabled || busy}
+      onPress={onPress}
+      classes={`${box} flex-row items-center justify-center gap-2 py-2 rounded-control max-w-full`}
+      pressedClasses={KINDS[kind].pressed}
+    >
+      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} size={20} />}
+      <Text
+        variant={isLink ? 'smallStrong' : 'subheading'}
+        color={color}
+        centred
+        style={tw`shrink`}
+      >
+        {label}
+      </Text>
+    </Tappable>
+  );
+}

@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+import { type Color, useTheme } from '../../theme';
+import { Card } from './Card';
+import { Text } from './Text';
+
+interface DetailProps {
+  label: string;
+  value: string;
+  color?: Color;
+}
+
+/** A label and its value: side by side while they fit, and stacked when they don't. */
+export function Detail({ label, value, color }: DetailProps) {
+  const { tw } = useTheme();
+  return (
+    <View accessible style={tw`flex-row flex-wrap justify-between gap-x-4`}>
+      <Text variant="small" color="secondary">
+        {label}
+      </Text>
+      <Text variant="smallStrong" color={color} selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** A card of details, by label. Those with no value are left out. */
+export function DetailCard({
+  details,
+}: {
+  details: Record<string, string | false | null | undefined>;
+}) {
+  return (
+    <Card classes="gap-4">
+      {Object.entries(details).map(([label, value]) =>
+        value ? <Detail key={label} label={label} value={value} /> : null,
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,40 @@
+import type { PropsWithChildren } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTheme } from '../../theme';
+import { Text } from './Text';
+
+export interface Labelled {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** The box around an input: green on focus and red on error. */
+export const inputBox = (error: string | undefined, focused: boolean) =>
+  `bg-card rounded-control border-[1.5px] border-${error ? 'red' : focused ? 'green' : 'field'}`;
+
+/** The box shows the focus, in place of a browser's own ring. */
+export const NO_RING = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
+/** A label and hint above a control, and its message beneath. */
+export function Field({ label, hint, error, children }: PropsWithChildren<Partial<Labelled>>) {
+  const { tw } = useTheme();
+  useAnnouncement(error);
+  return (
+    <View style={tw`gap-1`}>
+      {!!label && <Text variant="smallStrong">{label}</Text>}
+      {!!hint && (
+        <Text variant="small" color="secondary">
+          {hint}
+        </Text>
+      )}
+      {children}
+      {!!error && (
+        <Text role="alert" variant="smallMedium" color="red">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal, Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCovered } from '../../hooks/useIsCovered';
+import { useDevice } from '../../hooks/useRuntime';
+import { useTheme } from '../../theme';
+import { IdleWarning } from '../signIn/IdleWarning';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface SheetProps {
+  title: string;
+  footer?: ReactNode;
+  onClose(): void;
+}
+
+/** A side task that rises from the foot of the screen. It is open for as long as it is rendered. */
+export function Sheet({ title, footer, onClose, children }: PropsWithChildren<SheetProps>) {
+  const { tw, reduceMotion } = useTheme();
+  const { keyboard } = useDevice();
+  const insets = useSafeAreaInsets();
+  const isCovered = useIsCovered();
+  if (isCovered) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={reduceMotion ? 'none' : 'fade'}
+      onRequestClose={onClose}
+    >
+      <keyboard.AvoidingView style={[tw`flex-1 bg-scrim`, { paddingTop: insets.top }]}>
+        <Pressable accessible={false} tabIndex={-1} style={tw`grow min-h-6`} onPress={onClose} />
+        <View style={[tw`shrink bg-card rounded-t-sheet`, { paddingBottom: insets.bottom }]}>
+          <View style={tw`self-center w-10 h-1 mt-2 rounded-full bg-line`} />
+          <View style={tw`flex-row items-center pl-4 pr-1`}>
+            <Text role="heading" variant="heading" color="title" style={tw`flex-1`}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+          </View>
+          <keyboard.ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={tw`gap-4 px-4 pt-2 pb-4`}
+          >
+            {children}
+          </keyboard.ScrollView>
+          {footer && <View style={tw`gap-2 px-4 py-3 border-t border-line`}>{footer}</View>}
+        </View>
+      </keyboard.AvoidingView>
+      <IdleWarning />
+    </Modal>
+  );
+}

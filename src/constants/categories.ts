@@ -1,0 +1,14 @@
+import type { Category } from '../../domain/transactions/categories';
+import type { Emblem } from '../components/ui';
+
+export const CATEGORY_LOOKS: Record<Category, Emblem & { label: string }> = {
+  sales: { label: 'Sales', icon: 'trending-up', tone: 'green' },
+  supplies: { label: 'Supplies', icon: 'inventory-2', tone: 'orange' },
+  travel: { label: 'Travel', icon: 'train', tone: 'blue' },
+  utilities: { label: 'Utilities', icon: 'bolt', tone: 'amber' },
+  payroll: { label: 'Payroll', icon: 'groups', tone: 'violet' },
+  fees: { label: 'Fees', icon: 'account-balance', tone: 'green' },
+  tax: { label: 'Tax', icon: 'gavel', tone: 'red' },
+  transfers: { label: 'Transfers', icon: 'swap-horiz', tone: 'teal' },
+  other: { label: 'Other', icon: 'category', tone: 'grey' },
+};

@@ -1,0 +1,17 @@
+import { DAY, MINUTE, SECOND } from '../../domain/time/clock';
+
+/** When a spinner gains a Retry button. */
+export const SLOW_AFTER = 6 * SECOND;
+
+export const CALL_TIMEOUT = 20 * SECOND;
+
+/** How long sign-out waits for the server before it goes ahead on the phone alone. */
+export const SIGN_OUT_WAIT = 3 * SECOND;
+
+/** A read older than this is made again when its screen opens or the app comes forward. */
+export const FRESH_FOR = MINUTE;
+
+/** A read that has not been made again for this long leaves the offline cache. */
+export const CACHED_FOR = 90 * DAY;
+
+export const LISTEN_AGAIN_AFTER = 30 * SECOND;

@@ -1,0 +1,41 @@
+import { focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { ukDate } from '../../domain/time/ukTime';
+import { followChanges } from '../services/changeService';
+import { useAppSelector } from '../store';
+import { preferencesSeen } from '../store/preferencesSlice';
+import { selectUserId } from '../store/sessionSlice';
+import { useToday } from './useBankTime';
+import { useRuntime } from './useRuntime';
+
+const dateAnswered = (data: unknown) =>
+  data instanceof Object && 'serverTime' in data ? ukDate(Number(data.serverTime)) : null;
+
+/** Keeps what is on screen true: as the bank changes it, as the app returns, and at midnight. */
+export function useLiveData(): void {
+  const runtime = useRuntime();
+  const { backend, queries, store } = runtime;
+  const userId = useAppSelector(selectUserId);
+  const today = useToday();
+
+  useEffect(() => (userId ? followChanges(runtime, userId) : undefined), [runtime, userId]);
+
+  useEffect(() => {
+    if (!userId) return undefined;
+    return backend.watchPreferences(userId, seen => store.dispatch(preferencesSeen(seen)));
+  }, [backend, store, userId]);
+
+  useEffect(() => {
+    const listener = AppState.addEventListener('change', state =>
+      focusManager.setFocused(state !== 'background'),
+    );
+    return () => listener.remove();
+  }, []);
+
+  useEffect(() => {
+    queries.invalidateQueries({
+      predicate: ({ state }) => (dateAnswered(state.data) ?? today) !== today,
+    });
+  }, [queries, today]);
+}

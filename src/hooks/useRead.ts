@@ -1,0 +1,114 @@
+import {
+  type InfiniteData,
+  type QueryKey,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  type Answer,
+  definitionOf,
+  type Input,
+  type Output,
+  type ReadName,
+} from '../../domain/contract';
+import type { Page } from '../../domain/contract/fields';
+import type { Instant } from '../../domain/time/clock';
+import { FRESH_FOR } from '../constants/timing';
+import { useAppSelector } from '../store';
+import { selectIsUnlocked } from '../store/sessionSlice';
+import { useRuntime } from './useRuntime';
+
+/** A read as a screen sees it. `data` may be from the cache while `error` says why. */
+export interface Reading<Data> {
+  data: Data | undefined;
+  error: Error | null;
+  /** When the bank gave `data`, in business time. */
+  updatedAt: Instant | undefined;
+  /** Drops any try that is under way and starts another. */
+  retry(): Promise<void>;
+}
+
+export interface PagedReading<Item> extends Reading<Item[]> {
+  hasMore: boolean;
+  isLoadingMore: boolean;
+  loadMore(): void;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Keeps the answer out of the offline cache, for searches and secrets. */
+  transient?: boolean;
+}
+
+function useReadSetUp(name: ReadName, input: unknown, { enabled = true, transient }: ReadOptions) {
+  const { call, queries } = useRuntime();
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const queryKey: QueryKey = [name, input];
+  return {
+    call,
+    options: {
+      queryKey,
+      enabled: enabled && (isUnlocked || definitionOf(name).access === 'visitor'),
+      ...(transient && { meta: { transient }, gcTime: FRESH_FOR }),
+    },
+    stateOf: (query: Pick<UseQueryResult, 'error' | 'isFetching'>) => ({
+      error: query.error && !query.isFetching ? query.error : null,
+      async retry() {
+        await queries.cancelQueries({ queryKey, exact: true });
+        await queries.invalidateQueries({ queryKey, exact: true });
+      },
+    }),
+  };
+}
+
+/** Makes a read, caches it, and makes it again when an area that it watches changes. */
+export function useRead<Name extends ReadName>(
+  name: Name,
+  input: Input<Name>,
+  readOptions: ReadOptions = {},
+): Reading<Output<Name>> {
+  const { call, options, stateOf } = useReadSetUp(name, input, readOptions);
+  const query = useQuery<Answer<Name>>({ ...options, queryFn: () => call(name, input) });
+  return { ...stateOf(query), data: query.data, updatedAt: query.data?.serverTime };
+}
+
+type PagedName = {
+  [Name in ReadName]: Output<Name> extends Page<unknown> ? Name : never;
+}[ReadName];
+
+type ItemOf<Name extends PagedName> = Output<Name> extends Page<infer Item> ? Item : never;
+
+type AnsweredPage<Item> = Page<Item> & { serverTime: Instant };
+
+const joined = <Item>({ pages }: InfiniteData<AnsweredPage<Item>>) => ({
+  items: pages.flatMap(page => page.items),
+  serverTime: pages[0]?.serverTime,
+});
+
+/** `useRead` for a call that takes a `cursor` and gives a page. */
+export function usePagedRead<Name extends PagedName>(
+  name: Name,
+  input: Input<Name>,
+  readOptions: ReadOptions = {},
+): PagedReading<ItemOf<Name>> {
+  const { call, options, stateOf } = useReadSetUp(name, input, readOptions);
+  const query = useInfiniteQuery({
+    ...options,
+    initialPageParam: undefined as string | undefined,
+    async queryFn({ pageParam: cursor }) {
+      const page: unknown = await call(name, { ...input, cursor });
+      return page as AnsweredPage<ItemOf<Name>>;
+    },
+    getNextPageParam: page => page.next,
+    select: joined<ItemOf<Name>>,
+  });
+  return {
+    ...stateOf(query),
+    data: query.data?.items,
+    updatedAt: query.data?.serverTime,
+    hasMore: query.hasNextPage,
+    isLoadingMore: query.isFetchingNextPage,
+    loadMore: () => query.fetchNextPage({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,9 @@
+import { beginSignIn, finishSignIn, signOut, unlock } from '../services/signInService';
+import { useAction, useCall } from './useAction';
+
+export const useBeginSignIn = () => useAction(beginSignIn);
+export const useResendSignInCode = () => useCall('requestSignInCode');
+export const useFinishSignIn = () => useAction(finishSignIn);
+export const useRequestUnlockCode = () => useCall('requestUnlockCode');
+export const useUnlock = () => useAction(unlock);
+export const useSignOut = () => useAction(signOut);

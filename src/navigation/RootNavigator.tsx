@@ -1,0 +1,51 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+import { CoveredContext } from '../hooks/useIsCovered';
+import { useAppSelector } from '../store';
+import { selectIsLocked, selectUserId } from '../store/sessionSlice';
+import { colors, useTheme } from '../theme';
+import { navigationRef } from './navigationRef';
+import { RouteStack } from './RouteStack';
+
+const container = {
+  theme: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } },
+  documentTitle: { enabled: false },
+};
+
+/** Goes up at each sign-out, so that no screen, with what was typed into it, outlives one. */
+function useSignOutCount(isSignedIn: boolean): number {
+  const [seen, setSeen] = useState({ isSignedIn, count: 0 });
+  if (seen.isSignedIn !== isSignedIn)
+    setSeen({ isSignedIn, count: seen.count + (isSignedIn ? 0 : 1) });
+  return seen.count;
+}
+
+/** While locked, the main stack is hidden but stays mounted, so unlocking returns to it intact. */
+export function RootNavigator() {
+  const { tw } = useTheme();
+  const isSignedIn = useAppSelector(selectUserId) !== null;
+  const isLocked = useAppSelector(selectIsLocked);
+  const signOutCount = useSignOutCount(isSignedIn);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  return (
+    <>
+      <View style={tw`flex-1 ${isLocked ? 'hidden' : ''}`}>
+        <CoveredContext value={isLocked}>
+          <NavigationContainer key={signOutCount} ref={navigationRef} {...container}>
+            <RouteStack standing={isSignedIn ? 'signedIn' : 'signedOut'} />
+          </NavigationContainer>
+        </CoveredContext>
+      </View>
+      {isLocked && (
+        <NavigationContainer {...container}>
+          <RouteStack standing="locked" />
+        </NavigationContainer>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { CodeSent } from '../../../domain/signIn/calls';
+import { CodeScreen } from '../../screens/signIn/CodeScreen';
+import { LockedScreen } from '../../screens/signIn/LockedScreen';
+import { SignInScreen } from '../../screens/signIn/SignInScreen';
+import { UnlockCodeScreen } from '../../screens/signIn/UnlockCodeScreen';
+import { WelcomeScreen } from '../../screens/signIn/WelcomeScreen';
+import type { RouteTable } from '../routeTable';
+
+export type SignInParams = {
+  Welcome: undefined;
+  SignIn: undefined;
+  Code: CodeSent;
+  Locked: undefined;
+  UnlockCode: CodeSent;
+};
+
+export const signInRoutes: RouteTable<SignInParams> = {
+  Welcome: { screen: WelcomeScreen, when: ['signedOut'] },
+  SignIn: { screen: SignInScreen, when: ['signedOut'] },
+  Code: { screen: CodeScreen, when: ['signedOut'] },
+  Locked: { screen: LockedScreen, when: ['locked'] },
+  UnlockCode: { screen: UnlockCodeScreen, when: ['locked'] },
+};

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import { formatSortCode } from '../../../domain/accounts/model';
+import { Screen } from '../../components/common';
+import { Avatar } from '../../components/home/Avatar';
+import { MenuTiles } from '../../components/more/MenuTiles';
+import { SignOutButton } from '../../components/signIn/SignOutButton';
+import { Card, Section, Text } from '../../components/ui';
+import { MORE_MENU } from '../../constants/menu';
+import { useHome } from '../../hooks/useAccount';
+import { useTheme } from '../../theme';
+
+export function MoreScreen() {
+  const { tw } = useTheme();
+  const home = useHome().data;
+  const account = home?.current?.account;
+  return (
+    <Screen isTab title="More">
+      {!!home?.businessName && (
+        <Card classes="flex-row items-center gap-3">
+          <Avatar name={home.businessName} />
+          <View style={tw`flex-1`}>
+            <Text variant="strong">{home.businessName}</Text>
+            {account && (
+              <Text variant="small" color="secondary" selectable>
+                {`Sort code ${formatSortCode(account.sortCode)}\nAccount number ${account.accountNumber}`}
+              </Text>
+            )}
+          </View>
+        </Card>
+      )}
+      {Object.entries(MORE_MENU).map(([title, destinations]) => (
+        <Section key={title} title={title}>
+          <MenuTiles destinations={destinations} />
+        </Section>
+      ))}
+      <SignOutButton kind="danger" />
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import * as v from 'valibot';
+import { emailAddress } from '../../../domain/people/fields';
+import { Problem, Screen } from '../../components/common';
+import { Greeting } from '../../components/signIn/Greeting';
+import { Button, EmailField, PasswordField } from '../../components/ui';
+import { useForm } from '../../hooks/useForm';
+import { useBeginSignIn } from '../../hooks/useSignIn';
+import type { ScreenProps } from '../../types/navigation';
+
+const loginSchema = v.object({
+  email: emailAddress,
+  password: v.pipe(v.string(), v.nonEmpty('Enter your password')),
+});
+
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const beginSignIn = useBeginSignIn();
+  const password = useRef<TextInput>(null);
+  const form = useForm({
+    schema: loginSchema,
+    initialValues: { email: '', password: '' },
+    onSubmit: async login => navigation.navigate('Code', await beginSignIn.mutateAsync(login)),
+  });
+  return (
+    <Screen white title="">
+      <Greeting title="Welcome back" text="Sign in, and we'll text you a code." />
+      <EmailField
+        {...form.field('email')}
+        enterKeyHint="next"
+        onSubmitEditing={() => password.current?.focus()}
+      />
+      <PasswordField
+        {...form.field('password')}
+        ref={password}
+        label="Password"
+        autoComplete="current-password"
+        enterKeyHint="go"
+        onSubmitEditing={form.submit}
+      />
+      <Problem error={form.error} />
+      <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
+import { formatPence } from '../../../domain/money/format';
+import { Mark, Screen } from '../../components/common';
+import { Button, Row, Text } from '../../components/ui';
+import { usePrices } from '../../hooks/usePrices';
+import { useTheme } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
+
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
+  const { tw } = useTheme();
+  const prices = usePrices().data;
+  const fee = prices ? `${formatPence(prices.monthlyFeePence)} a month` : 'a monthly fee';
+  return (
+    <Screen
+      white
+      footer={
+        <>
+          <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <View style={tw`flex-row flex-wrap justify-around`}>
+            <Button
+              kind="link"
+              label="Accessibility settings"
+              onPress={() => navigation.navigate('Accessibility')}
+            />
+          </View>
+        </>
+      }
+    >
+      <View style={tw`flex-row items-center gap-3 pt-12 pb-4`}>
+        <Mark />
+        <Text variant="title" color="title">
+          Coppice
+        </Text>
+      </View>
+      <Text role="heading" variant="display" color="title" style={tw`pb-2`}>
+        The business account for a business of one
+      </Text>
+      <Row
+        bare
+        emblem={{ icon: 'event-available', tone: 'green' }}
+        title={`No monthly fee for ${FEE_FREE_MONTHS} months`}
+        subtitle={`Then ${fee}. For new customers; other charges apply.`}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import { NotLoaded, Screen } from '../../components/common';
+import { NoTransactions } from '../../components/transactions/NoTransactions';
+import { TransactionList } from '../../components/transactions/TransactionList';
+import { useHome } from '../../hooks/useAccount';
+
+export function TransactionsScreen() {
+  const home = useHome();
+  const account = home.data?.current?.account;
+  return (
+    <Screen isTab title="Transactions" scrolls={!account}>
+      {account && <TransactionList accountId={account.id} />}
+      {!account &&
+        (home.data ? <NoTransactions /> : <NotLoaded reading={home} what="your transactions" />)}
+    </Screen>
+  );
+}

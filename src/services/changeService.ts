@@ -1,0 +1,32 @@
+import { AREAS, type ChangeCounts, changedAreas } from '../../domain/contract/changes';
+import { LISTEN_AGAIN_AFTER } from '../constants/timing';
+import { sessionChanged } from '../store/sessionSlice';
+import type { Unsubscribe } from '../types/device';
+import { refreshAreas } from './queries';
+import type { Runtime } from './runtime';
+
+/** The app's one live mechanism: when an area's counter moves, its reads are made again. */
+export function followChanges({ backend, queries, store }: Runtime, userId: string): Unsubscribe {
+  let stop: Unsubscribe;
+
+  function onChange(changes: ChangeCounts) {
+    const areas = changedAreas(store.getState().session.current?.changes ?? {}, changes);
+    if (areas.length === 0) return;
+    store.dispatch(sessionChanged({ changes }));
+    refreshAreas(queries, areas);
+  }
+
+  // The session has probably ended. A call finds out for certain, and signs out if so.
+  function onDenied() {
+    refreshAreas(queries, AREAS);
+    const timer = setTimeout(listen, LISTEN_AGAIN_AFTER);
+    stop = () => clearTimeout(timer);
+  }
+
+  function listen() {
+    stop = backend.watchChanges(userId, onChange, onDenied);
+  }
+
+  listen();
+  return () => stop();
+}

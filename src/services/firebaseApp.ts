@@ -1,0 +1,24 @@
+import { type FirebaseOptions, initializeApp } from 'firebase/app';
+import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
+import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Functions, getFunctions } from 'firebase/functions';
+import { REGION } from '../../domain/contract/define';
+
+export interface FirebaseServices {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function openFirebase(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  name?: string,
+): FirebaseServices {
+  const app = initializeApp(options, name);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app, REGION),
+  };
+}

@@ -1,0 +1,81 @@
+import {
+  sendPasswordResetEmail,
+  signInAnonymously,
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  signOut,
+  type UserCredential,
+} from 'firebase/auth';
+import { doc, onSnapshot, setDoc, setLogLevel } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import noop from 'lodash-es/noop';
+import * as v from 'valibot';
+import { preferencesSchema } from '../../domain/people/preferences';
+import { CALL_TIMEOUT } from '../constants/timing';
+import type { Backend } from '../types/backend';
+import type { MediaStore } from '../types/media';
+import type { FirebaseServices } from './firebaseApp';
+import { inOurTerms } from './firebaseErrors';
+
+export function firebaseBackend(services: FirebaseServices, media: MediaStore | null): Backend {
+  const { auth, firestore, functions } = services;
+  const preferencesOf = (userId: string) => doc(firestore, `users/${userId}/settings/preferences`);
+  let becomingVisitor: Promise<UserCredential> | null = null;
+  // Firestore logs a lost connection as an error, and on a phone it is routine.
+  setLogLevel('silent');
+
+  async function ensureToken() {
+    await auth.authStateReady();
+    // A callable that can't refresh its token goes without one, which would read as a sign-out.
+    if (auth.currentUser) return auth.currentUser.getIdToken();
+    becomingVisitor ??= signInAnonymously(auth).finally(() => {
+      becomingVisitor = null;
+    });
+    return becomingVisitor;
+  }
+
+  /** An anonymous sign-in that finished later would replace this one, so it waits its turn. */
+  const signingIn = (signIn: () => Promise<UserCredential>) =>
+    inOurTerms(async () => {
+      await becomingVisitor?.catch(noop);
+      await signIn();
+    });
+
+  return {
+    media,
+    call: (name, input) =>
+      inOurTerms(async () => {
+        await ensureToken();
+        // The SDK would send an undefined field as null, where JSON leaves it out.
+        const data: unknown = JSON.parse(JSON.stringify(input));
+        return (await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(data)).data;
+      }),
+    signInWithPassword: (email, password) =>
+      signingIn(() => signInWithEmailAndPassword(auth, email, password)),
+    signInWithToken: token => signingIn(() => signInWithCustomToken(auth, token)),
+    async signOut() {
+      await auth.authStateReady();
+      if (!auth.currentUser?.isAnonymous) await signOut(auth);
+    },
+    sendPasswordReset: email => inOurTerms(() => sendPasswordResetEmail(auth, email)),
+    watchChanges: (userId, onChange, onDenied) =>
+      onSnapshot(
+        doc(firestore, `users/${userId}/live/changes`),
+        snapshot => snapshot.exists() && onChange(snapshot.data()),
+        onDenied,
+      ),
+    watchPreferences: (userId, onChange) =>
+      onSnapshot(
+        preferencesOf(userId),
+        { includeMetadataChanges: true },
+        snapshot => {
+          // Offline, a document that was never fetched looks like one that doesn't exist.
+          if (!snapshot.metadata.fromCache)
+            onChange(v.parse(preferencesSchema, snapshot.data() ?? {}));
+        },
+        noop,
+      ),
+    savePreferences: (userId, changed) =>
+      inOurTerms(() => setDoc(preferencesOf(userId), changed, { merge: true })),
+  };
+}

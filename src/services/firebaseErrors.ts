@@ -1,0 +1,41 @@
+import { FirebaseError } from 'firebase/app';
+import * as v from 'valibot';
+import { Refusal, refusalSchema } from '../../domain/contract/refusal';
+import { NoAnswer } from './noAnswer';
+
+const WRONG_DETAILS = [
+  'auth/invalid-credential',
+  'auth/invalid-email',
+  'auth/user-disabled',
+  'auth/user-not-found',
+  'auth/wrong-password',
+];
+
+function translated(error: unknown): Error {
+  if (!(error instanceof FirebaseError)) return new NoAnswer();
+  if ('details' in error && v.is(refusalSchema, error.details)) {
+    return new Refusal(error.details.code, error.details.message, error.details.figures);
+  }
+  if (WRONG_DETAILS.includes(error.code)) {
+    return new Refusal(
+      'wrong_password',
+      "That e-mail address and password don't match. Check both and try again.",
+    );
+  }
+  if (error.code === 'auth/too-many-requests') {
+    return new Refusal('rate_limited', 'There have been too many tries. Wait a few minutes.');
+  }
+  if (error.code === 'auth/user-token-expired') {
+    return new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
+  }
+  return new NoAnswer();
+}
+
+/** Runs a Firebase operation, and fails only in the two ways that the app knows. */
+export async function inOurTerms<Result>(operation: () => Promise<Result>): Promise<Result> {
+  try {
+    return await operation();
+  } catch (error) {
+    throw translated(error);
+  }
+}

@@ -1,0 +1,61 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { Query, QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+import noop from 'lodash-es/noop';
+import { CACHED_FOR } from '../constants/timing';
+import type { KeyValueStore } from '../types/device';
+import { isPublic } from './queries';
+
+/** Raise it when a cached call's output changes shape. The old cache is then read afresh. */
+const FORMAT = 1;
+
+const isWorthKeeping = ({ state, meta }: Query) =>
+  state.data !== undefined && !meta?.transient && Date.now() - state.dataUpdatedAt < CACHED_FOR;
+
+/** Keeps reads on the phone in two parts: what anyone may see, and what is one customer's. */
+export async function openOfflineCache(
+  queryClient: QueryClient,
+  storage: KeyValueStore,
+  userId: () => string | null,
+) {
+  async function openPart(
+    key: string,
+    owner: () => string | null,
+    holds: (query: Query) => boolean,
+  ) {
+    const persister = createAsyncStoragePersister({ storage, key, throttleTime: 250 });
+    const options = () => ({ queryClient, persister, buster: `${FORMAT}:${owner()}` });
+    const save = () =>
+      persistQueryClientSave({
+        ...options(),
+        dehydrateOptions: {
+          shouldDehydrateQuery: query => owner() !== null && holds(query) && isWorthKeeping(query),
+        },
+      });
+
+    // An unreadable cache is thrown away by the library, and the app starts without it.
+    await persistQueryClientRestore({ ...options(), maxAge: CACHED_FOR }).catch(noop);
+    queryClient.getQueryCache().subscribe(event => {
+      if (event.type === 'updated' && event.action.type === 'success' && holds(event.query)) save();
+    });
+    return save;
+  }
+
+  const isPrivate = (query: Query) => !isPublic(query);
+  const [saveCustomerPart] = await Promise.all([
+    openPart('coppice.cache.customer', userId, isPrivate),
+    openPart('coppice.cache.public', () => 'public', isPublic),
+  ]);
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+
+  return {
+    /** Saves an empty part, since a removal could be overtaken by a save that is waiting. */
+    async wipeCustomerPart() {
+      queryClient.removeQueries({ predicate: isPrivate });
+      await saveCustomerPart();
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import type { AppStore } from '../store';
+import { openSavedStore } from '../store/savedStore';
+import { selectUserId } from '../store/sessionSlice';
+import type { Backend } from '../types/backend';
+import type { Device } from '../types/device';
+import { type Call, createClient } from './client';
+import { lockIfIdle } from './idleService';
+import { openOfflineCache } from './offlineCache';
+import { createQueryClient } from './queries';
+import { forgetCustomer } from './signInService';
+
+/** One running copy of the app. Services are plain functions over it. */
+export interface Runtime {
+  device: Device;
+  backend: Backend;
+  call: Call;
+  store: AppStore;
+  /** Resolves once the store, as it is now, is safely in storage. */
+  saved(): Promise<void>;
+  queries: QueryClient;
+  cache: { wipeCustomerPart(): Promise<void> };
+}
+
+export async function startRuntime(device: Device, backend: Backend): Promise<Runtime> {
+  onlineManager.setEventListener(device.watchNetwork);
+  const { store, saved } = await openSavedStore(device.storage);
+  const userId = () => selectUserId(store.getState());
+  const queries = createQueryClient();
+  const runtime: Runtime = {
+    device,
+    backend,
+    store,
+    saved,
+    queries,
+    call: createClient(backend, store, () => forgetCustomer(runtime)),
+    cache: await openOfflineCache(queries, device.storage, userId),
+  };
+
+  lockIfIdle(runtime);
+  // The keychain outlives both a reinstall and a sign-in that was left at the code.
+  if (!userId()) await backend.signOut();
+  return runtime;
+}

@@ -1,0 +1,19 @@
+import type { InfiniteData, QueryClient } from '@tanstack/react-query';
+import type { Answer } from '../../domain/contract';
+
+/** The newest copy of a transaction that Home or a list holds, so its screen opens offline too. */
+export function listedTransaction(queries: QueryClient, id: string) {
+  const home = queries.getQueryData<Answer<'getHome'>>(['getHome', {}]);
+  const pages = queries
+    .getQueriesData<InfiniteData<Answer<'listTransactions'>>>({ queryKey: ['listTransactions'] })
+    .flatMap(([, list]) => list?.pages ?? []);
+  const recent = home?.current ? [{ items: home.current.recent, serverTime: home.serverTime }] : [];
+
+  return [...recent, ...pages]
+    .sort((a, b) => b.serverTime - a.serverTime)
+    .map(({ items, serverTime }) => ({
+      data: items.find(item => item.id === id),
+      updatedAt: serverTime,
+    }))
+    .find(({ data }) => data);
+}

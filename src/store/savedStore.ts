@@ -1,0 +1,40 @@
+import noop from 'lodash-es/noop';
+import type { KeyValueStore } from '../types/device';
+import { createStore, type RootState } from '.';
+
+const KEY = 'coppice.state';
+
+/** Raise it, and migrate in `readState`, when a released slice changes shape. */
+const FORMAT = 1;
+
+interface Saved {
+  format: number;
+  state: Partial<RootState>;
+}
+
+async function readState(storage: KeyValueStore): Promise<Partial<RootState>> {
+  const text = await storage.getItem(KEY);
+  return text ? (JSON.parse(text) as Saved).state : {};
+}
+
+/** The store as it was left, saved again after every change. Writes land in order. */
+export async function openSavedStore(storage: KeyValueStore) {
+  const store = createStore(await readState(storage));
+  let written = store.getState();
+  let queue = Promise.resolve();
+
+  async function write() {
+    const state = store.getState();
+    if (state === written) return;
+    await storage.setItem(KEY, JSON.stringify({ format: FORMAT, state } satisfies Saved));
+    written = state;
+  }
+
+  function saved(): Promise<void> {
+    queue = queue.catch(noop).then(write);
+    return queue;
+  }
+
+  store.subscribe(() => saved().catch(noop));
+  return { store, saved };
+}

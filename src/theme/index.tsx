@@ -1,0 +1,51 @@
+import {
+  createContext,
+  type PropsWithChildren,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from 'react';
+import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { create } from 'twrnc';
+import { colors, tailwindConfig } from '../../tailwind.config';
+import { useAppSelector } from '../store';
+import { TEXT_SCALES } from '../store/displaySlice';
+
+export { colors };
+export type Color = keyof typeof colors;
+
+const themeFor = (textScale: number, reduceMotion: boolean) => ({
+  tw: create(tailwindConfig(textScale)),
+  textScale,
+  /** From this size, things that sit side by side are stacked. */
+  isLargeText: textScale >= TEXT_SCALES.larger,
+  reduceMotion,
+});
+
+const ThemeContext = createContext(themeFor(1, false));
+
+export const useTheme = () => useContext(ThemeContext);
+
+export function usePhoneReducesMotion(): boolean {
+  const [reduces, setReduces] = useState(false);
+  useEffect(() => {
+    AccessibilityInfo.isReduceMotionEnabled().then(setReduces);
+    const listener = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduces);
+    return () => listener.remove();
+  }, []);
+  return reduces;
+}
+
+/** Whichever asks for more, the app's setting or the phone's, wins. */
+export function ThemeProvider({ children }: PropsWithChildren) {
+  const display = useAppSelector(state => state.display);
+  const { fontScale } = useWindowDimensions();
+  const textScale = Math.min(
+    Math.max(TEXT_SCALES[display.textSize], fontScale),
+    TEXT_SCALES.largest,
+  );
+  const reduceMotion = usePhoneReducesMotion() || display.reduceMotion;
+  const theme = useMemo(() => themeFor(textScale, reduceMotion), [textScale, reduceMotion]);
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}

@@ -1,0 +1,23 @@
+import type { ChangeCounts } from '../../domain/contract/changes';
+import type { Preferences } from '../../domain/people/preferences';
+import type { Unsubscribe } from './device';
+import type { MediaStore } from './media';
+
+/** The bank as the app reaches it. Each method fails with a `Refusal` or with `NoAnswer`. */
+export interface Backend {
+  /** Signs in anonymously first if there is no token yet. */
+  call(name: string, input: unknown): Promise<unknown>;
+  signInWithPassword(email: string, password: string): Promise<void>;
+  signInWithToken(token: string): Promise<void>;
+  /** Drops any token but an anonymous one. It needs no connection. */
+  signOut(): Promise<void>;
+  sendPasswordReset(email: string): Promise<void>;
+  watchChanges(
+    userId: string,
+    onChange: (counts: ChangeCounts) => void,
+    onDenied: () => void,
+  ): Unsubscribe;
+  watchPreferences(userId: string, onChange: (preferences: Preferences) => void): Unsubscribe;
+  savePreferences(userId: string, changed: Partial<Preferences>): Promise<void>;
+  media: MediaStore | null;
+}

@@ -1,0 +1,85 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../../domain/contract/refusal';
+import { MINUTE, SECOND } from '../../domain/time/clock';
+import { SLOW_AFTER } from '../../src/constants/timing';
+import { homeWith } from './support/home';
+import { pass, renderApp, signedInStorage } from './support/renderApp';
+
+const never = () => new Promise(() => undefined);
+const balance = () => screen.queryByTestId('balance');
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await pass(10);
+}
+
+/** A phone's storage after Home has been seen and the app closed. */
+async function storageAfterUse() {
+  const { storage } = await renderApp({ answers: { getHome: () => homeWith(10_000) } });
+  await pass(SECOND);
+  screen.unmount();
+  return storage;
+}
+
+test('a slow call shows a spinner, then a Retry that calls again', async () => {
+  const getHome = jest.fn(() => homeWith(10_000)).mockImplementationOnce(never);
+  await renderApp({ answers: { getHome } });
+  expect(screen.getByText('Loading your account')).toBeVisible();
+  expect(screen.queryByText('Retry')).toBeNull();
+  await pass(SLOW_AFTER);
+  await press('Retry');
+  expect(balance()).toHaveTextContent('£100.00');
+});
+
+test('a failed list says so, and never looks empty', async () => {
+  await renderApp({ answers: { getHome: () => homeWith() } });
+  fireEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
+  await pass(5 * SECOND);
+  expect(screen.getByText("We couldn't load your transactions")).toBeVisible();
+  expect(screen.queryByText('No transactions yet')).toBeNull();
+});
+
+test('a change that lands while Home is loading is not missed', async () => {
+  const getHome = jest.fn(() => homeWith(9350)).mockImplementationOnce(never);
+  const { emit } = await renderApp({ answers: { getHome } });
+  await emit('changes', { account: 1 });
+  expect(balance()).toHaveTextContent('£93.50');
+});
+
+test('after a restart offline, the cache shows with its time', async () => {
+  await renderApp({ storage: await storageAfterUse(), online: false });
+  expect(balance()).toHaveTextContent('£100.00');
+  expect(screen.getByText('Last updated today at 10am.')).toBeVisible();
+});
+
+test('after a restart five minutes later, the cache is hidden behind the lock', async () => {
+  const storage = await storageAfterUse();
+  await pass(5 * MINUTE);
+  const { callsTo } = await renderApp({ storage });
+  expect(screen.getByText('Coppice is locked')).toBeVisible();
+  expect(balance()).toBeNull();
+  expect(callsTo('getHome')).toEqual([]);
+});
+
+test("one customer's cache is never shown to another", async () => {
+  const storage = await storageAfterUse();
+  storage.set('coppice.state', signedInStorage().get('coppice.state').replace('nia', 'tom'));
+  await renderApp({ storage, online: false });
+  expect(screen.getByText('Connect to see your account.')).toBeVisible();
+});
+
+test('a session that the server has ended is wiped from the phone', async () => {
+  const getHome = () => Promise.reject(new Refusal('session_ended', 'Signed out'));
+  const { storage } = await renderApp({ storage: await storageAfterUse(), answers: { getHome } });
+  await pass(SECOND);
+  expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect([...storage.values()].join()).not.toMatch(/Harbour|"nia"/);
+});
+
+test("business dates follow the server's clock, not the phone's", async () => {
+  const { callsTo } = await renderApp({
+    answers: { getHome: () => ({ ...homeWith(), serverTime: Date.parse('2026-03-02T10:00Z') }) },
+  });
+  expect(screen.getByText('£6.50 monthly fee')).toBeVisible();
+  expect(callsTo('getHome')).toHaveLength(1);
+});

@@ -1,0 +1,24 @@
+/** An answer to `getHome`. */
+export const homeWith = (balancePence = 10_000) => ({
+  firstName: 'Nia',
+  businessName: 'Harbour Joinery Ltd',
+  current: {
+    account: {
+      id: 'current',
+      businessId: 'harbour',
+      kind: 'current',
+      sortCode: '990412',
+      accountNumber: '40271853',
+      balancePence,
+      availablePence: balancePence,
+      openedAt: '2025-03-01',
+      feeFreeUntil: '2026-03-01',
+      monthlyFeePence: 650,
+      interestRateBps: null,
+      status: 'active',
+    },
+    allowanceLeftPence: 2_500_000,
+    nextFee: { dueOn: '2026-04-01', amountPence: 650 },
+    recent: [],
+  },
+});
