@@ -1,0 +1,4 @@
+import { command } from './command';
+import { runJourneys } from './journeys';
+
+command(runJourneys);

@@ -1,0 +1,67 @@
+import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import { build } from 'esbuild';
+import config from '../../firebase.dev.json';
+import type { Cleanups } from '../commands/command';
+import { LOOPBACK, type Ports } from './address';
+import { functionUrl } from './callControl';
+import { launchEmulators } from './firebaseCli';
+import { functionsBuild } from './functionsBuild';
+import { freePort, SetUpProblem } from './prerequisites';
+
+/** One warm worker. Without it, the emulator starts one for each function and each request. */
+export const oneWorker = async () => ['--inspect-functions', String(await freePort())];
+
+/** The emulators start even when the functions fail to load, so this makes a call to find out. */
+export async function requireFunctions(ports: Ports): Promise<void> {
+  const response = await fetch(functionUrl(ports, 'getPriceList'), {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"data":{}}',
+  });
+  const body = await response.text();
+  if (!body.includes('signed_out')) throw new SetUpProblem(`The functions did not load: ${body}`);
+}
+
+/** Empty emulators on ports of their own, with the functions of `functionsEntry` if it is given. */
+export async function startScratchEmulators(
+  cleanups: Cleanups,
+  functionsEntry?: string,
+): Promise<Ports> {
+  // Inside the checkout, so that the functions find its node_modules.
+  mkdirSync('.local', { recursive: true });
+  const folder = resolve(mkdtempSync('.local/emulators-'));
+  cleanups.push(() => rmSync(folder, { recursive: true }));
+
+  const listen = async () => ({ host: LOOPBACK, port: await freePort() });
+  const emulators = {
+    ...config.emulators,
+    auth: await listen(),
+    firestore: { ...(await listen()), websocketPort: await freePort() },
+    functions: await listen(),
+    hub: await listen(),
+    logging: await listen(),
+    eventarc: await listen(),
+    tasks: await listen(),
+  };
+  const { auth, firestore, functions } = emulators;
+  const ports = { auth: auth.port, firestore: firestore.port, functions: functions.port };
+  writeFileSync(join(folder, 'firebase.json'), JSON.stringify({ ...config, emulators }));
+  for (const file of [config.firestore.rules, `${config.functions.source}/package.json`]) {
+    cpSync(file, join(folder, file));
+  }
+  if (functionsEntry)
+    await build(functionsBuild(functionsEntry, join(folder, config.functions.source)));
+
+  const args = functionsEntry
+    ? ['--only', 'auth,firestore,functions', ...(await oneWorker())]
+    : ['--only', 'auth,firestore'];
+  const running = launchEmulators(folder, ports, args);
+  cleanups.push(async () => {
+    await running.stop();
+    cpSync(join(folder, 'emulators.log'), '.local/last-emulators.log');
+  });
+  await running.ready;
+  if (functionsEntry) await requireFunctions(ports);
+  return ports;
+}

@@ -1,0 +1,51 @@
+// Every person and firm here is fictional, and the numbers are from Ofcom's range for drama.
+
+export const PASSWORD = 'coppice-demo-1';
+
+export interface Person {
+  fullName: string;
+  email: string;
+  mobile: string;
+}
+
+export interface Trader extends Person {
+  /** A name that ends in "Ltd" makes a limited company. */
+  businessName: string;
+}
+
+export const CUSTOMERS = {
+  nia: {
+    fullName: 'Nia Pritchard',
+    businessName: 'Harbour Joinery Ltd',
+    email: 'nia@example.com',
+    mobile: '+447700900101',
+    story: 'Busy, and late in its free year',
+  },
+  tom: {
+    fullName: 'Tom Okafor',
+    businessName: 'Lantern Design Ltd',
+    email: 'tom@example.com',
+    mobile: '+447700900102',
+    story: 'Pays the monthly fee',
+  },
+  priya: {
+    fullName: 'Priya Nair',
+    businessName: 'Nair Garden Care',
+    email: 'priya@example.com',
+    mobile: '+447700900103',
+    story: 'A sole trader who switched in',
+  },
+  owen: {
+    fullName: 'Owen Rees',
+    businessName: 'Tŷ Coch Pottery',
+    email: 'owen@example.com',
+    mobile: '+447700900104',
+    story: 'A new, empty account',
+  },
+} satisfies Record<string, Trader & { story: string }>;
+
+export const AGENT: Person = {
+  fullName: 'Sam Whitlock',
+  email: 'sam@example.com',
+  mobile: '+447700900100',
+};

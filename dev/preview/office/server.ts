@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import { inMemoryPersistence } from 'firebase/auth';
+import once from 'lodash-es/once';
+import type { Answer, CallName, Input } from '../../../domain/contract';
+import { isRefusal } from '../../../domain/contract/refusal';
+import { firebaseBackend } from '../../../src/services/firebaseBackend';
+import { openEmulatedFirebase } from '../../emulatedFirebase';
+import { LOOPBACK } from '../../emulators/address';
+import { callControl } from '../../emulators/callControl';
+import type { ControlInput, ControlName } from '../../functions/controls';
+
+const OVERVIEW_EVERY_MS = 2000;
+
+export const control = <Name extends ControlName>(name: Name, ...input: ControlInput<Name>) =>
+  callControl(EMULATOR_PORTS, name, ...input);
+
+const backend = once(() =>
+  firebaseBackend(
+    openEmulatedFirebase(LOOPBACK, EMULATOR_PORTS, inMemoryPersistence, 'office'),
+    null,
+  ),
+);
+
+let session: Promise<void> | undefined;
+
+const signIn = async () => backend().signInWithToken(await control('agentToken'));
+
+/** Makes a real call as the test agent, who is signed in again whenever their session lapses. */
+export async function asAgent<Name extends CallName>(
+  name: Name,
+  input: Input<Name>,
+): Promise<Answer<Name>> {
+  const used = (session ??= signIn());
+  try {
+    await used;
+    return (await backend().call(name, input)) as Answer<Name>;
+  } catch (error) {
+    const hasLapsed = isRefusal(error, 'session_locked', 'session_ended');
+    if (session === used && (hasLapsed || !isRefusal(error))) session = undefined;
+    if (hasLapsed) return asAgent(name, input);
+    throw error;
+  }
+}
+
+/** The clock, the latest texts, every account, and a mark that moves when any customer's data does. */
+export const useOverview = () =>
+  useQuery({
+    queryKey: ['overview'],
+    queryFn: () => control('overview'),
+    refetchInterval: OVERVIEW_EVERY_MS,
+  }).data;
+
+/** An agent's read. The panel makes it again after each action and each customer's change. */
+export const useAgentRead = <Name extends CallName>(name: Name, input: Input<Name>) =>
+  useQuery({ queryKey: ['office', name, input], queryFn: () => asAgent(name, input) });

@@ -1,0 +1,64 @@
+import { useEffect, useImperativeHandle, useState } from 'react';
+import type { Camera, Photo, ViewfinderProps } from '../../../src/types/camera';
+import { colors } from '../../../tailwind.config';
+import { condition } from './conditions';
+
+function canvasOf(width: number, height: number) {
+  const pen = Object.assign(document.createElement('canvas'), { width, height }).getContext('2d');
+  if (!pen) throw new Error('This browser has no canvas');
+  return pen;
+}
+
+/** A specimen document, as sharp or as poor as the panel asks. */
+function drawPhoto(): Photo {
+  const scale = condition('camera') === 'small' ? 0.5 : 1;
+  const pen = canvasOf(1600 * scale, 900 * scale);
+  const page = canvasOf(1600, 900);
+  page.fillStyle = colors.selected;
+  page.fillRect(0, 0, 1600, 900);
+  page.fillStyle = colors.title;
+  page.font = '48px monospace';
+  for (let y = 150; y < 850; y += 130) {
+    page.fillText('SPECIMEN 000123 00-00-00 00000000 SPECIMEN', 180, y);
+    page.fillRect(180, y + 24, 1240, 3);
+  }
+  if (condition('camera') === 'blurred') pen.filter = 'blur(6px)';
+  const { width, height } = pen.canvas;
+  pen.drawImage(page.canvas, -20, -20, width + 40, height + 40);
+  return { uri: pen.canvas.toDataURL('image/jpeg', 0.6), width, height };
+}
+
+function Viewfinder({ ref, onReady }: ViewfinderProps) {
+  const [scene] = useState(drawPhoto);
+  useImperativeHandle(ref, () => ({ takePhoto: async () => drawPhoto() }));
+  useEffect(() => {
+    onReady();
+  }, [onReady]);
+  return (
+    <img
+      alt=""
+      src={scene.uri}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
+    />
+  );
+}
+
+export const browserCamera: Camera = {
+  Viewfinder,
+  requestPermission: async () => condition('camera') !== 'refused',
+
+  async readGrey(photo, width) {
+    const height = Math.round((photo.height * width) / photo.width);
+    const image = Object.assign(new Image(), { src: photo.uri });
+    await image.decode();
+    const pen = canvasOf(width, height);
+    pen.filter = 'grayscale(1)';
+    pen.drawImage(image, 0, 0, width, height);
+    const rgba = pen.getImageData(0, 0, width, height).data;
+    // Each pixel's low byte is its red, which in a grey image is its brightness.
+    return { width, height, pixels: new Uint8Array(new Uint32Array(rgba.buffer)) };
+  },
+
+  // A photo here lives in its own uri, so there is no file to delete.
+  clear: () => Promise.resolve(),
+};

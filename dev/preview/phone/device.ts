@@ -1,0 +1,38 @@
+import { Fragment } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Device } from '../../../src/types/device';
+import { showBanner } from './banner';
+import { browserBiometrics } from './biometrics';
+import { browserCamera } from './camera';
+import { browserDocuments } from './documents';
+import { browserNotifications } from './notifications';
+
+export const browserDevice: Device = {
+  name: 'Browser preview',
+  safeArea: null,
+  newUuid: () => crypto.randomUUID(),
+  biometrics: browserBiometrics,
+  camera: browserCamera,
+  documents: browserDocuments,
+  notifications: browserNotifications,
+  keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
+  storage: {
+    getItem: async key => localStorage.getItem(key),
+    setItem: async (key, value) => localStorage.setItem(key, value),
+    removeItem: async key => localStorage.removeItem(key),
+  },
+  links: {
+    call: async number => showBanner('Call', number),
+    directions: async destination => showBanner('Directions', destination),
+    website: async url => showBanner('Website', url),
+    settings: async () => showBanner('Phone settings', 'Coppice'),
+  },
+  watchNetwork(listener) {
+    const watching = new AbortController();
+    const report = () => listener(navigator.onLine);
+    for (const event of ['online', 'offline'])
+      addEventListener(event, report, { signal: watching.signal });
+    report();
+    return () => watching.abort();
+  },
+};

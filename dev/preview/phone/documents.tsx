@@ -1,0 +1,16 @@
+import type { Documents } from '../../../src/types/device';
+
+const saved: string[] = [];
+
+export const browserDocuments: Documents = {
+  async savePdf(_fileName, base64) {
+    const pdf = await fetch(`data:application/pdf;base64,${base64}`);
+    const uri = URL.createObjectURL(await pdf.blob());
+    saved.push(uri);
+    return uri;
+  },
+  share: async (href, download) =>
+    Object.assign(document.createElement('a'), { href, download }).click(),
+  clear: async () => saved.splice(0).forEach(uri => URL.revokeObjectURL(uri)),
+  Viewer: ({ uri, label }) => <iframe title={label} src={uri} style={{ flex: 1, border: 0 }} />,
+};

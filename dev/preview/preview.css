@@ -1,0 +1,69 @@
+@font-face {
+  font-family: Figtree-Regular;
+  src: url('../../assets/fonts/Figtree-Regular.ttf');
+}
+@font-face {
+  font-family: Figtree-SemiBold;
+  src: url('../../assets/fonts/Figtree-SemiBold.ttf');
+}
+@font-face {
+  font-family: Figtree-Bold;
+  src: url('../../assets/fonts/Figtree-Bold.ttf');
+}
+@font-face {
+  font-family: Figtree-ExtraBold;
+  src: url('../../assets/fonts/Figtree-ExtraBold.ttf');
+}
+@font-face {
+  font-family: MaterialIcons-Regular;
+  src: url('@react-native-vector-icons/material-icons/fonts/MaterialIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+.desk {
+  display: flex;
+  gap: 24px;
+  height: 100%;
+  padding: 0 0 0 32px;
+  background: var(--line);
+}
+.desk iframe {
+  flex: none;
+  align-self: center;
+  width: 390px;
+  height: min(844px, 100% - 48px);
+  border: 8px solid var(--raised);
+  border-radius: 32px;
+  background: var(--card);
+}
+
+/* What the phone's own system would show. It leaves the title bar's buttons clear. */
+.banner {
+  position: fixed;
+  z-index: 10000;
+  top: 4px;
+  left: 72px;
+  width: calc(100% - 144px);
+  height: 48px;
+  padding: 0 12px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 12px;
+  background: var(--raised);
+  color: var(--card);
+  font: 13px Figtree-SemiBold;
+  text-align: left;
+  text-overflow: ellipsis;
+  white-space: pre;
+  cursor: pointer;
+}

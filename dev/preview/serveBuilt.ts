@@ -1,0 +1,21 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { build, mergeConfig, preview } from 'vite';
+import type { Cleanups } from '../commands/command';
+import { LOOPBACK, type Ports } from '../emulators/address';
+import { freePort } from '../emulators/prerequisites';
+import { type Mode, previewConfig } from './viteConfig';
+
+/** Builds the preview for these emulators, serves it on a port of its own, and gives its address. */
+export async function serveBuiltPreview(cleanups: Cleanups, emulators: Ports, mode: Mode) {
+  const port = await freePort();
+  const outDir = resolve(mkdtempSync('.local/preview-'));
+  cleanups.push(() => rmSync(outDir, { recursive: true }));
+  const config = mergeConfig(previewConfig(emulators, port, mode), {
+    build: { outDir, emptyOutDir: true },
+  });
+  await build(config);
+  const server = await preview(config);
+  cleanups.push(() => server.close());
+  return `http://${LOOPBACK}:${port}`;
+}

@@ -1,0 +1,14 @@
+import type { Bank } from '../../functions/src/core/bank';
+import { AGENT } from '../logins';
+import type { AreaSeed } from './areaSeed';
+import { feeSeed } from './fees';
+import { addAgent } from './people';
+
+export const AREA_SEEDS: AreaSeed[] = [feeSeed];
+
+/** Makes the first agent, and has them publish the reference data. */
+export async function openForBusiness(bank: Bank) {
+  const agent = await addAgent(bank, AGENT);
+  await Promise.all(AREA_SEEDS.map(area => area.reference?.(bank, agent)));
+  return agent;
+}
