@@ -1,0 +1,63 @@
+import { test as base, expect } from '@playwright/test';
+import { PROJECT_ID } from '../../../dev/emulators/address';
+import { emulatedServices } from '../../../dev/functions/emulatedServices';
+import { inspect } from './inspect';
+import { phoneOn } from './phone';
+import { freshWorld } from './world';
+
+export { callUrl } from './phone';
+export { expect };
+
+/** The browser logs each refused or dropped request itself. The app has no say in that. */
+const isNetworkLog = (message, baseURL) =>
+  message.text().startsWith('Failed to load resource') &&
+  !message.location().url.startsWith(baseURL);
+
+export const test = base.extend({
+  /** Where the bank's clock starts: a Thursday morning, unless a file says `test.use({ start })`. */
+  start: ['2026-01-15T10:00Z', { option: true }],
+  textSize: ['standard', { option: true }],
+
+  services: [
+    async ({ browserName: _any }, provide) => {
+      const services = emulatedServices(PROJECT_ID);
+      await provide(services);
+      await services.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  world: async ({ services, start }, provide) =>
+    provide(await freshWorld(services, Date.parse(start))),
+
+  /** The app. `check` inspects the screen, as the journey's end does too. */
+  async phone({ page, world, baseURL, textSize }, provide, { project }) {
+    const errors = [];
+    page.context().on('weberror', error => errors.push(String(error.error().stack)));
+    page.context().on('console', message => {
+      if (message.type() === 'error' && !isNetworkLog(message, baseURL))
+        errors.push(message.text());
+    });
+    await page.addInitScript(
+      display => {
+        localStorage['coppice.state'] ??= JSON.stringify({ format: 1, state: { display } });
+      },
+      { textSize, reduceMotion: false },
+    );
+
+    await provide({
+      ...phoneOn(page, world),
+      check: name => inspect(page, `${name}.${project.name}`),
+    });
+    await inspect(page);
+    expect(errors, 'console errors').toEqual([]);
+  },
+
+  /** The back-office panel, in a tab beside the phone. */
+  async office({ context, world: _emptiedFirst }, provide) {
+    const office = await context.newPage();
+    await office.setViewportSize({ width: 1000, height: 900 });
+    await office.goto('/?office');
+    await provide(office);
+  },
+});

@@ -1,0 +1,68 @@
+import { expect } from '@playwright/test';
+import { PASSWORD } from '../../../dev/logins';
+import { conditionKey } from '../../../dev/preview/phone/conditions';
+import { REGION } from '../../../domain/contract/define';
+
+/** A URL pattern for `page.route` that matches one call, or all of them. */
+export const callUrl = (name = '*') => `**/${REGION}/${name}`;
+
+/** The app as a customer handles it. Names match exactly unless they are patterns. */
+export function phoneOn(page, world) {
+  const named = role => name => page.getByRole(role, { name, exact: true });
+  const calls = [];
+  const system = [];
+  page.on('request', request => {
+    const [, name] = request.url().split(`/${REGION}/`);
+    if (name && request.method() === 'POST') calls.push(name);
+  });
+  page.on('console', message => {
+    const [, words] = message.text().split('[phone] ');
+    if (words) system.push(words);
+  });
+
+  const phone = {
+    page,
+    /** The names of the calls made so far. */
+    calls,
+    /** "Title: body" for each notification, and each call or map handed to the phone's system. */
+    system,
+    button: named('button'),
+    heading: named('heading'),
+    field: named('textbox'),
+    radio: named('radio'),
+    text: text => page.getByText(text, { exact: true }).filter({ visible: true }).first(),
+    tap: name => phone.button(name).first().click(),
+    tab: name => page.getByRole('tab', { name }).click(),
+    fill: (label, value) => phone.field(label).fill(value),
+    setOffline: offline => page.context().setOffline(offline),
+
+    async shows(...texts) {
+      for (const text of texts) await expect(phone.text(text)).toBeVisible();
+    },
+
+    /** Sets how the pretend camera, uploads, biometrics or notifications behave. */
+    set: (condition, value) =>
+      page.evaluate(([key, to]) => localStorage.setItem(key, to), [conditionKey(condition), value]),
+
+    async enterPassword({ email }, password = PASSWORD) {
+      await phone.fill('E-mail address', email);
+      await phone.fill('Password', password);
+      await phone.tap('Sign in');
+    },
+
+    async enterCode({ mobile }, confirmLabel = 'Confirm') {
+      await phone.field('6-digit code').waitFor();
+      await phone.fill('6-digit code', (await world.textsTo(mobile))[0].slice(0, 6));
+      await phone.tap(confirmLabel);
+    },
+
+    async signIn(customer) {
+      if (page.url() === 'about:blank') await page.goto('/');
+      await phone.tap('Sign in');
+      await phone.enterPassword(customer);
+      await phone.enterCode(customer);
+      await phone.text(/^Good (morning|afternoon|evening)/).waitFor();
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,86 @@
+// These walk the contract, so a new call is covered as soon as it is declared.
+import { SCRIPT_SESSION } from '../../dev/seed/actor';
+import { CALL_NAMES, contract } from '../../domain/contract';
+import { IDLE_LOCK } from '../../domain/signIn/policy';
+import { serve } from '../../functions/src/serve';
+import { startSession } from '../../functions/src/signIn/sessions';
+import { addCustomer } from '../support/customers';
+import {
+  byPassword,
+  everyDocument,
+  inSession,
+  openTestBank,
+  outcomeOf,
+  VISITOR,
+} from '../support/testBank';
+
+const NO_SESSION = {
+  'no token': 'signed_out',
+  visitor: 'signed_out',
+  password: 'signed_out',
+  revoked: 'session_ended',
+  borrowed: 'session_ended',
+};
+
+/** For each level, who is turned away and with what. */
+const REFUSED = {
+  visitor: { 'no token': 'signed_out' },
+  password: {
+    'no token': 'signed_out',
+    visitor: 'signed_out',
+    revoked: 'signed_out',
+    stranger: 'not_allowed',
+  },
+  locked: NO_SESSION,
+  customer: { ...NO_SESSION, locked: 'session_locked' },
+  agent: {
+    ...NO_SESSION,
+    locked: 'session_locked',
+    'locked agent': 'session_locked',
+    customer: 'not_allowed',
+  },
+};
+
+const MALFORMED = [undefined, null, 7, 'text', true, [1], { unheardOf: 1 }];
+
+let bank, callers, before;
+
+beforeAll(async () => {
+  bank = await openTestBank();
+  const customer = await addCustomer(bank, { pence: 10_000 });
+  const idle = await startSession(bank, customer.userId, 'Phone');
+  callers = {
+    'no token': null,
+    visitor: VISITOR,
+    stranger: byPassword({ userId: 'stranger' }),
+    password: byPassword(customer),
+    revoked: inSession({ ...customer, sessionId: 'gone' }),
+    borrowed: inSession({ ...bank.agent, sessionId: idle.sessionId }),
+    locked: inSession(idle),
+    'locked agent': inSession(await startSession(bank, bank.agent.userId, 'Desk')),
+    customer: inSession({ ...customer, sessionId: SCRIPT_SESSION }),
+    agent: inSession({ ...bank.agent, sessionId: SCRIPT_SESSION }),
+  };
+  bank.securityClock.advance(IDLE_LOCK);
+  before = await everyDocument(bank);
+  expect(before).toHaveProperty([`users/${customer.userId}/live/changes`]);
+});
+
+describe.each(CALL_NAMES)('%s', name => {
+  const { access } = contract[name];
+
+  test(`refuses everyone below ${access}, and malformed input, and changes nothing`, async () => {
+    const outcomes = {};
+    for (const who of Object.keys(REFUSED[access]))
+      outcomes[who] = await outcomeOf(serve(bank, name, callers[who], {}));
+    expect(outcomes).toEqual(REFUSED[access]);
+
+    for (const input of MALFORMED) {
+      await expect(serve(bank, name, callers[access], input)).rejects.toMatchObject({
+        code: 'invalid_input',
+        message: expect.stringMatching(/^[A-Z].{8,}/),
+      });
+    }
+    expect(await everyDocument(bank)).toEqual(before);
+  });
+});

@@ -1,0 +1,81 @@
+import { randomUUID } from 'node:crypto';
+import { emulatedServices } from '../../dev/functions/emulatedServices';
+import { openForBusiness } from '../../dev/seed/areas';
+import { accounts } from '../../functions/src/accounts/records';
+import { readMany, readOne } from '../../functions/src/core/documents';
+import { transactionsOf } from '../../functions/src/ledger/records';
+
+const opened = [];
+
+afterAll(async () => {
+  for (const bank of opened.splice(0)) {
+    await bank.wipe();
+    await bank.close();
+  }
+});
+
+function stoppedClock(iso) {
+  let time = Date.parse(iso);
+  return {
+    now: () => time,
+    set: to => (time = Date.parse(to)),
+    advance: ms => (time += ms),
+  };
+}
+
+/**
+ * A bank in an emulator project of its own, with its reference data published by `bank.agent`.
+ * Both clocks stand still until they are set, and texts collect in `bank.texts`.
+ */
+export async function openTestBank(iso = '2026-01-15T10:00Z') {
+  const texts = [];
+  const bank = {
+    ...emulatedServices(`demo-${randomUUID().slice(0, 8)}`),
+    clock: stoppedClock(iso),
+    securityClock: stoppedClock(iso),
+    texts,
+    sms: { send: async text => void texts.push(text) },
+  };
+  opened.push(bank);
+  return Object.assign(bank, { agent: await openForBusiness(bank) });
+}
+
+export const VISITOR = { uid: 'visitor', provider: 'anonymous', sessionId: null };
+export const byPassword = ({ userId }) => ({ uid: userId, provider: 'password', sessionId: null });
+export const inSession = ({ userId, sessionId }) => ({
+  uid: userId,
+  provider: 'custom',
+  sessionId,
+});
+
+export const lastCode = bank => bank.texts.at(-1).body.slice(0, 6);
+
+export const accountOf = (bank, { accountId }) => readOne(accounts(bank).doc(accountId));
+
+/** Oldest first. */
+export const ledgerOf = (bank, { accountId }) =>
+  readMany(transactionsOf(bank, accountId).orderBy('postedAt'));
+
+/** The code of the refusal that a call ends in, or "answered". Any other failure is thrown. */
+export const outcomeOf = call =>
+  call.then(
+    () => 'answered',
+    error => (error.name === 'Refusal' ? error.code : Promise.reject(error)),
+  );
+
+/** Every document in the project, by path. */
+export async function everyDocument({ projectId }) {
+  const root = `projects/${projectId}/databases/(default)/documents`;
+  const response = await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}:runQuery`,
+    {
+      method: 'POST',
+      headers: { authorization: 'Bearer owner' },
+      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
+    },
+  );
+  const documents = (await response.json()).flatMap(({ document }) => document ?? []);
+  return Object.fromEntries(
+    documents.map(({ name, fields }) => [name.slice(root.length + 1), fields]),
+  );
+}
