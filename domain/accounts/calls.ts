@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
-import { nothing, pence } from '../contract/fields';
+import { count, nothing, pence } from '../contract/fields';
 import { nextFeeSchema } from '../fees/nextFee';
 import { transactionSchema } from '../transactions/model';
 import { accountSchema } from './model';
@@ -8,6 +8,7 @@ import { accountSchema } from './model';
 const homeSchema = v.object({
   firstName: v.string(),
   businessName: v.nullable(v.string()),
+  unread: v.object({ notices: count, replies: count }),
   current: v.nullable(
     v.object({
       account: accountSchema,
@@ -24,7 +25,7 @@ export type CurrentAccount = NonNullable<Home['current']>;
 export const accountCalls = defineCalls({
   getHome: {
     access: 'customer',
-    watches: ['account', 'profile'],
+    watches: ['account', 'notices', 'profile', 'support'],
     input: nothing,
     output: homeSchema,
   },

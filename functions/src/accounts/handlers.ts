@@ -7,7 +7,7 @@ import { readAll, readMany } from '../core/documents';
 import type { Handlers } from '../core/handler';
 import { priceVersions } from '../fees/priceList';
 import { transactionsOf } from '../ledger/records';
-import { businesses } from '../people/records';
+import { businesses, unreadOf } from '../people/records';
 import { accounts, usageOn } from './records';
 
 const RECENT_TRANSACTIONS = 5;
@@ -16,12 +16,13 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
   async getHome(bank, { user }) {
     const accountId = user.accountIds.current;
     const date = today(bank);
-    const [{ business, account, usage, prices }, recent] = await Promise.all([
+    const [{ business, account, usage, prices, unread }, recent] = await Promise.all([
       readAll(bank.db, {
         business: user.businessId ? businesses(bank).doc(user.businessId) : null,
         account: accountId ? accounts(bank).doc(accountId) : null,
         usage: accountId ? usageOn(bank, accountId, date) : null,
         prices: priceVersions(bank),
+        unread: unreadOf(bank, user.id),
       }),
       accountId
         ? readMany(
@@ -34,6 +35,7 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
     return {
       firstName: firstNameOf(user.fullName),
       businessName: business?.name ?? null,
+      unread: { notices: 0, replies: 0, ...unread },
       current: account
         ? {
             account,

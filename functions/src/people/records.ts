@@ -2,7 +2,7 @@ import type { BusinessType, Residence } from '../../../domain/people/fields';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { collectionAt } from '../core/documents';
+import { collectionAt, documentAt } from '../core/documents';
 
 /** A password alone can edit the Auth user, so all that the bank trusts is kept here instead. */
 export interface UserRecord {
@@ -43,3 +43,7 @@ export interface StaffRecord {
 export const users = (bank: Bank) => collectionAt<UserRecord>(bank, 'users');
 export const businesses = (bank: Bank) => collectionAt<BusinessRecord>(bank, 'businesses');
 export const staff = (bank: Bank) => collectionAt<StaffRecord>(bank, 'staff');
+
+/** The numbers on Home's bell and on Help. Write it with a merge: each has its own keeper. */
+export const unreadOf = (bank: Bank, userId: string) =>
+  documentAt<{ notices?: number; replies?: number }>(bank, `users/${userId}/counts/unread`);

@@ -2,6 +2,7 @@
 export const homeWith = (balancePence = 10_000) => ({
   firstName: 'Nia',
   businessName: 'Harbour Joinery Ltd',
+  unread: { notices: 0, replies: 0 },
   current: {
     account: {
       id: 'current',
