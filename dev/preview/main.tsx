@@ -1,3 +1,4 @@
+import './preview.css';
 import { browserLocalPersistence } from 'firebase/auth';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
@@ -8,7 +9,6 @@ import { LOOPBACK } from '../emulators/address';
 import { Office } from './office/Office';
 import { browserDevice } from './phone/device';
 import { browserMedia } from './phone/media';
-import './preview.css';
 
 const DESK_WIDTH = 900;
 

@@ -1,10 +1,12 @@
 import type { Bank } from '../../functions/src/core/bank';
 import { AGENT } from '../logins';
 import type { AreaSeed } from './areaSeed';
+import { branchSeed } from './branches';
 import { feeSeed } from './fees';
 import { addAgent } from './people';
+import { supportSeed } from './support';
 
-export const AREA_SEEDS: AreaSeed[] = [feeSeed];
+export const AREA_SEEDS: AreaSeed[] = [feeSeed, supportSeed, branchSeed];
 
 /** Makes the first agent, and has them publish the reference data. */
 export async function openForBusiness(bank: Bank) {

@@ -1,15 +1,21 @@
 import type * as v from 'valibot';
 import { accountCalls } from '../accounts/calls';
+import { branchCalls } from '../branches/calls';
 import { feeCalls } from '../fees/calls';
+import { noticeCalls } from '../notices/calls';
 import { signInCalls } from '../signIn/calls';
-import { transactionCalls } from '../transactions/calls';
+import { supportCalls } from '../support/calls';
 import type { Instant } from '../time/clock';
+import { transactionCalls } from '../transactions/calls';
 import type { CallDefinition } from './define';
 
 /** Every callable. The server builds its functions from this, and the app its client. */
 export const contract = {
   ...accountCalls,
   ...feeCalls,
+  ...noticeCalls,
+  ...supportCalls,
+  ...branchCalls,
   ...signInCalls,
   ...transactionCalls,
 };

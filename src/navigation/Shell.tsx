@@ -1,15 +1,19 @@
 import { StatusBar, View } from 'react-native';
+import { IdleWarning } from '../components/signIn/IdleWarning';
 import { useIdleLock } from '../hooks/useIdleLock';
 import { useLiveData } from '../hooks/useLiveData';
+import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
 import { useNoteActivity } from '../hooks/useRuntime';
-import { RootNavigator } from './RootNavigator';
+import { useSupportInBackground } from '../hooks/useSupportInBackground';
 import { useTheme } from '../theme';
-import { IdleWarning } from '../components/signIn/IdleWarning';
+import { RootNavigator } from './RootNavigator';
 
 /** Work that goes on whichever screen is showing. It draws nothing, so its updates cost little. */
 function Background() {
   useIdleLock();
   useLiveData();
+  useNoticeAlerts();
+  useSupportInBackground();
   return null;
 }
 

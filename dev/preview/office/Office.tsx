@@ -1,12 +1,18 @@
+import './office.css';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { formatMoment } from '../../../domain/time/format';
 import { BankDesk } from './desks/BankDesk';
+import { BranchDesk } from './desks/BranchDesk';
+import { FeeDesk } from './desks/FeeDesk';
+import { SupportDesk } from './desks/SupportDesk';
 import { useOverview } from './server';
-import './office.css';
 
 const DESKS = {
   Bank: BankDesk,
+  Fees: FeeDesk,
+  Support: SupportDesk,
+  Branches: BranchDesk,
 };
 
 const queries = new QueryClient({

@@ -1,4 +1,4 @@
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { PROJECT_ID } from '../../../dev/emulators/address';
 import { emulatedServices } from '../../../dev/functions/emulatedServices';
 import { inspect } from './inspect';

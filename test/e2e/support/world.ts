@@ -1,5 +1,5 @@
-import { clocksAhead, writeOffsets } from '../../../dev/functions/movableClock';
 import { controls } from '../../../dev/functions/controls';
+import { clocksAhead, writeOffsets } from '../../../dev/functions/movableClock';
 import { latestTexts } from '../../../dev/functions/smsInbox';
 import { openForBusiness } from '../../../dev/seed/areas';
 import { addCustomer } from '../../support/customers';

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routeTable';
+
+export type BranchParams = {
+  BranchFinder: undefined;
+};
+
+export const branchRoutes = {} as RouteTable<BranchParams>;

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export type FeeParams = {
+  Fees: undefined;
+  PriceList: undefined;
+  Notices: undefined;
+};
+
+export const feeRoutes = {} as RouteTable<FeeParams>;

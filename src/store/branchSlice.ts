@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const branchSlice = createSlice({ name: 'branch', initialState: {}, reducers: {} });
