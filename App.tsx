@@ -10,15 +10,18 @@ import { ThemeProvider } from './src/theme';
 import type { Backend } from './src/types/backend';
 import type { Device } from './src/types/device';
 
+const UNREADABLE =
+  "Coppice couldn't read its saved data. Check that your phone has free space, then open it again.";
+
 export function App({ device, backend }: { device: Device; backend: Backend }) {
   const [runtime, setRuntime] = useState<Runtime>();
-  const [failed, setFailed] = useState(false);
+  const [problem, setProblem] = useState<string>();
 
   useEffect(() => {
-    startRuntime(device, backend).then(setRuntime, () => setFailed(true));
+    startRuntime(device, backend).then(setRuntime, () => setProblem(UNREADABLE));
   }, [device, backend]);
 
-  if (!runtime) return <Launch failed={failed} />;
+  if (!runtime) return <Launch problem={problem} />;
   return (
     <RuntimeContext value={runtime}>
       <Provider store={runtime.store}>
