@@ -1,12 +1,15 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Answer } from '../../domain/contract';
 
+/** The paged reads whose items are transactions. */
+const LISTS = ['listTransactions', 'listCharges'];
+
 /** The newest copy of a transaction that Home or a list holds, so its screen opens offline too. */
 export function listedTransaction(queries: QueryClient, id: string) {
   const home = queries.getQueryData<Answer<'getHome'>>(['getHome', {}]);
-  const pages = queries
-    .getQueriesData<InfiniteData<Answer<'listTransactions'>>>({ queryKey: ['listTransactions'] })
-    .flatMap(([, list]) => list?.pages ?? []);
+  const pages = LISTS.flatMap(name =>
+    queries.getQueriesData<InfiniteData<Answer<'listTransactions'>>>({ queryKey: [name] }),
+  ).flatMap(([, list]) => list?.pages ?? []);
   const recent = home?.current ? [{ items: home.current.recent, serverTime: home.serverTime }] : [];
 
   return [...recent, ...pages]
