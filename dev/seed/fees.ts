@@ -1,4 +1,4 @@
-import { priceListDoc } from '../../functions/src/fees/priceList';
+import { DAY } from '../../domain/time/clock';
 import type { AreaSeed } from './areaSeed';
 
 /** The international fees are samples. The rest are the product's launch terms. */
@@ -15,8 +15,15 @@ export const LAUNCH_PRICES = {
 const LAUNCH = '2024-01-01';
 
 export const feeSeed: AreaSeed = {
-  reference: bank =>
-    priceListDoc(bank).set({
-      versions: [{ ...LAUNCH_PRICES, effectiveFrom: LAUNCH, announcedOn: LAUNCH }],
-    }),
+  reference: (_bank, agent) =>
+    agent.call('publishPrices', { ...LAUNCH_PRICES, effectiveFrom: LAUNCH, reason: 'Launch' }),
+
+  async samples(bank, { agent, nia, priya, tom }) {
+    const through = bank.clock.now() - 14 * DAY;
+    for (const customer of [nia, priya, tom]) await customer.call('markNoticesRead', { through });
+
+    const { items } = await tom.call('listCharges', { accountId: tom.accountId });
+    const transactionId = items[1]?.id;
+    if (transactionId) await agent.call('refundFee', { transactionId, reason: 'Goodwill' });
+  },
 };

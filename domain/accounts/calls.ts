@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
-import { count, nothing, pence } from '../contract/fields';
-import { nextFeeSchema } from '../fees/nextFee';
+import { count, id, nothing, pence, reason } from '../contract/fields';
+import { feeOutlookSchema } from '../fees/outlook';
+import { comingNoticeSchema } from '../notices/model';
 import { transactionSchema } from '../transactions/model';
 import { accountSchema } from './model';
 
@@ -13,7 +14,8 @@ const homeSchema = v.object({
     v.object({
       account: accountSchema,
       allowanceLeftPence: pence,
-      nextFee: v.nullable(nextFeeSchema),
+      ...feeOutlookSchema.entries,
+      reminders: v.array(comingNoticeSchema),
       recent: v.array(transactionSchema),
     }),
   ),
@@ -22,6 +24,12 @@ const homeSchema = v.object({
 export type Home = v.InferOutput<typeof homeSchema>;
 export type CurrentAccount = NonNullable<Home['current']>;
 
+const statusChange = {
+  access: 'agent',
+  input: v.strictObject({ accountId: id, reason }),
+  output: nothing,
+} as const;
+
 export const accountCalls = defineCalls({
   getHome: {
     access: 'customer',
@@ -29,4 +37,7 @@ export const accountCalls = defineCalls({
     input: nothing,
     output: homeSchema,
   },
+  freezeAccount: statusChange,
+  unfreezeAccount: statusChange,
+  closeAccount: statusChange,
 });

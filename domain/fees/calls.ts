@@ -1,13 +1,55 @@
 import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
-import { nothing } from '../contract/fields';
-import { priceVersionSchema } from './prices';
+import { cursor, id, isoDate, nothing, pageOf, reason } from '../contract/fields';
+import { transactionSchema } from '../transactions/model';
+import { MOST_FEES_WAIVED } from './billing';
+import { pricesSchema, priceVersionSchema } from './prices';
+
+const feeCount = v.pipe(
+  v.number(),
+  v.check(
+    count => Number.isInteger(count) && count >= 1 && count <= MOST_FEES_WAIVED,
+    `Waive from 1 to ${MOST_FEES_WAIVED} fees`,
+  ),
+);
+
+const chargeList = {
+  watches: ['account'],
+  input: v.strictObject({ accountId: id, cursor }),
+  output: pageOf(transactionSchema),
+} as const;
 
 export const feeCalls = defineCalls({
   getPriceList: {
     access: 'visitor',
-    watches: [],
+    // A new version reaches each customer as a notice.
+    watches: ['notices'],
     input: nothing,
     output: v.object({ versions: v.array(priceVersionSchema) }),
+  },
+  listCharges: { access: 'customer', ...chargeList },
+  getRefund: {
+    access: 'customer',
+    watches: ['account'],
+    input: v.strictObject({ transactionId: id }),
+    output: v.object({ refund: v.nullable(transactionSchema) }),
+  },
+
+  listCustomerCharges: { access: 'agent', ...chargeList },
+  publishPrices: {
+    access: 'agent',
+    input: v.strictObject({ ...pricesSchema.entries, effectiveFrom: isoDate, reason }),
+    output: priceVersionSchema,
+  },
+  refundFee: {
+    access: 'agent',
+    input: v.strictObject({ transactionId: id, reason }),
+    output: transactionSchema,
+  },
+  waiveFees: {
+    access: 'agent',
+    /** `count` starts at the next unsettled fee, waived or not, so a repeat waives no more. */
+    input: v.strictObject({ accountId: id, count: feeCount, reason }),
+    output: v.object({ waivedThrough: isoDate }),
   },
 });

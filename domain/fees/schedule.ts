@@ -20,3 +20,7 @@ export function feeDueDates(terms: FeeTerms, through: IsoDate): IsoDate[] {
     if (terms.feeFreeUntil === null || due > terms.feeFreeUntil) dates.push(due);
   }
 }
+
+/** The last free day, while `date` is in the free period. */
+export const freeUntilOn = (terms: FeeTerms, date: IsoDate): IsoDate | null =>
+  terms.feeFreeUntil !== null && date <= terms.feeFreeUntil ? terms.feeFreeUntil : null;

@@ -1,3 +1,19 @@
+import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
+import { cursor, instant, nothing, pageOf } from '../contract/fields';
+import { noticeSchema } from './model';
 
-export const noticeCalls = defineCalls({});
+export const noticeCalls = defineCalls({
+  listNotices: {
+    access: 'customer',
+    watches: ['notices'],
+    input: v.strictObject({ cursor }),
+    output: pageOf(noticeSchema),
+  },
+  markNoticesRead: {
+    access: 'customer',
+    /** `through` is the time of the newest notice seen, so one that has just come stays unread. */
+    input: v.strictObject({ through: instant }),
+    output: nothing,
+  },
+});

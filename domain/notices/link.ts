@@ -3,8 +3,8 @@ import { id } from '../contract/fields';
 
 /** What a notice or a notification opens. */
 export const linkSchema = v.variant('to', [
-  v.object({ to: v.picklist(['notices', 'fees', 'prices', 'messages', 'savings', 'loan']) }),
-  v.object({ to: v.picklist(['transaction', 'payment', 'cheque', 'application']), id }),
+  v.object({ to: v.picklist(['notices', 'fees', 'prices', 'messages']) }),
+  v.object({ to: v.picklist(['transaction']), id }),
 ]);
 
 export type Link = v.InferOutput<typeof linkSchema>;

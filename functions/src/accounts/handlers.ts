@@ -1,16 +1,36 @@
 import type { accountCalls } from '../../../domain/accounts/calls';
-import { nextFee } from '../../../domain/fees/nextFee';
-import { pricesOn } from '../../../domain/fees/prices';
+import { feeOutlook } from '../../../domain/fees/outlook';
+import { pricesOn, type PriceVersion } from '../../../domain/fees/prices';
+import { datedReminders } from '../../../domain/fees/reminders';
 import { firstNameOf } from '../../../domain/text/words';
+import type { IsoDate } from '../../../domain/time/calendar';
 import { today } from '../core/bank';
 import { readAll, readMany } from '../core/documents';
 import type { Handlers } from '../core/handler';
 import { priceVersions } from '../fees/priceList';
 import { transactionsOf } from '../ledger/records';
 import { businesses, unreadOf } from '../people/records';
-import { accounts, usageOn } from './records';
+import { changeStatus } from './changeStatus';
+import { type AccountRecord, accounts, type DayUsage, usageOn } from './records';
 
 const RECENT_TRANSACTIONS = 5;
+
+function standingOf(
+  account: AccountRecord,
+  usage: DayUsage | undefined,
+  prices: PriceVersion[],
+  date: IsoDate,
+) {
+  const { monthlyFeePence, dailyPaymentLimitPence } = pricesOn(prices, date);
+  return {
+    account: { ...account, monthlyFeePence },
+    allowanceLeftPence: Math.max(0, dailyPaymentLimitPence - (usage?.paidPence ?? 0)),
+    reminders: datedReminders(account, prices, date).filter(
+      ({ id }) => !account.reminded.includes(id),
+    ),
+    ...feeOutlook(account, prices, date),
+  };
+}
 
 export const accountHandlers: Handlers<typeof accountCalls> = {
   async getHome(bank, { user }) {
@@ -30,23 +50,16 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
           )
         : [],
     ]);
-    const paidPence = usage?.paidPence ?? 0;
 
     return {
       firstName: firstNameOf(user.fullName),
       businessName: business?.name ?? null,
       unread: { notices: 0, replies: 0, ...unread },
-      current: account
-        ? {
-            account,
-            recent,
-            nextFee: nextFee(account, prices),
-            allowanceLeftPence: Math.max(
-              0,
-              pricesOn(prices, date).dailyPaymentLimitPence - paidPence,
-            ),
-          }
-        : null,
+      current: account ? { recent, ...standingOf(account, usage, prices, date) } : null,
     };
   },
+
+  freezeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'frozen'),
+  unfreezeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'active'),
+  closeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'closed'),
 };

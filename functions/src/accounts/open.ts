@@ -1,8 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { type Account, SORT_CODE } from '../../../domain/accounts/model';
 import { notFound, Refusal } from '../../../domain/contract/refusal';
-import { openingFeeState } from '../../../domain/fees/nextFee';
+import { feePeriodAfter } from '../../../domain/fees/periods';
 import { pricesOn } from '../../../domain/fees/prices';
+import { reminderPlan } from '../../../domain/fees/reminders';
 import { feeFreeUntil } from '../../../domain/fees/schedule';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
@@ -47,16 +48,22 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     sortCode: SORT_CODE,
     accountNumber: await unusedNumber(tx, bank),
     status: 'active',
+    statusChanges: [],
     balancePence: 0,
     availablePence: 0,
     lastPostedAt: 0,
     postedCount: 0,
     pendingCount: 0,
     interestRateBps: opening.interestRateBps ?? null,
-    monthlyFeePence: paysFee ? pricesOn(prices, openedAt).monthlyFeePence : 0,
     ...terms,
-    ...openingFeeState(terms, paysFee),
+    nextFeeOn: paysFee ? feePeriodAfter(terms, openedAt).to : null,
+    waivedThrough: null,
+    hasPaidFee: false,
+    reviewOn: null,
+    reminded: [],
+    priceEdition: paysFee ? pricesOn(prices, openedAt).edition : null,
   };
+  account.reviewOn = reminderPlan(account, prices, openedAt).reviewOn;
   tx.create(accounts(bank).doc(account.id), account);
   tx.create(accountNumbers(bank).doc(account.accountNumber), { accountId: account.id });
   tx.update(userRef, { accountIds: { ...user.accountIds, [kind]: account.id } });

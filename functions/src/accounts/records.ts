@@ -1,18 +1,25 @@
 import type { Account } from '../../../domain/accounts/model';
 import { notFound } from '../../../domain/contract/refusal';
-import type { FeeState } from '../../../domain/fees/nextFee';
+import type { FeeAccount } from '../../../domain/fees/billing';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { collectionAt, documentAt } from '../core/documents';
 import type { UserRecord } from '../people/records';
 
-export interface AccountRecord extends Account, FeeState {
+/** `monthlyFeePence` is not stored: it is read from the price in force, so it is never stale. */
+export interface AccountRecord extends Omit<Account, 'monthlyFeePence'>, FeeAccount {
   ownerUserId: string;
   /** The ledger keeps these three, as it does the balances. */
   lastPostedAt: Instant;
   postedCount: number;
   pendingCount: number;
+  /** The next day on which the fee job has anything to do here, or null if it never will. */
+  reviewOn: IsoDate | null;
+  /** The ids of the latest reminders sent. */
+  reminded: string[];
+  /** The last edition of the price list that the holder was told of, or null if none applies. */
+  priceEdition: number | null;
 }
 
 /** How much of its daily limits an account has used on one UK day. */

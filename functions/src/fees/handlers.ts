@@ -1,13 +1,54 @@
+import type { Input } from '../../../domain/contract';
 import type { feeCalls } from '../../../domain/fees/calls';
-import { pricesOn } from '../../../domain/fees/prices';
-import { today } from '../core/bank';
-import { readAll } from '../core/documents';
+import { pricesFrom } from '../../../domain/fees/prices';
+import { withVersion } from '../../../domain/fees/publishing';
+import { accountIdOf, postingId } from '../../../domain/transactions/model';
+import { requireOwnAccount } from '../accounts/records';
+import { type Bank, today } from '../core/bank';
+import { readAll, readOne } from '../core/documents';
 import type { Handlers } from '../core/handler';
-import { priceVersions } from './priceList';
+import { readPage } from '../core/paging';
+import { transact } from '../core/transact';
+import { transactionsOf } from '../ledger/records';
+import { priceListDoc, priceVersions } from './priceList';
+import { readCharge, refundFee, refundKeyOf } from './refund';
+import { waiveFees } from './waive';
+
+const readCharges = (bank: Bank, { accountId, cursor }: Input<'listCharges'>) =>
+  readPage(transactionsOf(bank, accountId).where('leg', 'in', ['charge', 'reversal']), {
+    by: 'postedAt',
+    cursor,
+  });
 
 export const feeHandlers: Handlers<typeof feeCalls> = {
   async getPriceList(bank) {
     const { versions } = await readAll(bank.db, { versions: priceVersions(bank) });
-    return { versions: versions.slice(versions.indexOf(pricesOn(versions, today(bank)))) };
+    return { versions: pricesFrom(versions, today(bank)) };
   },
+
+  async listCharges(bank, { user }, input) {
+    requireOwnAccount(user, input.accountId);
+    return readCharges(bank, input);
+  },
+
+  async getRefund(bank, { user }, { transactionId }) {
+    const accountId = accountIdOf(transactionId);
+    requireOwnAccount(user, accountId, 'fee');
+    const refundId = postingId(accountId, refundKeyOf(await readCharge(bank, transactionId)));
+    return { refund: (await readOne(transactionsOf(bank, accountId).doc(refundId))) ?? null };
+  },
+
+  listCustomerCharges: (bank, _agent, input) => readCharges(bank, input),
+
+  publishPrices: (bank, _agent, { reason, ...prices }) =>
+    transact(bank, async tx => {
+      const { versions } = await readAll(tx, { versions: priceVersions(bank) });
+      const version = { ...prices, announcedOn: today(bank) };
+      tx.set(priceListDoc(bank), { versions: withVersion(versions, version) });
+      return version;
+    }),
+
+  refundFee: (bank, _agent, { transactionId }) => refundFee(bank, transactionId),
+
+  waiveFees: (bank, _agent, { accountId, count }) => waiveFees(bank, accountId, count),
 };

@@ -1,12 +1,12 @@
-import type { PriceVersion } from '../../../domain/fees/prices';
+import type { PriceEdition } from '../../../domain/fees/publishing';
 import type { Bank } from '../core/bank';
 import { documentAt, type Gathered } from '../core/documents';
 
 export const priceListDoc = (bank: Bank) =>
-  documentAt<{ versions: PriceVersion[] }>(bank, 'reference/prices');
+  documentAt<{ versions: PriceEdition[] }>(bank, 'reference/prices');
 
 /** For `readAll`: every published version, in date order. */
-export function priceVersions(bank: Bank): Gathered<PriceVersion[]> {
+export function priceVersions(bank: Bank): Gathered<PriceEdition[]> {
   const ref = priceListDoc(bank);
   return { refs: [ref], build: dataAt => dataAt(ref)?.versions ?? [] };
 }

@@ -20,6 +20,10 @@ export const homeWith = (balancePence = 10_000) => ({
     },
     allowanceLeftPence: 2_500_000,
     nextFee: { dueOn: '2026-04-01', amountPence: 650 },
+    comingFees: [{ from: '2026-03-02', to: '2026-04-01', amountPence: 650, excuse: null }],
+    nextYearPence: 6500,
+    savedPence: 6500,
+    reminders: [],
     recent: [],
   },
 });

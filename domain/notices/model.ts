@@ -1,0 +1,47 @@
+import * as v from 'valibot';
+import { id, instant, isoDate } from '../contract/fields';
+import type { Preferences } from '../people/preferences';
+import type { IsoDate } from '../time/calendar';
+import type { Instant } from '../time/clock';
+import { ukInstant } from '../time/ukTime';
+import { linkSchema } from './link';
+
+const contentSchema = v.object({
+  /** The same cause always gives the same id. It need only be unique for one customer. */
+  id,
+  topic: v.picklist(['account', 'applications', 'fees', 'payments', 'prices']),
+  title: v.string(),
+  body: v.string(),
+  link: v.optional(linkSchema),
+});
+
+export const noticeSchema = v.object({
+  ...contentSchema.entries,
+  raisedAt: instant,
+  unread: v.boolean(),
+});
+
+/** A notice that is known ahead, so that a phone can show it while the app is closed. */
+export const comingNoticeSchema = v.object({ ...contentSchema.entries, on: isoDate });
+
+export type NoticeContent = v.InferOutput<typeof contentSchema>;
+export type Notice = v.InferOutput<typeof noticeSchema>;
+export type ComingNotice = v.InferOutput<typeof comingNoticeSchema>;
+export type Topic = Notice['topic'];
+
+const SWITCHES: Record<Topic, keyof Preferences | null> = {
+  account: null,
+  applications: 'notifyApplications',
+  fees: 'notifyFees',
+  payments: 'notifyPayments',
+  prices: null,
+};
+
+/** Whether a notice should also be a notification. It reaches the inbox either way. */
+export function isWanted({ topic }: NoticeContent, preferences: Preferences): boolean {
+  const name = SWITCHES[topic];
+  return name === null || preferences[name];
+}
+
+/** When a day's texts and reminders start, so that work done at midnight wakes nobody. */
+export const morningOf = (date: IsoDate): Instant => ukInstant(date, 8 * 60);

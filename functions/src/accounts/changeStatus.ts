@@ -1,0 +1,55 @@
+import { type AccountStatus, STATUS_WORDS } from '../../../domain/accounts/status';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { isPayable, unsettledFees } from '../../../domain/fees/billing';
+import type { PriceVersion } from '../../../domain/fees/prices';
+import { formatPence } from '../../../domain/money/format';
+import type { IsoDate } from '../../../domain/time/calendar';
+import { type Bank, today } from '../core/bank';
+import { readAll } from '../core/documents';
+import { transact } from '../core/transact';
+import { priceVersions } from '../fees/priceList';
+import { saveAndRemind } from '../fees/remind';
+import { raiseNotice } from '../notices/raise';
+import { type AccountRecord, accounts } from './records';
+
+function checkCanClose(account: AccountRecord, prices: PriceVersion[], date: IsoDate): void {
+  const refusal = (why: string) =>
+    new Refusal('against_rules', `That account can't close yet: ${why}.`);
+  if (account.balancePence !== 0)
+    throw refusal(`its balance is ${formatPence(account.balancePence)}`);
+  if (account.pendingCount > 0) throw refusal('a transaction is pending');
+  if (unsettledFees(account, prices, date).some(isPayable)) {
+    throw refusal('a fee is due and has not been taken or waived');
+  }
+}
+
+export const changeStatus = (bank: Bank, accountId: string, status: AccountStatus) =>
+  transact(bank, async tx => {
+    const date = today(bank);
+    const { account, prices } = await readAll(tx, {
+      account: accounts(bank).doc(accountId),
+      prices: priceVersions(bank),
+    });
+    if (!account) throw notFound('account');
+    if (account.status === 'closed')
+      throw new Refusal('account_inactive', 'That account is closed.');
+    if (account.status === status)
+      throw new Refusal('conflict', `That account is already ${status}.`);
+    if (status === 'closed') checkCanClose(account, prices, date);
+
+    const change = {
+      status,
+      statusChanges: [...account.statusChanges, { status, on: date }],
+      ...(status === 'closed' && { nextFeeOn: null, priceEdition: null }),
+    };
+    const { state, meaning } = STATUS_WORDS[status];
+    raiseNotice(tx, bank, account.ownerUserId, {
+      id: `status_${account.id}_${change.statusChanges.length}`,
+      topic: 'account',
+      title: `Your ${account.kind} account is ${state}`,
+      body: meaning,
+      link: status === 'frozen' ? { to: 'messages' } : undefined,
+    });
+    saveAndRemind(tx, bank, { account, prices, date, change });
+    return {};
+  });
