@@ -41,7 +41,12 @@ interface ReadOptions {
   transient?: boolean;
 }
 
-function useReadSetUp(name: ReadName, input: unknown, { enabled = true, transient }: ReadOptions) {
+/** What every read shares: its key, when it may run, its error and its retry. */
+export function useReadSetUp(
+  name: ReadName,
+  input: unknown,
+  { enabled = true, transient }: ReadOptions,
+) {
   const { call, queries } = useRuntime();
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const queryKey: QueryKey = [name, input];
