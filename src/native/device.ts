@@ -1,0 +1,33 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import upperFirst from 'lodash-es/upperFirst';
+import { Platform } from 'react-native';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
+import type { Device } from '../types/device';
+import { biometrics } from './biometrics';
+import { camera } from './camera';
+import { documents } from './documents';
+import { keyboard } from './keyboard';
+import { links } from './links';
+import { watchNetwork } from './network';
+import { notifications } from './notifications';
+import { newUuid } from './uuid';
+
+function modelName(): string {
+  if (Platform.OS === 'android')
+    return `${upperFirst(Platform.constants.Brand)} ${Platform.constants.Model}`;
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
+
+export const phoneDevice: Device = {
+  name: modelName(),
+  safeArea: initialWindowMetrics,
+  storage: createAsyncStorage('coppice'),
+  watchNetwork,
+  newUuid,
+  biometrics,
+  camera,
+  documents,
+  keyboard,
+  links,
+  notifications,
+};

@@ -1,0 +1,32 @@
+import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
+import { View } from 'react-native';
+import Pdf from 'react-native-pdf';
+import Share from 'react-native-share';
+import { colors } from '../theme';
+import type { Documents } from '../types/device';
+import { folderAt, uriOf } from './files';
+
+// On Android, the cache is the only private place from which react-native-share can share.
+const saved = folderAt(`${CachesDirectoryPath}/documents`);
+
+export const documents: Documents = {
+  async savePdf(fileName, base64) {
+    const path = await saved.pathFor(fileName);
+    await writeFile(path, base64, 'base64');
+    return uriOf(path);
+  },
+  async share(url, title) {
+    await Share.open({ url, title, type: 'application/pdf', failOnCancel: false });
+  },
+  clear: saved.remove,
+  Viewer: ({ uri, label, onError }) => (
+    <View role="document" aria-label={label} style={{ flex: 1 }}>
+      <Pdf
+        source={{ uri }}
+        trustAllCerts={false}
+        style={{ flex: 1, backgroundColor: colors.page }}
+        onError={onError}
+      />
+    </View>
+  ),
+};
