@@ -1,15 +1,14 @@
 source 'https://rubygems.org'
 
-# You may use http://rbenv.org/ or https://rvm.io/ to install and use this version
 ruby ">= 2.6.10"
 
-# Exclude problematic versions of cocoapods and activesupport that causes build failures.
+# The versions left out break React Native's iOS build.
 gem 'cocoapods', '>= 1.13', '!= 1.15.0', '!= 1.15.1'
 gem 'activesupport', '>= 6.1.7.5', '!= 7.1.0'
 gem 'xcodeproj', '< 1.26.0'
 gem 'concurrent-ruby', '< 1.3.4'
 
-# Ruby 3.4.0 has removed some libraries from the standard library.
+# CocoaPods needs these, which Ruby 3.4 no longer includes.
 gem 'bigdecimal'
 gem 'logger'
 gem 'benchmark'

@@ -1,0 +1,6 @@
+<!-- Written by `npm run artwork`. -->
+<resources>
+    <color name="card">#ffffff</color>
+    <color name="green">#1d7731</color>
+    <color name="raised">#111813</color>
+</resources>
