@@ -1,0 +1,3 @@
+import { statSync } from 'node:fs';
+
+export const megabytesOf = (file: string) => statSync(file).size / 1e6;
