@@ -1,27 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import type { CurrentAccount } from '../../../domain/accounts/calls';
+import { freeUntilOn } from '../../../domain/fees/schedule';
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';
 import { Row } from '../ui';
+import { nextFeeLine } from './feeWords';
 
-export function FeeStatusRow({ current: { account, nextFee } }: { current: CurrentAccount }) {
-  const today = useToday();
-  if (!nextFee) return null;
-  const { feeFreeUntil } = account;
-  const fee = `${formatPence(nextFee.amountPence)} fee on ${formatDate(nextFee.dueOn)}`;
-  return feeFreeUntil && today <= feeFreeUntil ? (
+export function FeeStatusRow({ current }: { current: CurrentAccount }) {
+  const navigation = useNavigation();
+  const { account } = current;
+  const freeUntil = freeUntilOn(account, useToday());
+  const row = { bare: true, onPress: () => navigation.navigate('Fees') };
+
+  if (account.status === 'closed') {
+    return <Row {...row} emblem={{ icon: 'event-busy', tone: 'grey' }} title="No more fees" />;
+  }
+  return freeUntil ? (
     <Row
-      bare
+      {...row}
       emblem={{ icon: 'event-available', tone: 'green' }}
-      title={`Fee-free until ${formatDate(feeFreeUntil)}`}
-      subtitle={`First ${fee}`}
+      title={`Fee-free until ${formatDate(freeUntil)}`}
+      subtitle={nextFeeLine('First', current)}
     />
   ) : (
     <Row
-      bare
+      {...row}
       emblem={{ icon: 'event-repeat', tone: 'blue' }}
       title={`${formatPence(account.monthlyFeePence)} monthly fee`}
-      subtitle={`Next ${fee}`}
+      subtitle={nextFeeLine('Next', current)}
     />
   );
 }

@@ -21,7 +21,9 @@ export function BalanceCard({ current }: { current: CurrentAccount }) {
       </View>
       <View style={tw`pb-3 border-b border-line`}>
         <Detail label="Available" value={formatPence(account.availablePence)} />
-        <Detail label="Left to pay today" value={formatPence(current.allowanceLeftPence)} />
+        {account.status === 'active' && (
+          <Detail label="Left to pay today" value={formatPence(current.allowanceLeftPence)} />
+        )}
       </View>
       <FeeStatusRow current={current} />
     </Card>

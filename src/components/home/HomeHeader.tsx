@@ -1,15 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { Home } from '../../../domain/accounts/calls';
 import { ukMinutes } from '../../../domain/time/ukTime';
 import { useNow } from '../../hooks/useBankTime';
 import { useTheme } from '../../theme';
-import { Text } from '../ui';
+import { IconButton, Text } from '../ui';
 import { Avatar } from './Avatar';
 
 const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
 
 export function HomeHeader({ home }: { home: Home }) {
   const { tw } = useTheme();
+  const navigation = useNavigation();
   const hour = ukMinutes(useNow()) / 60;
   const name = home.businessName ?? 'Coppice';
   return (
@@ -23,6 +25,13 @@ export function HomeHeader({ home }: { home: Home }) {
           {name}
         </Text>
       </View>
+      <IconButton
+        outlined
+        icon="notifications-none"
+        label="Notices"
+        unread={home.unread.notices}
+        onPress={() => navigation.navigate('Notices')}
+      />
     </View>
   );
 }

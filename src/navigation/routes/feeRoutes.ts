@@ -1,4 +1,7 @@
-import type { RouteTable } from '../routeTable';
+import { FeesScreen } from '../../screens/fees/FeesScreen';
+import { PriceListScreen } from '../../screens/fees/PriceListScreen';
+import { NoticesScreen } from '../../screens/notices/NoticesScreen';
+import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type FeeParams = {
   Fees: undefined;
@@ -6,4 +9,8 @@ export type FeeParams = {
   Notices: undefined;
 };
 
-export const feeRoutes = {} as RouteTable<FeeParams>;
+export const feeRoutes: RouteTable<FeeParams> = {
+  Fees: { screen: FeesScreen, when: ['signedIn'] },
+  PriceList: { screen: PriceListScreen, when: EVERYONE },
+  Notices: { screen: NoticesScreen, when: ['signedIn'] },
+};

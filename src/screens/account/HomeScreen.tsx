@@ -1,4 +1,6 @@
 import { Loaded, Screen } from '../../components/common';
+import { Shortfall } from '../../components/fees/Shortfall';
+import { AccountStatus } from '../../components/home/AccountStatus';
 import { BalanceCard } from '../../components/home/BalanceCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
@@ -13,7 +15,9 @@ export function HomeScreen() {
         {({ current }) =>
           current && (
             <>
+              <AccountStatus account={current.account} />
               <BalanceCard current={current} />
+              <Shortfall current={current} />
               <RecentTransactions transactions={current.recent} />
             </>
           )

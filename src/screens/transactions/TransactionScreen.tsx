@@ -1,7 +1,10 @@
 import { formatPence } from '../../../domain/money/format';
-import { formatMoment, formatPeriod } from '../../../domain/time/format';
+import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
+import { ukDate } from '../../../domain/time/ukTime';
 import type { Transaction } from '../../../domain/transactions/model';
 import { Loaded, Receipt, Screen } from '../../components/common';
+import { FeeExplanation } from '../../components/fees/FeeExplanation';
+import { AskAbout } from '../../components/support/AskAbout';
 import { transactionLook } from '../../components/transactions/transactionLook';
 import { DetailCard } from '../../components/ui';
 import { useTransaction } from '../../hooks/useTransactions';
@@ -22,14 +25,27 @@ function Particulars({ transaction }: { transaction: Transaction }) {
           'Balance after': balanceAfterPence !== null && formatPence(balanceAfterPence),
         }}
       />
+      <FeeExplanation transaction={transaction} />
     </>
   );
 }
 
+const AskAboutTransaction = ({ transaction }: { transaction: Transaction }) => (
+  <AskAbout
+    kind="transaction"
+    id={transaction.id}
+    title={transaction.counterparty}
+    subtitle={`${transactionLook(transaction).amount} · ${formatDate(ukDate(transaction.postedAt))}`}
+  />
+);
+
 export function TransactionScreen({ route }: ScreenProps<'Transaction'>) {
   const reading = useTransaction(route.params.transactionId);
   return (
-    <Screen title="Transaction">
+    <Screen
+      title="Transaction"
+      footer={reading.data && <AskAboutTransaction transaction={reading.data} />}
+    >
       <Loaded reading={reading} what="this transaction">
         {transaction => <Particulars transaction={transaction} />}
       </Loaded>

@@ -1,0 +1,33 @@
+import { priceChanges, type PriceVersion } from '../../../domain/fees/prices';
+import { formatDate } from '../../../domain/time/format';
+import { useToday } from '../../hooks/useBankTime';
+import { usePriceList } from '../../hooks/usePrices';
+import { Callout } from '../ui';
+
+function Announcement({ before, after }: { before: PriceVersion; after: PriceVersion }) {
+  const lines = priceChanges(before, after);
+  if (lines.length === 0) return null;
+  if (before.monthlyFeePence !== after.monthlyFeePence) {
+    lines.push('The new fee applies to months that start on or after that day.');
+  }
+  return (
+    <Callout
+      tone="violet"
+      icon="campaign"
+      title={`Changing on ${formatDate(after.effectiveFrom)}`}
+      text={lines.join('\n')}
+    />
+  );
+}
+
+/** Each change that has been announced and has not yet started. */
+export function AnnouncedPrices() {
+  const today = useToday();
+  const versions = usePriceList().data?.versions ?? [];
+  return versions.map((after, n) => {
+    const before = versions[n - 1];
+    return before && after.effectiveFrom > today ? (
+      <Announcement key={after.effectiveFrom} before={before} after={after} />
+    ) : null;
+  });
+}

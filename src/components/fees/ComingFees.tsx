@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+import type { CurrentAccount } from '../../../domain/accounts/calls';
+import { freeUntilOn } from '../../../domain/fees/schedule';
+import { formatPence } from '../../../domain/money/format';
+import { formatDate, formatDayAndMonth } from '../../../domain/time/format';
+import { useToday } from '../../hooks/useBankTime';
+import { useTheme } from '../../theme';
+import { Card, Detail, Row, Section } from '../ui';
+
+const EXCUSES = { waived: 'Waived', frozen: 'Free if frozen' };
+
+export function ComingFees({
+  current: { account, comingFees, nextYearPence },
+}: {
+  current: CurrentAccount;
+}) {
+  const { tw } = useTheme();
+  const freeUntil = freeUntilOn(account, useToday());
+  if (comingFees.length === 0) return null;
+  const steps = [
+    ...(freeUntil ? [{ title: formatDate(freeUntil), subtitle: 'Last fee-free day' }] : []),
+    ...comingFees.map(({ from, to, amountPence, excuse }) => ({
+      title: formatDate(to),
+      subtitle: `For ${formatDayAndMonth(from)} to ${formatDayAndMonth(to)}`,
+      figure: excuse ? EXCUSES[excuse] : formatPence(amountPence),
+    })),
+  ];
+
+  return (
+    <Section title="Coming up">
+      <Card classes="gap-3">
+        {steps.map((step, n) => (
+          <View key={step.title} accessible style={tw`flex-row items-center gap-3`}>
+            <View
+              style={tw`size-3 rounded-full ${n === 0 ? 'bg-green' : 'border-2 border-field'}`}
+            />
+            <View style={tw`flex-1`}>
+              <Row bare {...step} />
+            </View>
+          </View>
+        ))}
+        <View style={tw`pt-3 border-t border-line`}>
+          <Detail
+            label={
+              account.status === 'frozen' ? 'Next 12 months, if still frozen' : 'Next 12 months'
+            }
+            value={formatPence(nextYearPence)}
+          />
+        </View>
+      </Card>
+    </Section>
+  );
+}

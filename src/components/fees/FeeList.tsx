@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import type { CurrentAccount } from '../../../domain/accounts/calls';
+import { formatDate } from '../../../domain/time/format';
+import { ukDate } from '../../../domain/time/ukTime';
+import { useCharges } from '../../hooks/useFees';
+import type { Reading } from '../../hooks/useRead';
+import { PagedList, Placeholder } from '../common';
+import { TransactionRow } from '../transactions/TransactionRow';
+import { Row } from '../ui';
+import { AnnouncedPrices } from './AnnouncedPrices';
+import { ComingFees } from './ComingFees';
+import { FeeSummary } from './FeeSummary';
+import { Shortfall } from './Shortfall';
+
+/** The fees ahead, from Home's answer, above the charges and refunds so far. */
+export function FeeList({ current, home }: { current: CurrentAccount; home: Reading<unknown> }) {
+  const navigation = useNavigation();
+  const charges = useCharges(current.account.id);
+  return (
+    <PagedList
+      reading={{
+        ...charges,
+        error: charges.error ?? home.error,
+        updatedAt: charges.updatedAt ?? home.updatedAt,
+        async retry() {
+          await Promise.all([home.retry(), charges.retry()]);
+        },
+      }}
+      what="your past charges"
+      header={
+        <>
+          <FeeSummary current={current} />
+          <Shortfall current={current} />
+          <AnnouncedPrices />
+          <ComingFees current={current} />
+          <Row
+            emblem={{ icon: 'list-alt', tone: 'teal' }}
+            title="Price list"
+            subtitle="Every charge and limit"
+            onPress={() => navigation.navigate('PriceList')}
+          />
+        </>
+      }
+      headingOf={() => 'Charges and refunds'}
+      renderItem={item => (
+        <TransactionRow transaction={item} aside={formatDate(ukDate(item.postedAt))} />
+      )}
+      empty={
+        <Placeholder
+          icon="savings"
+          title="No charges yet"
+          text="Every fee and refund will be listed here."
+        />
+      }
+    />
+  );
+}

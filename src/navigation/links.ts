@@ -1,0 +1,20 @@
+import { CommonActions } from '@react-navigation/native';
+import type { Link } from '../../domain/notices/link';
+import type { RouteName } from '../types/navigation';
+import { navigationRef } from './navigationRef';
+import type { RouteParams } from './routes';
+
+type Target = { [Name in RouteName]: [Name, RouteParams[Name]] }[RouteName];
+
+const TARGETS: Record<Link['to'], (id: string) => Target> = {
+  fees: () => ['Fees', undefined],
+  messages: () => ['Messages', undefined],
+  notices: () => ['Notices', undefined],
+  prices: () => ['PriceList', undefined],
+  transaction: transactionId => ['Transaction', { transactionId }],
+};
+
+export function openLink(link: Link): void {
+  const [name, params] = TARGETS[link.to]('id' in link ? link.id : '');
+  navigationRef.dispatch(CommonActions.navigate(name, params));
+}

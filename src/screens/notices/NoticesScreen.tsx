@@ -1,0 +1,30 @@
+import { formatRecentDate } from '../../../domain/time/format';
+import { ukDate } from '../../../domain/time/ukTime';
+import { PagedList, Placeholder, Screen } from '../../components/common';
+import { NoticeRow } from '../../components/notices/NoticeRow';
+import { NotificationsOff } from '../../components/notices/NotificationsOff';
+import { useToday } from '../../hooks/useBankTime';
+import { useInbox } from '../../hooks/useNotices';
+
+export function NoticesScreen() {
+  const today = useToday();
+  const { reading, isNew } = useInbox();
+  return (
+    <Screen title="Notices" scrolls={false}>
+      <PagedList
+        reading={reading}
+        what="your notices"
+        header={<NotificationsOff />}
+        headingOf={({ raisedAt }) => formatRecentDate(ukDate(raisedAt), today)}
+        renderItem={notice => <NoticeRow notice={notice} isNew={isNew(notice)} />}
+        empty={
+          <Placeholder
+            icon="notifications-none"
+            title="No notices yet"
+            text="We'll tell you here before your first fee, and whenever a price changes."
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import noop from 'lodash-es/noop';
+import { type Area, changedAreas } from '../../domain/contract/changes';
+import type { Link } from '../../domain/notices/link';
+import { isWanted } from '../../domain/notices/model';
+import type { Instant } from '../../domain/time/clock';
+import { selectIsUnlocked } from '../store/sessionSlice';
+import type { LocalNotification, Unsubscribe } from '../types/device';
+import { lockIfIdle } from './idleService';
+import { notificationOf } from './reminderService';
+import type { Runtime } from './runtime';
+
+function linkTo(areas: Area[]): Link | null {
+  if (areas.includes('notices')) return { to: 'notices' };
+  return areas.includes('support') ? { to: 'messages' } : null;
+}
+
+/** Its id never varies, so a locked phone holds only one. */
+const withNoDetails = (areas: Area[]): LocalNotification => ({
+  id: 'whileLocked',
+  title: 'Coppice',
+  body: "There's something new. Unlock the app to see it.",
+  link: linkTo(areas),
+});
+
+async function showNotices({ call, device, store }: Runtime, since: Instant, shown: Set<string>) {
+  const { items } = await call('listNotices', {});
+  const state = store.getState();
+  if (!selectIsUnlocked(state)) return;
+  const hasShown = (id: string) =>
+    shown.has(id) || (state.notice.remindsAt[id] ?? Infinity) <= Date.now();
+  const fresh = items.filter(
+    ({ id, unread, raisedAt }) => unread && raisedAt >= since && !hasShown(id),
+  );
+
+  for (const { id } of fresh) shown.add(id);
+  for (const notice of fresh.reverse()) {
+    if (isWanted(notice, state.preferences))
+      await device.notifications.show(notificationOf(notice));
+  }
+}
+
+/** Turns the bank's changes into notifications, for as long as one customer is signed in. */
+export function alertOnChanges(runtime: Runtime): Unsubscribe {
+  const { device, store } = runtime;
+  const bankNow = () => Date.now() + store.getState().clock.offsetMs;
+  const shown = new Set<string>();
+  // Notices from before the app was opened or unlocked are left to Home's bell.
+  let since = bankNow();
+  let latest = store.getState().session.current;
+
+  return store.subscribe(() => {
+    const before = latest;
+    const after = (latest = store.getState().session.current);
+    if (!before || !after) return;
+    if (before.locked && !after.locked) since = bankNow();
+
+    const areas = changedAreas(before.changes, after.changes);
+    if (areas.length === 0) return;
+    if (!lockIfIdle(runtime)) device.notifications.show(withNoDetails(areas)).catch(noop);
+    else if (areas.includes('notices')) showNotices(runtime, since, shown).catch(noop);
+  });
+}

@@ -1,0 +1,40 @@
+import pickBy from 'lodash-es/pickBy';
+import { type ComingNotice, morningOf, type NoticeContent } from '../../domain/notices/model';
+import { noticeStateChanged } from '../store/noticeSlice';
+import type { LocalNotification } from '../types/device';
+import type { Runtime } from './runtime';
+
+export const notificationOf = ({ id, title, body, link }: NoticeContent): LocalNotification => ({
+  id,
+  title,
+  body,
+  link: link ?? { to: 'notices' },
+});
+
+/** Has the phone show these on their mornings, in place of any scheduled before. */
+export function scheduleReminders(
+  { device, store }: Runtime,
+  coming: ComingNotice[],
+  offsetMs: number,
+) {
+  const now = Date.now();
+  const reminders = coming
+    .map(notice => ({ ...notificationOf(notice), at: morningOf(notice.on) - offsetMs }))
+    .filter(({ at }) => at > now);
+  // Those that have shown are remembered, so that their notices don't show a second time.
+  const remindsAt = pickBy(store.getState().notice.remindsAt, at => at <= now);
+  for (const { id, at } of reminders) remindsAt[id] = at;
+  store.dispatch(noticeStateChanged({ remindsAt }));
+  return device.notifications.scheduleOnly(reminders);
+}
+
+export async function askToNotify({ device, store }: Runtime): Promise<boolean> {
+  const isAllowed = await device.notifications.requestPermission();
+  store.dispatch(noticeStateChanged({ hasAskedPermission: true }));
+  return isAllowed;
+}
+
+/** A phone that has had its answer won't ask again, which leaves its settings. */
+export async function turnOnNotifications(runtime: Runtime): Promise<void> {
+  if (!(await askToNotify(runtime))) await runtime.device.links.settings();
+}

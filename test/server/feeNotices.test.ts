@@ -1,0 +1,138 @@
+import { postSample } from '../../dev/seed/postings';
+import { plusDays } from '../../domain/time/calendar';
+import { ukDate } from '../../domain/time/ukTime';
+import { jobs } from '../../functions/src/jobs';
+import { feeSteps } from '../support/fees';
+import { openTestBank } from '../support/testBank';
+
+let bank, fees;
+
+beforeEach(async () => {
+  bank = await openTestBank('2025-12-01T10:00Z');
+  fees = feeSteps(bank);
+});
+
+const idsIn = async customer => (await fees.inboxOf(customer)).map(({ id }) => id);
+
+/** Does `work` while the SMS provider refuses everything. */
+async function withTextsDown(work) {
+  const { sms } = bank;
+  const send = jest.fn(() => Promise.reject(new Error('Down')));
+  bank.sms = { send };
+  await work();
+  bank.sms = sms;
+  expect(send).toHaveBeenCalled();
+}
+
+test('with the job running daily, each notice comes once and on its day', async () => {
+  const customer = await fees.open({ pence: 649 });
+  await fees.runOn(...Array.from({ length: 95 }, (_, n) => plusDays('2025-12-29', n)));
+  expect(
+    (await fees.inboxOf(customer)).map(({ raisedAt, title }) => [ukDate(raisedAt), title]),
+  ).toEqual([
+    ['2025-12-31', 'Your fee-free period ends in 60 days'],
+    ['2026-01-30', 'Your fee-free period ends in 30 days'],
+    ['2026-02-22', 'Your fee-free period ends in 7 days'],
+    ['2026-03-18', 'Your first monthly fee is due on 1 Apr 2026'],
+    ['2026-03-29', "Your balance won't cover your next fee"],
+    ['2026-04-01', 'Monthly fee taken'],
+  ]);
+  expect(fees.textsTo(customer)).toEqual([
+    expect.stringContaining('last fee-free day is 1 Mar 2026'),
+    expect.stringContaining("didn't cover it"),
+  ]);
+});
+
+test('after an outage, only what is still true is sent', async () => {
+  const customer = await fees.open();
+  await fees.runOn('2026-02-26');
+  expect(await fees.inboxOf(customer)).toMatchObject([
+    { title: 'Your fee-free period ends in 3 days' },
+  ]);
+  await fees.runOn('2026-04-02');
+  expect(await idsIn(customer)).toEqual(['freePeriod_7', 'feeTaken_2026-04-01']);
+  expect(fees.textsTo(customer)).toEqual([]);
+});
+
+test('a balance that falls short after the first check is still warned of', async () => {
+  const customer = await fees.open({ pence: 650 });
+  await fees.runOn('2026-03-29');
+  expect(await idsIn(customer)).toEqual(['firstFee_2026-04-01']);
+  await postSample(bank, customer.accountId, -100);
+  await fees.runOn('2026-03-30');
+  expect((await fees.inboxOf(customer))[1].body).toContain('Pay in £1.00');
+});
+
+test('a waiver withdraws a waiting text, and the warning moves to the real first fee', async () => {
+  const customer = await fees.open({ pence: 0 });
+  await fees.runOn('2026-03-18');
+  await withTextsDown(() => fees.runOn('2026-03-29'));
+  fees.goTo('2026-03-30');
+  await fees.act('waiveFees', customer, { count: 1 });
+  await fees.runOn('2026-03-31', '2026-04-01', '2026-04-17');
+  expect((await idsIn(customer)).slice(2)).toEqual([
+    'feesWaived_2026-04-01',
+    'firstFee_2026-05-01',
+  ]);
+  expect(fees.textsTo(customer)).toEqual([]);
+});
+
+test('freezing and unfreezing repeats no warning', async () => {
+  const customer = await fees.open({ pence: 0 });
+  await fees.runOn('2026-03-29');
+  await fees.act('freezeAccount', customer);
+  await fees.act('unfreezeAccount', customer);
+  await fees.runOn('2026-03-30');
+  expect((await customer.call('getHome', {})).unread.notices).toBe(4);
+  expect(fees.textsTo(customer)).toHaveLength(1);
+});
+
+test('a failing SMS provider loses no fee, no notice and no text', async () => {
+  const paying = await fees.open();
+  const nearlyPaying = await fees.open({ opened: '2025-05-01T09:00Z' });
+  await withTextsDown(async () => {
+    await fees.publish('2026-07-01', { monthlyFeePence: 750 });
+    await fees.runOn('2026-04-01');
+  });
+  expect(await fees.feesOf(paying)).toEqual({ '2026-04-01': 650 });
+  expect(await idsIn(paying)).toEqual(['feeTaken_2026-04-01', 'prices_2']);
+  expect(await idsIn(nearlyPaying)).toEqual(['freePeriod_30', 'prices_2']);
+
+  await fees.runOn('2026-04-02', '2026-04-03');
+  expect(fees.textsTo(paying)).toEqual([
+    'Coppice: Our prices from 1 Jul 2026. Monthly account fee goes from £6.50 to £7.50.',
+  ]);
+  expect(fees.textsTo(nearlyPaying)).toHaveLength(2);
+});
+
+test('a text raised in the night waits for the morning', async () => {
+  const customer = await fees.open();
+  bank.clock.set('2026-01-30T00:05Z');
+  await jobs.chargeFees.run(bank);
+  await jobs.sendTexts.run(bank);
+  expect(fees.textsTo(customer)).toEqual([]);
+  bank.clock.set('2026-01-30T08:00Z');
+  await jobs.sendTexts.run(bank);
+  expect(fees.textsTo(customer)).toHaveLength(1);
+});
+
+test('someone who joins after a rise is announced is told of it, and of its withdrawal', async () => {
+  await fees.publish('2026-03-01', { monthlyFeePence: 750 });
+  const customer = await fees.open({ opened: '2025-12-02T09:00Z' });
+  await withTextsDown(() => fees.runOn('2025-12-02'));
+  await fees.publish('2026-03-01', { monthlyFeePence: 650 });
+  await fees.runOn('2025-12-03');
+  expect(await idsIn(customer)).toEqual(['prices_2', 'prices_3']);
+  expect(fees.textsTo(customer)).toEqual([expect.stringContaining('no longer apply')]);
+});
+
+test("reading the inbox leaves later notices, and other customers', unread", async () => {
+  const [customer, other] = [await fees.open(), await fees.open()];
+  await fees.runOn('2025-12-31', '2026-01-30');
+  const [{ raisedAt: through }] = await fees.inboxOf(customer);
+  await customer.call('markNoticesRead', { through });
+  await customer.call('markNoticesRead', { through });
+  expect(await fees.inboxOf(customer)).toMatchObject([{ unread: false }, { unread: true }]);
+  expect((await customer.call('getHome', {})).unread.notices).toBe(1);
+  expect((await other.call('getHome', {})).unread.notices).toBe(2);
+});
