@@ -1,3 +1,63 @@
+import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
+import { count, cursor, id, nothing, pageOf, uuid } from '../contract/fields';
+import { supportAgentCalls } from './agentCalls';
+import { complaintFields, complaintSchema } from './complaints';
+import { deskSchema } from './desk';
+import {
+  EMPTY_MESSAGE,
+  hasWords,
+  messageBody,
+  messageSchema,
+  photoKey,
+  READ_MARKS_A_CALL,
+  subjectSchema,
+  threadSchema,
+} from './messages';
 
-export const supportCalls = defineCalls({});
+export const supportCalls = defineCalls({
+  getSupportDesk: { access: 'visitor', watches: [], input: nothing, output: deskSchema },
+  getSupportThread: {
+    access: 'customer',
+    watches: ['support'],
+    input: v.strictObject({ beforeSeq: v.optional(count) }),
+    output: threadSchema,
+  },
+  sendSupportMessage: {
+    access: 'customer',
+    input: v.pipe(
+      v.strictObject({
+        /** Chosen by the phone. A repeat gives back the first message. */
+        id: uuid,
+        body: messageBody,
+        about: v.nullish(subjectSchema, null),
+        photoKey: v.nullish(photoKey, null),
+      }),
+      v.check(message => hasWords(message.body) || message.photoKey !== null, EMPTY_MESSAGE),
+    ),
+    output: messageSchema,
+  },
+  markSupportRead: {
+    access: 'customer',
+    input: v.strictObject({ seqs: v.pipe(v.array(count), v.maxLength(READ_MARKS_A_CALL)) }),
+    output: nothing,
+  },
+  makeComplaint: {
+    access: 'customer',
+    input: v.strictObject({ id: uuid, ...complaintFields }),
+    output: complaintSchema,
+  },
+  listComplaints: {
+    access: 'customer',
+    watches: ['support'],
+    input: v.strictObject({ cursor }),
+    output: pageOf(complaintSchema),
+  },
+  getComplaint: {
+    access: 'customer',
+    watches: ['support'],
+    input: v.strictObject({ complaintId: id }),
+    output: complaintSchema,
+  },
+  ...supportAgentCalls,
+});

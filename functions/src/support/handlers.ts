@@ -1,4 +1,37 @@
 import type { supportCalls } from '../../../domain/support/calls';
+import { readAll } from '../core/documents';
 import type { Handlers } from '../core/handler';
+import { transact } from '../core/transact';
+import { caseHandlers } from './caseHandlers';
+import { complaintHandlers } from './complaintHandlers';
+import { deskHandlers } from './deskHandlers';
+import { addCustomerMessage, repeatOf } from './messages';
+import { messagesOf } from './records';
+import { cardFor } from './subjects';
+import { changeThread, readThread, saveThread, threadOf } from './thread';
 
-export const supportHandlers: Handlers<typeof supportCalls> = {};
+export const supportHandlers: Handlers<typeof supportCalls> = {
+  ...caseHandlers,
+  ...complaintHandlers,
+  ...deskHandlers,
+
+  getSupportThread: (bank, { user }, { beforeSeq }) => readThread(bank, user.id, beforeSeq),
+
+  sendSupportMessage: (bank, { user }, { id, body, about, photoKey }) =>
+    transact(bank, async tx => {
+      const { open, sent } = await readAll(tx, {
+        open: threadOf(bank, user.id),
+        sent: messagesOf(bank, user.id).doc(id),
+      });
+      if (sent) return repeatOf(sent, { body, fromAgent: false });
+      const card = about && (await cardFor(bank, user, about));
+      const message = addCustomerMessage(tx, open, { id, body, about: card, photoKey });
+      saveThread(tx, open);
+      return message;
+    }),
+
+  markSupportRead: (bank, { user }, { seqs }) =>
+    changeThread(bank, user.id, thread => {
+      thread.unread = thread.unread.filter(({ seq }) => !seqs.includes(seq));
+    }),
+};

@@ -1,0 +1,91 @@
+import { Refusal } from '../../../domain/contract/refusal';
+import type { supportCalls } from '../../../domain/support/calls';
+import { WAITS_KEPT } from '../../../domain/support/desk';
+import { accounts } from '../accounts/records';
+import type { Bank } from '../core/bank';
+import { readAll, readMany, readOne, type Tx } from '../core/documents';
+import type { Handlers } from '../core/handler';
+import { readPage } from '../core/paging';
+import { transact } from '../core/transact';
+import { businesses } from '../people/records';
+import { addBankMessage, repeatOf } from './messages';
+import { messagesOf, recentWaitsDoc, type ThreadRecord, threads } from './records';
+import { describeSubject } from './subjects';
+import { changeThread, readThread, saveThread, threadOf } from './thread';
+
+const QUEUE_ORDER = {
+  waiting: 'waitingSince',
+  open: 'openSince',
+  complaints: 'complaintDueAt',
+} as const;
+
+function noteSeen(thread: ThreadRecord, seenSeq: number) {
+  thread.agentReadSeq = Math.max(thread.agentReadSeq, Math.min(seenSeq, thread.lastCustomerSeq));
+}
+
+/** When the customer sent their first message after `seenSeq`, if they have sent one. */
+async function firstUnseenAt(tx: Tx, bank: Bank, thread: ThreadRecord, seenSeq: number) {
+  if (thread.lastCustomerSeq <= seenSeq) return null;
+  const { docs } = await tx.get(messagesOf(bank, thread.userId).orderBy('seq').startAfter(seenSeq));
+  return docs.map(doc => doc.data()).find(message => !message.fromAgent)?.sentAt ?? null;
+}
+
+export const caseHandlers = {
+  listSupportQueue(bank, _agent, { queue, cursor }) {
+    const by = QUEUE_ORDER[queue];
+    return readPage(threads(bank).where(by, '>=', 0), { by, cursor, order: 'asc' });
+  },
+
+  async getSupportCase(bank, _agent, { userId, beforeSeq }) {
+    const { user, ...thread } = await readThread(bank, userId, beforeSeq);
+    const [business, held] = await Promise.all([
+      user.businessId ? readOne(businesses(bank).doc(user.businessId)) : null,
+      readMany(accounts(bank).where('ownerUserId', '==', userId)),
+    ]);
+    return { ...thread, businessName: business?.name ?? null, accounts: held };
+  },
+
+  async getSupportSubject(bank, _agent, { userId, about }) {
+    const { open } = await readAll(bank.db, { open: threadOf(bank, userId) });
+    return describeSubject(bank, open.user, about);
+  },
+
+  markSupportCaseRead: (bank, _agent, { userId, seenSeq }) =>
+    changeThread(bank, userId, thread => noteSeen(thread, seenSeq)),
+
+  replyToSupportCase: (bank, { staff }, { userId, seenSeq, id, body }) =>
+    transact(bank, async tx => {
+      const { open, sent, recent } = await readAll(tx, {
+        open: threadOf(bank, userId),
+        sent: messagesOf(bank, userId).doc(id),
+        recent: recentWaitsDoc(bank),
+      });
+      if (sent) return repeatOf(sent, { body, fromAgent: true });
+
+      const { thread } = open;
+      const unseenAt = await firstUnseenAt(tx, bank, thread, seenSeq);
+      const reply = addBankMessage(tx, open, { id, body, agentName: staff.firstName });
+      const from = thread.waitingSince;
+      if (from !== null && (unseenAt === null || unseenAt > from)) {
+        const waits = [...(recent?.waits ?? []), { from, to: reply.sentAt }];
+        tx.set(recentWaitsDoc(bank), { waits: waits.slice(-WAITS_KEPT) });
+        thread.waitingSince = unseenAt;
+      }
+      noteSeen(thread, seenSeq);
+      saveThread(tx, open);
+      return reply;
+    }),
+
+  resolveSupportCase: (bank, _agent, { userId, seenSeq }) =>
+    changeThread(bank, userId, thread => {
+      if (thread.lastCustomerSeq > seenSeq) {
+        throw new Refusal('conflict', 'The customer has written again. Read that first.');
+      }
+      if (thread.openComplaints.length > 0) {
+        throw new Refusal('against_rules', 'A complaint still needs its final response.');
+      }
+      noteSeen(thread, seenSeq);
+      thread.waitingSince = null;
+      thread.openSince = null;
+    }),
+} satisfies Partial<Handlers<typeof supportCalls>>;

@@ -1,0 +1,63 @@
+import { Refusal } from '../../../domain/contract/refusal';
+import { MESSAGES_A_MINUTE, type SupportMessage } from '../../../domain/support/messages';
+import { MINUTE } from '../../../domain/time/clock';
+import type { Tx } from '../core/documents';
+import { messagesOf } from './records';
+import type { OpenThread } from './thread';
+
+type Content = Pick<SupportMessage, 'id' | 'body'> &
+  Partial<Pick<SupportMessage, 'about' | 'photoKey' | 'agentName'>>;
+
+function append(tx: Tx, { bank, thread }: OpenThread, content: Content, fromAgent: boolean) {
+  const { id, body, about = null, photoKey = null, agentName = null } = content;
+  const { userId } = thread;
+  const seq = thread.lastSeq + 1;
+  const sentAt = bank.clock.now();
+  const message = { id, userId, seq, fromAgent, agentName, body, about, photoKey, sentAt };
+  tx.create(messagesOf(bank, userId).doc(id), message);
+  thread.lastSeq = seq;
+  thread.openSince ??= sentAt;
+  return message;
+}
+
+function countSend({ bank, thread }: OpenThread) {
+  const now = bank.securityClock.now();
+  const recent = thread.recentSends.filter(sentAt => now - sentAt < MINUTE);
+  if (recent.length >= MESSAGES_A_MINUTE) {
+    throw new Refusal(
+      'rate_limited',
+      `You can send up to ${MESSAGES_A_MINUTE} messages a minute.`,
+      {
+        retryInMs: Math.min(...recent) + MINUTE - now,
+      },
+    );
+  }
+  thread.recentSends = [...recent, now];
+}
+
+export function addCustomerMessage(tx: Tx, open: OpenThread, content: Content): SupportMessage {
+  countSend(open);
+  const message = append(tx, open, content, false);
+  open.thread.lastCustomerSeq = message.seq;
+  open.thread.waitingSince ??= message.sentAt;
+  return message;
+}
+
+/** Without an `agentName` it shows as automatic. A `quiet` one raises no badge and no text. */
+export function addBankMessage(
+  tx: Tx,
+  open: OpenThread,
+  content: Content & { quiet?: boolean },
+): SupportMessage {
+  const message = append(tx, open, content, true);
+  if (!content.quiet) open.thread.unread.push({ seq: message.seq, sentAt: message.sentAt });
+  return message;
+}
+
+/** The answer to a repeated id. Saying "sent" of different words would lose them, so that is refused. */
+export function repeatOf(first: SupportMessage, again: Pick<SupportMessage, 'body' | 'fromAgent'>) {
+  if (first.body === again.body && first.fromAgent === again.fromAgent) return first;
+  throw idInUse();
+}
+
+export const idInUse = () => new Refusal('conflict', 'A different message was sent with that id.');

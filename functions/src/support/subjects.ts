@@ -1,0 +1,66 @@
+import { notFound } from '../../../domain/contract/refusal';
+import { formatSignedPence } from '../../../domain/money/format';
+import { complaintCard, STATUS_LABELS } from '../../../domain/support/complaints';
+import type { Subject, SubjectCard } from '../../../domain/support/messages';
+import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
+import { ukDate } from '../../../domain/time/ukTime';
+import { accountIdOf, signedAmount } from '../../../domain/transactions/model';
+import { requireOwnAccount } from '../accounts/records';
+import type { Bank } from '../core/bank';
+import { readOne } from '../core/documents';
+import { transactionsOf } from '../ledger/records';
+import type { UserRecord } from '../people/records';
+import { readComplaint } from './complaints';
+
+interface Description extends Pick<SubjectCard, 'title' | 'subtitle'> {
+  /** What an agent sees on opening the card. */
+  details: Record<string, string>;
+}
+
+type Describe = (bank: Bank, owner: UserRecord, id: string) => Promise<Description>;
+
+/** Each must refuse, as not found, an id that is not the owner's. */
+const SUBJECTS: Record<Subject['kind'], Describe> = {
+  async transaction(bank, owner, id) {
+    requireOwnAccount(owner, accountIdOf(id), 'transaction');
+    const entry = await readOne(transactionsOf(bank, accountIdOf(id)).doc(id));
+    if (!entry) throw notFound('transaction');
+    const amount = formatSignedPence(signedAmount(entry));
+    return {
+      title: entry.counterparty,
+      subtitle: `${amount} · ${formatDate(ukDate(entry.postedAt))}`,
+      details: {
+        Amount: amount,
+        When: formatMoment(entry.postedAt),
+        Status: entry.status,
+        Category: entry.category,
+        ...(entry.period ? { Covers: formatPeriod(entry.period) } : { Reference: entry.reference }),
+      },
+    };
+  },
+
+  async complaint(bank, owner, id) {
+    const complaint = await readComplaint(bank, owner.id, id);
+    return {
+      ...complaintCard(complaint),
+      details: {
+        Status: STATUS_LABELS[complaint.status],
+        Received: formatMoment(complaint.receivedAt),
+        'Answer due': formatDate(complaint.dueOn),
+        'What went wrong': complaint.body,
+      },
+    };
+  },
+};
+
+export const describeSubject = (bank: Bank, owner: UserRecord, { kind, id }: Subject) =>
+  SUBJECTS[kind](bank, owner, id);
+
+export async function cardFor(
+  bank: Bank,
+  owner: UserRecord,
+  subject: Subject,
+): Promise<SubjectCard> {
+  const { title, subtitle } = await describeSubject(bank, owner, subject);
+  return { ...subject, title, subtitle };
+}

@@ -1,0 +1,81 @@
+import cloneDeep from 'lodash-es/cloneDeep';
+import isEqual from 'lodash-es/isEqual';
+import { notFound } from '../../../domain/contract/refusal';
+import type { Bank } from '../core/bank';
+import { markChanged } from '../core/changes';
+import { type Gathered, readAll, readMany, type Tx } from '../core/documents';
+import { PAGE_SIZE } from '../core/paging';
+import { transact } from '../core/transact';
+import { unreadOf, type UserRecord, users } from '../people/records';
+import { messagesOf, type ThreadRecord, threads } from './records';
+import { updateReminders } from './reminders';
+
+/** A customer's thread as it was read. Change `thread`, then `saveThread`. */
+export interface OpenThread {
+  bank: Bank;
+  user: UserRecord;
+  thread: ThreadRecord;
+  before: ThreadRecord;
+}
+
+const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
+  lastSeq: 0,
+  lastCustomerSeq: 0,
+  agentReadSeq: 0,
+  unread: [],
+  waitingSince: null,
+  openSince: null,
+  openComplaints: [],
+  complaintCount: 0,
+  complaintDueAt: null,
+  recentSends: [],
+};
+
+/** For `readAll`. Every customer has a thread, though it is stored only once it is used. */
+export function threadOf(bank: Bank, userId: string): Gathered<OpenThread> {
+  const [userRef, threadRef] = [users(bank).doc(userId), threads(bank).doc(userId)];
+  return {
+    refs: [userRef, threadRef],
+    build(dataAt) {
+      const user = dataAt(userRef);
+      if (!user) throw notFound('customer');
+      const before = { ...EMPTY_THREAD, ...dataAt(threadRef), userId, customerName: user.fullName };
+      return { bank, user, before, thread: cloneDeep(before) };
+    },
+  };
+}
+
+/** The only writer of a thread, so that the badge and the reminder texts always agree with it. */
+export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): void {
+  if (isEqual(thread, before)) return;
+  tx.set(threads(bank).doc(user.id), thread);
+  markChanged(tx, bank, user.id, 'support');
+  if (isEqual(thread.unread, before.unread)) return;
+  tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });
+  updateReminders(tx, bank, before, thread);
+}
+
+/** A thread with its latest page of messages, or with the page before `beforeSeq`. */
+export async function readThread(bank: Bank, userId: string, beforeSeq?: number) {
+  const newest = messagesOf(bank, userId).orderBy('seq', 'desc').limit(PAGE_SIZE);
+  const [{ open }, page] = await Promise.all([
+    readAll(bank.db, { open: threadOf(bank, userId) }),
+    readMany(beforeSeq === undefined ? newest : newest.startAfter(beforeSeq)),
+  ]);
+  const { user, thread } = open;
+  return {
+    ...thread,
+    user,
+    messages: page.reverse(),
+    unreadSeqs: thread.unread.map(({ seq }) => seq),
+  };
+}
+
+/** For a call that changes the thread's own record and nothing else. */
+export const changeThread = (bank: Bank, userId: string, change: (thread: ThreadRecord) => void) =>
+  transact(bank, async tx => {
+    const { open } = await readAll(tx, { open: threadOf(bank, userId) });
+    change(open.thread);
+    saveThread(tx, open);
+    return {};
+  });
