@@ -1,3 +1,96 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import difference from 'lodash-es/difference';
+import union from 'lodash-es/union';
+import type { Topic } from '../../domain/support/complaints';
+import type { SubjectCard } from '../../domain/support/messages';
+import { signedIn, signedOut } from './sessionSlice';
 
-export const supportSlice = createSlice({ name: 'support', initialState: {}, reducers: {} });
+export interface Draft {
+  body: string;
+  about: SubjectCard | null;
+  photoUri: string | null;
+}
+
+export interface Outgoing extends Draft {
+  id: string;
+  photoKey: string | null;
+  /** Set once the bank has it. It then waits here only until the thread is next read. */
+  seq: number | null;
+  /** Why it has not gone. A failed one holds back those behind it, to keep their order. */
+  trouble: { failed: boolean; text: string } | null;
+}
+
+/** Each edit gets a new id, so only an unchanged complaint counts as a retry. */
+export interface ComplaintDraft {
+  id: string;
+  topic: Topic | null;
+  body: string;
+}
+
+interface SupportState {
+  draft: Draft;
+  complaintDraft: ComplaintDraft | null;
+  outbox: Outgoing[];
+  /** Replies that have been on screen, which the bank has yet to hear of. */
+  seenSeqs: number[];
+}
+
+const initialState: SupportState = {
+  draft: { body: '', about: null, photoUri: null },
+  complaintDraft: null,
+  outbox: [],
+  seenSeqs: [],
+};
+
+const isUnsent = ({ seq }: Outgoing) => seq === null;
+
+export const supportSlice = createSlice({
+  name: 'support',
+  initialState,
+  reducers: {
+    draftChanged(state, { payload }: PayloadAction<Partial<Draft>>) {
+      Object.assign(state.draft, payload);
+    },
+    /** One step, so that a crash leaves the words in the draft or the outbox, and never both. */
+    draftQueued(state, { payload: id }: PayloadAction<string>) {
+      state.outbox.push({ ...state.draft, id, photoKey: null, seq: null, trouble: null });
+      state.draft = initialState.draft;
+    },
+    outgoingChanged(state, { payload }: PayloadAction<Partial<Outgoing> & { id: string }>) {
+      const outgoing = state.outbox.find(({ id }) => id === payload.id);
+      if (outgoing) Object.assign(outgoing, payload);
+    },
+    outgoingRemoved(state, { payload: ids }: PayloadAction<string[]>) {
+      state.outbox = state.outbox.filter(({ id }) => !ids.includes(id));
+    },
+    outboxRetried(state) {
+      for (const outgoing of state.outbox) if (outgoing.trouble?.failed) outgoing.trouble = null;
+    },
+    repliesSeen(state, { payload }: PayloadAction<number[]>) {
+      state.seenSeqs = union(state.seenSeqs, payload);
+    },
+    repliesMarked(state, { payload }: PayloadAction<number[]>) {
+      state.seenSeqs = difference(state.seenSeqs, payload);
+    },
+    complaintDrafted(state, { payload }: PayloadAction<ComplaintDraft | null>) {
+      state.complaintDraft = payload;
+    },
+  },
+  extraReducers: builder => builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
+  selectors: {
+    selectNextUnsent: ({ outbox }) => outbox.find(isUnsent),
+    selectUnsentCount: ({ outbox }) => outbox.filter(isUnsent).length,
+  },
+});
+
+export const {
+  draftChanged,
+  draftQueued,
+  outgoingChanged,
+  outgoingRemoved,
+  outboxRetried,
+  repliesSeen,
+  repliesMarked,
+  complaintDrafted,
+} = supportSlice.actions;
+export const { selectNextUnsent, selectUnsentCount } = supportSlice.selectors;

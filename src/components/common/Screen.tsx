@@ -13,6 +13,8 @@ interface ScreenProps {
   /** The main action. It is pinned at the foot, unless large text would leave no room above it. */
   footer?: ReactNode;
   isTab?: boolean;
+  /** Part of Help, and so without the Help button that every other title bar has. */
+  isHelp?: boolean;
   white?: boolean;
   /** False when the child is a list that scrolls by itself. */
   scrolls?: boolean;
@@ -21,7 +23,16 @@ interface ScreenProps {
 
 /** The frame of every route: safe areas, title bar, keyboard, pinned footer and tab bar. */
 export function Screen(props: PropsWithChildren<ScreenProps>) {
-  const { title, footer, isTab = false, white, scrolls = true, onRefresh, children } = props;
+  const {
+    title,
+    footer,
+    isTab = false,
+    isHelp,
+    white,
+    scrolls = true,
+    onRefresh,
+    children,
+  } = props;
   const { tw, isLargeText } = useTheme();
   const { keyboard } = useDevice();
   const insets = useSafeAreaInsets();
@@ -33,7 +44,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
     <keyboard.AvoidingView
       style={[tw`flex-1 ${white ? 'bg-card' : 'bg-page'}`, { paddingTop: insets.top }]}
     >
-      {title !== undefined && <TitleBar title={title} isTab={isTab} />}
+      {title !== undefined && <TitleBar title={title} isTab={isTab} hasHelp={!isHelp} />}
       {scrolls ? (
         <keyboard.ScrollView
           tabIndex={0}

@@ -1,11 +1,13 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Text, View } from 'react-native';
+import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
-import { Icon, type IconName, Tappable } from '../ui';
+import { Badge, Icon, type IconName, Tappable, withUnread } from '../ui';
 
 const TABS = [
   { route: 'Home', icon: 'home' },
   { route: 'Transactions', icon: 'receipt-long' },
+  { route: 'Help', icon: 'chat-bubble-outline' },
   { route: 'More', icon: 'menu' },
 ] as const satisfies { route: keyof ReactNavigation.RootParamList; icon: IconName }[];
 
@@ -22,22 +24,27 @@ export function TabBar() {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const current = useRoute().name;
+  const replies = useUnreadReplies();
   return (
     <View role="tablist" style={tw`flex-row px-1`}>
       {TABS.map(({ route, icon }) => {
         const color = route === current ? 'green' : 'secondary';
+        const unread = route === 'Help' ? replies : 0;
         return (
           <Tappable
             key={route}
             role="tab"
-            aria-label={route}
+            aria-label={withUnread(route, unread)}
             aria-selected={route === current}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route}
             classes="grow items-center justify-end gap-1 py-2 rounded-control"
             onPress={() => navigation.dispatch(switchTo(route))}
           >
-            <Icon name={icon} color={color} />
+            <View>
+              <Icon name={icon} color={color} />
+              <Badge count={unread} />
+            </View>
             {/* As in the platforms' own tab bars, the labels keep their size so that all fit. */}
             <Text allowFontScaling={false} style={tw`font-strong text-[12px] text-${color}`}>
               {route}

@@ -1,11 +1,19 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
+import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
 import { IconButton, Text } from '../ui';
 
-export function TitleBar({ title, isTab }: { title: string; isTab: boolean }) {
+interface TitleBarProps {
+  title: string;
+  isTab: boolean;
+  hasHelp: boolean;
+}
+
+export function TitleBar({ title, isTab, hasHelp }: TitleBarProps) {
   const { tw, isLargeText } = useTheme();
   const navigation = useNavigation();
+  const unread = useUnreadReplies();
   const { key } = useRoute();
   const depth = useNavigationState(state => state.routes.findIndex(route => route.key === key));
   // A tab sits directly on Home, and the bar beneath it is the way back.
@@ -24,6 +32,15 @@ export function TitleBar({ title, isTab }: { title: string; isTab: boolean }) {
           </Text>
         )}
       </View>
+      {hasHelp && (
+        <IconButton
+          icon="help-outline"
+          label="Help"
+          color="secondary"
+          unread={isTab ? 0 : unread}
+          onPress={() => navigation.navigate('Help', undefined, { pop: true })}
+        />
+      )}
     </View>
   );
 }

@@ -1,9 +1,26 @@
 import { useState } from 'react';
+import { countOf } from '../../../domain/text/words';
 import { useSignOut } from '../../hooks/useSignIn';
+import { useAppSelector } from '../../store';
+import { selectUnsentCount } from '../../store/supportSlice';
 import { Button, Question } from '../ui';
+
+const USUAL = {
+  title: 'Sign out?',
+  text: "Your account's details are removed from this phone. You'll need your password and a code to get back in.",
+  confirmLabel: 'Yes, sign out',
+};
+
+const withUnsent = (unsent: number) => ({
+  title: `Sign out with ${countOf(unsent, 'message')} unsent?`,
+  text: "Signing out deletes anything that hasn't reached us. Stay signed in, and we'll send it when we can.",
+  confirmLabel: 'Delete and sign out',
+  cancelLabel: 'Stay signed in',
+});
 
 export function SignOutButton({ kind }: { kind: 'danger' | 'link' }) {
   const signOut = useSignOut();
+  const unsent = useAppSelector(selectUnsentCount);
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
@@ -11,9 +28,7 @@ export function SignOutButton({ kind }: { kind: 'danger' | 'link' }) {
       {isAsking && (
         <Question
           destructive
-          title="Sign out?"
-          text="Your account's details are removed from this phone. You'll need your password and a code to get back in."
-          confirmLabel="Yes, sign out"
+          {...(unsent > 0 ? withUnsent(unsent) : USUAL)}
           busy={signOut.isPending}
           onConfirm={signOut.mutate}
           onCancel={() => setIsAsking(false)}

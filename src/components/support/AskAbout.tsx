@@ -1,6 +1,18 @@
-export const AskAbout = (_props: {
-  kind: 'transaction';
-  id: string;
-  title: string;
-  subtitle: string;
-}) => null;
+import { useNavigation } from '@react-navigation/native';
+import type { SubjectCard } from '../../../domain/support/messages';
+import { useAppDispatch } from '../../store';
+import { draftChanged } from '../../store/supportSlice';
+import { Button } from '../ui';
+
+/** Opens the thread with a card on the draft. Once it is sent, the server's own wording replaces it. */
+export function AskAbout({ kind, id, title, subtitle }: SubjectCard) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+
+  function ask() {
+    dispatch(draftChanged({ about: { kind, id, title, subtitle } }));
+    navigation.navigate('Messages', undefined, { pop: true });
+  }
+
+  return <Button label="Ask about this" icon="chat-bubble-outline" kind="outline" onPress={ask} />;
+}

@@ -12,7 +12,21 @@ export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
   const isOnline = useOnline();
   const requestCode = useRequestUnlockCode();
   return (
-    <Screen white title="" footer={<SignOutButton kind="link" />}>
+    <Screen
+      white
+      title=""
+      footer={
+        <>
+          <Button
+            kind="link"
+            icon="help-outline"
+            label="Help and branches"
+            onPress={() => navigation.navigate('Help')}
+          />
+          <SignOutButton kind="link" />
+        </>
+      }
+    >
       <Greeting
         title="Coppice is locked"
         text={`It locks after ${IDLE_LOCK / MINUTE} minutes without use. Unlock it to carry on where you were.`}

@@ -4,12 +4,14 @@ import { formatPence } from '../../../domain/money/format';
 import { Mark, Screen } from '../../components/common';
 import { Button, Row, Text } from '../../components/ui';
 import { usePrices } from '../../hooks/usePrices';
+import { useDesk } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { tw } = useTheme();
   const prices = usePrices().data;
+  const phone = useDesk().data?.phone;
   const fee = prices ? `${formatPence(prices.monthlyFeePence)} a month` : 'a monthly fee';
   return (
     <Screen
@@ -18,6 +20,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         <>
           <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
           <View style={tw`flex-row flex-wrap justify-around`}>
+            <Button
+              kind="link"
+              label="Help and branches"
+              onPress={() => navigation.navigate('Help')}
+            />
             <Button
               kind="link"
               label="Accessibility settings"
@@ -41,6 +48,12 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         emblem={{ icon: 'event-available', tone: 'green' }}
         title={`No monthly fee for ${FEE_FREE_MONTHS} months`}
         subtitle={`Then ${fee}. For new customers; other charges apply.`}
+      />
+      <Row
+        bare
+        emblem={{ icon: 'forum', tone: 'blue' }}
+        title="Support from real people"
+        subtitle={`Message us in the app${phone ? `, call ${phone}` : ''} or visit a branch.`}
       />
     </Screen>
   );

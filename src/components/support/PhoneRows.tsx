@@ -1,0 +1,35 @@
+import { useAction } from '../../hooks/useAction';
+import { useDesk } from '../../hooks/useSupport';
+import { NotLoaded } from '../common';
+import { Callout, Row } from '../ui';
+
+export function PhoneRows() {
+  const reading = useDesk();
+  const dial = useAction(({ device }, number: string) => device.links.call(number));
+  if (!reading.data) return <NotLoaded reading={reading} what="our phone numbers" />;
+  const { phone, fraudPhone } = reading.data;
+  return (
+    <>
+      <Row
+        emblem={{ icon: 'gpp-maybe', tone: 'red' }}
+        title="Report fraud"
+        subtitle={`${fraudPhone}, at any hour`}
+        onPress={() => dial.mutate(fraudPhone)}
+      />
+      <Row
+        emblem={{ icon: 'call', tone: 'teal' }}
+        title="Call us"
+        subtitle={phone}
+        onPress={() => dial.mutate(phone)}
+      />
+      {dial.isError && (
+        <Callout
+          alert
+          tone="red"
+          icon="error-outline"
+          text={`This device couldn't start the call. Dial ${dial.variables} from a phone.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
+import { Row } from '../ui';
+
+export function PriceListRow() {
+  const navigation = useNavigation();
+  return (
+    <Row
+      emblem={{ icon: 'sell', tone: 'green' }}
+      title="Price list"
+      subtitle="Every charge and limit"
+      onPress={() => navigation.navigate('PriceList')}
+    />
+  );
+}

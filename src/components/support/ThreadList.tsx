@@ -1,0 +1,94 @@
+import { FlatList, View } from 'react-native';
+import { earlierThan } from '../../../domain/support/messages';
+import { useAction } from '../../hooks/useAction';
+import { useOnline } from '../../hooks/useOnline';
+import { useReadMarks } from '../../hooks/useReadMarks';
+import { useThread } from '../../hooks/useSupport';
+import { readEarlier } from '../../services/threadService';
+import { useTheme } from '../../theme';
+import { Freshness, NotLoaded, Placeholder, Problem } from '../common';
+import { Button } from '../ui';
+import { DeskLine } from './DeskLine';
+import { MessageBubble } from './MessageBubble';
+import { OutgoingBubble } from './OutgoingBubble';
+import { ThreadLine } from './ThreadLine';
+import type { ThreadRow } from './threadRows';
+import { useThreadRows } from './useThreadRows';
+import { useThreadScroll } from './useThreadScroll';
+
+function renderRow({ item: row }: { item: ThreadRow }) {
+  switch (row.kind) {
+    case 'message':
+      return <MessageBubble message={row.message} isRead={row.isRead} />;
+    case 'outgoing':
+      return <OutgoingBubble outgoing={row.outgoing} isHeldUp={row.isHeldUp} />;
+    case 'date':
+    case 'new':
+      return <ThreadLine label={row.label} ruled={row.kind === 'new'} />;
+  }
+}
+
+/** The thread. At large text the hours scroll with it, to leave room for the messages. */
+export function ThreadList() {
+  const { tw, isLargeText } = useTheme();
+  const isOnline = useOnline();
+  const reading = useThread();
+  const thread = reading.data;
+  const rows = useThreadRows(thread);
+  const earlier = useAction(readEarlier);
+  const hasEarlier = earlierThan(thread?.messages ?? []) !== undefined;
+  const mayLoad = hasEarlier && isOnline && !earlier.isPending && !earlier.error;
+
+  const above = (
+    <View>
+      {!thread && <NotLoaded reading={reading} what="your messages" />}
+      {thread && rows.length === 0 && (
+        <Placeholder
+          icon="forum"
+          tone="green"
+          title="How can we help?"
+          text="Write to us below. A person will answer here, and we'll text you if you miss it."
+        />
+      )}
+      <Problem error={earlier.error} />
+      {hasEarlier && (
+        <Button
+          label={isOnline ? 'Show earlier messages' : 'Connect to see earlier messages'}
+          kind="link"
+          busy={earlier.isPending}
+          disabled={!isOnline}
+          onPress={earlier.mutate}
+        />
+      )}
+    </View>
+  );
+  const below = (
+    <View style={tw`pt-1`}>
+      {isLargeText && <DeskLine />}
+      <Freshness reading={reading} />
+    </View>
+  );
+
+  return (
+    <>
+      {!isLargeText && <DeskLine />}
+      <FlatList
+        {...useReadMarks(thread)}
+        {...useThreadScroll(rows)}
+        inverted
+        role="log"
+        aria-label="Your messages with Coppice"
+        tabIndex={0}
+        data={rows}
+        renderItem={renderRow}
+        windowSize={7}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={tw`grow justify-end px-4 py-2`}
+        onEndReached={() => mayLoad && earlier.mutate()}
+        onEndReachedThreshold={0.5}
+        ListFooterComponent={above}
+        ListHeaderComponent={below}
+      />
+    </>
+  );
+}

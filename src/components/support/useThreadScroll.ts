@@ -1,0 +1,45 @@
+import { useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
+import type { ThreadRow } from './threadRows';
+
+const FIRST_ROWS = 15;
+const MEASURE_WAIT_MS = 50;
+
+/** New rows move the list only for someone who is at the end of it. */
+const maintainVisibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+
+/** Opens an inverted thread at its new messages, and follows each one that the customer sends. */
+export function useThreadScroll(rows: ThreadRow[]) {
+  const ref = useRef<FlatList<ThreadRow>>(null);
+  const hasDragged = useRef(false);
+  const newLine = rows.findIndex(({ kind }) => kind === 'new');
+  const lineShown = useRef(false);
+  const justSent = rows[0]?.kind === 'outgoing' ? rows[0].key : null;
+
+  useEffect(() => {
+    if (justSent) ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [justSent]);
+
+  useEffect(() => {
+    if (newLine < 0 || lineShown.current || hasDragged.current) return undefined;
+    // A row can't be scrolled to until it is measured, and a failed try clears the flag.
+    const timer = setInterval(() => {
+      lineShown.current = true;
+      ref.current?.scrollToIndex({ index: newLine, viewPosition: 1, animated: false });
+      if (lineShown.current) clearInterval(timer);
+    }, MEASURE_WAIT_MS);
+    return () => clearInterval(timer);
+  }, [newLine]);
+
+  return {
+    ref,
+    maintainVisibleContentPosition,
+    initialNumToRender: Math.max(FIRST_ROWS, newLine + 1),
+    onScrollBeginDrag() {
+      hasDragged.current = true;
+    },
+    onScrollToIndexFailed() {
+      lineShown.current = false;
+    },
+  };
+}

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import type { Thread } from '../../domain/support/messages';
+import { refreshAreas } from '../services/queries';
+import { readLatest, THREAD_KEY } from '../services/threadService';
+import { useAppSelector } from '../store';
+import { selectIsUnlocked } from '../store/sessionSlice';
+import { type Reading, useRead } from './useRead';
+import { useRuntime } from './useRuntime';
+
+/** Support's hours, phone numbers and recent reply time. */
+export const useDesk = () => useRead('getSupportDesk', {});
+
+/** Help's badge, from what Home has already read. */
+export function useUnreadReplies(): number {
+  const home = useRead('getHome', {}, { enabled: false }).data;
+  return useAppSelector(selectIsUnlocked) && home ? home.unread.replies : 0;
+}
+
+/** As much of the thread as has been loaded. */
+export function useThread(): Reading<Thread> {
+  const runtime = useRuntime();
+  const { data, error, isFetching } = useQuery({
+    queryKey: THREAD_KEY,
+    queryFn: () => readLatest(runtime),
+    enabled: useAppSelector(selectIsUnlocked),
+  });
+  return {
+    data,
+    error: error && !isFetching ? error : null,
+    updatedAt: data?.serverTime,
+    retry: () => refreshAreas(runtime.queries, ['support']),
+  };
+}

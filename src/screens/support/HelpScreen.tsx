@@ -1,0 +1,26 @@
+import { FindBranchRow } from '../../components/branches/FindBranchRow';
+import { Freshness, Screen } from '../../components/common';
+import { AnswerList } from '../../components/support/AnswerList';
+import { ComplaintRows } from '../../components/support/ComplaintRows';
+import { MessagesCard } from '../../components/support/MessagesCard';
+import { PhoneRows } from '../../components/support/PhoneRows';
+import { PriceListRow } from '../../components/support/PriceListRow';
+import { useDesk } from '../../hooks/useSupport';
+import { useAppSelector } from '../../store';
+import { selectIsUnlocked } from '../../store/sessionSlice';
+
+export function HelpScreen() {
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const desk = useDesk();
+  return (
+    <Screen isHelp isTab={isUnlocked} title="Help" onRefresh={desk.retry}>
+      <Freshness reading={desk} />
+      <MessagesCard />
+      <FindBranchRow />
+      {isUnlocked && <ComplaintRows />}
+      <PhoneRows />
+      <PriceListRow />
+      <AnswerList />
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import * as v from 'valibot';
+import { isRefusal } from '../../domain/contract/refusal';
+import { messageBody, requiredBody } from '../../domain/support/messages';
+import { MINUTE, SECOND } from '../../domain/time/clock';
+import type { RootState } from '../store';
+import {
+  draftQueued,
+  outboxRetried,
+  type Outgoing,
+  outgoingChanged,
+  selectNextUnsent,
+} from '../store/supportSlice';
+import type { Unsubscribe } from '../types/device';
+import { problemText } from '../utils/problem';
+import { drain } from './drain';
+import { NoAnswer } from './noAnswer';
+import { uploadPhoto } from './photoService';
+import type { Runtime } from './runtime';
+
+/** The rests between tries that get no answer. After the last, the message shows as failed. */
+const RESTS = [SECOND, 2 * SECOND, 4 * SECOND];
+
+/** Moves the draft to the outbox. If it can't be sent, it stays put and this says why. */
+export function queueDraft({ store, device }: Runtime): string | undefined {
+  const { body, photoUri } = store.getState().support.draft;
+  const { issues } = v.safeParse(photoUri ? messageBody : requiredBody(), body, {
+    abortEarly: true,
+  });
+  if (issues) return issues[0].message;
+  store.dispatch(draftQueued(device.newUuid()));
+  store.dispatch(outboxRetried());
+  return undefined;
+}
+
+function nextToSend(state: RootState): Outgoing | undefined {
+  const next = selectNextUnsent(state);
+  return next?.trouble?.failed ? undefined : next;
+}
+
+/** A photo's upload is a step of its own, so that its key is kept if the send then fails. */
+async function takeStep(runtime: Runtime, outgoing: Outgoing): Promise<Partial<Outgoing>> {
+  const { id, body, about, photoUri, photoKey } = outgoing;
+  if (photoUri && !photoKey) return { photoKey: await uploadPhoto(runtime, 'support', photoUri) };
+  // If the id were not saved first, a restart could send the same words under another.
+  await runtime.saved();
+  const subject = about && { kind: about.kind, id: about.id };
+  const { seq } = await runtime.call('sendSupportMessage', { id, body, photoKey, about: subject });
+  return { seq };
+}
+
+/** Sends the outbox in order. A failed message gets another go whenever things may have improved. */
+export function runOutbox(runtime: Runtime): Unsubscribe {
+  const { store } = runtime;
+  let misses = 0;
+
+  async function attempt(outgoing: Outgoing): Promise<number> {
+    const update = (change: Partial<Outgoing>) =>
+      store.dispatch(outgoingChanged({ ...change, id: outgoing.id }));
+    try {
+      update({ ...(await takeStep(runtime, outgoing)), trouble: null });
+    } catch (error) {
+      if (isRefusal(error, 'rate_limited')) {
+        update({ trouble: { failed: false, text: `${error.message} This will go shortly.` } });
+        return error.figures.retryInMs ?? MINUTE;
+      }
+      if (isRefusal(error, 'session_locked')) return SECOND;
+      const rest = (error instanceof NoAnswer || isRefusal(error, 'busy')) && RESTS[misses++];
+      if (rest) return rest;
+      update({ trouble: { failed: true, text: problemText(error) } });
+    }
+    misses = 0;
+    return 0;
+  }
+
+  const retryIf = (isBetter: boolean) => isBetter && store.dispatch(outboxRetried());
+  store.dispatch(outboxRetried());
+  const stops = [
+    onlineManager.subscribe(retryIf),
+    focusManager.subscribe(retryIf),
+    drain(store, nextToSend, attempt),
+  ];
+  return () => stops.forEach(stop => stop());
+}

@@ -1,0 +1,22 @@
+import { Refusal } from '../../domain/contract/refusal';
+import type { MediaKind, MediaStore } from '../types/media';
+import type { Runtime } from './runtime';
+
+export const NO_MEDIA_STORE = "We can't accept or show photos at the moment.";
+
+function mediaOf({ backend }: Runtime): MediaStore {
+  if (!backend.media) throw new Refusal('not_set_up', NO_MEDIA_STORE);
+  return backend.media;
+}
+
+/** Gives the photo's key. The file stays on the phone, so a failed upload can be tried again. */
+export async function uploadPhoto(runtime: Runtime, kind: MediaKind, uri: string): Promise<string> {
+  return mediaOf(runtime)
+    .put(kind, uri)
+    .catch(() => {
+      throw new Refusal('provider_failed', "The photo didn't upload. It's still on your phone.");
+    });
+}
+
+export const storedPhotoUri = async (runtime: Runtime, key: string): Promise<string> =>
+  mediaOf(runtime).get(key);
