@@ -1,0 +1,80 @@
+import noop from 'lodash-es/noop';
+import { useEffect, useState } from 'react';
+import { formatSortCode } from '../../../../../domain/accounts/model';
+import type { Output } from '../../../../../domain/contract';
+import { formatPence } from '../../../../../domain/money/format';
+import { earlierThan } from '../../../../../domain/support/messages';
+import { formatDate } from '../../../../../domain/time/format';
+import { ActionForm } from '../../ActionForm';
+import { asAgent, useAgentRead } from '../../server';
+import { CaseMessage } from './CaseMessage';
+import { ComplaintForms } from './ComplaintForms';
+
+const Summary = ({ customerName, businessName, accounts }: Output<'getSupportCase'>) => (
+  <header>
+    <h2>{[customerName, businessName].filter(Boolean).join(', ')}</h2>
+    {accounts.length === 0 && <small>No account yet.</small>}
+    {accounts.map(({ id, kind, sortCode, accountNumber, balancePence, status, feeFreeUntil }) => (
+      <small key={id}>
+        {formatSortCode(sortCode)} {accountNumber}, {kind}, {status}: {formatPence(balancePence)}
+        {feeFreeUntil && `. Fee-free until ${formatDate(feeFreeUntil)}`}
+      </small>
+    ))}
+  </header>
+);
+
+const newReply = (body = '') => ({ id: crypto.randomUUID(), body });
+
+function ReplyForm(seen: { userId: string; seenSeq: number }) {
+  const [reply, setReply] = useState(newReply);
+  const send = () =>
+    asAgent('replyToSupportCase', { ...seen, ...reply }).then(() =>
+      setReply(now => (now === reply ? newReply() : now)),
+    );
+  return (
+    <ActionForm
+      title="Reply"
+      actions={{ 'Send reply': send, Resolve: () => asAgent('resolveSupportCase', seen) }}
+    >
+      <textarea
+        aria-label="Your reply"
+        dir="auto"
+        rows={4}
+        value={reply.body}
+        onChange={event => setReply(newReply(event.target.value))}
+      />
+    </ActionForm>
+  );
+}
+
+export function CaseView({ userId }: { userId: string }) {
+  const [beforeSeq, setBeforeSeq] = useState<number>();
+  const { data, error } = useAgentRead('getSupportCase', { userId, beforeSeq });
+  const seenSeq = data?.messages.at(-1)?.seq ?? 0;
+  const hasUnseen = data?.messages.some(each => !each.fromAgent && each.seq > data.agentReadSeq);
+
+  useEffect(() => {
+    if (hasUnseen) asAgent('markSupportCaseRead', { userId, seenSeq }).catch(noop);
+  }, [userId, seenSeq, hasUnseen]);
+
+  if (!data) return <section>{error?.message ?? 'Loading the thread…'}</section>;
+  const earlier = earlierThan(data.messages);
+  return (
+    <>
+      <section aria-label="Thread">
+        <Summary {...data} />
+        {earlier && <button onClick={() => setBeforeSeq(earlier)}>Earlier messages</button>}
+        {data.messages.map(message => (
+          <CaseMessage
+            key={message.id}
+            message={message}
+            isUnread={data.unreadSeqs.includes(message.seq)}
+          />
+        ))}
+        {beforeSeq && <button onClick={() => setBeforeSeq(undefined)}>Latest messages</button>}
+      </section>
+      <ReplyForm userId={userId} seenSeq={seenSeq} />
+      <ComplaintForms {...data} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import * as v from 'valibot';
+import { type Queue, queueSchema } from '../../../../../domain/support/agentCalls';
+import { formatDate, formatMoment } from '../../../../../domain/time/format';
+import { Select } from '../../inputs';
+import { useAgentRead } from '../../server';
+
+const QUEUES: Record<Queue, string> = {
+  waiting: 'Waiting for a reply',
+  open: 'Not yet resolved',
+  complaints: 'Open complaints',
+};
+
+export function QueueList({ openId, onOpen }: { openId?: string; onOpen(userId: string): void }) {
+  const [asked, setAsked] = useState<{ queue: Queue; cursor?: string }>({ queue: 'waiting' });
+  const { data, error } = useAgentRead('listSupportQueue', asked);
+  const next = data?.next;
+  return (
+    <section aria-label="Queue">
+      <h2>Queue</h2>
+      <Select
+        label="Show"
+        options={QUEUES}
+        onChange={event => setAsked({ queue: v.parse(queueSchema, event.target.value) })}
+      />
+      {error && <p role="alert">{error.message}</p>}
+      {data?.items.length === 0 && <p>Nobody is in this queue.</p>}
+      {data?.items.map(({ userId, customerName, waitingSince, openComplaints }) => (
+        <div key={userId}>
+          <button aria-current={userId === openId} onClick={() => onOpen(userId)}>
+            {customerName}
+          </button>
+          {waitingSince !== null && <small>Waiting since {formatMoment(waitingSince)}</small>}
+          {openComplaints.map(({ reference, dueOn }) => (
+            <small key={reference}>
+              {reference} is due by {formatDate(dueOn)}
+            </small>
+          ))}
+        </div>
+      ))}
+      {next && <button onClick={() => setAsked({ ...asked, cursor: next })}>Next page</button>}
+      {asked.cursor && <button onClick={() => setAsked({ queue: asked.queue })}>First page</button>}
+    </section>
+  );
+}
