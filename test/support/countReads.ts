@@ -1,4 +1,4 @@
-import { AggregateQuery, Firestore, Query, Transaction } from 'firebase-admin/firestore';
+import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
 // A document's own `get` goes through Firestore's `getAll`.
 const READERS = [
@@ -6,7 +6,6 @@ const READERS = [
   [Transaction.prototype, 'getAll'],
   [Transaction.prototype, 'get'],
   [Query.prototype, 'get'],
-  [AggregateQuery.prototype, 'get'],
 ];
 
 /** Documents that `work` reads in this process, as Firestore bills them: an empty result is one. */
