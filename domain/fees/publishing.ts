@@ -1,3 +1,4 @@
+import uniq from 'lodash-es/uniq';
 import { Refusal } from '../contract/refusal';
 import { type IsoDate, plusMonths } from '../time/calendar';
 import { formatDate } from '../time/format';
@@ -59,6 +60,9 @@ export function withVersion(versions: PriceEdition[], next: PriceVersion): Price
     checkChange(versions, next);
   }
   const kept = versions.filter(({ effectiveFrom }) => effectiveFrom < next.effectiveFrom);
-  const withdrew = versions.slice(kept.length).map(({ effectiveFrom }) => effectiveFrom);
+  // Customers may not yet have heard what a withdrawn version had itself withdrawn.
+  const withdrew = uniq(
+    versions.slice(kept.length).flatMap(old => [...old.withdrew, old.effectiveFrom]),
+  );
   return [...kept, { ...next, withdrew, edition: latestEdition(versions) + 1 }];
 }

@@ -32,6 +32,16 @@ test.each([
   expect(pricesOn(versions, plusDays(from, -1))).toMatchObject(LAUNCH_PRICES);
 });
 
+test('a version names every announced change that it ends, even through another', () => {
+  const versions = ['2026-09-01', '2026-08-01', '2026-07-01']
+    .map(from => version('2026-04-15', from, { monthlyFeePence: 750 }))
+    .reduce(withVersion, LAUNCHED);
+  expect(versions).toMatchObject([
+    { edition: 1 },
+    { edition: 4, withdrew: ['2026-09-01', '2026-08-01'] },
+  ]);
+});
+
 test('no run of publications raises the price of a day less than two months off, or alters a past one', () => {
   const step = fc.record({
     wait: fc.nat(40),

@@ -14,7 +14,7 @@ export function ComingFees({
 }: {
   current: CurrentAccount;
 }) {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const freeUntil = freeUntilOn(account, useToday());
   if (comingFees.length === 0) return null;
   const steps = [
@@ -28,7 +28,7 @@ export function ComingFees({
 
   return (
     <Section title="Coming up">
-      <Card classes="gap-3">
+      <Card classes={isLargeText ? 'gap-8' : 'gap-3'}>
         {steps.map((step, n) => (
           <View key={step.title} accessible style={tw`flex-row items-center gap-3`}>
             <View

@@ -7,6 +7,7 @@ import { Loaded, Screen } from '../../components/common';
 import { AnnouncedPrices } from '../../components/fees/AnnouncedPrices';
 import { Callout, Card, Row, Section, Text } from '../../components/ui';
 import { usePrices } from '../../hooks/usePrices';
+import { useTheme } from '../../theme';
 
 const SECTIONS = { charge: 'Charges', limit: 'Limits' };
 
@@ -21,6 +22,7 @@ const NOTES: Record<PriceName, string> = {
 };
 
 export function PriceListScreen() {
+  const { isLargeText } = useTheme();
   const reading = usePrices();
   return (
     <Screen title="Price list" onRefresh={reading.retry}>
@@ -33,7 +35,7 @@ export function PriceListScreen() {
             <AnnouncedPrices />
             {Object.entries(SECTIONS).map(([kind, title]) => (
               <Section key={kind} title={title}>
-                <Card classes="gap-4">
+                <Card classes={isLargeText ? 'gap-8' : 'gap-4'}>
                   {PRICE_NAMES.filter(name => PRICE_ITEMS[name].kind === kind).map(name => (
                     <Row
                       key={name}
