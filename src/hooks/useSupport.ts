@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import type { Thread } from '../../domain/support/messages';
-import { refreshAreas } from '../services/queries';
 import { readLatest, THREAD_KEY } from '../services/threadService';
 import { useAppSelector } from '../store';
 import { selectIsUnlocked } from '../store/sessionSlice';
-import { type Reading, useRead } from './useRead';
+import { type Reading, useRead, useReadSetUp } from './useRead';
 import { useRuntime } from './useRuntime';
 
 /** Support's hours, phone numbers and recent reply time. */
@@ -19,15 +18,7 @@ export function useUnreadReplies(): number {
 /** As much of the thread as has been loaded. */
 export function useThread(): Reading<Thread> {
   const runtime = useRuntime();
-  const { data, error, isFetching } = useQuery({
-    queryKey: THREAD_KEY,
-    queryFn: () => readLatest(runtime),
-    enabled: useAppSelector(selectIsUnlocked),
-  });
-  return {
-    data,
-    error: error && !isFetching ? error : null,
-    updatedAt: data?.serverTime,
-    retry: () => refreshAreas(runtime.queries, ['support']),
-  };
+  const { options, stateOf } = useReadSetUp(...THREAD_KEY, {});
+  const query = useQuery({ ...options, queryFn: () => readLatest(runtime) });
+  return { ...stateOf(query), data: query.data, updatedAt: query.data?.serverTime };
 }

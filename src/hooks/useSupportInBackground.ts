@@ -8,28 +8,39 @@ import type { Runtime } from '../services/runtime';
 import { runReadMarks } from '../services/threadService';
 import { useAppSelector } from '../store';
 import { selectUserId } from '../store/sessionSlice';
+import { selectHasFailed } from '../store/supportSlice';
+import type { LocalNotification } from '../types/device';
 import { useHome } from './useAccount';
 import { useRuntime } from './useRuntime';
 
-/** It can show on the phone's own lock screen, so it holds none of the reply. */
-function notifyOfReplies({ device, store }: Runtime, unread: number) {
+/** It can show on the phone's own lock screen, so it must quote no message. */
+function notifyOutsideThread(
+  { device, store }: Runtime,
+  notification: Omit<LocalNotification, 'link'>,
+) {
   const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
   const isReading = focusManager.isFocused() && route?.name === 'Messages';
   if (isReading || !store.getState().preferences.notifySupport) return;
-  device.notifications
-    .show({
-      id: 'support',
-      title: 'Support replied',
-      body: `You have ${countOf(unread, 'new message')}.`,
-      link: { to: 'messages' },
-    })
-    .catch(noop);
+  device.notifications.show({ ...notification, link: { to: 'messages' } }).catch(noop);
 }
 
-/** Sends messages and read marks, and notifies of replies, whichever screen is showing. */
+const replied = (unread: number) => ({
+  id: 'support.replied',
+  title: 'Support replied',
+  body: `You have ${countOf(unread, 'new message')}.`,
+});
+
+const NOT_SENT = {
+  id: 'support.notSent',
+  title: "Your message wasn't sent",
+  body: 'Open it to try again.',
+};
+
+/** Sends messages and read marks, and raises notifications, whichever screen is showing. */
 export function useSupportInBackground(): void {
   const runtime = useRuntime();
   const userId = useAppSelector(selectUserId);
+  const hasFailed = useAppSelector(selectHasFailed);
   const home = useHome().data;
   const unread = userId ? home?.unread.replies : undefined;
   const unreadBefore = useRef(unread);
@@ -38,7 +49,12 @@ export function useSupportInBackground(): void {
   useEffect(() => (userId ? runReadMarks(runtime) : undefined), [runtime, userId]);
 
   useEffect(() => {
-    if (unread && unread > (unreadBefore.current ?? unread)) notifyOfReplies(runtime, unread);
+    if (unread && unread > (unreadBefore.current ?? unread))
+      notifyOutsideThread(runtime, replied(unread));
     unreadBefore.current = unread;
   }, [runtime, unread]);
+
+  useEffect(() => {
+    if (hasFailed) notifyOutsideThread(runtime, NOT_SENT);
+  }, [runtime, hasFailed]);
 }

@@ -9,11 +9,12 @@ import {
   outboxRetried,
   type Outgoing,
   outgoingChanged,
+  selectHasFailed,
   selectNextUnsent,
 } from '../store/supportSlice';
 import type { Unsubscribe } from '../types/device';
 import { problemText } from '../utils/problem';
-import { drain } from './drain';
+import { drain, sleep } from './drain';
 import { NoAnswer } from './noAnswer';
 import { uploadPhoto } from './photoService';
 import type { Runtime } from './runtime';
@@ -33,10 +34,8 @@ export function queueDraft({ store, device }: Runtime): string | undefined {
   return undefined;
 }
 
-function nextToSend(state: RootState): Outgoing | undefined {
-  const next = selectNextUnsent(state);
-  return next?.trouble?.failed ? undefined : next;
-}
+const nextToSend = (state: RootState) =>
+  selectHasFailed(state) ? undefined : selectNextUnsent(state);
 
 /** A photo's upload is a step of its own, so that its key is kept if the send then fails. */
 async function takeStep(runtime: Runtime, outgoing: Outgoing): Promise<Partial<Outgoing>> {
@@ -50,11 +49,11 @@ async function takeStep(runtime: Runtime, outgoing: Outgoing): Promise<Partial<O
 }
 
 /** Sends the outbox in order. A failed message gets another go whenever things may have improved. */
-export function runOutbox(runtime: Runtime): Unsubscribe {
+export function runOutbox(runtime: Runtime, rest = sleep): Unsubscribe {
   const { store } = runtime;
   let misses = 0;
 
-  async function attempt(outgoing: Outgoing): Promise<number> {
+  async function attempt(outgoing: Outgoing): Promise<void> {
     const update = (change: Partial<Outgoing>) =>
       store.dispatch(outgoingChanged({ ...change, id: outgoing.id }));
     try {
@@ -62,15 +61,14 @@ export function runOutbox(runtime: Runtime): Unsubscribe {
     } catch (error) {
       if (isRefusal(error, 'rate_limited')) {
         update({ trouble: { failed: false, text: `${error.message} This will go shortly.` } });
-        return error.figures.retryInMs ?? MINUTE;
+        return rest(error.figures.retryInMs ?? MINUTE);
       }
-      if (isRefusal(error, 'session_locked')) return SECOND;
-      const rest = (error instanceof NoAnswer || isRefusal(error, 'busy')) && RESTS[misses++];
-      if (rest) return rest;
+      if (isRefusal(error, 'session_locked')) return rest(SECOND);
+      const restMs = (error instanceof NoAnswer || isRefusal(error, 'busy')) && RESTS[misses++];
+      if (restMs) return rest(restMs);
       update({ trouble: { failed: true, text: problemText(error) } });
     }
     misses = 0;
-    return 0;
   }
 
   const retryIf = (isBetter: boolean) => isBetter && store.dispatch(outboxRetried());

@@ -9,13 +9,13 @@ import { SECOND } from '../../domain/time/clock';
 import type { RootState } from '../store';
 import { repliesMarked } from '../store/supportSlice';
 import type { Unsubscribe } from '../types/device';
-import { drain } from './drain';
+import { drain, sleep } from './drain';
 import { refreshAreas } from './queries';
 import type { Runtime } from './runtime';
 
 type HeldThread = Answer<'getSupportThread'>;
 
-export const THREAD_KEY = ['getSupportThread', {}];
+export const THREAD_KEY = ['getSupportThread', {}] as const;
 
 const KEPT_OFFLINE = 200;
 const MARK_AGAIN_AFTER = 15 * SECOND;
@@ -62,10 +62,9 @@ export const runReadMarks = ({ call, queries, store }: Runtime): Unsubscribe =>
   drain(store, nextMarks, async seqs => {
     try {
       await call('markSupportRead', { seqs });
+      store.dispatch(repliesMarked(seqs));
+      refreshAreas(queries, ['support']);
     } catch {
-      return MARK_AGAIN_AFTER;
+      await sleep(MARK_AGAIN_AFTER);
     }
-    store.dispatch(repliesMarked(seqs));
-    refreshAreas(queries, ['support']);
-    return 0;
   });

@@ -79,6 +79,7 @@ export const supportSlice = createSlice({
   extraReducers: builder => builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
   selectors: {
     selectNextUnsent: ({ outbox }) => outbox.find(isUnsent),
+    selectHasFailed: ({ outbox }) => outbox.some(({ trouble }) => trouble?.failed),
     selectUnsentCount: ({ outbox }) => outbox.filter(isUnsent).length,
   },
 });
@@ -93,4 +94,4 @@ export const {
   repliesMarked,
   complaintDrafted,
 } = supportSlice.actions;
-export const { selectNextUnsent, selectUnsentCount } = supportSlice.selectors;
+export const { selectNextUnsent, selectHasFailed, selectUnsentCount } = supportSlice.selectors;

@@ -35,13 +35,13 @@ export function Composer({ onAddPhoto }: { onAddPhoto(): void }) {
   const [refused, setRefused] = useState<{ draft: Draft; why?: string }>();
   const change = (changed: Partial<Draft>) => runtime.store.dispatch(draftChanged(changed));
   const { body, about, photoUri } = draft;
-  const mostLines = isLargeText ? 2 : 4;
+  const mostLines = isLargeText ? 2 : 3;
 
   return (
     <>
       {about && (
         <Attached
-          label={`About ${about.title}, ${about.subtitle}`}
+          label={`About ${about.title}\n${about.subtitle}`}
           removeLabel={`Remove ${about.title}`}
           onRemove={() => change({ about: null })}
         >

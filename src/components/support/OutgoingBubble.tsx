@@ -1,11 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch } from '../../store';
 import { outboxRetried, type Outgoing, outgoingRemoved } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
 import { Picture } from '../photos/Picture';
-import { Button, Field, Icon, Text } from '../ui';
+import { Button, Icon, Text } from '../ui';
 import { Bubble } from './Bubble';
 
 interface OutgoingProps {
@@ -25,11 +26,15 @@ function Progress(props: OutgoingProps) {
   const dispatch = useAppDispatch();
   const waiting = waitingFor(props, useOnline());
   const { id, seq, trouble } = props.outgoing;
+  const failure = trouble?.failed ? `Not sent. ${trouble.text}` : null;
+  useAnnouncement(failure);
 
-  if (trouble?.failed) {
+  if (failure) {
     return (
       <>
-        <Field error={`Not sent. ${trouble.text}`} />
+        <Text role="alert" variant="captionStrong" color="red" style={tw`text-right`}>
+          {failure}
+        </Text>
         <View style={tw`flex-row flex-wrap justify-end`}>
           <Button
             label="Delete"

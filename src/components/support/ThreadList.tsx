@@ -7,7 +7,7 @@ import { useThread } from '../../hooks/useSupport';
 import { readEarlier } from '../../services/threadService';
 import { useTheme } from '../../theme';
 import { Freshness, NotLoaded, Placeholder, Problem } from '../common';
-import { Button } from '../ui';
+import { Button, IconButton } from '../ui';
 import { DeskLine } from './DeskLine';
 import { MessageBubble } from './MessageBubble';
 import { OutgoingBubble } from './OutgoingBubble';
@@ -35,6 +35,9 @@ export function ThreadList() {
   const reading = useThread();
   const thread = reading.data;
   const rows = useThreadRows(thread);
+  const readMarks = useReadMarks(thread);
+  const { listProps, isScrolledBack, goToLatest } = useThreadScroll(rows);
+  const unread = thread?.unreadSeqs.length ?? 0;
   const earlier = useAction(readEarlier);
   const hasEarlier = earlierThan(thread?.messages ?? []) !== undefined;
   const mayLoad = hasEarlier && isOnline && !earlier.isPending && !earlier.error;
@@ -73,8 +76,8 @@ export function ThreadList() {
     <>
       {!isLargeText && <DeskLine />}
       <FlatList
-        {...useReadMarks(thread)}
-        {...useThreadScroll(rows)}
+        {...readMarks}
+        {...listProps}
         inverted
         role="log"
         aria-label="Your messages with Coppice"
@@ -89,6 +92,17 @@ export function ThreadList() {
         ListFooterComponent={above}
         ListHeaderComponent={below}
       />
+      {isScrolledBack && (
+        <View style={tw`absolute bottom-3 right-4`}>
+          <IconButton
+            outlined
+            icon="arrow-downward"
+            label="Go to the latest message"
+            unread={unread}
+            onPress={goToLatest}
+          />
+        </View>
+      )}
     </>
   );
 }

@@ -1,12 +1,16 @@
-import { useEffect, useRef } from 'react';
-import type { FlatList } from 'react-native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { FlatList, NativeScrollEvent } from 'react-native';
 import type { ThreadRow } from './threadRows';
 
 const FIRST_ROWS = 15;
 const MEASURE_WAIT_MS = 50;
+const NEAR_THE_END = 80;
 
 /** New rows move the list only for someone who is at the end of it. */
-const maintainVisibleContentPosition = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
+const maintainVisibleContentPosition = {
+  minIndexForVisible: 0,
+  autoscrollToTopThreshold: NEAR_THE_END,
+};
 
 /** Opens an inverted thread at its new messages, and follows each one that the customer sends. */
 export function useThreadScroll(rows: ThreadRow[]) {
@@ -15,10 +19,15 @@ export function useThreadScroll(rows: ThreadRow[]) {
   const newLine = rows.findIndex(({ kind }) => kind === 'new');
   const lineShown = useRef(false);
   const justSent = rows[0]?.kind === 'outgoing' ? rows[0].key : null;
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const goToLatest = useCallback(
+    () => ref.current?.scrollToOffset({ offset: 0, animated: false }),
+    [],
+  );
 
   useEffect(() => {
-    if (justSent) ref.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [justSent]);
+    if (justSent) goToLatest();
+  }, [justSent, goToLatest]);
 
   useEffect(() => {
     if (newLine < 0 || lineShown.current || hasDragged.current) return undefined;
@@ -31,10 +40,13 @@ export function useThreadScroll(rows: ThreadRow[]) {
     return () => clearInterval(timer);
   }, [newLine]);
 
-  return {
+  const listProps = {
     ref,
     maintainVisibleContentPosition,
     initialNumToRender: Math.max(FIRST_ROWS, newLine + 1),
+    onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
+      setIsScrolledBack(nativeEvent.contentOffset.y > NEAR_THE_END);
+    },
     onScrollBeginDrag() {
       hasDragged.current = true;
     },
@@ -42,4 +54,5 @@ export function useThreadScroll(rows: ThreadRow[]) {
       lineShown.current = false;
     },
   };
+  return { listProps, isScrolledBack, goToLatest };
 }
