@@ -1,12 +1,24 @@
 import type { Bank } from '../../functions/src/core/bank';
 import { AGENT } from '../logins';
+import { applicationSeed } from './applications';
 import type { AreaSeed } from './areaSeed';
 import { branchSeed } from './branches';
+import { chequeSeed } from './cheques';
 import { feeSeed } from './fees';
+import { paymentSeed } from './payments';
 import { addAgent } from './people';
+import { perkSeed } from './perks';
 import { supportSeed } from './support';
 
-export const AREA_SEEDS: AreaSeed[] = [feeSeed, supportSeed, branchSeed];
+export const AREA_SEEDS: AreaSeed[] = [
+  feeSeed,
+  supportSeed,
+  branchSeed,
+  applicationSeed,
+  paymentSeed,
+  chequeSeed,
+  perkSeed,
+];
 
 /** Makes the first agent, and has them publish the reference data. */
 export async function openForBusiness(bank: Bank) {

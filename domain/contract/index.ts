@@ -1,9 +1,16 @@
 import type * as v from 'valibot';
 import { accountCalls } from '../accounts/calls';
+import { applicationCalls } from '../applications/calls';
 import { branchCalls } from '../branches/calls';
+import { chequeCalls } from '../cheques/calls';
 import { feeCalls } from '../fees/calls';
+import { insightCalls } from '../insights/calls';
 import { noticeCalls } from '../notices/calls';
+import { paymentCalls } from '../payments/calls';
+import { perkCalls } from '../perks/calls';
+import { settingsCalls } from '../settings/calls';
 import { signInCalls } from '../signIn/calls';
+import { statementCalls } from '../statements/calls';
 import { supportCalls } from '../support/calls';
 import type { Instant } from '../time/clock';
 import { transactionCalls } from '../transactions/calls';
@@ -12,11 +19,18 @@ import type { CallDefinition } from './define';
 /** Every callable. The server builds its functions from this, and the app its client. */
 export const contract = {
   ...accountCalls,
-  ...feeCalls,
-  ...noticeCalls,
-  ...supportCalls,
+  ...applicationCalls,
   ...branchCalls,
+  ...chequeCalls,
+  ...feeCalls,
+  ...insightCalls,
+  ...noticeCalls,
+  ...paymentCalls,
+  ...perkCalls,
+  ...settingsCalls,
   ...signInCalls,
+  ...statementCalls,
+  ...supportCalls,
   ...transactionCalls,
 };
 

@@ -5,6 +5,7 @@ import { useLiveData } from '../hooks/useLiveData';
 import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
 import { useNoteActivity } from '../hooks/useRuntime';
 import { useSupportInBackground } from '../hooks/useSupportInBackground';
+import { useUnsettledPayments } from '../hooks/useUnsettledPayments';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -14,6 +15,7 @@ function Background() {
   useLiveData();
   useNoticeAlerts();
   useSupportInBackground();
+  useUnsettledPayments();
   return null;
 }
 

@@ -7,9 +7,12 @@ import type { RouteParams } from './routes';
 type Target = { [Name in RouteName]: [Name, RouteParams[Name]] }[RouteName];
 
 const TARGETS: Record<Link['to'], (id: string) => Target> = {
+  application: applicationId => ['ApplicationStatus', { applicationId }],
+  cheque: chequeId => ['Cheque', { chequeId }],
   fees: () => ['Fees', undefined],
   messages: () => ['Messages', undefined],
   notices: () => ['Notices', undefined],
+  payment: paymentId => ['Payment', { paymentId }],
   prices: () => ['PriceList', undefined],
   transaction: transactionId => ['Transaction', { transactionId }],
 };

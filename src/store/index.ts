@@ -1,21 +1,29 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
+import { applicationSlice } from './applicationSlice';
+import { biometricsSlice } from './biometricsSlice';
 import { branchSlice } from './branchSlice';
+import { chequeSlice } from './chequeSlice';
 import { clockSlice } from './clockSlice';
 import { displaySlice } from './displaySlice';
 import { noticeSlice } from './noticeSlice';
+import { paymentSlice } from './paymentSlice';
 import { preferencesSlice } from './preferencesSlice';
 import { sessionSlice } from './sessionSlice';
 import { supportSlice } from './supportSlice';
 
 const reducer = combineSlices(
+  applicationSlice,
+  biometricsSlice,
   branchSlice,
-  supportSlice,
-  noticeSlice,
+  chequeSlice,
   clockSlice,
   displaySlice,
+  noticeSlice,
+  paymentSlice,
   preferencesSlice,
   sessionSlice,
+  supportSlice,
 );
 
 export type RootState = ReturnType<typeof reducer>;

@@ -2,9 +2,12 @@ import './office.css';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { formatMoment } from '../../../domain/time/format';
+import { ApplicationDesk } from './desks/ApplicationDesk';
 import { BankDesk } from './desks/BankDesk';
 import { BranchDesk } from './desks/BranchDesk';
+import { ChequeDesk } from './desks/ChequeDesk';
 import { FeeDesk } from './desks/FeeDesk';
+import { PaymentDesk } from './desks/PaymentDesk';
 import { SupportDesk } from './desks/SupportDesk';
 import { useOverview } from './server';
 
@@ -13,6 +16,9 @@ const DESKS = {
   Fees: FeeDesk,
   Support: SupportDesk,
   Branches: BranchDesk,
+  Applications: ApplicationDesk,
+  Payments: PaymentDesk,
+  Cheques: ChequeDesk,
 };
 
 const queries = new QueryClient({

@@ -1,26 +1,44 @@
 import type { RouteTable } from '../routeTable';
 import { type AccountParams, accountRoutes } from './accountRoutes';
+import { type ApplicationParams, applicationRoutes } from './applicationRoutes';
 import { type BranchParams, branchRoutes } from './branchRoutes';
+import { type ChequeParams, chequeRoutes } from './chequeRoutes';
 import { type FeeParams, feeRoutes } from './feeRoutes';
+import { type InsightParams, insightRoutes } from './insightRoutes';
+import { type PaymentParams, paymentRoutes } from './paymentRoutes';
+import { type PerkParams, perkRoutes } from './perkRoutes';
 import { type SettingsParams, settingsRoutes } from './settingsRoutes';
 import { type SignInParams, signInRoutes } from './signInRoutes';
+import { type StatementParams, statementRoutes } from './statementRoutes';
 import { type SupportParams, supportRoutes } from './supportRoutes';
 import { type TransactionParams, transactionRoutes } from './transactionRoutes';
 
 export type RouteParams = AccountParams &
+  ApplicationParams &
   BranchParams &
-  SupportParams &
+  ChequeParams &
   FeeParams &
+  InsightParams &
+  PaymentParams &
+  PerkParams &
   SettingsParams &
   SignInParams &
+  StatementParams &
+  SupportParams &
   TransactionParams;
 
 export const routes: RouteTable<RouteParams> = {
   ...accountRoutes,
-  ...feeRoutes,
-  ...supportRoutes,
+  ...applicationRoutes,
   ...branchRoutes,
+  ...chequeRoutes,
+  ...feeRoutes,
+  ...insightRoutes,
+  ...paymentRoutes,
+  ...perkRoutes,
   ...settingsRoutes,
   ...signInRoutes,
+  ...statementRoutes,
+  ...supportRoutes,
   ...transactionRoutes,
 };

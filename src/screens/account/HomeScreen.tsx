@@ -3,6 +3,7 @@ import { Shortfall } from '../../components/fees/Shortfall';
 import { AccountStatus } from '../../components/home/AccountStatus';
 import { BalanceCard } from '../../components/home/BalanceCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
+import { HomeTiles } from '../../components/home/HomeTiles';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { useHome } from '../../hooks/useAccount';
 
@@ -18,6 +19,7 @@ export function HomeScreen() {
               <AccountStatus account={current.account} />
               <BalanceCard current={current} />
               <Shortfall current={current} />
+              <HomeTiles />
               <RecentTransactions transactions={current.recent} />
             </>
           )

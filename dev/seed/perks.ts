@@ -1,0 +1,3 @@
+import type { AreaSeed } from './areaSeed';
+
+export const perkSeed: AreaSeed = {};

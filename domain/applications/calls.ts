@@ -1,0 +1,3 @@
+import { defineCalls } from '../contract/define';
+
+export const applicationCalls = defineCalls({});

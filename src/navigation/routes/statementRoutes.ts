@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routeTable';
+
+export type StatementParams = {
+  Statements: undefined;
+};
+
+export const statementRoutes = {} as RouteTable<StatementParams>;

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const paymentSlice = createSlice({ name: 'payment', initialState: {}, reducers: {} });
