@@ -1,4 +1,44 @@
+import { createHash } from 'node:crypto';
 import type { branchCalls } from '../../../domain/branches/calls';
+import { readDirectory } from '../../../domain/branches/reader';
+import { formatWeek } from '../../../domain/calendar/spans';
+import { addHoliday, readHolidays, removeHoliday } from '../calendar/holidays';
+import { today } from '../core/bank';
+import { readAll } from '../core/documents';
 import type { Handlers } from '../core/handler';
+import { addClosure, cancelClosure, currentClosures } from './closures';
+import { loadBranches, pointerDoc, replaceBranches } from './directory';
 
-export const branchHandlers: Handlers<typeof branchCalls> = {};
+export const branchHandlers: Handlers<typeof branchCalls> = {
+  async listBranches(bank, _caller, { version = '' }) {
+    const [{ pointer, closures }, holidays] = await Promise.all([
+      readAll(bank.db, { pointer: pointerDoc(bank), closures: currentClosures(bank) }),
+      readHolidays(bank, today(bank)),
+    ]);
+    const calendar = { closures, holidays };
+    const fileVersion = pointer?.version ?? 'none';
+    // The calendar also changes by itself, as closures end and years turn.
+    const calendarVersion = createHash('sha256')
+      .update(JSON.stringify(calendar))
+      .digest('base64url');
+    const [heldFile, heldCalendar] = version.split('.');
+    const branches = heldFile === fileVersion ? null : await loadBranches(bank, pointer);
+    return {
+      version: `${fileVersion}.${calendarVersion}`,
+      branches:
+        branches?.map(branch => ({ ...branch, openingHours: formatWeek(branch.week) })) ?? null,
+      calendar: heldCalendar === calendarVersion ? null : calendar,
+    };
+  },
+
+  async publishBranches(bank, _agent, { file }) {
+    const { branches, skipped } = readDirectory(file);
+    await replaceBranches(bank, branches);
+    return { published: branches.length, skipped };
+  },
+
+  closeBranch: (bank, _agent, closure) => addClosure(bank, closure),
+  cancelBranchClosure: (bank, _agent, days) => cancelClosure(bank, days),
+  addHoliday: (bank, _agent, { date, name }) => addHoliday(bank, date, name),
+  removeHoliday: (bank, _agent, { date }) => removeHoliday(bank, date),
+};

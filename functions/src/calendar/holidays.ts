@@ -1,27 +1,36 @@
-import memoize from 'lodash-es/memoize';
 import type { Holidays } from '../../../domain/calendar/holidays';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
 import type { IsoDate } from '../../../domain/time/calendar';
-import type { Bank } from '../core/bank';
-import { documentAt, readOne } from '../core/documents';
+import { type Bank, today } from '../core/bank';
+import { documentAt, readAll, readOne } from '../core/documents';
+import { transact } from '../core/transact';
+import { regularHolidays } from './regularHolidays';
 
 /** Holidays proclaimed too late for the library, which an agent adds. */
 export const extraHolidaysDoc = (bank: Bank) => documentAt<Holidays>(bank, 'reference/holidays');
 
-const regularHolidays = memoize(async (year: number) => {
-  // The library is large, so only the calls that need it load it.
-  const { default: Calendar } = await import('date-holidays');
-  return new Calendar('GB', 'ENG', { types: ['public', 'bank'] })
-    .getHolidays(year)
-    .map(({ date, name }) => [date.slice(0, 10), name] as const);
-});
-
-/** The holidays of `from`'s year and the next. A weekend Christmas Day is one, as is its substitute. */
+/** The regular holidays of `from`'s year and the next, and every one-off. */
 export async function readHolidays(bank: Bank, from: IsoDate): Promise<Holidays> {
-  const year = Number(from.slice(0, 4));
-  const [extra, ...regular] = await Promise.all([
+  const [regular, extra] = await Promise.all([
+    regularHolidays(from),
     readOne(extraHolidaysDoc(bank)),
-    regularHolidays(year),
-    regularHolidays(year + 1),
   ]);
-  return { ...Object.fromEntries(regular.flat()), ...extra };
+  return { ...regular, ...extra };
 }
+
+export async function addHoliday(bank: Bank, date: IsoDate, name: string) {
+  if (date < today(bank)) throw new Refusal('invalid_input', 'That day has already passed.');
+  return transact(bank, async tx => {
+    tx.set(extraHolidaysDoc(bank), { [date]: name }, { merge: true });
+    return {};
+  });
+}
+
+export const removeHoliday = (bank: Bank, date: IsoDate) =>
+  transact(bank, async tx => {
+    const { extra = {} } = await readAll(tx, { extra: extraHolidaysDoc(bank) });
+    const { [date]: removed, ...others } = extra;
+    if (!removed) throw notFound('one-off holiday');
+    tx.set(extraHolidaysDoc(bank), others);
+    return {};
+  });

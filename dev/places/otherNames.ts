@@ -1,0 +1,37 @@
+/**
+ * Welsh and everyday names that GeoNames lacks, or files among other languages. The list is
+ * model-written. A name here belongs to the largest place that fits, and to no other.
+ */
+export const OTHER_NAMES: Record<string, string[]> = {
+  Bath: ['Caerfaddon'],
+  Birkenhead: ['Penbedw'],
+  Birmingham: ['Brum', 'Bham'],
+  Blackwood: ['Coed Duon', 'Y Coed Duon'],
+  Bristol: ['Bryste'],
+  Caldicot: ['Cil-y-coed'],
+  Cambridge: ['Caergrawnt'],
+  Chester: ['Caer'],
+  Edinburgh: ['Caeredin'],
+  Gloucester: ['Caerloyw'],
+  'Glyn-neath': ['Glyn-nedd'],
+  Hay: ['Y Gelli', 'Y Gelli Gandryll'],
+  Hereford: ['Henffordd'],
+  'Knighton, Powys': ['Tref-y-clawdd'],
+  Leominster: ['Llanllieni'],
+  Liverpool: ['Lerpwl'],
+  London: ['Llundain'],
+  Ludlow: ['Llwydlo'],
+  Manchester: ['Manceinion'],
+  'Milton Keynes': ['MK'],
+  'New Quay': ['Ceinewydd'],
+  'Newbridge, Caerphilly': ['Trecelyn'],
+  'Newport, Pembrokeshire': ['Trefdraeth'],
+  Oswestry: ['Croesoswallt'],
+  Oxford: ['Rhydychen'],
+  Portsmouth: ['Pompey'],
+  Rhymney: ['Rhymni'],
+  Risca: ['Rhisga'],
+  Shrewsbury: ['Amwythig'],
+  Worcester: ['Caerwrangon'],
+  York: ['Efrog'],
+};

@@ -1,0 +1,106 @@
+import sortBy from 'lodash-es/sortBy';
+import * as v from 'valibot';
+import { Refusal } from '../../contract/refusal';
+import { directoryFile } from '../calls';
+import type { Branch } from '../model';
+import { readAddress } from './address';
+import { readAvailability } from './availability';
+import { type Brand, learnBrand } from './brand';
+import { readFeatures, readPhone } from './facilities';
+import { textAt, valuesAt } from './loose';
+import { nameFromAddress, readName, withDistinctNames } from './naming';
+
+export interface Skipped {
+  id: string;
+  reason: string;
+}
+
+/** `id` is the file's `identification`, unless two branches there share one. */
+export type FiledBranch = Branch & { identification: string; sequence: number };
+
+const refuse = (message: string) => new Refusal('invalid_input', message);
+
+function parse(file: string): unknown {
+  const { issues } = v.safeParse(directoryFile, file);
+  if (issues) throw refuse(issues[0].message);
+  // `trim` also drops a byte-order mark.
+  const text = file.trim();
+  if (!text) throw refuse('That file is empty.');
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw refuse(`That file is not a branch directory: it is not JSON, or is cut short. ${error}`);
+  }
+}
+
+/** The branches of each brand, however much of the envelope is around them. */
+function brandsIn(json: unknown) {
+  const data = [...valuesAt(json), ...valuesAt(json, 'data')];
+  const bare = data.filter(each => valuesAt(each, 'PostalAddress').length > 0);
+  return [...data, ...valuesAt(data, 'Brand'), { Branch: bare }]
+    .map(brand => ({ name: textAt(brand, 'BrandName'), entries: valuesAt(brand, 'Branch') }))
+    .filter(({ entries }) => entries.length > 0);
+}
+
+function readEntry(entry: unknown, brand: Brand): FiledBranch | Skipped {
+  const identification = textAt(entry, 'Identification');
+  if (/^mobile/i.test(textAt(entry, 'Type'))) {
+    return { id: identification, reason: 'A mobile branch’s stop' };
+  }
+  const written = readName(entry, brand);
+  const address = readAddress(entry, brand, written);
+  const name = written || nameFromAddress(address);
+  if (!name) return { id: identification, reason: 'No name and no address' };
+  return {
+    id: identification || (address.postcode ?? name),
+    identification,
+    sequence: Number(textAt(entry, 'SequenceNumber')) || 0,
+    name,
+    ...address,
+    phone: readPhone(entry),
+    ...readAvailability(entry),
+    features: readFeatures(entry),
+  };
+}
+
+/** Closures hang on ids, so those of branches that share one must not depend on the file's order. */
+function withOwnIds(branches: FiledBranch[]): (FiledBranch | Skipped)[] {
+  const siteOf = ({ id, postcode, address, name }: Branch) => [id, postcode, address, name].join();
+  const sites = new Set<string>();
+  const taken = new Set<string>();
+  const ids = new Map<Branch, string>();
+  for (const branch of sortBy(branches, 'sequence', siteOf)) {
+    if (sites.has(siteOf(branch))) continue;
+    const longer = `${branch.id}/${branch.sequence}/${branch.postcode ?? ''}`;
+    const id = [branch.id, longer].find(each => !taken.has(each)) ?? `${longer}/${taken.size}`;
+    sites.add(siteOf(branch));
+    taken.add(id);
+    ids.set(branch, id);
+  }
+  return branches.map(branch => {
+    const id = ids.get(branch);
+    return id ? { ...branch, id } : { id: branch.identification, reason: 'Listed twice' };
+  });
+}
+
+const isSkipped = (read: FiledBranch | Skipped) => 'reason' in read;
+const isBranch = (read: FiledBranch | Skipped) => 'name' in read;
+
+/** Reads an Open Banking Branch Locator (v2) file, or refuses it with the cause. */
+export function readDirectory(file: string): { branches: FiledBranch[]; skipped: Skipped[] } {
+  const entries = brandsIn(parse(file)).flatMap(({ name, entries }) => {
+    const brand = learnBrand(name, entries);
+    return entries.map(entry => readEntry(entry, brand));
+  });
+  if (entries.length === 0) {
+    throw refuse('That file is not a branch directory: it lists nothing under Brand and Branch.');
+  }
+
+  const identified = withOwnIds(entries.filter(isBranch));
+  const skipped = [...entries, ...identified].filter(isSkipped);
+  if (identified.length === 0) {
+    const reasons = new Set(skipped.map(({ reason }) => reason.toLowerCase()));
+    throw refuse(`That file has no usable branch (${[...reasons].join('; ')}).`);
+  }
+  return { branches: withDistinctNames(identified.filter(isBranch)), skipped };
+}

@@ -1,0 +1,65 @@
+import { notEnded } from '../../../domain/branches/hours';
+import type { Closure } from '../../../domain/branches/model';
+import { formatAddress } from '../../../domain/branches/wording';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { type Bank, today } from '../core/bank';
+import { documentAt, type Gathered, readAll, readOne } from '../core/documents';
+import { transact } from '../core/transact';
+import { loadBranches, pointerDoc } from './directory';
+
+/** They share one document, and every phone holds them all. */
+const MOST_CLOSURES = 2000;
+
+type ClosedDays = Omit<Closure, 'reason'>;
+
+const closuresDoc = (bank: Bank) =>
+  documentAt<{ closures: Closure[] }>(bank, 'reference/branchClosures');
+
+/** For `readAll`: the closures that have not ended. */
+export function currentClosures(bank: Bank): Gathered<Closure[]> {
+  const ref = closuresDoc(bank);
+  return {
+    refs: [ref],
+    build: dataAt => notEnded(dataAt(ref)?.closures ?? [], today(bank)),
+  };
+}
+
+/** A branch closes for good only once, so a new date for that is a correction. */
+const isSame = (a: ClosedDays, b: ClosedDays) =>
+  a.branchId === b.branchId && a.to === b.to && (a.to === null || a.from === b.from);
+
+const changeClosures = (bank: Bank, change: (closures: Closure[]) => Closure[]) =>
+  transact(bank, async tx => {
+    const { closures } = await readAll(tx, { closures: currentClosures(bank) });
+    tx.set(closuresDoc(bank), { closures: change(closures) });
+    return {};
+  });
+
+export async function addClosure(bank: Bank, closure: Closure) {
+  const { branchId, from, to } = closure;
+  if (to && to < from) throw new Refusal('invalid_input', 'The last day is before the first.');
+  if (to && to < today(bank)) throw new Refusal('invalid_input', 'That closure has already ended.');
+  const branches = await loadBranches(bank, await readOne(pointerDoc(bank)));
+  const site = branches.find(({ id }) => id === branchId);
+  if (!site) throw notFound('branch');
+  // A file may list one building once for each sort code, and its doors shut for all of them.
+  const added = branches
+    .filter(each => each === site || (site.address && formatAddress(each) === formatAddress(site)))
+    .map(({ id }) => ({ ...closure, branchId: id }));
+
+  return changeClosures(bank, closures => {
+    const others = closures.filter(other => !added.some(each => isSame(other, each)));
+    if (others.length + added.length <= MOST_CLOSURES) return [...others, ...added];
+    throw new Refusal(
+      'over_limit',
+      `There are already ${MOST_CLOSURES} closures. Cancel one first.`,
+    );
+  });
+}
+
+export const cancelClosure = (bank: Bank, days: ClosedDays) =>
+  changeClosures(bank, closures => {
+    const others = closures.filter(other => !isSame(other, days));
+    if (others.length === closures.length) throw notFound('closure');
+    return others;
+  });

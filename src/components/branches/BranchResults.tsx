@@ -1,0 +1,84 @@
+import xor from 'lodash-es/xor';
+import { useEffect, useRef, useState } from 'react';
+import { FlatList, Keyboard, View } from 'react-native';
+import { type Filter, FILTERS } from '../../../domain/branches/filters';
+import type { Directory } from '../../../domain/branches/model';
+import type { Hit } from '../../../domain/branches/search/nearest';
+import { useBranchSearch } from '../../hooks/useBranchSearch';
+import type { Reading } from '../../hooks/useRead';
+import { useTheme } from '../../theme';
+import { Freshness } from '../common';
+import { usePullToRefresh } from '../common/usePullToRefresh';
+import { Pill, Text } from '../ui';
+import { FILTER_LABELS } from './branchLook';
+import { BranchRow } from './BranchRow';
+import { DirectoryAge } from './DirectoryAge';
+import { NoBranches } from './NoBranches';
+import { PillRow } from './PillRow';
+import { SearchMeaning } from './SearchMeaning';
+
+interface BranchResultsProps {
+  reading: Reading<Directory>;
+  directory: Directory;
+  query: string;
+}
+
+export function BranchResults({ reading, directory, query }: BranchResultsProps) {
+  const { tw } = useTheme();
+  const [filters, setFilters] = useState<Filter[]>([]);
+  const { found, choose } = useBranchSearch(directory, query, filters);
+  const refreshControl = usePullToRefresh(reading.retry);
+  const list = useRef<FlatList<Hit>>(null);
+  const isFiltered = filters.length > 0;
+  const isPublished = directory.branches.length > 0;
+
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  return (
+    <FlatList
+      ref={list}
+      tabIndex={0}
+      data={found.hits}
+      keyExtractor={({ branch }) => branch.id}
+      renderItem={({ item: { branch, miles } }) => (
+        <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
+      )}
+      initialNumToRender={7}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={tw`gap-2 px-4 pb-8`}
+      refreshControl={refreshControl}
+      ListHeaderComponent={
+        <View style={tw`gap-3 pb-1`}>
+          <PillRow role="group" label="Filters">
+            {FILTERS.map(filter => (
+              <Pill
+                key={filter}
+                role="checkbox"
+                label={FILTER_LABELS[filter]}
+                checked={filters.includes(filter)}
+                onPress={() => setFilters(xor(filters, [filter]))}
+              />
+            ))}
+          </PillRow>
+          <Freshness reading={reading} />
+          <SearchMeaning found={found} isFiltered={isFiltered} onChoose={choose} />
+        </View>
+      }
+      ListEmptyComponent={
+        <NoBranches cause={isPublished ? (isFiltered ? 'filters' : 'search') : 'unpublished'} />
+      }
+      ListFooterComponent={
+        <View style={tw`pt-2`}>
+          <DirectoryAge reading={reading} />
+          <Text variant="caption" color="secondary" centred>
+            Miles are in a straight line. Places: GeoNames, CC BY 4.0.
+          </Text>
+        </View>
+      }
+    />
+  );
+}

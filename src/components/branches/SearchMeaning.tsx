@@ -1,0 +1,37 @@
+import type { Place } from '../../../domain/branches/places/names';
+import type { Found } from '../../../domain/branches/search';
+import { explain, withCounty } from '../../../domain/branches/search/explain';
+import { Callout, Pill, Section } from '../ui';
+import { PillRow } from './PillRow';
+
+interface SearchMeaningProps {
+  found: Found;
+  isFiltered: boolean;
+  onChoose(place: Place): void;
+}
+
+/** Says how the search was understood, and offers the other places that it could mean. */
+export function SearchMeaning({ found, isFiltered, onChoose }: SearchMeaningProps) {
+  const choices = 'choices' in found ? found.choices : [];
+  const explanation = explain(found, isFiltered);
+  return (
+    <>
+      {choices.length > 0 && (
+        <Section title="Did you mean">
+          <PillRow role="radiogroup" label="Did you mean">
+            {choices.map(place => (
+              <Pill
+                key={`${withCounty(place)} ${place.point}`}
+                role="radio"
+                label={withCounty(place)}
+                checked={found.by === 'place' && found.place === place}
+                onPress={() => onChoose(place)}
+              />
+            ))}
+          </PillRow>
+        </Section>
+      )}
+      {explanation && <Callout alert icon="near-me" text={explanation} />}
+    </>
+  );
+}

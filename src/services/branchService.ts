@@ -1,0 +1,33 @@
+import sortBy from 'lodash-es/sortBy';
+import type { Branch, Directory } from '../../domain/branches/model';
+import { createSearch } from '../../domain/branches/search';
+import type { Instant } from '../../domain/time/clock';
+import type { Call } from './client';
+
+export type HeldDirectory = Directory & { version: string; serverTime: Instant };
+
+const NOTHING_HELD = { version: '', branches: [], calendar: { closures: [], holidays: {} } };
+
+/** Brings the phone's copy up to date. Only the parts that have changed are sent. */
+export async function updateDirectory(
+  call: Call,
+  held: Omit<HeldDirectory, 'serverTime'> = NOTHING_HELD,
+): Promise<HeldDirectory> {
+  const { branches, calendar, ...stamp } = await call('listBranches', { version: held.version });
+  // The app words the hours itself, so the sentence would only take up storage.
+  const lean = branches?.map(({ openingHours, ...branch }) => branch);
+  return {
+    ...stamp,
+    branches: lean ? sortBy(lean, 'name') : held.branches,
+    calendar: calendar ?? held.calendar,
+  };
+}
+
+const searches = new WeakMap<Branch[], ReturnType<typeof createSearch>>();
+
+/** A directory is indexed once, when it is first searched. */
+export function searchOf(branches: Branch[]) {
+  const search = searches.get(branches) ?? createSearch(branches);
+  searches.set(branches, search);
+  return search;
+}

@@ -1,0 +1,125 @@
+import { alternativeTo } from '../../domain/branches/alternative';
+import { passing } from '../../domain/branches/filters';
+import { branchState } from '../../domain/branches/hours';
+import { readDirectory } from '../../domain/branches/reader';
+import { formatState } from '../../domain/branches/wording';
+import { weekdayOf } from '../../domain/time/calendar';
+import { MINUTE } from '../../domain/time/clock';
+import { regularHolidays } from '../../functions/src/calendar/regularHolidays';
+import { at, daysOf, entryWith, fileOf, WORKDAYS } from '../support/branchFiles';
+import { fc } from '../support/seeded';
+
+let holidays;
+beforeAll(async () => {
+  holidays = await regularHolidays('2026-01-01');
+});
+
+const branchWith = fields => readDirectory(fileOf([entryWith(fields)])).branches[0];
+const closure = (from, to, branchId = 'rhyl') => ({ branchId, from, to, reason: 'Repairs' });
+const LUNCH = {
+  Name: 'Lunch Hour',
+  StartDate: '2018-01-03',
+  Day: daysOf(['Monday'], ['13:00', '12:00']),
+};
+
+function says(iso, fields, ...closures) {
+  const now = Date.parse(iso);
+  return formatState(branchState(branchWith(fields), { holidays, closures }, now), now);
+}
+
+test('the weekday holidays are those that GOV.UK lists for England and Wales', () => {
+  const weekdays = Object.keys(holidays).filter(date => weekdayOf(date) < 5);
+  expect(weekdays.map(date => date.slice(5)).join(' ')).toBe(
+    '01-01 04-03 04-06 05-04 05-25 08-31 12-25 12-28 01-01 03-26 03-29 05-03 05-31 08-30 12-27 12-28',
+  );
+});
+
+test.each([
+  ['2026-01-12T09:29Z', 'Opens 9:30am'],
+  ['2026-01-12T09:30Z', 'Open until 4:30pm'],
+  ['2026-01-12T16:10Z', 'Closes in 20 minutes'],
+  ['2026-01-12T16:29Z', 'Closes in 1 minute'],
+  ['2026-01-16T16:30Z', 'Opens Mon 9:30am'],
+  ['2026-07-13T08:30Z', 'Open until 4:30pm'],
+  ['2026-07-13T15:30Z', 'Opens Tue 9:30am'],
+  ['2026-12-28T11:00Z', 'Opens Tue 9:30am'],
+  ['2027-12-24T17:00Z', 'Opens Wed 9:30am'],
+])('at %s a weekday branch says "%s"', (iso, words) => expect(says(iso)).toBe(words));
+
+test('a Saturday branch is shut on a Saturday Christmas Day', () => {
+  const days = daysOf([...WORKDAYS, 'Saturday'], ['09:30', '16:30']);
+  expect(says('2027-12-18T11:00Z', { days })).toBe('Open until 4:30pm');
+  expect(says('2027-12-25T11:00Z', { days })).toBe('Opens Wed 9:30am');
+});
+
+const THAT_WEEK = { StartDate: '2026-01-12', EndDate: '2026-01-16T00:00:00Z' };
+const MORNINGS = daysOf(WORKDAYS, ['09:30', '12:00']);
+
+test.each([
+  [LUNCH, 'Opens 1pm'],
+  [[LUNCH], 'Opens 1pm'],
+  [{ Name: 'Closed for lunch', Day: daysOf(WORKDAYS, ['12:00', '13:00']) }, 'Opens 1pm'],
+  [{ ...LUNCH, StartDate: '2026-02-01' }, 'Open until 4:30pm'],
+  [{ Notes: 'Closed on bank holidays' }, 'Open until 4:30pm'],
+  [{ ...THAT_WEEK, Notes: 'Counter closed' }, 'Open until 4:30pm'],
+  [{ ...THAT_WEEK, Notes: 'Closed for a refit' }, 'Closed until 19 Jan'],
+  [{ ...THAT_WEEK, Day: daysOf(WORKDAYS, ['00:00', '00:00']) }, 'Closed until 19 Jan'],
+  [{ ...THAT_WEEK, Day: MORNINGS }, 'Opens Tue 9:30am'],
+  [{ StartDate: '2025-06-01', EndDate: '2025-08-31', Day: MORNINGS }, 'Open until 4:30pm'],
+  [{ Name: 'Summer hours', Day: MORNINGS }, 'Open until 4:30pm'],
+])('with %j, half past twelve on a Monday says "%s"', (special, words) =>
+  expect(says('2026-01-12T12:30Z', { special })).toBe(words),
+);
+
+test('closures, closing for good and unknown hours', () => {
+  const repairs = closure('2026-01-13', '2026-01-16');
+  expect(says('2026-01-12T11:00Z', {}, repairs)).toBe('Open until 4:30pm');
+  expect(says('2026-01-12T17:00Z', {}, repairs)).toBe('Closed until 19 Jan');
+  expect(says('2026-01-16T11:00Z', {}, repairs)).toBe('Closed until 19 Jan');
+  expect(says('2026-01-16T11:00Z', {}, { ...repairs, branchId: 'other' })).toBe(
+    'Open until 4:30pm',
+  );
+  expect(says('2026-01-12T17:00Z', {}, closure('2026-01-13', null))).toBe('Closed');
+  expect(says('2026-01-13T11:00Z', {}, closure('2026-01-13', null))).toBe('Closed for good');
+  expect(says('2026-01-12T11:00Z', { days: [] })).toBe('Hours not known');
+  expect(says('2026-01-13T11:00Z', { days: [] }, repairs)).toBe('Closed');
+});
+
+test('a branch opens and shuts exactly when it said, and "Open now" agrees', () => {
+  const branch = branchWith({ special: LUNCH });
+  const calendar = { holidays, closures: [closure('2026-03-25', '2026-04-02')] };
+  const isOpen = now => passing(['openNow'], calendar, now)(branch);
+  fc.assert(
+    fc.property(
+      fc.nat(600 * 24 * 60),
+      fc.double({ min: 0, max: 1, noNaN: true }),
+      (minutes, share) => {
+        const now = Date.UTC(2026, 0) + minutes * MINUTE;
+        const { is, opensAt, closesAt = opensAt } = branchState(branch, calendar, now);
+        const between = now + Math.floor((closesAt - 1 - now) * share);
+        expect([now, between, closesAt - 1].map(isOpen)).toEqual(Array(3).fill(is === 'open'));
+        expect(isOpen(closesAt)).toBe(is !== 'open');
+      },
+    ),
+  );
+});
+
+test('the alternative in a closure is the nearest branch that is open', () => {
+  const south = (Identification, degrees, days) =>
+    branchWith({ Identification, days, postal: { GeoLocation: at(53.319 - degrees, -3.492) } });
+  const branches = [
+    branchWith(),
+    south('far', 0.1),
+    south('mornings', 0.05, MORNINGS),
+    south('flooded', 0.01),
+  ];
+  const closures = ['rhyl', 'flooded'].map(id => closure('2026-01-12', '2026-01-16', id));
+  const instead = iso =>
+    alternativeTo(branches[0], { branches, calendar: { holidays, closures } }, Date.parse(iso));
+  expect(instead('2026-01-12T14:00Z')).toMatchObject({
+    branch: { id: 'far' },
+    miles: expect.closeTo(6.9, 1),
+  });
+  expect(instead('2026-01-12T20:00Z').branch.id).toBe('mornings');
+  expect(instead('2026-01-19T20:00Z')).toBeNull();
+});
