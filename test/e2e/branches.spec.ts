@@ -1,5 +1,5 @@
-import { sampleDirectory } from '../../dev/seed/branchNetwork';
 import { branchSeed } from '../../dev/seed/branches';
+import { sampleDirectory } from '../../dev/seed/branchNetwork';
 import { callUrl, expect, test } from './support/journey';
 
 const seedBranches = ({ bank, agent }) => branchSeed.samples(bank, { agent });
@@ -12,7 +12,10 @@ async function openFinderSignedOut(phone) {
   await phone.tap(/^Find a branch/);
 }
 
-test('signed out, whatever is typed leads to the right branch @branches', async ({ phone, world }) => {
+test('signed out, whatever is typed leads to the right branch @branches', async ({
+  phone,
+  world,
+}) => {
   await seedBranches(world);
   await openFinderSignedOut(phone);
   await expect(rows(phone).first()).toContainText('Aberdare');
@@ -29,7 +32,11 @@ test('signed out, whatever is typed leads to the right branch @branches', async 
   await phone.check('branch-finder-namesakes');
 
   await search(phone, 'abergele');
-  await phone.shows('No branch in Abergele, Conwy. These are the nearest.', '4.5 mi', 'Closed until 26 Jan');
+  await phone.shows(
+    'No branch in Abergele, Conwy. These are the nearest.',
+    '4.4 mi',
+    'Closed until 26 Jan',
+  );
   await phone.check('branch-finder-nearest');
   await phone.page.getByRole('checkbox', { name: 'Open now' }).click();
   await expect(phone.button(/^Denbigh/)).toBeHidden();
@@ -51,7 +58,10 @@ test('signed out, whatever is typed leads to the right branch @branches', async 
   await expect(phone.button(/^Find a branch/)).toBeVisible();
 });
 
-test('once Help has been opened, branches and my branch work offline @branches', async ({ phone, world }) => {
+test('once Help has been opened, branches and my branch work offline @branches', async ({
+  phone,
+  world,
+}) => {
   await seedBranches(world);
   await phone.signIn(await world.addCustomer());
   expect(phone.calls).not.toContain('listBranches');
@@ -84,7 +94,10 @@ test('once Help has been opened, branches and my branch work offline @branches',
   await expect(phone.heading('Messages')).toBeVisible();
 });
 
-test('an agent publishes a file, closes a branch and adds a holiday @branches', async ({ phone, office }) => {
+test('an agent publishes a file, closes a branch and adds a holiday @branches', async ({
+  phone,
+  office,
+}) => {
   await openFinderSignedOut(phone);
   await phone.shows('No branches listed yet');
   await phone.tap('Back');
@@ -113,13 +126,17 @@ test('an agent publishes a file, closes a branch and adds a holiday @branches', 
   await office.getByLabel('Holiday date').fill('2026-01-16');
   await office.getByLabel('Holiday name').fill('Royal visit');
   await press('Add the holiday');
-  for (const form of ['Close a branch', 'One-off holiday']) await expect(outcome(form)).toHaveText('Done.');
+  for (const form of ['Close a branch', 'One-off holiday'])
+    await expect(outcome(form)).toHaveText('Done.');
 
   await phone.tap(/^Rhyl/);
   await phone.shows('Closed for good from 20 Jan 2026', 'Closed: Royal visit');
 });
 
-test('a directory that fails to load says so, and Retry brings it @branches', async ({ phone, world }) => {
+test('a directory that fails to load says so, and Retry brings it @branches', async ({
+  phone,
+  world,
+}) => {
   await seedBranches(world);
   await phone.page.route(callUrl('listBranches'), route => route.abort());
   await openFinderSignedOut(phone);

@@ -1,1 +1,36 @@
-export const FindBranchRow = () => null;
+import { useNavigation } from '@react-navigation/native';
+import { formatMoment } from '../../../domain/time/format';
+import { useNow } from '../../hooks/useBankTime';
+import { useDirectory } from '../../hooks/useBranches';
+import { useOnline } from '../../hooks/useOnline';
+import { useAppSelector } from '../../store';
+import { selectMyBranchId } from '../../store/branchSlice';
+import { Row } from '../ui';
+import { branchStatus } from './branchLook';
+
+/** Help's way in. Drawing it fetches the directory, so the finder works offline from then on. */
+export function FindBranchRow() {
+  const navigation = useNavigation();
+  const { data, error, updatedAt } = useDirectory();
+  const myBranchId = useAppSelector(selectMyBranchId);
+  const isCurrent = useOnline() && !error;
+  const now = useNow();
+  const mine = data?.branches.find(({ id }) => id === myBranchId);
+
+  function subtitle() {
+    if (!data || !myBranchId) return 'Opening hours, access and directions';
+    if (!mine) return 'Your branch is no longer listed';
+    const age = !isCurrent && updatedAt ? `, last checked ${formatMoment(updatedAt)}` : '';
+    return `Your branch is ${mine.name}${age}`;
+  }
+
+  return (
+    <Row
+      emblem={{ icon: 'place', tone: 'orange' }}
+      title="Find a branch"
+      subtitle={subtitle()}
+      status={data && mine && branchStatus(mine, data.calendar, now)}
+      onPress={() => navigation.navigate('BranchFinder')}
+    />
+  );
+}

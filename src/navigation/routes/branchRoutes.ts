@@ -1,7 +1,13 @@
-import type { RouteTable } from '../routeTable';
+import { BranchFinderScreen } from '../../screens/branches/BranchFinderScreen';
+import { BranchScreen } from '../../screens/branches/BranchScreen';
+import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type BranchParams = {
   BranchFinder: undefined;
+  Branch: { branchId: string };
 };
 
-export const branchRoutes = {} as RouteTable<BranchParams>;
+export const branchRoutes: RouteTable<BranchParams> = {
+  BranchFinder: { screen: BranchFinderScreen, when: EVERYONE },
+  Branch: { screen: BranchScreen, when: EVERYONE },
+};
