@@ -10,6 +10,8 @@ export const AREAS = [
   'payments',
   'products',
   'profile',
+  /** An agent has read or resolved the thread, which is not news worth a notification. */
+  'receipts',
   'support',
 ] as const;
 

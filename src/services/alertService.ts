@@ -54,7 +54,7 @@ export function alertOnChanges(runtime: Runtime): Unsubscribe {
     if (!before || !after) return;
     if (before.locked && !after.locked) since = bankNow();
 
-    const areas = changedAreas(before.changes, after.changes);
+    const areas = changedAreas(before.changes, after.changes).filter(area => area !== 'receipts');
     if (areas.length === 0) return;
     if (!lockIfIdle(runtime)) device.notifications.show(withNoDetails(areas)).catch(noop);
     else if (areas.includes('notices')) showNotices(runtime, since, shown).catch(noop);
