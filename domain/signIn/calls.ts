@@ -14,13 +14,13 @@ export const code = v.pipe(
   v.length(CODE_LENGTH, WRONG_SHAPE),
 );
 
+/** A biometric key's public half, or a signature that it made. */
+export const rsaBytes = v.pipe(v.string(), v.maxLength(1024), v.base64());
+
 /** A texted code, or the server's challenge signed after a biometric prompt. */
 export const proofSchema = v.variant('by', [
   v.strictObject({ by: v.literal('code'), code }),
-  v.strictObject({
-    by: v.literal('biometrics'),
-    signature: v.pipe(v.string(), v.maxLength(1024), v.base64()),
-  }),
+  v.strictObject({ by: v.literal('biometrics'), signature: rsaBytes }),
 ]);
 
 export type Proof = v.InferOutput<typeof proofSchema>;

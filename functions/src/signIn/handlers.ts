@@ -8,7 +8,7 @@ import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { issueChallenge, requireProof } from './proof';
 import { sendCode } from './sendCode';
-import { sessionsOf, startSession } from './sessions';
+import { endSession, sessionsOf, startSession } from './sessions';
 
 const SIGN_IN = 'signIn';
 const unlocking = ({ session }: Customer) => `unlock:${session.id}`;
@@ -28,7 +28,7 @@ export const signInHandlers: Handlers<typeof signInCalls> = {
 
   async answerSignInCode(bank, { uid }, { code, deviceName, abandonedSessionId }) {
     await requireProof(bank, uid, { purpose: SIGN_IN, proof: { by: 'code', code } });
-    if (abandonedSessionId) await sessionsOf(bank, uid).doc(abandonedSessionId).delete();
+    if (abandonedSessionId) await endSession(bank, uid, abandonedSessionId);
     return startSession(bank, uid, deviceName);
   },
 
@@ -54,7 +54,7 @@ export const signInHandlers: Handlers<typeof signInCalls> = {
   },
 
   async signOut(bank, { uid, session }) {
-    await sessionsOf(bank, uid).doc(session.id).delete();
+    await endSession(bank, uid, session.id);
     return {};
   },
 

@@ -23,6 +23,20 @@ interface Attempt {
   publicKey?: string | null;
 }
 
+const WORDING = {
+  code: {
+    wrong: "That code isn't right.",
+    expired: 'That code has expired or been used. Ask for a new one.',
+  },
+  biometrics: {
+    wrong: "We couldn't confirm that it was you.",
+    expired: 'That check has expired or been used. Try again.',
+  },
+};
+
+export const spki = (publicKey: string) =>
+  ({ key: Buffer.from(publicKey, 'base64'), format: 'der', type: 'spki' }) as const;
+
 /** Gives the text that the device must sign, after a biometric prompt, for this purpose. */
 export function issueChallenge(bank: Bank, subject: string, purpose: string) {
   return transact(bank, async tx => {
@@ -44,7 +58,7 @@ function isRight({ code, challenge }: Guard, { proof, publicKey }: Attempt): boo
   return verify(
     'sha256',
     Buffer.from(challenge.text),
-    { key: Buffer.from(publicKey, 'base64'), format: 'der', type: 'spki' },
+    spki(publicKey),
     Buffer.from(proof.signature, 'base64'),
   );
 }
@@ -56,9 +70,10 @@ function isRight({ code, challenge }: Guard, { proof, publicKey }: Attempt): boo
 export function spendProof(tx: Tx, bank: Bank, guard: Guard, attempt: Attempt): Refusal | null {
   const now = bank.securityClock.now();
   refuseIfLockedOut(guard, now);
+  const { wrong, expired } = WORDING[attempt.proof.by];
   const asked = attempt.proof.by === 'code' ? guard.code : guard.challenge;
   if (asked?.purpose !== attempt.purpose || now - asked.issuedAt >= CODE_LIFE) {
-    throw new Refusal('code_expired', 'That code has expired or been used. Ask for a new one.');
+    throw new Refusal('code_expired', expired);
   }
 
   const ref = guardDoc(bank, guard.subject);
@@ -75,7 +90,7 @@ export function spendProof(tx: Tx, bank: Bank, guard: Guard, attempt: Attempt): 
     return lockedOut(LOCK_OUT);
   }
   tx.set(ref, { ...guard, wrongTries: guard.wrongTries + 1 });
-  const message = `That code isn't right. You have ${countOf(triesLeft, 'try', 'tries')} left.`;
+  const message = `${wrong} You have ${countOf(triesLeft, 'try', 'tries')} left.`;
   return new Refusal('wrong_code', message, { triesLeft });
 }
 

@@ -4,7 +4,9 @@ import { IDLE_LOCK } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { changesOf } from '../core/changes';
-import { collectionAt, readOne } from '../core/documents';
+import { collectionAt, readOne, type Tx } from '../core/documents';
+import { transact } from '../core/transact';
+import { users } from '../people/records';
 
 /** One signed-in device. Deleting it ends that device's access. */
 export interface SessionRecord {
@@ -39,3 +41,30 @@ export async function startSession(
     .create({ id: sessionId, deviceName, createdAt: now, lastActiveAt: now, publicKey: null });
   return { token, userId, sessionId, changes };
 }
+
+/**
+ * The only way to change a session's key or end it, so that `biometricsOn` stays true exactly while
+ * one of the user's devices has a key. It reads, so call it before any write. Null if it has ended.
+ */
+export async function editSession(tx: Tx, bank: Bank, userId: string, sessionId: string) {
+  const { docs } = await tx.get(sessionsOf(bank, userId));
+  const session = docs.find(({ id }) => id === sessionId);
+  if (!session) return null;
+  const isOnElsewhere = docs.some(other => other !== session && other.data().publicKey);
+  const recordKey = (hasKey: boolean) =>
+    tx.update(users(bank).doc(userId), { biometricsOn: hasKey || isOnElsewhere });
+
+  return {
+    setKey(publicKey: string | null) {
+      tx.update(session.ref, { publicKey });
+      recordKey(publicKey !== null);
+    },
+    end() {
+      tx.delete(session.ref);
+      recordKey(false);
+    },
+  };
+}
+
+export const endSession = (bank: Bank, userId: string, sessionId: string) =>
+  transact(bank, async tx => (await editSession(tx, bank, userId, sessionId))?.end());

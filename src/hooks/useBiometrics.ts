@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { beginEnrolment, finishEnrolment, turnOffBiometrics } from '../services/biometricService';
+import { useAppSelector } from '../store';
+import { useAction, useCall } from './useAction';
+import { useDevice } from './useRuntime';
+
+/** The phone's name for its biometrics while they are on for this session, or else null. */
+export const useBiometricsLabel = (): string | null =>
+  useAppSelector(state => state.biometrics.label);
+
+/** What the phone offers, on or not: null for nothing, and undefined until it has said. */
+export function useSensorLabel(): string | null | undefined {
+  const { biometrics } = useDevice();
+  const [label, setLabel] = useState<string | null>();
+
+  useEffect(() => {
+    const ask = () => biometrics.label().then(setLabel, () => setLabel(null));
+    ask();
+    const returning = AppState.addEventListener('change', ask);
+    return () => returning.remove();
+  }, [biometrics]);
+
+  return label;
+}
+
+export const useBeginEnrolment = () => useAction(beginEnrolment);
+export const useResendEnrolmentCode = () => useCall('requestBiometricsCode');
+export const useFinishEnrolment = () => useAction(finishEnrolment, ['profile']);
+export const useTurnOffBiometrics = () => useAction(turnOffBiometrics, ['profile']);

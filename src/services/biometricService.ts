@@ -1,0 +1,57 @@
+import noop from 'lodash-es/noop';
+import type { CodeSent, Proof } from '../../domain/signIn/calls';
+import { biometricsTurnedOff, biometricsTurnedOn, keyLost } from '../store/biometricsSlice';
+import type { Runtime } from './runtime';
+
+/** A key that the phone has made, and that the bank will take once the texted code is answered. */
+export interface Enrolment {
+  label: string;
+  publicKey: string;
+  sent: CodeSent;
+}
+
+/** Gives null if the customer cancels the phone's prompt. */
+export async function beginEnrolment(
+  { call, device }: Runtime,
+  label: string,
+): Promise<Enrolment | null> {
+  const publicKey = await device.biometrics.enrol(`Use ${label} with Coppice`);
+  return publicKey ? { label, publicKey, sent: await call('requestBiometricsCode', {}) } : null;
+}
+
+export async function finishEnrolment(
+  { call, store }: Runtime,
+  { label, publicKey, code }: Enrolment & { code: string },
+) {
+  await call('turnOnBiometrics', { publicKey, code });
+  store.dispatch(biometricsTurnedOn(label));
+}
+
+export async function turnOffBiometrics({ call, device, store }: Runtime) {
+  await call('turnOffBiometrics', {});
+  store.dispatch(biometricsTurnedOff());
+  await device.biometrics.forget();
+}
+
+/** Tells the bank if the key is gone. A report that fails is made again at the next unlock. */
+export function reportLostKey({ call, store }: Runtime): void {
+  if (store.getState().biometrics.hasLostKey) call('turnOffBiometrics', {}).catch(noop);
+}
+
+/** Signs a challenge after the phone's prompt. Null means that a texted code is needed instead. */
+export async function proveByBiometrics(
+  runtime: Runtime,
+  challenge: string,
+  prompt: string,
+): Promise<Proof | null> {
+  const { device, store } = runtime;
+  if (!store.getState().biometrics.label) return null;
+  const signed = await device.biometrics.sign(challenge, prompt);
+  if ('signature' in signed) return { by: 'biometrics', signature: signed.signature };
+  if (signed.failure === 'changed') {
+    store.dispatch(keyLost());
+    reportLostKey(runtime);
+    await device.biometrics.forget().catch(noop);
+  }
+  return null;
+}
