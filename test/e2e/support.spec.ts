@@ -198,6 +198,22 @@ test.describe('@support', () => {
     await expect.poll(() => unreadOf(customer)).toEqual([]);
   });
 
+  test('the header has the published hours and the measured reply time', async ({ phone, office, world }) => {
+    const customer = await world.addCustomer();
+    for (let n = 1; n <= 5; n += 1) {
+      await say(customer, `Question ${n}`);
+      await reply(world.agent, customer, `Reply ${n}`);
+    }
+    await office.getByRole('button', { name: 'Support', exact: true }).click();
+    await office.getByLabel('thu closes').fill('17:30');
+    await office.getByLabel('Reason').fill('Training');
+    await office.getByRole('button', { name: 'Publish' }).click();
+    await office.getByText('Done.').waitFor();
+    await phone.signIn(customer);
+    await openThread(phone);
+    await phone.shows('Open until 5:30pm · recent replies took about 1 minute');
+  });
+
   test('Help works with no sign-in', async ({ phone, page, world }) => {
     await page.goto('/');
     await phone.tap('Help and branches');
@@ -252,7 +268,7 @@ test.describe('@support', () => {
 
       await openCase(office);
       await expect(office.getByText('C100001 is due by 21 Apr 2026')).toBeVisible();
-      await office.getByRole('button', { name: 'Start looking into it' }).click();
+    await office.getByRole('button', { name: 'Start looking into it' }).click();
       await phone.shows('Being looked into');
       await world.moveClock('2026-04-22T09:00Z');
       await phone.shows('Our answer is late');

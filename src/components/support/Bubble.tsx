@@ -22,7 +22,7 @@ interface BubbleProps {
 export function Bubble({ voice, body, about, photo, children }: PropsWithChildren<BubbleProps>) {
   const { tw, isLargeText } = useTheme();
   const { side, box, color } = VOICES[voice];
-  const width = `${about || photo ? 'w' : 'max-w'}-${isLargeText ? 'full' : '[82%]'}`;
+  const width = `${about || photo ? 'w' : 'max-w'}-${isLargeText ? 'full' : '[90%]'}`;
   return (
     <View testID="message" style={tw`${side} gap-1 py-1.5`}>
       <View style={tw`${width} gap-2 p-3 rounded-card ${box}`}>

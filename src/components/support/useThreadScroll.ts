@@ -15,7 +15,6 @@ const maintainVisibleContentPosition = {
 /** Opens an inverted thread at its new messages, and follows each one that the customer sends. */
 export function useThreadScroll(rows: ThreadRow[]) {
   const ref = useRef<FlatList<ThreadRow>>(null);
-  const hasDragged = useRef(false);
   const newLine = rows.findIndex(({ kind }) => kind === 'new');
   const lineShown = useRef(false);
   const justSent = rows[0]?.kind === 'outgoing' ? rows[0].key : null;
@@ -30,7 +29,8 @@ export function useThreadScroll(rows: ThreadRow[]) {
   }, [justSent, goToLatest]);
 
   useEffect(() => {
-    if (newLine < 0 || lineShown.current || hasDragged.current) return undefined;
+    lineShown.current ||= isScrolledBack;
+    if (newLine < 0 || lineShown.current) return undefined;
     // A row can't be scrolled to until it is measured, and a failed try clears the flag.
     const timer = setInterval(() => {
       lineShown.current = true;
@@ -38,7 +38,7 @@ export function useThreadScroll(rows: ThreadRow[]) {
       if (lineShown.current) clearInterval(timer);
     }, MEASURE_WAIT_MS);
     return () => clearInterval(timer);
-  }, [newLine]);
+  }, [newLine, isScrolledBack]);
 
   const listProps = {
     ref,
@@ -46,9 +46,6 @@ export function useThreadScroll(rows: ThreadRow[]) {
     initialNumToRender: Math.max(FIRST_ROWS, newLine + 1),
     onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
       setIsScrolledBack(nativeEvent.contentOffset.y > NEAR_THE_END);
-    },
-    onScrollBeginDrag() {
-      hasDragged.current = true;
     },
     onScrollToIndexFailed() {
       lineShown.current = false;
