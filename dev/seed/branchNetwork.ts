@@ -77,7 +77,7 @@ function branchAt(site: string, n: number) {
       },
     },
     // Ofcom keeps this range for fiction.
-    ContactInfo: [{ ContactType: 'Phone', ContactContent: `+44-3069990${100 + n}` }],
+    ContactInfo: [{ ContactType: 'Phone', ContactContent: `+44-3069990${200 + n}` }],
     PostalAddress: {
       BuildingNumber: String(((13 + n * 37) % 90) + 1),
       StreetName: STREETS[n % STREETS.length],

@@ -22,6 +22,7 @@ test('the envelope, the case of field names and a Windows save make no differenc
 
 test.each(
   [
+    [fileOf(Array(50_001).fill({})), /more than 50000/],
     ['\r\n', /is empty/],
     ['{"data": [],}', /not JSON.*position 12/],
     [fileOf([entryWith()]).slice(0, -9), /cut short/],
@@ -173,6 +174,16 @@ test('nonsense in any one field never loses the branch or breaks the contract', 
       expect(v.parse(branchSchema, branch).name).not.toBe('');
     }),
   );
+});
+
+test('notes on particular days are kept for the customer to read', () => {
+  const days = daysOf(['Monday', 'Friday'], ['09:00', '17:00']).map(day => ({
+    ...day,
+    Notes: 'No counter',
+  }));
+  expect(read({ days }).variations).toMatchObject([
+    { note: 'Monday, Friday: No counter', hours: [] },
+  ]);
 });
 
 test('the sample network is read whole', () => {

@@ -33,6 +33,7 @@ test.each([
   ['Brsitol', 'Showing results for Bristol.'],
   ['Caerdydd', 'Showing results for Cardiff.'],
   ['abergele', 'No branch in Abergele, Conwy. These are the nearest.'],
+  ['Abergele LL22 7AA', 'No branch in Abergele, Conwy. These are the nearest.'],
   ['Northam', 'No branch in Northam, Devon. These are the nearest.'],
   ['LL22 7AA', 'No branch in LL22. These are in the LL postcode area.'],
 ])('"%s" is explained as %j', (query, words) => expect(explain(search(query), false)).toBe(words));

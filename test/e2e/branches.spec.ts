@@ -48,7 +48,7 @@ test('signed out, whatever is typed leads to the right branch @branches', async 
   await phone.tap('Get directions');
   await expect
     .poll(() => phone.system)
-    .toEqual(['Call: 03069990100', 'Directions: 14 Market Street, Rhyl, LL18 1AA']);
+    .toEqual(['Call: 03069990200', 'Directions: 14 Market Street, Rhyl, LL18 1AA']);
 
   await phone.tap('Back');
   await search(phone, '(');

@@ -12,6 +12,9 @@ const SAME_WORDS = [
   ['the', ''],
 ];
 
+/** Each such word doubles the count, so a freak name must not be followed all the way. */
+const MOST_SPELLINGS = 16;
+
 const SPELLINGS = new Map(SAME_WORDS.flatMap(group => group.map(word => [word, group] as const)));
 
 /** What is left of a name without case, spaces, accents or punctuation. */
@@ -20,7 +23,10 @@ export const keyOf = (text: string): string => plainWords(text).join('');
 /** The key of each way to spell these words. */
 export const keysOf = (words: string[]): string[] =>
   words.reduce(
-    (keys, word) => (SPELLINGS.get(word) ?? [word]).flatMap(next => keys.map(key => key + next)),
+    (keys, word) =>
+      (SPELLINGS.get(word) ?? [word])
+        .flatMap(next => keys.map(key => key + next))
+        .slice(0, MOST_SPELLINGS),
     [''],
   );
 

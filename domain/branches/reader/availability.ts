@@ -4,7 +4,7 @@ import type { Span } from '../../calendar/opening';
 import { mergeSpans, WEEKDAYS, withoutBreaks } from '../../calendar/spans';
 import { daysBetween, isIsoDate } from '../../time/calendar';
 import type { Branch, Variation, Week } from '../model';
-import { readDays } from './days';
+import { readDayNotes, readDays } from './days';
 import { textAt, textsAt, valuesAt } from './loose';
 
 const LONGEST_LUNCH = 120;
@@ -73,6 +73,7 @@ export function readAvailability(entry: unknown): Pick<Branch, 'week' | 'variati
   const variations = [
     ...valuesAt(entry, 'Availability', 'NonStandardAvailability'),
     ...textsAt(entry, 'Note'),
+    ...readDayNotes(standard),
   ]
     .map(readVariation)
     .filter(({ note, breaks }) => note ?? breaks.length > 0);

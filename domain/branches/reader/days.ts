@@ -1,6 +1,7 @@
+import groupBy from 'lodash-es/groupBy';
 import type { Span } from '../../calendar/opening';
 import { WEEKDAYS } from '../../calendar/spans';
-import { textAt, valuesAt } from './loose';
+import { textAt, textsAt, valuesAt } from './loose';
 
 const MIDNIGHT = 24 * 60;
 
@@ -46,4 +47,14 @@ export function readDays(availability: unknown): (ListedDay | null)[] {
     const listed = days.filter(({ name }) => name.startsWith(weekday.toLowerCase()));
     return listed.length > 0 ? readDay(listed.map(({ day }) => day)) : null;
   });
+}
+
+/** "Monday, Friday: Counter closes at 3pm" */
+export function readDayNotes(availability: unknown): string[] {
+  const noted = valuesAt(availability, 'Day').filter(
+    day => !/^(open|closed)?$/i.test(textAt(day, 'Notes')),
+  );
+  return Object.entries(groupBy(noted, day => textAt(day, 'Notes'))).map(
+    ([note, days]) => `${textsAt(days, 'Name').join(', ')}: ${note}`,
+  );
 }

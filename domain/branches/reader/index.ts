@@ -1,4 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
+import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
 import { Refusal } from '../../contract/refusal';
 import { directoryFile } from '../calls';
@@ -17,6 +18,8 @@ export interface Skipped {
 
 /** `id` is the file's `identification`, unless two branches there share one. */
 export type FiledBranch = Branch & { identification: string; sequence: number };
+
+const MOST_ENTRIES = 50_000;
 
 const refuse = (message: string) => new Refusal('invalid_input', message);
 
@@ -88,7 +91,11 @@ const isBranch = (read: FiledBranch | Skipped) => 'name' in read;
 
 /** Reads an Open Banking Branch Locator (v2) file, or refuses it with the cause. */
 export function readDirectory(file: string): { branches: FiledBranch[]; skipped: Skipped[] } {
-  const entries = brandsIn(parse(file)).flatMap(({ name, entries }) => {
+  const brands = brandsIn(parse(file));
+  if (sumBy(brands, ({ entries }) => entries.length) > MOST_ENTRIES) {
+    throw refuse(`That file lists more than ${MOST_ENTRIES} branches.`);
+  }
+  const entries = brands.flatMap(({ name, entries }) => {
     const brand = learnBrand(name, entries);
     return entries.map(entry => readEntry(entry, brand));
   });

@@ -1,3 +1,4 @@
+import takeWhile from 'lodash-es/takeWhile';
 import { plainWords } from '../../text/words';
 import type { Branch } from '../model';
 import { isCounty } from '../places/gazetteer';
@@ -52,6 +53,10 @@ export function createSearch(branches: Branch[]) {
     const postcode = postcodeIn(words);
     if (postcode) {
       const { inDistrict, beyond } = byPostcode(postcode);
+      // In "Abergele LL22", the town is a better guide than a district with no branch.
+      const town = takeWhile(words, word => !/\d/.test(word)).join(' ');
+      const byTown = inDistrict.length === 0 && town.length > 2 && search(town, { keep, chosen });
+      if (byTown && byTown.by === 'place') return byTown;
       return {
         by: 'postcode',
         district: postcode.outward,
