@@ -19,7 +19,7 @@ export const supportCalls = defineCalls({
   getSupportDesk: { access: 'visitor', watches: [], input: nothing, output: deskSchema },
   getSupportThread: {
     access: 'customer',
-    watches: ['support'],
+    watches: ['support', 'receipts'],
     input: v.strictObject({ beforeSeq: v.optional(count) }),
     output: threadSchema,
   },

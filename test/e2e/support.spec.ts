@@ -198,7 +198,11 @@ test.describe('@support', () => {
     await expect.poll(() => unreadOf(customer)).toEqual([]);
   });
 
-  test('the header has the published hours and the measured reply time', async ({ phone, office, world }) => {
+  test('the header has the published hours and the measured reply time', async ({
+    phone,
+    office,
+    world,
+  }) => {
     const customer = await world.addCustomer();
     for (let n = 1; n <= 5; n += 1) {
       await say(customer, `Question ${n}`);
@@ -268,7 +272,7 @@ test.describe('@support', () => {
 
       await openCase(office);
       await expect(office.getByText('C100001 is due by 21 Apr 2026')).toBeVisible();
-    await office.getByRole('button', { name: 'Start looking into it' }).click();
+      await office.getByRole('button', { name: 'Start looking into it' }).click();
       await phone.shows('Being looked into');
       await world.moveClock('2026-04-22T09:00Z');
       await phone.shows('Our answer is late');

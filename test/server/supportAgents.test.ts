@@ -1,5 +1,7 @@
 import { SAMPLE_DESK } from '../../dev/seed/support';
 import { MINUTE } from '../../domain/time/clock';
+import { changesOf } from '../../functions/src/core/changes';
+import { readOne } from '../../functions/src/core/documents';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { reply, say } from '../support/conversation';
@@ -51,6 +53,15 @@ test('a message that lands while the agent types stays unread and in the queue',
 
   await agent.call('markSupportCaseRead', { userId, seenSeq: 99 });
   expect((await nia.call('getSupportThread', {})).agentReadSeq).toBe(2);
+});
+
+test('opening and resolving a thread are receipts, and a reply is news', async () => {
+  await say(nia, 'Thank you');
+  await agent.call('markSupportCaseRead', { userId, seenSeq: 1 });
+  await agent.call('resolveSupportCase', { userId, seenSeq: 1 });
+  expect(await readOne(changesOf(bank, userId))).toMatchObject({ support: 1, receipts: 2 });
+  await reply(agent, nia, "You're welcome");
+  expect(await readOne(changesOf(bank, userId))).toMatchObject({ support: 2, receipts: 2 });
 });
 
 test('a case has its account summary, and someone with no account has support too', async () => {

@@ -45,11 +45,15 @@ export function threadOf(bank: Bank, userId: string): Gathered<OpenThread> {
   };
 }
 
+/** A change to any other field is only a receipt, which raises no notification. */
+const NEWS_FIELDS = ['lastSeq', 'unread', 'openComplaints'] as const;
+
 /** The only writer of a thread, so that the badge and the reminder texts always agree with it. */
 export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): void {
   if (isEqual(thread, before)) return;
   tx.set(threads(bank).doc(user.id), thread);
-  markChanged(tx, bank, user.id, 'support');
+  const isNews = NEWS_FIELDS.some(field => !isEqual(thread[field], before[field]));
+  markChanged(tx, bank, user.id, isNews ? 'support' : 'receipts');
   if (isEqual(thread.unread, before.unread)) return;
   tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });
   updateReminders(tx, bank, before, thread);
