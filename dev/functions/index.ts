@@ -1,6 +1,7 @@
 import '../emulators/stayLocal';
 import { callable, cloudFunctions } from '../../functions/src/cloudFunctions';
 import { PROJECT_ID } from '../emulators/address';
+import { forOneWorker } from '../emulators/oneWorker';
 import { type ControlName, controls } from './controls';
 import { emulatedServices } from './emulatedServices';
 import { clocksAhead, readOffsets } from './movableClock';
@@ -9,10 +10,10 @@ const services = emulatedServices(PROJECT_ID);
 
 const openBank = async () => ({ ...services, ...clocksAhead(await readOffsets(services.db)) });
 
-export = {
+export = forOneWorker({
   ...cloudFunctions(openBank),
   devControl: callable(async data => {
     const { name, input } = data as { name: ControlName; input: never };
     return controls[name](await openBank(), input);
   }),
-};
+});
