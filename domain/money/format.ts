@@ -1,4 +1,5 @@
-const withCommas = (whole: number) => String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+export const withCommas = (whole: number | string) =>
+  String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
 
 /** "£1,240.00" or "−£6.50" */
 export function formatPence(pence: number): string {
