@@ -4,13 +4,14 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import type { Providers } from '../../functions/src/core/providers';
+import { pretendNetwork } from './pretendNetwork';
 import { smsInbox } from './smsInbox';
 
 /** The server's half of an emulated project, with a stand-in for each provider. */
 export function emulatedServices(projectId: string) {
   const app = initializeApp({ projectId }, randomUUID());
   const db = getFirestore(app);
-  const providers: Required<Providers> = { sms: smsInbox(db) };
+  const providers: Required<Providers> = { sms: smsInbox(db), network: pretendNetwork(db) };
   const remove = (url: string) =>
     fetch(url, { method: 'DELETE', headers: { authorization: 'Bearer owner' } });
 

@@ -1,3 +1,27 @@
+import { randomUUID } from 'node:crypto';
 import type { AreaSeed } from './areaSeed';
+import { LAUNCH_PRICES } from './fees';
+import type { AccountHolder } from './people';
 
-export const chequeSeed: AreaSeed = {};
+/** A deposit with no photos behind its keys. */
+export const sampleDeposit = ({ accountId }: AccountHolder, amountPence: number) => ({
+  accountId,
+  amountPence,
+  idempotencyKey: randomUUID(),
+  frontKey: 'sample-front',
+  backKey: 'sample-back',
+  shownChargePence: LAUNCH_PRICES.chequeChargePence,
+});
+
+export const chequeSeed: AreaSeed = {
+  async samples(_bank, { agent, nia }) {
+    const deposit = async (pence: number) =>
+      (await nia.call('depositCheque', sampleDeposit(nia, pence))).id;
+    await agent.call('rejectCheque', {
+      chequeId: await deposit(18_000),
+      reason: "It hasn't been signed.",
+    });
+    await agent.call('clearCheque', { chequeId: await deposit(64_000) });
+    await deposit(32_550);
+  },
+};

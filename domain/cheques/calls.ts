@@ -1,3 +1,51 @@
+import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
+import { cursor, id, pageOf, pence, positivePence, reason, uuid } from '../contract/fields';
+import { photoKey } from '../support/messages';
+import { chequeSchema } from './model';
 
-export const chequeCalls = defineCalls({});
+const oneCheque = v.strictObject({ chequeId: id });
+
+export const chequeCalls = defineCalls({
+  depositCheque: {
+    access: 'customer',
+    input: v.strictObject({
+      accountId: id,
+      idempotencyKey: uuid,
+      amountPence: positivePence,
+      frontKey: photoKey,
+      backKey: photoKey,
+      /** It sets nothing. The deposit is refused if the price list says otherwise. */
+      shownChargePence: pence,
+    }),
+    output: chequeSchema,
+  },
+  getChequeUsage: {
+    access: 'customer',
+    watches: ['cheques'],
+    input: v.strictObject({ accountId: id }),
+    output: v.object({ depositedTodayPence: pence }),
+  },
+  listCheques: {
+    access: 'customer',
+    watches: ['cheques'],
+    input: v.strictObject({ cursor }),
+    output: pageOf(chequeSchema),
+  },
+  getCheque: { access: 'customer', watches: ['cheques'], input: oneCheque, output: chequeSchema },
+
+  listChequeQueue: {
+    access: 'agent',
+    watches: ['cheques'],
+    input: v.strictObject({ cursor }),
+    output: pageOf(v.object({ ...chequeSchema.entries, businessName: v.string() })),
+  },
+  reviewCheque: { access: 'agent', input: oneCheque, output: chequeSchema },
+  clearCheque: { access: 'agent', input: oneCheque, output: chequeSchema },
+  /** The customer is shown the reason. */
+  rejectCheque: {
+    access: 'agent',
+    input: v.strictObject({ chequeId: id, reason }),
+    output: chequeSchema,
+  },
+});

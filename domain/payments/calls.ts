@@ -1,3 +1,113 @@
+import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
+import { cursor, id, instant, nothing, pageOf, positivePence, uuid } from '../contract/fields';
+import { codeSentSchema, proofSchema } from '../signIn/calls';
+import {
+  currencyCode,
+  internationalPayeeFields,
+  purpose,
+  rate,
+  reference,
+  ukPayeeFields,
+} from './fields';
+import {
+  destinationSchema,
+  kindSchema,
+  nameCheckSchema,
+  payeeSchema,
+  paymentSchema,
+} from './model';
 
-export const paymentCalls = defineCalls({});
+const instruction = { accountId: id, payeeId: id, amountPence: positivePence, reference };
+const onePayment = v.strictObject({ paymentId: id });
+
+const rates = v.pipe(
+  v.array(v.strictObject({ currency: currencyCode, rate })),
+  v.maxLength(300, 'That is too many rates'),
+  v.check(
+    list => new Set(list.map(({ currency }) => currency)).size === list.length,
+    'Give each currency only once',
+  ),
+);
+
+export const paymentCalls = defineCalls({
+  listPayees: {
+    access: 'customer',
+    watches: ['payments'],
+    input: v.strictObject({ kind: kindSchema, cursor }),
+    output: pageOf(payeeSchema),
+  },
+  /** Checks the name. Short of a match, it saves the payee only if `despite` names the outcome. */
+  addPayee: {
+    access: 'customer',
+    input: v.strictObject({ ...ukPayeeFields, despite: v.optional(nameCheckSchema) }),
+    output: v.object({
+      nameCheck: nameCheckSchema,
+      actualName: v.nullable(v.string()),
+      payee: v.nullable(payeeSchema),
+    }),
+  },
+  listDestinations: {
+    access: 'customer',
+    watches: [],
+    input: nothing,
+    output: v.object({
+      destinations: v.array(destinationSchema),
+      currencyNames: v.record(v.string(), v.string()),
+    }),
+  },
+  addInternationalPayee: {
+    access: 'customer',
+    input: v.strictObject(internationalPayeeFields),
+    output: payeeSchema,
+  },
+
+  reviewPayment: { access: 'customer', input: v.strictObject(instruction), output: paymentSchema },
+  quoteInternational: {
+    access: 'customer',
+    input: v.strictObject({ ...instruction, purpose }),
+    output: paymentSchema,
+  },
+  requestPaymentCode: { access: 'customer', input: onePayment, output: codeSentSchema },
+  requestPaymentChallenge: {
+    access: 'customer',
+    input: onePayment,
+    output: v.object({ challenge: v.string() }),
+  },
+  confirmPayment: {
+    access: 'customer',
+    input: v.strictObject({
+      accountId: id,
+      paymentId: id,
+      idempotencyKey: uuid,
+      proof: proofSchema,
+    }),
+    output: paymentSchema,
+  },
+  /** Ends doubt over a confirmation. One that has not arrived by now will be refused if it does. */
+  settlePayment: {
+    access: 'customer',
+    input: v.strictObject({ paymentId: id, idempotencyKey: uuid }),
+    output: paymentSchema,
+  },
+  getPayment: {
+    access: 'customer',
+    watches: ['payments'],
+    input: onePayment,
+    output: paymentSchema,
+  },
+
+  listSubmittedPayments: {
+    access: 'agent',
+    watches: ['payments'],
+    input: v.strictObject({ cursor }),
+    output: pageOf(paymentSchema),
+  },
+  getRates: {
+    access: 'agent',
+    watches: [],
+    input: nothing,
+    output: v.object({ rates, publishedAt: instant }),
+  },
+  publishRates: { access: 'agent', input: v.strictObject({ rates }), output: nothing },
+});

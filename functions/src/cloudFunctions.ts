@@ -3,6 +3,7 @@ import {
   type FunctionsErrorCode,
   HttpsError,
   onCall,
+  onRequest,
 } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { CALL_NAMES, type CallName } from '../../domain/contract';
@@ -12,6 +13,7 @@ import type { Bank } from './core/bank';
 import type { Identity } from './core/gate';
 import type { Job } from './core/job';
 import { jobs } from './jobs';
+import { receiveFromNetwork } from './payments/events';
 import { serve } from './serve';
 
 type OpenBank = () => Bank | Promise<Bank>;
@@ -73,10 +75,18 @@ const scheduled = (openBank: OpenBank, job: Job) =>
     },
   );
 
-/** One function for each call in the contract and each job, by name. */
+/** A failure answers 500, which tells the network to repeat the event. */
+const networkWebhook = (openBank: OpenBank) =>
+  onRequest({ region: REGION, memory: '512MiB' }, async (request, response) => {
+    const isGenuine = await receiveFromNetwork(await openBank(), request);
+    response.sendStatus(isGenuine ? 204 : 401);
+  });
+
+/** One function for each call in the contract and each job, by name, and the network's way in. */
 export const cloudFunctions = (openBank: OpenBank) => ({
   ...Object.fromEntries(CALL_NAMES.map(name => [name, served(openBank, name)])),
   ...Object.fromEntries(
     Object.entries(jobs).map(([name, job]) => [name, scheduled(openBank, job)]),
   ),
+  paymentNetworkEvents: networkWebhook(openBank),
 });

@@ -1,8 +1,10 @@
 import type { Job } from './core/job';
 import { feeJobs } from './fees/jobs';
+import { paymentJobs } from './payments/jobs';
 import { textJobs } from './texts/jobs';
 
 export const jobs = {
   ...feeJobs,
+  ...paymentJobs,
   ...textJobs,
 } satisfies Record<string, Job>;

@@ -16,10 +16,12 @@ import { postSample } from '../../seed/postings';
 import type { EmulatedServices } from '../emulatedServices';
 import { writeOffsets } from '../movableClock';
 import { latestTexts } from '../smsInbox';
+import { playOutsideWorld } from './networkControls';
 
 const TEXTS_SHOWN = 8;
 
 async function runJobs(bank: Bank) {
+  await playOutsideWorld(bank);
   const reports: Record<string, SweepReport> = {};
   for (const [name, job] of Object.entries(jobs)) reports[name] = await job.run(bank);
   return reports;

@@ -1,8 +1,10 @@
 import { bankControls } from './bankControls';
+import { networkControls } from './networkControls';
 
 /** What only a developer may do: play the outside world and the passing of time. */
 export const controls = {
   ...bankControls,
+  ...networkControls,
 };
 
 type Controls = typeof controls;

@@ -1,4 +1,37 @@
 import type { chequeCalls } from '../../../domain/cheques/calls';
+import { UNDECIDED } from '../../../domain/cheques/model';
+import { requireOwnAccount, usageOn } from '../accounts/records';
+import { today } from '../core/bank';
+import { readOne } from '../core/documents';
 import type { Handlers } from '../core/handler';
+import { readPage } from '../core/paging';
+import { moveCheque } from './decide';
+import { depositCheque } from './deposit';
+import { cheques, readCheque } from './records';
 
-export const chequeHandlers: Handlers<typeof chequeCalls> = {};
+export const chequeHandlers: Handlers<typeof chequeCalls> = {
+  depositCheque,
+
+  async getChequeUsage(bank, { user }, { accountId }) {
+    requireOwnAccount(user, accountId);
+    const usage = await readOne(usageOn(bank, accountId, today(bank)));
+    return { depositedTodayPence: usage?.chequesPence ?? 0 };
+  },
+
+  listCheques: (bank, { uid }, { cursor }) =>
+    readPage(cheques(bank).where('ownerUserId', '==', uid), { by: 'createdAt', cursor }),
+
+  getCheque: (bank, { uid }, { chequeId }) => readCheque(bank, uid, chequeId),
+
+  listChequeQueue: (bank, _agent, { cursor }) =>
+    readPage(cheques(bank).where('status', 'in', UNDECIDED), {
+      by: 'createdAt',
+      order: 'asc',
+      cursor,
+    }),
+
+  reviewCheque: (bank, _agent, { chequeId }) => moveCheque(bank, chequeId, 'in_review'),
+  clearCheque: (bank, _agent, { chequeId }) => moveCheque(bank, chequeId, 'cleared'),
+  rejectCheque: (bank, _agent, { chequeId, reason }) =>
+    moveCheque(bank, chequeId, 'rejected', reason),
+};

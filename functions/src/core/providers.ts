@@ -1,5 +1,6 @@
 // The vendors that a bank connects. docs/deploy.md says what each must promise.
 import { Refusal } from '../../../domain/contract/refusal';
+import type { PaymentNetwork } from '../payments/network';
 
 export interface SmsSender {
   /** `to` is in E.164 form. A repeated `id` is the same text, and must not be sent again. */
@@ -8,10 +9,12 @@ export interface SmsSender {
 
 export interface Providers {
   sms?: SmsSender;
+  network?: PaymentNetwork;
 }
 
 const MISSING: Record<keyof Providers, string> = {
   sms: "We can't send texts at the moment, so we can't send your code.",
+  network: "We can't reach other banks at the moment. Nothing has been paid.",
 };
 
 /** Call it before changing anything, so that a missing provider leaves nothing half done. */

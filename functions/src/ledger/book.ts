@@ -40,3 +40,9 @@ export function entryIn(book: Book, key: PostingKey): TransactionRecord | undefi
   if (!book.entries.has(id)) throw new Error(`${id} was not named to bookOf`);
   return book.entries.get(id);
 }
+
+/** The keys of a sum and of the bank's charge for it. */
+export const amountAndCharge = (cause: PostingKey['cause'], causeId: string): PostingKey[] => [
+  { cause, causeId, leg: 'amount' },
+  { cause, causeId, leg: 'charge' },
+];

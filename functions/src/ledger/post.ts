@@ -70,6 +70,12 @@ function effectOnAvailable(entry: Transaction | undefined): number {
 }
 
 /**
+ * The monthly fee is the only way below zero. The charge for money coming in is never more than
+ * that money, so it can't be the cause, and it mustn't keep a credit out of an overdrawn account.
+ */
+const needsFunds = ({ cause, leg }: PostingKey) => leg !== 'charge' || cause === 'payment';
+
+/**
  * The only writer of balances. It records an entry as posted (the default) or pending, or takes a
  * pending one on to posted or failed. A repeat changes nothing and gives the entry as it stands.
  */
@@ -91,8 +97,7 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
     postedCount: account.postedCount + (status === 'posted' ? 1 : 0),
     pendingCount: account.pendingCount + (status === 'pending' ? 1 : 0) - (earlier ? 1 : 0),
   };
-  // The monthly fee is the only way below zero.
-  if (change < 0 && kept.availablePence < 0 && entry.cause !== 'monthlyFee') {
+  if (change < 0 && kept.availablePence < 0 && needsFunds(entry)) {
     throw insufficientFunds(account.availablePence);
   }
 

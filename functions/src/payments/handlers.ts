@@ -1,4 +1,50 @@
+import { Refusal } from '../../../domain/contract/refusal';
 import type { paymentCalls } from '../../../domain/payments/calls';
+import { destinationsFor } from '../../../domain/payments/destinations';
+import { CURRENCIES } from '../../../domain/payments/rates';
 import type { Handlers } from '../core/handler';
+import { readPage } from '../core/paging';
+import { transact } from '../core/transact';
+import { settlePayment } from './attempts';
+import { authoriseHandlers } from './authorise';
+import { confirmPayment } from './confirm';
+import { payeeHandlers } from './payees';
+import { payments, ratesDoc, readPayment, readRates } from './records';
+import { review } from './review';
 
-export const paymentHandlers: Handlers<typeof paymentCalls> = {};
+export const paymentHandlers: Handlers<typeof paymentCalls> = {
+  ...payeeHandlers,
+  ...authoriseHandlers,
+  confirmPayment,
+  settlePayment,
+
+  listDestinations: async bank => ({
+    destinations: destinationsFor(await readRates(bank)),
+    currencyNames: Object.fromEntries([...CURRENCIES].map(([code, { name }]) => [code, name])),
+  }),
+
+  reviewPayment: (bank, { user }, input) =>
+    review(bank, user, { ...input, kind: 'domestic', purpose: null }),
+
+  quoteInternational: (bank, { user }, input) =>
+    review(bank, user, { ...input, kind: 'international' }),
+
+  getPayment: (bank, { uid }, { paymentId }) => readPayment(bank, uid, paymentId),
+
+  listSubmittedPayments: (bank, _agent, { cursor }) =>
+    readPage(payments(bank).where('status', '==', 'submitted'), {
+      by: 'confirmedAt',
+      order: 'asc',
+      cursor,
+    }),
+
+  getRates: readRates,
+
+  publishRates: (bank, _agent, { rates }) =>
+    transact(bank, async tx => {
+      const unknown = rates.find(({ currency }) => !CURRENCIES.has(currency));
+      if (unknown) throw new Refusal('invalid_input', `${unknown.currency} is not a currency.`);
+      tx.set(ratesDoc(bank), { rates, publishedAt: bank.clock.now() });
+      return {};
+    }),
+};

@@ -1,14 +1,22 @@
+import { CHEQUE_STATUS_LABELS, chequeCard, chequeDetails } from '../../../domain/cheques/model';
 import { notFound } from '../../../domain/contract/refusal';
 import { formatSignedPence } from '../../../domain/money/format';
+import {
+  PAYMENT_STATUS_LABELS,
+  paymentCard,
+  paymentDetails,
+} from '../../../domain/payments/wording';
 import { complaintCard, STATUS_LABELS } from '../../../domain/support/complaints';
 import type { Subject, SubjectCard } from '../../../domain/support/messages';
 import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { accountIdOf, signedAmount } from '../../../domain/transactions/model';
 import { requireOwnAccount } from '../accounts/records';
+import { readCheque } from '../cheques/records';
 import type { Bank } from '../core/bank';
 import { readOne } from '../core/documents';
 import { transactionsOf } from '../ledger/records';
+import { readPayment } from '../payments/records';
 import type { UserRecord } from '../people/records';
 import { readComplaint } from './complaints';
 
@@ -18,6 +26,11 @@ interface Description extends Pick<SubjectCard, 'title' | 'subtitle'> {
 }
 
 type Describe = (bank: Bank, owner: UserRecord, id: string) => Promise<Description>;
+
+const standing = (status: string, rejectReason: string | null) => ({
+  Status: status,
+  ...(rejectReason && { Reason: rejectReason }),
+});
 
 /** Each must refuse, as not found, an id that is not the owner's. */
 const SUBJECTS: Record<Subject['kind'], Describe> = {
@@ -37,6 +50,18 @@ const SUBJECTS: Record<Subject['kind'], Describe> = {
         ...(entry.period ? { Covers: formatPeriod(entry.period) } : { Reference: entry.reference }),
       },
     };
+  },
+
+  async payment(bank, owner, id) {
+    const payment = await readPayment(bank, owner.id, id);
+    const status = standing(PAYMENT_STATUS_LABELS[payment.status], payment.rejectReason);
+    return { ...paymentCard(payment), details: { ...status, ...paymentDetails(payment) } };
+  },
+
+  async cheque(bank, owner, id) {
+    const cheque = await readCheque(bank, owner.id, id);
+    const status = standing(CHEQUE_STATUS_LABELS[cheque.status], cheque.rejectReason);
+    return { ...chequeCard(cheque), details: { ...status, ...chequeDetails(cheque) } };
   },
 
   async complaint(bank, owner, id) {

@@ -15,6 +15,16 @@ const SUBJECT_LOOKS: Record<SubjectCard['kind'], SubjectLook> = {
     tone: 'blue',
     open: (navigation, transactionId) => navigation.navigate('Transaction', { transactionId }),
   },
+  payment: {
+    icon: 'send',
+    tone: 'green',
+    open: (navigation, paymentId) => navigation.navigate('Payment', { paymentId }),
+  },
+  cheque: {
+    icon: 'photo-camera',
+    tone: 'blue',
+    open: (navigation, chequeId) => navigation.navigate('Cheque', { chequeId }),
+  },
   complaint: {
     icon: 'flag',
     tone: 'violet',

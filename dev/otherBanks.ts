@@ -1,0 +1,17 @@
+// The firms are fictional, and the numbers are test cases from Vocalink's modulus specification.
+
+/** Accounts whose names the pretend network can check. It answers "unavailable" for any other. */
+export const OTHER_BANKS = {
+  timber: { name: 'Fenland Timber Ltd', sortCode: '089999', accountNumber: '66374958' },
+  lettings: { name: 'Quayside Lettings', sortCode: '107999', accountNumber: '88837491' },
+  fixings: { name: 'Brasswick Fixings Ltd', sortCode: '202959', accountNumber: '63748472' },
+};
+
+/** The IBAN is the registry's example for France. */
+export const PAYEE_ABROAD = {
+  name: 'Atelier Marchand',
+  country: 'FR',
+  currency: 'EUR',
+  account: 'FR14 2004 1010 0505 0001 3M02 606',
+  bic: 'PSSTFRPP',
+};

@@ -1,0 +1,24 @@
+import { countrySpecs, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
+
+/** Territories whose banks use another country's prefix. */
+const BANKS_WITH: Record<string, string[]> = {
+  FI: ['AX'],
+  FR: ['BL', 'GF', 'GP', 'MF', 'MQ', 'NC', 'PF', 'PM', 'RE', 'WF', 'YT'],
+  GB: ['GG', 'IM', 'JE'],
+};
+
+// The IBAN registry is ahead of ibantools on these two points.
+const NEWLY_REGISTERED = ['BI', 'DJ', 'FK', 'HN'];
+const BRAZIL = /^BR\d{2}[A-Z0-9]{8}\d{15}[A-Z][A-Z0-9]$/;
+
+export const bankingCountryOf = (country: string): string =>
+  Object.keys(BANKS_WITH).find(parent => BANKS_WITH[parent]?.includes(country)) ?? country;
+
+export const usesIban = (country: string): boolean =>
+  NEWLY_REGISTERED.includes(country) || !!countrySpecs[bankingCountryOf(country)]?.IBANRegistry;
+
+/** Takes capitals with no spaces. */
+export const isIban = (iban: string): boolean =>
+  validateIBAN(iban).errorCodes.every(
+    code => code === ValidationErrorsIBAN.WrongBBANFormat && BRAZIL.test(iban),
+  );

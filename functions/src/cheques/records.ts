@@ -1,0 +1,37 @@
+import type { ChequeDeposit } from '../../../domain/cheques/model';
+import { notFound } from '../../../domain/contract/refusal';
+import type { Bank } from '../core/bank';
+import { collectionAt, readOne } from '../core/documents';
+import type { Posting } from '../ledger/post';
+
+export interface ChequeRecord extends ChequeDeposit {
+  ownerUserId: string;
+  /** Who it should be made out to. */
+  businessName: string;
+}
+
+export const cheques = (bank: Bank) => collectionAt<ChequeRecord>(bank, 'cheques');
+
+export async function readCheque(
+  bank: Bank,
+  userId: string,
+  chequeId: string,
+): Promise<ChequeRecord> {
+  const cheque = await readOne(cheques(bank).doc(chequeId));
+  if (cheque?.ownerUserId !== userId) throw notFound('cheque');
+  return cheque;
+}
+
+export const creditFor = (
+  { id, amountPence }: ChequeDeposit,
+  status: Posting['status'],
+): Posting => ({
+  cause: 'cheque',
+  causeId: id,
+  leg: 'amount',
+  direction: 'in',
+  amountPence,
+  counterparty: 'Cheque deposit',
+  reference: '',
+  status,
+});

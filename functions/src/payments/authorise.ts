@@ -1,0 +1,57 @@
+import { Refusal } from '../../../domain/contract/refusal';
+import { formatPence } from '../../../domain/money/format';
+import type { paymentCalls } from '../../../domain/payments/calls';
+import type { Payment } from '../../../domain/payments/model';
+import type { Instant } from '../../../domain/time/clock';
+import type { Bank } from '../core/bank';
+import type { Handlers } from '../core/handler';
+import { issueChallenge } from '../signIn/proof';
+import { sendCode } from '../signIn/sendCode';
+import { payments, readPayment } from './records';
+
+/** What a code or a signature allows: this amount, to this payee, once. */
+export const purposeOf = ({ id, amountPence, payeeId }: Payment): string =>
+  `pay:${id}:${amountPence}:${payeeId}`;
+
+const EXPIRED: Record<Payment['kind'], string> = {
+  domestic: 'This review has expired, and nothing was paid. Go back and review it again.',
+  international: 'This quote has expired, and nothing was paid. Go back for a new one.',
+};
+
+export function refuseIfExpired({ kind, expiresAt }: Payment, now: Instant): void {
+  if (now >= expiresAt) throw new Refusal('expired', EXPIRED[kind]);
+}
+
+async function readUnconfirmed(bank: Bank, userId: string, paymentId: string) {
+  const payment = await readPayment(bank, userId, paymentId);
+  if (payment.status !== 'awaiting_confirmation') {
+    throw new Refusal('conflict', "You've already confirmed this payment.");
+  }
+  refuseIfExpired(payment, bank.clock.now());
+  return payment;
+}
+
+export const authoriseHandlers = {
+  async requestPaymentCode(bank, { user }, { paymentId }) {
+    const payment = await readUnconfirmed(bank, user.id, paymentId);
+    return sendCode(bank, {
+      subject: user.id,
+      mobile: user.mobile,
+      purpose: purposeOf(payment),
+      action: `pay ${formatPence(payment.amountPence)} to ${payment.payee.name}`,
+    });
+  },
+
+  async requestPaymentChallenge(bank, { uid, session }, { paymentId }) {
+    const purpose = purposeOf(await readUnconfirmed(bank, uid, paymentId));
+    if (!session.publicKey) {
+      throw new Refusal('against_rules', 'Biometrics are not set up on this phone. Use a code.');
+    }
+    const issuedAt = bank.securityClock.now();
+    const { challenge } = await issueChallenge(bank, uid, purpose);
+    await payments(bank)
+      .doc(paymentId)
+      .update({ challenge: { purpose, issuedAt, text: challenge } });
+    return { challenge };
+  },
+} satisfies Partial<Handlers<typeof paymentCalls>>;

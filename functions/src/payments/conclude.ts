@@ -1,0 +1,55 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { formatPence } from '../../../domain/money/format';
+import type { Payment } from '../../../domain/payments/model';
+import { ukDate } from '../../../domain/time/ukTime';
+import { usageOn } from '../accounts/records';
+import { markChanged } from '../core/changes';
+import type { Tx } from '../core/documents';
+import type { Book } from '../ledger/book';
+import { raiseNotice } from '../notices/raise';
+import type { Outcome } from './network';
+import { debit } from './postings';
+import { type PaymentRecord, payments } from './records';
+
+function newsOf({ status, amountPence, feePence, payee }: Payment) {
+  const what = `${formatPence(amountPence)} to ${payee.name}`;
+  if (status === 'completed') return { title: 'Payment made', body: `You paid ${what}.` };
+  const givenBack = feePence > 0 ? 'The money and the fee are' : 'The money is';
+  return {
+    title: 'Payment rejected',
+    body: `Your ${what} didn't go through. ${givenBack} back in your account.`,
+  };
+}
+
+/** Takes a submitted payment to its end. A rejection frees the allowance of the day that it used. */
+export function conclude(
+  tx: Tx,
+  book: Book,
+  submitted: PaymentRecord,
+  outcome: Outcome,
+): PaymentRecord {
+  const { bank } = book;
+  const isRejected = outcome.type === 'rejected';
+  const payment = {
+    ...submitted,
+    status: outcome.type,
+    rejectReason: isRejected ? outcome.reason : null,
+    resendAt: null,
+  };
+  const { id, accountId, amountPence, confirmedAt, ownerUserId } = payment;
+  debit(tx, book, payment, isRejected ? 'failed' : 'posted');
+  if (isRejected && confirmedAt !== null) {
+    tx.update(usageOn(bank, accountId, ukDate(confirmedAt)), {
+      paidPence: FieldValue.increment(-amountPence),
+    });
+  }
+  tx.set(payments(bank).doc(id), payment);
+  markChanged(tx, bank, ownerUserId, 'payments');
+  raiseNotice(tx, bank, ownerUserId, {
+    ...newsOf(payment),
+    id: `payment_${id}`,
+    topic: 'payments',
+    link: { to: 'payment', id },
+  });
+  return payment;
+}

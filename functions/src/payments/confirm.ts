@@ -1,0 +1,104 @@
+import * as logger from 'firebase-functions/logger';
+import type { Input } from '../../../domain/contract';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { pricesOn } from '../../../domain/fees/prices';
+import { requirePayable } from '../../../domain/payments/limits';
+import { ukDate } from '../../../domain/time/ukTime';
+import { requireOwnAccount, usageOn } from '../accounts/records';
+import type { Bank } from '../core/bank';
+import { markChanged } from '../core/changes';
+import { readAll, type Tx } from '../core/documents';
+import type { Customer } from '../core/gate';
+import { connected } from '../core/providers';
+import { transact } from '../core/transact';
+import { priceVersions } from '../fees/priceList';
+import { amountAndCharge, type Book, bookOf } from '../ledger/book';
+import { guardOf } from '../signIn/guard';
+import { spendProof } from '../signIn/proof';
+import { attemptOf } from './attempts';
+import { purposeOf, refuseIfExpired } from './authorise';
+import { conclude } from './conclude';
+import { handToNetwork, nextResend } from './jobs';
+import { credit, debit } from './postings';
+import { type PaymentRecord, payments } from './records';
+
+/** The payee's book if they bank with us. If they don't, the network must be there to take it. */
+async function payeeBookOf(tx: Tx, bank: Bank, { id, payee }: PaymentRecord): Promise<Book | null> {
+  if (!payee.coppiceAccountId) {
+    connected(bank, 'network');
+    return null;
+  }
+  const { book } = await readAll(tx, {
+    book: bookOf(bank, payee.coppiceAccountId, amountAndCharge('external', id)),
+  });
+  if (book.account.status !== 'closed') return book;
+  throw new Refusal('against_rules', "The payee's account is closed, so nothing was paid.");
+}
+
+function moveMoney(tx: Tx, book: Book, payeeBook: Book | null, payment: PaymentRecord) {
+  if (payeeBook) {
+    credit(tx, payeeBook, { ...payment, feePence: 0, payerName: payment.payer.name });
+    return conclude(tx, book, payment, { type: 'completed', paymentId: payment.id });
+  }
+  debit(tx, book, payment, 'pending');
+  tx.set(payments(book.bank).doc(payment.id), payment);
+  markChanged(tx, book.bank, payment.ownerUserId, 'payments');
+  return payment;
+}
+
+async function confirm(
+  tx: Tx,
+  bank: Bank,
+  { uid, session }: Customer,
+  input: Input<'confirmPayment'>,
+) {
+  const { accountId, paymentId, idempotencyKey, proof } = input;
+  const now = bank.clock.now();
+  const usageRef = usageOn(bank, accountId, ukDate(now));
+  const { attempt, book, guard, usage, versions } = await readAll(tx, {
+    attempt: attemptOf(bank, uid, input),
+    book: bookOf(bank, accountId, amountAndCharge('payment', paymentId)),
+    guard: guardOf(bank, uid),
+    usage: usageRef,
+    versions: priceVersions(bank),
+  });
+  const { payment } = attempt;
+  if (payment.accountId !== accountId) throw notFound('payment');
+  // A repeat comes before every rule, since the payment has used up its own code and allowance.
+  if (payment.status !== 'awaiting_confirmation') return { payment, needsSending: false };
+  if (attempt.isKeyUsed) {
+    throw new Refusal('conflict', 'That confirmation came too late, and nothing was paid.');
+  }
+
+  refuseIfExpired(payment, now);
+  const paidTodayPence = usage?.paidPence ?? 0;
+  const limitPence = pricesOn(versions, ukDate(now)).dailyPaymentLimitPence;
+  requirePayable(payment, { account: book.account, limitPence, paidTodayPence });
+  const payeeBook = await payeeBookOf(tx, bank, payment);
+  const offered = { purpose: purposeOf(payment), proof, publicKey: session.publicKey };
+  const wrongProof = spendProof(tx, bank, { ...guard, challenge: payment.challenge }, offered);
+  if (wrongProof) return wrongProof;
+
+  attempt.spendKey(tx);
+  tx.set(usageRef, { paidPence: paidTodayPence + payment.amountPence }, { merge: true });
+  const submitted: PaymentRecord = {
+    ...payment,
+    status: 'submitted',
+    idempotencyKey,
+    challenge: null,
+    confirmedAt: now,
+    resendAt: nextResend(now, now),
+  };
+  return { payment: moveMoney(tx, book, payeeBook, submitted), needsSending: !payeeBook };
+}
+
+export async function confirmPayment(bank: Bank, caller: Customer, input: Input<'confirmPayment'>) {
+  requireOwnAccount(caller.user, input.accountId, 'payment');
+  const { payment, needsSending } = await transact(bank, tx => confirm(tx, bank, caller, input));
+  if (needsSending) {
+    await handToNetwork(bank, payment).catch(() =>
+      logger.warn(`Payment ${payment.id} is left for resendPayments`),
+    );
+  }
+  return payment;
+}

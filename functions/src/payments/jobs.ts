@@ -1,0 +1,44 @@
+import clamp from 'lodash-es/clamp';
+import { HOUR, type Instant, MINUTE } from '../../../domain/time/clock';
+import type { Bank } from '../core/bank';
+import { readAll } from '../core/documents';
+import { type Job, sweep } from '../core/job';
+import { connected } from '../core/providers';
+import { transact } from '../core/transact';
+import { type PaymentRecord, payments } from './records';
+
+/** Each wait is as long as all those before it, from two minutes up to an hour. */
+export const nextResend = (confirmedAt: Instant, now: Instant): Instant =>
+  now + clamp(now - confirmedAt, 2 * MINUTE, HOUR);
+
+export async function handToNetwork(bank: Bank, payment: PaymentRecord): Promise<void> {
+  const { id, payer, amountPence, currency, amountReceived, reference, purpose } = payment;
+  const { addedAt, coppiceAccountId, ...payee } = payment.payee;
+  await connected(bank, 'network')
+    .send({ id, payer, payee, amountPence, currency, amountReceived, reference, purpose })
+    .catch(() => {
+      // The network's own error may quote the payment, and this one is logged.
+      throw new Error('The payment network did not take the payment');
+    });
+}
+
+async function resend(bank: Bank, paymentId: string) {
+  const ref = payments(bank).doc(paymentId);
+  const claimed = await transact(bank, async tx => {
+    const { payment } = await readAll(tx, { payment: ref });
+    const now = bank.clock.now();
+    if (!payment?.resendAt || payment.resendAt > now) return null;
+    tx.update(ref, { resendAt: nextResend(payment.confirmedAt ?? now, now) });
+    return payment;
+  });
+  if (claimed) await handToNetwork(bank, claimed);
+}
+
+function resendPayments(bank: Bank) {
+  const stuck = payments(bank).where('resendAt', '<=', bank.clock.now()).orderBy('resendAt');
+  return sweep(stuck, doc => resend(bank, doc.id));
+}
+
+export const paymentJobs = {
+  resendPayments: { schedule: '* * * * *', run: resendPayments },
+} satisfies Record<string, Job>;

@@ -1,0 +1,55 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Payment } from '../../../domain/payments/model';
+import type { NameVerdict } from '../../../domain/payments/nameCheck';
+
+export interface NamedAccount {
+  name: string;
+  sortCode: string;
+  accountNumber: string;
+}
+
+export type OutgoingPayment = { payer: NamedAccount } & Pick<
+  Payment,
+  'id' | 'payee' | 'amountPence' | 'currency' | 'amountReceived' | 'reference' | 'purpose'
+>;
+
+export type Outcome =
+  | { type: 'completed'; paymentId: string }
+  /** The customer is shown the reason. */
+  | { type: 'rejected'; paymentId: string; reason: string };
+
+export interface IncomingPayment {
+  type: 'incoming';
+  /** The network's own id, which is the same on every repeat. */
+  id: string;
+  kind: Payment['kind'];
+  sortCode: string;
+  accountNumber: string;
+  /** In sterling. The network converts other currencies. */
+  amountPence: number;
+  payerName: string;
+  reference: string;
+}
+
+export interface ReturnedPayment {
+  id: string;
+  reason: 'account_closed' | 'no_such_account';
+}
+
+export type NetworkEvent = Outcome | IncomingPayment;
+
+export interface NetworkRequest {
+  headers: IncomingHttpHeaders;
+  rawBody: Buffer;
+}
+
+/** The way to other banks. docs/payments.md says how to connect one. */
+export interface PaymentNetwork {
+  checkName(account: NamedAccount): Promise<NameVerdict>;
+  /** A repeated `id` must not be paid again. If it has an outcome, that is reported again. */
+  send(payment: OutgoingPayment): Promise<void>;
+  /** Returns an incoming payment to its sender, once however often it is asked. */
+  sendBack(returned: ReturnedPayment): Promise<void>;
+  /** Reads a request made to `paymentNetworkEvents`. Null unless it is provably the network's. */
+  readEvent(request: NetworkRequest): Promise<NetworkEvent | null>;
+}

@@ -1,0 +1,63 @@
+import { SORT_CODE } from '../../../domain/accounts/model';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import type { Payee, Payment } from '../../../domain/payments/model';
+import type { RateTable } from '../../../domain/payments/rates';
+import type { Instant } from '../../../domain/time/clock';
+import { accountNumbers } from '../accounts/records';
+import type { Bank } from '../core/bank';
+import { collectionAt, documentAt, readOne } from '../core/documents';
+import type { Guard } from '../signIn/guard';
+import type { NamedAccount, ReturnedPayment } from './network';
+
+export interface PayeeRecord extends Payee {
+  /** Set when the payee banks with us. */
+  coppiceAccountId: string | null;
+  addedAt: Instant;
+}
+
+export interface PaymentRecord extends Payment {
+  ownerUserId: string;
+  payer: NamedAccount;
+  payee: PayeeRecord;
+  /** Kept here so that confirming one payment doesn't spoil the challenge for another. */
+  challenge: Guard['challenge'];
+  /** When to hand it to the network again, for as long as it has no outcome. */
+  resendAt: Instant | null;
+}
+
+export const payeesOf = (bank: Bank, userId: string) =>
+  collectionAt<PayeeRecord>(bank, `users/${userId}/payees`);
+
+export const payments = (bank: Bank) => collectionAt<PaymentRecord>(bank, 'payments');
+
+/** Each idempotency key that has confirmed a payment, or been settled without doing so. */
+export const paymentKeysOf = (bank: Bank, userId: string) =>
+  collectionAt<{ paymentId: string }>(bank, `users/${userId}/paymentKeys`);
+
+/** Incoming payments that were sent back, so that a repeat is never credited later. */
+export const returnedPayments = (bank: Bank) =>
+  collectionAt<ReturnedPayment>(bank, 'returnedPayments');
+
+export const ratesDoc = (bank: Bank) => documentAt<RateTable>(bank, 'reference/rates');
+
+export async function readRates(bank: Bank): Promise<RateTable> {
+  const table = await readOne(ratesDoc(bank));
+  if (!table) throw new Refusal('not_set_up', 'Our exchange rates have not been published yet.');
+  return table;
+}
+
+export function ownPayment(payment: PaymentRecord | undefined, userId: string): PaymentRecord {
+  if (payment?.ownerUserId !== userId) throw notFound('payment');
+  return payment;
+}
+
+export const readPayment = async (bank: Bank, userId: string, paymentId: string) =>
+  ownPayment(await readOne(payments(bank).doc(paymentId)), userId);
+
+export async function coppiceAccountIdOf(
+  bank: Bank,
+  { sortCode, accountNumber }: Omit<NamedAccount, 'name'>,
+): Promise<string | null> {
+  if (sortCode !== SORT_CODE || !/^\d{8}$/.test(accountNumber)) return null;
+  return (await readOne(accountNumbers(bank).doc(accountNumber)))?.accountId ?? null;
+}

@@ -1,0 +1,78 @@
+import { randomUUID } from 'node:crypto';
+import type { Input } from '../../../domain/contract';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { pricesOn } from '../../../domain/fees/prices';
+import { requirePayable } from '../../../domain/payments/limits';
+import { HELD_FOR, type Payment } from '../../../domain/payments/model';
+import { convert } from '../../../domain/payments/rates';
+import { ukDate } from '../../../domain/time/ukTime';
+import { accounts, requireOwnAccount, usageOn } from '../accounts/records';
+import type { Bank } from '../core/bank';
+import { readAll } from '../core/documents';
+import { connected } from '../core/providers';
+import { priceVersions } from '../fees/priceList';
+import { businesses, type UserRecord } from '../people/records';
+import { payeesOf, type PaymentRecord, payments, readRates } from './records';
+
+type Instruction = Input<'reviewPayment'> & Pick<Payment, 'kind' | 'purpose'>;
+
+/** Fixes a payment's payee, amount, rate and fee. It holds no money and uses no allowance. */
+export async function review(
+  bank: Bank,
+  user: UserRecord,
+  instruction: Instruction,
+): Promise<Payment> {
+  const { accountId, payeeId, amountPence, kind } = instruction;
+  requireOwnAccount(user, accountId);
+  const now = bank.clock.now();
+  const { account, business, payee, usage, versions } = await readAll(bank.db, {
+    account: accounts(bank).doc(accountId),
+    business: user.businessId ? businesses(bank).doc(user.businessId) : null,
+    payee: payeesOf(bank, user.id).doc(payeeId),
+    usage: usageOn(bank, accountId, ukDate(now)),
+    versions: priceVersions(bank),
+  });
+  if (!account || !business) throw notFound('account');
+  if (payee?.kind !== kind) throw notFound('payee');
+  if (account.kind !== 'current') {
+    throw new Refusal('against_rules', 'Payments are made from your current account.');
+  }
+  if (!payee.coppiceAccountId) connected(bank, 'network');
+
+  const prices = pricesOn(versions, ukDate(now));
+  const quote =
+    kind === 'international'
+      ? {
+          ...convert(await readRates(bank), amountPence, payee.currency, now),
+          feePence: prices.internationalFeePence,
+        }
+      : { fxRate: null, amountReceived: null, feePence: 0 };
+  const payment: PaymentRecord = {
+    ...instruction,
+    ...quote,
+    id: randomUUID(),
+    ownerUserId: user.id,
+    status: 'awaiting_confirmation',
+    payer: {
+      name: business.name,
+      sortCode: account.sortCode,
+      accountNumber: account.accountNumber,
+    },
+    payee,
+    currency: payee.currency,
+    createdAt: now,
+    expiresAt: now + HELD_FOR[kind],
+    challenge: null,
+    confirmedAt: null,
+    idempotencyKey: null,
+    rejectReason: null,
+    resendAt: null,
+  };
+  requirePayable(payment, {
+    account,
+    limitPence: prices.dailyPaymentLimitPence,
+    paidTodayPence: usage?.paidPence ?? 0,
+  });
+  await payments(bank).doc(payment.id).create(payment);
+  return payment;
+}
