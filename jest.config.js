@@ -1,4 +1,5 @@
 const ESM_ONLY = 'lodash-es|p-map|uuid';
+const ESM_FOR_PDFS = '@noble|any-ascii|brotli|dfa|fontkit|linebreak|unicode-(properties|trie)';
 const UNBUILT =
   '@?react-native|@react-navigation|@reduxjs|react-redux|immer|twrnc|gifted-charts|standard-navigation';
 
@@ -6,13 +7,14 @@ const onNode = name => ({
   displayName: name,
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
   modulePathIgnorePatterns: ['<rootDir>/.local/'],
-  transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY})/)`],
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY}|${ESM_FOR_PDFS})/)`],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',
       {
         configFile: false,
         presets: [['@babel/env', { targets: { node: 'current' } }], '@babel/typescript'],
+        plugins: [require.resolve('./test/support/importMetaPlugin')],
       },
     ],
   },

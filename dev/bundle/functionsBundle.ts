@@ -13,8 +13,11 @@ import { requireOnlyShippedCode } from './shipped';
 
 const FOLDER = 'functions';
 
-/** Loads what a deploy would upload, outside the checkout and with only its declared dependencies. */
-async function exportsOfCopy(): Promise<string[]> {
+/**
+ * Loads what a deploy would upload, outside the checkout and with only its declared dependencies.
+ * Some of what it `needs` is loaded only during a call, so each is looked for as well.
+ */
+async function exportsOfCopy(needs: string[]): Promise<string[]> {
   const copy = await mkdtemp(join(tmpdir(), 'coppice-functions-'));
   try {
     for (const file of ['package.json', deployed.main])
@@ -26,7 +29,10 @@ async function exportsOfCopy(): Promise<string[]> {
     }
     const names = await outputOf(
       process.execPath,
-      ['--print', 'Object.keys(require("./")).join()'],
+      [
+        '--print',
+        `${JSON.stringify(needs)}.map(path => require.resolve(path)); Object.keys(require("./")).join()`,
+      ],
       {
         cwd: copy,
         env: { ...process.env, NODE_PATH: '', GCLOUD_PROJECT: PROJECT_ID },
@@ -46,7 +52,8 @@ export async function bundleFunctions(): Promise<string> {
   });
   requireOnlyShippedCode('functions', Object.keys(metafile.inputs));
 
-  const exported = await exportsOfCopy();
+  const needs = Object.values(metafile.outputs).flatMap(({ imports }) => imports);
+  const exported = await exportsOfCopy([...new Set(needs.map(({ path }) => path))]);
   const missing = CALL_NAMES.filter(name => !exported.includes(name));
   if (missing.length > 0)
     throw new SetUpProblem(`The functions bundle doesn't export ${missing.join(', ')}.`);

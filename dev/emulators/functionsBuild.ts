@@ -9,6 +9,5 @@ export const functionsBuild = (entry: string, folder: string): BuildOptions => (
   bundle: true,
   platform: 'node',
   target: 'node20',
-  loader: { '.ttf': 'binary' },
   logLevel: 'warning',
 });

@@ -1,4 +1,30 @@
+import sortBy from 'lodash-es/sortBy';
 import type { statementCalls } from '../../../domain/statements/calls';
+import { statementMonths } from '../../../domain/statements/model';
+import { accounts, requireOwnAccount } from '../accounts/records';
+import { today } from '../core/bank';
+import { readMany } from '../core/documents';
 import type { Handlers } from '../core/handler';
+import { readStatement } from './statement';
 
-export const statementHandlers: Handlers<typeof statementCalls> = {};
+export const statementHandlers: Handlers<typeof statementCalls> = {
+  async listStatements(bank, { uid }) {
+    const owned = await readMany(accounts(bank).where('ownerUserId', '==', uid));
+    return {
+      accounts: sortBy(owned, 'kind')
+        .map(account => ({ account, months: statementMonths(account, today(bank)) }))
+        .filter(({ months }) => months.length > 0),
+    };
+  },
+
+  async getStatement(bank, { user }, { accountId, month }) {
+    requireOwnAccount(user, accountId, 'statement');
+    const statement = await readStatement(bank, accountId, month);
+    // Loaded here, so that the PDF libraries don't slow every other function's cold start.
+    const { statementPdf } = await import('./pdf');
+    return {
+      fileName: `Coppice-${statement.account.kind}-account-${month}.pdf`,
+      base64: (await statementPdf(statement)).toString('base64'),
+    };
+  },
+};

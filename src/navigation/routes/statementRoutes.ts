@@ -1,7 +1,14 @@
+import type { IsoMonth } from '../../../domain/time/calendar';
+import { StatementScreen } from '../../screens/statements/StatementScreen';
+import { StatementsScreen } from '../../screens/statements/StatementsScreen';
 import type { RouteTable } from '../routeTable';
 
 export type StatementParams = {
   Statements: undefined;
+  Statement: { accountId: string; month: IsoMonth };
 };
 
-export const statementRoutes = {} as RouteTable<StatementParams>;
+export const statementRoutes: RouteTable<StatementParams> = {
+  Statements: { screen: StatementsScreen, when: ['signedIn'] },
+  Statement: { screen: StatementScreen, when: ['signedIn'] },
+};

@@ -1,0 +1,44 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import type { Input } from '../../domain/contract';
+import { useAction } from './useAction';
+import { type Reading, useRead, useReadSetUp } from './useRead';
+import { useDevice } from './useRuntime';
+
+interface SavedPdf {
+  uri: string;
+  fileName: string;
+}
+
+export const useStatements = () => useRead('listStatements', {});
+
+/** Fetches a statement into a file, which the phone deletes at sign-out. */
+export function useStatement(input: Input<'getStatement'>) {
+  const [viewerError, setViewerError] = useState<Error | null>(null);
+  const { documents } = useDevice();
+  const { call, options, stateOf } = useReadSetUp('getStatement', input, { transient: true });
+  const query = useQuery({
+    ...options,
+    staleTime: Infinity,
+    async queryFn({ signal }) {
+      const { fileName, base64 } = await call('getStatement', input);
+      // One that arrives after a sign-out must not be left on the phone.
+      if (signal.aborted) throw new Error('The statement is no longer wanted');
+      return { fileName, uri: await documents.savePdf(fileName, base64) };
+    },
+  });
+  const { error, retry } = stateOf({
+    error: query.error ?? viewerError,
+    isFetching: query.isFetching,
+  });
+  const reading: Reading<SavedPdf> = {
+    data: viewerError ? undefined : query.data,
+    error,
+    updatedAt: undefined,
+    retry: () => retry().then(() => setViewerError(null)),
+  };
+  return { reading, onUnreadable: () => setViewerError(new Error('The PDF would not open')) };
+}
+
+export const useSharePdf = () =>
+  useAction(({ device }, { uri, fileName }: SavedPdf) => device.documents.share(uri, fileName));
