@@ -1,4 +1,37 @@
+import { notFound, Refusal } from '../../../domain/contract/refusal';
 import type { perkCalls } from '../../../domain/perks/calls';
+import { isOnOffer, type Perk } from '../../../domain/perks/model';
+import { formatDate } from '../../../domain/time/format';
+import { accounts } from '../accounts/records';
+import { type Bank, today } from '../core/bank';
+import { collectionAt, readAll, readMany } from '../core/documents';
 import type { Handlers } from '../core/handler';
+import { transact } from '../core/transact';
 
-export const perkHandlers: Handlers<typeof perkCalls> = {};
+const perks = (bank: Bank) => collectionAt<Perk & { code: string }>(bank, 'perks');
+
+export const perkHandlers: Handlers<typeof perkCalls> = {
+  listPerks: async bank => ({
+    perks: await readMany(perks(bank).where('expiresAt', '>=', today(bank)).orderBy('expiresAt')),
+  }),
+
+  async revealPerkCode(bank, { user }, { perkId }) {
+    const { current } = user.accountIds;
+    const { perk, account } = await readAll(bank.db, {
+      perk: perks(bank).doc(perkId),
+      account: current ? accounts(bank).doc(current) : null,
+    });
+    if (!account || account.status === 'closed')
+      throw new Refusal('not_allowed', 'Perks are for customers with an open current account.');
+    if (!perk) throw notFound('offer');
+    if (!isOnOffer(perk, today(bank)))
+      throw new Refusal('expired', `This offer ended on ${formatDate(perk.expiresAt)}.`);
+    return { code: perk.code };
+  },
+
+  publishPerk: (bank, _agent, perk) =>
+    transact(bank, async tx => {
+      tx.set(perks(bank).doc(perk.id), perk);
+      return {};
+    }),
+};
