@@ -1,9 +1,45 @@
 import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
-import { nothing } from '../contract/fields';
+import { id, instant, isoDate, nothing, reason } from '../contract/fields';
+import { BUSINESS_TYPES, mobileNumber } from '../people/fields';
 import { code, codeSentSchema, rsaBytes } from '../signIn/calls';
 
+const profileSchema = v.object({
+  fullName: v.string(),
+  dob: isoDate,
+  email: v.string(),
+  mobile: v.string(),
+  business: v.nullable(
+    v.object({
+      name: v.string(),
+      type: v.picklist(BUSINESS_TYPES),
+      registryNumber: v.nullable(v.string()),
+      industry: v.string(),
+      address: v.string(),
+    }),
+  ),
+});
+
+const deviceSchema = v.object({
+  sessionId: id,
+  name: v.string(),
+  isThisDevice: v.boolean(),
+  biometricsOn: v.boolean(),
+  signedInAt: instant,
+  lastUsedAt: instant,
+});
+
+export type SignedInDevice = v.InferOutput<typeof deviceSchema>;
+
 export const settingsCalls = defineCalls({
+  getProfile: { access: 'customer', watches: ['profile'], input: nothing, output: profileSchema },
+  listDevices: {
+    access: 'customer',
+    watches: ['profile'],
+    input: nothing,
+    output: v.object({ devices: v.array(deviceSchema) }),
+  },
+  removeDevice: { access: 'customer', input: v.strictObject({ sessionId: id }), output: nothing },
   requestBiometricsCode: { access: 'customer', input: nothing, output: codeSentSchema },
   turnOnBiometrics: {
     access: 'customer',
@@ -12,4 +48,9 @@ export const settingsCalls = defineCalls({
   },
   /** The lock screen is where a phone finds that its key is gone. */
   turnOffBiometrics: { access: 'locked', input: nothing, output: nothing },
+  changeMobile: {
+    access: 'agent',
+    input: v.strictObject({ userId: id, mobile: mobileNumber, reason }),
+    output: nothing,
+  },
 });

@@ -14,6 +14,7 @@ import { preferencesSchema } from '../../domain/people/preferences';
 import { CALL_TIMEOUT } from '../constants/timing';
 import type { Backend } from '../types/backend';
 import type { MediaStore } from '../types/media';
+import { withinTime } from '../utils/withinTime';
 import type { FirebaseServices } from './firebaseApp';
 import { inOurTerms } from './firebaseErrors';
 
@@ -75,7 +76,10 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
         },
         noop,
       ),
+    // Firestore would wait for a connection for ever.
     savePreferences: (userId, changed) =>
-      inOurTerms(() => setDoc(preferencesOf(userId), changed, { merge: true })),
+      inOurTerms(() =>
+        withinTime(CALL_TIMEOUT, setDoc(preferencesOf(userId), changed, { merge: true })),
+      ),
   };
 }

@@ -1,7 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
+import { isRefusal } from '../../domain/contract/refusal';
 import type { CodeSent, Proof, SessionGrant } from '../../domain/signIn/calls';
 import { SIGN_OUT_WAIT } from '../constants/timing';
 import { sessionChanged, signedIn, signedOut } from '../store/sessionSlice';
+import { withinTime } from '../utils/withinTime';
+import { proveByBiometrics, reportLostKey } from './biometricService';
+import { NoAnswer } from './noAnswer';
 import type { Runtime } from './runtime';
 
 const activeNow = () => ({ locked: false, activeAt: Date.now(), reportedAt: Date.now() });
@@ -29,9 +33,40 @@ export async function finishSignIn(runtime: Runtime, code: string) {
   await enterSession(runtime, grant);
 }
 
-export async function unlock({ call, store }: Runtime, proof: Proof) {
-  await call('unlock', { proof });
-  store.dispatch(sessionChanged(activeNow()));
+/** An unknown address gets the same answer as a known one. */
+export async function sendPasswordReset({ backend }: Runtime, email: string) {
+  await backend.sendPasswordReset(email).catch((error: unknown) => {
+    if (!isRefusal(error, 'wrong_password')) throw error;
+  });
+}
+
+export async function unlock(runtime: Runtime, proof: Proof) {
+  await runtime.call('unlock', { proof });
+  runtime.store.dispatch(sessionChanged(activeNow()));
+  reportLostKey(runtime);
+}
+
+/** Null when the bank is out of reach. */
+async function unlockChallenge({ call }: Runtime): Promise<string | null> {
+  if (!onlineManager.isOnline()) return null;
+  try {
+    return (await call('requestUnlockChallenge', {})).challenge;
+  } catch (error) {
+    if (error instanceof NoAnswer) return null;
+    throw error;
+  }
+}
+
+/**
+ * Out of the bank's reach, this opens only what is cached. The session stays locked on the server,
+ * so the first call that gets through locks the app again.
+ */
+export async function unlockByBiometrics(runtime: Runtime) {
+  const challenge = await unlockChallenge(runtime);
+  const proof = await proveByBiometrics(runtime, challenge ?? 'offline', 'Unlock Coppice');
+  if (!proof) return;
+  if (challenge) await unlock(runtime, proof);
+  else runtime.store.dispatch(sessionChanged(activeNow()));
 }
 
 /** Takes everything of the customer's off this phone. One part failing doesn't spare the rest. */
@@ -49,17 +84,11 @@ export async function forgetCustomer(runtime: Runtime, abandonedSessionId?: stri
   ]);
 }
 
-function endOnServer({ call }: Runtime): Promise<boolean> {
-  return new Promise(resolve => {
-    const timer = setTimeout(() => resolve(false), SIGN_OUT_WAIT);
-    call('signOut', {})
-      .then(
-        () => resolve(true),
-        () => resolve(false),
-      )
-      .finally(() => clearTimeout(timer));
-  });
-}
+const endOnServer = ({ call }: Runtime): Promise<boolean> =>
+  withinTime(SIGN_OUT_WAIT, call('signOut', {})).then(
+    () => true,
+    () => false,
+  );
 
 /** Works offline too. The server then ends the session at this phone's next sign-in. */
 export async function signOut(runtime: Runtime) {

@@ -10,7 +10,7 @@ export const preferencesSlice = createSlice({
   name: 'preferences',
   initialState,
   reducers: {
-    preferencesSeen(state, { payload }: PayloadAction<Preferences>) {
+    preferencesSeen(state, { payload }: PayloadAction<Partial<Preferences>>) {
       Object.assign(state, payload);
     },
   },

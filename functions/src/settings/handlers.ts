@@ -1,9 +1,43 @@
 import type { settingsCalls } from '../../../domain/settings/calls';
+import { markChanged } from '../core/changes';
+import { readMany, readOne } from '../core/documents';
 import type { Handlers } from '../core/handler';
+import { transact } from '../core/transact';
+import { businesses } from '../people/records';
+import { editSession, sessionsOf } from '../signIn/sessions';
 import { enrolKey, sendEnrolmentCode, withdrawKey } from './biometrics';
+import { changeMobile } from './changeMobile';
 
 export const settingsHandlers: Handlers<typeof settingsCalls> = {
+  async getProfile(bank, { user }) {
+    const business = user.businessId && (await readOne(businesses(bank).doc(user.businessId)));
+    return { ...user, business: business || null };
+  },
+
+  async listDevices(bank, caller) {
+    const sessions = await readMany(sessionsOf(bank, caller.uid).orderBy('lastActiveAt', 'desc'));
+    return {
+      devices: sessions.map(({ id, deviceName, publicKey, createdAt, lastActiveAt }) => ({
+        sessionId: id,
+        name: deviceName,
+        isThisDevice: id === caller.session.id,
+        biometricsOn: publicKey !== null,
+        signedInAt: createdAt,
+        lastUsedAt: lastActiveAt,
+      })),
+    };
+  },
+
+  removeDevice: (bank, { uid }, { sessionId }) =>
+    transact(bank, async tx => {
+      (await editSession(tx, bank, uid, sessionId))?.end();
+      // If the removed phone is listening, it is refused this change and signs itself out.
+      markChanged(tx, bank, uid, 'profile');
+      return {};
+    }),
+
   requestBiometricsCode: sendEnrolmentCode,
   turnOnBiometrics: (bank, caller, { publicKey, code }) => enrolKey(bank, caller, publicKey, code),
   turnOffBiometrics: withdrawKey,
+  changeMobile: (bank, _agent, { userId, mobile }) => changeMobile(bank, userId, mobile),
 };

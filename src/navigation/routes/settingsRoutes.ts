@@ -1,10 +1,26 @@
 import { AccessibilityScreen } from '../../screens/settings/AccessibilityScreen';
+import { BiometricsCodeScreen } from '../../screens/settings/BiometricsCodeScreen';
+import { BiometricsScreen } from '../../screens/settings/BiometricsScreen';
+import { DevicesScreen } from '../../screens/settings/DevicesScreen';
+import { NotificationsScreen } from '../../screens/settings/NotificationsScreen';
+import { ProfileScreen } from '../../screens/settings/ProfileScreen';
+import type { Enrolment } from '../../services/biometricService';
 import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type SettingsParams = {
   Accessibility: undefined;
+  Biometrics: undefined;
+  BiometricsCode: Enrolment;
+  Devices: undefined;
+  Notifications: undefined;
+  Profile: undefined;
 };
 
 export const settingsRoutes: RouteTable<SettingsParams> = {
   Accessibility: { screen: AccessibilityScreen, when: EVERYONE },
+  Biometrics: { screen: BiometricsScreen, when: ['signedIn'] },
+  BiometricsCode: { screen: BiometricsCodeScreen, when: ['signedIn'] },
+  Devices: { screen: DevicesScreen, when: ['signedIn'] },
+  Notifications: { screen: NotificationsScreen, when: ['signedIn'] },
+  Profile: { screen: ProfileScreen, when: ['signedIn'] },
 };

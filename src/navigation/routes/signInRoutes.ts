@@ -1,5 +1,6 @@
 import type { CodeSent } from '../../../domain/signIn/calls';
 import { CodeScreen } from '../../screens/signIn/CodeScreen';
+import { ForgottenPasswordScreen } from '../../screens/signIn/ForgottenPasswordScreen';
 import { LockedScreen } from '../../screens/signIn/LockedScreen';
 import { SignInScreen } from '../../screens/signIn/SignInScreen';
 import { UnlockCodeScreen } from '../../screens/signIn/UnlockCodeScreen';
@@ -9,6 +10,7 @@ import type { RouteTable } from '../routeTable';
 export type SignInParams = {
   Welcome: undefined;
   SignIn: undefined;
+  ForgottenPassword: { email: string };
   Code: CodeSent;
   Locked: undefined;
   UnlockCode: CodeSent;
@@ -17,6 +19,7 @@ export type SignInParams = {
 export const signInRoutes: RouteTable<SignInParams> = {
   Welcome: { screen: WelcomeScreen, when: ['signedOut'] },
   SignIn: { screen: SignInScreen, when: ['signedOut'] },
+  ForgottenPassword: { screen: ForgottenPasswordScreen, when: ['signedOut'] },
   Code: { screen: CodeScreen, when: ['signedOut'] },
   Locked: { screen: LockedScreen, when: ['locked'] },
   UnlockCode: { screen: UnlockCodeScreen, when: ['locked'] },

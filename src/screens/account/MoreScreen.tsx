@@ -5,7 +5,7 @@ import { Avatar } from '../../components/home/Avatar';
 import { MenuTiles } from '../../components/more/MenuTiles';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Card, Section, Text } from '../../components/ui';
-import { MORE_MENU } from '../../constants/menu';
+import { moreMenu } from '../../constants/menu';
 import { useHome } from '../../hooks/useAccount';
 import { useTheme } from '../../theme';
 
@@ -28,7 +28,7 @@ export function MoreScreen() {
           </View>
         </Card>
       )}
-      {Object.entries(MORE_MENU).map(([title, destinations]) => (
+      {moreMenu(account !== undefined).map(({ title, destinations }) => (
         <Section key={title} title={title}>
           <MenuTiles destinations={destinations} />
         </Section>

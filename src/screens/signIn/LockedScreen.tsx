@@ -2,15 +2,30 @@ import { IDLE_LOCK } from '../../../domain/signIn/policy';
 import { MINUTE } from '../../../domain/time/clock';
 import { OfflineNote, Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
+import { LostKeyNote } from '../../components/signIn/LostKeyNote';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Button } from '../../components/ui';
+import { useBiometricsLabel } from '../../hooks/useBiometrics';
 import { useOnline } from '../../hooks/useOnline';
-import { useRequestUnlockCode } from '../../hooks/useSignIn';
+import { useRequestUnlockCode, useUnlockByBiometrics } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 
 export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
   const isOnline = useOnline();
+  const biometrics = useBiometricsLabel();
+  const unlock = useUnlockByBiometrics();
   const requestCode = useRequestUnlockCode();
+
+  function tryBiometrics() {
+    requestCode.reset();
+    unlock.mutate();
+  }
+
+  function textCode() {
+    unlock.reset();
+    requestCode.mutate({}, { onSuccess: sent => navigation.navigate('UnlockCode', sent) });
+  }
+
   return (
     <Screen
       white
@@ -31,19 +46,26 @@ export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
         title="Coppice is locked"
         text={`It locks after ${IDLE_LOCK / MINUTE} minutes without use. Unlock it to carry on where you were.`}
       />
-      {isOnline ? (
-        <Problem error={requestCode.error} />
-      ) : (
-        <OfflineNote text="Connect to get a code." />
+      <LostKeyNote next="Use a code, then turn them on again in Settings." />
+      <OfflineNote
+        text={biometrics ? "Unlock to see what's saved on this phone." : 'Connect to get a code.'}
+      />
+      {isOnline && <Problem error={unlock.error ?? requestCode.error} />}
+      {!!biometrics && (
+        <Button
+          label={`Unlock with ${biometrics}`}
+          icon="lock-open"
+          busy={unlock.isPending}
+          onPress={tryBiometrics}
+        />
       )}
       <Button
+        kind={biometrics ? 'outline' : 'primary'}
         label="Text me a code"
         icon="sms"
         busy={requestCode.isPending}
         disabled={!isOnline}
-        onPress={() =>
-          requestCode.mutate({}, { onSuccess: sent => navigation.navigate('UnlockCode', sent) })
-        }
+        onPress={textCode}
       />
     </Screen>
   );

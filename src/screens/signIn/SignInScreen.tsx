@@ -40,6 +40,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       />
       <Problem error={form.error} />
       <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />
+      <Button
+        kind="link"
+        label="Forgotten your password?"
+        onPress={() => navigation.navigate('ForgottenPassword', { email: form.values.email })}
+      />
     </Screen>
   );
 }

@@ -7,6 +7,8 @@ import { type Condition, condition, conditionKey, CONDITIONS } from '../../phone
 import { ActionForm, type Entered } from '../ActionForm';
 import { AccountSelect, Input, Select } from '../inputs';
 import { control, useOverview } from '../server';
+import { MobileForm } from './bank/MobileForm';
+import { PerkForm } from './bank/PerkForm';
 
 const described = (reports: Record<string, SweepReport>) =>
   Object.entries(reports)
@@ -96,6 +98,8 @@ export function BankDesk() {
         <Input label="From" name="from" required defaultValue="Marsh Lane Café" />
       </ActionForm>
       <PhoneConditions />
+      <MobileForm />
+      <PerkForm />
     </>
   );
 }

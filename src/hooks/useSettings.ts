@@ -1,0 +1,17 @@
+import type { Preferences } from '../../domain/people/preferences';
+import { savePreference } from '../services/settingsService';
+import { useAppSelector } from '../store';
+import { useAction, useCall } from './useAction';
+import { useRead } from './useRead';
+
+export const useProfile = () => useRead('getProfile', {}, { transient: true });
+export const useDevices = () => useRead('listDevices', {}, { transient: true });
+export const useRemoveDevice = () => useCall('removeDevice', ['profile']);
+
+/** One switch. It moves at once, and moves back if the save fails. */
+export function usePreference(name: keyof Preferences) {
+  const saved = useAppSelector(state => state.preferences[name]);
+  const save = useAction(savePreference);
+  const isOn = save.isPending ? save.variables.isOn : saved;
+  return { isOn, error: save.error, toggle: () => save.mutate({ name, isOn: !isOn }) };
+}

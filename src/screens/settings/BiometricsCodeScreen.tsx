@@ -1,0 +1,22 @@
+import { Screen } from '../../components/common';
+import { CodeForm } from '../../components/signIn/CodeForm';
+import { useFinishEnrolment, useResendEnrolmentCode } from '../../hooks/useBiometrics';
+import type { ScreenProps } from '../../types/navigation';
+
+export function BiometricsCodeScreen({ navigation, route }: ScreenProps<'BiometricsCode'>) {
+  const enrolment = route.params;
+  const finish = useFinishEnrolment();
+  const resend = useResendEnrolmentCode();
+  return (
+    <Screen white title="">
+      <CodeForm
+        sent={enrolment.sent}
+        confirmLabel={`Turn on ${enrolment.label}`}
+        onSubmit={code =>
+          finish.mutateAsync({ ...enrolment, code }, { onSuccess: () => navigation.goBack() })
+        }
+        onResend={() => resend.mutateAsync({})}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import * as v from 'valibot';
+import { emailAddress } from '../../../domain/people/fields';
+import { Placeholder, Problem, Screen } from '../../components/common';
+import { Greeting } from '../../components/signIn/Greeting';
+import { Button, EmailField } from '../../components/ui';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useForm } from '../../hooks/useForm';
+import { useSendPasswordReset } from '../../hooks/useSignIn';
+import type { ScreenProps } from '../../types/navigation';
+
+const SENT = 'Check your e-mail';
+
+export function ForgottenPasswordScreen({ navigation, route }: ScreenProps<'ForgottenPassword'>) {
+  const reset = useSendPasswordReset();
+  const form = useForm({
+    schema: v.object({ email: emailAddress }),
+    initialValues: route.params,
+    onSubmit: ({ email }) => reset.mutateAsync(email),
+  });
+  useAnnouncement(reset.isSuccess ? SENT : null);
+
+  return (
+    <Screen white title="">
+      {reset.isSuccess ? (
+        <>
+          <Placeholder
+            icon="mark-email-read"
+            tone="green"
+            title={SENT}
+            text={`If ${reset.variables} has a Coppice sign-in, we've sent it a link to choose a new password. You'll still need the code that we text you.`}
+          />
+          <Button label="Back to sign in" onPress={navigation.goBack} />
+          <Button kind="link" label="Nothing arrived? Try again" onPress={reset.reset} />
+        </>
+      ) : (
+        <>
+          <Greeting
+            title="Reset your password"
+            text="We'll e-mail you a link to choose a new one."
+          />
+          <EmailField {...form.field('email')} enterKeyHint="send" onSubmitEditing={form.submit} />
+          <Problem error={form.error} />
+          <Button label="Send the link" busy={form.isSubmitting} onPress={form.submit} />
+        </>
+      )}
+    </Screen>
+  );
+}

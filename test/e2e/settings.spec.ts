@@ -1,0 +1,197 @@
+import { PROJECT_ID } from '../../dev/emulators/address';
+import { MINUTE } from '../../domain/time/clock';
+import { callUrl, expect, test } from './support/journey';
+import { phoneOn } from './support/phone';
+
+const toggle = (phone, name) => phone.page.getByRole('switch', { name });
+const stored = async (world, path) => (await world.bank.db.doc(path).get()).data();
+
+async function open(phone, tile) {
+  await phone.tab('More');
+  await phone.tap(tile);
+}
+
+async function signInWithBiometrics(phone, world) {
+  const customer = await world.addCustomer({ pence: 12_345 });
+  await phone.page.clock.install();
+  await phone.signIn(customer);
+  await open(phone, 'Biometrics');
+  await toggle(phone, 'Use Face ID').click();
+  await phone.enterCode(customer, 'Turn on Face ID');
+  await expect(toggle(phone, 'Use Face ID')).toBeChecked();
+  return customer;
+}
+
+async function goIdle(phone, world) {
+  await world.passSecurityTime(5 * MINUTE);
+  await phone.page.clock.fastForward(5 * MINUTE);
+  await phone.shows('Coppice is locked');
+}
+
+test.describe('@settings', () => {
+  test('biometrics get back in after a restart, and offline open only the cache', async ({
+    phone,
+    page,
+    world,
+  }) => {
+    await signInWithBiometrics(phone, world);
+    await phone.check('biometrics');
+    await goIdle(phone, world);
+    await page.reload();
+    await phone.shows('Coppice is locked');
+    await phone.check('locked-biometrics');
+    await phone.tap('Unlock with Face ID');
+    await phone.shows('£123.45');
+
+    await phone.setOffline(true);
+    await goIdle(phone, world);
+    await phone.tap('Unlock with Face ID');
+    await phone.shows('£123.45', /^Last updated/);
+    await phone.setOffline(false);
+    await phone.shows('Coppice is locked');
+    await phone.tap('Unlock with Face ID');
+
+    await open(phone, 'Biometrics');
+    await toggle(phone, 'Use Face ID').click();
+    await expect(toggle(phone, 'Use Face ID')).not.toBeChecked();
+    await goIdle(phone, world);
+    await expect(phone.button('Unlock with Face ID')).toBeHidden();
+  });
+
+  test('the code is used when biometrics are cancelled, changed or missing', async ({
+    phone,
+    page,
+    world,
+  }) => {
+    const customer = await signInWithBiometrics(phone, world);
+    const isOn = async () => (await stored(world, `users/${customer.userId}`)).biometricsOn;
+    await goIdle(phone, world);
+    await phone.set('biometrics', 'cancelled');
+    const challenged = page.waitForResponse(callUrl('requestUnlockChallenge'));
+    await phone.tap('Unlock with Face ID');
+    await challenged;
+    await expect(phone.button('Unlock with Face ID')).toBeEnabled();
+    expect(phone.calls).not.toContain('unlock');
+
+    await phone.setOffline(true);
+    await phone.set('biometrics', 'changed');
+    await phone.tap('Unlock with Face ID');
+    await phone.shows("We've turned biometrics off", 'Connect to get a code.');
+    await phone.check('locked-biometrics-changed');
+    expect(await isOn()).toBe(true);
+    await phone.setOffline(false);
+    await phone.tap('Text me a code');
+    await phone.enterCode(customer);
+    await expect(toggle(phone, 'Use Face ID')).not.toBeChecked();
+    await expect.poll(isOn).toBe(false);
+
+    await phone.set('biometrics', 'missing');
+    await phone.tap('Back');
+    await phone.tap('Biometrics');
+    await phone.shows('Not set up on this phone');
+    await phone.check('biometrics-missing');
+  });
+
+  test('a reset password still needs the code, and lifts no lock-out', async ({
+    phone,
+    page,
+    world,
+    request,
+  }) => {
+    const customer = await world.addCustomer();
+    await page.goto('/');
+    await phone.tap('Sign in');
+    await phone.fill('E-mail address', 'nobody@example.com');
+    await phone.tap('Forgotten your password?');
+    await phone.check('forgotten-password');
+    await phone.tap('Send the link');
+    await phone.shows(/^If nobody@example.com has a Coppice sign-in/);
+    await phone.check('forgotten-password-sent');
+    await phone.tap('Nothing arrived? Try again');
+    await phone.fill('E-mail address', ` ${customer.email.toUpperCase()}`);
+    await phone.tap('Send the link');
+    await phone.tap('Back to sign in');
+
+    await customer.call('requestUnlockCode', {});
+    const [text] = await world.textsTo(customer.mobile);
+    const proof = { by: 'code', code: text.startsWith('0') ? '111111' : '000000' };
+    for (const refusal of [/2 tries/, /1 try/, /locked/])
+      await expect(customer.call('unlock', { proof })).rejects.toThrow(refusal);
+
+    const auth = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
+    const sent = await request.get(`${auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+    const { oobLink } = (await sent.json()).oobCodes.findLast(
+      ({ email }) => email === customer.email,
+    );
+    const link = new URL(oobLink);
+    link.searchParams.set('newPassword', 'a brand new password');
+    await expect(await request.get(link.href)).toBeOK();
+
+    await phone.enterPassword(customer);
+    await phone.shows(/don't match/);
+    await phone.enterPassword(customer, 'a brand new password');
+    await phone.shows(/Sign-in is locked/);
+    await world.passSecurityTime(30 * MINUTE);
+    await phone.tap('Sign in');
+    await phone.enterCode(customer);
+    await phone.shows('Harbour Joinery Ltd');
+  });
+
+  test('removing a device signs it out', async ({ phone, world, browser }) => {
+    const customer = await world.addCustomer();
+    await customer.call('signOut', {});
+    const other = phoneOn(await browser.newPage(), world);
+    await other.signIn(customer);
+    await phone.signIn(customer);
+    await open(phone, 'Devices');
+    await phone.shows('Last used');
+    await phone.check('devices');
+    await phone.tap('Remove Browser preview');
+    await phone.check('devices-remove');
+    await phone.tap('Yes, remove it');
+    await phone.shows("You aren't signed in anywhere else.");
+    await expect(other.button('Sign in')).toBeVisible();
+    await other.page.close();
+  });
+
+  test('the profile shows a number that the bank has changed', async ({ phone, world, office }) => {
+    const customer = await world.addCustomer();
+    await phone.signIn(customer);
+    await phone.tab('More');
+    await expect(phone.text(/cheque book|currency account|invite|add a user/i)).toBeHidden();
+    await phone.tap('Profile');
+    await phone.shows('Nia Pritchard', '14 May 1987', customer.email, 'Limited company');
+    await phone.check('profile');
+
+    const form = office.getByRole('form', { name: 'Change a mobile number' });
+    await form.getByLabel('Customer').selectOption(customer.userId);
+    await form.getByLabel('New number').fill('+44 7700 900077');
+    await form.getByLabel('Reason').fill('Seen in a branch, with a passport');
+    await form.getByRole('button').click();
+    await phone.shows('07700 900077');
+  });
+
+  test('notifications can be turned off, but not those about the account', async ({
+    phone,
+    world,
+  }) => {
+    const { accountId, ...customer } = await world.addCustomer({ internalSwitch: true });
+    await phone.signIn(customer);
+    await open(phone, 'Notifications');
+    await toggle(phone, /^Fees/).click();
+    await expect
+      .poll(() => stored(world, `users/${customer.userId}/settings/preferences`))
+      .toEqual({ notifyFees: false });
+    await expect(toggle(phone, /^Fees/)).not.toBeChecked();
+    await expect(toggle(phone, /price/i)).toBeHidden();
+    await phone.check('notifications');
+
+    await world.agent.call('waiveFees', { accountId, count: 1, reason: 'Goodwill' });
+    await world.agent.call('freezeAccount', { accountId, reason: 'Checks' });
+    await expect.poll(() => phone.system.join()).toContain('frozen');
+    expect(phone.system.join()).not.toContain('waived');
+
+    await phone.setOffline(true);
+    await expect(toggle(phone, /^Fees/)).toBeDisabled();
+  });
+});

@@ -1,0 +1,194 @@
+import { CALL_NAMES, contract } from '../../domain/contract';
+import { MINUTE } from '../../domain/time/clock';
+import { readOne } from '../../functions/src/core/documents';
+import { users } from '../../functions/src/people/records';
+import { serve } from '../../functions/src/serve';
+import { startSession } from '../../functions/src/signIn/sessions';
+import { newBiometricKey } from '../support/biometricKey';
+import { addCustomer } from '../support/customers';
+import { exampleOf } from '../support/schemaExamples';
+import { byPassword, inSession, lastCode, openTestBank, outcomeOf } from '../support/testBank';
+
+const [KEY, OTHER_KEY] = [newBiometricKey(), newBiometricKey()];
+const NEW_MOBILE = '+447700900077';
+
+let bank, customer;
+
+beforeAll(async () => {
+  bank = await openTestBank();
+});
+
+beforeEach(async () => {
+  customer = await addCustomer(bank);
+});
+
+const wait = ms => bank.securityClock.advance(ms);
+const storedUser = () => readOne(users(bank).doc(customer.userId));
+
+async function newPhone(name = 'Phone') {
+  const grant = await startSession(bank, customer.userId, name);
+  const call = (callName, input = {}) => serve(bank, callName, inSession(grant), input);
+  const outcome = (...args) => outcomeOf(call(...args));
+  return {
+    sessionId: grant.sessionId,
+    call,
+    outcome,
+    challenge: async () => (await call('requestUnlockChallenge')).challenge,
+    unlock: proof => outcome('unlock', { proof }),
+    async enrol({ publicKey } = KEY) {
+      await call('requestBiometricsCode');
+      return outcome('turnOnBiometrics', { publicKey, code: lastCode(bank) });
+    },
+  };
+}
+
+describe('enrolling a key', () => {
+  const turnOn = (phone, code = lastCode(bank), { publicKey } = KEY) =>
+    phone.outcome('turnOnBiometrics', { publicKey, code });
+
+  test('takes a right code, sent for that purpose to that session', async () => {
+    const [phone, tablet] = [await newPhone(), await newPhone()];
+    expect(await turnOn(phone, '123456')).toBe('code_expired');
+    await phone.call('requestUnlockCode');
+    expect(await turnOn(phone)).toBe('code_expired');
+    await tablet.call('requestBiometricsCode');
+    expect(await turnOn(phone)).toBe('code_expired');
+    await phone.call('requestBiometricsCode');
+    expect(await turnOn(phone, lastCode(bank) === '000000' ? '111111' : '000000')).toBe(
+      'wrong_code',
+    );
+    expect(await phone.outcome('requestUnlockChallenge')).toBe('against_rules');
+
+    expect(await turnOn(phone)).toBe('answered');
+    expect(await phone.outcome('requestUnlockChallenge')).toBe('answered');
+  });
+
+  test('can be retried, but its code enrols no second key', async () => {
+    const phone = await newPhone();
+    await phone.enrol();
+    expect(await turnOn(phone)).toBe('answered');
+    expect(await turnOn(phone, lastCode(bank), OTHER_KEY)).toBe('code_expired');
+  });
+
+  test('refuses a short key, and bytes that are no key', async () => {
+    const phone = await newPhone();
+    for (const key of [newBiometricKey(1024), { publicKey: 'AAAA' }, { publicKey: '' }])
+      expect(await phone.enrol(key)).toBe('invalid_input');
+  });
+});
+
+describe('a signature', () => {
+  test('unlocks once, and only while its challenge is fresh', async () => {
+    const phone = await newPhone();
+    await phone.enrol();
+    const stale = KEY.prove(await phone.challenge());
+    wait(5 * MINUTE);
+    expect(await phone.unlock(stale)).toBe('code_expired');
+    expect(await phone.outcome('getHome')).toBe('session_locked');
+
+    const proof = KEY.prove(await phone.challenge());
+    expect(await phone.unlock(proof)).toBe('answered');
+    expect(await phone.outcome('getHome')).toBe('answered');
+    expect(await phone.unlock(proof)).toBe('code_expired');
+  });
+
+  test("doesn't unlock the customer's other device", async () => {
+    const [phone, tablet] = [await newPhone(), await newPhone()];
+    await phone.enrol();
+    await tablet.enrol(OTHER_KEY);
+    expect(await tablet.unlock(KEY.prove(await phone.challenge()))).toBe('code_expired');
+    expect(await tablet.unlock(KEY.prove(await tablet.challenge()))).toBe('wrong_code');
+  });
+
+  test('shares its three tries and its lock-out with codes', async () => {
+    const phone = await newPhone();
+    await phone.enrol();
+    const challenge = await phone.challenge();
+    expect([
+      await phone.unlock(OTHER_KEY.prove(challenge)),
+      await phone.unlock(KEY.prove('offline')),
+      await phone.unlock({ by: 'biometrics', signature: '' }),
+      await phone.unlock(KEY.prove(challenge)),
+      await phone.outcome('requestUnlockCode'),
+    ]).toEqual(['wrong_code', 'wrong_code', 'locked_out', 'locked_out', 'locked_out']);
+  });
+});
+
+test.each(
+  Object.entries({
+    'turning them off': phone => phone.call('turnOffBiometrics'),
+    'signing out': phone => phone.call('signOut'),
+    'removing the device': ({ sessionId }) => customer.call('removeDevice', { sessionId }),
+    async 'signing out offline'({ sessionId }) {
+      await serve(bank, 'requestSignInCode', byPassword(customer), {});
+      const input = { code: lastCode(bank), deviceName: 'Phone', abandonedSessionId: sessionId };
+      await serve(bank, 'answerSignInCode', byPassword(customer), input);
+    },
+  }),
+)('biometricsOn holds until the last key goes by %s', async (_way, dropKey) => {
+  const [phone, tablet] = [await newPhone(), await newPhone()];
+  await phone.enrol();
+  await tablet.enrol(OTHER_KEY);
+  await dropKey(phone);
+  expect(await phone.outcome('requestUnlockChallenge')).not.toBe('answered');
+  expect((await storedUser()).biometricsOn).toBe(true);
+  await dropKey(tablet);
+  expect((await storedUser()).biometricsOn).toBe(false);
+});
+
+test('a device is listed without its key, and only its owner can remove it', async () => {
+  const [phone, tablet] = [await newPhone('Phone'), await newPhone('Tablet')];
+  await tablet.enrol();
+  const { sessionId } = tablet;
+  const now = bank.securityClock.now();
+  const { devices } = await phone.call('listDevices');
+  expect(devices.filter(device => device.isThisDevice)).toMatchObject([{ name: 'Phone' }]);
+  expect(devices).toContainEqual({
+    sessionId,
+    name: 'Tablet',
+    isThisDevice: false,
+    biometricsOn: true,
+    signedInAt: now,
+    lastUsedAt: now,
+  });
+
+  await (await addCustomer(bank)).call('removeDevice', { sessionId });
+  expect(await tablet.outcome('getHome')).toBe('answered');
+  await phone.call('removeDevice', { sessionId });
+  expect(await tablet.outcome('getHome')).toBe('session_ended');
+  expect(await phone.outcome('getHome')).toBe('answered');
+});
+
+describe('the mobile number', () => {
+  test('is changed by an agent, which ends the code that the old number holds', async () => {
+    const request = () => serve(bank, 'requestSignInCode', byPassword(customer), {});
+    await request();
+    const change = { userId: customer.userId, mobile: '07700 900-077', reason: 'New phone' };
+    await bank.agent.call('changeMobile', change);
+    await bank.agent.call('changeMobile', change);
+
+    const answer = { code: lastCode(bank), deviceName: 'Phone' };
+    expect(await outcomeOf(serve(bank, 'answerSignInCode', byPassword(customer), answer))).toBe(
+      'code_expired',
+    );
+    await request();
+    expect(bank.texts.at(-1).to).toBe(NEW_MOBILE);
+    expect(await customer.call('getProfile', {})).toMatchObject({ mobile: NEW_MOBILE });
+    expect((await customer.call('listNotices', {})).items).toMatchObject([
+      { topic: 'account', body: expect.stringContaining('ending 077') },
+    ]);
+  });
+
+  test('survives every call that a password or a session can make, with every code texted', async () => {
+    await bank.auth.updateUser(customer.userId, { phoneNumber: NEW_MOBILE });
+    await customer.call('requestUnlockCode', {});
+    const inNewSession = async () => inSession(await startSession(bank, customer.userId, 'Phone'));
+    for (const caller of [() => byPassword(customer), inNewSession]) {
+      for (const name of CALL_NAMES) {
+        const known = { mobile: NEW_MOBILE, userId: customer.userId, code: lastCode(bank) };
+        await outcomeOf(serve(bank, name, await caller(), exampleOf(contract[name].input, known)));
+      }
+    }
+    expect((await storedUser()).mobile).toBe(customer.mobile);
+  });
+});
