@@ -1,3 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import type { Submission } from '../../domain/applications/calls';
+import { CODE_LENGTH } from '../../domain/signIn/policy';
+import type { Bank } from '../../functions/src/core/bank';
+import type { Identity } from '../../functions/src/core/gate';
+import type { SmsSender } from '../../functions/src/core/providers';
+import { serve } from '../../functions/src/serve';
+import { sessionsOf } from '../../functions/src/signIn/sessions';
+import type { Trader } from '../logins';
+import { actAs } from './actor';
 import type { AreaSeed } from './areaSeed';
 
-export const applicationSeed: AreaSeed = {};
+export const APPLICANT_DOB = '1990-02-03';
+
+const APPLICANTS = {
+  carys: {
+    fullName: 'Carys Bowen',
+    businessName: 'Bowen Bakes',
+    email: 'carys@example.com',
+    mobile: '+447700900111',
+  },
+  idris: {
+    fullName: 'Idris Malik',
+    businessName: 'Fernhill Cycles Ltd',
+    email: 'idris@example.com',
+    mobile: '+447700900112',
+  },
+} satisfies Record<string, Trader>;
+
+export const newVisitor = (): Identity => ({
+  uid: randomUUID(),
+  provider: 'anonymous',
+  sessionId: null,
+});
+
+/** Has a code sent, and gives what a newcomer's call needs to answer it. */
+export async function mobileProof(bank: Bank, caller: Identity, mobile: string) {
+  let code = '';
+  const sms: SmsSender = {
+    async send({ body }) {
+      code = body.slice(0, CODE_LENGTH);
+    },
+  };
+  await serve({ ...bank, sms }, 'requestMobileCode', caller, { mobile });
+  return { mobile, code, deviceName: 'Phone' };
+}
+
+export function submissionFor({ fullName, email, businessName }: Trader): Submission {
+  const isCompany = businessName.endsWith('Ltd');
+  return {
+    applicationId: randomUUID(),
+    product: 'current',
+    eligibility: {
+      type: isCompany ? 'limited' : 'soleTrader',
+      soleDirectorShareholder: isCompany,
+      soleOwner: !isCompany,
+      turnoverPence: 4_800_000,
+      residenceCountry: 'wales',
+    },
+    person: { fullName, email, dob: APPLICANT_DOB },
+    business: {
+      name: businessName,
+      registryNumber: isCompany ? '00000000' : null,
+      street: '2 Sample Yard',
+      town: 'Brecon',
+      postcode: 'LD3 7AA',
+      industry: 'Retail and wholesale',
+    },
+    idDocKey: 'sample-id',
+    selfieKey: 'sample-selfie',
+    internalSwitch: false,
+    creditConsent: true,
+  };
+}
+
+/** Someone who has confirmed their mobile number, and has yet to submit anything. */
+export async function addNewcomer(bank: Bank, trader: Trader, caller = newVisitor()) {
+  const { userId, sessionId } = await serve(bank, 'confirmMobile', caller, {
+    ...(await mobileProof(bank, caller, trader.mobile)),
+    ...submissionFor(trader).person,
+    residenceCountry: 'wales',
+  });
+  await sessionsOf(bank, userId).doc(sessionId).delete();
+  return { ...trader, ...(await actAs(bank, userId)) };
+}
+
+export async function addApplicant(bank: Bank, trader: Trader, changes: Partial<Submission> = {}) {
+  const newcomer = await addNewcomer(bank, trader);
+  const { id } = await newcomer.call('submitApplication', { ...submissionFor(trader), ...changes });
+  return { ...newcomer, applicationId: id };
+}
+
+export const applicationSeed: AreaSeed = {
+  async samples(bank, { agent }) {
+    await addApplicant(bank, APPLICANTS.carys);
+    const { applicationId } = await addApplicant(bank, APPLICANTS.idris);
+    await agent.call('askApplicant', {
+      applicationId,
+      question:
+        "Your trading address isn't the company's registered office. Do you work from both?",
+    });
+  },
+};

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { summarySchema } from '../applications/model';
 import { defineCalls } from '../contract/define';
 import { count, id, nothing, pence, reason } from '../contract/fields';
 import { feeOutlookSchema } from '../fees/outlook';
@@ -10,6 +11,10 @@ const homeSchema = v.object({
   firstName: v.string(),
   businessName: v.nullable(v.string()),
   unread: v.object({ notices: count, replies: count }),
+  /** The latest for each product. */
+  applications: v.array(summarySchema),
+  /** Set from approval until the sign-in is created. */
+  signInToCreate: v.nullable(v.object({ email: v.string() })),
   current: v.nullable(
     v.object({
       account: accountSchema,
@@ -33,7 +38,7 @@ const statusChange = {
 export const accountCalls = defineCalls({
   getHome: {
     access: 'customer',
-    watches: ['account', 'notices', 'profile', 'support'],
+    watches: ['account', 'applications', 'notices', 'profile', 'support'],
     input: nothing,
     output: homeSchema,
   },

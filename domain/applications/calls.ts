@@ -1,3 +1,52 @@
+import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
+import { count, id, nothing, uuid } from '../contract/fields';
+import { photoKey } from '../support/messages';
+import { reviewCalls } from './agentCalls';
+import { eligibilitySchema } from './eligibility';
+import { answerText, businessSchema, personSchema } from './fields';
+import { applicationSchema, productSchema, summarySchema } from './model';
+import { newcomerCalls } from './newcomerCalls';
 
-export const applicationCalls = defineCalls({});
+const submissionSchema = v.strictObject({
+  /** Made with the draft, so that a repeat is known for one. */
+  applicationId: uuid,
+  product: productSchema,
+  eligibility: eligibilitySchema,
+  person: personSchema,
+  business: businessSchema,
+  idDocKey: photoKey,
+  selfieKey: photoKey,
+  internalSwitch: v.boolean(),
+  creditConsent: v.boolean(),
+});
+
+export type Submission = v.InferOutput<typeof submissionSchema>;
+
+export const applicationCalls = defineCalls({
+  ...newcomerCalls,
+  ...reviewCalls,
+  checkEligibility: {
+    access: 'visitor',
+    input: eligibilitySchema,
+    output: v.object({ eligible: v.boolean(), reasons: v.array(v.string()) }),
+  },
+  submitApplication: { access: 'customer', input: submissionSchema, output: summarySchema },
+  getApplicationStatus: {
+    access: 'customer',
+    watches: ['applications'],
+    input: v.strictObject({ applicationId: id }),
+    output: applicationSchema,
+  },
+  answerApplicationRequest: {
+    access: 'customer',
+    input: v.strictObject({
+      applicationId: id,
+      /** Its place in `requests`, so that a late repeat can't answer a newer question. */
+      request: count,
+      text: answerText,
+      photoKey: v.nullable(photoKey),
+    }),
+    output: nothing,
+  },
+});

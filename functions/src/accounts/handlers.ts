@@ -4,6 +4,7 @@ import { pricesOn, type PriceVersion } from '../../../domain/fees/prices';
 import { datedReminders } from '../../../domain/fees/reminders';
 import { firstNameOf } from '../../../domain/text/words';
 import type { IsoDate } from '../../../domain/time/calendar';
+import { anyApproved, latestApplications } from '../applications/records';
 import { today } from '../core/bank';
 import { readAll, readMany } from '../core/documents';
 import type { Handlers } from '../core/handler';
@@ -36,13 +37,14 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
   async getHome(bank, { user }) {
     const accountId = user.accountIds.current;
     const date = today(bank);
-    const [{ business, account, usage, prices, unread }, recent] = await Promise.all([
+    const [{ business, account, usage, prices, unread, applications }, recent] = await Promise.all([
       readAll(bank.db, {
         business: user.businessId ? businesses(bank).doc(user.businessId) : null,
         account: accountId ? accounts(bank).doc(accountId) : null,
         usage: accountId ? usageOn(bank, accountId, date) : null,
         prices: priceVersions(bank),
         unread: unreadOf(bank, user.id),
+        applications: latestApplications(bank, user),
       }),
       accountId
         ? readMany(
@@ -55,6 +57,8 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
       firstName: firstNameOf(user.fullName),
       businessName: business?.name ?? null,
       unread: { notices: 0, replies: 0, ...unread },
+      applications,
+      signInToCreate: !user.hasPassword && anyApproved(applications) ? { email: user.email } : null,
       current: account ? { recent, ...standingOf(account, usage, prices, date) } : null,
     };
   },

@@ -1,3 +1,4 @@
+import type { Product } from '../../../domain/applications/model';
 import type { BusinessType, Residence } from '../../../domain/people/fields';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
@@ -16,8 +17,12 @@ export interface UserRecord {
   biometricsOn: boolean;
   /** Whether the bank has set up an e-mail and password sign-in for them. */
   hasPassword: boolean;
+  /** Set as that begins. Until then `email` is only what they typed, and others may have it too. */
+  hasReservedEmail?: true;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };
+  /** Their latest application for each product. */
+  applicationIds?: Partial<Record<Product, string>>;
   createdAt: Instant;
 }
 

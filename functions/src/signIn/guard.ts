@@ -23,9 +23,18 @@ export interface Guard {
 export const guardDoc = (bank: Bank, subject: string) =>
   documentAt<Guard>(bank, `guards/${subject}`);
 
+/** A stranger has only typed the number. They are counted apart, so can't use up a customer's codes. */
+export type Asker = 'customer' | 'stranger';
+
+type CodeTally = Partial<Record<Asker, Instant[]>>;
+
 /** When a mobile number was sent each code that nobody has yet answered. */
 export const codesSentTo = (bank: Bank, mobile: string) =>
-  documentAt<{ sentAt: Instant[] }>(bank, `codesSent/${mobile}`);
+  documentAt<CodeTally>(bank, `codesSent/${mobile}`);
+
+/** When one caller had each code sent, to whichever numbers. */
+export const codesAskedBy = (bank: Bank, subject: string) =>
+  documentAt<CodeTally>(bank, `codesAsked/${subject}`);
 
 /** For `readAll`. The subject is usually a user's id. */
 export function guardOf(bank: Bank, subject: string): Gathered<Guard> {

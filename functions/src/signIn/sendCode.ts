@@ -11,10 +11,19 @@ import {
 } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { readAll, type Tx } from '../core/documents';
+import { type Gathered, readAll, type Tx } from '../core/documents';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
-import { codesSentTo, guardDoc, guardOf, hashCode, inMinutes, refuseIfLockedOut } from './guard';
+import {
+  type Asker,
+  codesAskedBy,
+  codesSentTo,
+  guardDoc,
+  guardOf,
+  hashCode,
+  inMinutes,
+  refuseIfLockedOut,
+} from './guard';
 
 interface CodeRequest {
   subject: string;
@@ -22,27 +31,42 @@ interface CodeRequest {
   purpose: string;
   /** Ends the sentence "123456 is your Coppice code to …". */
   action: string;
+  asker?: Asker;
 }
 
-async function readStanding(tx: Tx, bank: Bank, { subject, mobile }: CodeRequest, now: Instant) {
-  const { guard, sent } = await readAll(tx, {
-    guard: guardOf(bank, subject),
-    sent: codesSentTo(bank, mobile),
-  });
-  return { guard, sentAt: sent?.sentAt.filter(at => now - at < CODES_PER_NUMBER.window) ?? [] };
+interface Tally {
+  sentAt: Instant[];
+  save(sentAt: Instant[]): void;
+}
+
+/** The guard, and the recent codes in each tally that this request counts against. */
+async function readStanding(tx: Tx, bank: Bank, request: CodeRequest, now: Instant) {
+  const { subject, mobile, asker = 'customer' } = request;
+  const refs = [codesSentTo(bank, mobile)];
+  if (asker === 'stranger') refs.push(codesAskedBy(bank, subject));
+  const tallies: Gathered<Tally[]> = {
+    refs,
+    build: dataAt =>
+      refs.map(ref => ({
+        sentAt: dataAt(ref)?.[asker]?.filter(at => now - at < CODES_PER_NUMBER.window) ?? [],
+        save: sentAt => tx.set(ref, { [asker]: sentAt }, { merge: true }),
+      })),
+  };
+  return readAll(tx, { guard: guardOf(bank, subject), tallies });
 }
 
 function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string, now: Instant) {
   const { subject, mobile, purpose } = request;
   return transact(bank, async tx => {
-    const { guard, sentAt } = await readStanding(tx, bank, request, now);
+    const { guard, tallies } = await readStanding(tx, bank, request, now);
     refuseIfLockedOut(guard, now);
     const triesLeft = CODE_TRIES - guard.wrongTries;
     if (guard.code?.purpose === purpose && now - guard.code.issuedAt < RESEND_AFTER) {
       return { isNew: false, age: Math.max(0, now - guard.code.issuedAt), triesLeft };
     }
-    if (sentAt.length >= CODES_PER_NUMBER.limit) {
-      const waitMs = Math.min(...sentAt) + CODES_PER_NUMBER.window - now;
+    const full = tallies.find(({ sentAt }) => sentAt.length >= CODES_PER_NUMBER.limit);
+    if (full) {
+      const waitMs = Math.min(...full.sentAt) + CODES_PER_NUMBER.window - now;
       const message = `We've sent several codes already. Try again in ${inMinutes(waitMs)}.`;
       throw new Refusal('rate_limited', message, { waitMs });
     }
@@ -50,7 +74,7 @@ function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string,
       ...guard,
       code: { purpose, mobile, salt, hash: hashCode(code, salt), issuedAt: now },
     });
-    tx.set(codesSentTo(bank, mobile), { sentAt: [...sentAt, now] });
+    for (const { sentAt, save } of tallies) save([...sentAt, now]);
     return { isNew: true, age: 0, triesLeft };
   });
 }
@@ -58,10 +82,10 @@ function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string,
 /** A text that never left shouldn't make the customer wait, or count against their number. */
 function withdrawCode(bank: Bank, request: CodeRequest, salt: string, issuedAt: Instant) {
   return transact(bank, async tx => {
-    const { guard, sentAt } = await readStanding(tx, bank, request, issuedAt);
+    const { guard, tallies } = await readStanding(tx, bank, request, issuedAt);
     if (guard.code?.salt !== salt) return;
     tx.set(guardDoc(bank, request.subject), { ...guard, code: null });
-    tx.set(codesSentTo(bank, request.mobile), { sentAt: sentAt.slice(0, -1) });
+    for (const { sentAt, save } of tallies) save(sentAt.slice(0, -1));
   });
 }
 

@@ -1,1 +1,13 @@
-export const ApplicationDesk = () => null;
+import { useState } from 'react';
+import { ApplicationQueue } from './applications/ApplicationQueue';
+import { ApplicationView } from './applications/ApplicationView';
+
+export function ApplicationDesk() {
+  const [openId, setOpenId] = useState<string>();
+  return (
+    <>
+      <ApplicationQueue openId={openId} onOpen={setOpenId} />
+      {openId && <ApplicationView key={openId} applicationId={openId} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { isDecided, STATUS_LABELS } from '../../../../../domain/applications/model';
+import { formatPrice } from '../../../../../domain/money/format';
+import { formatDate, formatMoment } from '../../../../../domain/time/format';
+import {
+  RESIDENCE_LABELS,
+  TYPE_LABELS,
+} from '../../../../../src/components/applications/applicationWords';
+import { useAgentRead } from '../../server';
+import { StoredPhoto } from '../../StoredPhoto';
+import { ReviewForms } from './ReviewForms';
+
+export function ApplicationView({ applicationId }: { applicationId: string }) {
+  const { data, error } = useAgentRead('getApplicationCase', { applicationId });
+  if (!data) return <p role={error ? 'alert' : 'status'}>{error?.message ?? 'Loading…'}</p>;
+  const { applicant, business, checks, creditConsentAt } = data;
+  const facts = {
+    Status: STATUS_LABELS[data.status],
+    Applicant: `${applicant.fullName}, born ${formatDate(applicant.dob)}`,
+    Contact: `${applicant.email}, ${applicant.mobile}`,
+    'Lives in': RESIDENCE_LABELS[applicant.residenceCountry],
+    Business: `${TYPE_LABELS[business.type]} ${business.registryNumber ?? ''}`,
+    Industry: business.industry,
+    Address: business.address,
+    Turnover: formatPrice(business.turnoverPence),
+    'Switching in': data.internalSwitch ? 'yes' : 'no',
+    'Credit consent': creditConsentAt === null ? 'none' : formatMoment(creditConsentAt),
+    'Credit check': checks.credit,
+    'Registry check': checks.registry,
+    'Declined because': data.declineReason,
+  };
+  return (
+    <>
+      <section aria-label="Application">
+        <h2>{business.name}</h2>
+        {Object.entries(facts).map(
+          ([label, fact]) => fact && <p key={label}>{`${label}: ${fact}`}</p>,
+        )}
+        <StoredPhoto mediaKey={data.idDocKey} label="ID document" />
+        <StoredPhoto mediaKey={data.selfieKey} label="Selfie" />
+        {data.requests.map(({ question, answer }, index) => (
+          <div key={index}>
+            <small>{question}</small>
+            <p>{answer?.text ?? 'No answer yet.'}</p>
+            {answer?.photoKey && <StoredPhoto mediaKey={answer.photoKey} label="Document" />}
+          </div>
+        ))}
+      </section>
+      {!isDecided(data.status) && <ReviewForms application={data} />}
+    </>
+  );
+}

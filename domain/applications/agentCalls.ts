@@ -1,0 +1,56 @@
+import * as v from 'valibot';
+import { defineCalls } from '../contract/define';
+import { cursor, id, nothing, pageOf, pence, reason, requiredText } from '../contract/fields';
+import { BUSINESS_TYPES, RESIDENCES } from '../people/fields';
+import { photoKey } from '../support/messages';
+import { personSchema } from './fields';
+import {
+  applicationSchema,
+  checkResultSchema,
+  checkSchema,
+  checksSchema,
+  statusSchema,
+} from './model';
+
+const caseSchema = v.object({
+  ...applicationSchema.entries,
+  idDocKey: photoKey,
+  selfieKey: photoKey,
+  checks: checksSchema,
+  applicant: v.object({
+    ...personSchema.entries,
+    mobile: v.string(),
+    residenceCountry: v.picklist(RESIDENCES),
+  }),
+  business: v.object({
+    type: v.picklist(BUSINESS_TYPES),
+    name: v.string(),
+    registryNumber: v.nullable(v.string()),
+    turnoverPence: pence,
+    industry: v.string(),
+    address: v.string(),
+  }),
+});
+
+export type ApplicationCase = v.InferOutput<typeof caseSchema>;
+
+const action = <Entries extends v.ObjectEntries>(entries: Entries) =>
+  ({
+    access: 'agent',
+    input: v.strictObject({ applicationId: id, ...entries }),
+    output: nothing,
+  }) as const;
+
+export const reviewCalls = defineCalls({
+  listApplications: {
+    access: 'agent',
+    input: v.strictObject({ status: statusSchema, cursor }),
+    output: pageOf(v.object({ ...applicationSchema.entries, businessName: v.string() })),
+  },
+  getApplicationCase: { ...action({}), output: caseSchema },
+  startApplicationReview: action({}),
+  recordApplicationCheck: action({ check: checkSchema, result: checkResultSchema }),
+  askApplicant: action({ question: requiredText(1000, 'Write the question') }),
+  declineApplication: action({ reason }),
+  approveApplication: action({}),
+});

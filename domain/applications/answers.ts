@@ -1,0 +1,156 @@
+// An application as it is typed, and the forms that read it into what the calls take.
+import * as v from 'valibot';
+import { typedPounds } from '../contract/fields';
+import { type BusinessType, mobileNumber, type Residence } from '../people/fields';
+import type { IsoDate } from '../time/calendar';
+import type { Submission } from './calls';
+import { type Eligibility, eligibilitySchema } from './eligibility';
+import {
+  businessSchema,
+  isAdult,
+  personSchema,
+  registryNumber,
+  TOO_YOUNG,
+  typedBirthDate,
+} from './fields';
+
+/** A photo on the phone. It has a key once it has been uploaded. */
+export interface Upload {
+  uri: string;
+  key: string | null;
+}
+
+export interface Answers {
+  type: BusinessType | null;
+  isSole: boolean | null;
+  turnover: string;
+  residenceCountry: Residence | null;
+  fullName: string;
+  dob: string;
+  email: string;
+  mobile: string;
+  name: string;
+  registryNumber: string;
+  street: string;
+  town: string;
+  postcode: string;
+  industry: string | null;
+  idDoc: Upload | null;
+  selfie: Upload | null;
+  internalSwitch: boolean | null;
+  creditConsent: boolean;
+}
+
+export const NO_ANSWERS: Answers = {
+  type: null,
+  isSole: null,
+  turnover: '',
+  residenceCountry: null,
+  fullName: '',
+  dob: '',
+  email: '',
+  mobile: '',
+  name: '',
+  registryNumber: '',
+  street: '',
+  town: '',
+  postcode: '',
+  industry: null,
+  idDoc: null,
+  selfie: null,
+  internalSwitch: null,
+  creditConsent: false,
+};
+
+const ownershipOf = (type: BusinessType, isSole: boolean) => ({
+  type,
+  soleDirectorShareholder: isSole && type === 'limited',
+  soleOwner: isSole && type === 'soleTrader',
+});
+
+export const eligibilityForm = v.pipe(
+  v.object({
+    ...v.pick(eligibilitySchema, ['type', 'residenceCountry']).entries,
+    isSole: v.boolean('Choose yes or no'),
+    turnover: typedPounds,
+  }),
+  v.transform(({ type, isSole, turnover, residenceCountry }): Eligibility => ({
+    ...ownershipOf(type, isSole),
+    turnoverPence: turnover,
+    residenceCountry,
+  })),
+);
+
+/** What a half-filled form already says, so that nobody finishes it only to be turned away. */
+export const eligibilitySoFar = (answers: Answers): Partial<Eligibility> => ({
+  ...(answers.type && answers.isSole !== null && ownershipOf(answers.type, answers.isSole)),
+  turnoverPence: v.parse(v.fallback(typedPounds, 0), answers.turnover),
+  residenceCountry: answers.residenceCountry ?? undefined,
+});
+
+export const personForm = (today: IsoDate) =>
+  v.object({
+    ...personSchema.entries,
+    dob: v.pipe(
+      typedBirthDate,
+      v.check(dob => isAdult(dob, today), TOO_YOUNG),
+    ),
+  });
+
+export const newcomerForm = (today: IsoDate) =>
+  v.object({
+    ...personForm(today).entries,
+    mobile: mobileNumber,
+    residenceCountry: eligibilitySchema.entries.residenceCountry,
+  });
+
+const notAsked = v.pipe(
+  v.string(),
+  v.transform(() => null),
+);
+
+export const businessForm = (type: BusinessType | null) =>
+  v.object({
+    ...businessSchema.entries,
+    registryNumber: type === 'limited' ? registryNumber : notAsked,
+  });
+
+/** An upload, to its key. */
+export const uploadedKey = (whenMissing?: string) =>
+  v.pipe(
+    v.object({ key: v.string('This photo needs to upload first') }, whenMissing),
+    v.transform(({ key }) => key),
+  );
+
+export const identityForm = v.object({
+  idDoc: uploadedKey('Take a photo of your ID'),
+  selfie: uploadedKey('Take a selfie'),
+});
+
+export const switchForm = v.object({ internalSwitch: v.boolean('Choose yes or no') });
+
+export const consentForm = v.object({
+  creditConsent: v.literal(
+    true,
+    "We can't take your application without this. Your answers are saved if you'd like time to think.",
+  ),
+});
+
+/** Throws unless every step has been passed. */
+export function submissionOf(
+  { id, product, answers }: { id: string; product: Submission['product']; answers: Answers },
+  today: IsoDate,
+): Submission {
+  const { idDoc, selfie } = v.parse(identityForm, answers);
+  return {
+    applicationId: id,
+    product,
+    eligibility: v.parse(eligibilityForm, answers),
+    person: v.parse(personForm(today), answers),
+    business: v.parse(businessForm(answers.type), answers),
+    idDocKey: idDoc,
+    selfieKey: selfie,
+    internalSwitch: answers.internalSwitch === true,
+    creditConsent: answers.creditConsent,
+  };
+}

@@ -1,0 +1,94 @@
+import { formatISO } from 'date-fns/formatISO';
+import { parse } from 'date-fns/parse';
+import { toNormalised } from 'postcode';
+import * as v from 'valibot';
+import { isoDate, requiredText } from '../contract/fields';
+import { emailAddress } from '../people/fields';
+import { plainWords } from '../text/words';
+import type { IsoDate } from '../time/calendar';
+
+const ADULT_AGE = 18;
+export const TOO_YOUNG = `You need to be ${ADULT_AGE} or over to apply`;
+
+/** Someone born on 29 February comes of age on 1 March. */
+export const isAdult = (dob: IsoDate, today: IsoDate): boolean =>
+  `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
+
+const DATE_FORMS = ['d M yyyy', 'ddMMyyyy', 'do MMMM yyyy', 'yyyy M d'];
+
+/** For forms: a date of birth as typed, day first, to an ISO date. */
+export const typedBirthDate = v.pipe(
+  requiredText(40, 'Enter your date of birth'),
+  v.transform(typed => {
+    const words = plainWords(typed).join(' ').replace('sept ', 'sep ');
+    const date = DATE_FORMS.map(form => parse(words, form, 0)).find(
+      read => read.getFullYear() >= 1900,
+    );
+    return date ? formatISO(date, { representation: 'date' }) : '';
+  }),
+  v.nonEmpty('Enter a real date with the day first and the year in full, like 14/05/1987'),
+  isoDate,
+);
+
+const NOT_A_COMPANY_NUMBER = 'Enter a company number of 8 digits, or 2 letters and 6 digits';
+
+/** Text, not a number. Certificates leave off its leading zeros, so they are put back. */
+export const registryNumber = v.pipe(
+  v.string(),
+  v.maxLength(20, NOT_A_COMPANY_NUMBER),
+  v.transform(typed => typed.replace(/[\s-]/g, '').toUpperCase()),
+  v.regex(/^(\d{6,8}|[A-Z]{2}\d{6})$/, NOT_A_COMPANY_NUMBER),
+  v.transform(number => number.padStart(8, '0')),
+);
+
+const postcode = v.pipe(
+  requiredText(16, 'Enter the postcode'),
+  v.transform(typed => toNormalised(typed.replace(/[\s-]/g, '')) ?? ''),
+  v.nonEmpty('Enter a full UK postcode, like SY8 1AA'),
+);
+
+export const INDUSTRIES = [
+  'Arts, media and design',
+  'Construction and trades',
+  'Education and training',
+  'Farming, forestry and gardening',
+  'Finance and insurance',
+  'Food, drink and hospitality',
+  'Hair, beauty and fitness',
+  'Health and care',
+  'IT and software',
+  'Manufacturing and crafts',
+  'Professional services',
+  'Property',
+  'Retail and wholesale',
+  'Transport and delivery',
+  'Other services',
+] as const;
+
+export const personSchema = v.strictObject({
+  fullName: requiredText(100, 'Enter your full name'),
+  dob: isoDate,
+  email: emailAddress,
+});
+
+export const businessSchema = v.strictObject({
+  name: requiredText(160, 'Enter your business name'),
+  registryNumber: v.nullable(registryNumber),
+  street: requiredText(160, 'Enter the building and street'),
+  town: requiredText(60, 'Enter the town or city'),
+  postcode,
+  industry: v.picklist(INDUSTRIES, 'Choose the closest industry'),
+});
+
+export const addressOf = (parts: { street: string; town: string; postcode: string }): string =>
+  [parts.street, parts.town, parts.postcode].join(', ');
+
+export const answerText = requiredText(2000, 'Write your answer');
+
+export const SHORTEST_PASSWORD = 10;
+
+export const newPassword = v.pipe(
+  v.string(),
+  v.minLength(SHORTEST_PASSWORD, `Use ${SHORTEST_PASSWORD} characters or more`),
+  v.maxLength(128, 'Use 128 characters or fewer'),
+);

@@ -1,0 +1,86 @@
+import * as v from 'valibot';
+import { id, instant } from '../contract/fields';
+import { photoKey } from '../support/messages';
+
+export const productSchema = v.picklist(['current']);
+export type Product = v.InferOutput<typeof productSchema>;
+
+export const PRODUCT_NAMES: Record<Product, string> = { current: 'current account' };
+
+/** A draft has no status here: it stays on the phone until it is submitted. */
+export const statusSchema = v.picklist([
+  'submitted',
+  'in_review',
+  'info_needed',
+  'approved',
+  'declined',
+]);
+export type ApplicationStatus = v.InferOutput<typeof statusSchema>;
+
+export const isDecided = (status: ApplicationStatus): boolean =>
+  status === 'approved' || status === 'declined';
+
+export const STATUS_LABELS: Record<ApplicationStatus, string> = {
+  submitted: 'Submitted',
+  in_review: 'In review',
+  info_needed: 'More info needed',
+  approved: 'Approved',
+  declined: 'Declined',
+};
+
+/** For the status screen and for notices, which a locked phone may show: so, no particulars. */
+export const STATUS_NEWS: Record<ApplicationStatus, { title: string; body: string }> = {
+  submitted: {
+    title: "We've got your application",
+    body: "There's nothing more to do for now. We'll tell you when that changes.",
+  },
+  in_review: {
+    title: "We're reviewing your application",
+    body: "We'll text you when we've decided, or if we need anything else.",
+  },
+  info_needed: {
+    title: 'We need a little more from you',
+    body: "Answer our question in the app, and we'll carry on with your application.",
+  },
+  approved: { title: 'Your application is approved', body: 'Everything is ready in the app.' },
+  declined: {
+    title: "We can't approve your application",
+    body: "The app says why. Message us if you think we've got something wrong.",
+  },
+};
+
+export const summarySchema = v.object({ id, product: productSchema, status: statusSchema });
+export type ApplicationSummary = v.InferOutput<typeof summarySchema>;
+
+/** Whether `application` leaves no room for this one: it is the same, or another that still stands. */
+export const supersedes = (
+  application: ApplicationSummary,
+  draft: Pick<ApplicationSummary, 'id' | 'product'>,
+): boolean =>
+  application.id === draft.id ||
+  (application.product === draft.product && application.status !== 'declined');
+
+const requestSchema = v.object({
+  question: v.string(),
+  askedAt: instant,
+  answer: v.nullable(v.object({ text: v.string(), photoKey: v.nullable(photoKey), at: instant })),
+});
+
+/** What the applicant may see. */
+export const applicationSchema = v.object({
+  ...summarySchema.entries,
+  internalSwitch: v.boolean(),
+  creditConsentAt: v.nullable(instant),
+  /** Oldest first. */
+  requests: v.array(requestSchema),
+  declineReason: v.nullable(v.string()),
+  submittedAt: instant,
+  updatedAt: instant,
+});
+export type Application = v.InferOutput<typeof applicationSchema>;
+
+export const checkSchema = v.picklist(['credit', 'registry']);
+export const checkResultSchema = v.picklist(['passed', 'failed']);
+export const checksSchema = v.record(checkSchema, checkResultSchema);
+export type Check = v.InferOutput<typeof checkSchema>;
+export type Checks = v.InferOutput<typeof checksSchema>;

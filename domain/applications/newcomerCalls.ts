@@ -1,0 +1,37 @@
+import * as v from 'valibot';
+import { defineCalls } from '../contract/define';
+import { isoDate } from '../contract/fields';
+import { emailAddress, mobileNumber, RESIDENCES } from '../people/fields';
+import { code, codeSentSchema, deviceName, sessionGrantSchema } from '../signIn/calls';
+import { newPassword, personSchema } from './fields';
+
+const mobileProof = { mobile: mobileNumber, code, deviceName };
+
+/** How someone with no password gets a session, gets it back, and at last gets a password. */
+export const newcomerCalls = defineCalls({
+  requestMobileCode: {
+    access: 'visitor',
+    input: v.strictObject({ mobile: mobileNumber }),
+    output: codeSentSchema,
+  },
+  confirmMobile: {
+    access: 'visitor',
+    input: v.strictObject({
+      ...mobileProof,
+      ...personSchema.entries,
+      residenceCountry: v.picklist(RESIDENCES),
+    }),
+    output: sessionGrantSchema,
+  },
+  returnToApplication: {
+    access: 'visitor',
+    input: v.strictObject({ ...mobileProof, email: emailAddress, dob: isoDate }),
+    output: sessionGrantSchema,
+  },
+  createSignIn: {
+    access: 'customer',
+    input: v.strictObject({ email: emailAddress, password: newPassword }),
+    /** A new password ends Firebase's tokens, so the session carries on under this one. */
+    output: v.object({ token: v.string() }),
+  },
+});

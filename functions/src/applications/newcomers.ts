@@ -1,0 +1,90 @@
+// A newcomer's token says only who asked for a code. Firebase lets a client attach any address or
+// password to it, so it never chooses, makes or changes a user.
+import { randomUUID } from 'node:crypto';
+import { isAdult, TOO_YOUNG } from '../../../domain/applications/fields';
+import type { newcomerCalls } from '../../../domain/applications/newcomerCalls';
+import { Refusal } from '../../../domain/contract/refusal';
+import type { IsoDate } from '../../../domain/time/calendar';
+import { type Bank, today } from '../core/bank';
+import { readMany, readOne } from '../core/documents';
+import type { Identity } from '../core/gate';
+import type { Handlers } from '../core/handler';
+import { type UserRecord, users } from '../people/records';
+import { requireProof } from '../signIn/proof';
+import { sendCode } from '../signIn/sendCode';
+import { sessionsOf, startSession } from '../signIn/sessions';
+import { createSignIn } from './createSignIn';
+
+const subjectOf = ({ uid }: Identity) => `newcomer_${uid}`;
+const holding = (mobile: string) => `mobile:${mobile}`;
+
+const proveMobile = (bank: Bank, caller: Identity, mobile: string, code: string) =>
+  requireProof(bank, subjectOf(caller), { purpose: holding(mobile), proof: { by: 'code', code } });
+
+const noMatch = () =>
+  new Refusal(
+    'not_found',
+    "Those details don't match an application. Go back and check them or, if you have a password, sign in.",
+  );
+
+export function requireAdult(bank: Bank, dob: IsoDate): void {
+  if (!isAdult(dob, today(bank))) throw new Refusal('against_rules', `${TOO_YOUNG}.`);
+}
+
+/** Anyone can type an address, so it is looked for only among those who proved this number. */
+async function findApplicant(bank: Bank, given: Pick<UserRecord, 'mobile' | 'email' | 'dob'>) {
+  const matches = (await readMany(users(bank).where('mobile', '==', given.mobile))).filter(
+    ({ email, dob, hasPassword }) => !hasPassword && email === given.email && dob === given.dob,
+  );
+  return matches.find(user => user.applicationIds) ?? matches[0];
+}
+
+async function readmit(bank: Bank, { id }: UserRecord, deviceName: string) {
+  const grant = await startSession(bank, id, deviceName);
+  // A sign-in created since they were found would have been too early to end this session.
+  if (!(await readOne(users(bank).doc(id)))?.hasPassword) return grant;
+  await sessionsOf(bank, id).doc(grant.sessionId).delete();
+  throw noMatch();
+}
+
+export const newcomerHandlers: Handlers<typeof newcomerCalls> = {
+  requestMobileCode: (bank, caller, { mobile }) =>
+    sendCode(bank, {
+      asker: 'stranger',
+      subject: subjectOf(caller),
+      mobile,
+      purpose: holding(mobile),
+      action: 'open your application',
+    }),
+
+  async confirmMobile(bank, caller, { code, deviceName, ...person }) {
+    requireAdult(bank, person.dob);
+    await proveMobile(bank, caller, person.mobile, code);
+    // Starting again gives all that coming back asks for, so it doesn't make a second user.
+    const returning = await findApplicant(bank, person);
+    if (returning) return readmit(bank, returning, deviceName);
+
+    const id = randomUUID();
+    await users(bank)
+      .doc(id)
+      .create({
+        ...person,
+        id,
+        biometricsOn: false,
+        hasPassword: false,
+        businessId: null,
+        accountIds: {},
+        createdAt: bank.clock.now(),
+      });
+    return startSession(bank, id, deviceName);
+  },
+
+  async returnToApplication(bank, caller, { code, deviceName, ...given }) {
+    await proveMobile(bank, caller, given.mobile, code);
+    const user = await findApplicant(bank, given);
+    if (!user) throw noMatch();
+    return readmit(bank, user, deviceName);
+  },
+
+  createSignIn,
+};
