@@ -7,6 +7,8 @@ interface FormOptions<Values, Parsed> {
   schema: v.GenericSchema<unknown, Parsed>;
   initialValues: Values;
   onSubmit(parsed: Parsed): unknown;
+  /** Hears of each edit, for a form that keeps a draft. */
+  onEdit?(edit: Partial<Values>): void;
 }
 
 export interface FieldProps<Value> {
@@ -17,7 +19,7 @@ export interface FieldProps<Value> {
 
 /** Formik on a valibot schema. Messages appear at the first submit, and then follow the typing. */
 export function useForm<Values extends FormikValues, Parsed>(options: FormOptions<Values, Parsed>) {
-  const { schema, initialValues, onSubmit } = options;
+  const { schema, initialValues, onSubmit, onEdit } = options;
   const [error, setError] = useState<unknown>(null);
   const formik = useFormik({
     initialValues,
@@ -41,6 +43,8 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
   return {
     values: formik.values,
     isSubmitting: formik.isSubmitting,
+    /** Whether any field is showing a message. */
+    hasFaults: formik.submitCount > 0 && !formik.isValid,
     /** What the last submit threw. */
     error,
     submit() {
@@ -48,7 +52,12 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     },
     field: <Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]> => ({
       value: formik.values[name],
-      onChange: value => formik.setFieldValue(name, value),
+      onChange(value) {
+        const edit: Partial<Values> = {};
+        edit[name] = value;
+        formik.setFieldValue(name, value);
+        onEdit?.(edit);
+      },
       error: formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined,
     }),
   };

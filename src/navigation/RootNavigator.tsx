@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { CommonActions, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { CoveredContext } from '../hooks/useIsCovered';
@@ -21,6 +21,17 @@ function useSignOutCount(isSignedIn: boolean): number {
   return seen.count;
 }
 
+/** A screen that outlasts signing in, as an application does, has lost Welcome from beneath it. */
+function putHomeBeneath(): void {
+  const routes = navigationRef.getRootState()?.routes;
+  if (!routes || routes[0]?.name === 'Home') return;
+  navigationRef.dispatch(
+    CommonActions.reset({
+      routes: [{ name: 'Home' }, ...routes.map(({ key, name, params }) => ({ key, name, params }))],
+    }),
+  );
+}
+
 /** While locked, the main stack is hidden but stays mounted, so unlocking returns to it intact. */
 export function RootNavigator() {
   const { tw } = useTheme();
@@ -36,7 +47,12 @@ export function RootNavigator() {
     <>
       <View style={tw`flex-1 ${isLocked ? 'hidden' : ''}`}>
         <CoveredContext value={isLocked}>
-          <NavigationContainer key={signOutCount} ref={navigationRef} {...container}>
+          <NavigationContainer
+            key={signOutCount}
+            ref={navigationRef}
+            onStateChange={isSignedIn ? putHomeBeneath : undefined}
+            {...container}
+          >
             <RouteStack standing={isSignedIn ? 'signedIn' : 'signedOut'} />
           </NavigationContainer>
         </CoveredContext>

@@ -1,8 +1,32 @@
+import type { Input } from '../../../domain/contract';
+import type { CodeSent } from '../../../domain/signIn/calls';
+import { ApplicationScreen } from '../../screens/applications/ApplicationScreen';
+import { ApplicationStatusScreen } from '../../screens/applications/ApplicationStatusScreen';
+import { ConfirmMobileScreen } from '../../screens/applications/ConfirmMobileScreen';
+import { CreateSignInScreen } from '../../screens/applications/CreateSignInScreen';
+import { EligibilityScreen } from '../../screens/applications/EligibilityScreen';
+import { FindApplicationScreen } from '../../screens/applications/FindApplicationScreen';
+import { ReturnCodeScreen } from '../../screens/applications/ReturnCodeScreen';
 import type { RouteTable } from '../routeTable';
+
+type BeforeCode<Details> = Omit<Details, 'code' | 'deviceName'>;
 
 export type ApplicationParams = {
   Eligibility: undefined;
+  Application: undefined;
+  ConfirmMobile: { sent: CodeSent; person: BeforeCode<Input<'confirmMobile'>>; nextStep: number };
+  FindApplication: undefined;
+  ReturnCode: { sent: CodeSent; details: BeforeCode<Input<'returnToApplication'>> };
   ApplicationStatus: { applicationId: string };
+  CreateSignIn: undefined;
 };
 
-export const applicationRoutes = {} as RouteTable<ApplicationParams>;
+export const applicationRoutes: RouteTable<ApplicationParams> = {
+  Eligibility: { screen: EligibilityScreen, when: ['signedOut', 'signedIn'] },
+  Application: { screen: ApplicationScreen, when: ['signedOut', 'signedIn'] },
+  ConfirmMobile: { screen: ConfirmMobileScreen, when: ['signedOut'] },
+  FindApplication: { screen: FindApplicationScreen, when: ['signedOut'] },
+  ReturnCode: { screen: ReturnCodeScreen, when: ['signedOut'] },
+  ApplicationStatus: { screen: ApplicationStatusScreen, when: ['signedIn'] },
+  CreateSignIn: { screen: CreateSignInScreen, when: ['signedIn'] },
+};

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
 import { formatPence } from '../../../domain/money/format';
-import { Mark, Screen } from '../../components/common';
+import { Mark, OfflineNote, Screen } from '../../components/common';
 import { Button, Row, Text } from '../../components/ui';
+import { useDraft } from '../../hooks/useApplications';
+import { useOnline } from '../../hooks/useOnline';
 import { usePrices } from '../../hooks/usePrices';
 import { useDesk } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
@@ -10,6 +12,8 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { tw } = useTheme();
+  const isOnline = useOnline();
+  const draft = useDraft();
   const prices = usePrices().data;
   const phone = useDesk().data?.phone;
   const fee = prices ? `${formatPence(prices.monthlyFeePence)} a month` : 'a monthly fee';
@@ -18,7 +22,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
       white
       footer={
         <>
-          <Button label="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <OfflineNote text="Connect to apply or sign in." />
+          <Button
+            label={draft ? 'Continue your application' : 'Apply'}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate(draft ? 'Application' : 'Eligibility')}
+          />
+          <Button label="Sign in" kind="outline" onPress={() => navigation.navigate('SignIn')} />
           <View style={tw`flex-row flex-wrap justify-around`}>
             <Button
               kind="link"
@@ -54,6 +64,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         emblem={{ icon: 'forum', tone: 'blue' }}
         title="Support from real people"
         subtitle={`Message us in the app${phone ? `, call ${phone}` : ''} or visit a branch.`}
+      />
+      <Row
+        bare
+        emblem={{ icon: 'timer', tone: 'violet' }}
+        title="Apply in minutes"
+        subtitle="For sole traders and one-director companies in England and Wales."
+      />
+      <Button
+        kind="link"
+        label="Already applied? Find your application"
+        onPress={() => navigation.navigate('FindApplication')}
       />
     </Screen>
   );

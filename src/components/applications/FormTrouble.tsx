@@ -1,0 +1,20 @@
+import { useOnline } from '../../hooks/useOnline';
+import { OfflineNote, Problem } from '../common';
+import { Text } from '../ui';
+
+interface FormTroubleProps {
+  form: { error: unknown; hasFaults: boolean };
+  whenOffline: string;
+}
+
+/** Why a long form won't go, beside its button, as the field at fault may be out of sight. */
+export function FormTrouble({ form, whenOffline }: FormTroubleProps) {
+  const isOnline = useOnline();
+  if (!isOnline) return <OfflineNote text={whenOffline} />;
+  if (!form.hasFaults) return <Problem error={form.error} />;
+  return (
+    <Text variant="smallMedium" color="red" centred>
+      Something above needs another look.
+    </Text>
+  );
+}

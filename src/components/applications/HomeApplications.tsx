@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home } from '../../../domain/accounts/calls';
+import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
+import { useDraft } from '../../hooks/useApplications';
+import { Button, Card, Row, Text } from '../ui';
+import { pillOf, STATUS_EMBLEMS } from './applicationWords';
+
+const PROMPTS = {
+  CreateSignIn: {
+    title: "You're approved",
+    text: 'Add an e-mail address and password, so that only you can get in.',
+    action: 'Create sign-in',
+  },
+  Application: {
+    title: 'Finish your application',
+    text: 'Your answers are saved on this phone.',
+    action: 'Continue your application',
+  },
+  Eligibility: {
+    title: 'Open a business current account',
+    text: 'It takes a few minutes. Have your passport or driving licence to hand.',
+    action: 'Apply',
+  },
+};
+
+function Prompt({ route }: { route: keyof typeof PROMPTS }) {
+  const navigation = useNavigation();
+  const { title, text, action } = PROMPTS[route];
+  return (
+    <Card>
+      <Text role="heading" variant="heading" color="title">
+        {title}
+      </Text>
+      <Text color="secondary">{text}</Text>
+      <Button label={action} onPress={() => navigation.navigate(route)} />
+    </Card>
+  );
+}
+
+/** Whatever stands between this customer and a working account. */
+export function HomeApplications({ home }: { home: Home }) {
+  const navigation = useNavigation();
+  const draft = useDraft();
+  const { applications, current, signInToCreate } = home;
+  const isUnfinished = !!draft && !applications.some(each => supersedes(each, draft));
+  const hasNothing = !current && applications.every(({ status }) => status === 'declined');
+  return (
+    <>
+      {signInToCreate && <Prompt route="CreateSignIn" />}
+      {applications
+        .filter(({ status }) => status !== 'approved')
+        .map(({ id, product, status }) => (
+          <Row
+            key={id}
+            emblem={STATUS_EMBLEMS[status]}
+            title={`Your ${PRODUCT_NAMES[product]} application`}
+            status={pillOf(status)}
+            onPress={() => navigation.navigate('ApplicationStatus', { applicationId: id })}
+          />
+        ))}
+      {isUnfinished ? <Prompt route="Application" /> : hasNothing && <Prompt route="Eligibility" />}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { useDevice } from '../../hooks/useRuntime';
+import { Button, Callout, Sheet } from '../ui';
+
+const BUSINESS_SUPPORT = 'https://www.gov.uk/business-finance-support';
+
+export function NotEligible({ reasons, onClose }: { reasons: string[]; onClose(): void }) {
+  const { links } = useDevice();
+  return (
+    <Sheet
+      title="We can't offer you this account"
+      onClose={onClose}
+      footer={<Button label="Check my answers" kind="outline" onPress={onClose} />}
+    >
+      {reasons.map(reason => (
+        <Callout key={reason} alert tone="red" icon="block" text={reason} />
+      ))}
+      <Callout
+        icon="explore"
+        title="Other options"
+        text="Other banks offer business accounts that may suit you. GOV.UK lists free advice and finance for businesses across the UK."
+      />
+      <Button
+        kind="link"
+        icon="open-in-new"
+        label="Open GOV.UK"
+        onPress={() => links.website(BUSINESS_SUPPORT)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,80 @@
+import { useState } from 'react';
+import type { Upload } from '../../../domain/applications/answers';
+import { useAction } from '../../hooks/useAction';
+import type { FieldProps } from '../../hooks/useForm';
+import { uploadPhoto } from '../../services/photoService';
+import type { MediaKind } from '../../types/media';
+import { Problem } from '../common';
+import { PhotoCapture } from '../photos/PhotoCapture';
+import { Picture } from '../photos/Picture';
+import { Button, Card, Field, Sheet, StatusPill } from '../ui';
+
+interface PhotoFieldProps extends FieldProps<Upload | null> {
+  kind: MediaKind;
+  label: string;
+  /** Fits "Take …" and "Retake …". */
+  noun: string;
+  guidance: string;
+  removable?: boolean;
+}
+
+/** Takes a photo and uploads it. The photo is the field's value first, so a failure loses nothing. */
+export function PhotoField(props: PhotoFieldProps) {
+  const { kind, label, noun, guidance, removable, value, onChange, error } = props;
+  const [isTaking, setIsTaking] = useState(false);
+  const upload = useAction(async (runtime, uri: string) => {
+    onChange({ uri, key: null });
+    onChange({ uri, key: await uploadPhoto(runtime, kind, uri) });
+  });
+
+  return (
+    <Card>
+      <Field label={label} hint={guidance} error={error} />
+      {value && (
+        <Picture
+          uri={value.uri}
+          label={label}
+          frame="w-full h-36 rounded-control overflow-hidden"
+        />
+      )}
+      {!!value?.key && <StatusPill label="Uploaded" tone="green" />}
+      {value && !value.key && (
+        <>
+          <Problem error={upload.error} />
+          <Button
+            label={upload.isPending ? 'Uploading' : 'Retry upload'}
+            busy={upload.isPending}
+            onPress={() => upload.mutate(value.uri)}
+          />
+        </>
+      )}
+      <Button
+        label={`${value ? 'Retake' : 'Take'} ${noun}`}
+        kind={value ? 'link' : 'outline'}
+        icon="photo-camera"
+        disabled={upload.isPending}
+        onPress={() => setIsTaking(true)}
+      />
+      {value && removable && (
+        <Button
+          label={`Remove ${noun}`}
+          kind="link"
+          disabled={upload.isPending}
+          onPress={() => onChange(null)}
+        />
+      )}
+      {isTaking && (
+        <Sheet title={label} onClose={() => setIsTaking(false)}>
+          <PhotoCapture
+            guidance={guidance}
+            facing={kind === 'selfie' ? 'front' : 'back'}
+            onUse={({ uri }) => {
+              setIsTaking(false);
+              upload.mutate(uri);
+            }}
+          />
+        </Sheet>
+      )}
+    </Card>
+  );
+}

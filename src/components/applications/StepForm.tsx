@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from '../../hooks/useForm';
+import { useOnline } from '../../hooks/useOnline';
+import { useAppDispatch } from '../../store';
+import { answered, steppedTo } from '../../store/applicationSlice';
+import { Screen } from '../common';
+import { Button, ButtonPair } from '../ui';
+import { DraftExits } from './DraftExits';
+import { FormTrouble } from './FormTrouble';
+import { StepBars } from './StepBars';
+import { STEPS } from './steps';
+import type { Situation, Step } from './steps/step';
+
+interface StepFormProps {
+  step: Step;
+  situation: Situation;
+  onPassed(): Promise<void>;
+}
+
+/** One step of the stepper. Each edit goes straight to the draft. */
+export function StepForm({ step, situation, onPassed }: StepFormProps) {
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isOnline = useOnline();
+  const steps = STEPS[situation.draft.product];
+  const form = useForm({
+    schema: step.schema(situation),
+    initialValues: situation.draft.answers,
+    onEdit: edit => dispatch(answered(edit)),
+    onSubmit: onPassed,
+  });
+
+  return (
+    <Screen
+      title="Application"
+      footer={
+        <>
+          <FormTrouble form={form} whenOffline="Your answers are saved. Connect to carry on." />
+          <ButtonPair>
+            <Button label="Back" kind="outline" onPress={navigation.goBack} />
+            <Button
+              label={step === steps.at(-1) ? 'Submit' : 'Next'}
+              busy={form.isSubmitting}
+              disabled={!isOnline}
+              onPress={form.submit}
+            />
+          </ButtonPair>
+        </>
+      }
+    >
+      <StepBars index={steps.indexOf(step)} count={steps.length} title={step.title} />
+      <step.Fields
+        {...situation}
+        field={form.field}
+        goTo={target => dispatch(steppedTo(steps.indexOf(target)))}
+      />
+      <DraftExits />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { businessForm } from '../../../../domain/applications/answers';
+import { INDUSTRIES } from '../../../../domain/applications/fields';
+import { Dropdown, Section, TextField } from '../../ui';
+import type { Step } from './step';
+
+const INDUSTRY_OPTIONS = INDUSTRIES.map(label => ({ label, value: label }));
+
+export const businessStep: Step = {
+  title: 'Your business',
+  schema: ({ draft }) => businessForm(draft.answers.type),
+  Fields: ({ field, draft }) => (
+    <>
+      <TextField
+        {...field('name')}
+        label="Business name"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      {draft.answers.type === 'limited' && (
+        <TextField
+          {...field('registryNumber')}
+          label="Company number"
+          hint="From Companies House, like 01234567."
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      )}
+      <Dropdown<string> {...field('industry')} label="Industry" options={INDUSTRY_OPTIONS} />
+      <Section title="Trading address">
+        <TextField
+          {...field('street')}
+          label="Building and street"
+          autoComplete="street-address"
+          autoCapitalize="words"
+        />
+        <TextField {...field('town')} label="Town or city" autoCapitalize="words" />
+        <TextField
+          {...field('postcode')}
+          label="Postcode"
+          autoComplete="postal-code"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </Section>
+    </>
+  ),
+};

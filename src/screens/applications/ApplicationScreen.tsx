@@ -1,0 +1,64 @@
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
+import { useEffect } from 'react';
+import * as v from 'valibot';
+import { newcomerForm, submissionOf } from '../../../domain/applications/answers';
+import { supersedes } from '../../../domain/applications/model';
+import { StepForm } from '../../components/applications/StepForm';
+import { stepReached, STEPS } from '../../components/applications/steps';
+import { useHome } from '../../hooks/useAccount';
+import { useDraft, useRequestMobileCode, useSubmitApplication } from '../../hooks/useApplications';
+import { useToday } from '../../hooks/useBankTime';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { type ApplicationDraft, draftRemoved, steppedTo } from '../../store/applicationSlice';
+import { selectUserId } from '../../store/sessionSlice';
+import type { ScreenProps } from '../../types/navigation';
+
+type Props = ScreenProps<'Application'>;
+
+function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
+  const dispatch = useAppDispatch();
+  const isFocused = useIsFocused();
+  const today = useToday();
+  const hasSession = useAppSelector(selectUserId) !== null;
+  const requestCode = useRequestMobileCode();
+  const submit = useSubmitApplication();
+  const situation = { draft, today, hasSession };
+  const steps = STEPS[draft.product];
+  const step = stepReached(situation);
+  const index = steps.indexOf(step);
+  // Home also knows of a submission whose answer was lost, or that was made on another phone.
+  const atBank = useHome().data?.applications.find(each => supersedes(each, draft));
+  const applicationId = (submit.data ?? atBank)?.id;
+
+  // Having fallen back to an earlier step, stay on it while it is put right.
+  useEffect(() => {
+    if (index !== draft.step) dispatch(steppedTo(index));
+  }, [dispatch, index, draft.step]);
+
+  useEffect(() => {
+    if (!applicationId || !isFocused) return;
+    navigation.replace('ApplicationStatus', { applicationId });
+    dispatch(draftRemoved());
+  }, [applicationId, isFocused, dispatch, navigation]);
+
+  usePreventRemove(index > 0, ({ data: { action } }) => {
+    if (['GO_BACK', 'POP'].includes(action.type)) dispatch(steppedTo(index - 1));
+    else navigation.dispatch(action);
+  });
+
+  async function onPassed() {
+    if (!hasSession) {
+      const person = v.parse(newcomerForm(today), draft.answers);
+      const sent = await requestCode.mutateAsync({ mobile: person.mobile });
+      navigation.navigate('ConfirmMobile', { sent, person, nextStep: index + 1 });
+    } else if (index < steps.length - 1) dispatch(steppedTo(index + 1));
+    else await submit.mutateAsync(submissionOf(draft, today));
+  }
+
+  return <StepForm key={index} step={step} situation={situation} onPassed={onPassed} />;
+}
+
+export function ApplicationScreen(props: Props) {
+  const draft = useDraft();
+  return draft && <Stepper {...props} draft={draft} />;
+}

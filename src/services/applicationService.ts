@@ -1,0 +1,33 @@
+import type { Input } from '../../domain/contract';
+import { draftClaimed } from '../store/applicationSlice';
+import type { Runtime } from './runtime';
+import { enterSession } from './signInService';
+
+export async function confirmMobile(
+  runtime: Runtime,
+  details: Omit<Input<'confirmMobile'>, 'deviceName'>,
+) {
+  const grant = await runtime.call('confirmMobile', {
+    ...details,
+    deviceName: runtime.device.name,
+  });
+  // Signing in wipes any draft that is not this user's.
+  runtime.store.dispatch(draftClaimed(grant.userId));
+  await enterSession(runtime, grant);
+}
+
+export async function returnToApplication(
+  runtime: Runtime,
+  details: Omit<Input<'returnToApplication'>, 'deviceName'>,
+) {
+  const deviceName = runtime.device.name;
+  await enterSession(
+    runtime,
+    await runtime.call('returnToApplication', { ...details, deviceName }),
+  );
+}
+
+export async function createSignIn({ backend, call }: Runtime, login: Input<'createSignIn'>) {
+  const { token } = await call('createSignIn', login);
+  await backend.signInWithToken(token);
+}
