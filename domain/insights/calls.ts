@@ -1,3 +1,8 @@
 import { defineCalls } from '../contract/define';
+import { nothing } from '../contract/fields';
+import { insightsSchema } from './model';
 
-export const insightCalls = defineCalls({});
+export const insightCalls = defineCalls({
+  /** All that Insights and Carbon show of the current account. With none, it is empty. */
+  getInsights: { access: 'customer', watches: ['account'], input: nothing, output: insightsSchema },
+});

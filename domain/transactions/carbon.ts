@@ -28,3 +28,7 @@ export const carbonOf = (entry: {
   category: Category;
 }): number | null =>
   entry.direction === 'out' ? carbonKg(entry.amountPence, GRAMS_PER_POUND[entry.category]) : null;
+
+/** "1,240.5 kg" */
+export const formatKg = (kg: number): string =>
+  `${kg.toFixed(1).replace(/\B(?=(\d{3})+\.)/g, ',')} kg`;

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, isoDate, positivePence, signedPence } from '../contract/fields';
+import { id, instant, isoDate, positivePence, signedPence, text } from '../contract/fields';
 import { CATEGORIES } from './categories';
 
 /** A `payment` is one that the customer made. An `external` entry was started by someone else. */
@@ -7,6 +7,10 @@ const CAUSES = ['monthlyFee', 'payment', 'external', 'cheque', 'ownTransfer', 'i
 
 /** The sum itself, the bank's charge for it, or the refund of that charge. */
 const LEGS = ['amount', 'charge', 'reversal'] as const;
+
+export const categorySchema = v.picklist(CATEGORIES, 'Choose a category');
+
+export const noteSchema = text(200);
 
 export const transactionSchema = v.object({
   id,
@@ -19,7 +23,7 @@ export const transactionSchema = v.object({
   amountPence: positivePence,
   counterparty: v.string(),
   reference: v.string(),
-  category: v.picklist(CATEGORIES),
+  category: categorySchema,
   userCategory: v.boolean(),
   note: v.nullable(v.string()),
   carbonKg: v.nullable(v.number()),
@@ -44,3 +48,7 @@ export const accountIdOf = (transactionId: string): string => transactionId.repl
 
 export const signedAmount = (entry: Pick<Transaction, 'direction' | 'amountPence'>): number =>
   entry.direction === 'in' ? entry.amountPence : -entry.amountPence;
+
+/** Fees, interest and moves between a customer's own accounts are always what they are. */
+export const hasFixedCategory = ({ leg, cause }: PostingKey): boolean =>
+  leg !== 'amount' || cause === 'ownTransfer' || cause === 'interest';

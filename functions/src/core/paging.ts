@@ -30,6 +30,30 @@ export async function readPage<Stored>(
   };
 }
 
+/** The most pages that one call to `readMatches` reads. */
+export const PAGES_A_SEARCH = 8;
+
+/**
+ * A page of what `matches`, where each of `queries` finds every match and more besides. They take
+ * turns, each going on from where the last stopped, so the narrowest sets the pace whichever it is.
+ * The page may be short, or empty, and still have a `next`.
+ */
+export async function readMatches<Stored>(
+  queries: Query<Stored>[],
+  matches: (stored: Stored) => boolean,
+  request: Pick<PageRequest<Stored>, 'by' | 'cursor'>,
+): Promise<Page<Stored>> {
+  const turns = Array.from({ length: PAGES_A_SEARCH }, () => queries).flat();
+  const found: Page<Stored> = { items: [], next: null };
+  for (const query of turns.slice(0, PAGES_A_SEARCH)) {
+    const page = await readPage(query, { ...request, cursor: found.next ?? request.cursor });
+    found.items.push(...page.items.filter(matches));
+    found.next = page.next;
+    if (!found.next || found.items.length >= PAGE_SIZE) break;
+  }
+  return found;
+}
+
 /** Every result of `query`, a batch at a time. */
 export async function* batchesOf<Stored>(query: Query<Stored>, size: number) {
   let last: QueryDocumentSnapshot<Stored> | undefined;

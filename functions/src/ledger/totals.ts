@@ -8,24 +8,44 @@ import { monthsOf } from './records';
 
 const { increment } = FieldValue;
 
+const counts = (entry: Transaction) => entry.cause !== 'ownTransfer';
+
+const isSpending = (entry: Transaction) =>
+  counts(entry) && entry.direction === 'out' && entry.status === 'posted';
+
+const spendingOf = ({ category, amountPence, carbonKg }: Transaction, sign: 1 | -1) => ({
+  [category]: {
+    pence: increment(sign * amountPence),
+    // Adding 0 turns −0, which Firestore would store as a float, into 0.
+    carbonGrams: increment(sign * Math.round((carbonKg ?? 0) * 1000) + 0),
+  },
+});
+
 /** Counts a newly posted entry in its month. Increments need no read, so they add no contention. */
 export function addToTotals(tx: Tx, bank: Bank, entry: Transaction, closingPence: number): void {
   const date = ukDate(entry.postedAt);
   const month = monthOf(date);
   const amount = increment(entry.amountPence);
-  const counts = entry.cause !== 'ownTransfer';
-  const isSpending = counts && entry.direction === 'out';
-  const flow = isSpending ? { outPence: amount } : { inPence: amount };
-  const carbonGrams = increment(Math.round((entry.carbonKg ?? 0) * 1000));
+  const flow = entry.direction === 'out' ? { outPence: amount } : { inPence: amount };
 
   tx.set(
     monthsOf(bank, entry.accountId).doc(month),
     {
       month,
-      days: { [date]: { closingPence, ...(counts && flow) } },
-      ...(isSpending && { spending: { [entry.category]: { pence: amount, carbonGrams } } }),
+      days: { [date]: { closingPence, ...(counts(entry) && flow) } },
+      ...(isSpending(entry) && { spending: spendingOf(entry, 1) }),
       ...(entry.leg !== 'amount' && { chargesPence: increment(-signedAmount(entry)) }),
     },
+    { merge: true },
+  );
+}
+
+/** Moves an entry's money and carbon between categories, in the month in which it posted. */
+export function moveInTotals(tx: Tx, bank: Bank, before: Transaction, after: Transaction): void {
+  if (!isSpending(before) || before.category === after.category) return;
+  tx.set(
+    monthsOf(bank, before.accountId).doc(monthOf(ukDate(before.postedAt))),
+    { spending: { ...spendingOf(before, -1), ...spendingOf(after, 1) } },
     { merge: true },
   );
 }

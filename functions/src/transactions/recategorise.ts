@@ -1,0 +1,46 @@
+import type { DocumentReference } from 'firebase-admin/firestore';
+import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { carbonOf } from '../../../domain/transactions/carbon';
+import { type Category, counterpartyKey } from '../../../domain/transactions/categories';
+import { accountIdOf, hasFixedCategory } from '../../../domain/transactions/model';
+import type { Bank } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { overridesOf, type TransactionRecord } from '../ledger/records';
+import { moveInTotals } from '../ledger/totals';
+
+/** Keeps an account's overrides well inside the size of one document. */
+export const MAX_OVERRIDES = 2000;
+
+/** Changes one entry's category, carbon and totals, and remembers the choice for later ones. */
+export async function recategorise(
+  tx: Tx,
+  bank: Bank,
+  entryRef: DocumentReference<TransactionRecord>,
+  category: Category,
+): Promise<TransactionRecord> {
+  const rulesRef = overridesOf(bank, accountIdOf(entryRef.id));
+  const { before, rules } = await readAll(tx, { before: entryRef, rules: rulesRef });
+  if (!before) throw notFound('transaction');
+  if (hasFixedCategory(before)) {
+    throw new Refusal(
+      'against_rules',
+      'Fees, interest and moves between your accounts keep their category.',
+    );
+  }
+
+  const key = counterpartyKey(before.counterparty);
+  const others = rules?.overrides.filter(rule => rule.key !== key) ?? [];
+  if (others.length >= MAX_OVERRIDES) {
+    throw new Refusal(
+      'over_limit',
+      `You can choose the category for up to ${MAX_OVERRIDES} names.`,
+    );
+  }
+
+  const carbonKg = carbonOf({ ...before, category });
+  const after = { ...before, category, carbonKg, userCategory: true };
+  tx.set(entryRef, after);
+  tx.set(rulesRef, { overrides: [...others, { key, category }] });
+  moveInTotals(tx, bank, before, after);
+  return after;
+}
