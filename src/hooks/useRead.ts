@@ -98,12 +98,22 @@ export function usePagedRead<Name extends PagedName>(
   readOptions: ReadOptions = {},
 ): PagedReading<ItemOf<Name>> {
   const { call, options, stateOf } = useReadSetUp(name, input, readOptions);
+
+  async function pageAt(cursor: string | undefined) {
+    const page: unknown = await call(name, { ...input, cursor });
+    return page as AnsweredPage<ItemOf<Name>>;
+  }
+
   const query = useInfiniteQuery({
     ...options,
     initialPageParam: undefined as string | undefined,
-    async queryFn({ pageParam: cursor }) {
-      const page: unknown = await call(name, { ...input, cursor });
-      return page as AnsweredPage<ItemOf<Name>>;
+    async queryFn(context) {
+      let page = await pageAt(context.pageParam);
+      // An empty page with more behind it must not be shown as an empty list.
+      while (page.items.length === 0 && page.next && !context.signal.aborted) {
+        page = await pageAt(page.next);
+      }
+      return page;
     },
     getNextPageParam: page => page.next,
     select: joined<ItemOf<Name>>,

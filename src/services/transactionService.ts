@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import type { Answer } from '../../domain/contract';
+import type { Answer, Input } from '../../domain/contract';
+import type { Runtime } from './runtime';
 
 /** The paged reads whose items are transactions. */
 const LISTS = ['listTransactions', 'listCharges'];
@@ -19,4 +20,15 @@ export function listedTransaction(queries: QueryClient, id: string) {
       updatedAt: serverTime,
     }))
     .find(({ data }) => data);
+}
+
+const showSaved = (queries: QueryClient, saved: Answer<'getTransaction'>) =>
+  queries.setQueryData(['getTransaction', { transactionId: saved.id }], saved);
+
+export async function saveCategory({ call, queries }: Runtime, input: Input<'setCategory'>) {
+  showSaved(queries, await call('setCategory', input));
+}
+
+export async function saveNote({ call, queries }: Runtime, input: Input<'setNote'>) {
+  showSaved(queries, await call('setNote', input));
 }

@@ -1,17 +1,6 @@
 import { postSamples } from '../../dev/seed/postings';
-import { TRADES, tradingHistory } from '../../dev/seed/trading';
+import { addBusyCustomer } from './support/busyCustomer';
 import { expect, test } from './support/journey';
-
-async function addBusyCustomer(world) {
-  const opened = '2025-09-01T09:00Z';
-  const customer = await world.addCustomer({ opened });
-  await postSamples(
-    world.bank,
-    customer.accountId,
-    tradingHistory(TRADES.joinery, Date.parse(opened), world.bank.clock.now()),
-  );
-  return customer;
-}
 
 test('Home, the paged list and a transaction @account', async ({ phone, world }) => {
   const customer = await addBusyCustomer(world);

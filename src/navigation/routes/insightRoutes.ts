@@ -1,3 +1,5 @@
+import { CarbonScreen } from '../../screens/insights/CarbonScreen';
+import { InsightsScreen } from '../../screens/insights/InsightsScreen';
 import type { RouteTable } from '../routeTable';
 
 export type InsightParams = {
@@ -5,4 +7,7 @@ export type InsightParams = {
   Carbon: undefined;
 };
 
-export const insightRoutes = {} as RouteTable<InsightParams>;
+export const insightRoutes: RouteTable<InsightParams> = {
+  Insights: { screen: InsightsScreen, when: ['signedIn'] },
+  Carbon: { screen: CarbonScreen, when: ['signedIn'] },
+};

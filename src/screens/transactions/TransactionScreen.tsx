@@ -1,10 +1,12 @@
 import { formatPence } from '../../../domain/money/format';
 import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
+import { formatKg } from '../../../domain/transactions/carbon';
 import type { Transaction } from '../../../domain/transactions/model';
 import { Loaded, Receipt, Screen } from '../../components/common';
 import { FeeExplanation } from '../../components/fees/FeeExplanation';
 import { AskAbout } from '../../components/support/AskAbout';
+import { TransactionActions } from '../../components/transactions/TransactionActions';
 import { transactionLook } from '../../components/transactions/transactionLook';
 import { DetailCard } from '../../components/ui';
 import { useTransaction } from '../../hooks/useTransactions';
@@ -12,7 +14,7 @@ import type { ScreenProps } from '../../types/navigation';
 
 function Particulars({ transaction }: { transaction: Transaction }) {
   const { category, ...look } = transactionLook(transaction);
-  const { period, balanceAfterPence } = transaction;
+  const { period, balanceAfterPence, carbonKg, status } = transaction;
   return (
     <>
       <Receipt emblem={category} title={transaction.counterparty} {...look} />
@@ -22,10 +24,12 @@ function Particulars({ transaction }: { transaction: Transaction }) {
           Reference: !period && transaction.reference,
           When: formatMoment(transaction.postedAt),
           Category: category.label,
+          'Carbon estimate': !!carbonKg && status !== 'failed' && `${formatKg(carbonKg)} CO₂e`,
           'Balance after': balanceAfterPence !== null && formatPence(balanceAfterPence),
         }}
       />
       <FeeExplanation transaction={transaction} />
+      <TransactionActions transaction={transaction} />
     </>
   );
 }

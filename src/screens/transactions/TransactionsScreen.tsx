@@ -1,6 +1,6 @@
 import { NotLoaded, Screen } from '../../components/common';
 import { NoTransactions } from '../../components/transactions/NoTransactions';
-import { TransactionList } from '../../components/transactions/TransactionList';
+import { TransactionSearch } from '../../components/transactions/TransactionSearch';
 import { useHome } from '../../hooks/useAccount';
 
 export function TransactionsScreen() {
@@ -8,7 +8,7 @@ export function TransactionsScreen() {
   const account = home.data?.current?.account;
   return (
     <Screen isTab title="Transactions" scrolls={!account}>
-      {account && <TransactionList accountId={account.id} />}
+      {account && <TransactionSearch accountId={account.id} />}
       {!account &&
         (home.data ? <NoTransactions /> : <NotLoaded reading={home} what="your transactions" />)}
     </Screen>

@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  isFiltering,
+  MAX_SEARCH_LENGTH,
+  type TransactionFilter,
+} from '../../../domain/transactions/filter';
+import { useSettled } from '../../hooks/useSettled';
+import { useTheme } from '../../theme';
+import { Placeholder } from '../common';
+import { Button, SearchField } from '../ui';
+import { FilterButton } from './FilterButton';
+import { FilterPills } from './FilterPills';
+import { TransactionList } from './TransactionList';
+
+const NoMatches = ({ onClear }: { onClear(): void }) => (
+  <Placeholder
+    icon="search-off"
+    title="Nothing matches"
+    text="Try a name, reference, note or amount, or use fewer filters."
+  >
+    <Button label="Show all transactions" kind="outline" onPress={onClear} />
+  </Placeholder>
+);
+
+/** An account's list, under its search field and filters. */
+export function TransactionSearch({ accountId }: { accountId: string }) {
+  const { tw, isLargeText } = useTheme();
+  const [typed, setTyped] = useState('');
+  const [chosen, setChosen] = useState<TransactionFilter>({});
+  const settled = useSettled(typed.trim());
+  // Clearing the field needs no pause.
+  const filter = { ...chosen, search: typed && settled };
+
+  function clear() {
+    setTyped('');
+    setChosen({});
+  }
+
+  return (
+    <>
+      <View style={tw`flex-row gap-2 px-4 pt-1 pb-3`}>
+        <View style={tw`flex-1`}>
+          <SearchField
+            label="Search transactions"
+            placeholder={isLargeText ? 'Search' : 'Name, note or amount'}
+            maxLength={MAX_SEARCH_LENGTH}
+            value={typed}
+            onChange={setTyped}
+          />
+        </View>
+        <FilterButton filter={chosen} onChange={setChosen} />
+      </View>
+      <TransactionList
+        accountId={accountId}
+        filter={filter}
+        header={<FilterPills filter={chosen} onChange={setChosen} />}
+        empty={isFiltering(filter) ? <NoMatches onClear={clear} /> : undefined}
+      />
+    </>
+  );
+}

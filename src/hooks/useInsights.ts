@@ -1,0 +1,3 @@
+import { useRead } from './useRead';
+
+export const useInsights = () => useRead('getInsights', {});
