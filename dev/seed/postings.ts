@@ -18,12 +18,13 @@ export interface Sample {
   pence: number;
   counterparty: string;
   reference: string;
+  leg?: Posting['leg'];
 }
 
-const postingOf = ({ pence, counterparty, reference }: Sample): Posting => ({
+const postingOf = ({ pence, counterparty, reference, leg = 'amount' }: Sample): Posting => ({
   cause: 'external',
   causeId: randomUUID(),
-  leg: 'amount',
+  leg,
   direction: pence > 0 ? 'in' : 'out',
   amountPence: Math.abs(pence),
   counterparty,
