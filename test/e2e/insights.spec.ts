@@ -41,7 +41,7 @@ test('search and filters reach the whole history, and are not kept @insights', a
   await phone.tab('Transactions');
   await phone.fill('Search transactions', 'balance open');
   await expect(rows(phone)).toHaveText([/Opening balance/]);
-  await phone.fill('Search transactions', '£2,900');
+  await phone.fill('Search transactions', '£2,900.00');
   await expect(rows(phone)).toHaveText(Array(5).fill(/N Pritchard/));
 
   await phone.fill('Search transactions', 'worksh');
