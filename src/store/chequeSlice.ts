@@ -1,3 +1,33 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Input } from '../../domain/contract';
+import { signedOut } from './sessionSlice';
 
-export const chequeSlice = createSlice({ name: 'cheque', initialState: {}, reducers: {} });
+export type Side = 'front' | 'back';
+
+export interface ChequePhoto {
+  uri: string;
+  /** Set once it has uploaded, so that a retry sends only what is missing. */
+  key?: string;
+}
+
+interface ChequeDraft extends Record<Side, ChequePhoto | null> {
+  amount: string;
+  /** A deposit that left and got no answer. Only this very one may be sent next. */
+  unanswered: Input<'depositCheque'> | null;
+}
+
+const initialState: ChequeDraft = { amount: '', front: null, back: null, unanswered: null };
+
+export const chequeSlice = createSlice({
+  name: 'cheque',
+  initialState,
+  reducers: {
+    chequeDrafted(state, { payload }: PayloadAction<Partial<ChequeDraft>>) {
+      Object.assign(state, payload);
+    },
+    chequeDraftCleared: () => initialState,
+  },
+  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+});
+
+export const { chequeDrafted, chequeDraftCleared } = chequeSlice.actions;

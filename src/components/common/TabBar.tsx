@@ -1,12 +1,15 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Text, View } from 'react-native';
+import { useRead } from '../../hooks/useRead';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
+import { PayDisc } from '../payments/PayDisc';
 import { Badge, Icon, type IconName, Tappable, withUnread } from '../ui';
 
 const TABS = [
   { route: 'Home', icon: 'home' },
   { route: 'Transactions', icon: 'receipt-long' },
+  { route: 'Pay', icon: 'send' },
   { route: 'Help', icon: 'chat-bubble-outline' },
   { route: 'More', icon: 'menu' },
 ] as const satisfies { route: keyof ReactNavigation.RootParamList; icon: IconName }[];
@@ -25,9 +28,11 @@ export function TabBar() {
   const navigation = useNavigation();
   const current = useRoute().name;
   const replies = useUnreadReplies();
+  const canPay = !!useRead('getHome', {}, { enabled: false }).data?.current;
+  const tabs = TABS.filter(({ route }) => route !== 'Pay' || canPay);
   return (
     <View role="tablist" style={tw`flex-row px-1`}>
-      {TABS.map(({ route, icon }) => {
+      {tabs.map(({ route, icon }) => {
         const color = route === current ? 'green' : 'secondary';
         const unread = route === 'Help' ? replies : 0;
         return (
@@ -39,10 +44,16 @@ export function TabBar() {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route}
             classes="grow items-center justify-end gap-1 py-2 rounded-control"
-            onPress={() => navigation.dispatch(switchTo(route))}
+            onPress={() =>
+              route === 'Pay' ? navigation.navigate(route) : navigation.dispatch(switchTo(route))
+            }
           >
             <View>
-              <Icon name={icon} color={color} />
+              {route === 'Pay' ? (
+                <PayDisc classes="size-13 -mt-7" color="lead" />
+              ) : (
+                <Icon name={icon} color={color} />
+              )}
               <Badge count={unread} />
             </View>
             {/* As in the platforms' own tab bars, the labels keep their size so that all fit. */}

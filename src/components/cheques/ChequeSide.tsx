@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { useChequeDraft } from '../../hooks/useCheques';
+import type { Side } from '../../store/chequeSlice';
+import { Picture } from '../photos/Picture';
+import { Button, Field } from '../ui';
+
+export const SIDE_LABELS: Record<Side, string> = {
+  front: 'Front of the cheque',
+  back: 'Back of the cheque',
+};
+
+interface ChequeSideProps {
+  side: Side;
+  /** Whether to say so if it is missing. */
+  isDue: boolean;
+  disabled: boolean;
+}
+
+export function ChequeSide({ side, isDue, disabled }: ChequeSideProps) {
+  const navigation = useNavigation();
+  const photo = useChequeDraft()[side];
+  return (
+    <Field
+      label={SIDE_LABELS[side]}
+      error={isDue && !photo ? `We need a photo of the ${side}` : undefined}
+    >
+      {photo && (
+        <Picture
+          uri={photo.uri}
+          label={SIDE_LABELS[side]}
+          frame="w-full h-32 rounded-control overflow-hidden"
+        />
+      )}
+      <Button
+        label={`${photo ? 'Retake' : 'Photograph'} the ${side}`}
+        icon="photo-camera"
+        kind={photo ? 'link' : 'outline'}
+        disabled={disabled}
+        onPress={() => navigation.navigate('ChequePhoto', { side })}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ChequeDeposit } from '../../domain/cheques/model';
+import { depositCheque, findPhotoFault, sendDeposit } from '../services/chequeService';
+import { useAppSelector } from '../store';
+import { useAction } from './useAction';
+import { type Reading, usePagedRead, useRead } from './useRead';
+
+export const useCheques = () => usePagedRead('listCheques', {});
+export const useChequeUsage = (accountId: string) =>
+  useRead('getChequeUsage', { accountId }, { transient: true });
+export const useChequeDraft = () => useAppSelector(state => state.cheque);
+export const useFindPhotoFault = () => useAction(findPhotoFault);
+export const useDepositCheque = () => useAction(depositCheque, ['account', 'cheques']);
+export const useResendDeposit = () => useAction(sendDeposit, ['account', 'cheques']);
+
+/** One that has been listed opens offline too. */
+export function useCheque(chequeId: string): Reading<ChequeDeposit> {
+  const reading = useRead('getCheque', { chequeId });
+  const { data, updatedAt } = usePagedRead('listCheques', {}, { enabled: false });
+  return reading.data
+    ? reading
+    : { ...reading, data: data?.find(({ id }) => id === chequeId), updatedAt };
+}

@@ -1,0 +1,74 @@
+import { CHEQUE_PHOTO_WIDTH, isInFocus } from '../../domain/cheques/focus';
+import type { ChequeDeposit } from '../../domain/cheques/model';
+import type { Input } from '../../domain/contract';
+import { isRefusal } from '../../domain/contract/refusal';
+import {
+  chequeDraftCleared,
+  chequeDrafted,
+  type ChequePhoto,
+  type Side,
+} from '../store/chequeSlice';
+import { selectUserId } from '../store/sessionSlice';
+import type { Photo } from '../types/camera';
+import { NoAnswer } from './noAnswer';
+import { uploadPhoto } from './photoService';
+import { refreshAreas } from './queries';
+import type { Runtime } from './runtime';
+
+type Deposit = Input<'depositCheque'>;
+
+export async function findPhotoFault(
+  { device }: Runtime,
+  photo: Photo,
+): Promise<string | undefined> {
+  if (photo.width < CHEQUE_PHOTO_WIDTH) {
+    return `This photo is ${photo.width} pixels wide, and we need at least ${CHEQUE_PHOTO_WIDTH}. Turn your phone on its side and retake it.`;
+  }
+  return isInFocus(await device.camera.readGrey(photo, CHEQUE_PHOTO_WIDTH))
+    ? undefined
+    : 'This photo is out of focus. Hold your phone still, in good light, and retake it.';
+}
+
+export async function sendDeposit(runtime: Runtime, deposit: Deposit): Promise<ChequeDeposit> {
+  const { call, queries, store } = runtime;
+  store.dispatch(chequeDrafted({ unanswered: deposit }));
+  await runtime.saved();
+  try {
+    const cheque = await call('depositCheque', deposit);
+    store.dispatch(chequeDraftCleared());
+    return cheque;
+  } catch (error) {
+    // These two come before the bank looks for the deposit, so an earlier try may still have made it.
+    if (isRefusal(error) && !['session_locked', 'busy'].includes(error.code)) {
+      store.dispatch(chequeDrafted({ unanswered: null }));
+      // The charge or the allowance on show may be out of date. The price list watches notices.
+      refreshAreas(queries, ['cheques', 'notices']);
+    }
+    throw error;
+  }
+}
+
+export async function depositCheque(
+  runtime: Runtime,
+  draft: Pick<Deposit, 'accountId' | 'amountPence' | 'shownChargePence'> &
+    Record<Side, ChequePhoto>,
+): Promise<ChequeDeposit> {
+  const { device, store } = runtime;
+  const { front, back, ...details } = draft;
+  const userId = selectUserId(store.getState());
+
+  async function keyOf(side: Side, photo: ChequePhoto) {
+    const key = photo.key ?? (await uploadPhoto(runtime, 'cheque', photo.uri));
+    // A sign-out during the upload has emptied the draft, and it must stay empty.
+    if (selectUserId(store.getState()) !== userId) throw new NoAnswer();
+    store.dispatch(chequeDrafted({ [side]: { ...photo, key } }));
+    return key;
+  }
+
+  return sendDeposit(runtime, {
+    ...details,
+    frontKey: await keyOf('front', front),
+    backKey: await keyOf('back', back),
+    idempotencyKey: device.newUuid(),
+  });
+}

@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import { sampleDeposit } from '../../dev/seed/cheques';
+import { LAUNCH_PRICES } from '../../dev/seed/fees';
+import { addAgent } from '../../dev/seed/people';
+import { addCustomer, newPerson } from '../support/customers';
+import { noticeTitles } from '../support/payments';
+import { accountOf, ledgerOf, openTestBank, outcomeOf } from '../support/testBank';
+
+let bank, customer;
+
+beforeEach(async () => {
+  bank = await openTestBank();
+  customer = await addCustomer(bank);
+});
+
+const send = input => customer.call('depositCheque', input);
+const deposit = async pence => ({ chequeId: (await send(sampleDeposit(customer, pence))).id });
+
+async function balances() {
+  const { balancePence, availablePence } = await accountOf(bank, customer);
+  return [balancePence, availablePence];
+}
+
+test('two agents clearing one cheque credit it once, and charge once in the free year', async () => {
+  const cheque = await deposit(64_000);
+  await bank.agent.call('reviewCheque', cheque);
+  expect((await bank.agent.call('listChequeQueue', {})).items).toMatchObject([
+    { status: 'in_review', businessName: 'Harbour Joinery Ltd' },
+  ]);
+  expect(await balances()).toEqual([0, 0]);
+
+  const agents = [bank.agent, await addAgent(bank, newPerson())];
+  await Promise.all(agents.map(agent => agent.call('clearCheque', cheque)));
+  expect(await balances()).toEqual([63_950, 63_950]);
+  expect(await ledgerOf(bank, customer)).toMatchObject([
+    { causeId: cheque.chequeId, amountPence: 64_000, status: 'posted' },
+    { amountPence: 50, category: 'fees', status: 'posted' },
+  ]);
+  expect(await noticeTitles(customer)).toEqual(['Cheque cleared', 'Cheque in review']);
+  expect((await bank.agent.call('listChequeQueue', {})).items).toEqual([]);
+  expect(await outcomeOf(bank.agent.call('rejectCheque', { ...cheque, reason: 'Late' }))).toBe(
+    'conflict',
+  );
+});
+
+test('the limits are £5,000 each and £10,000 a UK day, and a rejected cheque is free and uncounted', async () => {
+  bank.clock.set('2026-06-10T22:59:59.999Z');
+  expect(await outcomeOf(deposit(500_001))).toBe('over_limit');
+  const first = await deposit(500_000);
+  await deposit(400_000);
+  await expect(deposit(100_001)).rejects.toMatchObject({ figures: { remainingPence: 100_000 } });
+
+  for (const reason of ['Unsigned', 'Again'])
+    await bank.agent.call('rejectCheque', { ...first, reason });
+  expect(await outcomeOf(bank.agent.call('clearCheque', first))).toBe('conflict');
+  expect(await customer.call('getCheque', first)).toMatchObject({
+    status: 'rejected',
+    rejectReason: 'Unsigned',
+  });
+  expect(await balances()).toEqual([0, 0]);
+  const raced = await Promise.all([1, 2].map(() => outcomeOf(deposit(500_000))));
+  expect(raced.sort()).toEqual(['answered', 'over_limit']);
+
+  bank.clock.advance(1);
+  expect(await outcomeOf(deposit(500_000))).toBe('answered');
+});
+
+test('a retry makes one deposit, even one that used up the day', async () => {
+  await deposit(500_000);
+  const input = sampleDeposit(customer, 500_000);
+  const [first, second] = await Promise.all([send(input), send(input)]);
+  expect(second).toEqual(first);
+  expect(await outcomeOf(send({ ...input, amountPence: 100 }))).toBe('conflict');
+  expect((await customer.call('listCheques', {})).items).toHaveLength(2);
+});
+
+test('only a charge that was shown is ever taken', async () => {
+  const cheque = await deposit(10_000);
+  await bank.agent.call('publishPrices', {
+    ...LAUNCH_PRICES,
+    chequeChargePence: 75,
+    effectiveFrom: '2026-04-01',
+    reason: 'Costs',
+  });
+  bank.clock.set('2026-04-01T09:00Z');
+  await bank.agent.call('clearCheque', cheque);
+  expect(await balances()).toEqual([9950, 9950]);
+  await expect(deposit(10_000)).rejects.toMatchObject({
+    code: 'conflict',
+    figures: { chargePence: 75 },
+  });
+});
+
+test('a cheque under its charge, one photo used twice and a frozen account are refused', async () => {
+  expect(await outcomeOf(deposit(49))).toBe('against_rules');
+  expect(await outcomeOf(send({ ...sampleDeposit(customer, 100), backKey: 'sample-front' }))).toBe(
+    'invalid_input',
+  );
+  await bank.agent.call('freezeAccount', { accountId: customer.accountId, reason: 'Checks' });
+  expect(await outcomeOf(deposit(100))).toBe('account_inactive');
+});
+
+test("another customer's ids never work", async () => {
+  const cheque = await deposit(100);
+  const stranger = await addCustomer(bank);
+  const question = {
+    id: randomUUID(),
+    body: 'Hello',
+    about: { kind: 'cheque', id: cheque.chequeId },
+  };
+  const tries = {
+    getCheque: cheque,
+    getChequeUsage: { accountId: customer.accountId },
+    depositCheque: sampleDeposit(customer, 100),
+    sendSupportMessage: question,
+  };
+  for (const [name, input] of Object.entries(tries))
+    expect([name, await outcomeOf(stranger.call(name, input))]).toEqual([name, 'not_found']);
+  expect((await stranger.call('listCheques', {})).items).toEqual([]);
+  expect(await outcomeOf(customer.call('sendSupportMessage', question))).toBe('answered');
+});
