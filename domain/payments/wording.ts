@@ -1,5 +1,5 @@
 import { formatSortCode } from '../accounts/model';
-import { formatPence } from '../money/format';
+import { formatPence, withCommas } from '../money/format';
 import { formatDate, formatMoment } from '../time/format';
 import { ukDate } from '../time/ukTime';
 import type { Payee, Payment } from './model';
@@ -23,7 +23,7 @@ export const PAYMENT_STATUS_LABELS: Record<Payment['status'], string> = {
 
 /** "1,164.20 EUR", from decimal text */
 export const formatForeign = (amount: string, currency: string): string =>
-  `${amount.replace(/^\d+/, whole => whole.replace(/\B(?=(\d{3})+$)/g, ','))} ${currency}`;
+  `${amount.replace(/^\d+/, withCommas)} ${currency}`;
 
 const formatIban = (iban: string) => iban.replace(/(.{4})(?=.)/g, '$1 ');
 

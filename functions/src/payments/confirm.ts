@@ -9,6 +9,7 @@ import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
 import type { Customer } from '../core/gate';
+import { inTurn } from '../core/inTurn';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { priceVersions } from '../fees/priceList';
@@ -94,7 +95,9 @@ async function confirm(
 
 export async function confirmPayment(bank: Bank, caller: Customer, input: Input<'confirmPayment'>) {
   requireOwnAccount(caller.user, input.accountId, 'payment');
-  const { payment, needsSending } = await transact(bank, tx => confirm(tx, bank, caller, input));
+  const { payment, needsSending } = await inTurn(bank, input.accountId, () =>
+    transact(bank, tx => confirm(tx, bank, caller, input)),
+  );
   if (needsSending) {
     await handToNetwork(bank, payment).catch(() =>
       logger.warn(`Payment ${payment.id} is left for resendPayments`),

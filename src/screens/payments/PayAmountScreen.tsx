@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { positivePence, typedPounds } from '../../../domain/contract/fields';
+import { formatPence } from '../../../domain/money/format';
 import { LONGEST_REFERENCE, purpose, PURPOSES, reference } from '../../../domain/payments/fields';
 import type { Payment } from '../../../domain/payments/model';
 import { payeeLine, PURPOSE_LABELS } from '../../../domain/payments/wording';
@@ -17,14 +18,14 @@ const PURPOSE_OPTIONS = PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[va
 const valuesOf = (again?: Payment) => ({
   amountPence: again ? formatPence(again.amountPence).replace('£', '') : '',
   reference: again?.reference ?? '',
-  purpose: again?.purpose ?? null,
+  purpose: again?.purpose ?? '',
 });
 
 const schemaFor = (isAbroad: boolean) =>
   v.object({
     amountPence: v.pipe(typedPounds, positivePence),
     reference,
-    purpose: isAbroad ? purpose : v.null(),
+    purpose: isAbroad ? purpose : v.literal(''),
   });
 
 export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>) {
