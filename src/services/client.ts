@@ -1,5 +1,7 @@
+import clamp from 'lodash-es/clamp';
 import { type Answer, type CallName, definitionOf, type Input } from '../../domain/contract';
 import { isRefusal } from '../../domain/contract/refusal';
+import type { Instant } from '../../domain/time/clock';
 import type { AppStore } from '../store';
 import { offsetMeasured } from '../store/clockSlice';
 import { sessionChanged } from '../store/sessionSlice';
@@ -15,12 +17,19 @@ export function createClient(
 ): Call {
   const sessionId = () => store.getState().session.current?.sessionId;
 
+  /** The bank answered at some moment since `sentAt`, which is long ago if the app was suspended. */
+  function keepTime(serverTime: Instant, sentAt: Instant) {
+    const { offsetMs } = store.getState().clock;
+    store.dispatch(offsetMeasured(clamp(offsetMs, serverTime - Date.now(), serverTime - sentAt)));
+  }
+
   return async <Name extends CallName>(name: Name, input: Input<Name>) => {
     const madeIn = definitionOf(name).access === 'visitor' ? undefined : sessionId();
+    const sentAt = Date.now();
     try {
       // The server has already parsed its answer against the contract.
       const answer = (await backend.call(name, input)) as Answer<Name>;
-      store.dispatch(offsetMeasured(answer.serverTime - Date.now()));
+      keepTime(answer.serverTime, sentAt);
       return answer;
     } catch (error) {
       if (madeIn && madeIn === sessionId()) {

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query, QueryClient } from '@tanstack/react-query';
+import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
   persistQueryClientSave,
@@ -11,6 +11,17 @@ import { isPublic } from './queries';
 
 /** Raise it when a cached call's output changes shape. The old cache is then read afresh. */
 const FORMAT = 1;
+
+/** A refresh reads every page that is held, one after another, so a long scroll isn't kept whole. */
+const PAGES_KEPT = 4;
+
+const isPaged = (data: unknown): data is InfiniteData<unknown> =>
+  data instanceof Object && 'pageParams' in data;
+
+const trimmed = (data: unknown) =>
+  isPaged(data)
+    ? { pages: data.pages.slice(0, PAGES_KEPT), pageParams: data.pageParams.slice(0, PAGES_KEPT) }
+    : data;
 
 const isWorthKeeping = ({ state, meta }: Query) =>
   state.data !== undefined && !meta?.transient && Date.now() - state.dataUpdatedAt < CACHED_FOR;
@@ -32,6 +43,7 @@ export async function openOfflineCache(
       persistQueryClientSave({
         ...options(),
         dehydrateOptions: {
+          serializeData: trimmed,
           shouldDehydrateQuery: query => owner() !== null && holds(query) && isWorthKeeping(query),
         },
       });

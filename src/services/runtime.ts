@@ -1,4 +1,5 @@
 import { onlineManager, type QueryClient } from '@tanstack/react-query';
+import noop from 'lodash-es/noop';
 import type { AppStore } from '../store';
 import { openSavedStore } from '../store/savedStore';
 import { selectUserId } from '../store/sessionSlice';
@@ -39,6 +40,7 @@ export async function startRuntime(device: Device, backend: Backend): Promise<Ru
 
   lockIfIdle(runtime);
   // The keychain outlives both a reinstall and a sign-in that was left at the code.
-  if (!userId()) await backend.signOut();
+  // Firebase first checks its user over the network, which the first screen must not wait for.
+  if (!userId()) backend.signOut().catch(noop);
   return runtime;
 }

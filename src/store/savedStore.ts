@@ -1,10 +1,11 @@
+import defaultsDeep from 'lodash-es/defaultsDeep';
 import noop from 'lodash-es/noop';
 import type { KeyValueStore } from '../types/device';
 import { createStore, type RootState } from '.';
 
 const KEY = 'coppice.state';
 
-/** Raise it, and migrate in `readState`, when a released slice changes shape. */
+/** Raise it, and migrate in `readState`, when a released field moves or changes its meaning. */
 const FORMAT = 1;
 
 interface Saved {
@@ -12,9 +13,11 @@ interface Saved {
   state: Partial<RootState>;
 }
 
-async function readState(storage: KeyValueStore): Promise<Partial<RootState>> {
+/** A field that a slice has gained since the state was saved starts at its initial value. */
+async function readState(storage: KeyValueStore): Promise<RootState> {
   const text = await storage.getItem(KEY);
-  return text ? (JSON.parse(text) as Saved).state : {};
+  const state = text ? (JSON.parse(text) as Saved).state : {};
+  return defaultsDeep(state, createStore({}).getState()) as RootState;
 }
 
 /** The store as it was left, saved again after every change. Writes land in order. */
