@@ -1,9 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { IDLE_LOCK, IDLE_WARNING } from '../../domain/signIn/policy';
-import { lockIfIdle, reportActivity } from '../services/idleService';
+import { reportActivity } from '../services/idleService';
 import { useAppSelector } from '../store';
 import { sessionChanged } from '../store/sessionSlice';
+import { useLockedBackButton } from './useLockedBackButton';
 import { useRuntime } from './useRuntime';
 
 /** When the app will lock, on the phone's clock, or null if it is not open. */
@@ -15,18 +16,19 @@ const useLocksAt = () =>
 export function useIdleLock(): void {
   const runtime = useRuntime();
   const locksAt = useLocksAt();
+  useLockedBackButton();
 
   useEffect(() => {
     if (locksAt === null) return undefined;
     const left = locksAt - Date.now();
     const report = setTimeout(() => reportActivity(runtime), left - IDLE_WARNING);
     const lock = setTimeout(() => runtime.store.dispatch(sessionChanged({ locked: true })), left);
-    // Timers stop in the background, so the time away is checked on return.
-    const returning = AppState.addEventListener('change', () => lockIfIdle(runtime));
+    // Timers stop in the background, so leaving reports the last touch and returning may lock.
+    const switching = AppState.addEventListener('change', () => reportActivity(runtime));
     return () => {
       clearTimeout(report);
       clearTimeout(lock);
-      returning.remove();
+      switching.remove();
     };
   }, [runtime, locksAt]);
 }

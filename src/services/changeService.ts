@@ -1,4 +1,6 @@
-import { AREAS, type ChangeCounts, changedAreas } from '../../domain/contract/changes';
+import noop from 'lodash-es/noop';
+import { type ChangeCounts, changedAreas } from '../../domain/contract/changes';
+import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { LISTEN_AGAIN_AFTER } from '../constants/timing';
 import { sessionChanged } from '../store/sessionSlice';
 import type { Unsubscribe } from '../types/device';
@@ -6,7 +8,10 @@ import { refreshAreas } from './queries';
 import type { Runtime } from './runtime';
 
 /** The app's one live mechanism: when an area's counter moves, its reads are made again. */
-export function followChanges({ backend, queries, store }: Runtime, userId: string): Unsubscribe {
+export function followChanges(
+  { backend, call, queries, store }: Runtime,
+  userId: string,
+): Unsubscribe {
   let stop: Unsubscribe;
 
   function onChange(changes: ChangeCounts) {
@@ -17,8 +22,9 @@ export function followChanges({ backend, queries, store }: Runtime, userId: stri
   }
 
   // The session has probably ended. A call finds out for certain, and signs out if so.
+  // Reads stop while locked, so it is a keep-alive that claims no recent touch.
   function onDenied() {
-    refreshAreas(queries, AREAS);
+    call('keepAlive', { idleMs: IDLE_LOCK }).catch(noop);
     const timer = setTimeout(listen, LISTEN_AGAIN_AFTER);
     stop = () => clearTimeout(timer);
   }
