@@ -158,6 +158,7 @@ test.describe('@settings', () => {
     const customer = await world.addCustomer();
     await phone.signIn(customer);
     await phone.tab('More');
+    await phone.shows('Settings');
     await expect(phone.text(/cheque book|currency account|invite|add a user/i)).toBeHidden();
     await phone.tap('Profile');
     await phone.shows('Nia Pritchard', '14 May 1987', customer.email, 'Limited company');

@@ -43,8 +43,8 @@ export async function startSession(
 }
 
 /**
- * The only way to change a session's key or end it, so that `biometricsOn` stays true exactly while
- * one of the user's devices has a key. It reads, so call it before any write. Null if it has ended.
+ * Changes a session's key or ends it, and keeps `biometricsOn` true exactly while one of the user's
+ * devices has a key. It reads, so call it before any write. Null if the session has already ended.
  */
 export async function editSession(tx: Tx, bank: Bank, userId: string, sessionId: string) {
   const { docs } = await tx.get(sessionsOf(bank, userId));

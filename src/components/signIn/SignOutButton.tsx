@@ -7,7 +7,7 @@ import { Button, Question } from '../ui';
 
 const USUAL = {
   title: 'Sign out?',
-  text: "Your account's details are removed from this phone. You'll need your password and a code to get back in.",
+  text: "Your details, and any unfinished application, are removed from this phone. We'll text you a code when you come back.",
   confirmLabel: 'Yes, sign out',
 };
 

@@ -40,7 +40,7 @@ export function BiometricsScreen({ navigation }: ScreenProps<'Biometrics'>) {
           <Choice
             role="switch"
             label={`Use ${label}`}
-            description="Unlock Coppice and confirm payments on this phone without waiting for a code."
+            description="Unlock Coppice and confirm payments without a code."
             checked={inUse !== null}
             disabled={!isOnline || action.isPending}
             onPress={() => (inUse ? turnOff.mutate() : turnOn(label))}

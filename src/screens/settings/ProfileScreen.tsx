@@ -1,5 +1,6 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import { formatDate } from '../../../domain/time/format';
+import { TYPE_LABELS } from '../../components/applications/applicationWords';
 import { Loaded, Screen } from '../../components/common';
 import { MessageUsButton } from '../../components/support/MessageUsButton';
 import { Callout, DetailCard, Section } from '../../components/ui';
@@ -27,7 +28,7 @@ export function ProfileScreen() {
                 <DetailCard
                   details={{
                     Name: business.name,
-                    Type: business.type === 'limited' ? 'Limited company' : 'Sole trader',
+                    Type: TYPE_LABELS[business.type],
                     'Company number': business.registryNumber,
                     Industry: business.industry,
                     'Trading address': business.address,

@@ -8,7 +8,7 @@ import { useForm } from '../../hooks/useForm';
 import { useSendPasswordReset } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 
-const SENT = 'Check your e-mail';
+const SENT = 'Check your inbox';
 
 export function ForgottenPasswordScreen({ navigation, route }: ScreenProps<'ForgottenPassword'>) {
   const reset = useSendPasswordReset();
