@@ -126,7 +126,7 @@ test('Insights waits for five transactions, and says what its charts show @insig
   await postSamples(world.bank, customer.accountId, [timber]);
   await phone.shows('+£600.00');
   await expect(chart(phone, 'January 2026: £1,000.00 in, £400.00 out.')).toBeVisible();
-  await expect(chart(phone, 'Supplies: 100%')).toBeVisible();
+  await phone.shows('Supplies', '100%');
   await expect(chart(phone, '15 Jan: +£600.00.')).toBeVisible();
   await phone.check('insights-first');
 

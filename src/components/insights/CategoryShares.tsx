@@ -19,7 +19,7 @@ interface CategorySharesProps {
 
 /** A ring of categories, largest first, over the rows that name its parts. */
 export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySharesProps) {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const total = sumBy(amounts, 'value');
   const parts = amounts
     .filter(({ value }) => value > 0)
@@ -34,9 +34,9 @@ export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySh
   return (
     <Section title={title}>
       <Card classes="gap-3">
-        {parts.length === 0 ? (
-          <Text color="secondary">{whenEmpty}</Text>
-        ) : (
+        {parts.length === 0 && <Text color="secondary">{whenEmpty}</Text>}
+        {/* At large text the rows lose the emblems that are the ring's key. */}
+        {parts.length > 0 && !isLargeText && (
           <Figure description={description} minHeight={2 * RADIUS}>
             {() => (
               <View style={tw`items-center`}>

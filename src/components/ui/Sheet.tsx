@@ -16,7 +16,7 @@ interface SheetProps {
 
 /** A side task that rises from the foot of the screen. It is open for as long as it is rendered. */
 export function Sheet({ title, footer, onClose, children }: PropsWithChildren<SheetProps>) {
-  const { tw, reduceMotion } = useTheme();
+  const { tw, reduceMotion, isLargeText } = useTheme();
   const { keyboard } = useDevice();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
@@ -46,8 +46,11 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Sh
             contentContainerStyle={tw`gap-4 px-4 pt-2 pb-4`}
           >
             {children}
+            {isLargeText && footer}
           </keyboard.ScrollView>
-          {footer && <View style={tw`gap-2 px-4 py-3 border-t border-line`}>{footer}</View>}
+          {footer && !isLargeText && (
+            <View style={tw`gap-2 px-4 py-3 border-t border-line`}>{footer}</View>
+          )}
         </View>
       </keyboard.AvoidingView>
       <IdleWarning />

@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Line } from 'react-native-svg';
+import { navigationRef } from '../../src/navigation/navigationRef';
+import { colors } from '../../src/theme';
+import { homeWith } from './support/home';
+import { pass, renderApp } from './support/renderApp';
+
+const TIMBER = {
+  id: 'current_payment_one_amount',
+  accountId: 'current',
+  cause: 'payment',
+  causeId: 'one',
+  leg: 'amount',
+  direction: 'out',
+  amountPence: 4000,
+  counterparty: 'Fenland Timber',
+  reference: 'Order 7',
+  category: 'supplies',
+  userCategory: false,
+  note: null,
+  carbonKg: 23.8,
+  status: 'posted',
+  postedAt: Date.parse('2026-01-14T10:00Z'),
+  balanceAfterPence: 6000,
+  period: null,
+};
+
+async function openAt(route, params, answers) {
+  const app = await renderApp({ answers: { getHome: () => homeWith(), ...answers } });
+  act(() => navigationRef.navigate(route, params));
+  await pass(10);
+  return app;
+}
+
+async function press(element) {
+  fireEvent.press(element);
+  await pass(10);
+}
+
+test('a search says that nothing matches only once it has looked everywhere', async () => {
+  let finish;
+  const app = await openAt('Transactions', undefined, {
+    listTransactions({ search, cursor }) {
+      if (!search) return { items: [TIMBER], next: null };
+      return cursor ? new Promise(resolve => (finish = resolve)) : { items: [], next: '1:a' };
+    },
+  });
+  for (const typed of ['o', 'oa', 'oak']) {
+    fireEvent.changeText(screen.getByLabelText('Search transactions'), typed);
+    await pass(100);
+  }
+  await pass(200);
+  await pass(10);
+  expect(app.callsTo('listTransactions').slice(1)).toMatchObject([
+    { search: 'oak' },
+    { search: 'oak', cursor: '1:a' },
+  ]);
+  expect(screen.getByText('Loading the transactions that match')).toBeTruthy();
+
+  finish({ items: [], next: null });
+  await pass(10);
+  expect(screen.getByText('Nothing matches')).toBeTruthy();
+});
+
+test('a day on the calendar becomes a filter', async () => {
+  const app = await openAt('Transactions', undefined, {
+    listTransactions: () => ({ items: [], next: null }),
+  });
+  for (const label of ['Filters', 'From: Any date', 'Previous month', '31 Dec 2025', 'Apply']) {
+    await press(screen.getByLabelText(label));
+  }
+  expect(app.callsTo('listTransactions').at(-1)).toMatchObject({ from: '2025-12-31' });
+});
+
+test('bars are as tall as their amounts', async () => {
+  await openAt('Insights', undefined, {
+    getInsights: () => ({
+      transactionCount: 5,
+      months: [{ month: '2026-01', inPence: 90_000, outPence: 30_000, spending: [] }],
+      days: [],
+    }),
+  });
+  const chart = screen.getByLabelText(/January 2026: £900.00 in, £300.00 out/);
+  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+  await pass(1000);
+  const heightOf = color => {
+    const { y1, y2 } = chart.findAllByType(Line).find(line => line.props.stroke === color).props;
+    return y2 - y1;
+  };
+  expect(heightOf(colors.green) / heightOf(colors.field)).toBeCloseTo(3);
+});
