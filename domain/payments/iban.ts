@@ -1,4 +1,4 @@
-import { countrySpecs, validateIBAN, ValidationErrorsIBAN } from 'ibantools';
+import { countrySpecs, isValidIBAN } from 'ibantools';
 
 /** Territories whose banks use another country's prefix. */
 const BANKS_WITH: Record<string, string[]> = {
@@ -17,8 +17,11 @@ export const bankingCountryOf = (country: string): string =>
 export const usesIban = (country: string): boolean =>
   NEWLY_REGISTERED.includes(country) || !!countrySpecs[bankingCountryOf(country)]?.IBANRegistry;
 
+function hasRightCheckDigits(iban: string): boolean {
+  const digits = [...(iban.slice(4) + iban.slice(0, 4))].map(character => parseInt(character, 36));
+  return BigInt(digits.join('')) % 97n === 1n;
+}
+
 /** Takes capitals with no spaces. */
 export const isIban = (iban: string): boolean =>
-  validateIBAN(iban).errorCodes.every(
-    code => code === ValidationErrorsIBAN.WrongBBANFormat && BRAZIL.test(iban),
-  );
+  isValidIBAN(iban) || (BRAZIL.test(iban) && hasRightCheckDigits(iban));

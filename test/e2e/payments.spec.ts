@@ -137,6 +137,21 @@ test.describe('@payments', () => {
     await phone.shows('£48,992.00', 'International payment fee', '£24,000.00');
   });
 
+  test('biometrics confirm a payment, with no code', async ({ phone, page, world }) => {
+    const payer = await signInPayer(phone, world);
+    await phone.tap('More');
+    await phone.tap('Biometrics');
+    await page.getByRole('switch', { name: 'Use Face ID' }).click();
+    await phone.enterCode(payer, 'Turn on Face ID');
+    await expect(page.getByRole('switch', { name: 'Use Face ID' })).toBeChecked();
+    await phone.tap('Back');
+    await phone.tab('Home');
+    await review(phone, '86');
+    await phone.tap('Confirm with Face ID');
+    await phone.shows('On its way');
+    expect(phone.calls).not.toContain('requestPaymentCode');
+  });
+
   test('Acceptance 5: with £24,000 paid today, £1,500 is blocked and £1,000 remains', async ({
     phone,
     world,

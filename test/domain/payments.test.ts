@@ -1,0 +1,105 @@
+import * as v from 'valibot';
+import { SAMPLE_RATES } from '../../dev/seed/rates';
+import { bankDetailsIn, destinationsFor } from '../../domain/payments/destinations';
+import { reference } from '../../domain/payments/fields';
+import { isIban } from '../../domain/payments/iban';
+import { requirePayable } from '../../domain/payments/limits';
+import { passesModulusCheck } from '../../domain/payments/modulus';
+import { compareNames } from '../../domain/payments/nameCheck';
+import { convert } from '../../domain/payments/rates';
+import { fc } from '../support/seeded';
+
+const TABLE = { publishedAt: 0, rates: SAMPLE_RATES };
+const destination = code => destinationsFor(TABLE).find(({ country }) => country === code);
+
+// From the test cases in Vocalink's modulus specification.
+test.each([
+  ['089999', '66374958', true],
+  ['871427', '46238510', true],
+  ['089999', '66374959', false],
+  ['203099', '66831036', false],
+])('the modulus check of %s %s is %s', (sortCode, accountNumber, isValid) => {
+  expect(passesModulusCheck(sortCode, accountNumber)).toBe(isValid);
+});
+
+// From the examples in SWIFT's IBAN registry.
+const FRENCH = 'FR1420041010050500013M02606';
+
+test.each([FRENCH, 'BR6699999A03000010009795493C1'])(
+  '%s is an IBAN until a digit is wrong',
+  iban => {
+    expect(isIban(iban)).toBe(true);
+    for (const { 0: digit, index } of iban.matchAll(/\d/g))
+      expect(
+        isIban(iban.slice(0, index) + ((Number(digit) + 1) % 10) + iban.slice(index + 1)),
+      ).toBe(false);
+  },
+);
+
+test('over 200 places can be paid, each with the kind of number that it needs', () => {
+  expect(destinationsFor(TABLE).length).toBeGreaterThan(200);
+  expect(destination('CH').currencies).toEqual(['CHF', 'USD', 'EUR', 'GBP']);
+  expect(bankDetailsIn(destination('RE'), FRENCH, 'PSSTFRPP').iban).toBe(FRENCH);
+  expect(bankDetailsIn(destination('US'), '000123456', 'ABCDUS33').accountNumber).toBe('000123456');
+  expect(() => bankDetailsIn(destination('FR'), '000123456', 'PSSTFRPP')).toThrow(
+    "IBAN isn't valid",
+  );
+  expect(() => bankDetailsIn(destination('DE'), FRENCH, 'ABCDDEFF')).toThrow('IBAN is for another');
+  expect(() => bankDetailsIn(destination('FR'), FRENCH, 'ABCDDEFF')).toThrow('BIC is for another');
+});
+
+test.each([
+  ['JPY', 0],
+  ['EUR', 2],
+  ['KWD', 3],
+])('%s is converted exactly, to %i places', (currency, places) => {
+  const [whole, fraction] = SAMPLE_RATES.find(each => each.currency === currency).rate.split('.');
+  const divisor = 100n * 10n ** BigInt(fraction.length);
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 2_500_000 }), pence => {
+      const product = BigInt(pence) * BigInt(whole + fraction) * 10n ** BigInt(places);
+      const [units, decimals = ''] = convert(TABLE, pence, currency, 0).amountReceived.split('.');
+      expect([BigInt(units + decimals), decimals.length]).toEqual([
+        (product + divisor / 2n) / divisor,
+        places,
+      ]);
+    }),
+  );
+});
+
+test('a payment may use the last penny of the balance or the limit, and no more', () => {
+  const pence = fc.integer({ min: 1, max: 2_500_000 });
+  fc.assert(
+    fc.property(pence, pence, fc.nat(5000), (amountPence, paidTodayPence, feePence) => {
+      const check = (balanceShort, limitShort) => () =>
+        requirePayable(
+          { amountPence, feePence },
+          {
+            account: { status: 'active', availablePence: amountPence + feePence - balanceShort },
+            limitPence: paidTodayPence + amountPence - limitShort,
+            paidTodayPence,
+          },
+        );
+      expect(check(0, 0)).not.toThrow();
+      expect(check(1, 0)).toThrow("isn't enough");
+      expect(check(0, 1)).toThrow('daily limit');
+    }),
+  );
+});
+
+test.each([
+  ['  alder and FINCH limited ', 'match'],
+  ['Ms Siân O’Neill', 'match'],
+  ['Alder & Finch', 'close'],
+  ['Adler & Finch Ltd', 'close'],
+  ['S ONeill', 'close'],
+  ['Alder', 'no_match'],
+  ['Ltd', 'no_match'],
+])('the name "%s" is a %s', (typed, nameCheck) => {
+  expect(compareNames(typed, ['Alder & Finch Ltd', "Sian O'Neill"]).nameCheck).toBe(nameCheck);
+});
+
+test('a long reference is refused, never shortened', () => {
+  expect(v.parse(reference, ` ${'x'.repeat(18)} `)).toHaveLength(18);
+  expect(v.is(reference, 'x'.repeat(19))).toBe(false);
+});
