@@ -146,3 +146,24 @@ test('a reply read in time sends no text, and one left unread gets its own ten m
   expect(await textsAfter(9 * MINUTE)).toEqual([]);
   expect(await textsAfter(MINUTE)).toHaveLength(1);
 });
+
+test('a reply sent after a text still gets its own, whichever earlier ones are then read', async () => {
+  const first = await answer('One');
+  bank.clock.advance(8 * MINUTE);
+  await answer('Two');
+  expect(await textsAfter(4 * MINUTE)).toHaveLength(1);
+  await answer('Three');
+  bank.clock.advance(7 * MINUTE);
+  await read(first);
+  expect(await textsAfter(3 * MINUTE - 1)).toHaveLength(1);
+  expect(await textsAfter(1)).toHaveLength(2);
+});
+
+test('a reply that shared a text gets no second one when the first reply is read', async () => {
+  const first = await answer('One');
+  bank.clock.advance(8 * MINUTE);
+  await answer('Two');
+  expect(await textsAfter(3 * MINUTE)).toHaveLength(1);
+  await read(first);
+  expect(await textsAfter(30 * MINUTE)).toHaveLength(1);
+});

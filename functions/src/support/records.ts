@@ -10,6 +10,8 @@ export interface ThreadRecord extends SupportCase {
   lastCustomerSeq: number;
   agentReadSeq: number;
   unread: Pick<SupportMessage, 'seq' | 'sentAt'>[];
+  /** Replies from before this have had their text. */
+  textedAt: Instant;
   complaintCount: number;
   /** The start of the nearest complaint deadline, for ordering. */
   complaintDueAt: Instant | null;

@@ -9,10 +9,10 @@ import type { ThreadRecord } from './records';
 const STALE_AFTER = 7 * DAY;
 
 /** A text for each unread reply, except that one sent while a text is waiting shares that text. */
-function remindersFor({ userId, unread }: ThreadRecord): QueuedText[] {
+function remindersFor({ userId, unread, textedAt }: ThreadRecord): QueuedText[] {
   const texts: QueuedText[] = [];
   for (const { seq, sentAt } of unread) {
-    if (sentAt < (texts.at(-1)?.sendAt ?? 0)) continue;
+    if (sentAt < (texts.at(-1)?.sendAt ?? textedAt)) continue;
     texts.push({
       id: `reply_${userId}_${seq}`,
       userId,
@@ -24,11 +24,15 @@ function remindersFor({ userId, unread }: ThreadRecord): QueuedText[] {
   return texts;
 }
 
+/** Brings the queued texts, and `after.textedAt`, into line with what is now unread. */
 export function updateReminders(tx: Tx, bank: Bank, before: ThreadRecord, after: ThreadRecord) {
-  const [had, needs] = [remindersFor(before), remindersFor(after)];
+  const had = remindersFor(before);
+  // A text that has gone still covers the replies that shared it, once its own is read.
+  const gone = differenceBy(had, remindersFor(after), 'id').findLast(
+    ({ sendAt }) => sendAt <= bank.clock.now(),
+  );
+  if (gone) after.textedAt = gone.sendAt;
+  const needs = remindersFor(after);
   for (const { id } of differenceBy(had, needs, 'id')) cancelText(tx, bank, id);
-  for (const text of differenceBy(needs, had, 'id')) {
-    // One that is already due was covered by the text that it shared.
-    if (text.sendAt > bank.clock.now()) queueText(tx, bank, text);
-  }
+  for (const text of differenceBy(needs, had, 'id')) queueText(tx, bank, text);
 }

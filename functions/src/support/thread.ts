@@ -23,6 +23,7 @@ const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
   lastCustomerSeq: 0,
   agentReadSeq: 0,
   unread: [],
+  textedAt: 0,
   waitingSince: null,
   openSince: null,
   openComplaints: [],
@@ -51,12 +52,13 @@ const NEWS_FIELDS = ['lastSeq', 'unread', 'openComplaints'] as const;
 /** The only writer of a thread, so that the badge and the reminder texts always agree with it. */
 export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): void {
   if (isEqual(thread, before)) return;
+  if (!isEqual(thread.unread, before.unread)) {
+    tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });
+    updateReminders(tx, bank, before, thread);
+  }
   tx.set(threads(bank).doc(user.id), thread);
   const isNews = NEWS_FIELDS.some(field => !isEqual(thread[field], before[field]));
   markChanged(tx, bank, user.id, isNews ? 'support' : 'receipts');
-  if (isEqual(thread.unread, before.unread)) return;
-  tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });
-  updateReminders(tx, bank, before, thread);
 }
 
 /** A thread with its latest page of messages, or with the page before `beforeSeq`. */
