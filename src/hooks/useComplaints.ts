@@ -25,21 +25,13 @@ export function useComplaintForm(onMade: () => void) {
   const draft = () =>
     store.getState().support.complaintDraft ?? { id: device.newUuid(), topic: null, body: '' };
   const { topic, body } = draft();
-  const form = useForm({
+  return useForm({
     schema,
     initialValues: { topic, body },
+    onEdit: edit => store.dispatch(complaintDrafted({ ...draft(), ...edit, id: device.newUuid() })),
     async onSubmit(fields) {
       await make.mutateAsync({ ...fields, id: draft().id }, { onSuccess: onMade });
       store.dispatch(complaintDrafted(null));
     },
   });
-
-  const field: typeof form.field = name => ({
-    ...form.field(name),
-    onChange(value) {
-      store.dispatch(complaintDrafted({ ...draft(), [name]: value, id: device.newUuid() }));
-      form.field(name).onChange(value);
-    },
-  });
-  return { ...form, field };
 }
