@@ -1,8 +1,12 @@
 import { Refusal } from '../../domain/contract/refusal';
+import { MINUTE } from '../../domain/time/clock';
 import type { MediaKind, MediaStore } from '../types/media';
+import { withinTime } from '../utils/withinTime';
 import type { Runtime } from './runtime';
 
 export const NO_MEDIA_STORE = "We can't accept or show photos at the moment.";
+
+const UPLOAD_TIMEOUT = 2 * MINUTE;
 
 function mediaOf({ backend }: Runtime): MediaStore {
   if (!backend.media) throw new Refusal('not_set_up', NO_MEDIA_STORE);
@@ -11,11 +15,9 @@ function mediaOf({ backend }: Runtime): MediaStore {
 
 /** Gives the photo's key. The file stays on the phone, so a failed upload can be tried again. */
 export async function uploadPhoto(runtime: Runtime, kind: MediaKind, uri: string): Promise<string> {
-  return mediaOf(runtime)
-    .put(kind, uri)
-    .catch(() => {
-      throw new Refusal('provider_failed', "The photo didn't upload. It's still on your phone.");
-    });
+  return withinTime(UPLOAD_TIMEOUT, mediaOf(runtime).put(kind, uri)).catch(() => {
+    throw new Refusal('provider_failed', "The photo didn't upload. It's still on your phone.");
+  });
 }
 
 export const storedPhotoUri = async (runtime: Runtime, key: string): Promise<string> =>

@@ -7,10 +7,10 @@ import {
 } from '../../domain/support/messages';
 import { SECOND } from '../../domain/time/clock';
 import type { RootState } from '../store';
+import { selectUserId } from '../store/sessionSlice';
 import { repliesMarked } from '../store/supportSlice';
 import type { Unsubscribe } from '../types/device';
 import { drain, sleep } from './drain';
-import { refreshAreas } from './queries';
 import type { Runtime } from './runtime';
 
 type HeldThread = Answer<'getSupportThread'>;
@@ -23,47 +23,64 @@ const MARK_AGAIN_AFTER = 15 * SECOND;
 const heldMessages = ({ queries }: Runtime) =>
   queries.getQueryData<HeldThread>(THREAD_KEY)?.messages ?? [];
 
-/** Messages never change, so one call brings the thread up to date however far back it is loaded. */
-export async function readLatest(runtime: Runtime): Promise<HeldThread> {
-  const latest = await runtime.call('getSupportThread', {});
-  return { ...latest, messages: joinRuns(heldMessages(runtime), latest.messages) };
+const lastSeqOf = (messages: SupportMessage[]) => messages.at(-1)?.seq ?? 0;
+
+/** Only the query's own read can make the thread fresh, so this leaves it as stale as it was. */
+function changeHeld({ queries }: Runtime, change: Partial<HeldThread>) {
+  const { dataUpdatedAt: updatedAt, isInvalidated } = queries.getQueryState(THREAD_KEY) ?? {};
+  queries.setQueryData<HeldThread>(THREAD_KEY, held => held && { ...held, ...change }, {
+    updatedAt,
+  });
+  if (isInvalidated) queries.invalidateQueries({ queryKey: THREAD_KEY, refetchType: 'none' });
 }
 
-function changeHeld({ queries }: Runtime, change: (held: SupportMessage[]) => SupportMessage[]) {
-  // This brings no news of the latest page, so the thread must not come to look fresh.
-  queries.setQueryData<HeldThread>(
-    THREAD_KEY,
-    held => held && { ...held, messages: change(held.messages) },
-    { updatedAt: queries.getQueryState(THREAD_KEY)?.dataUpdatedAt },
-  );
+/** Someone else may have signed in while a call was out. */
+const isOwn = ({ store }: Runtime, [first]: SupportMessage[]) =>
+  first?.userId === selectUserId(store.getState());
+
+/**
+ * Messages never change, so one call brings the thread up to date however far back it is loaded.
+ * It goes further back only to reach an unread reply.
+ */
+export async function readLatest(runtime: Runtime): Promise<HeldThread> {
+  const latest = await runtime.call('getSupportThread', {});
+  const [firstUnread = Infinity] = latest.unreadSeqs;
+  let messages = joinRuns(heldMessages(runtime), latest.messages);
+  while (messages[0] && messages[0].seq > firstUnread && messages.length < KEPT_OFFLINE) {
+    const earlier = await runtime.call('getSupportThread', { beforeSeq: messages[0].seq });
+    if (!isOwn(runtime, earlier.messages)) break;
+    messages = [...earlier.messages, ...messages];
+  }
+  const thread = { ...latest, messages };
+  // Any later change drops this read and starts another, which a new message needn't wait for.
+  const isNews = lastSeqOf(messages) > lastSeqOf(heldMessages(runtime));
+  if (isNews && isOwn(runtime, latest.messages)) changeHeld(runtime, thread);
+  return thread;
 }
 
 export async function readEarlier(runtime: Runtime): Promise<void> {
   const beforeSeq = earlierThan(heldMessages(runtime));
   if (beforeSeq === undefined) return;
   const { messages } = await runtime.call('getSupportThread', { beforeSeq });
-  // Someone else may have signed in while the call was out.
-  changeHeld(runtime, held =>
-    held[0]?.userId === messages[0]?.userId ? joinRuns(messages, held) : held,
-  );
+  if (isOwn(runtime, messages))
+    changeHeld(runtime, { messages: joinRuns(messages, heldMessages(runtime)) });
 }
 
 /** Stops a long thread from filling the offline cache. */
 export function forgetOldest(runtime: Runtime): void {
-  if (heldMessages(runtime).length > KEPT_OFFLINE)
-    changeHeld(runtime, held => held.slice(-KEPT_OFFLINE));
+  const held = heldMessages(runtime);
+  if (held.length > KEPT_OFFLINE) changeHeld(runtime, { messages: held.slice(-KEPT_OFFLINE) });
 }
 
 const nextMarks = ({ support: { seenSeqs } }: RootState) =>
   seenSeqs.length > 0 ? seenSeqs.slice(0, READ_MARKS_A_CALL) : undefined;
 
 /** Tells the bank which replies have been on screen, those read offline among them. */
-export const runReadMarks = ({ call, queries, store }: Runtime): Unsubscribe =>
+export const runReadMarks = ({ call, store }: Runtime): Unsubscribe =>
   drain(store, nextMarks, async seqs => {
     try {
       await call('markSupportRead', { seqs });
       store.dispatch(repliesMarked(seqs));
-      refreshAreas(queries, ['support']);
     } catch {
       await sleep(MARK_AGAIN_AFTER);
     }

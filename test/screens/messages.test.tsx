@@ -1,104 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
 import { Refusal } from '../../domain/contract/refusal';
 import { MINUTE, SECOND } from '../../domain/time/clock';
-import { homeWith } from './support/home';
-import { pass, renderApp } from './support/renderApp';
+import { supportSlice } from '../../src/store/supportSlice';
+import { pass, signedInStorage } from './support/renderApp';
+import { appWithAgent, openThread, press } from './support/thread';
 
 const box = () => screen.getByLabelText('Write a message');
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await pass(10);
-  await pass(10);
-}
-
-async function openThread() {
-  await press(/^Help/, 'tab');
-  await press(/^(Message us|Read \d)/);
-}
 
 async function send(body) {
   fireEvent.changeText(box(), body);
   await press('Send');
 }
-
-async function scrollTo(...ids) {
-  const viewableItems = ids.map(key => ({ key }));
-  fireEvent(screen.getByLabelText('Your messages with Coppice'), 'viewableItemsChanged', {
-    viewableItems,
-  });
-  await pass(10);
-}
-
-/** The app, with an agent whose replies arrive through the change listener. */
-async function appWithAgent(answers = {}) {
-  const thread = { messages: [], unreadSeqs: [], agentReadSeq: 0, complaintCount: 0 };
-  const app = await renderApp({
-    answers: {
-      keepAlive: () => ({}),
-      getHome: () => ({ ...homeWith(), unread: { notices: 0, replies: thread.unreadSeqs.length } }),
-      getSupportThread: () => JSON.parse(JSON.stringify(thread)),
-      sendSupportMessage: () => ({ seq: 99 }),
-      ...answers,
-    },
-  });
-  async function reply(body) {
-    const seq = thread.messages.length + 1;
-    const from = { fromAgent: true, agentName: 'Sam', sentAt: Date.now() };
-    thread.messages.push({ ...from, id: body, seq, body, about: null, photoKey: null });
-    thread.unreadSeqs.push(seq);
-    await app.emit('changes', { support: seq });
-  }
-  const sent = () => app.callsTo('sendSupportMessage').map(({ body }) => body);
-  return { ...app, thread, reply, sent };
-}
-
-test('a third reply that lands while the read call is in flight leaves the badge at 1', async () => {
-  let land;
-  const inFlight = new Promise(resolve => (land = resolve));
-  const { thread, reply } = await appWithAgent({
-    async markSupportRead({ seqs }) {
-      await inFlight;
-      thread.unreadSeqs = thread.unreadSeqs.filter(seq => !seqs.includes(seq));
-    },
-  });
-  await reply('One');
-  await reply('Two');
-  await openThread();
-  await scrollTo('One', 'Two');
-  await press('Back');
-  await reply('Three');
-  land();
-  await pass(SECOND);
-  expect(screen.getByRole('tab', { name: 'Help, 1 unread' })).toBeVisible();
-});
-
-test('a reply is announced in the thread, and notified elsewhere unless that is off', async () => {
-  const { device, emit, reply } = await appWithAgent();
-  await openThread();
-  await reply('One');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sam says: One');
-  await press('Back');
-  await reply('Two');
-  await emit('preferences', { notifySupport: false });
-  await reply('Three');
-  expect(device.notifications.show.mock.calls).toMatchObject([
-    [{ body: 'You have 2 new messages.', link: { to: 'messages' } }],
-  ]);
-});
-
-test('a reply read offline is marked once the connection is back', async () => {
-  const { callsTo, emit, reply } = await appWithAgent();
-  await reply('One');
-  await openThread();
-  await emit('network', false);
-  await scrollTo('One');
-  await press('Back');
-  expect(callsTo('markSupportRead')).toEqual([]);
-  await emit('network', true);
-  expect(callsTo('markSupportRead')).toEqual([{ seqs: [1] }]);
-});
 
 test('an overlong message is explained, and stays in the box', async () => {
   const { sent } = await appWithAgent();
@@ -123,7 +35,7 @@ test('a rate-limited outbox says so, and carries on by itself', async () => {
   expect(screen.getAllByText('Sent')).toHaveLength(2);
 });
 
-test('deleting a failed message lets the next one go', async () => {
+test('deleting a failed message asks first, and lets the next one go', async () => {
   const { sent } = await appWithAgent({
     sendSupportMessage: ({ body }) =>
       body === 'One' ? Promise.reject(new Refusal('not_found', 'Gone.')) : { seq: 99 },
@@ -134,6 +46,10 @@ test('deleting a failed message lets the next one go', async () => {
   expect(screen.getByText('Not sent. Gone.')).toBeVisible();
   expect(sent()).not.toContain('Two');
   await press('Delete');
+  await press('Keep it');
+  expect(screen.getByText('One')).toBeVisible();
+  await press('Delete');
+  await press('Delete message');
   expect(screen.queryByText('One')).toBeNull();
   expect(sent().at(-1)).toBe('Two');
 });
@@ -185,4 +101,17 @@ test('with no media store, a photo is refused before the camera is asked for', a
   await press('Add a photo');
   expect(screen.getByText("Photos aren't available")).toBeVisible();
   expect(device.camera.requestPermission).not.toHaveBeenCalled();
+});
+
+test('an upload that stalls ends as not sent, and can be retried', async () => {
+  const put = jest.fn(async () => 'key').mockReturnValueOnce(new Promise(() => {}));
+  const draft = { body: '', about: null, photoUri: 'file:///receipt.jpg' };
+  const storage = signedInStorage({ support: { ...supportSlice.getInitialState(), draft } });
+  const { callsTo } = await appWithAgent({}, { storage, backend: { media: { put } } });
+  await openThread();
+  await press('Send');
+  await pass(2 * MINUTE);
+  expect(screen.getByText(/^Not sent. The photo didn't upload/)).toBeVisible();
+  await press('Retry');
+  expect(callsTo('sendSupportMessage')).toMatchObject([{ photoKey: 'key' }]);
 });

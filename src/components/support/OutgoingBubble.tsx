@@ -1,13 +1,12 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useOnline } from '../../hooks/useOnline';
-import { useAppDispatch } from '../../store';
-import { outboxRetried, type Outgoing, outgoingRemoved } from '../../store/supportSlice';
+import type { Outgoing } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
 import { Picture } from '../photos/Picture';
-import { Button, Icon, Text } from '../ui';
+import { Icon, Text } from '../ui';
 import { Bubble } from './Bubble';
+import { NotSent } from './NotSent';
 
 interface OutgoingProps {
   outgoing: Outgoing;
@@ -23,35 +22,9 @@ function waitingFor({ outgoing, isHeldUp }: OutgoingProps, isOnline: boolean) {
 
 function Progress(props: OutgoingProps) {
   const { tw } = useTheme();
-  const dispatch = useAppDispatch();
   const waiting = waitingFor(props, useOnline());
   const { id, seq, trouble } = props.outgoing;
-  const failure = trouble?.failed ? `Not sent. ${trouble.text}` : null;
-  useAnnouncement(failure);
-
-  if (failure) {
-    return (
-      <>
-        <Text role="alert" variant="captionStrong" color="red" style={tw`text-right`}>
-          {failure}
-        </Text>
-        <View style={tw`flex-row flex-wrap justify-end`}>
-          <Button
-            label="Delete"
-            icon="delete-outline"
-            kind="link"
-            onPress={() => dispatch(outgoingRemoved([id]))}
-          />
-          <Button
-            label="Retry"
-            icon="refresh"
-            kind="link"
-            onPress={() => dispatch(outboxRetried())}
-          />
-        </View>
-      </>
-    );
-  }
+  if (trouble?.failed) return <NotSent id={id} why={trouble.text} />;
   return (
     <View style={tw`flex-row items-center gap-1 max-w-full`}>
       {!!waiting && <Icon name="schedule" color="amber" size={14} />}
