@@ -1,7 +1,8 @@
 import type { PriceVersion } from '../fees/prices';
+import { RISE_NOTICE_MONTHS } from '../fees/publishing';
 import { FEE_FREE_MONTHS } from '../fees/schedule';
 import { formatPrice } from '../money/format';
-import { IDLE_LOCK, LOCK_OUT } from '../signIn/policy';
+import { CODE_TRIES, IDLE_LOCK, LOCK_OUT } from '../signIn/policy';
 import { MINUTE } from '../time/clock';
 import { OTHER_WEEKS, PAYMENT_BUSINESS_DAYS } from './complaints';
 
@@ -25,13 +26,13 @@ const answers = {
   feeShort: {
     question: "What if I can't cover the fee?",
     keywords: 'overdraft overdrawn negative afford enough low',
-    text: 'We warn you three days before. If your balance is still short, we take the fee and the balance goes below zero. That costs you no interest or penalty, and Home says how much to pay in.\n\nThere is no overdraft, so nothing else can take you below zero.',
+    text: 'We warn you if your balance is short in the three days before. If it is still short on the day, we take the fee and the balance goes below zero. That costs you no interest or penalty, and Home says how much to pay in.\n\nThere is no overdraft, so nothing else can take you below zero.',
   },
   charges: {
     question: 'What else do you charge for?',
     keywords: 'fees price cost tariff rise',
     text: prices =>
-      `A cheque costs ${formatPrice(prices.chequeChargePence)} to pay in. An international payment costs ${formatPrice(prices.internationalFeePence)} to send and ${formatPrice(prices.incomingInternationalFeePence)} to receive. These apply in your fee-free period too. UK payments are free.\n\nWe give two months' notice of any price rise.`,
+      `A cheque costs ${formatPrice(prices.chequeChargePence)} to pay in. An international payment costs ${formatPrice(prices.internationalFeePence)} to send and ${formatPrice(prices.incomingInternationalFeePence)} to receive. These apply in your fee-free period too. UK payments are free.\n\nWe give ${RISE_NOTICE_MONTHS} months' notice of any price rise.`,
     leadsTo: 'prices',
   },
   dailyLimit: {
@@ -67,17 +68,17 @@ const answers = {
   secondUser: {
     question: 'Can someone else use my account?',
     keywords: 'second user add accountant bookkeeper partner employee joint access',
-    text: 'No. It has one user: the sole trader or the only director. Never share your password or a code.\n\nTo give your accountant the figures, share a statement from Settings.',
+    text: 'No. It has one user: the sole trader or the only director. Never share your password or a code.\n\nTo give your accountant the figures, tap More, then "Statements", and share one.',
   },
   currencies: {
     question: 'Can I hold euros or dollars?',
     keywords: 'foreign currency account',
-    text: 'No, the account holds pounds only. Money that arrives in another currency is changed into pounds, and you can send payments in other currencies.',
+    text: 'No, the account holds pounds only. Money from abroad reaches it in pounds, and you can send payments in other currencies.',
   },
   statements: {
     question: 'Where are my statements?',
     keywords: 'pdf download export print tax',
-    text: 'In Settings. There is a PDF for each finished month, which you can open or share.',
+    text: 'Tap More, then "Statements". There is a PDF for each finished month, which you can open or share.',
   },
   products: {
     question: 'Do you offer savings or loans?',
@@ -87,7 +88,7 @@ const answers = {
   lostPhone: {
     question: 'What if my phone is lost or stolen?',
     keywords: 'mobile device theft number changed',
-    text: `Call our fraud line straight away, from any phone. The app locks itself after ${IDLE_LOCK / MINUTE} minutes without use.\n\nOnce you can get texts again, sign in on another phone and remove the lost one from your devices in Settings. If your mobile number has changed, call us: only we can change it.`,
+    text: `Call our fraud line straight away, from any phone. The app locks itself after ${IDLE_LOCK / MINUTE} minutes without use.\n\nOnce you can get texts again, sign in on another phone. Tap More, then "Devices", and remove the lost one. If your mobile number has changed, call us: only we can change it.`,
     leadsTo: 'phones',
   },
   scams: {
@@ -98,8 +99,8 @@ const answers = {
   },
   signIn: {
     question: "What if I can't sign in?",
-    keywords: 'forgot forgotten login log locked reset',
-    text: `You can reset your password from the sign-in screen. You'll still need the code that we text you.\n\nThree wrong codes lock sign-in for ${LOCK_OUT / MINUTE} minutes. If no code arrives, call us.`,
+    keywords: 'forgot forgotten login log locked reset application',
+    text: `Tap "Forgotten your password?" on the sign-in screen. You'll still need the code that we text you. If you've applied and have no password yet, tap "Find your application" on the first screen.\n\nAfter ${CODE_TRIES} wrong codes, sign-in is locked for ${LOCK_OUT / MINUTE} minutes. If no code arrives, call us.`,
     leadsTo: 'phones',
   },
   complaints: {

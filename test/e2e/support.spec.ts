@@ -102,6 +102,9 @@ test.describe('@support', () => {
     await expect(phone.field(BOX)).toHaveValue('Half a thought');
     await phone.shows(/^Not sent. We couldn't reach Coppice/, 'Waiting for the message above');
     await phone.check('messages-failed');
+    await phone.tap('Delete');
+    await phone.check('delete-message');
+    await phone.tap('Keep it');
     await page.unroute(sending);
     await phone.tap('Retry');
     await expect.poll(() => bodiesOf(customer)).toEqual(['Hello', 'ok', 'ok', 'Third']);
@@ -182,7 +185,7 @@ test.describe('@support', () => {
     await page.clock.fastForward(5 * MINUTE);
     await phone.tap('Help and branches');
     await reply(world.agent, customer, 'Your refund is on its way.');
-    await phone.shows('Unlock to message us', '0808 157 0999, at any hour');
+    await phone.shows('Unlock to message us', '0808 157 0999');
     await expect(page.getByRole('tab')).toHaveCount(0);
 
     await world.moveClock('2026-01-15T10:20Z');

@@ -13,7 +13,7 @@ export function PhoneRows() {
       <Row
         emblem={{ icon: 'gpp-maybe', tone: 'red' }}
         title="Report fraud"
-        subtitle={`${fraudPhone}, at any hour`}
+        subtitle={fraudPhone}
         onPress={() => dial.mutate(fraudPhone)}
       />
       <Row
