@@ -52,9 +52,11 @@ export function pricesOn<Version extends PriceVersion>(
 export const pricesFrom = (versions: PriceVersion[], date: IsoDate): PriceVersion[] =>
   versions.slice(versions.indexOf(pricesOn(versions, date)));
 
-/** A sentence for each difference: "Monthly account fee goes from £6.50 to £7.50." */
+/** A line for each difference: "Paying in a cheque goes from 50p to 60p." */
 export const priceChanges = (before: Prices, after: Prices): string[] =>
-  PRICE_NAMES.filter(name => before[name] !== after[name]).map(
-    name =>
-      `${PRICE_ITEMS[name].label} goes from ${formatPrice(before[name])} to ${formatPrice(after[name])}.`,
-  );
+  PRICE_NAMES.filter(name => before[name] !== after[name]).map(name => {
+    const change = `${PRICE_ITEMS[name].label} goes from ${formatPrice(before[name])} to ${formatPrice(after[name])}.`;
+    return name === 'monthlyFeePence'
+      ? `${change} The new fee applies to months that start on or after that day.`
+      : change;
+  });

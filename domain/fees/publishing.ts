@@ -1,3 +1,4 @@
+import range from 'lodash-es/range';
 import uniq from 'lodash-es/uniq';
 import { Refusal } from '../contract/refusal';
 import { type IsoDate, plusMonths } from '../time/calendar';
@@ -22,6 +23,10 @@ export interface PriceEdition extends PriceVersion {
 }
 
 export const latestEdition = (versions: PriceEdition[]): number => versions.at(-1)?.edition ?? 0;
+
+/** The editions withdrawn from under someone who was last told of edition `told`. */
+export const editionsWithdrawn = (versions: PriceEdition[], told: number): number[] =>
+  range(latestEdition(versions.filter(({ edition }) => edition <= told)) + 1, told + 1);
 
 export const earliestRise = (announcedOn: IsoDate): IsoDate =>
   plusMonths(announcedOn, RISE_NOTICE_MONTHS);

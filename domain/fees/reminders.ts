@@ -29,9 +29,15 @@ const inDays = (days: number) => ['today', 'tomorrow'][days] ?? `in ${days} days
 export const lowBalanceWarningOn = (dueOn: IsoDate): IsoDate =>
   plusDays(dueOn, -LOW_BALANCE_WARNING_DAYS);
 
-function freePeriodEnding(lastDay: IsoDate, prices: PriceVersion[], today: IsoDate): Reminder[] {
-  const price = formatPence(pricesOn(prices, plusDays(lastDay, 1)).monthlyFeePence);
-  const body = `Your last fee-free day is ${formatDate(lastDay)}. After that, the account fee is ${price} a month.`;
+function freePeriodEnding(account: FeeAccount, prices: PriceVersion[], today: IsoDate): Reminder[] {
+  const { feeFreeUntil: lastDay, waivedThrough } = account;
+  if (!lastDay) return [];
+  const payingFrom = plusDays(waivedThrough ?? lastDay, 1);
+  const price = formatPence(pricesOn(prices, payingFrom).monthlyFeePence);
+  const waiver = waivedThrough
+    ? `, and we've waived the fee up to ${formatDate(waivedThrough)}`
+    : '';
+  const body = `Your last fee-free day is ${formatDate(lastDay)}${waiver}. After that, the account fee is ${price} a month.`;
   return FREE_PERIOD_WARNINGS.map(({ days, untilDays, isTexted }) => ({
     ...ABOUT_FEES,
     id: `freePeriod_${days}`,
@@ -74,10 +80,9 @@ export function datedReminders(
 ): Reminder[] {
   if (!account.nextFeeOn || account.hasPaidFee) return [];
   const fee = nextPayableFee(account, prices);
-  return [
-    ...(account.feeFreeUntil ? freePeriodEnding(account.feeFreeUntil, prices, today) : []),
-    ...(fee ? [firstFee(fee)] : []),
-  ].filter(({ until }) => until >= today);
+  return [...freePeriodEnding(account, prices, today), ...(fee ? [firstFee(fee)] : [])].filter(
+    ({ until }) => until >= today,
+  );
 }
 
 /** The warnings that are true today, and the next day on which the account needs a look. */

@@ -100,7 +100,7 @@ test('a failing SMS provider loses no fee, no notice and no text', async () => {
 
   await fees.runOn('2026-04-02', '2026-04-03');
   expect(fees.textsTo(paying)).toEqual([
-    'Coppice: Our prices from 1 Jul 2026. Monthly account fee goes from £6.50 to £7.50.',
+    'Coppice: Our prices from 1 Jul 2026. Monthly account fee goes from £6.50 to £7.50. The new fee applies to months that start on or after that day.',
   ]);
   expect(fees.textsTo(nearlyPaying)).toHaveLength(2);
 });
@@ -135,4 +135,46 @@ test("reading the inbox leaves later notices, and other customers', unread", asy
   expect(await fees.inboxOf(customer)).toMatchObject([{ unread: false }, { unread: true }]);
   expect((await customer.call('getHome', {})).unread.notices).toBe(1);
   expect((await other.call('getHome', {})).unread.notices).toBe(2);
+});
+
+test('fees caught up together all give the sum that is really owed', async () => {
+  const customer = await fees.open({ pence: 200 });
+  await fees.runOn('2026-06-03');
+  const sums = (await fees.inboxOf(customer)).map(({ body }) => body.match(/Pay in (\S+)/)[1]);
+  expect(sums).toEqual(['£17.50', '£17.50', '£17.50']);
+});
+
+test('a version that withdraws several others stops all their waiting texts', async () => {
+  const customer = await fees.open();
+  await fees.publish('2026-03-01', { chequeChargePence: 60 });
+  await fees.publish('2026-04-01', { chequeChargePence: 70 });
+  await fees.publish('2026-05-01', { chequeChargePence: 80 });
+  await withTextsDown(() => fees.runOn('2025-12-02'));
+  await fees.publish('2026-04-01', { chequeChargePence: 65 });
+  await fees.runOn('2025-12-03');
+  expect(fees.textsTo(customer).sort()).toEqual([
+    expect.stringContaining('from 60p to 65p'),
+    expect.stringContaining('from 50p to 60p'),
+  ]);
+});
+
+test('news of a cut says that the month under way keeps its price', async () => {
+  const customer = await fees.open();
+  await fees.runOn('2026-04-15');
+  await fees.publish('2026-04-15', { monthlyFeePence: 500 });
+  await fees.runOn('2026-04-15', '2026-05-01');
+  expect((await fees.feesOf(customer))['2026-05-01']).toBe(650);
+  expect(fees.textsTo(customer)).toEqual([
+    expect.stringContaining('The new fee applies to months that start on or after that day.'),
+  ]);
+});
+
+test("after a waiver, the free period's warning says when paying really starts", async () => {
+  const customer = await fees.open();
+  await fees.publish('2026-05-01', { monthlyFeePence: 750 });
+  await fees.act('waiveFees', customer, { count: 2 });
+  await fees.runOn('2025-12-02', '2025-12-31');
+  expect((await fees.inboxOf(customer)).at(-1).body).toBe(
+    "Your last fee-free day is 1 Mar 2026, and we've waived the fee up to 1 May 2026. After that, the account fee is £7.50 a month.",
+  );
 });

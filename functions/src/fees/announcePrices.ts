@@ -1,5 +1,5 @@
 import { priceNoticeId, pricesChanged } from '../../../domain/fees/notices';
-import { latestEdition } from '../../../domain/fees/publishing';
+import { editionsWithdrawn, latestEdition } from '../../../domain/fees/publishing';
 import { DAY } from '../../../domain/time/clock';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
@@ -18,8 +18,8 @@ export const announcePrices = (bank: Bank, accountId: string) =>
     if (!account?.priceEdition) return;
     const { ownerUserId, priceEdition: told } = account;
 
-    if (!prices.some(({ edition }) => edition === told)) {
-      withdrawNoticeText(tx, bank, ownerUserId, priceNoticeId(told));
+    for (const edition of editionsWithdrawn(prices, told)) {
+      withdrawNoticeText(tx, bank, ownerUserId, priceNoticeId(edition));
     }
     prices.forEach((version, n) => {
       if (version.edition <= told) return;

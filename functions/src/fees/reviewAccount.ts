@@ -40,16 +40,15 @@ export function reviewAccount(
     if (!reviewOn || reviewOn > date) return;
 
     const due = unsettledFees(book.account, prices, date);
-    const payable = due.filter(isPayable);
-    for (const fee of payable) {
-      const entry = post(tx, book, postingOf(fee));
+    const taken = due.filter(isPayable).map(fee => post(tx, book, postingOf(fee)));
+    for (const entry of taken) {
       raiseNotice(tx, bank, ownerUserId, feeTaken(entry, book.account.availablePence));
     }
     const change =
       due.length > 0
         ? {
             nextFeeOn: feePeriodAfter(book.account, date).to,
-            hasPaidFee: hasPaidFee || payable.length > 0,
+            hasPaidFee: hasPaidFee || taken.length > 0,
           }
         : undefined;
     saveAndRemind(tx, bank, { account: book.account, prices, date, change });

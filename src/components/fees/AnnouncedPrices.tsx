@@ -7,9 +7,6 @@ import { Callout } from '../ui';
 function Announcement({ before, after }: { before: PriceVersion; after: PriceVersion }) {
   const lines = priceChanges(before, after);
   if (lines.length === 0) return null;
-  if (before.monthlyFeePence !== after.monthlyFeePence) {
-    lines.push('The new fee applies to months that start on or after that day.');
-  }
   return (
     <Callout
       tone="violet"
