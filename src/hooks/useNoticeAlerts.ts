@@ -1,5 +1,5 @@
 import noop from 'lodash-es/noop';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { Link } from '../../domain/notices/link';
 import { isWanted } from '../../domain/notices/model';
 import { openLink } from '../navigation/links';
@@ -20,6 +20,7 @@ function useReminders(): void {
   const preferences = useAppSelector(state => state.preferences);
   const shouldAsk = isUnlocked && home !== undefined && !hasAsked;
   const reminders = isUnlocked && hasAsked && home?.current?.reminders;
+  const scheduling = useRef(Promise.resolve());
 
   useEffect(() => {
     if (shouldAsk) askToNotify(runtime).catch(noop);
@@ -28,7 +29,14 @@ function useReminders(): void {
   useEffect(() => {
     if (!reminders) return;
     const wanted = reminders.filter(reminder => isWanted(reminder, preferences));
-    scheduleReminders(runtime, wanted, offsetMs).catch(noop);
+    let isLatest = true;
+    // A phone replaces its reminders in several steps, so two lists at once would leave a mix.
+    scheduling.current = scheduling.current
+      .then(() => (isLatest ? scheduleReminders(runtime, wanted, offsetMs) : undefined))
+      .catch(noop);
+    return () => {
+      isLatest = false;
+    };
   }, [runtime, reminders, preferences, offsetMs]);
 }
 

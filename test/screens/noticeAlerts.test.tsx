@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { DAY, MINUTE } from '../../domain/time/clock';
+import { DAY, MINUTE, SECOND } from '../../domain/time/clock';
 import { homeWith } from './support/home';
 import { pass, renderApp, signedInStorage } from './support/renderApp';
 
@@ -74,6 +74,20 @@ test('turning fee notifications off stops them and their reminders, but not pric
   await raise({ id: 'rise', topic: 'prices' });
   expect(shownIds()).toEqual(['rise']);
   expect(notifications.scheduleOnly).toHaveBeenLastCalledWith([]);
+});
+
+test('a slow phone is left with the latest reminders, not a mix', async () => {
+  const { emit, notifications } = await renderWithInbox();
+  const scheduled = [];
+  notifications.scheduleOnly.mockImplementation(async reminders => {
+    scheduled.length = 0;
+    await new Promise(resolve => setTimeout(resolve, SECOND));
+    scheduled.push(...reminders);
+  });
+  await emit('preferences', { notifyFees: true, notifyPayments: false });
+  await emit('preferences', { notifyFees: false });
+  await pass(5 * SECOND);
+  expect(scheduled).toEqual([]);
 });
 
 test('while locked, any change raises one notification, with no details and no call', async () => {
