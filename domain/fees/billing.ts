@@ -1,7 +1,7 @@
 import type { Account } from '../accounts/model';
 import { statusAtStartOf, type StatusChange } from '../accounts/status';
-import { type IsoDate, plusMonths } from '../time/calendar';
-import { type FeePeriod, feePeriods } from './periods';
+import type { IsoDate } from '../time/calendar';
+import { type FeePeriod, feePeriods, feePeriodsFrom } from './periods';
 import { pricesOn, type PriceVersion } from './prices';
 import type { FeeTerms } from './schedule';
 
@@ -28,31 +28,42 @@ function excuseFor({ waivedThrough, statusChanges }: FeeAccount, dueOn: IsoDate)
   return statusAtStartOf(statusChanges, dueOn) === 'frozen' ? 'frozen' : null;
 }
 
-/** The periods due by `through`, less those already settled, each at its first day's price. */
-export function unsettledFees(
+/** A period costs the price in force on its first day. */
+const feeFor = (account: FeeAccount, prices: PriceVersion[], period: FeePeriod): Fee => ({
+  ...period,
+  amountPence: pricesOn(prices, period.from).monthlyFeePence,
+  excuse: excuseFor(account, period.to),
+});
+
+/** The periods due by `through`, less those already settled. */
+export const unsettledFees = (
   account: FeeAccount,
   prices: PriceVersion[],
   through: IsoDate,
-): Fee[] {
-  const { nextFeeOn } = account;
-  if (!nextFeeOn) return [];
-  return feePeriods(account, through)
-    .filter(period => period.to >= nextFeeOn)
-    .map(period => ({
-      ...period,
-      amountPence: pricesOn(prices, period.from).monthlyFeePence,
-      excuse: excuseFor(account, period.to),
-    }));
-}
-
-/** The next `count` unsettled periods. */
-export const comingFees = (account: FeeAccount, prices: PriceVersion[], count: number): Fee[] =>
+): Fee[] =>
   account.nextFeeOn
-    ? unsettledFees(account, prices, plusMonths(account.nextFeeOn, count)).slice(0, count)
+    ? feePeriods(account, through, account.nextFeeOn).map(period => feeFor(account, prices, period))
     : [];
 
 export const isPayable = (fee: Fee): boolean => fee.excuse === null && fee.amountPence > 0;
 
+/** The next `count` unsettled periods, or fewer if one of them `isLast`. */
+export function comingFees(
+  account: FeeAccount,
+  prices: PriceVersion[],
+  count: number,
+  isLast?: (fee: Fee) => boolean,
+): Fee[] {
+  if (!account.nextFeeOn) return [];
+  const fees: Fee[] = [];
+  for (const period of feePeriodsFrom(account, account.nextFeeOn)) {
+    const fee = feeFor(account, prices, period);
+    fees.push(fee);
+    if (fees.length >= count || isLast?.(fee)) break;
+  }
+  return fees;
+}
+
 /** The next fee that will really be taken, as things stand. */
 export const nextPayableFee = (account: FeeAccount, prices: PriceVersion[]): Fee | undefined =>
-  comingFees(account, prices, MOST_FEES_WAIVED + 1).find(isPayable);
+  comingFees(account, prices, MOST_FEES_WAIVED + 1, isPayable).find(isPayable);

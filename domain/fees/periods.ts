@@ -1,5 +1,7 @@
-import { type IsoDate, plusDays, plusMonths } from '../time/calendar';
-import { FEE_FREE_MONTHS, feeDueDates, type FeeTerms } from './schedule';
+import { daysBetween, type IsoDate, plusDays, plusMonths } from '../time/calendar';
+import type { FeeTerms } from './schedule';
+
+const LONGEST_MONTH_DAYS = 31;
 
 /** The days that one fee covers. It falls due on the last of them. */
 export interface FeePeriod {
@@ -7,18 +9,33 @@ export interface FeePeriod {
   to: IsoDate;
 }
 
-export function feePeriods(terms: FeeTerms, through: IsoDate): FeePeriod[] {
-  const dueDates = feeDueDates(terms, through);
-  return dueDates.map((to, n) => ({
-    from: plusDays(dueDates[n - 1] ?? terms.feeFreeUntil ?? terms.openedAt, 1),
-    to,
-  }));
+/**
+ * The periods that fall due on or after `since`, without end. Each is counted from the opening
+ * day, so a short month never drags later ones forward.
+ */
+export function* feePeriodsFrom(
+  { openedAt, feeFreeUntil }: FeeTerms,
+  since: IsoDate,
+): Generator<FeePeriod, never> {
+  // Starting near `since` keeps an old account as quick to bill as a new one.
+  const monthsGone = Math.floor(daysBetween(openedAt, since) / LONGEST_MONTH_DAYS);
+  for (let month = monthsGone; ; month += 1) {
+    const to = plusMonths(openedAt, month);
+    if (to >= since && to > (feeFreeUntil ?? openedAt)) {
+      yield { from: plusDays(plusMonths(openedAt, month - 1), 1), to };
+    }
+  }
+}
+
+export function feePeriods(terms: FeeTerms, through: IsoDate, since = terms.openedAt): FeePeriod[] {
+  const periods: FeePeriod[] = [];
+  for (const period of feePeriodsFrom(terms, since)) {
+    if (period.to > through) break;
+    periods.push(period);
+  }
+  return periods;
 }
 
 /** The first period that falls due after `date`. */
-export function feePeriodAfter(terms: FeeTerms, date: IsoDate): FeePeriod {
-  const farEnough = plusMonths(date > terms.openedAt ? date : terms.openedAt, FEE_FREE_MONTHS + 2);
-  const period = feePeriods(terms, farEnough).find(({ to }) => to > date);
-  if (!period) throw new Error(`No fee period follows ${date}`);
-  return period;
-}
+export const feePeriodAfter = (terms: FeeTerms, date: IsoDate): FeePeriod =>
+  feePeriodsFrom(terms, plusDays(date, 1)).next().value;

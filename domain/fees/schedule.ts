@@ -1,4 +1,5 @@
 import { type IsoDate, plusMonths } from '../time/calendar';
+import { feePeriods } from './periods';
 
 export const FEE_FREE_MONTHS = 12;
 
@@ -11,15 +12,8 @@ export interface FeeTerms {
 export const feeFreeUntil = (openedAt: IsoDate, internalSwitch: boolean): IsoDate | null =>
   internalSwitch ? null : plusMonths(openedAt, FEE_FREE_MONTHS);
 
-/** Each date is counted from the opening day, so a short month never drags later ones forward. */
-export function feeDueDates(terms: FeeTerms, through: IsoDate): IsoDate[] {
-  const dates: IsoDate[] = [];
-  for (let month = 1; ; month += 1) {
-    const due = plusMonths(terms.openedAt, month);
-    if (due > through) return dates;
-    if (terms.feeFreeUntil === null || due > terms.feeFreeUntil) dates.push(due);
-  }
-}
+export const feeDueDates = (terms: FeeTerms, through: IsoDate): IsoDate[] =>
+  feePeriods(terms, through).map(({ to }) => to);
 
 /** The last free day, while `date` is in the free period. */
 export const freeUntilOn = (terms: FeeTerms, date: IsoDate): IsoDate | null =>

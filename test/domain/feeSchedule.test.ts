@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
-import { feePeriods } from '../../domain/fees/periods';
+import { feePeriodAfter, feePeriods } from '../../domain/fees/periods';
 import { feeDueDates, feeFreeUntil } from '../../domain/fees/schedule';
+import { plusDays } from '../../domain/time/calendar';
 import { DAY } from '../../domain/time/clock';
 import { fc } from '../support/seeded';
 
@@ -87,5 +88,22 @@ test('periods cover each day after the free ones exactly once', () => {
       }
       expect(coveredTo > DAYS[opened + 500 - 31]).toBe(true);
     }),
+  );
+});
+
+test('picking up the schedule part-way, even decades on, skips and repeats no period', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(LEAP_CYCLE - 1),
+      fc.boolean(),
+      fc.nat(10_000),
+      (opened, switchedIn, days) => {
+        const openedAt = DAYS[opened];
+        const terms = { openedAt, feeFreeUntil: feeFreeUntil(openedAt, switchedIn) };
+        const date = plusDays(openedAt, days);
+        const whole = feePeriods(terms, plusDays(date, 400));
+        expect(feePeriodAfter(terms, date)).toEqual(whole.find(({ to }) => to > date));
+      },
+    ),
   );
 });
