@@ -1,7 +1,13 @@
-import { addApplicant, addNewcomer, submissionFor } from '../../dev/seed/applications';
+import {
+  addApplicant,
+  addNewcomer,
+  applicationSeed,
+  submissionFor,
+} from '../../dev/seed/applications';
 import { accounts } from '../../functions/src/accounts/records';
 import { applications } from '../../functions/src/applications/records';
-import { readMany } from '../../functions/src/core/documents';
+import { readMany, readOne } from '../../functions/src/core/documents';
+import { users } from '../../functions/src/people/records';
 import { approve } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
 import { everyDocument, openTestBank, outcomeOf } from '../support/testBank';
@@ -139,4 +145,16 @@ test('a decline is final and gives its reason, and the applicant may apply afres
   const declined = await statusOf(applicant);
   expect(declined).toMatchObject({ status: 'declined', declineReason: 'The ID has expired.' });
   expect(declined).not.toHaveProperty('checks');
+});
+
+test("applying doesn't rewrite the details of someone who has a sign-in", async () => {
+  await agent.call('submitApplication', submissionFor(newPerson()));
+  const { email, fullName, mobile } = agent;
+  expect(await readOne(users(bank).doc(agent.userId))).toMatchObject({ email, fullName, mobile });
+});
+
+test('the sample applications reach the queue', async () => {
+  await applicationSeed.samples(bank, { agent });
+  const { items } = await agent.call('listApplications', { status: 'info_needed' });
+  expect(items.map(({ businessName }) => businessName)).toContain('Fernhill Cycles Ltd');
 });

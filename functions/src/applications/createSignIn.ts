@@ -57,7 +57,10 @@ export async function createSignIn(
     // Any other session was had for a texted code, which is no longer enough.
     const { docs } = await tx.get(sessionsOf(bank, uid));
     for (const other of docs) if (other.id !== session.id) tx.delete(other.ref);
-    tx.update(users(bank).doc(uid), { hasPassword: true });
+    const biometricsOn = docs.some(
+      kept => kept.id === session.id && kept.data().publicKey !== null,
+    );
+    tx.update(users(bank).doc(uid), { hasPassword: true, biometricsOn });
     markChanged(tx, bank, uid, 'profile');
   });
   return { token: await bank.auth.createCustomToken(uid, { sessionId: session.id }) };

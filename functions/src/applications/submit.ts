@@ -26,22 +26,21 @@ function checkSubmission(bank: Bank, user: UserRecord, submission: Submission): 
   }
 }
 
-function saveDetails(tx: Tx, bank: Bank, userId: string, submission: Submission): BusinessRecord {
+function saveDetails(tx: Tx, bank: Bank, user: UserRecord, submission: Submission): BusinessRecord {
   const { residenceCountry, ...ownership } = submission.eligibility;
   const { name, industry, registryNumber } = submission.business;
   const business = {
     ...ownership,
     id: randomUUID(),
-    ownerUserId: userId,
+    ownerUserId: user.id,
     name,
     industry,
     registryNumber: ownership.type === 'limited' ? registryNumber : null,
     address: addressOf(submission.business),
   };
   tx.create(businesses(bank).doc(business.id), business);
-  tx.update(users(bank).doc(userId), {
-    ...submission.person,
-    residenceCountry,
+  tx.update(users(bank).doc(user.id), {
+    ...(!user.hasPassword && { ...submission.person, residenceCountry }),
     businessId: business.id,
   });
   return business;
@@ -65,7 +64,7 @@ export const submit = (bank: Bank, userId: string, submission: Submission) =>
 
     // Details that the bank has checked, or is checking, are not the applicant's to rewrite.
     const isKnown = user.hasPassword || latest.some(({ status }) => status !== 'declined');
-    const business = isKnown && onFile ? onFile : saveDetails(tx, bank, userId, submission);
+    const business = isKnown && onFile ? onFile : saveDetails(tx, bank, user, submission);
     const now = bank.clock.now();
     const application: ApplicationRecord = {
       id,
