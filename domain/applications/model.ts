@@ -40,12 +40,12 @@ export const STATUS_NEWS: Record<ApplicationStatus, { title: string; body: strin
   },
   info_needed: {
     title: 'We need a little more from you',
-    body: "Answer our question in the app, and we'll carry on with your application.",
+    body: "Answer our question, and we'll carry on with your application.",
   },
-  approved: { title: 'Your application is approved', body: 'Everything is ready in the app.' },
+  approved: { title: 'Your application is approved', body: 'Thank you for choosing Coppice.' },
   declined: {
     title: "We can't approve your application",
-    body: "The app says why. Message us if you think we've got something wrong.",
+    body: "We're sorry. Read our reason, and message us if you think we've got something wrong.",
   },
 };
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home } from '../../../domain/accounts/calls';
-import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
+import { PRODUCT_NAMES, STATUS_NEWS, supersedes } from '../../../domain/applications/model';
 import { useDraft } from '../../hooks/useApplications';
 import { Button, Card, Row, Text } from '../ui';
 import { pillOf, STATUS_EMBLEMS } from './applicationWords';
@@ -54,6 +54,7 @@ export function HomeApplications({ home }: { home: Home }) {
             key={id}
             emblem={STATUS_EMBLEMS[status]}
             title={`Your ${PRODUCT_NAMES[product]} application`}
+            subtitle={STATUS_NEWS[status].body}
             status={pillOf(status)}
             onPress={() => navigation.navigate('ApplicationStatus', { applicationId: id })}
           />

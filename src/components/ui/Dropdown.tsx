@@ -66,7 +66,7 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
         disableLocalSearch
         searchPlaceholder="Search"
         searchPlaceholderTextColor={colors.secondary}
-        searchContainerStyle={tw`py-3 pl-4 pr-1 border-line`}
+        searchContainerStyle={[tw`py-3 pl-4 pr-1`, { borderBottomColor: colors.line }]}
         searchTextInputStyle={tw`${inputBox(undefined, false)} ${type} flex-1 min-w-0 min-h-12 px-3 text-ink`}
         searchTextInputProps={{
           'aria-label': 'Search',
