@@ -71,6 +71,24 @@ test.each([
   expect(says('2026-01-12T12:30Z', { special })).toBe(words),
 );
 
+test.each([
+  ['This branch is temporarily closed', {}, 'Closed'],
+  ['CLOSED UNTIL FURTHER NOTICE. The ATM still works.', {}, 'Closed'],
+  ['This branch has now closed', {}, 'Closed'],
+  ['The counter is temporarily closed', {}, 'Open until 4:30pm'],
+  ['Our car park is currently closed', {}, 'Open until 4:30pm'],
+  ['Currently closed on Saturday', {}, 'Open until 4:30pm'],
+  ['This branch will be permanently closed in May', {}, 'Open until 4:30pm'],
+  ['Temporarily closed from 2 March', {}, 'Open until 4:30pm'],
+  ['Closed for a refit, but the cash machine is working', THAT_WEEK, 'Closed until 19 Jan'],
+  ['Closed for five days', THAT_WEEK, 'Closed until 19 Jan'],
+  ['Closed for repairs. We reopen at 9:30am on Monday', THAT_WEEK, 'Closed until 19 Jan'],
+  ['Temporary closure: the counter is closed', THAT_WEEK, 'Open until 4:30pm'],
+  ['Closed on Saturdays', THAT_WEEK, 'Open until 4:30pm'],
+])('with only the note "%s" and the dates %j, a branch says "%s"', (Notes, dates, words) =>
+  expect(says('2026-01-12T11:00Z', { special: { Notes, ...dates } })).toBe(words),
+);
+
 test('closures, closing for good and unknown hours', () => {
   const repairs = closure('2026-01-13', '2026-01-16');
   expect(says('2026-01-12T11:00Z', {}, repairs)).toBe('Open until 4:30pm');

@@ -6,13 +6,11 @@ import { daysBetween, isIsoDate } from '../../time/calendar';
 import type { Branch, Variation, Week } from '../model';
 import { readDayNotes, readDays } from './days';
 import { textAt, textsAt, valuesAt } from './loose';
+import { saysClosed } from './notes';
 
 const LONGEST_LUNCH = 120;
 
 const LUNCH = /lunch/i;
-const SAYS_CLOSED = /\bclos(ed|ure)\b/i;
-const ONLY_IN_PART =
-  /lunch|counter|machine|\batm|\blift|early|\d ?[ap]m|\d[:.]\d\d\b(?!\.)|days\b/i;
 const ONE_DAY = /christmas|boxing|new year|easter|good friday|bank holiday/i;
 
 function readWeek(standard: unknown): Week {
@@ -53,8 +51,11 @@ function readVariation(entry: unknown): Variation {
   const common = { from, to, note: note || null };
 
   if (!days.some(Boolean)) {
-    const isClosure = isDated && SAYS_CLOSED.test(note) && !ONLY_IN_PART.test(note);
-    return { ...common, hours: isClosure ? WEEKDAYS.map(() => []) : [], breaks: [] };
+    return {
+      ...common,
+      hours: saysClosed(note, isDated) ? WEEKDAYS.map(() => []) : [],
+      breaks: [],
+    };
   }
   return {
     ...common,
