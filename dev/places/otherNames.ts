@@ -11,6 +11,7 @@ export const OTHER_NAMES: Record<string, string[]> = {
   Caldicot: ['Cil-y-coed'],
   Cambridge: ['Caergrawnt'],
   Chester: ['Caer'],
+  'Connahs Quay': ['Cei Connah'],
   Edinburgh: ['Caeredin'],
   Gloucester: ['Caerloyw'],
   'Glyn-neath': ['Glyn-nedd'],

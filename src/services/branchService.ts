@@ -1,6 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import type { Branch, Directory } from '../../domain/branches/model';
-import { createSearch } from '../../domain/branches/search';
+import { prepareSearch, type Search } from '../../domain/branches/search';
+import { gradually } from '../../domain/branches/steps';
 import type { Instant } from '../../domain/time/clock';
 import type { Call } from './client';
 
@@ -23,11 +24,11 @@ export async function updateDirectory(
   };
 }
 
-const searches = new WeakMap<Branch[], ReturnType<typeof createSearch>>();
+const searches = new WeakMap<Branch[], Promise<Search>>();
 
-/** A directory is indexed once, when it is first searched. */
-export function searchOf(branches: Branch[]) {
-  const search = searches.get(branches) ?? createSearch(branches);
+/** A directory is indexed once, a little at a time, so that taps and keys are not held up. */
+export function searchOf(branches: Branch[]): Promise<Search> {
+  const search = searches.get(branches) ?? gradually(prepareSearch(branches));
   searches.set(branches, search);
   return search;
 }

@@ -2,11 +2,12 @@ import { sampleDirectory } from '../../dev/seed/branchNetwork';
 import { passing } from '../../domain/branches/filters';
 import { milesBetween } from '../../domain/branches/places/distance';
 import { gazetteer } from '../../domain/branches/places/gazetteer';
+import { AREA_TOWNS, townOfArea } from '../../domain/branches/places/postcodeAreas';
 import { isWithinOneSlip, keyOf } from '../../domain/branches/places/spelling';
 import { readDirectory } from '../../domain/branches/reader';
 import { createSearch } from '../../domain/branches/search';
 import { explain, withCounty } from '../../domain/branches/search/explain';
-import { allPlaces, largeFile } from '../support/branchFiles';
+import { allPlaces, entryWith, fileOf, largeFile } from '../support/branchFiles';
 import { fc } from '../support/seeded';
 
 const { branches } = readDirectory(sampleDirectory());
@@ -34,12 +35,15 @@ test.each([
   ['Caerdydd', 'Showing results for Cardiff.'],
   ['abergele', 'No branch in Abergele, Conwy. These are the nearest.'],
   ['Abergele LL22 7AA', 'No branch in Abergele, Conwy. These are the nearest.'],
+  ['polegate', 'No branch in Polegate, East Sussex. These are the nearest.'],
   ['Northam', 'No branch in Northam, Devon. These are the nearest.'],
   ['LL22 7AA', 'No branch in LL22. These are in the LL postcode area.'],
+  ['ZE1 0AA', 'No branch in the ZE postcode area. These are the nearest to Lerwick.'],
+  ['Bristol, Corn Street', 'Showing results for Bristol.'],
 ])('"%s" is explained as %j', (query, words) => expect(explain(search(query), false)).toBe(words));
 
 test.each(
-  ['(', "'", '’ - ’', '', 'zzzzqq', '.*', 'ZE1', 'constructor', 'x'.repeat(100_000)].map(query => ({
+  ['(', "'", '’ - ’', '', 'zzzzqq', '.*', 'ZZ1', 'constructor', 'x'.repeat(100_000)].map(query => ({
     query,
     shown: query.slice(0, 12),
   })),
@@ -54,9 +58,45 @@ test('towns that share a name are offered by county', () => {
   expect(first('Newport, Isle of Wight').postcode).toMatch(/^PO30/);
 });
 
+test.each([
+  ['gt yarmouth', 'Great Yarmouth, Norfolk'],
+  ['W. Bromwich', 'West Bromwich, Sandwell'],
+  ['newport iow', 'Newport, Isle of Wight'],
+  ['St Ives, Cambs', 'Saint Ives, Cambridgeshire'],
+  ['Newport, Shropshire', 'Newport, Telford and Wrekin'],
+  ['tooting broadway', 'Tooting, Greater London'],
+  ['Pride Hill, Shrewsbury', 'Shrewsbury, Shropshire'],
+  ['Shirley, Southampton', 'Southampton, England'],
+  ['Hessle, Hull', 'Hessle, East Riding of Yorkshire'],
+])('"%s" is taken to mean %s', (query, place) =>
+  expect(withCounty(search(query).place)).toBe(place),
+);
+
+test('Oxford Street goes before a street in Oxford', () => {
+  const file = fileOf([
+    entryWith({ Identification: 'town', postal: { TownName: 'Oxford' } }),
+    entryWith({ Identification: 'street', postal: { StreetName: 'Oxford Street' } }),
+  ]);
+  const { hits } = createSearch(readDirectory(file).branches)('oxford street');
+  expect(hits.map(({ branch }) => branch.id)).toEqual(['street', 'town']);
+});
+
+test('every postcode area leads to a branch, measured from a town in that area', () => {
+  const searchOne = createSearch(branches.slice(0, 1));
+  const lost = Object.keys(AREA_TOWNS).filter(area => searchOne(`${area}1`).hits.length === 0);
+  expect(lost).toEqual([]);
+  const misplaced = branches.filter(
+    ({ postcode, point }) => milesBetween(townOfArea(postcode.match(/^\D+/)[0]).point, point) > 70,
+  );
+  expect(misplaced).toEqual([]);
+  expect(townOfArea('JE').county).toBe('Jersey');
+});
+
 test('a postcode finds its district, then its area, and no other', () => {
   expect(districts('po1')).toEqual(['PO1', 'PO30', 'PO19']);
   expect(districts('PO19 1ZZ')).toEqual(['PO19', 'PO1', 'PO30']);
+  expect(districts('P019')[0]).toBe('PO19');
+  expect(districts('P01 1ZZ')[0]).toBe('PO1');
   expect(districts('b1')).toEqual(['B2', 'B18']);
   expect(search('EC2')).toMatchObject({ isInDistrict: true });
 });

@@ -1,5 +1,6 @@
 import { branchSeed } from '../../dev/seed/branches';
 import { sampleDirectory } from '../../dev/seed/branchNetwork';
+import { MINUTE } from '../../domain/time/clock';
 import { callUrl, expect, test } from './support/journey';
 
 const seedBranches = ({ bank, agent }) => branchSeed.samples(bank, { agent });
@@ -92,6 +93,30 @@ test('once Help has been opened, branches and my branch work offline @branches',
   await search(phone, 'zzzz');
   await phone.tap('Message support');
   await expect(phone.heading('Messages')).toBeVisible();
+});
+
+test('a branch can be found while the app is locked @branches', async ({ phone, page, world }) => {
+  await seedBranches(world);
+  await page.clock.install();
+  await phone.signIn(await world.addCustomer());
+  await page.clock.fastForward(5 * MINUTE);
+  await world.passSecurityTime(5 * MINUTE);
+  await phone.shows('Coppice is locked');
+
+  await phone.tap('Help and branches');
+  await phone.tap(/^Find a branch/);
+  await search(phone, 'DG1 2AA');
+  await phone.shows('No branch in the DG postcode area. These are the nearest to Dumfries.');
+  await phone.check('branch-finder-locked');
+  await phone.tap(/^Carlisle/);
+  await phone.tap('Make this my branch');
+  await phone.tap('Back');
+  await search(phone, 'zzzz');
+  await phone.tap('Message support');
+  await phone.shows('Your branch is Carlisle');
+  await phone.check('help-locked');
+  await phone.tap('Back');
+  await phone.shows('Coppice is locked');
 });
 
 test('an agent publishes a file, closes a branch and adds a holiday @branches', async ({

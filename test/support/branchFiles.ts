@@ -1,4 +1,4 @@
-import { gazetteer } from '../../domain/branches/places/gazetteer';
+import { everyPlace } from '../../domain/branches/places/gazetteer';
 
 export const WORKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
@@ -37,8 +37,7 @@ export const fileOf = (entries, BrandName = 'Alder Bank') =>
   JSON.stringify({ data: [{ Brand: [{ BrandName, Branch: entries }] }] });
 
 /** Largest first. */
-export const allPlaces = () =>
-  [...new Set(gazetteer().all.map(({ place }) => place))].sort((a, b) => b.weight - a.weight);
+export const allPlaces = () => [...everyPlace()].sort((a, b) => b.weight - a.weight);
 
 /** A file of `count` branches in the largest towns, some of which have several. */
 export function largeFile(count) {

@@ -17,6 +17,9 @@ export function explain(found: Found, isFiltered: boolean): string | null {
   if (found.by === 'postcode' && !found.isInDistrict) {
     return `${noneIn(found.district)} These are in the ${found.area} postcode area.`;
   }
+  if (found.by === 'area') {
+    return `${noneIn(`the ${found.area} postcode area`)} These are the nearest to ${found.town.name}.`;
+  }
   if (found.by !== 'place') return null;
 
   const { place, isAsTyped } = found;

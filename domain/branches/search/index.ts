@@ -1,13 +1,18 @@
+import dropWhile from 'lodash-es/dropWhile';
+import partition from 'lodash-es/partition';
 import takeWhile from 'lodash-es/takeWhile';
 import { plainWords } from '../../text/words';
 import type { Branch } from '../model';
 import { isCounty } from '../places/gazetteer';
 import type { Place } from '../places/names';
+import { townOfArea } from '../places/postcodeAreas';
 import { keysOf } from '../places/spelling';
+import { atOnce, type Steps } from '../steps';
+import { inFull } from './abbreviations';
 import { meaningsOf } from './meanings';
 import { type Hit, type Keep, nearestTo } from './nearest';
 import { indexNetwork } from './network';
-import { indexPostcodes, postcodeIn } from './postcodes';
+import { indexPostcodes, type Postcode, postcodeIn } from './postcodes';
 
 export const LONGEST_SEARCH = 100;
 
@@ -18,6 +23,8 @@ const MOST_CHOICES = 12;
 export type Found = { hits: Hit[] } & (
   | { by: 'words' }
   | { by: 'postcode'; district: string; area: string; isInDistrict: boolean }
+  /** A postcode whose whole area has no branch, so miles are from the area's `town`. */
+  | { by: 'area'; area: string; town: Place }
   /** The start of several towns' names. `choices` are places of just that name. */
   | { by: 'start'; choices: Place[] }
   /** `isAsTyped` is false when the search was taken for a slip or another name. */
@@ -30,12 +37,15 @@ interface SearchOptions {
   chosen?: Place | null;
 }
 
+const hasDigit = (word: string) => /\d/.test(word);
 const hitsOf = (branches: Branch[]) => branches.map(branch => ({ branch }));
 
+export type Search = (query: string, options?: SearchOptions) => Found;
+
 /** Indexes a directory, and gives the function that searches it. */
-export function createSearch(branches: Branch[]) {
-  const network = indexNetwork(branches);
-  const byPostcode = indexPostcodes(branches);
+export function* prepareSearch(branches: Branch[]): Steps<Search> {
+  const network = yield* indexNetwork(branches);
+  const byPostcode = yield* indexPostcodes(branches);
 
   function around(place: Place, keep: Keep): Hit[] {
     const own = network.branchesIn.get(place)?.filter(keep) ?? [];
@@ -45,27 +55,32 @@ export function createSearch(branches: Branch[]) {
     return [...hitsOf(own), ...nearestTo(place.point, branches, isOther, wanted)];
   }
 
-  return function search(query: string, { keep = () => true, chosen }: SearchOptions = {}): Found {
-    const words = plainWords(query.trim().slice(0, LONGEST_SEARCH));
-    const nothing: Found = { by: 'words', hits: [] };
-    if (words.length === 0) return nothing;
+  function asPostcode(postcode: Postcode, keep: Keep): Found {
+    const { area, outward } = postcode;
+    const { inDistrict, beyond } = byPostcode(postcode);
+    const hits = hitsOf([...inDistrict, ...beyond].filter(keep));
+    const town = hits.length === 0 ? townOfArea(area) : undefined;
+    return town?.point
+      ? { by: 'area', area, town, hits: nearestTo(town.point, branches, keep, FEWEST_SHOWN) }
+      : { by: 'postcode', district: outward, area, isInDistrict: inDistrict.some(keep), hits };
+  }
 
-    const postcode = postcodeIn(words);
+  return function search(query, { keep = () => true, chosen } = {}): Found {
+    const typed = plainWords(query.trim().slice(0, LONGEST_SEARCH));
+    const nothing: Found = { by: 'words', hits: [] };
+    if (typed.length === 0) return nothing;
+
+    const postcode = postcodeIn(typed);
     if (postcode) {
-      const { inDistrict, beyond } = byPostcode(postcode);
+      const byCode = asPostcode(postcode, keep);
+      if (byCode.by === 'postcode' && byCode.isInDistrict) return byCode;
       // In "Abergele LL22", the town is a better guide than a district with no branch.
-      const town = takeWhile(words, word => !/\d/.test(word)).join(' ');
-      const byTown = inDistrict.length === 0 && town.length > 2 && search(town, { keep, chosen });
-      if (byTown && byTown.by === 'place') return byTown;
-      return {
-        by: 'postcode',
-        district: postcode.outward,
-        area: postcode.area,
-        isInDistrict: inDistrict.some(keep),
-        hits: hitsOf([...inDistrict, ...beyond].filter(keep)),
-      };
+      const town = takeWhile(dropWhile(typed, hasDigit), word => !hasDigit(word)).join(' ');
+      const byTown = town.length > 2 ? search(town, { keep, chosen }) : nothing;
+      return byTown.by === 'place' ? byTown : byCode;
     }
 
+    const words = inFull(typed);
     const meanings = meaningsOf(words, network);
 
     function asPlace(places: Place[]): Found | undefined {
@@ -89,11 +104,14 @@ export function createSearch(branches: Branch[]) {
     }
 
     function asAddress(): Found | undefined {
-      const starts = words.map(word => ` ${word}`);
+      const starts = typed.map(word => ` ${word}`);
       const hits = network.addresses.filter(
         each => starts.every(start => each.words.includes(start)) && keep(each.branch),
       );
-      return hits.length > 0 ? { by: 'words', hits } : undefined;
+      if (hits.length === 0) return undefined;
+      // Oxford Street goes before a street in Oxford.
+      const phrase = starts.join('');
+      return { by: 'words', hits: partition(hits, each => each.words.includes(phrase)).flat() };
     }
 
     // A real place is looked up before any slip: Abergele is not a misspelt Abergavenny.
@@ -109,7 +127,10 @@ export function createSearch(branches: Branch[]) {
       asAddress() ??
       asPlace(meanings.slip()) ??
       asPlace(meanings.unfinishedSlip()) ??
+      asPlace(meanings.inAddress()) ??
       nothing
     );
   };
 }
+
+export const createSearch = (branches: Branch[]): Search => atOnce(prepareSearch(branches));

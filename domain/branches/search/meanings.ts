@@ -1,8 +1,15 @@
 import uniq from 'lodash-es/uniq';
 import { plainWords } from '../../text/words';
-import { gazetteer, isCounty } from '../places/gazetteer';
+import {
+  closestOf,
+  gazetteer,
+  isCounty,
+  placesInCounty,
+  POST_TOWN_MILES,
+} from '../places/gazetteer';
 import type { Name, Place } from '../places/names';
 import { isWithinOneSlip, JOINING_WORDS } from '../places/spelling';
+import { isStreetOrBuilding } from '../places/streets';
 import type { DirectoryName, Network } from './network';
 
 /** How much of a place's weight it keeps, by how much of its name was typed. */
@@ -41,6 +48,13 @@ const ranked = (names: Name[], typed?: string): Place[] =>
       .map(({ place }) => place),
   );
 
+/** A town that has a council of its own is still said to be in the county beside it. */
+function besideCounty(places: Place[], county: string): Place[] {
+  const inCounty = placesInCounty(county);
+  if (inCounty.length === 0) return places;
+  return places.filter(({ point }) => closestOf(inCounty, point, POST_TOWN_MILES));
+}
+
 /** Each way to take a search as a place. All give places, likeliest first. */
 export function meaningsOf(words: string[], { names, branchesIn }: Network) {
   const key = words.join('');
@@ -63,12 +77,36 @@ export function meaningsOf(words: string[], { names, branchesIn }: Network) {
           ),
         );
         if (inCounty.length > 0) return uniq([...ranked(inCounty), ...ranked(found)]);
-        const own = found.filter(({ isOwn }) => isOwn);
-        const isAside = JOINING_WORDS.has(rest[0] ?? '') || isCounty(rest.join(''));
-        if (own.length > 0 && isAside) return ranked(own);
+        const own = ranked(found.filter(({ isOwn }) => isOwn));
+        if (own.length === 0) continue;
+        if (JOINING_WORDS.has(rest[0] ?? '')) return own;
+        const beside = isCounty(rest.join('')) ? besideCounty(own, county) : [];
+        if (beside.length > 0) return uniq([...beside, ...own]);
       }
     }
     return [];
+  }
+
+  /** "Pride Hill, Shrewsbury", "Hessle, Hull", "Tooting Broadway" */
+  function inAddress(): Place[] {
+    const cuts = words
+      .slice(1)
+      .map((_, n) => ({ start: words.slice(0, n + 1), end: words.slice(n + 1) }));
+    for (const { start, end } of cuts) {
+      const isAfterStreet = isStreetOrBuilding(start.join(' '));
+      const towns = ranked(
+        named(end.join('')).filter(
+          ({ place, isOwn }) => isAfterStreet || (isOwn && branchesIn.has(place)),
+        ),
+      );
+      if (!towns[0] || isStreetOrBuilding(end.at(-1) ?? '')) continue;
+      const suburb = closestOf(ranked(named(start.join(''))), towns[0].point, POST_TOWN_MILES);
+      return suburb ? [suburb] : towns;
+    }
+    const beforeStreet = cuts
+      .filter(({ end }) => isStreetOrBuilding(end.join(' ')))
+      .map(({ start }) => ranked(named(start.join('')).filter(({ isOwn }) => isOwn)));
+    return beforeStreet.filter(towns => towns.length > 0).at(-1) ?? [];
   }
 
   return {
@@ -82,6 +120,7 @@ export function meaningsOf(words: string[], { names, branchesIn }: Network) {
     slipForBranch: () => slipsAmong(names.all),
     unfinished: () => ranked(started, key),
     qualified,
+    inAddress,
     slip: () => slipsAmong(gazetteer().all),
     unfinishedSlip: () =>
       key.length < SHORTEST_UNFINISHED_SLIP

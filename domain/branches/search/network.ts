@@ -5,6 +5,7 @@ import { milesBetween, type Point } from '../places/distance';
 import {
   closestOf,
   gazetteer,
+  loadGazetteer,
   LOCALITY_MILES,
   placeNamed,
   POST_TOWN_MILES,
@@ -12,10 +13,19 @@ import {
 import { indexNames, type Name, namesFor, type Place } from '../places/names';
 import { keyOf } from '../places/spelling';
 import { isStreetOrBuilding } from '../places/streets';
+import type { Steps } from '../steps';
 
 /** A place as the directory writes it. */
 export interface DirectoryName extends Name {
   isPostTown: boolean;
+}
+
+export interface Network {
+  names: ReturnType<typeof indexNames<DirectoryName>>;
+  /** Each place's own branches, the most central first. */
+  branchesIn: Map<Place, Branch[]>;
+  /** Every word of a branch's name and address, each after a space. */
+  addresses: { branch: Branch; words: string }[];
 }
 
 /** For a place that only the directory knows: about a small town's. */
@@ -42,10 +52,12 @@ function localitiesOf({ name, address, town, point }: Branch): string[] {
 }
 
 /** Ties each branch to the places that it is in. */
-export function indexNetwork(branches: Branch[]) {
+export function* indexNetwork(branches: Branch[]): Steps<Network> {
+  yield* loadGazetteer();
   const unlisted = new Map<string, Place[]>();
   const sites = new Map<Place, { written: Set<string>; branches: Set<Branch> }>();
   const names: DirectoryName[] = [];
+  const addresses: Network['addresses'] = [];
 
   function placeFor(name: string, { point, county }: Branch, miles: number): Place {
     const namesakes = unlisted.get(keyOf(name)) ?? [];
@@ -67,22 +79,24 @@ export function indexNetwork(branches: Branch[]) {
     sites.set(place, site);
   }
 
-  for (const branch of branches) if (branch.town) add(branch, branch.town, true);
-  for (const branch of branches) for (const name of localitiesOf(branch)) add(branch, name, false);
+  for (const branch of branches) {
+    if (branch.town) add(branch, branch.town, true);
+    yield;
+  }
+  for (const branch of branches) {
+    for (const name of localitiesOf(branch)) add(branch, name, false);
+    const words = plainWords([branch.name, branch.address, branch.town, branch.county].join(' '));
+    addresses.push({ branch, words: ` ${words.join(' ')}` });
+    yield;
+  }
 
   const fromCentre = (place: Place) => (branch: Branch) =>
     place.point && branch.point ? milesBetween(place.point, branch.point) : LOCALITY_MILES;
   return {
     names: indexNames(names),
-    /** Each place's own branches, the most central first. */
     branchesIn: new Map(
       [...sites].map(([place, site]) => [place, sortBy([...site.branches], fromCentre(place))]),
     ),
-    addresses: branches.map(branch => {
-      const { name, address, town, county } = branch;
-      return { branch, words: ` ${plainWords([name, address, town, county].join(' ')).join(' ')}` };
-    }),
+    addresses,
   };
 }
-
-export type Network = ReturnType<typeof indexNetwork>;

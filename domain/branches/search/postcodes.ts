@@ -4,17 +4,20 @@ import { fix, toNormalised } from 'postcode';
 import { plainWords } from '../../text/words';
 import type { Branch } from '../model';
 import { milesBetween } from '../places/distance';
+import type { Steps } from '../steps';
 
 const OUTWARD = /^([A-Z]{1,2})(\d\d?)([A-Z]?)(?: ?(\d[A-Z]{0,2}))?$/;
 
 /** A postcode, whole or as far as it has been typed. */
 function readPostcode(words: string[]) {
-  const text = toNormalised(fix(words.join(''))) ?? words.join(' ').toUpperCase();
+  // No district's number starts with a zero, so that is a letter O, as in "P019" and "0X1".
+  const typed = words.join(' ').replace(/^([a-z]?)0(?=\w)/, '$1o');
+  const text = toNormalised(fix(typed.replaceAll(' ', ''))) ?? typed.toUpperCase();
   const [, area, number, letter, inward = ''] = OUTWARD.exec(text.replace(/^(\D+) /, '$1')) ?? [];
   return area ? { area, number: Number(number), outward: area + number + letter, inward } : null;
 }
 
-type Postcode = NonNullable<ReturnType<typeof readPostcode>>;
+export type Postcode = NonNullable<ReturnType<typeof readPostcode>>;
 
 /** The postcode that a search is, or that it ends with, as a pasted address does. */
 export function postcodeIn(words: string[]): Postcode | null {
@@ -30,15 +33,19 @@ function remoteness(typed: Postcode, { number, outward, inward }: Postcode): num
   return inward === typed.inward ? 0 : inward[0] === typed.inward[0] ? 1 : 2;
 }
 
-export function indexPostcodes(branches: Branch[]) {
-  const coded = branches.flatMap(branch => {
+/** The branches in a postcode's area: those in its district, and the rest. */
+type ByPostcode = (typed: Postcode) => { inDistrict: Branch[]; beyond: Branch[] };
+
+export function* indexPostcodes(branches: Branch[]): Steps<ByPostcode> {
+  const coded: { branch: Branch; code: Postcode }[] = [];
+  for (const branch of branches) {
     const code = readPostcode(plainWords(branch.postcode ?? ''));
-    return code ? [{ branch, code }] : [];
-  });
+    if (code) coded.push({ branch, code });
+    yield;
+  }
   const areas = groupBy(coded, ({ code }) => code.area);
 
-  /** The branches in a postcode's area, with those in its district first. */
-  return (typed: Postcode) => {
+  return typed => {
     const inArea = sortBy(areas[typed.area], ({ code }) => remoteness(typed, code));
     const inDistrict = inArea.filter(({ code }) => code.number === typed.number);
     const centre = inDistrict[0]?.branch.point;

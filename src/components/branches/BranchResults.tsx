@@ -9,7 +9,7 @@ import type { Reading } from '../../hooks/useRead';
 import { useTheme } from '../../theme';
 import { Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
-import { Pill, Text } from '../ui';
+import { Pill, Spinner, Text } from '../ui';
 import { FILTER_LABELS } from './branchLook';
 import { BranchRow } from './BranchRow';
 import { DirectoryAge } from './DirectoryAge';
@@ -40,7 +40,7 @@ export function BranchResults({ reading, directory, query }: BranchResultsProps)
     <FlatList
       ref={list}
       tabIndex={0}
-      data={found.hits}
+      data={found?.hits}
       keyExtractor={({ branch }) => branch.id}
       renderItem={({ item: { branch, miles } }) => (
         <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
@@ -65,17 +65,21 @@ export function BranchResults({ reading, directory, query }: BranchResultsProps)
             ))}
           </PillRow>
           <Freshness reading={reading} />
-          <SearchMeaning found={found} isFiltered={isFiltered} onChoose={choose} />
+          {found && <SearchMeaning found={found} isFiltered={isFiltered} onChoose={choose} />}
         </View>
       }
       ListEmptyComponent={
-        <NoBranches cause={isPublished ? (isFiltered ? 'filters' : 'search') : 'unpublished'} />
+        found ? (
+          <NoBranches cause={isPublished ? (isFiltered ? 'filters' : 'search') : 'unpublished'} />
+        ) : (
+          <Spinner large />
+        )
       }
       ListFooterComponent={
         <View style={tw`pt-2`}>
           <DirectoryAge reading={reading} />
           <Text variant="caption" color="secondary" centred>
-            Miles are in a straight line. Places: GeoNames, CC BY 4.0.
+            Miles are in a straight line. Places: GeoNames and SimpleMaps, CC BY 4.0.
           </Text>
         </View>
       }
