@@ -1,14 +1,24 @@
 import './stayLocal';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  closeSync,
+  mkdirSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { LOOPBACK, type Ports, PROJECT_ID } from './address';
 import { findFirebase, SetUpProblem } from './prerequisites';
 
 const READY = 'All emulators ready';
 const LOG_TAIL = 3000;
+const LOOK_EVERY = 100;
 
 /** A home for the CLI in which it checks for no updates or news, and meets no other run. */
 function privateHome() {
@@ -31,38 +41,43 @@ function privateHome() {
 export function launchEmulators(folder: string, ports: Ports, args: string[]) {
   const firebase = findFirebase();
   const { home, env } = privateHome();
-  const log = createWriteStream(join(folder, 'emulators.log'));
+  // A file, because a pipe that we had left would crash the CLI before it had stopped Firestore.
+  const logPath = join(folder, 'emulators.log');
+  const log = openSync(logPath, 'w');
   // In a group of its own, so that Ctrl-C reaches it once, from `stop`, and it saves its data.
   const cli = spawn(firebase, ['emulators:start', '--project', PROJECT_ID, ...args], {
     cwd: folder,
     env,
     detached: true,
-    stdio: ['ignore', 'pipe', 'pipe'],
+    stdio: ['ignore', log, log],
   });
+  closeSync(log);
+  const interrupt = () => cli.killed || cli.kill('SIGINT');
+  // A crash ends this process without its cleanups, and so does Vite on SIGTERM.
+  process.once('exit', interrupt);
   const exited = once(cli, 'exit').then(() => rmSync(home, { recursive: true, force: true }));
 
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
 
-  let output = '';
-  const stopped = exited.then(() => new SetUpProblem(`The emulators stopped:\n${output}`));
-  const ready = new Promise<void>((resolve, reject) => {
-    for (const stream of [cli.stdout, cli.stderr]) {
-      stream.on('data', (chunk: Buffer) => {
-        log.write(chunk);
-        if ((output + String(chunk)).includes(READY)) resolve();
-        output = (output + String(chunk)).slice(-LOG_TAIL);
-      });
+  const output = () => readFileSync(logPath, 'utf8');
+  const stopped = exited.then(
+    () => new SetUpProblem(`The emulators stopped:\n${output().slice(-LOG_TAIL)}`),
+  );
+
+  async function untilReady() {
+    while (!output().includes(READY)) {
+      const problem = await Promise.race([stopped, sleep(LOOK_EVERY)]);
+      if (problem) throw problem;
     }
-    stopped.then(reject);
-  });
+  }
 
   return {
-    ready,
+    ready: untilReady(),
     stopped,
     async stop() {
-      cli.kill('SIGINT');
-      await exited;
+      interrupt();
+      await stopped;
     },
   };
 }
