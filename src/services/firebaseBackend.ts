@@ -35,18 +35,19 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
     return becomingVisitor;
   }
 
-  /** An anonymous sign-in that finished later would replace this one, so it waits its turn. */
+  /** A sign-out or an anonymous sign-in that finished later would undo this, so it waits its turn. */
   const signingIn = (signIn: () => Promise<UserCredential>) =>
     inOurTerms(async () => {
-      await becomingVisitor?.catch(noop);
-      await signIn();
+      await withinTime(CALL_TIMEOUT, Promise.allSettled([auth.authStateReady(), becomingVisitor]));
+      // On a phone, Auth by itself waits a full minute.
+      await withinTime(CALL_TIMEOUT, signIn());
     });
 
   return {
     media,
     call: (name, input) =>
       inOurTerms(async () => {
-        await ensureToken();
+        await withinTime(CALL_TIMEOUT, ensureToken());
         // The SDK would send an undefined field as null, where JSON leaves it out.
         const data: unknown = JSON.parse(JSON.stringify(input));
         return (await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(data)).data;
@@ -58,7 +59,8 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
       await auth.authStateReady();
       if (!auth.currentUser?.isAnonymous) await signOut(auth);
     },
-    sendPasswordReset: email => inOurTerms(() => sendPasswordResetEmail(auth, email)),
+    sendPasswordReset: email =>
+      inOurTerms(() => withinTime(CALL_TIMEOUT, sendPasswordResetEmail(auth, email))),
     watchChanges: (userId, onChange, onDenied) =>
       onSnapshot(
         doc(firestore, `users/${userId}/live/changes`),
