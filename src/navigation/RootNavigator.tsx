@@ -1,12 +1,18 @@
 import { CommonActions, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { CoveredContext } from '../hooks/useIsCovered';
 import { useAppSelector } from '../store';
 import { selectIsLocked, selectUserId } from '../store/sessionSlice';
 import { colors, useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
 import { RouteStack } from './RouteStack';
+
+/** iOS destroys the native views under `display: none`, and their scroll positions with them. */
+const COVERED: ViewStyle =
+  Platform.OS === 'web'
+    ? { display: 'none' }
+    : { position: 'absolute', inset: 0, opacity: 0, pointerEvents: 'none' };
 
 const container = {
   theme: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } },
@@ -45,7 +51,7 @@ export function RootNavigator() {
 
   return (
     <>
-      <View style={tw`flex-1 ${isLocked ? 'hidden' : ''}`}>
+      <View collapsable={false} aria-hidden={isLocked} style={[tw`flex-1`, isLocked && COVERED]}>
         <CoveredContext value={isLocked}>
           <NavigationContainer
             key={signOutCount}

@@ -8,6 +8,9 @@ import { Field, inputBox, NO_RING, Text } from '../ui';
 
 const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);
 
+/** Android reads plain "transparent" as no colour set, and would draw the digits black. */
+const INVISIBLE = { color: '#ffffff00' };
+
 /** One real input drawn as six boxes, so that paste and autofill work. */
 export function CodeBoxes({ value, onChange, error }: FieldProps<string>) {
   const { tw } = useTheme();
@@ -34,7 +37,7 @@ export function CodeBoxes({ value, onChange, error }: FieldProps<string>) {
           inputMode="numeric"
           autoComplete="one-time-code"
           selectionColor="transparent"
-          style={[tw`absolute inset-0 text-transparent`, NO_RING]}
+          style={[tw`absolute inset-0`, INVISIBLE, NO_RING]}
           value={value}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
