@@ -8,6 +8,7 @@ import { feeSeed } from './fees';
 import { paymentSeed } from './payments';
 import { addAgent } from './people';
 import { perkSeed } from './perks';
+import { productSeed } from './products';
 import { supportSeed } from './support';
 
 export const AREA_SEEDS: AreaSeed[] = [
@@ -18,6 +19,7 @@ export const AREA_SEEDS: AreaSeed[] = [
   paymentSeed,
   chequeSeed,
   perkSeed,
+  productSeed,
 ];
 
 /** Makes the first agent, and has them publish the reference data. */

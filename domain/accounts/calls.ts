@@ -4,6 +4,7 @@ import { defineCalls } from '../contract/define';
 import { count, id, nothing, pence, reason } from '../contract/fields';
 import { feeOutlookSchema } from '../fees/outlook';
 import { comingNoticeSchema } from '../notices/model';
+import { payeeSchema } from '../payments/model';
 import { transactionSchema } from '../transactions/model';
 import { accountSchema } from './model';
 
@@ -15,6 +16,11 @@ const homeSchema = v.object({
   applications: v.array(summarySchema),
   /** Set from approval until the sign-in is created. */
   signInToCreate: v.nullable(v.object({ email: v.string() })),
+  /** Whether another product can be had without giving their details and ID again. */
+  isEstablished: v.boolean(),
+  savings: v.nullable(
+    v.object({ account: accountSchema, bankRateBps: count, nominated: v.nullable(payeeSchema) }),
+  ),
   current: v.nullable(
     v.object({
       account: accountSchema,
@@ -27,6 +33,7 @@ const homeSchema = v.object({
 });
 
 export type Home = v.InferOutput<typeof homeSchema>;
+export type Savings = NonNullable<Home['savings']>;
 export type CurrentAccount = NonNullable<Home['current']>;
 
 const statusChange = {

@@ -14,8 +14,8 @@ import {
 
 const caseSchema = v.object({
   ...applicationSchema.entries,
-  idDocKey: photoKey,
-  selfieKey: photoKey,
+  idDocKey: v.nullable(photoKey),
+  selfieKey: v.nullable(photoKey),
   checks: checksSchema,
   applicant: v.object({
     ...personSchema.entries,

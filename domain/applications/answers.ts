@@ -2,6 +2,7 @@
 import * as v from 'valibot';
 import { typedPounds } from '../contract/fields';
 import { type BusinessType, mobileNumber, type Residence } from '../people/fields';
+import { loanTermsSchema } from '../products/loan';
 import type { IsoDate } from '../time/calendar';
 import type { Submission } from './calls';
 import { type Eligibility, eligibilitySchema } from './eligibility';
@@ -39,6 +40,9 @@ export interface Answers {
   selfie: Upload | null;
   internalSwitch: boolean | null;
   creditConsent: boolean;
+  principalPence: string;
+  termMonths: number | null;
+  aprBps: number | null;
 }
 
 export const NO_ANSWERS: Answers = {
@@ -60,6 +64,9 @@ export const NO_ANSWERS: Answers = {
   selfie: null,
   internalSwitch: null,
   creditConsent: false,
+  principalPence: '',
+  termMonths: null,
+  aprBps: null,
 };
 
 const ownershipOf = (type: BusinessType, isSole: boolean) => ({
@@ -136,14 +143,31 @@ export const consentForm = v.object({
   ),
 });
 
+export const loanForm = v.object({
+  principalPence: v.pipe(typedPounds, loanTermsSchema.entries.principalPence),
+  termMonths: loanTermsSchema.entries.termMonths,
+  aprBps: v.number(),
+});
+
+interface Draft {
+  id: string;
+  product: Submission['product'];
+  answers: Answers;
+}
+
+/** What is being asked for, apart from the product and who is asking. */
+export const requestOf = ({ id, product, answers }: Draft) => ({
+  applicationId: id,
+  creditConsent: answers.creditConsent,
+  loan: product === 'loan' ? v.parse(loanForm, answers) : undefined,
+});
+
 /** Throws unless every step has been passed. */
-export function submissionOf(
-  { id, product, answers }: { id: string; product: Submission['product']; answers: Answers },
-  today: IsoDate,
-): Submission {
+export function submissionOf(draft: Draft, today: IsoDate): Submission {
+  const { product, answers } = draft;
   const { idDoc, selfie } = v.parse(identityForm, answers);
   return {
-    applicationId: id,
+    ...requestOf(draft),
     product,
     eligibility: v.parse(eligibilityForm, answers),
     person: v.parse(personForm(today), answers),
@@ -151,6 +175,5 @@ export function submissionOf(
     idDocKey: idDoc,
     selfieKey: selfie,
     internalSwitch: answers.internalSwitch === true,
-    creditConsent: answers.creditConsent,
   };
 }

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
 import { count, id, nothing, uuid } from '../contract/fields';
+import { loanTermsSchema } from '../products/loan';
 import { photoKey } from '../support/messages';
 import { reviewCalls } from './agentCalls';
 import { eligibilitySchema } from './eligibility';
@@ -8,20 +9,29 @@ import { answerText, businessSchema, personSchema } from './fields';
 import { applicationSchema, productSchema, summarySchema } from './model';
 import { newcomerCalls } from './newcomerCalls';
 
-const submissionSchema = v.strictObject({
+const requestSchema = v.strictObject({
   /** Made with the draft, so that a repeat is known for one. */
   applicationId: uuid,
+  product: v.picklist(['savings', 'loan']),
+  creditConsent: v.boolean(),
+  loan: v.optional(loanTermsSchema),
+});
+
+const submissionSchema = v.strictObject({
+  ...requestSchema.entries,
   product: productSchema,
+  /** Asked of everyone, but only a current account depends on the answers. */
   eligibility: eligibilitySchema,
   person: personSchema,
   business: businessSchema,
   idDocKey: photoKey,
   selfieKey: photoKey,
   internalSwitch: v.boolean(),
-  creditConsent: v.boolean(),
 });
 
 export type Submission = v.InferOutput<typeof submissionSchema>;
+
+export type ProductRequest = Pick<Submission, keyof typeof requestSchema.entries>;
 
 export const applicationCalls = defineCalls({
   ...newcomerCalls,
@@ -32,6 +42,8 @@ export const applicationCalls = defineCalls({
     output: v.object({ eligible: v.boolean(), reasons: v.array(v.string()) }),
   },
   submitApplication: { access: 'customer', input: submissionSchema, output: summarySchema },
+  /** For someone whose details the bank has already checked. */
+  applyAsCustomer: { access: 'customer', input: requestSchema, output: summarySchema },
   getApplicationStatus: {
     access: 'customer',
     watches: ['applications'],

@@ -1,11 +1,16 @@
 import * as v from 'valibot';
 import { id, instant } from '../contract/fields';
+import { loanSchema } from '../products/loan';
 import { photoKey } from '../support/messages';
 
-export const productSchema = v.picklist(['current']);
+export const productSchema = v.picklist(['current', 'savings', 'loan']);
 export type Product = v.InferOutput<typeof productSchema>;
 
-export const PRODUCT_NAMES: Record<Product, string> = { current: 'current account' };
+export const PRODUCT_NAMES: Record<Product, string> = {
+  current: 'current account',
+  savings: 'savings account',
+  loan: 'loan',
+};
 
 /** A draft has no status here: it stays on the phone until it is submitted. */
 export const statusSchema = v.picklist([
@@ -49,7 +54,12 @@ export const STATUS_NEWS: Record<ApplicationStatus, { title: string; body: strin
   },
 };
 
-export const summarySchema = v.object({ id, product: productSchema, status: statusSchema });
+export const summarySchema = v.object({
+  id,
+  product: productSchema,
+  status: statusSchema,
+  loan: v.nullable(loanSchema),
+});
 export type ApplicationSummary = v.InferOutput<typeof summarySchema>;
 
 /** Whether `application` leaves no room for this one: it is the same, or another that still stands. */
@@ -58,7 +68,9 @@ export const supersedes = (
   draft: Pick<ApplicationSummary, 'id' | 'product'>,
 ): boolean =>
   application.id === draft.id ||
-  (application.product === draft.product && application.status !== 'declined');
+  (application.product === draft.product &&
+    application.status !== 'declined' &&
+    application.loan?.status !== 'repaid');
 
 const requestSchema = v.object({
   question: v.string(),

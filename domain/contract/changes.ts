@@ -8,7 +8,6 @@ export const AREAS = [
   'cheques',
   'notices',
   'payments',
-  'products',
   'profile',
   /** An agent has read or resolved the thread, which is not news worth a notification. */
   'receipts',

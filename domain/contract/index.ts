@@ -8,6 +8,7 @@ import { insightCalls } from '../insights/calls';
 import { noticeCalls } from '../notices/calls';
 import { paymentCalls } from '../payments/calls';
 import { perkCalls } from '../perks/calls';
+import { productCalls } from '../products/calls';
 import { settingsCalls } from '../settings/calls';
 import { signInCalls } from '../signIn/calls';
 import { statementCalls } from '../statements/calls';
@@ -27,6 +28,7 @@ export const contract = {
   ...noticeCalls,
   ...paymentCalls,
   ...perkCalls,
+  ...productCalls,
   ...settingsCalls,
   ...signInCalls,
   ...statementCalls,

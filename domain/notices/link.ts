@@ -4,7 +4,7 @@ import { id } from '../contract/fields';
 /** What a notice or a notification opens. */
 export const linkSchema = v.variant('to', [
   v.object({ to: v.picklist(['notices', 'fees', 'prices', 'messages']) }),
-  v.object({ to: v.picklist(['application', 'cheque', 'payment', 'transaction']), id }),
+  v.object({ to: v.picklist(['application', 'cheque', 'loan', 'payment', 'transaction']), id }),
 ]);
 
 export type Link = v.InferOutput<typeof linkSchema>;

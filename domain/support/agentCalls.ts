@@ -53,7 +53,7 @@ export const supportAgentCalls = defineCalls({
       ...caseSchema.entries,
       ...threadSchema.entries,
       businessName: v.nullable(v.string()),
-      accounts: v.array(v.omit(accountSchema, ['monthlyFeePence'])),
+      accounts: v.array(v.omit(accountSchema, ['monthlyFeePence', 'interestRateBps'])),
     }),
   },
   getSupportSubject: {

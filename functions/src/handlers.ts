@@ -9,6 +9,7 @@ import { insightHandlers } from './insights/handlers';
 import { noticeHandlers } from './notices/handlers';
 import { paymentHandlers } from './payments/handlers';
 import { perkHandlers } from './perks/handlers';
+import { productHandlers } from './products/handlers';
 import { settingsHandlers } from './settings/handlers';
 import { signInHandlers } from './signIn/handlers';
 import { statementHandlers } from './statements/handlers';
@@ -25,6 +26,7 @@ export const handlers: Handlers<Contract> = {
   ...noticeHandlers,
   ...paymentHandlers,
   ...perkHandlers,
+  ...productHandlers,
   ...settingsHandlers,
   ...signInHandlers,
   ...statementHandlers,

@@ -13,6 +13,7 @@ const MORE_MENU: Record<string, Destination[]> = {
     { label: 'Cheques', route: 'Cheques', icon: 'photo-camera', tone: 'blue' },
     { label: 'Insights', route: 'Insights', icon: 'insights', tone: 'violet' },
     { label: 'Carbon', route: 'Carbon', icon: 'eco', tone: 'teal' },
+    { label: 'Savings and loan', route: 'Products', icon: 'savings', tone: 'green' },
     { label: 'Perks', route: 'Perks', icon: 'redeem', tone: 'orange' },
   ],
   'Keep in touch': [

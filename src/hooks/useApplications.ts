@@ -1,4 +1,9 @@
-import { confirmMobile, createSignIn, returnToApplication } from '../services/applicationService';
+import {
+  confirmMobile,
+  createSignIn,
+  returnToApplication,
+  submitDraft,
+} from '../services/applicationService';
 import { useAppSelector } from '../store';
 import { useAction, useCall } from './useAction';
 import { useRead } from './useRead';
@@ -12,6 +17,6 @@ export const useCheckEligibility = () => useCall('checkEligibility');
 export const useRequestMobileCode = () => useCall('requestMobileCode');
 export const useConfirmMobile = () => useAction(confirmMobile);
 export const useReturnToApplication = () => useAction(returnToApplication);
-export const useSubmitApplication = () => useCall('submitApplication', ['applications']);
+export const useSubmitApplication = () => useAction(submitDraft, ['applications']);
 export const useAnswerRequest = () => useCall('answerApplicationRequest', ['applications']);
 export const useCreateSignIn = () => useAction(createSignIn, ['profile']);

@@ -10,6 +10,7 @@ const TARGETS: Record<Link['to'], (id: string) => Target> = {
   application: applicationId => ['ApplicationStatus', { applicationId }],
   cheque: chequeId => ['Cheque', { chequeId }],
   fees: () => ['Fees', undefined],
+  loan: loanId => ['Loan', { loanId }],
   messages: () => ['Messages', undefined],
   notices: () => ['Notices', undefined],
   payment: paymentId => ['Payment', { paymentId }],

@@ -1,5 +1,7 @@
+import { requestOf, submissionOf } from '../../domain/applications/answers';
 import type { Input } from '../../domain/contract';
-import { draftClaimed } from '../store/applicationSlice';
+import type { IsoDate } from '../../domain/time/calendar';
+import { type ApplicationDraft, draftClaimed } from '../store/applicationSlice';
 import type { Runtime } from './runtime';
 import { enterSession } from './signInService';
 
@@ -30,4 +32,14 @@ export async function returnToApplication(
 export async function createSignIn({ backend, call }: Runtime, login: Input<'createSignIn'>) {
   const { token } = await call('createSignIn', login);
   await backend.signInWithToken(token);
+}
+
+export function submitDraft(
+  { call }: Runtime,
+  { draft, today }: { draft: ApplicationDraft; today: IsoDate },
+) {
+  const { product, isEstablished } = draft;
+  return isEstablished && product !== 'current'
+    ? call('applyAsCustomer', { ...requestOf(draft), product })
+    : call('submitApplication', submissionOf(draft, today));
 }

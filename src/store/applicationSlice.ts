@@ -9,6 +9,8 @@ export interface ApplicationDraft {
   product: Product;
   /** Null until the mobile number is confirmed. */
   ownerId: string | null;
+  /** Set for a customer whose details the bank has already checked. */
+  isEstablished?: boolean;
   step: number;
   answers: Answers;
 }
@@ -31,7 +33,14 @@ export const applicationSlice = createSlice({
   initialState,
   reducers: {
     draftStarted(state, { payload }: PayloadAction<Omit<ApplicationDraft, 'step' | 'answers'>>) {
-      state.draft = { ...payload, step: 0, answers: NO_ANSWERS };
+      // Changing product keeps what was typed, but consent is given afresh for each.
+      const answers = {
+        ...NO_ANSWERS,
+        ...state.draft?.answers,
+        creditConsent: false,
+        internalSwitch: null,
+      };
+      state.draft = { ...payload, step: 0, answers };
     },
     answered({ draft }, { payload }: PayloadAction<Partial<Answers>>) {
       if (draft) Object.assign(draft.answers, payload);

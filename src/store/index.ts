@@ -9,6 +9,7 @@ import { displaySlice } from './displaySlice';
 import { noticeSlice } from './noticeSlice';
 import { paymentSlice } from './paymentSlice';
 import { preferencesSlice } from './preferencesSlice';
+import { savingsSlice } from './savingsSlice';
 import { sessionSlice } from './sessionSlice';
 import { supportSlice } from './supportSlice';
 
@@ -22,6 +23,7 @@ const reducer = combineSlices(
   noticeSlice,
   paymentSlice,
   preferencesSlice,
+  savingsSlice,
   sessionSlice,
   supportSlice,
 );

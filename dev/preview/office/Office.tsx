@@ -8,6 +8,7 @@ import { BranchDesk } from './desks/BranchDesk';
 import { ChequeDesk } from './desks/ChequeDesk';
 import { FeeDesk } from './desks/FeeDesk';
 import { PaymentDesk } from './desks/PaymentDesk';
+import { ProductDesk } from './desks/ProductDesk';
 import { SupportDesk } from './desks/SupportDesk';
 import { useOverview } from './server';
 
@@ -19,6 +20,7 @@ const DESKS = {
   Applications: ApplicationDesk,
   Payments: PaymentDesk,
   Cheques: ChequeDesk,
+  Products: ProductDesk,
 };
 
 const queries = new QueryClient({

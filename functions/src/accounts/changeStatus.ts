@@ -5,14 +5,21 @@ import type { PriceVersion } from '../../../domain/fees/prices';
 import { formatPence } from '../../../domain/money/format';
 import type { IsoDate } from '../../../domain/time/calendar';
 import { type Bank, today } from '../core/bank';
-import { readAll } from '../core/documents';
+import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { priceVersions } from '../fees/priceList';
 import { saveAndRemind } from '../fees/remind';
 import { raiseNotice } from '../notices/raise';
+import { interestOwed } from '../products/interest';
 import { type AccountRecord, accounts } from './records';
 
-function checkCanClose(account: AccountRecord, prices: PriceVersion[], date: IsoDate): void {
+async function checkCanClose(
+  tx: Tx,
+  bank: Bank,
+  account: AccountRecord,
+  prices: PriceVersion[],
+  date: IsoDate,
+) {
   const refusal = (why: string) =>
     new Refusal('against_rules', `That account can't close yet: ${why}.`);
   if (account.balancePence !== 0)
@@ -21,6 +28,9 @@ function checkCanClose(account: AccountRecord, prices: PriceVersion[], date: Iso
   if (unsettledFees(account, prices, date).some(isPayable)) {
     throw refusal('a fee is due and has not been taken or waived');
   }
+  const interest = await interestOwed(tx, bank, account.id, date);
+  if (interest?.amountPence)
+    throw refusal(`${formatPence(interest.amountPence)} of interest is still to be paid`);
 }
 
 export const changeStatus = (bank: Bank, accountId: string, status: AccountStatus) =>
@@ -35,7 +45,7 @@ export const changeStatus = (bank: Bank, accountId: string, status: AccountStatu
       throw new Refusal('account_inactive', 'That account is closed.');
     if (account.status === status)
       throw new Refusal('conflict', `That account is already ${status}.`);
-    if (status === 'closed') checkCanClose(account, prices, date);
+    if (status === 'closed') await checkCanClose(tx, bank, account, prices, date);
 
     const change = {
       status,

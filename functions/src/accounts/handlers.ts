@@ -4,13 +4,14 @@ import { pricesOn, type PriceVersion } from '../../../domain/fees/prices';
 import { datedReminders } from '../../../domain/fees/reminders';
 import { firstNameOf } from '../../../domain/text/words';
 import type { IsoDate } from '../../../domain/time/calendar';
-import { anyApproved, latestApplications } from '../applications/records';
+import { anyApproved, isEstablished, latestApplications } from '../applications/records';
 import { today } from '../core/bank';
 import { readAll, readMany } from '../core/documents';
 import type { Handlers } from '../core/handler';
 import { priceVersions } from '../fees/priceList';
 import { transactionsOf } from '../ledger/records';
 import { businesses, unreadOf } from '../people/records';
+import { savingsOf } from '../products/savings';
 import { changeStatus } from './changeStatus';
 import { type AccountRecord, accounts, type DayUsage, usageOn } from './records';
 
@@ -24,7 +25,7 @@ function standingOf(
 ) {
   const { monthlyFeePence, dailyPaymentLimitPence } = pricesOn(prices, date);
   return {
-    account: { ...account, monthlyFeePence },
+    account: { ...account, monthlyFeePence, interestRateBps: null },
     allowanceLeftPence: Math.max(0, dailyPaymentLimitPence - (usage?.paidPence ?? 0)),
     reminders: datedReminders(account, prices, date).filter(
       ({ id }) => !account.reminded.includes(id),
@@ -37,27 +38,33 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
   async getHome(bank, { user }) {
     const accountId = user.accountIds.current;
     const date = today(bank);
-    const [{ business, account, usage, prices, unread, applications }, recent] = await Promise.all([
-      readAll(bank.db, {
-        business: user.businessId ? businesses(bank).doc(user.businessId) : null,
-        account: accountId ? accounts(bank).doc(accountId) : null,
-        usage: accountId ? usageOn(bank, accountId, date) : null,
-        prices: priceVersions(bank),
-        unread: unreadOf(bank, user.id),
-        applications: latestApplications(bank, user),
-      }),
-      accountId
-        ? readMany(
-            transactionsOf(bank, accountId).orderBy('postedAt', 'desc').limit(RECENT_TRANSACTIONS),
-          )
-        : [],
-    ]);
+    const [{ business, account, usage, prices, unread, applications }, recent, savings] =
+      await Promise.all([
+        readAll(bank.db, {
+          business: user.businessId ? businesses(bank).doc(user.businessId) : null,
+          account: accountId ? accounts(bank).doc(accountId) : null,
+          usage: accountId ? usageOn(bank, accountId, date) : null,
+          prices: priceVersions(bank),
+          unread: unreadOf(bank, user.id),
+          applications: latestApplications(bank, user),
+        }),
+        accountId
+          ? readMany(
+              transactionsOf(bank, accountId)
+                .orderBy('postedAt', 'desc')
+                .limit(RECENT_TRANSACTIONS),
+            )
+          : [],
+        savingsOf(bank, user),
+      ]);
 
     return {
       firstName: firstNameOf(user.fullName),
       businessName: business?.name ?? null,
       unread: { notices: 0, replies: 0, ...unread },
       applications,
+      savings,
+      isEstablished: isEstablished(user, applications),
       signInToCreate: !user.hasPassword && anyApproved(applications) ? { email: user.email } : null,
       current: account ? { recent, ...standingOf(account, usage, prices, date) } : null,
     };

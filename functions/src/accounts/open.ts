@@ -17,7 +17,6 @@ interface Opening {
   businessId: string;
   kind: Account['kind'];
   internalSwitch: boolean;
-  interestRateBps?: number;
 }
 
 async function unusedNumber(tx: Tx, bank: Bank): Promise<string> {
@@ -54,7 +53,7 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     lastPostedAt: 0,
     postedCount: 0,
     pendingCount: 0,
-    interestRateBps: opening.interestRateBps ?? null,
+    nominatedPayeeId: null,
     ...terms,
     nextFeeOn: paysFee ? feePeriodAfter(terms, openedAt).to : null,
     waivedThrough: null,

@@ -7,8 +7,9 @@ import type { Bank } from '../core/bank';
 import { collectionAt, documentAt } from '../core/documents';
 import type { UserRecord } from '../people/records';
 
-/** `monthlyFeePence` is not stored: it is read from the price in force, so it is never stale. */
-export interface AccountRecord extends Omit<Account, 'monthlyFeePence'>, FeeAccount {
+/** The fee and the interest rate are read from what is published, so they are never stale. */
+export interface AccountRecord
+  extends Omit<Account, 'monthlyFeePence' | 'interestRateBps'>, FeeAccount {
   ownerUserId: string;
   /** The ledger keeps these three, as it does the balances. */
   lastPostedAt: Instant;
@@ -20,6 +21,8 @@ export interface AccountRecord extends Omit<Account, 'monthlyFeePence'>, FeeAcco
   reminded: string[];
   /** The last edition of the price list that the holder was told of, or null if none applies. */
   priceEdition: number | null;
+  /** The one payee that a savings account may pay. */
+  nominatedPayeeId: string | null;
 }
 
 /** How much of its daily limits an account has used on one UK day. */

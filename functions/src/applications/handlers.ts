@@ -19,7 +19,9 @@ export const applicationHandlers: Handlers<typeof applicationCalls> = {
     return { eligible: reasons.length === 0, reasons };
   },
 
-  submitApplication: (bank, { uid }, submission) => submit(bank, uid, submission),
+  submitApplication: (bank, { uid }, submission) => submit(bank, uid, submission, submission),
+
+  applyAsCustomer: (bank, { uid }, request) => submit(bank, uid, request),
 
   async getApplicationStatus(bank, { uid }, { applicationId }) {
     const application = await readOne(applications(bank).doc(applicationId));

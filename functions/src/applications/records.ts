@@ -8,8 +8,9 @@ export interface ApplicationRecord extends Application {
   businessId: string;
   /** A copy, so that the agents' queue is one query. */
   businessName: string;
-  idDocKey: string;
-  selfieKey: string;
+  /** Null for a customer whose identity was checked for an earlier product. */
+  idDocKey: string | null;
+  selfieKey: string | null;
   checks: Checks;
 }
 
@@ -23,3 +24,7 @@ export function latestApplications(bank: Bank, user: UserRecord): Gathered<Appli
 
 export const anyApproved = (all: Application[]): boolean =>
   all.some(({ status }) => status === 'approved');
+
+/** Whether the bank has checked this user and their business, and so needn't ask again. */
+export const isEstablished = (user: UserRecord, latest: Application[]): boolean =>
+  user.businessId !== null && (user.hasPassword || anyApproved(latest));

@@ -1,4 +1,4 @@
-import { type ApplicationStatus, isDecided, STATUS_NEWS } from '../../../domain/applications/model';
+import { isDecided, STATUS_NEWS } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/contract/refusal';
 import { HOUR } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -8,7 +8,9 @@ import { transact } from '../core/transact';
 import { raiseNotice, withdrawNoticeText } from '../notices/raise';
 import { type ApplicationRecord, applications } from './records';
 
-type Change = Partial<Pick<ApplicationRecord, 'status' | 'checks' | 'requests' | 'declineReason'>>;
+type Change = Partial<
+  Pick<ApplicationRecord, 'status' | 'checks' | 'requests' | 'declineReason' | 'loan'>
+>;
 
 const TEXT = "There's news about your application. Open the app to see it.";
 const TEXT_LIFE = 72 * HOUR;
@@ -42,7 +44,7 @@ function announce(tx: Tx, bank: Bank, application: ApplicationRecord): void {
  */
 export const review = (
   bank: Bank,
-  { applicationId, decision }: { applicationId: string; decision?: ApplicationStatus },
+  { applicationId, decision }: { applicationId: string; decision?: 'approved' | 'declined' },
   changeOf: (application: ApplicationRecord, tx: Tx) => Promise<Change> | Change | null,
 ) =>
   transact(bank, async tx => {
@@ -54,7 +56,12 @@ export const review = (
     }
     const change = await changeOf(before, tx);
     if (!change) return {};
-    const after = saveChange(tx, bank, before, { status: decision ?? before.status, ...change });
+    const loan = before.loan && { ...before.loan, status: decision ?? before.loan.status };
+    const after = saveChange(tx, bank, before, {
+      status: decision ?? before.status,
+      loan,
+      ...change,
+    });
     if (after.status !== before.status) announce(tx, bank, after);
     return {};
   });

@@ -74,7 +74,7 @@ export const reviewHandlers: Handlers<typeof reviewCalls> = {
       });
       if (!business) throw notFound('business');
       checkCanApprove(application, business);
-      await PRODUCT_RULES[application.product].provide(tx, bank, application);
+      await PRODUCT_RULES[application.product].provide?.(tx, bank, application);
       return {};
     }),
 };

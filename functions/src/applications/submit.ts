@@ -1,58 +1,82 @@
-import { randomUUID } from 'node:crypto';
-import type { Submission } from '../../../domain/applications/calls';
-import { addressOf } from '../../../domain/applications/fields';
+import type { ProductRequest, Submission } from '../../../domain/applications/calls';
 import { supersedes } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/contract/refusal';
-import type { Bank } from '../core/bank';
+import { type DatedRates, formatRate, ratesOn } from '../../../domain/products/rates';
+import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { readAll, type Tx } from '../core/documents';
+import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
-import { businesses, type BusinessRecord, type UserRecord, users } from '../people/records';
-import { requireAdult } from './newcomers';
+import { businesses, type BusinessRecord, users } from '../people/records';
+import { rateVersions } from '../products/records';
+import { checkDetails, saveDetails } from './details';
 import { PRODUCT_RULES } from './products';
-import { type ApplicationRecord, applications, latestApplications } from './records';
+import { type ApplicationRecord, applications, isEstablished, latestApplications } from './records';
 
-function checkSubmission(bank: Bank, user: UserRecord, submission: Submission): void {
-  const { product, person, eligibility, business, creditConsent } = submission;
-  const rules = PRODUCT_RULES[product];
-  const objections = rules.objections(submission, user);
-  if (objections.length > 0) throw new Refusal('against_rules', objections.join(' '));
-  requireAdult(bank, person.dob);
-  if (eligibility.type === 'limited' && !business.registryNumber) {
-    throw new Refusal('invalid_input', 'Enter your company number.');
-  }
-  if (rules.needsCreditCheck && !creditConsent) {
+function checkRequest(
+  bank: Bank,
+  { product, creditConsent, loan }: ProductRequest,
+  rates: DatedRates[],
+): void {
+  if (PRODUCT_RULES[product].needsCreditCheck && !creditConsent) {
     throw new Refusal('against_rules', 'We need your consent to a credit check first.');
   }
+  if ((product === 'loan') !== (loan !== undefined)) {
+    throw new Refusal(
+      'invalid_input',
+      'Give an amount and a term for a loan, and for nothing else.',
+    );
+  }
+  const aprBps = loan && ratesOn(rates, today(bank)).loanAprBps;
+  if (aprBps && loan.aprBps !== aprBps) {
+    throw new Refusal(
+      'expired',
+      `Our APR is now ${formatRate(aprBps)}. Go back to the first step to see your new repayments.`,
+    );
+  }
 }
 
-function saveDetails(tx: Tx, bank: Bank, user: UserRecord, submission: Submission): BusinessRecord {
-  const { residenceCountry, ...ownership } = submission.eligibility;
-  const { name, industry, registryNumber } = submission.business;
-  const business = {
-    ...ownership,
-    id: randomUUID(),
-    ownerUserId: user.id,
-    name,
-    industry,
-    registryNumber: ownership.type === 'limited' ? registryNumber : null,
-    address: addressOf(submission.business),
-  };
-  tx.create(businesses(bank).doc(business.id), business);
-  tx.update(users(bank).doc(user.id), {
-    ...(!user.hasPassword && { ...submission.person, residenceCountry }),
+function recordOf(
+  bank: Bank,
+  business: BusinessRecord,
+  request: ProductRequest,
+  details?: Submission,
+): ApplicationRecord {
+  const { applicationId: id, product, creditConsent, loan } = request;
+  const now = bank.clock.now();
+  return {
+    id,
+    userId: business.ownerUserId,
     businessId: business.id,
-  });
-  return business;
+    businessName: business.name,
+    product,
+    status: 'submitted',
+    loan: loan ? { ...loan, id, businessId: business.id, status: 'applied' } : null,
+    idDocKey: details?.idDocKey ?? null,
+    selfieKey: details?.selfieKey ?? null,
+    internalSwitch: details?.internalSwitch ?? false,
+    creditConsentAt: creditConsent ? now : null,
+    checks: {},
+    requests: [],
+    declineReason: null,
+    submittedAt: now,
+    updatedAt: now,
+  };
 }
 
-/** A repeat, or a second application for a product while the first stands, gives the first. */
-export const submit = (bank: Bank, userId: string, submission: Submission) =>
+/**
+ * A repeat, or a second application for a product while the first stands, gives the first. Only
+ * someone whom the bank has already approved may leave out `details`.
+ */
+export const submit = (bank: Bank, userId: string, request: ProductRequest, details?: Submission) =>
   transact(bank, async tx => {
-    const { applicationId: id, product, idDocKey, selfieKey, internalSwitch } = submission;
+    const { applicationId: id, product } = request;
     const userRef = users(bank).doc(userId);
     const ref = applications(bank).doc(id);
-    const { user, repeated } = await readAll(tx, { user: userRef, repeated: ref });
+    const { user, repeated, rates } = await readAll(tx, {
+      user: userRef,
+      repeated: ref,
+      rates: rateVersions(bank),
+    });
     if (!user || (repeated && repeated.userId !== userId)) throw notFound('application');
     const { latest, onFile } = await readAll(tx, {
       latest: latestApplications(bank, user),
@@ -60,29 +84,23 @@ export const submit = (bank: Bank, userId: string, submission: Submission) =>
     });
     const first = repeated ?? latest.find(earlier => supersedes(earlier, { id, product }));
     if (first) return first;
-    checkSubmission(bank, user, submission);
 
+    if (details) checkDetails(bank, user, details);
+    checkRequest(bank, request, rates);
     // Details that the bank has checked, or is checking, are not the applicant's to rewrite.
-    const isKnown = user.hasPassword || latest.some(({ status }) => status !== 'declined');
-    const business = isKnown && onFile ? onFile : saveDetails(tx, bank, user, submission);
-    const now = bank.clock.now();
-    const application: ApplicationRecord = {
-      id,
-      userId,
-      businessId: business.id,
-      businessName: business.name,
-      product,
-      status: 'submitted',
-      idDocKey,
-      selfieKey,
-      internalSwitch,
-      creditConsentAt: submission.creditConsent ? now : null,
-      checks: {},
-      requests: [],
-      declineReason: null,
-      submittedAt: now,
-      updatedAt: now,
-    };
+    const isKnown =
+      isEstablished(user, latest) ||
+      (details && latest.some(({ status }) => status !== 'declined'));
+    const business = isKnown && onFile ? onFile : details && saveDetails(tx, bank, user, details);
+    if (!business) throw new Refusal('against_rules', 'We need your details and ID first.');
+
+    const application = recordOf(bank, business, request, details);
+    const { needsCreditCheck, provide } = PRODUCT_RULES[product];
+    // With no new details and no credit check, there is nothing for an agent to review.
+    if (!details && !needsCreditCheck) {
+      await provide?.(tx, bank, application);
+      application.status = 'approved';
+    }
     tx.create(ref, application);
     tx.update(userRef, { applicationIds: { ...user.applicationIds, [product]: id } });
     markChanged(tx, bank, userId, 'applications', 'profile');

@@ -14,6 +14,7 @@ import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { priceVersions } from '../fees/priceList';
 import { amountAndCharge, type Book, bookOf } from '../ledger/book';
+import { nominate, requireMayPay } from '../products/nominated';
 import { guardOf } from '../signIn/guard';
 import { spendProof } from '../signIn/proof';
 import { attemptOf } from './attempts';
@@ -75,12 +76,14 @@ async function confirm(
   const paidTodayPence = usage?.paidPence ?? 0;
   const limitPence = pricesOn(versions, ukDate(now)).dailyPaymentLimitPence;
   requirePayable(payment, { account: book.account, limitPence, paidTodayPence });
+  requireMayPay(book.account, payment.payee);
   const payeeBook = await payeeBookOf(tx, bank, payment);
   const offered = { purpose: purposeOf(payment), proof, publicKey: session.publicKey };
   const wrongProof = spendProof(tx, bank, { ...guard, challenge: payment.challenge }, offered);
   if (wrongProof) return wrongProof;
 
   attempt.spendKey(tx);
+  nominate(tx, bank, book.account, payment.payee);
   tx.set(usageRef, { paidPence: paidTodayPence + payment.amountPence }, { merge: true });
   const submitted: PaymentRecord = {
     ...payment,

@@ -12,6 +12,7 @@ import { readAll } from '../core/documents';
 import { connected } from '../core/providers';
 import { priceVersions } from '../fees/priceList';
 import { businesses, type UserRecord } from '../people/records';
+import { requireMayPay } from '../products/nominated';
 import { payeesOf, type PaymentRecord, payments, readRates } from './records';
 
 type Instruction = Input<'reviewPayment'> & Pick<Payment, 'kind' | 'purpose'>;
@@ -25,8 +26,9 @@ export async function review(
   const { accountId, payeeId, amountPence, kind } = instruction;
   requireOwnAccount(user, accountId);
   const now = bank.clock.now();
-  const { account, business, payee, usage, versions } = await readAll(bank.db, {
+  const { account, current, business, payee, usage, versions } = await readAll(bank.db, {
     account: accounts(bank).doc(accountId),
+    current: user.accountIds.current ? accounts(bank).doc(user.accountIds.current) : null,
     business: user.businessId ? businesses(bank).doc(user.businessId) : null,
     payee: payeesOf(bank, user.id).doc(payeeId),
     usage: usageOn(bank, accountId, ukDate(now)),
@@ -34,9 +36,10 @@ export async function review(
   });
   if (!account || !business) throw notFound('account');
   if (payee?.kind !== kind) throw notFound('payee');
-  if (account.kind !== 'current') {
+  if (account.kind === 'savings' && current && current.status !== 'closed') {
     throw new Refusal('against_rules', 'Payments are made from your current account.');
   }
+  requireMayPay(account, payee);
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
   const prices = pricesOn(versions, ukDate(now));

@@ -3,7 +3,13 @@ import { Button, Callout, Sheet } from '../ui';
 
 const BUSINESS_SUPPORT = 'https://www.gov.uk/business-finance-support';
 
-export function NotEligible({ reasons, onClose }: { reasons: string[]; onClose(): void }) {
+interface NotEligibleProps {
+  reasons: string[];
+  onSeeProducts(): void;
+  onClose(): void;
+}
+
+export function NotEligible({ reasons, onSeeProducts, onClose }: NotEligibleProps) {
   const { links } = useDevice();
   return (
     <Sheet
@@ -17,8 +23,9 @@ export function NotEligible({ reasons, onClose }: { reasons: string[]; onClose()
       <Callout
         icon="explore"
         title="Other options"
-        text="Other banks offer business accounts that may suit you. GOV.UK lists free advice and finance for businesses across the UK."
+        text="You can still apply for our savings account or loan. Other banks offer business accounts that may suit you. GOV.UK lists free advice and finance for businesses across the UK."
       />
+      <Button kind="link" icon="savings" label="See savings and loan" onPress={onSeeProducts} />
       <Button
         kind="link"
         icon="open-in-new"

@@ -8,7 +8,7 @@ import { Button, ButtonPair } from '../ui';
 import { DraftExits } from './DraftExits';
 import { FormTrouble } from './FormTrouble';
 import { StepBars } from './StepBars';
-import { STEPS } from './steps';
+import { stepsOf } from './steps';
 import type { Situation, Step } from './steps/step';
 
 interface StepFormProps {
@@ -22,7 +22,7 @@ export function StepForm({ step, situation, onPassed }: StepFormProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const steps = STEPS[situation.draft.product];
+  const steps = stepsOf(situation.draft);
   const form = useForm({
     schema: step.schema(situation),
     initialValues: situation.draft.answers,

@@ -7,6 +7,7 @@ import { type FeeParams, feeRoutes } from './feeRoutes';
 import { type InsightParams, insightRoutes } from './insightRoutes';
 import { type PaymentParams, paymentRoutes } from './paymentRoutes';
 import { type PerkParams, perkRoutes } from './perkRoutes';
+import { type ProductParams, productRoutes } from './productRoutes';
 import { type SettingsParams, settingsRoutes } from './settingsRoutes';
 import { type SignInParams, signInRoutes } from './signInRoutes';
 import { type StatementParams, statementRoutes } from './statementRoutes';
@@ -21,6 +22,7 @@ export type RouteParams = AccountParams &
   InsightParams &
   PaymentParams &
   PerkParams &
+  ProductParams &
   SettingsParams &
   SignInParams &
   StatementParams &
@@ -36,6 +38,7 @@ export const routes: RouteTable<RouteParams> = {
   ...insightRoutes,
   ...paymentRoutes,
   ...perkRoutes,
+  ...productRoutes,
   ...settingsRoutes,
   ...signInRoutes,
   ...statementRoutes,

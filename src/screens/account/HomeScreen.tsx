@@ -1,4 +1,4 @@
-import type { CurrentAccount } from '../../../domain/accounts/calls';
+import type { CurrentAccount, Home } from '../../../domain/accounts/calls';
 import { HomeApplications } from '../../components/applications/HomeApplications';
 import { Loaded, Screen } from '../../components/common';
 import { Shortfall } from '../../components/fees/Shortfall';
@@ -7,14 +7,16 @@ import { BalanceCard } from '../../components/home/BalanceCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeTiles } from '../../components/home/HomeTiles';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
+import { Holdings } from '../../components/products/Holdings';
 import { useHome } from '../../hooks/useAccount';
 
-const AccountSummary = ({ current }: { current: CurrentAccount }) => (
+const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount }) => (
   <>
     <AccountStatus account={current.account} />
     <BalanceCard current={current} />
     <Shortfall current={current} />
     <HomeTiles />
+    <Holdings home={home} />
     <RecentTransactions transactions={current.recent} />
   </>
 );
@@ -28,7 +30,11 @@ export function HomeScreen() {
         {home => (
           <>
             <HomeApplications home={home} />
-            {home.current && <AccountSummary current={home.current} />}
+            {home.current ? (
+              <AccountSummary home={home} current={home.current} />
+            ) : (
+              <Holdings home={home} />
+            )}
           </>
         )}
       </Loaded>

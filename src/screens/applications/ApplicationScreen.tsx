@@ -1,10 +1,10 @@
 import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import * as v from 'valibot';
-import { newcomerForm, submissionOf } from '../../../domain/applications/answers';
+import { newcomerForm } from '../../../domain/applications/answers';
 import { supersedes } from '../../../domain/applications/model';
 import { StepForm } from '../../components/applications/StepForm';
-import { stepReached, STEPS } from '../../components/applications/steps';
+import { stepReached, stepsOf } from '../../components/applications/steps';
 import { useHome } from '../../hooks/useAccount';
 import { useDraft, useRequestMobileCode, useSubmitApplication } from '../../hooks/useApplications';
 import { useToday } from '../../hooks/useBankTime';
@@ -23,7 +23,7 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
   const requestCode = useRequestMobileCode();
   const submit = useSubmitApplication();
   const situation = { draft, today, hasSession };
-  const steps = STEPS[draft.product];
+  const steps = stepsOf(draft);
   const step = stepReached(situation);
   const index = steps.indexOf(step);
   // Home also knows of a submission whose answer was lost, or that was made on another phone.
@@ -52,7 +52,7 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
       const sent = await requestCode.mutateAsync({ mobile: person.mobile });
       navigation.navigate('ConfirmMobile', { sent, person, nextStep: index + 1 });
     } else if (index < steps.length - 1) dispatch(steppedTo(index + 1));
-    else await submit.mutateAsync(submissionOf(draft, today));
+    else await submit.mutateAsync({ draft, today });
   }
 
   return <StepForm key={index} step={step} situation={situation} onPassed={onPassed} />;

@@ -38,9 +38,15 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
   });
 
   function carryOver(): void {
-    if (!draft) dispatch(draftStarted({ id: device.newUuid(), product: 'current', ownerId }));
+    if (draft?.product !== 'current')
+      dispatch(draftStarted({ id: device.newUuid(), product: 'current', ownerId }));
     dispatch(answered(form.values));
     navigation.popTo('Application');
+  }
+
+  function seeProducts() {
+    setReasons([]);
+    navigation.navigate('Products', { answers: form.values });
   }
 
   function onContinue() {
@@ -68,7 +74,10 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
         First, let's check that this account suits you. This doesn't touch your credit file.
       </Text>
       <EligibilityFields field={form.field} />
-      {reasons.length > 0 && <NotEligible reasons={reasons} onClose={() => setReasons([])} />}
+      <Button kind="link" label="I only want savings or a loan" onPress={seeProducts} />
+      {reasons.length > 0 && (
+        <NotEligible reasons={reasons} onSeeProducts={seeProducts} onClose={() => setReasons([])} />
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useHome } from '../../hooks/useAccount';
 
 export function TransactionsScreen() {
   const home = useHome();
-  const account = home.data?.current?.account;
+  const account = (home.data?.current ?? home.data?.savings)?.account;
   return (
     <Screen isTab title="Transactions" scrolls={!account}>
       {account && <TransactionSearch accountId={account.id} />}

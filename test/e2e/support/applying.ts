@@ -1,7 +1,7 @@
 import { newPerson } from '../../support/customers';
 
 /** The application's screens, as one new applicant fills them in. Each step ends on its own screen. */
-export function applying(phone) {
+export function applying(phone, codeBeforeStep = 2) {
   const person = newPerson();
 
   async function choose(label, option) {
@@ -20,8 +20,8 @@ export function applying(phone) {
   async function next(step) {
     await phone.button('Uploading').waitFor({ state: 'hidden' });
     await phone.tap('Next');
-    if (step === 2) await phone.enterCode(person);
-    await phone.shows(`Step ${step} of 6`);
+    if (step === codeBeforeStep) await phone.enterCode(person);
+    await phone.shows(new RegExp(`^Step ${step} of`));
   }
 
   const form = {

@@ -5,6 +5,8 @@ export const homeWith = (balancePence = 10_000) => ({
   unread: { notices: 0, replies: 0 },
   applications: [],
   signInToCreate: null,
+  isEstablished: true,
+  savings: null,
   current: {
     account: {
       id: 'current',

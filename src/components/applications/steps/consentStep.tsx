@@ -1,11 +1,15 @@
 import { consentForm } from '../../../../domain/applications/answers';
+import { requestOf } from '../../../../domain/applications/answers';
+import { LoanCost } from '../../products/LoanCost';
 import { Choice, Field, Text } from '../../ui';
 import type { Step, StepProps } from './step';
 
-function Fields({ field }: StepProps) {
+function Fields({ field, draft }: StepProps) {
+  const { loan } = requestOf(draft);
   const { value, onChange, error } = field('creditConsent');
   return (
     <>
+      {loan && <LoanCost terms={loan} />}
       <Text>
         Before we decide, we check your credit history and your business's with a credit reference
         agency. The check may show on your credit file.

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
 import * as v from 'valibot';
-import { submissionOf } from '../../../../domain/applications/answers';
+import { requestOf, submissionOf } from '../../../../domain/applications/answers';
 import { addressOf } from '../../../../domain/applications/fields';
 import { formatPrice } from '../../../../domain/money/format';
 import { formatDate } from '../../../../domain/time/format';
-import { Button, DetailCard, Section } from '../../ui';
+import { LoanCost } from '../../products/LoanCost';
+import { SavingsTerms } from '../../products/SavingsTerms';
+import { Button, DetailCard, Section, Text } from '../../ui';
 import { RESIDENCE_LABELS, TYPE_LABELS } from '../applicationWords';
 import { FeeTerms } from '../FeeTerms';
+import { backgroundStep } from './backgroundStep';
 import { businessStep } from './businessStep';
 import { identityStep } from './identityStep';
 import { personalStep } from './personalStep';
@@ -22,16 +25,16 @@ const Part = ({ title, details, onChange }: PartProps) => (
   </Section>
 );
 
-function Fields({ draft, today, goTo }: StepProps) {
+function Details({ draft, today, goTo }: StepProps) {
   const navigation = useNavigation();
   const { eligibility, person, business, internalSwitch, creditConsent } = submissionOf(
     draft,
     today,
   );
-  const wasAskedToSwitch = draft.answers.internalSwitch !== null;
+  const isCurrent = draft.product === 'current';
   return (
     <>
-      {wasAskedToSwitch && <FeeTerms internalSwitch={internalSwitch} />}
+      {isCurrent && <FeeTerms internalSwitch={internalSwitch} />}
       <Part
         title="Your details"
         details={{
@@ -52,23 +55,39 @@ function Fields({ draft, today, goTo }: StepProps) {
         onChange={() => goTo(businessStep)}
       />
       <Part
-        title="Eligibility answers"
+        title={isCurrent ? 'Eligibility answers' : backgroundStep.title}
         details={{
           'Type of business': TYPE_LABELS[eligibility.type],
           'Yearly turnover': formatPrice(eligibility.turnoverPence),
           'You live in': RESIDENCE_LABELS[eligibility.residenceCountry],
         }}
-        onChange={() => navigation.navigate('Eligibility')}
+        onChange={() => (isCurrent ? navigation.navigate('Eligibility') : goTo(backgroundStep))}
       />
       <Part
         title="Photos and choices"
         details={{
           'ID photo and selfie': 'Uploaded',
-          'Switching in': wasAskedToSwitch && (internalSwitch ? 'Yes' : 'No'),
+          'Switching in': isCurrent && (internalSwitch ? 'Yes' : 'No'),
           'Credit check': creditConsent && 'You agree',
         }}
         onChange={() => goTo(identityStep)}
       />
+    </>
+  );
+}
+
+function Fields(props: StepProps) {
+  const { draft } = props;
+  const { loan } = requestOf(draft);
+  return (
+    <>
+      {loan && <LoanCost terms={loan} />}
+      {draft.product === 'savings' && <SavingsTerms />}
+      {draft.isEstablished ? (
+        <Text>We'll use the details that we already hold for you and your business.</Text>
+      ) : (
+        <Details {...props} />
+      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { isDecided, STATUS_LABELS } from '../../../../../domain/applications/model';
 import { formatPrice } from '../../../../../domain/money/format';
+import { loanLine } from '../../../../../domain/products/loan';
 import { formatDate, formatMoment } from '../../../../../domain/time/format';
 import {
   RESIDENCE_LABELS,
@@ -35,8 +36,9 @@ export function ApplicationView({ applicationId }: { applicationId: string }) {
         {Object.entries(facts).map(
           ([label, fact]) => fact && <p key={label}>{`${label}: ${fact}`}</p>,
         )}
-        <StoredPhoto mediaKey={data.idDocKey} label="ID document" />
-        <StoredPhoto mediaKey={data.selfieKey} label="Selfie" />
+        {data.loan && <p>Asks for {loanLine(data.loan)}.</p>}
+        {data.idDocKey && <StoredPhoto mediaKey={data.idDocKey} label="ID document" />}
+        {data.selfieKey && <StoredPhoto mediaKey={data.selfieKey} label="Selfie" />}
         {data.requests.map(({ question, answer }, index) => (
           <div key={index}>
             <small>{question}</small>

@@ -1,0 +1,59 @@
+import { loanLine } from '../../../../domain/products/loan';
+import { ActionForm, type Entered } from '../ActionForm';
+import { AccountSelect, Input } from '../inputs';
+import { asAgent, useAgentRead } from '../server';
+
+// A percentage has basis points as a pound has pence, so it is read in the same way.
+const publish = ({ pence }: Entered) =>
+  asAgent('publishProductRates', {
+    savingsRateBps: pence('savings'),
+    bankRateBps: pence('bank'),
+    loanAprBps: pence('loan'),
+  });
+
+const clear = ({ text }: Entered) =>
+  asAgent('clearNominatedAccount', { accountId: text('accountId'), reason: text('reason') });
+
+export function ProductDesk() {
+  const rates = useAgentRead('getProductRates', {}).data;
+  const open = useAgentRead('listOpenLoans', {}).data?.items ?? [];
+  return (
+    <>
+      {rates && (
+        <ActionForm title="Rates, from today" actions={{ 'Publish rates': publish }}>
+          <Input
+            label="Savings rate (%)"
+            name="savings"
+            defaultValue={rates.savingsRateBps / 100}
+          />
+          <Input label="Bank Rate (%)" name="bank" defaultValue={rates.bankRateBps / 100} />
+          <Input label="Loan APR (%)" name="loan" defaultValue={rates.loanAprBps / 100} />
+        </ActionForm>
+      )}
+      <ActionForm
+        title="Let a saver nominate another account"
+        actions={{ 'Clear the nominated account': clear }}
+      >
+        <AccountSelect />
+        <Input label="Reason" name="reason" required />
+      </ActionForm>
+      {open.map(({ businessName, loan }) => {
+        if (!loan) return null;
+        const status = loan.status === 'approved' ? 'active' : 'repaid';
+        return (
+          <ActionForm
+            key={loan.id}
+            title={`Loan to ${businessName}`}
+            actions={{
+              [`Mark as ${status}`]: () => asAgent('setLoanStatus', { loanId: loan.id, status }),
+            }}
+          >
+            <p>
+              {loanLine(loan)}. It is {loan.status}.
+            </p>
+          </ActionForm>
+        );
+      })}
+    </>
+  );
+}

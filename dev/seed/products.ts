@@ -1,0 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import type { AreaSeed } from './areaSeed';
+
+/** Samples, Bank Rate included. */
+export const SAMPLE_RATES = { savingsRateBps: 325, bankRateBps: 375, loanAprBps: 990 };
+
+export const productSeed: AreaSeed = {
+  reference: (_bank, agent) => agent.call('publishProductRates', SAMPLE_RATES),
+
+  async samples(_bank, { tom }) {
+    await tom.call('applyAsCustomer', {
+      applicationId: randomUUID(),
+      product: 'savings',
+      creditConsent: false,
+    });
+    await tom.call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 150_000 });
+  },
+};

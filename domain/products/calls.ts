@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+import { defineCalls } from '../contract/define';
+import { cursor, id, nothing, pageOf, positivePence, reason, uuid } from '../contract/fields';
+import { loanSchema } from './loan';
+import { datedRatesSchema, ratesSchema } from './rates';
+
+export const productCalls = defineCalls({
+  getProductRates: { access: 'visitor', watches: [], input: nothing, output: datedRatesSchema },
+  moveSavings: {
+    access: 'customer',
+    input: v.strictObject({
+      /** Made on the phone, so that a repeat is known for one. */
+      moveId: uuid,
+      /** As the savings account sees it. */
+      direction: v.picklist(['in', 'out']),
+      amountPence: positivePence,
+    }),
+    output: nothing,
+  },
+  publishProductRates: { access: 'agent', input: ratesSchema, output: nothing },
+  clearNominatedAccount: {
+    access: 'agent',
+    input: v.strictObject({ accountId: id, reason }),
+    output: nothing,
+  },
+  listOpenLoans: {
+    access: 'agent',
+    input: v.strictObject({ cursor }),
+    output: pageOf(v.object({ businessName: v.string(), loan: v.nullable(loanSchema) })),
+  },
+  setLoanStatus: {
+    access: 'agent',
+    input: v.strictObject({ loanId: id, status: v.picklist(['active', 'repaid']) }),
+    output: nothing,
+  },
+});

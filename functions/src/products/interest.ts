@@ -1,0 +1,69 @@
+import { type Accrual, accrue } from '../../../domain/products/interest';
+import { firstDayOf, type IsoDate, lastDayOf, monthOf } from '../../../domain/time/calendar';
+import { formatPeriod } from '../../../domain/time/format';
+import { type Bank, today } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { sweep } from '../core/job';
+import { transact } from '../core/transact';
+import { bookOf } from '../ledger/book';
+import { post } from '../ledger/post';
+import { monthsOf } from '../ledger/records';
+import { accruals, rateVersions } from './records';
+
+/** What an account has earned up to `to` and not been paid, or null if it earns no interest. */
+export async function interestOwed(tx: Tx, bank: Bank, accountId: string, to: IsoDate) {
+  const { accrual, rates } = await readAll(tx, {
+    accrual: accruals(bank).doc(accountId),
+    rates: rateVersions(bank),
+  });
+  if (!accrual || accrual.unpaidFrom > to) return null;
+  const { docs } = await tx.get(
+    monthsOf(bank, accountId).where('month', '>=', monthOf(accrual.unpaidFrom)),
+  );
+  const days = new Map(docs.flatMap(doc => Object.entries(doc.data().days)));
+  return {
+    period: { from: accrual.unpaidFrom, to },
+    ...accrue(accrual, to, date => days.get(date)?.closingPence, rates),
+  };
+}
+
+/** Pays the month that ends on `to`, unless another run has, and gives what is then unpaid. */
+const payMonth = (bank: Bank, accountId: string, to: IsoDate) =>
+  transact(bank, async tx => {
+    const key = { cause: 'interest', causeId: monthOf(to), leg: 'amount' } as const;
+    const ref = accruals(bank).doc(accountId);
+    const { book } = await readAll(tx, { book: bookOf(bank, accountId, [key]) });
+    const owed = await interestOwed(tx, bank, accountId, to);
+    if (!owed) return null;
+    if (book.account.status === 'closed') {
+      tx.delete(ref);
+      return null;
+    }
+    const { amountPence, period, next } = owed;
+    if (amountPence > 0) {
+      post(tx, book, {
+        ...key,
+        direction: 'in',
+        amountPence,
+        period,
+        counterparty: 'Interest',
+        reference: formatPeriod(period),
+      });
+    }
+    tx.set(ref, next);
+    return next;
+  });
+
+/** Pays each finished month's interest, a commit for each month. */
+export function payInterest(bank: Bank) {
+  const thisMonth = firstDayOf(monthOf(today(bank)));
+  return sweep(
+    accruals(bank).where('unpaidFrom', '<', thisMonth).orderBy('unpaidFrom'),
+    async doc => {
+      let unpaid: Accrual | null = doc.data();
+      while (unpaid && unpaid.unpaidFrom < thisMonth) {
+        unpaid = await payMonth(bank, doc.id, lastDayOf(monthOf(unpaid.unpaidFrom)));
+      }
+    },
+  );
+}

@@ -1,0 +1,16 @@
+import type { Accrual } from '../../../domain/products/interest';
+import type { DatedRates } from '../../../domain/products/rates';
+import type { Bank } from '../core/bank';
+import { collectionAt, documentAt, type Gathered } from '../core/documents';
+
+export const productRatesDoc = (bank: Bank) =>
+  documentAt<{ versions: DatedRates[] }>(bank, 'reference/products');
+
+/** For `readAll`: every published version, in date order. */
+export function rateVersions(bank: Bank): Gathered<DatedRates[]> {
+  const ref = productRatesDoc(bank);
+  return { refs: [ref], build: dataAt => dataAt(ref)?.versions ?? [] };
+}
+
+/** One for each open savings account, under the account's id. */
+export const accruals = (bank: Bank) => collectionAt<Accrual>(bank, 'accruals');

@@ -1,0 +1,88 @@
+import type { Savings } from '../../../domain/accounts/calls';
+import type { Input } from '../../../domain/contract';
+import { Refusal } from '../../../domain/contract/refusal';
+import { requireActive } from '../../../domain/payments/limits';
+import { ratesOn } from '../../../domain/products/rates';
+import { openAccount } from '../accounts/open';
+import { accounts } from '../accounts/records';
+import { type Bank, today } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { transact } from '../core/transact';
+import { bookOf, entryIn } from '../ledger/book';
+import { post } from '../ledger/post';
+import { payeesOf } from '../payments/records';
+import type { UserRecord } from '../people/records';
+import { accruals, rateVersions } from './records';
+
+export async function openSavings(
+  tx: Tx,
+  bank: Bank,
+  { userId, businessId }: { userId: string; businessId: string },
+) {
+  const account = await openAccount(tx, bank, {
+    userId,
+    businessId,
+    kind: 'savings',
+    internalSwitch: false,
+  });
+  tx.create(accruals(bank).doc(account.id), {
+    unpaidFrom: account.openedAt,
+    openingPence: 0,
+    carriedParts: 0,
+  });
+}
+
+/** The customer's savings as Home shows them, or null if they have none. */
+export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings | null> {
+  if (!user.accountIds.savings) return null;
+  const { account, rates } = await readAll(bank.db, {
+    account: accounts(bank).doc(user.accountIds.savings),
+    rates: rateVersions(bank),
+  });
+  if (!account) return null;
+  const { nominated = null } = await readAll(bank.db, {
+    nominated: account.nominatedPayeeId
+      ? payeesOf(bank, user.id).doc(account.nominatedPayeeId)
+      : null,
+  });
+  const { savingsRateBps, bankRateBps } = ratesOn(rates, today(bank));
+  return {
+    account: { ...account, monthlyFeePence: 0, interestRateBps: savingsRateBps },
+    bankRateBps,
+    nominated,
+  };
+}
+
+/** Between a customer's own two accounts, so it uses none of the daily limit. */
+export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'moveSavings'>) {
+  const { current, savings } = user.accountIds;
+  if (!current || !savings) {
+    throw new Refusal('against_rules', 'Moving money needs both a current and a savings account.');
+  }
+  const { amountPence } = move;
+  const [fromId, toId] = move.direction === 'in' ? [current, savings] : [savings, current];
+  const leg = {
+    cause: 'ownTransfer',
+    causeId: move.moveId,
+    leg: 'amount',
+    amountPence,
+    reference: '',
+  } as const;
+
+  return transact(bank, async tx => {
+    const { from, to } = await readAll(tx, {
+      from: bookOf(bank, fromId, [leg]),
+      to: bookOf(bank, toId, [leg]),
+    });
+    const earlier = entryIn(from, leg);
+    if (earlier) {
+      if (earlier.direction === 'out' && earlier.amountPence === amountPence) return {};
+      throw new Refusal('conflict', 'That move was already made with other details.');
+    }
+    requireActive(from.account);
+    requireActive(to.account);
+    post(tx, from, { ...leg, direction: 'out', counterparty: `Your ${to.account.kind} account` });
+    post(tx, to, { ...leg, direction: 'in', counterparty: `Your ${from.account.kind} account` });
+    return {};
+  });
+}

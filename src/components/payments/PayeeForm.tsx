@@ -1,0 +1,76 @@
+import noop from 'lodash-es/noop';
+import { type PropsWithChildren, useState } from 'react';
+import * as v from 'valibot';
+import type { Input, Output } from '../../../domain/contract';
+import { ukPayeeFields } from '../../../domain/payments/fields';
+import type { Payee } from '../../../domain/payments/model';
+import { useForm } from '../../hooks/useForm';
+import { useAddPayee } from '../../hooks/usePayments';
+import { Screen } from '../common';
+import { Text } from '../ui';
+import { NameWarning } from './NameWarning';
+import { OnlineAction } from './OnlineAction';
+import { BankCodeField, PayeeNameField } from './PayeeFields';
+
+const schema = v.object(ukPayeeFields);
+
+interface PayeeFormProps {
+  title: string;
+  onSaved(payee: Payee): void;
+}
+
+/** A screen that takes a UK account and checks its name. */
+export function PayeeForm({ title, onSaved, children }: PropsWithChildren<PayeeFormProps>) {
+  const add = useAddPayee();
+  const [warning, setWarning] = useState<Output<'addPayee'> & { entered: Input<'addPayee'> }>();
+
+  const save = (entered: Input<'addPayee'>) =>
+    add.mutateAsync(entered, {
+      onSuccess(verdict) {
+        setWarning(verdict.payee ? undefined : { ...verdict, entered });
+        if (verdict.payee) onSaved(verdict.payee);
+      },
+    });
+  const form = useForm({
+    schema,
+    initialValues: { name: '', sortCode: '', accountNumber: '' },
+    onSubmit: save,
+  });
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        <OnlineAction
+          label="Check the name"
+          error={form.error}
+          busy={form.isSubmitting}
+          onPress={form.submit}
+        />
+      }
+    >
+      {children}
+      <Text color="secondary">We'll check the name with their bank before you pay.</Text>
+      <PayeeNameField {...form.field('name')} />
+      <BankCodeField
+        {...form.field('sortCode')}
+        label="Sort code"
+        inputMode="numeric"
+        placeholder="00-00-00"
+      />
+      <BankCodeField {...form.field('accountNumber')} label="Account number" inputMode="numeric" />
+      {warning && (
+        <NameWarning
+          nameCheck={warning.nameCheck}
+          actualName={warning.actualName}
+          typedName={warning.entered.name}
+          busy={add.isPending}
+          error={add.error}
+          onUseName={name => save({ ...warning.entered, name }).catch(noop)}
+          onCarryOn={() => save({ ...warning.entered, despite: warning.nameCheck }).catch(noop)}
+          onEdit={() => setWarning(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Home, Savings } from '../../../domain/accounts/calls';
+import { useUnansweredMove } from '../../hooks/useProducts';
+import { AccountStatus } from '../home/AccountStatus';
+import { Button, Callout } from '../ui';
+
+/** Money moves through the current account if there is one, and otherwise by bank transfer. */
+export function SavingsActions({
+  home: { current },
+  savings: { account, nominated },
+}: {
+  home: Home;
+  savings: Savings;
+}) {
+  const navigation = useNavigation();
+  const unanswered = useUnansweredMove();
+  if (account.status !== 'active') return <AccountStatus account={account} />;
+
+  if (current && current.account.status !== 'closed') {
+    return (
+      <Button
+        label={unanswered ? 'Finish your last move' : 'Move money'}
+        icon="swap-horiz"
+        onPress={() => navigation.navigate('MoveSavings')}
+      />
+    );
+  }
+  return (
+    <>
+      <Callout
+        icon="info-outline"
+        text="To pay in, send a bank transfer to the sort code and account number above."
+      />
+      <Button
+        label="Withdraw"
+        onPress={() =>
+          nominated
+            ? navigation.navigate('PayAmount', { accountId: account.id, payee: nominated })
+            : navigation.navigate('NominateAccount', { accountId: account.id })
+        }
+      />
+    </>
+  );
+}

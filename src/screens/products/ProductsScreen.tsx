@@ -1,0 +1,43 @@
+import { LOAN_RANGE, TERMS_IN_MONTHS } from '../../../domain/products/loan';
+import { formatRate } from '../../../domain/products/rates';
+import { Loaded, Screen } from '../../components/common';
+import { ProductAction } from '../../components/products/ProductAction';
+import { LOAN_EMBLEM } from '../../components/products/productLook';
+import { SavingsTerms } from '../../components/products/SavingsTerms';
+import { Card, Detail, Row, Text } from '../../components/ui';
+import { useProductRates } from '../../hooks/useProducts';
+import type { ScreenProps } from '../../types/navigation';
+
+export function ProductsScreen({ route }: ScreenProps<'Products'>) {
+  const rates = useProductRates();
+  const answers = route.params?.answers;
+  return (
+    <Screen title="Savings and loan" onRefresh={rates.retry}>
+      <Loaded reading={rates} what="our rates">
+        {({ loanAprBps }) => (
+          <>
+            <Text color="secondary">You don't need a Coppice current account for either.</Text>
+            <SavingsTerms>
+              <ProductAction product="savings" answers={answers} />
+            </SavingsTerms>
+            <Card>
+              <Row
+                bare
+                emblem={LOAN_EMBLEM}
+                title="Small business loan"
+                subtitle="You'll see the full cost before we ask to check your credit."
+              />
+              <Detail label="APR" value={`${formatRate(loanAprBps)}, fixed`} />
+              <Detail label="Borrow" value={LOAN_RANGE} />
+              <Detail
+                label="Over"
+                value={`${TERMS_IN_MONTHS[0]} to ${TERMS_IN_MONTHS.at(-1)} months`}
+              />
+              <ProductAction product="loan" answers={answers} />
+            </Card>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
