@@ -46,9 +46,17 @@ export const typedPounds = v.pipe(
   }),
 );
 
+/** Half an emoji, as a cut-off paste leaves, is not UTF-8, so Firestore can't store it. */
+const wellFormed = (typed: string) => typed.replace(/[\ud800-\udfff]/gu, '\ufffd');
+
 /** Trimmed text that may be empty. */
 export const text = (max: number) =>
-  v.pipe(v.string(), v.trim(), v.maxLength(max, `Use ${max} characters or fewer`));
+  v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(max, `Use ${max} characters or fewer`),
+    v.transform(wellFormed),
+  );
 
 export const requiredText = (max: number, whenEmpty: string) =>
   v.pipe(text(max), v.nonEmpty(whenEmpty));
