@@ -106,9 +106,10 @@ export function usePagedRead<Name extends PagedName>(
 
   const query = useInfiniteQuery({
     ...options,
-    initialPageParam: undefined as string | undefined,
+    // Null, because that is what the first page's marker comes back from the offline cache as.
+    initialPageParam: null as string | null,
     async queryFn(context) {
-      let page = await pageAt(context.pageParam);
+      let page = await pageAt(context.pageParam ?? undefined);
       // An empty page with more behind it must not be shown as an empty list.
       while (page.items.length === 0 && page.next && !context.signal.aborted) {
         page = await pageAt(page.next);

@@ -83,3 +83,19 @@ test("business dates follow the server's clock, not the phone's", async () => {
   expect(screen.getByText('£6.50 monthly fee')).toBeVisible();
   expect(callsTo('getHome')).toHaveLength(1);
 });
+
+test('a list that comes back from the cache is read again from its start', async () => {
+  const answers = {
+    getHome: () => homeWith(),
+    listTransactions: () => ({ items: [], next: null }),
+  };
+  async function openList(storage) {
+    const app = await renderApp({ answers, storage });
+    fireEvent.press(screen.getByRole('tab', { name: 'Transactions' }));
+    await pass(SECOND);
+    screen.unmount();
+    return app;
+  }
+  const restarted = await openList((await openList()).storage);
+  expect(restarted.callsTo('listTransactions')).toEqual([{ accountId: 'current' }]);
+});
