@@ -2,7 +2,7 @@ import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import pMap from 'p-map';
 import type { Bank } from './bank';
-import { batchesOf } from './paging';
+import { resultsOf } from './paging';
 
 export interface SweepReport {
   done: number;
@@ -37,6 +37,6 @@ export async function sweep<Stored>(
       logger.error(`Passed over ${doc.ref.path}`, error);
     }
   };
-  for await (const docs of batchesOf(query, BATCH_SIZE)) await pMap(docs, attempt, { concurrency });
+  await pMap(resultsOf(query, BATCH_SIZE), attempt, { concurrency });
   return report;
 }

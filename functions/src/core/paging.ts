@@ -54,12 +54,12 @@ export async function readMatches<Stored>(
   return found;
 }
 
-/** Every result of `query`, a batch at a time. */
-export async function* batchesOf<Stored>(query: Query<Stored>, size: number) {
+/** Every result of `query`, read a batch at a time. */
+export async function* resultsOf<Stored>(query: Query<Stored>, size: number) {
   let last: QueryDocumentSnapshot<Stored> | undefined;
   do {
     const { docs } = await (last ? query.startAfter(last) : query).limit(size).get();
-    yield docs;
+    yield* docs;
     last = docs[size - 1];
   } while (last);
 }
