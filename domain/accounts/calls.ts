@@ -45,7 +45,7 @@ const statusChange = {
 export const accountCalls = defineCalls({
   getHome: {
     access: 'customer',
-    watches: ['account', 'applications', 'notices', 'profile', 'support'],
+    watches: ['account', 'applications', 'notices', 'profile', 'receipts', 'support'],
     input: nothing,
     output: homeSchema,
   },

@@ -9,7 +9,7 @@ export const AREAS = [
   'notices',
   'payments',
   'profile',
-  /** An agent has read or resolved the thread, which is not news worth a notification. */
+  /** The thread has been read or resolved, which is not news worth a notification. */
   'receipts',
   'support',
 ] as const;

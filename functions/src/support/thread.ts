@@ -47,7 +47,7 @@ export function threadOf(bank: Bank, userId: string): Gathered<OpenThread> {
 }
 
 /** A change to any other field is only a receipt, which raises no notification. */
-const NEWS_FIELDS = ['lastSeq', 'unread', 'openComplaints'] as const;
+const NEWS_FIELDS = ['lastSeq', 'openComplaints'] as const;
 
 /** The only writer of a thread, so that the badge and the reminder texts always agree with it. */
 export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): void {
