@@ -140,7 +140,7 @@ test('a decline is final and gives its reason, and the applicant may apply afres
 
   const { id } = await applicant.call('submitApplication', submissionFor(applicant));
   expect((await applicant.call('getHome', {})).applications).toEqual([
-    { id, product: 'current', status: 'submitted' },
+    { id, product: 'current', status: 'submitted', loan: null },
   ]);
   const declined = await statusOf(applicant);
   expect(declined).toMatchObject({ status: 'declined', declineReason: 'The ID has expired.' });

@@ -5,6 +5,7 @@ import { newcomerForm } from '../../../domain/applications/answers';
 import { supersedes } from '../../../domain/applications/model';
 import { StepForm } from '../../components/applications/StepForm';
 import { stepReached, stepsOf } from '../../components/applications/steps';
+import { personalStep } from '../../components/applications/steps/personalStep';
 import { useHome } from '../../hooks/useAccount';
 import { useDraft, useRequestMobileCode, useSubmitApplication } from '../../hooks/useApplications';
 import { useToday } from '../../hooks/useBankTime';
@@ -47,7 +48,7 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
   });
 
   async function onPassed() {
-    if (!hasSession) {
+    if (!hasSession && step === personalStep) {
       const person = v.parse(newcomerForm(today), draft.answers);
       const sent = await requestCode.mutateAsync({ mobile: person.mobile });
       navigation.navigate('ConfirmMobile', { sent, person, nextStep: index + 1 });
