@@ -25,6 +25,12 @@ async function confirmByCode(phone, payer) {
   await phone.enterCode(payer, /^Pay £/);
 }
 
+/** A dropdown's list keeps the focus until it has slid away. */
+async function choose(phone, option) {
+  await phone.radio(option).click();
+  await expect(phone.radio(option)).toBeHidden();
+}
+
 async function atDesk(office, action) {
   await office.getByRole('button', { name: 'Payments' }).click();
   await office.getByRole('button', { name: action }).click();
@@ -109,7 +115,7 @@ test.describe('@payments', () => {
     await phone.tap(/^New payee abroad/);
     await phone.tap('Country');
     await phone.fill('Search', 'fran');
-    await phone.radio('France').click();
+    await choose(phone, 'France');
     await phone.fill('Payee name', 'Atelier Marchand');
     await phone.fill('IBAN', 'fr14 2004 1010 0505 0001 3m02 607');
     await phone.fill('SWIFT/BIC', 'psstfrpp');
@@ -120,7 +126,7 @@ test.describe('@payments', () => {
     await phone.tap('Continue');
     await phone.fill('Amount', '1000');
     await phone.tap('Purpose');
-    await phone.radio('Goods').click();
+    await choose(phone, 'Goods');
     await phone.tap('Get a quote');
     await phone.shows('1,164.20 EUR', '£1 = 1.1642 EUR', '£8.00', '£1,008.00');
     await phone.check('pay-abroad-quote');
