@@ -5,7 +5,7 @@ import { plainWords } from '../text/words';
 
 export const LONGEST_REFERENCE = 18;
 
-/** A bank's code, whatever its spaces, dashes and case. */
+/** A bank's code, whatever its spaces, dashes and case. Invoices print "IBAN" before one. */
 const bankCode = (shape: RegExp, message: string) =>
   v.pipe(
     v.string(),
@@ -13,6 +13,7 @@ const bankCode = (shape: RegExp, message: string) =>
     v.transform(typed =>
       typed
         .normalize('NFKC')
+        .replace(/^\s*IBAN[\s:]+(?=[A-Z]{2}\d)/i, '')
         .replace(/[\s.\-\u200b-\u2015\u202a-\u202e\u2212]/g, '')
         .toUpperCase(),
     ),

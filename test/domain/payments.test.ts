@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { SAMPLE_RATES } from '../../dev/seed/rates';
 import { bankDetailsIn, destinationsFor } from '../../domain/payments/destinations';
-import { reference } from '../../domain/payments/fields';
+import { internationalPayeeFields, reference } from '../../domain/payments/fields';
 import { isIban } from '../../domain/payments/iban';
 import { requirePayable } from '../../domain/payments/limits';
 import { passesModulusCheck } from '../../domain/payments/modulus';
@@ -18,6 +18,11 @@ test.each([
   ['871427', '46238510', true],
   ['089999', '66374959', false],
   ['203099', '66831036', false],
+  // Worked out from its rules: exception 4 with gh above 09, and exception 10 where g is not 9.
+  ['134020', '63849010', true],
+  ['134020', '63849212', false],
+  ['871427', '99123402', true],
+  ['871427', '99123400', false],
 ])('the modulus check of %s %s is %s', (sortCode, accountNumber, isValid) => {
   expect(passesModulusCheck(sortCode, accountNumber)).toBe(isValid);
 });
@@ -35,6 +40,10 @@ test.each([FRENCH, 'BR6699999A03000010009795493C1'])(
       ).toBe(false);
   },
 );
+
+test.each(['IBAN ', 'iban: '])('an IBAN pasted with its label "%s" is the same IBAN', label => {
+  expect(v.parse(internationalPayeeFields.account, label + FRENCH)).toBe(FRENCH);
+});
 
 test('over 200 places can be paid, each with the kind of number that it needs', () => {
   expect(destinationsFor(TABLE).length).toBeGreaterThan(200);
