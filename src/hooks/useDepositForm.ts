@@ -1,3 +1,4 @@
+import noop from 'lodash-es/noop';
 import { useState } from 'react';
 import * as v from 'valibot';
 import { chequeAllowance, chequeRefusal } from '../../domain/cheques/limits';
@@ -35,7 +36,7 @@ export function useDepositForm(
     isOverLimit,
     showsErrors,
     inDoubt: deposit.isPending ? null : unanswered,
-    error: resend.error ?? deposit.error,
+    error: isBusy ? null : (resend.error ?? deposit.error),
     leftTodayPence: depositedPence === undefined ? null : chequeAllowance(prices, depositedPence),
     amount: {
       value: amount,
@@ -44,15 +45,13 @@ export function useDepositForm(
     },
     submit() {
       resend.reset();
-      deposit.reset();
       setWasSubmitted(true);
-      if (unanswered) return resend.mutate(unanswered, { onSuccess });
+      if (unanswered) return resend.mutateAsync(unanswered).then(onSuccess, noop);
       if (!parsed.success || refusal || !front || !back) return;
       const shownChargePence = prices.chequeChargePence;
-      deposit.mutate(
-        { accountId, amountPence: parsed.output, shownChargePence, front, back },
-        { onSuccess },
-      );
+      deposit
+        .mutateAsync({ accountId, amountPence: parsed.output, shownChargePence, front, back })
+        .then(onSuccess, noop);
     },
   };
 }

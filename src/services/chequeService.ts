@@ -17,6 +17,9 @@ import type { Runtime } from './runtime';
 
 type Deposit = Input<'depositCheque'>;
 
+export type DraftDeposit = Pick<Deposit, 'accountId' | 'amountPence' | 'shownChargePence'> &
+  Record<Side, ChequePhoto>;
+
 export async function findPhotoFault(
   { device }: Runtime,
   photo: Photo,
@@ -36,6 +39,7 @@ export async function sendDeposit(runtime: Runtime, deposit: Deposit): Promise<C
   try {
     const cheque = await call('depositCheque', deposit);
     store.dispatch(chequeDraftCleared());
+    refreshAreas(queries, ['account', 'cheques']);
     return cheque;
   } catch (error) {
     // These two come before the bank looks for the deposit, so an earlier try may still have made it.
@@ -48,11 +52,7 @@ export async function sendDeposit(runtime: Runtime, deposit: Deposit): Promise<C
   }
 }
 
-export async function depositCheque(
-  runtime: Runtime,
-  draft: Pick<Deposit, 'accountId' | 'amountPence' | 'shownChargePence'> &
-    Record<Side, ChequePhoto>,
-): Promise<ChequeDeposit> {
+export async function depositCheque(runtime: Runtime, draft: DraftDeposit): Promise<ChequeDeposit> {
   const { device, store } = runtime;
   const { front, back, ...details } = draft;
   const userId = selectUserId(store.getState());

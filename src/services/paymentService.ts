@@ -86,7 +86,7 @@ export function settleAttempts(runtime: Runtime): Unsubscribe {
     try {
       const payment = await call('settlePayment', { paymentId, idempotencyKey });
       keepReceipt(runtime, attempt, payment);
-      const stage = payment.status === 'awaiting_confirmation' ? 'notSent' : 'sent';
+      const stage = ['submitted', 'completed'].includes(payment.status) ? 'sent' : 'notSent';
       store.dispatch(attemptRecorded({ ...attempt, stage }));
       misses = 0;
     } catch {

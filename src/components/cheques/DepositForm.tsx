@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { Prices } from '../../../domain/fees/prices';
 import { formatPence, formatPrice } from '../../../domain/money/format';
 import { useDepositForm } from '../../hooks/useDepositForm';
@@ -15,8 +15,17 @@ interface DepositFormProps {
 
 export function DepositForm({ title, accountId, prices }: DepositFormProps) {
   const navigation = useNavigation();
+  // By the time that the bank answers, the form may be covered, closed or opened again.
   const form = useDepositForm(accountId, prices, ({ id }) =>
-    navigation.dispatch(StackActions.replace('Cheque', { chequeId: id })),
+    navigation.dispatch(({ routes }) =>
+      CommonActions.reset({
+        routes: routes.map(({ name, key, params }) =>
+          name === 'DepositCheque'
+            ? { name: 'Cheque', params: { chequeId: id } }
+            : { name, key, params },
+        ),
+      }),
+    ),
   );
   const { inDoubt, isBusy, leftTodayPence } = form;
 

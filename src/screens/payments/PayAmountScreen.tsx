@@ -10,7 +10,7 @@ import { OnlineAction } from '../../components/payments/OnlineAction';
 import { NAME_CHECKS, PAYEE_EMBLEMS } from '../../components/payments/paymentLook';
 import { AmountField, Dropdown, Row, TextField } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
-import { useQuoteInternational, useReviewPayment } from '../../hooks/usePayments';
+import { useAttempts, useQuoteInternational, useReviewPayment } from '../../hooks/usePayments';
 import type { ScreenProps } from '../../types/navigation';
 
 const PURPOSE_OPTIONS = PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
@@ -33,6 +33,8 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
   const isAbroad = payee.kind === 'international';
   const review = useReviewPayment();
   const quote = useQuoteInternational();
+  // Someone who comes back here from a slow confirmation waits for its receipt, so can't pay twice.
+  const isSending = useAttempts().some(({ stage }) => stage === 'sending');
   const form = useForm({
     schema: schemaFor(isAbroad),
     initialValues: valuesOf(again),
@@ -52,7 +54,7 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
         <OnlineAction
           label={isAbroad ? 'Get a quote' : 'Review payment'}
           error={form.error}
-          busy={form.isSubmitting}
+          busy={form.isSubmitting || isSending}
           onPress={form.submit}
         />
       }
