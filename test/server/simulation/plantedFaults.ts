@@ -1,0 +1,33 @@
+const entryWhere = (books, matches) => books.flatMap(({ entries }) => entries).find(matches);
+const isMonthlyFee = ({ cause, leg }) => cause === 'monthlyFee' && leg === 'charge';
+
+function postAgain(books, matches) {
+  const entry = entryWhere(books, matches);
+  books.find(({ id }) => id === entry.accountId).entries.push(entry);
+}
+
+/** Each spoils a copy of the evidence, beside what the auditor must then say. */
+export const PLANTED_FAULTS = [
+  [/its balance is/, ({ books }) => (books[0].balancePence += 1)],
+  [/fee of .* expected 1, found 2/, ({ books }) => postAgain(books, isMonthlyFee)],
+  [
+    /fee of .* expected 1, found 0/,
+    ({ books }) => (entryWhere(books, isMonthlyFee).amountPence += 1),
+  ],
+  [
+    /payment .* expected 1, found 2/,
+    ({ books }) => postAgain(books, ({ cause }) => cause === 'payment'),
+  ],
+  [/in interest/, ({ books }) => postAgain(books, ({ cause }) => cause === 'interest')],
+  [
+    /wrongly taken/,
+    ({ diary }) => {
+      const refused = diary.find(({ type, limit }) => type === 'overLimit' && limit === 'payments');
+      Object.assign(refused, { type: 'paid', id: 'planted' });
+    },
+  ],
+  [
+    /key .* paid .* and notPaid/,
+    ({ diary }) => diary.push({ ...diary.find(({ type }) => type === 'notPaid'), type: 'paid' }),
+  ],
+];

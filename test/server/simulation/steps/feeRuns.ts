@@ -1,0 +1,40 @@
+import { DAY, MINUTE } from '../../../../domain/time/clock';
+import { chargeFees } from '../../../../functions/src/fees/chargeFees';
+import { jobs } from '../../../../functions/src/jobs';
+import { cutOffAfter, perhapsSlow, stalledFor, withSmsDown } from '../faults';
+
+/** Gives the number of accounts that the run had work for. */
+export async function runFees(world, bank = world.bank) {
+  const { done, failed } = await chargeFees(bank);
+  expect(failed).toBe(0);
+  if (bank.clock.now() - world.feesRanAt > 62 * DAY) world.saw('two months of missed runs');
+  world.feesRanAt = bank.clock.now();
+  return done;
+}
+
+export const runFeesOnAnyServer = world => runFees(world, perhapsSlow(world));
+
+export async function cutOffRun({ bank, dice, saw }) {
+  const { done, failed } = await chargeFees(cutOffAfter(bank, dice.between(1, 2)), 1);
+  if (done > 0 && failed > 0) saw('cut-off run');
+}
+
+/** One run lists its accounts, and another does all the work before it carries on. */
+export const overtakenRun = world =>
+  runFees(
+    world,
+    stalledFor(world.bank, () => runFees(world).then(() => world.saw('overtaken run'))),
+  );
+
+export async function simultaneousRuns(world) {
+  const worked = await Promise.all([runFees(world), runFees(world)]);
+  if (!worked.includes(0)) world.saw('simultaneous runs');
+}
+
+/** Every text that the provider fails to take is dealt with by the run after. */
+export async function sendTexts({ bank, saw }) {
+  const { failed } = await jobs.sendTexts.run(withSmsDown(bank));
+  bank.clock.advance(5 * MINUTE);
+  expect((await jobs.sendTexts.run(bank)).done).toBeGreaterThanOrEqual(failed);
+  if (failed > 0) saw('SMS down');
+}
