@@ -44,6 +44,26 @@ export const CUSTOMERS = {
   },
 } satisfies Record<string, Trader & { story: string }>;
 
+export const APPLICANT_DOB = '1990-02-03';
+
+/** They have no password yet, and get in by "Find your application". */
+export const APPLICANTS = {
+  carys: {
+    fullName: 'Carys Bowen',
+    businessName: 'Bowen Bakes',
+    email: 'carys@example.com',
+    mobile: '+447700900111',
+    story: 'Has just applied',
+  },
+  idris: {
+    fullName: 'Idris Malik',
+    businessName: 'Fernhill Cycles Ltd',
+    email: 'idris@example.com',
+    mobile: '+447700900112',
+    story: 'Has a question to answer',
+  },
+} satisfies Record<string, Trader & { story: string }>;
+
 export const AGENT: Person = {
   fullName: 'Sam Whitlock',
   email: 'sam@example.com',

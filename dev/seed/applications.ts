@@ -6,26 +6,9 @@ import type { Identity } from '../../functions/src/core/gate';
 import type { SmsSender } from '../../functions/src/core/providers';
 import { serve } from '../../functions/src/serve';
 import { sessionsOf } from '../../functions/src/signIn/sessions';
-import type { Trader } from '../logins';
+import { APPLICANT_DOB, APPLICANTS, type Trader } from '../logins';
 import { actAs } from './actor';
 import type { AreaSeed } from './areaSeed';
-
-export const APPLICANT_DOB = '1990-02-03';
-
-const APPLICANTS = {
-  carys: {
-    fullName: 'Carys Bowen',
-    businessName: 'Bowen Bakes',
-    email: 'carys@example.com',
-    mobile: '+447700900111',
-  },
-  idris: {
-    fullName: 'Idris Malik',
-    businessName: 'Fernhill Cycles Ltd',
-    email: 'idris@example.com',
-    mobile: '+447700900112',
-  },
-} satisfies Record<string, Trader>;
 
 export const newVisitor = (): Identity => ({
   uid: randomUUID(),

@@ -1,4 +1,5 @@
-import { APPLICANT_DOB, mobileProof, newVisitor } from '../../dev/seed/applications';
+import { APPLICANT_DOB } from '../../dev/logins';
+import { mobileProof, newVisitor } from '../../dev/seed/applications';
 import { serve } from '../../functions/src/serve';
 
 export async function approve(agent, { applicationId }) {

@@ -1,12 +1,11 @@
 import { plusDays } from '../../../../domain/time/calendar';
-import { formatDate } from '../../../../domain/time/format';
 import { ukDate, ukInstant } from '../../../../domain/time/ukTime';
 import type { SweepReport } from '../../../../functions/src/core/job';
-import { AGENT, CUSTOMERS, PASSWORD } from '../../../logins';
 import { type Condition, condition, conditionKey, CONDITIONS } from '../../phone/conditions';
 import { ActionForm, type Entered } from '../ActionForm';
 import { AccountSelect, Input, Select } from '../inputs';
 import { control, useOverview } from '../server';
+import { Logins } from './bank/Logins';
 import { MobileForm } from './bank/MobileForm';
 import { PerkForm } from './bank/PerkForm';
 
@@ -29,32 +28,6 @@ const payIn = ({ text, pence }: Entered) =>
     amountPence: pence('amount'),
     counterparty: text('from'),
   });
-
-function Logins() {
-  const accounts = useOverview()?.accounts ?? [];
-  const nextFeeOf = (businessName: string) =>
-    accounts.find(({ name, kind }) => kind === 'current' && name.startsWith(businessName))
-      ?.nextFeeOn;
-  return (
-    <section>
-      <h2>Test logins</h2>
-      <p>
-        The password is <code>{PASSWORD}</code>. This panel acts as the agent, {AGENT.fullName}.
-      </p>
-      {Object.values(CUSTOMERS).map(({ email, businessName, story }) => {
-        const nextFee = nextFeeOf(businessName);
-        return (
-          <p key={email}>
-            <code>{email}</code> {businessName}
-            <small>
-              {story}. {nextFee && `Next fee ${formatDate(nextFee)}.`}
-            </small>
-          </p>
-        );
-      })}
-    </section>
-  );
-}
 
 const PhoneConditions = () => (
   <section>
