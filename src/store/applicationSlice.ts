@@ -9,9 +9,11 @@ export interface ApplicationDraft {
   product: Product;
   /** Null until the mobile number is confirmed. */
   ownerId: string | null;
-  /** Set for a customer whose details the bank has already checked. */
+  /** Set for someone whose details the bank already holds. */
   isEstablished?: boolean;
   step: number;
+  /** Where to carry on from, while an earlier step is being changed. */
+  returnTo?: number;
   answers: Answers;
 }
 
@@ -46,7 +48,10 @@ export const applicationSlice = createSlice({
       if (draft) Object.assign(draft.answers, payload);
     },
     steppedTo({ draft }, { payload: step }: PayloadAction<number>) {
-      if (draft) draft.step = step;
+      if (draft) Object.assign(draft, { step, returnTo: undefined });
+    },
+    revisited({ draft }, { payload: step }: PayloadAction<number>) {
+      if (draft) Object.assign(draft, { step, returnTo: draft.returnTo ?? draft.step });
     },
     draftClaimed({ draft }, { payload: userId }: PayloadAction<string>) {
       if (draft) draft.ownerId = userId;
@@ -76,6 +81,7 @@ export const {
   draftStarted,
   answered,
   steppedTo,
+  revisited,
   draftClaimed,
   draftRemoved,
   replyEdited,

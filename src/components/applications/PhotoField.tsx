@@ -22,10 +22,13 @@ interface PhotoFieldProps extends FieldProps<Upload | null> {
 export function PhotoField(props: PhotoFieldProps) {
   const { kind, label, noun, guidance, removable, value, onChange, error } = props;
   const [isTaking, setIsTaking] = useState(false);
-  const upload = useAction(async (runtime, uri: string) => {
+  const upload = useAction((runtime, uri: string) => uploadPhoto(runtime, kind, uri));
+
+  function send(uri: string) {
     onChange({ uri, key: null });
-    onChange({ uri, key: await uploadPhoto(runtime, kind, uri) });
-  });
+    // This callback is dropped with the field, after which the draft may be someone else's.
+    upload.mutate(uri, { onSuccess: key => onChange({ uri, key }) });
+  }
 
   return (
     <Card>
@@ -44,7 +47,7 @@ export function PhotoField(props: PhotoFieldProps) {
           <Button
             label={upload.isPending ? 'Uploading' : 'Retry upload'}
             busy={upload.isPending}
-            onPress={() => upload.mutate(value.uri)}
+            onPress={() => send(value.uri)}
           />
         </>
       )}
@@ -70,7 +73,7 @@ export function PhotoField(props: PhotoFieldProps) {
             facing={kind === 'selfie' ? 'front' : 'back'}
             onUse={({ uri }) => {
               setIsTaking(false);
-              upload.mutate(uri);
+              send(uri);
             }}
           />
         </Sheet>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from '../../hooks/useForm';
 import { useOnline } from '../../hooks/useOnline';
 import { useAppDispatch } from '../../store';
-import { answered, steppedTo } from '../../store/applicationSlice';
+import { answered, revisited } from '../../store/applicationSlice';
 import { Screen } from '../common';
 import { Button, ButtonPair } from '../ui';
 import { DraftExits } from './DraftExits';
@@ -52,7 +52,7 @@ export function StepForm({ step, situation, onPassed }: StepFormProps) {
       <step.Fields
         {...situation}
         field={form.field}
-        goTo={target => dispatch(steppedTo(steps.indexOf(target)))}
+        goTo={target => dispatch(revisited(steps.indexOf(target)))}
       />
       <DraftExits />
     </Screen>

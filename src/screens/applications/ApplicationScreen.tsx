@@ -10,7 +10,12 @@ import { useHome } from '../../hooks/useAccount';
 import { useDraft, useRequestMobileCode, useSubmitApplication } from '../../hooks/useApplications';
 import { useToday } from '../../hooks/useBankTime';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { type ApplicationDraft, draftRemoved, steppedTo } from '../../store/applicationSlice';
+import {
+  type ApplicationDraft,
+  draftRemoved,
+  revisited,
+  steppedTo,
+} from '../../store/applicationSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -33,7 +38,7 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
 
   // Having fallen back to an earlier step, stay on it while it is put right.
   useEffect(() => {
-    if (index !== draft.step) dispatch(steppedTo(index));
+    if (index !== draft.step) dispatch(revisited(index));
   }, [dispatch, index, draft.step]);
 
   useEffect(() => {
@@ -42,8 +47,11 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
     dispatch(draftRemoved());
   }, [applicationId, isFocused, dispatch, navigation]);
 
-  usePreventRemove(index > 0, ({ data: { action } }) => {
-    if (['GO_BACK', 'POP'].includes(action.type)) dispatch(steppedTo(index - 1));
+  const returnTo = v.is(step.schema(situation), draft.answers) ? draft.returnTo : undefined;
+  const [previous, next] = [returnTo ?? index - 1, returnTo ?? index + 1];
+
+  usePreventRemove(previous >= 0, ({ data: { action } }) => {
+    if (['GO_BACK', 'POP'].includes(action.type)) dispatch(steppedTo(previous));
     else navigation.dispatch(action);
   });
 
@@ -51,8 +59,8 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
     if (!hasSession && step === personalStep) {
       const person = v.parse(newcomerForm(today), draft.answers);
       const sent = await requestCode.mutateAsync({ mobile: person.mobile });
-      navigation.navigate('ConfirmMobile', { sent, person, nextStep: index + 1 });
-    } else if (index < steps.length - 1) dispatch(steppedTo(index + 1));
+      navigation.navigate('ConfirmMobile', { sent, person, nextStep: next });
+    } else if (index < steps.length - 1) dispatch(steppedTo(next));
     else await submit.mutateAsync({ draft, today });
   }
 

@@ -13,8 +13,10 @@ import { FeeTerms } from '../FeeTerms';
 import { backgroundStep } from './backgroundStep';
 import { businessStep } from './businessStep';
 import { identityStep } from './identityStep';
+import { loanStep } from './loanStep';
 import { personalStep } from './personalStep';
 import type { Step, StepProps } from './step';
+import { switchStep } from './switchStep';
 
 type PartProps = ComponentProps<typeof DetailCard> & { title: string; onChange(): void };
 
@@ -27,10 +29,7 @@ const Part = ({ title, details, onChange }: PartProps) => (
 
 function Details({ draft, today, goTo }: StepProps) {
   const navigation = useNavigation();
-  const { eligibility, person, business, internalSwitch, creditConsent } = submissionOf(
-    draft,
-    today,
-  );
+  const { eligibility, person, business, internalSwitch } = submissionOf(draft, today);
   const isCurrent = draft.product === 'current';
   return (
     <>
@@ -64,30 +63,39 @@ function Details({ draft, today, goTo }: StepProps) {
         onChange={() => (isCurrent ? navigation.navigate('Eligibility') : goTo(backgroundStep))}
       />
       <Part
-        title="Photos and choices"
-        details={{
-          'ID photo and selfie': 'Uploaded',
-          'Switching in': isCurrent && (internalSwitch ? 'Yes' : 'No'),
-          'Credit check': creditConsent && 'You agree',
-        }}
+        title="Photos"
+        details={{ 'ID photo and selfie': 'Uploaded' }}
         onChange={() => goTo(identityStep)}
       />
+      {isCurrent && (
+        <Part
+          title="Switch-in answer"
+          details={{ 'Moving an account that you have with us': internalSwitch ? 'Yes' : 'No' }}
+          onChange={() => goTo(switchStep)}
+        />
+      )}
     </>
   );
 }
 
 function Fields(props: StepProps) {
-  const { draft } = props;
-  const { loan } = requestOf(draft);
+  const { draft, goTo } = props;
+  const { loan, creditConsent } = requestOf(draft);
   return (
     <>
-      {loan && <LoanCost terms={loan} />}
+      {loan && (
+        <>
+          <LoanCost terms={loan} />
+          <Button kind="link" label="Change your loan" onPress={() => goTo(loanStep)} />
+        </>
+      )}
       {draft.product === 'savings' && <SavingsTerms />}
       {draft.isEstablished ? (
         <Text>We'll use the details that we already hold for you and your business.</Text>
       ) : (
         <Details {...props} />
       )}
+      {creditConsent && <Text color="secondary">You've agreed to a credit check.</Text>}
     </>
   );
 }
