@@ -42,7 +42,7 @@ export const applicationCalls = defineCalls({
     output: v.object({ eligible: v.boolean(), reasons: v.array(v.string()) }),
   },
   submitApplication: { access: 'customer', input: submissionSchema, output: summarySchema },
-  /** For someone whose details the bank has already checked. */
+  /** For someone whose details the bank has checked, or is checking. */
   applyAsCustomer: { access: 'customer', input: requestSchema, output: summarySchema },
   getApplicationStatus: {
     access: 'customer',

@@ -1,5 +1,4 @@
-import type { Submission } from '../../../domain/applications/calls';
-import { reasonsAgainst } from '../../../domain/applications/eligibility';
+import { type Eligibility, reasonsAgainst } from '../../../domain/applications/eligibility';
 import type { Product } from '../../../domain/applications/model';
 import { openAccount } from '../accounts/open';
 import type { Bank } from '../core/bank';
@@ -11,7 +10,7 @@ import type { ApplicationRecord } from './records';
 interface ProductRules {
   needsCreditCheck: boolean;
   /** Why this user can't have it, in their terms. */
-  objections?(submission: Submission, user: UserRecord): string[];
+  objections?(eligibility: Eligibility, user: UserRecord): string[];
   /** What approval does. It runs before the approval's own writes, so it may read. */
   provide?(tx: Tx, bank: Bank, application: ApplicationRecord): Promise<unknown>;
 }
@@ -19,7 +18,7 @@ interface ProductRules {
 export const PRODUCT_RULES: Record<Product, ProductRules> = {
   current: {
     needsCreditCheck: true,
-    objections: ({ eligibility }, { accountIds }) =>
+    objections: (eligibility, { accountIds }) =>
       accountIds.current ? ['You already have a current account.'] : reasonsAgainst(eligibility),
     provide: (tx, bank, { userId, businessId, internalSwitch }) =>
       openAccount(tx, bank, { userId, businessId, internalSwitch, kind: 'current' }),

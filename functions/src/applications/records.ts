@@ -25,6 +25,8 @@ export function latestApplications(bank: Bank, user: UserRecord): Gathered<Appli
 export const anyApproved = (all: Application[]): boolean =>
   all.some(({ status }) => status === 'approved');
 
-/** Whether the bank has checked this user and their business, and so needn't ask again. */
+export const stands = ({ status }: Application): boolean => status !== 'declined';
+
+/** Whether the bank has checked this user's details, or is checking them, and so needn't ask again. */
 export const isEstablished = (user: UserRecord, latest: Application[]): boolean =>
-  user.businessId !== null && (user.hasPassword || anyApproved(latest));
+  user.businessId !== null && (user.hasPassword || latest.some(stands));

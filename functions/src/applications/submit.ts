@@ -8,9 +8,18 @@ import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { businesses, type BusinessRecord, users } from '../people/records';
 import { rateVersions } from '../products/records';
-import { checkDetails, saveDetails } from './details';
+import { checkDetails, checkOnFile, saveDetails } from './details';
 import { PRODUCT_RULES } from './products';
-import { type ApplicationRecord, applications, isEstablished, latestApplications } from './records';
+import {
+  anyApproved,
+  type ApplicationRecord,
+  applications,
+  isEstablished,
+  latestApplications,
+  stands,
+} from './records';
+
+const DETAILS_FIRST = 'We need your details and ID first. Delete these answers and apply again.';
 
 function checkRequest(
   bank: Bank,
@@ -40,6 +49,7 @@ function recordOf(
   business: BusinessRecord,
   request: ProductRequest,
   details?: Submission,
+  photos?: Pick<ApplicationRecord, 'idDocKey' | 'selfieKey'>,
 ): ApplicationRecord {
   const { applicationId: id, product, creditConsent, loan } = request;
   const now = bank.clock.now();
@@ -51,8 +61,8 @@ function recordOf(
     product,
     status: 'submitted',
     loan: loan ? { ...loan, id, businessId: business.id, status: 'applied' } : null,
-    idDocKey: details?.idDocKey ?? null,
-    selfieKey: details?.selfieKey ?? null,
+    idDocKey: photos?.idDocKey ?? null,
+    selfieKey: photos?.selfieKey ?? null,
     internalSwitch: details?.internalSwitch ?? false,
     creditConsentAt: creditConsent ? now : null,
     checks: {},
@@ -65,7 +75,7 @@ function recordOf(
 
 /**
  * A repeat, or a second application for a product while the first stands, gives the first. Only
- * someone whom the bank has already approved may leave out `details`.
+ * someone whose details the bank already holds may leave them out.
  */
 export const submit = (bank: Bank, userId: string, request: ProductRequest, details?: Submission) =>
   transact(bank, async tx => {
@@ -88,16 +98,17 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
     if (details) checkDetails(bank, user, details);
     checkRequest(bank, request, rates);
     // Details that the bank has checked, or is checking, are not the applicant's to rewrite.
-    const isKnown =
-      isEstablished(user, latest) ||
-      (details && latest.some(({ status }) => status !== 'declined'));
-    const business = isKnown && onFile ? onFile : details && saveDetails(tx, bank, user, details);
-    if (!business) throw new Refusal('against_rules', 'We need your details and ID first.');
+    const held = isEstablished(user, latest) ? onFile : undefined;
+    if (held) checkOnFile(user, held, product);
+    const business = held ?? (details && saveDetails(tx, bank, user, details));
+    if (!business) throw new Refusal('against_rules', DETAILS_FIRST);
 
-    const application = recordOf(bank, business, request, details);
+    const isChecked = user.hasPassword || anyApproved(latest);
+    const photos = details ?? (isChecked ? undefined : latest.find(stands));
+    const application = recordOf(bank, business, request, details, photos);
     const { needsCreditCheck, provide } = PRODUCT_RULES[product];
-    // With no new details and no credit check, there is nothing for an agent to review.
-    if (!details && !needsCreditCheck) {
+    // With no identity or credit to check, there is nothing for an agent to review.
+    if (isChecked && !details && !needsCreditCheck) {
       await provide?.(tx, bank, application);
       application.status = 'approved';
     }
