@@ -21,7 +21,7 @@ export interface Sample {
   leg?: Posting['leg'];
 }
 
-const postingOf = ({ pence, counterparty, reference, leg = 'amount' }: Sample): Posting => ({
+export const postingOf = ({ pence, counterparty, reference, leg = 'amount' }: Sample): Posting => ({
   cause: 'external',
   causeId: randomUUID(),
   leg,
