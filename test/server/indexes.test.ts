@@ -1,0 +1,23 @@
+// Every test bank also checks, as it closes, that its queries needed no undeclared index.
+import { addCustomer } from '../support/customers';
+import { DECLARED_INDEXES, indexesUsedBy } from '../support/indexes';
+import { openTestBank } from '../support/testBank';
+
+test('firestore.indexes.json holds the indexes that the lists need, and no others', async () => {
+  const bank = await openTestBank();
+  const { call, accountId } = await addCustomer(bank, { opened: '2025-11-01T10:00Z', pence: 100 });
+  const categories = ['sales'];
+  for (const filter of [{ categories }, { search: 'marsh' }, { search: 'marsh', categories }]) {
+    await call('listTransactions', { accountId, ...filter });
+    await call('listTransactions', { accountId, ...filter, from: '2025-11-01', to: '2025-11-30' });
+  }
+  await call('listCharges', { accountId });
+  await call('getStatement', { accountId, month: '2025-11' });
+  await call('listPayees', { kind: 'domestic' });
+  await call('listCheques', {});
+  await bank.agent.call('listApplications', { status: 'submitted' });
+  for (const name of ['listOpenLoans', 'listSubmittedPayments', 'listChequeQueue'])
+    await bank.agent.call(name, {});
+
+  expect((await indexesUsedBy(bank)).sort()).toEqual(DECLARED_INDEXES.toSorted());
+});
