@@ -24,7 +24,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     onNode('domain'),
-    onNode('server'),
+    { ...onNode('server'), setupFilesAfterEnv: ['<rootDir>/test/support/serverLog.ts'] },
     onNode('rules'),
     {
       displayName: 'screens',

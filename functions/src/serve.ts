@@ -44,8 +44,11 @@ export async function serve<Name extends CallName>(
     const output = await (definition.access === 'agent'
       ? audited(bank, { agentId: caller.uid, call: name, input }, run)
       : run(bank));
-    const answer = v.parse(definition.output, output, { message: `${name} broke its contract` });
-    return { ...answer, serverTime: bank.clock.now() } as Answer<Name>;
+    const answer = v.safeParse(definition.output, output, { abortEarly: true });
+    // Only the path is named: this is logged, and Valibot's own error holds the whole answer.
+    if (!answer.success)
+      throw new Error(`${name} broke its contract at ${v.getDotPath(answer.issues[0])}`);
+    return { ...answer.output, serverTime: bank.clock.now() } as Answer<Name>;
   } catch (error) {
     throw lostToContention(error) ? new Refusal('busy', "We're busy just now. Try again.") : error;
   }
