@@ -10,22 +10,19 @@ import { preferencesSchema } from '../../domain/people/preferences';
 const PREFERENCES = 'users/nia/settings/preferences';
 const CHANGES = 'users/nia/live/changes';
 
-/** A document in every place that the server's source names, with each id being the owner's. */
-const SERVER_PATHS = [
-  ...new Set(
-    readdirSync('functions/src', { recursive: true })
-      .filter(file => file.endsWith('.ts'))
-      .flatMap(file => [
-        ...readFileSync(`functions/src/${file}`, 'utf8').matchAll(
-          /(collection|document)At<[^(]*\(\s*bank,\s*['`](.*?)['`]/g,
-        ),
-      ])
-      .map(
-        ([, kind, path]) =>
-          path.replace(/\$\{.*?\}/g, 'nia') + (kind === 'collection' ? '/nia' : ''),
-      ),
-  ),
+const SERVER_SOURCE = readdirSync('functions/src', { recursive: true })
+  .filter(file => file.endsWith('.ts') && file !== 'core/documents.ts')
+  .map(file => readFileSync(`functions/src/${file}`, 'utf8'))
+  .join('\n');
+
+const DECLARATIONS = [
+  ...SERVER_SOURCE.matchAll(/(collection|document)At<[^(]*\(\s*bank,\s*['`](.*?)['`]/g),
 ];
+
+/** A document in every place that the server's source names, with each id being the owner's. */
+const SERVER_PATHS = DECLARATIONS.map(
+  ([, kind, path]) => path.replace(/\$\{.*?\}/g, 'nia') + (kind === 'collection' ? '/nia' : ''),
+);
 
 let emulator;
 
@@ -62,7 +59,10 @@ async function expectNoAccess(db, path) {
   await expectNoWriting(db, path);
 }
 
-test('the places under test include roles, balances, fee terms and prices', () => {
+test('the places under test are all that the server uses, roles, balances and prices among them', () => {
+  expect(
+    SERVER_SOURCE.match(/(collection|document)At[<(]|db\s*\.(collection|doc)\(/g),
+  ).toHaveLength(DECLARATIONS.length);
   expect(SERVER_PATHS).toEqual(
     expect.arrayContaining([
       'staff/nia',
