@@ -9,12 +9,11 @@ import type { Reading } from '../../hooks/useRead';
 import { useTheme } from '../../theme';
 import { Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
-import { Pill, Spinner, Text } from '../ui';
+import { Pill, PillRow, Spinner, Text } from '../ui';
 import { FILTER_LABELS } from './branchLook';
 import { BranchRow } from './BranchRow';
 import { DirectoryAge } from './DirectoryAge';
 import { NoBranches } from './NoBranches';
-import { PillRow } from './PillRow';
 import { SearchMeaning } from './SearchMeaning';
 
 interface BranchResultsProps {

@@ -1,8 +1,7 @@
 import type { Place } from '../../../domain/branches/places/names';
 import type { Found } from '../../../domain/branches/search';
 import { explain, withCounty } from '../../../domain/branches/search/explain';
-import { Callout, Pill, Section } from '../ui';
-import { PillRow } from './PillRow';
+import { Callout, Pill, PillRow, Section } from '../ui';
 
 interface SearchMeaningProps {
   found: Found;

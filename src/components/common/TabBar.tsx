@@ -3,8 +3,8 @@ import { Text, View } from 'react-native';
 import { useRead } from '../../hooks/useRead';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
-import { PayDisc } from '../payments/PayDisc';
 import { Badge, Icon, type IconName, Tappable, withUnread } from '../ui';
+import { PayDisc } from './PayDisc';
 
 const TABS = [
   { route: 'Home', icon: 'home' },

@@ -1,12 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { useCharges } from '../../hooks/useFees';
 import type { Reading } from '../../hooks/useRead';
-import { PagedList, Placeholder } from '../common';
+import { PagedList, Placeholder, PriceListRow } from '../common';
 import { TransactionRow } from '../transactions/TransactionRow';
-import { Row } from '../ui';
 import { AnnouncedPrices } from './AnnouncedPrices';
 import { ComingFees } from './ComingFees';
 import { FeeSummary } from './FeeSummary';
@@ -14,7 +12,6 @@ import { Shortfall } from './Shortfall';
 
 /** The fees ahead, from Home's answer, above the charges and refunds so far. */
 export function FeeList({ current, home }: { current: CurrentAccount; home: Reading<unknown> }) {
-  const navigation = useNavigation();
   const charges = useCharges(current.account.id);
   return (
     <PagedList
@@ -33,12 +30,7 @@ export function FeeList({ current, home }: { current: CurrentAccount; home: Read
           <Shortfall current={current} />
           <AnnouncedPrices />
           <ComingFees current={current} />
-          <Row
-            emblem={{ icon: 'list-alt', tone: 'teal' }}
-            title="Price list"
-            subtitle="Every charge and limit"
-            onPress={() => navigation.navigate('PriceList')}
-          />
+          <PriceListRow />
         </>
       }
       headingOf={() => 'Charges and refunds'}

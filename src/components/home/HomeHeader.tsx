@@ -4,8 +4,7 @@ import type { Home } from '../../../domain/accounts/calls';
 import { ukMinutes } from '../../../domain/time/ukTime';
 import { useNow } from '../../hooks/useBankTime';
 import { useTheme } from '../../theme';
-import { IconButton, Text } from '../ui';
-import { Avatar } from './Avatar';
+import { Avatar, IconButton, Text } from '../ui';
 
 const partOfDay = (hour: number) => (hour < 12 ? 'morning' : hour < 18 ? 'afternoon' : 'evening');
 

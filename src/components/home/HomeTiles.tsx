@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { Destination } from '../../constants/menu';
 import { useTheme } from '../../theme';
-import { PayDisc } from '../payments/PayDisc';
+import { PayDisc } from '../common';
 import { UnsettledPayments } from '../payments/UnsettledPayments';
 import { CARD, IconTile, Tappable, Text } from '../ui';
 

@@ -1,7 +1,6 @@
 import { formatDate, formatPeriod } from '../../../domain/time/format';
 import type { TransactionFilter } from '../../../domain/transactions/filter';
-import { PillRow } from '../branches/PillRow';
-import { Pill } from '../ui';
+import { Pill, PillRow } from '../ui';
 import { CategoryPills, type FilterProps } from './CategoryPills';
 
 function datesOf({ from, to }: TransactionFilter) {

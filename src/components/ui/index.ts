@@ -1,4 +1,5 @@
 export { AmountField } from './AmountField';
+export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { ButtonPair } from './ButtonPair';
@@ -14,6 +15,7 @@ export { IconButton, withUnread } from './IconButton';
 export { type Emblem, IconTile } from './IconTile';
 export { PasswordField } from './PasswordField';
 export { Pill } from './Pill';
+export { PillRow } from './PillRow';
 export { Question } from './Question';
 export { type Option, RadioCards } from './RadioCards';
 export { Row } from './Row';

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { formatSortCode } from '../../../domain/accounts/model';
 import { Screen } from '../../components/common';
-import { Avatar } from '../../components/home/Avatar';
 import { MenuTiles } from '../../components/more/MenuTiles';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
-import { Card, Section, Text } from '../../components/ui';
+import { Avatar, Card, Section, Text } from '../../components/ui';
 import { moreMenu } from '../../constants/menu';
 import { useHome } from '../../hooks/useAccount';
 import { useTheme } from '../../theme';

@@ -1,9 +1,8 @@
 import { ANSWERS } from '../../../domain/support/answers';
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
-import { Loaded, Screen } from '../../components/common';
+import { Loaded, PriceListRow, Screen } from '../../components/common';
 import { MessageUsButton } from '../../components/support/MessageUsButton';
 import { PhoneRows } from '../../components/support/PhoneRows';
-import { PriceListRow } from '../../components/support/PriceListRow';
 import { Card, Text } from '../../components/ui';
 import { usePrices } from '../../hooks/usePrices';
 import type { ScreenProps } from '../../types/navigation';

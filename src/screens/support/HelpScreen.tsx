@@ -1,10 +1,9 @@
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
-import { Freshness, Screen } from '../../components/common';
+import { Freshness, PriceListRow, Screen } from '../../components/common';
 import { AnswerList } from '../../components/support/AnswerList';
 import { ComplaintRows } from '../../components/support/ComplaintRows';
 import { MessagesCard } from '../../components/support/MessagesCard';
 import { PhoneRows } from '../../components/support/PhoneRows';
-import { PriceListRow } from '../../components/support/PriceListRow';
 import { useDesk } from '../../hooks/useSupport';
 import { useAppSelector } from '../../store';
 import { selectIsUnlocked } from '../../store/sessionSlice';

@@ -5,7 +5,7 @@ export function PriceListRow() {
   const navigation = useNavigation();
   return (
     <Row
-      emblem={{ icon: 'sell', tone: 'green' }}
+      emblem={{ icon: 'list-alt', tone: 'teal' }}
       title="Price list"
       subtitle="Every charge and limit"
       onPress={() => navigation.navigate('PriceList')}

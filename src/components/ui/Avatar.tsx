@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { plainWords } from '../../../domain/text/words';
 import { useTheme } from '../../theme';
-import { Text } from '../ui';
+import { Text } from './Text';
 
 /** A name's initials. At large text it gives its room to the name itself. */
 export function Avatar({ name }: { name: string }) {
