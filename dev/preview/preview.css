@@ -30,6 +30,13 @@ body,
   flex-direction: column;
 }
 
+/* Drawn inside the control, where no scroll view can clip it, and in two tones, to show on any fill. */
+[tabindex]:focus-visible:not(input, textarea) {
+  outline: 2px solid var(--ink);
+  outline-offset: -2px;
+  box-shadow: inset 0 0 0 2px var(--card);
+}
+
 .desk {
   display: flex;
   gap: 24px;

@@ -1,10 +1,9 @@
-import { Fragment } from 'react';
-import { ScrollView, View } from 'react-native';
 import type { Device } from '../../../src/types/device';
 import { showBanner } from './banner';
 import { browserBiometrics } from './biometrics';
 import { browserCamera } from './camera';
 import { browserDocuments } from './documents';
+import { keyboard } from './keyboard';
 import { browserNotifications } from './notifications';
 
 export const browserDevice: Device = {
@@ -15,7 +14,7 @@ export const browserDevice: Device = {
   camera: browserCamera,
   documents: browserDocuments,
   notifications: browserNotifications,
-  keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
+  keyboard,
   storage: {
     getItem: async key => localStorage.getItem(key),
     setItem: async (key, value) => localStorage.setItem(key, value),

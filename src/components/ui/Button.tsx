@@ -1,3 +1,4 @@
+import noop from 'lodash-es/noop';
 import { useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -23,7 +24,7 @@ interface ButtonProps {
 }
 
 export function Button({ label, onPress, kind = 'primary', icon, busy, disabled }: ButtonProps) {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   const isLink = kind === 'link';
   const color = disabled ? 'secondary' : KINDS[kind].color;
   const box = disabled && !isLink ? `${BOX} bg-sunken border-line` : KINDS[kind].box;
@@ -31,12 +32,18 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled 
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      disabled={disabled || busy}
-      onPress={onPress}
+      // Busy only ignores presses, since a disabled control would drop the focus.
+      aria-disabled={busy}
+      disabled={disabled || undefined}
+      onPress={busy ? noop : onPress}
       classes={`${box} flex-row items-center justify-center gap-2 py-2 rounded-control max-w-full`}
       pressedClasses={KINDS[kind].pressed}
     >
-      {busy ? <Spinner color={color} /> : icon && <Icon name={icon} color={color} size={20} />}
+      {busy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && !isLargeText && <Icon name={icon} color={color} size={20} />
+      )}
       <Text
         variant={isLink ? 'smallStrong' : 'subheading'}
         color={color}

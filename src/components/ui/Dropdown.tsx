@@ -4,23 +4,16 @@ import { View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { plainWords } from '../../../domain/text/words';
 import { useIsCovered } from '../../hooks/useIsCovered';
-import { colors, useTheme } from '../../theme';
+import { useTheme } from '../../theme';
 import { Choice } from './Choice';
 import { Field, inputBox } from './Field';
 import { Icon } from './Icon';
 import type { PickerProps } from './RadioCards';
+import { SearchField } from './SearchField';
+import { SheetTitle } from './SheetTitle';
 import { Text } from './Text';
 
 const Arrow = () => <Icon name="expand-more" color="secondary" />;
-
-function Close() {
-  const { tw } = useTheme();
-  return (
-    <View role="img" aria-label="Close" style={tw`size-12 items-center justify-center`}>
-      <Icon name="close" color="secondary" />
-    </View>
-  );
-}
 
 const NoMatch = () => <Text color="secondary">Nothing matches. Check the spelling.</Text>;
 
@@ -41,7 +34,16 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
       ),
     [options, search],
   );
-  const type = 'font-regular text-base';
+
+  // The library's own header shows no title beside a search, and its close button has no role.
+  const header = (
+    <View style={tw`-mx-4 pt-2 bg-page`}>
+      <SheetTitle title={field.label} onClose={() => setIsOpen(false)} />
+      <View style={tw`px-4 pt-1 pb-2`}>
+        <SearchField label="Search" value={search} onChange={setSearch} />
+      </View>
+    </View>
+  );
 
   return (
     <Field {...field}>
@@ -57,30 +59,20 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
         dropDownDirection="BOTTOM"
         zIndex={0}
         style={tw`${inputBox(field.error, false)} min-h-13 px-3`}
-        textStyle={tw`${type} ${chosen ? 'text-ink' : 'text-secondary'}`}
+        textStyle={tw`font-regular text-base ${chosen ? 'text-ink' : 'text-secondary'}`}
         labelProps={{ allowFontScaling: false }}
         props={{ role: 'button', 'aria-label': chosen ? `${field.label}: ${chosen}` : field.label }}
         modalProps={{ 'aria-label': field.label, animationType: reduceMotion ? 'none' : 'slide' }}
         modalContentContainerStyle={tw`flex-1 bg-page`}
-        searchable
-        disableLocalSearch
-        searchPlaceholder="Search"
-        searchPlaceholderTextColor={colors.secondary}
-        searchContainerStyle={[tw`py-3 pl-4 pr-1`, { borderBottomColor: colors.line }]}
-        searchTextInputStyle={tw`${inputBox(undefined, false)} ${type} flex-1 min-w-0 min-h-12 px-3 text-ink`}
-        searchTextInputProps={{
-          'aria-label': 'Search',
-          allowFontScaling: false,
-          value: search,
-          onChangeText: setSearch,
-        }}
+        searchContainerStyle={tw`hidden`}
         flatListProps={{
-          contentContainerStyle: tw`gap-2 p-4`,
+          ListHeaderComponent: header,
+          stickyHeaderIndices: [0],
+          contentContainerStyle: tw`gap-2 px-4 pb-4`,
           keyboardShouldPersistTaps: 'handled',
         }}
         ArrowDownIconComponent={Arrow}
         ArrowUpIconComponent={Arrow}
-        CloseIconComponent={Close}
         ListEmptyComponent={NoMatch}
         renderListItem={item => (
           <Choice

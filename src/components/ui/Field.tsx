@@ -10,9 +10,12 @@ export interface Labelled {
   error?: string;
 }
 
-/** The box around an input: green on focus and red on error. */
-export const inputBox = (error: string | undefined, focused: boolean) =>
-  `bg-card rounded-control border-[1.5px] border-${error ? 'red' : focused ? 'green' : 'field'}`;
+/** The box around an input: green on focus and red on error. Focus also thickens it. */
+export function inputBox(error: string | undefined, focused: boolean) {
+  const color = error ? 'red' : focused ? 'green' : 'field';
+  const ring = focused ? `outline outline-1 outline-${color}` : '';
+  return `bg-card rounded-control border-[1.5px] border-${color} ${ring}`;
+}
 
 /** The box shows the focus, in place of a browser's own ring. */
 export const NO_RING = { outlineStyle: 'solid', outlineWidth: 0 } as const;

@@ -5,8 +5,7 @@ import { useIsCovered } from '../../hooks/useIsCovered';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
 import { IdleWarning } from '../signIn/IdleWarning';
-import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { SheetTitle } from './SheetTitle';
 
 interface SheetProps {
   title: string;
@@ -34,12 +33,7 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Sh
         <Pressable accessible={false} tabIndex={-1} style={tw`grow min-h-6`} onPress={onClose} />
         <View style={[tw`shrink bg-card rounded-t-sheet`, { paddingBottom: insets.bottom }]}>
           <View style={tw`self-center w-10 h-1 mt-2 rounded-full bg-line`} />
-          <View style={tw`flex-row items-center pl-4 pr-1`}>
-            <Text role="heading" variant="heading" color="title" style={tw`flex-1`}>
-              {title}
-            </Text>
-            <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
-          </View>
+          <SheetTitle title={title} onClose={onClose} />
           <keyboard.ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"

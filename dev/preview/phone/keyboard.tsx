@@ -1,0 +1,35 @@
+import { Fragment, useEffect, useId } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { Keyboard } from '../../../src/types/device';
+
+let isTabbing = false;
+addEventListener('keydown', ({ key }) => (isTabbing ||= key === 'Tab'), true);
+addEventListener('pointerdown', () => (isTabbing = false), true);
+
+/**
+ * A browser drops the focus along with the screen that held it. As a screen comes into view, this
+ * puts it back where it was, or on the first control.
+ */
+function keepFocus(screen: HTMLElement) {
+  let last: HTMLElement | undefined;
+  screen.addEventListener('focusin', ({ target }) => {
+    if (target instanceof HTMLElement) last = target;
+  });
+  const observer = new ResizeObserver(() => {
+    if (!isTabbing || !screen.checkVisibility() || screen.contains(document.activeElement)) return;
+    (last?.isConnected ? last : screen.querySelector<HTMLElement>('[tabindex="0"]'))?.focus();
+  });
+  observer.observe(screen);
+  return () => observer.disconnect();
+}
+
+const AvoidingView: Keyboard['AvoidingView'] = props => {
+  const id = useId();
+  useEffect(() => {
+    const screen = document.getElementById(id);
+    return screen ? keepFocus(screen) : undefined;
+  }, [id]);
+  return <View id={id} {...props} />;
+};
+
+export const keyboard: Keyboard = { Provider: Fragment, AvoidingView, ScrollView };
