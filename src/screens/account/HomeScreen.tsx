@@ -7,6 +7,7 @@ import { BalanceCard } from '../../components/home/BalanceCard';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { HomeTiles } from '../../components/home/HomeTiles';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
+import { UnsettledPayments } from '../../components/payments/UnsettledPayments';
 import { Holdings } from '../../components/products/Holdings';
 import { useHome } from '../../hooks/useAccount';
 
@@ -29,6 +30,7 @@ export function HomeScreen() {
       <Loaded reading={reading} what="your account">
         {home => (
           <>
+            <UnsettledPayments />
             <HomeApplications home={home} />
             {home.current ? (
               <AccountSummary home={home} current={home.current} />
