@@ -29,6 +29,8 @@ export const colors = {
   'teal-tint': '#ccfbf1',
   orange: '#b64d05',
   'orange-tint': '#ffedd5',
+  grey: '#565e6c',
+  'grey-tint': '#e8eaee',
 } as const;
 
 /** Size and line height, before the customer's text scale. */

@@ -15,15 +15,19 @@ import { TEXT_SCALES } from '../store/displaySlice';
 export { colors };
 export type Color = keyof typeof colors;
 
-const themeFor = (textScale: number, reduceMotion: boolean) => ({
+const NARROW_BELOW = 350;
+
+const themeFor = (textScale: number, isNarrow: boolean, reduceMotion: boolean) => ({
   tw: create(tailwindConfig(textScale)),
   textScale,
   /** From this size, things that sit side by side are stacked. */
   isLargeText: textScale >= TEXT_SCALES.larger,
+  /** Few words fit on a line, because the phone is small or the text is enlarged. */
+  isNarrow,
   reduceMotion,
 });
 
-const ThemeContext = createContext(themeFor(1, false));
+const ThemeContext = createContext(themeFor(1, false, false));
 
 export const useTheme = () => useContext(ThemeContext);
 
@@ -40,12 +44,16 @@ export function usePhoneReducesMotion(): boolean {
 /** Whichever asks for more, the app's setting or the phone's, wins. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const display = useAppSelector(state => state.display);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width } = useWindowDimensions();
   const textScale = Math.min(
     Math.max(TEXT_SCALES[display.textSize], fontScale),
     TEXT_SCALES.largest,
   );
+  const isNarrow = width / textScale < NARROW_BELOW;
   const reduceMotion = usePhoneReducesMotion() || display.reduceMotion;
-  const theme = useMemo(() => themeFor(textScale, reduceMotion), [textScale, reduceMotion]);
+  const theme = useMemo(
+    () => themeFor(textScale, isNarrow, reduceMotion),
+    [textScale, isNarrow, reduceMotion],
+  );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }

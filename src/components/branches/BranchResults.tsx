@@ -78,7 +78,7 @@ export function BranchResults({ reading, directory, query }: BranchResultsProps)
         <View style={tw`pt-2`}>
           <DirectoryAge reading={reading} />
           <Text variant="caption" color="secondary" centred>
-            Miles are in a straight line. Places: GeoNames and SimpleMaps, CC BY 4.0.
+            {'Miles are in a straight line.\nPlaces: GeoNames and SimpleMaps, CC BY 4.0.'}
           </Text>
         </View>
       }

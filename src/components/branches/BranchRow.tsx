@@ -16,6 +16,7 @@ export const BranchRow = memo(function BranchRow(props: Hit & { calendar: Branch
   const namesTown = keyOf(branch.name).includes(keyOf(branch.town ?? ''));
   return (
     <Row
+      crowded
       emblem={{ icon: 'account-balance', tone: 'green' }}
       title={branch.name}
       subtitle={

@@ -11,7 +11,7 @@ interface FeatureListProps {
 }
 
 export function FeatureList({ title, among, branch }: FeatureListProps) {
-  const { tw, isLargeText } = useTheme();
+  const { tw, isNarrow } = useTheme();
   const features = among.filter(feature => branch.features.includes(feature));
   return (
     <Section title={title}>
@@ -20,7 +20,7 @@ export function FeatureList({ title, among, branch }: FeatureListProps) {
           {features.map(feature => (
             <View
               key={feature}
-              style={tw`${isLargeText ? 'w-full' : 'w-1/2'} flex-row items-center gap-2 pr-2`}
+              style={tw`${isNarrow ? 'w-full' : 'w-1/2'} flex-row items-center gap-2 pr-2`}
             >
               <Icon name={FEATURE_LOOKS[feature].icon} color="green" size={20} />
               <Text variant="smallMedium" style={tw`shrink`}>

@@ -6,13 +6,18 @@ import { useTheme } from '../../theme';
 import { Badge, Icon, type IconName, Tappable, withUnread } from '../ui';
 import { PayDisc } from './PayDisc';
 
+/** The shares of the width mirror each other, so that Pay is central and the longest label fits. */
 const TABS = [
-  { route: 'Home', icon: 'home' },
-  { route: 'Transactions', icon: 'receipt-long' },
-  { route: 'Pay', icon: 'send' },
-  { route: 'Help', icon: 'chat-bubble-outline' },
-  { route: 'More', icon: 'menu' },
-] as const satisfies { route: keyof ReactNavigation.RootParamList; icon: IconName }[];
+  { route: 'Home', icon: 'home', share: 4 },
+  { route: 'Transactions', icon: 'receipt-long', share: 6 },
+  { route: 'Pay', icon: 'send', share: 5 },
+  { route: 'Help', icon: 'chat-bubble-outline', share: 6 },
+  { route: 'More', icon: 'menu', share: 4 },
+] as const satisfies {
+  route: keyof ReactNavigation.RootParamList;
+  icon: IconName;
+  share: number;
+}[];
 
 /** Leaves Home mounted at the bottom of the stack, with at most this one tab above it. */
 const switchTo =
@@ -32,7 +37,7 @@ export function TabBar() {
   const tabs = TABS.filter(({ route }) => route !== 'Pay' || canPay);
   return (
     <View role="tablist" style={tw`flex-row px-1`}>
-      {tabs.map(({ route, icon }) => {
+      {tabs.map(({ route, icon, share }) => {
         const color = route === current ? 'green' : 'secondary';
         const unread = route === 'Help' ? replies : 0;
         return (
@@ -43,7 +48,7 @@ export function TabBar() {
             aria-selected={route === current}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route}
-            classes="grow items-center justify-end gap-1 py-2 rounded-control"
+            classes={`flex-${share} items-center justify-end gap-1 py-2 rounded-control`}
             onPress={() =>
               route === 'Pay' ? navigation.navigate(route) : navigation.dispatch(switchTo(route))
             }

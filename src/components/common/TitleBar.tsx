@@ -19,7 +19,7 @@ export function TitleBar({ title, isTab, hasHelp }: TitleBarProps) {
   // A tab sits directly on Home, and the bar beneath it is the way back.
   const hasBack = depth > (isTab ? 1 : 0);
   return (
-    <View style={tw`flex-row items-center min-h-15 pr-1 ${hasBack ? 'pl-1' : 'pl-4'}`}>
+    <View style={tw`flex-row items-center min-h-15 py-1 pr-1 ${hasBack ? 'pl-1' : 'pl-4'}`}>
       {hasBack && <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />}
       <View style={tw`flex-1`}>
         {!!title && (

@@ -31,9 +31,11 @@ export function ComingFees({
       <Card classes={isLargeText ? 'gap-8' : 'gap-3'}>
         {steps.map((step, n) => (
           <View key={step.title} accessible style={tw`flex-row items-center gap-3`}>
-            <View
-              style={tw`size-3 rounded-full ${n === 0 ? 'bg-green' : 'border-2 border-field'}`}
-            />
+            {!isLargeText && (
+              <View
+                style={tw`size-3 rounded-full ${n === 0 ? 'bg-green' : 'border-2 border-field'}`}
+              />
+            )}
             <View style={tw`flex-1`}>
               <Row bare {...step} />
             </View>

@@ -19,10 +19,10 @@ export function BalanceCard({ current }: { current: CurrentAccount }) {
           {formatPence(account.balancePence)}
         </Text>
       </View>
-      <View style={tw`pb-3 border-b border-line`}>
+      <View style={tw`gap-1 pb-3 border-b border-line`}>
         <Detail label="Available" value={formatPence(account.availablePence)} />
         {account.status === 'active' && (
-          <Detail label="Left to pay today" value={formatPence(current.allowanceLeftPence)} />
+          <Detail label="Daily limit left" value={formatPence(current.allowanceLeftPence)} />
         )}
       </View>
       <FeeStatusRow current={current} />

@@ -16,11 +16,13 @@ export function RecentTransactions({ transactions }: { transactions: Transaction
   if (transactions.length === 0) return <NoTransactions />;
   return (
     <View style={tw`gap-2`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between -my-2`}>
+      <View style={tw`flex-row flex-wrap items-center justify-between gap-x-4 -mb-2`}>
         <Text role="heading" variant="subheading">
           Recent transactions
         </Text>
-        <Button label="See all" kind="link" onPress={() => navigation.navigate('Transactions')} />
+        <View style={tw`-mx-3`}>
+          <Button label="See all" kind="link" onPress={() => navigation.navigate('Transactions')} />
+        </View>
       </View>
       {transactions.map(item => (
         <TransactionRow

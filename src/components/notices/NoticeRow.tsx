@@ -14,6 +14,7 @@ export function NoticeRow({ notice, isNew }: { notice: Notice; isNew: boolean })
   const { topic, title, body, link } = notice;
   return (
     <Row
+      crowded
       emblem={EMBLEMS[topic]}
       title={title}
       subtitle={body}

@@ -38,6 +38,7 @@ export function SubjectRow({ card: { kind, id, title, subtitle } }: { card: Subj
   const look = SUBJECT_LOOKS[kind];
   return (
     <Row
+      crowded
       emblem={look}
       title={title}
       subtitle={subtitle}

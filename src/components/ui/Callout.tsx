@@ -33,7 +33,7 @@ export function Callout(props: PropsWithChildren<CalloutProps>) {
           </Text>
         )}
         {!!text && <Text variant="small">{text}</Text>}
-        {children}
+        {!!children && <View style={tw`gap-2 py-1`}>{children}</View>}
       </View>
     </View>
   );

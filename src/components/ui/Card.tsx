@@ -11,10 +11,12 @@ interface CardProps {
 }
 
 export function Card({ lead, classes = '', children }: PropsWithChildren<CardProps>) {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   return (
     <View style={tw`${CARD} overflow-hidden p-4 gap-2 ${classes}`}>
-      {lead && <View style={tw`absolute -top-6 -right-6 size-24 rounded-full bg-selected`} />}
+      {lead && !isLargeText && (
+        <View style={tw`absolute -top-6 -right-6 size-24 rounded-full bg-selected`} />
+      )}
       {children}
     </View>
   );

@@ -42,6 +42,8 @@ interface DayProps {
 }
 
 function Day({ date, marking, onPress }: DayProps) {
+  // Seven of the largest numbers would run together.
+  const size = useTheme().isLargeText ? 'caption' : 'small';
   if (!date) return null;
   const isChosen = !!marking?.selected;
   const disabled = marking?.disabled;
@@ -55,7 +57,7 @@ function Day({ date, marking, onPress }: DayProps) {
       onPress={() => onPress?.(date)}
     >
       <Text
-        variant={disabled ? 'small' : 'smallStrong'}
+        variant={disabled ? size : `${size}Strong`}
         color={isChosen ? 'card' : disabled ? 'secondary' : 'ink'}
       >
         {date.day}

@@ -9,11 +9,11 @@ interface DetailProps {
   color?: Color;
 }
 
-/** A label and its value: side by side while they fit, and stacked when they don't. */
+/** A label and its value: side by side while they fit, and stacked when they don't or text is large. */
 export function Detail({ label, value, color }: DetailProps) {
-  const { tw } = useTheme();
+  const { tw, isLargeText } = useTheme();
   return (
-    <View accessible style={tw`flex-row flex-wrap justify-between gap-x-4`}>
+    <View accessible style={!isLargeText && tw`flex-row flex-wrap justify-between gap-x-4`}>
       <Text variant="small" color="secondary">
         {label}
       </Text>

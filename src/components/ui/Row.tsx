@@ -18,12 +18,16 @@ interface RowProps {
   onPress?(): void;
   /** No card of its own, for use inside one. */
   bare?: boolean;
+  /** On a narrow screen, the words need the emblem's room. So it is for any card with a figure. */
+  crowded?: boolean;
 }
 
 /** The list row. At large text the emblem gives way and the figure drops below the words. */
 export function Row(props: RowProps) {
   const { title, subtitle, emblem, status, figure, figureColor, onPress, bare } = props;
-  const { tw, isLargeText } = useTheme();
+  const { crowded = !bare && figure !== undefined } = props;
+  const { tw, isLargeText, isNarrow } = useTheme();
+  const hasRoom = !isLargeText && !(isNarrow && crowded);
   const classes = `flex-row items-center gap-3 ${bare ? 'rounded-control' : `${CARD} px-4 py-3`}`;
   const figureText = figure !== undefined && (
     <Text variant="strong" color={figureColor}>
@@ -32,7 +36,7 @@ export function Row(props: RowProps) {
   );
   const content = (
     <>
-      {emblem && !isLargeText && <IconTile icon={emblem.icon} tone={emblem.tone} />}
+      {emblem && hasRoom && <IconTile icon={emblem.icon} tone={emblem.tone} />}
       <View style={tw`flex-1 gap-1`}>
         <View>
           <Text variant="strong">{title}</Text>

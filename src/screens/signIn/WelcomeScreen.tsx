@@ -11,7 +11,7 @@ import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
-  const { tw } = useTheme();
+  const { tw, isNarrow } = useTheme();
   const isOnline = useOnline();
   const draft = useDraft();
   const prices = usePrices().data;
@@ -29,7 +29,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
             onPress={() => navigation.navigate(draft ? 'Application' : 'Eligibility')}
           />
           <Button label="Sign in" kind="outline" onPress={() => navigation.navigate('SignIn')} />
-          <View style={tw`flex-row flex-wrap justify-around`}>
+          <View style={tw`flex-row flex-wrap justify-evenly -mx-4`}>
             <Button
               kind="link"
               label="Help and branches"
@@ -44,7 +44,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <View style={tw`flex-row items-center gap-3 pt-12 pb-4`}>
+      <View style={tw`flex-row items-center gap-3 ${isNarrow ? 'pt-3' : 'pt-12 pb-4'}`}>
         <Mark />
         <Text variant="title" color="title">
           Coppice
