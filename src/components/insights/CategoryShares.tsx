@@ -33,7 +33,7 @@ export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySh
 
   return (
     <Section title={title}>
-      <Card classes="gap-3">
+      <Card classes={isLargeText ? 'gap-8' : 'gap-3'}>
         {parts.length === 0 && <Text color="secondary">{whenEmpty}</Text>}
         {/* At large text the rows lose the emblems that are the ring's key. */}
         {parts.length > 0 && !isLargeText && (

@@ -21,12 +21,13 @@ export interface Series {
 interface MonthBarsProps {
   title: string;
   months: MonthInsight[];
+  chosen: MonthInsight;
   series: Series[];
   sign?: string;
 }
 
 /** A bar for each series in each month, drawn as the strips under a line that is not shown. */
-export function MonthBars({ title, months, series, sign }: MonthBarsProps) {
+export function MonthBars({ title, months, chosen, series, sign }: MonthBarsProps) {
   const { tw, isLargeText } = useTheme();
   const sentences = months.map(
     month => `${formatMonth(month.month)}: ${series.map(each => each.wordsFor(month)).join(', ')}.`,
@@ -61,6 +62,7 @@ export function MonthBars({ title, months, series, sign }: MonthBarsProps) {
           axis={axisFor(series.flatMap(each => months.map(each.heightOf)))}
           sign={sign}
           labels={Array.from({ length: MONTHS_A_CHART }, (_, n) => names[n] ?? '')}
+          chosen={months.indexOf(chosen)}
           draw={draw}
         />
         <View aria-hidden style={tw`flex-row flex-wrap justify-center gap-x-4`}>

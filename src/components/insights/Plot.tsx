@@ -15,6 +15,8 @@ interface PlotProps {
   /** Goes before each mark, like "£". */
   sign?: string;
   labels: string[];
+  /** The index of the label that stands out. */
+  chosen?: number;
   /** Labels sit under the middle of equal columns, or else out to both ends. */
   inColumns?: boolean;
   /** The data and its look, for a plot this wide. Values count up from the foot of the axis. */
@@ -22,7 +24,7 @@ interface PlotProps {
 }
 
 /** The axes, rules and labels that the charts share. */
-export function Plot({ description, axis, sign, labels, inColumns, draw }: PlotProps) {
+export function Plot({ description, axis, sign, labels, chosen, inColumns, draw }: PlotProps) {
   const { tw, textScale } = useTheme();
   const marks = axis.marks.map(mark => formatMark(mark, sign));
   const gutter = (Math.max(...marks.map(mark => mark.length)) * textScale + 1) * DIGIT_WIDTH;
@@ -54,9 +56,9 @@ export function Plot({ description, axis, sign, labels, inColumns, draw }: PlotP
               <Text
                 key={n}
                 variant="caption"
-                color="secondary"
+                color={n === chosen ? 'ink' : 'secondary'}
                 centred
-                style={inColumns && tw`flex-1`}
+                style={[inColumns && tw`flex-1`, n === chosen && tw`underline`]}
               >
                 {label}
               </Text>

@@ -25,7 +25,7 @@ export const CarbonScreen = () => (
           </Text>
           <Text variant="display">{formatKg(kgIn(month))} CO₂e</Text>
         </Card>
-        <MonthBars title="Carbon by month" months={nearby} series={[FOOTPRINT]} />
+        <MonthBars title="Carbon by month" months={nearby} chosen={month} series={[FOOTPRINT]} />
         <CategoryShares
           title="Carbon by category"
           amounts={month.spending.map(({ category, carbonGrams }) => ({

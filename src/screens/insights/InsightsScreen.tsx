@@ -28,7 +28,13 @@ export const InsightsScreen = () => (
         <Card lead>
           <FlowDetails flow={month} />
         </Card>
-        <MonthBars title="Money in and out" months={nearby} series={IN_AND_OUT} sign="£" />
+        <MonthBars
+          title="Money in and out"
+          months={nearby}
+          chosen={month}
+          series={IN_AND_OUT}
+          sign="£"
+        />
         <CategoryShares
           title="Spending by category"
           amounts={month.spending.map(({ category, pence }) => ({ category, value: pence }))}
