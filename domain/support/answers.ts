@@ -20,7 +20,7 @@ const answers = {
     question: 'When does my monthly fee start?',
     keywords: 'free year period cost maintenance switched',
     text: prices =>
-      `New customers pay no monthly fee for ${FEE_FREE_MONTHS} months. After that it is ${formatPrice(prices.monthlyFeePence)}, taken after each month on the day of the month when you opened the account. Home shows your date, and we remind you beforehand.\n\nIf you switched in from another account with us, there is no free period.`,
+      `New customers pay no monthly fee for ${FEE_FREE_MONTHS} months. After that it is ${formatPrice(prices.monthlyFeePence)}, taken after each month on the day of the month when you opened the account. Home shows your date, and we remind you beforehand.\n\nIf you switched in from another account with us, there is no free period. Savings and loans have no monthly fee.`,
     leadsTo: 'prices',
   },
   feeShort: {
@@ -39,7 +39,7 @@ const answers = {
     question: 'How much can I pay in a day?',
     keywords: 'daily limit allowance maximum transfer send',
     text: prices =>
-      `Up to ${formatPrice(prices.dailyPaymentLimitPence)}, across UK and international payments. The allowance starts again at midnight, UK time, and Home shows what is left.\n\nMoves between your own Coppice accounts don't count.`,
+      `Up to ${formatPrice(prices.dailyPaymentLimitPence)}, across UK and international payments. The allowance starts again at midnight, UK time, and Home shows what is left for your current account.\n\nMoves between your own Coppice accounts don't count.`,
   },
   abroad: {
     question: 'Can I send and receive money abroad?',
@@ -57,7 +57,7 @@ const answers = {
     question: 'How do I pay in a cheque?',
     keywords: 'deposit scan check limit clear',
     text: prices =>
-      `Tap "Deposit cheque" on Home, enter the amount and photograph both sides. The app takes up to ${formatPrice(prices.chequeLimitPence)} a cheque and ${formatPrice(prices.dailyChequeLimitPence)} a day. Take a larger one to a branch.\n\nYou can spend the money once the cheque has cleared. We then charge ${formatPrice(prices.chequeChargePence)}. A rejected cheque costs nothing.`,
+      `With a current account, tap "Deposit cheque" on Home, enter the amount and photograph both sides. The app takes up to ${formatPrice(prices.chequeLimitPence)} a cheque and ${formatPrice(prices.dailyChequeLimitPence)} a day. Take a larger one to a branch.\n\nYou can spend the money once the cheque has cleared. We then charge ${formatPrice(prices.chequeChargePence)}. A rejected cheque costs nothing.`,
     leadsTo: 'branches',
   },
   chequeBook: {
@@ -83,7 +83,13 @@ const answers = {
   products: {
     question: 'Do you offer savings or loans?',
     keywords: 'borrow interest rate credit',
-    text: 'Yes: a savings account and a small business loan. Neither needs a current account.\n\nA loan needs a credit check. We show you the cost and ask for your consent first.',
+    text: 'Yes: a savings account and a small business loan. Neither needs a current account. Tap More, then "Savings and loan". If you are new to us, tap "Apply", then "I only want savings or a loan".\n\nA loan needs a credit check. We show you the cost and ask for your consent first.',
+  },
+  withdrawing: {
+    question: 'How do I take money out of savings?',
+    keywords: 'withdraw withdrawal nominated nominate move',
+    text: prices =>
+      `With a Coppice current account, tap "Savings" on Home, then "Move money". It is instant, and outside your daily limit.\n\nWithout one, tap "Withdraw" to send up to ${formatPrice(prices.dailyPaymentLimitPence)} a day to one UK account. Your first withdrawal nominates that account. Message us to change it.`,
   },
   lostPhone: {
     question: 'What if my phone is lost or stolen?',

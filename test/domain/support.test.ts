@@ -101,5 +101,6 @@ describe('the answers', () => {
     ['scam', 'scams'],
     ['forgot password', 'signIn'],
     ['overdraft', 'feeShort'],
+    ['withdraw', 'withdrawing'],
   ])('match "%s"', (query, id) => expect(search(query)[0]).toBe(id));
 });

@@ -13,7 +13,7 @@ export function SavingsTerms({ children }: PropsWithChildren) {
         bare
         emblem={SAVINGS_EMBLEM}
         title="Savings account"
-        subtitle="No fee and no notice. Interest is worked out daily and paid monthly."
+        subtitle="No monthly fee and no notice. Interest is worked out daily and paid monthly."
       />
       {rates.data ? (
         <SavingsRates {...rates.data} />
