@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Answers } from '../../../domain/applications/answers';
 import { supersedes } from '../../../domain/applications/model';
 import { useHome } from '../../hooks/useAccount';
 import { useDraft } from '../../hooks/useApplications';
 import { useOnline } from '../../hooks/useOnline';
 import { useDevice } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { answered, draftStarted } from '../../store/applicationSlice';
+import { draftStarted } from '../../store/applicationSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import { Button } from '../ui';
 
@@ -14,12 +13,12 @@ const APPLY = { savings: 'Apply for savings', loan: 'Apply for a loan' };
 
 interface ProductActionProps {
   product: keyof typeof APPLY;
-  /** What was typed on the eligibility screen. */
-  answers?: Answers;
+  /** Called once the draft is this product's, before its first step shows. */
+  onDrafted(): void;
 }
 
 /** Starts an application, or opens what the customer already has. */
-export function ProductAction({ product, answers }: ProductActionProps) {
+export function ProductAction({ product, onDrafted }: ProductActionProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const device = useDevice();
@@ -39,8 +38,8 @@ export function ProductAction({ product, answers }: ProductActionProps) {
           isEstablished: home?.isEstablished,
         }),
       );
-      if (answers) dispatch(answered({ ...answers, creditConsent: false, internalSwitch: null }));
     }
+    onDrafted();
     navigation.navigate('Application', undefined, { pop: true });
   }
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import {
   isFiltering,
@@ -24,7 +24,13 @@ const NoMatches = ({ onClear }: { onClear(): void }) => (
 );
 
 /** An account's list, under its search field and filters. */
-export function TransactionSearch({ accountId }: { accountId: string }) {
+export function TransactionSearch({
+  accountId,
+  empty,
+}: {
+  accountId: string;
+  empty: ReactElement;
+}) {
   const { tw, isLargeText } = useTheme();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<TransactionFilter>({});
@@ -55,7 +61,7 @@ export function TransactionSearch({ accountId }: { accountId: string }) {
         accountId={accountId}
         filter={filter}
         header={<FilterPills filter={chosen} onChange={setChosen} />}
-        empty={isFiltering(filter) ? <NoMatches onClear={clear} /> : undefined}
+        empty={isFiltering(filter) ? <NoMatches onClear={clear} /> : empty}
       />
     </>
   );

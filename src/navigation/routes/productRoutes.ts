@@ -7,7 +7,8 @@ import { SavingsScreen } from '../../screens/products/SavingsScreen';
 import type { RouteTable } from '../routeTable';
 
 export type ProductParams = {
-  Products: { answers: Answers } | undefined;
+  /** With what was typed on the eligibility screen. */
+  Products: { answers?: Answers } | undefined;
   Savings: undefined;
   MoveSavings: undefined;
   NominateAccount: { accountId: string };

@@ -1,3 +1,4 @@
+import { basicsIn } from '../../../domain/applications/basics';
 import { LOAN_RANGE, TERMS_IN_MONTHS } from '../../../domain/products/loan';
 import { formatRate } from '../../../domain/products/rates';
 import { Loaded, Screen } from '../../components/common';
@@ -6,11 +7,22 @@ import { LOAN_EMBLEM } from '../../components/products/productLook';
 import { SavingsTerms } from '../../components/products/SavingsTerms';
 import { Card, Detail, Row, Text } from '../../components/ui';
 import { useProductRates } from '../../hooks/useProducts';
+import { useAppDispatch } from '../../store';
+import { answered } from '../../store/applicationSlice';
 import type { ScreenProps } from '../../types/navigation';
 
-export function ProductsScreen({ route }: ScreenProps<'Products'>) {
+export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
+  const dispatch = useAppDispatch();
   const rates = useProductRates();
   const answers = route.params?.answers;
+
+  // Only once, as the draft's own answers are the newer ones from then on.
+  function carryOver() {
+    if (!answers) return;
+    dispatch(answered(basicsIn(answers)));
+    navigation.setParams({ answers: undefined });
+  }
+
   return (
     <Screen title="Savings and loan" onRefresh={rates.retry}>
       <Loaded reading={rates} what="our rates">
@@ -18,7 +30,7 @@ export function ProductsScreen({ route }: ScreenProps<'Products'>) {
           <>
             <Text color="secondary">You don't need a Coppice current account for either.</Text>
             <SavingsTerms>
-              <ProductAction product="savings" answers={answers} />
+              <ProductAction product="savings" onDrafted={carryOver} />
             </SavingsTerms>
             <Card>
               <Row
@@ -33,7 +45,7 @@ export function ProductsScreen({ route }: ScreenProps<'Products'>) {
                 label="Over"
                 value={`${TERMS_IN_MONTHS[0]} to ${TERMS_IN_MONTHS.at(-1)} months`}
               />
-              <ProductAction product="loan" answers={answers} />
+              <ProductAction product="loan" onDrafted={carryOver} />
             </Card>
           </>
         )}

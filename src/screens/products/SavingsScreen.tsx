@@ -1,4 +1,5 @@
-import { NotLoaded, Placeholder, Screen } from '../../components/common';
+import { NotLoaded, Screen } from '../../components/common';
+import { NothingSaved } from '../../components/products/NothingSaved';
 import { SavingsActions } from '../../components/products/SavingsActions';
 import { SavingsCard } from '../../components/products/SavingsCard';
 import { TransactionList } from '../../components/transactions/TransactionList';
@@ -18,13 +19,7 @@ export function SavingsScreen() {
               <SavingsActions home={home} savings={home.savings} />
             </>
           }
-          empty={
-            <Placeholder
-              icon="savings"
-              title="Nothing saved yet"
-              text="Money earns interest from the day that it arrives."
-            />
-          }
+          empty={<NothingSaved />}
         />
       ) : (
         <NotLoaded reading={reading} what="your savings" />
