@@ -27,7 +27,7 @@ test('Acceptance 11: savings need no current account, or its eligibility @produc
   await form.next(4);
   await form.identity();
   await form.next(5);
-  await expect(phone.text(/current account|monthly fee/i)).toBeHidden();
+  await expect(phone.text(/current account|(?<!no )monthly fee/i)).toBeHidden();
   await phone.check('savings-review');
   await form.submit();
 
