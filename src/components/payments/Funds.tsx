@@ -2,15 +2,16 @@ import { formatPence } from '../../../domain/money/format';
 import { useHome } from '../../hooks/useAccount';
 import { DetailCard } from '../ui';
 
-/** The two figures that a payment from the current account must fit within. */
+/** The figures that a payment must fit within. */
 export function Funds({ accountId }: { accountId: string }) {
-  const current = useHome().data?.current;
-  if (current?.account.id !== accountId) return null;
+  const { current, savings } = useHome().data ?? {};
+  const source = [current, savings].find(each => each?.account.id === accountId);
+  if (!source) return null;
   return (
     <DetailCard
       details={{
-        Available: formatPence(current.account.availablePence),
-        'Left to pay today': formatPence(current.allowanceLeftPence),
+        Available: formatPence(source.account.availablePence),
+        'Left to pay today': source === current && formatPence(current.allowanceLeftPence),
       }}
     />
   );
