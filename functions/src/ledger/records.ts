@@ -13,8 +13,6 @@ export interface MonthTotals {
   month: IsoMonth;
   days: Record<IsoDate, { inPence?: number; outPence?: number; closingPence: number }>;
   spending?: Partial<Record<Category, { pence: number; carbonGrams: number }>>;
-  /** The bank's fees and charges, less refunds. */
-  chargesPence?: number;
 }
 
 export const transactionsOf = (bank: Bank, accountId: string) =>

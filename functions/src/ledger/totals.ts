@@ -1,7 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { monthOf } from '../../../domain/time/calendar';
 import { ukDate } from '../../../domain/time/ukTime';
-import { signedAmount, type Transaction } from '../../../domain/transactions/model';
+import type { Transaction } from '../../../domain/transactions/model';
 import type { Bank } from '../core/bank';
 import type { Tx } from '../core/documents';
 import { monthsOf } from './records';
@@ -34,7 +34,6 @@ export function addToTotals(tx: Tx, bank: Bank, entry: Transaction, closingPence
       month,
       days: { [date]: { closingPence, ...(counts(entry) && flow) } },
       ...(isSpending(entry) && { spending: spendingOf(entry, 1) }),
-      ...(entry.leg !== 'amount' && { chargesPence: increment(-signedAmount(entry)) }),
     },
     { merge: true },
   );

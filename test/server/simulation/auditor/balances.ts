@@ -6,7 +6,6 @@ function figuresOf(account) {
   const posted = postedIn(account);
   const pending = account.entries.filter(({ status }) => status === 'pending');
   const held = pending.filter(({ direction }) => direction === 'out');
-  const charges = posted.filter(({ leg }) => leg !== 'amount');
   const flows = posted.filter(({ cause }) => cause !== 'ownTransfer');
   const days = account.months.flatMap(month => Object.values(month.days));
   return {
@@ -14,10 +13,6 @@ function figuresOf(account) {
     available: [account.availablePence, sumBy([...posted, ...held], signed)],
     'posted count': [account.postedCount, posted.length],
     'pending count': [account.pendingCount, pending.length],
-    'total of charges': [
-      sumBy(account.months, month => month.chargesPence ?? 0),
-      -sumBy(charges, signed),
-    ],
     'net flow': [
       sumBy(days, day => (day.inPence ?? 0) - (day.outPence ?? 0)),
       sumBy(flows, signed),
