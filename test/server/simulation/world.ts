@@ -1,3 +1,4 @@
+import * as logger from 'firebase-functions/logger';
 import { LAUNCH_PRICES } from '../../../dev/seed/fees';
 import { isRefusal } from '../../../domain/contract/refusal';
 import { SECOND } from '../../../domain/time/clock';
@@ -56,3 +57,10 @@ export const pricesNow = async ({ bank }) =>
 /** Time only moves forward here, so that the diary is in order. `perhapsSlow` moves it back. */
 export const goTo = ({ bank: { clock } }, moment) =>
   clock.advance(Math.max(SECOND, moment - clock.now()));
+
+/** Gives how much a job did. If it passed anything over, this throws the error that it logged. */
+export async function inFull(run) {
+  const { done, failed } = await run;
+  if (failed > 0) throw logger.error.mock.lastCall.at(-1);
+  return done;
+}

@@ -2,11 +2,11 @@ import { DAY, MINUTE } from '../../../../domain/time/clock';
 import { chargeFees } from '../../../../functions/src/fees/chargeFees';
 import { jobs } from '../../../../functions/src/jobs';
 import { cutOffAfter, perhapsSlow, stalledFor, withSmsDown } from '../faults';
+import { inFull } from '../world';
 
 /** Gives the number of accounts that the run had work for. */
 export async function runFees(world, bank = world.bank) {
-  const { done, failed } = await chargeFees(bank);
-  expect(failed).toBe(0);
+  const done = await inFull(chargeFees(bank));
   if (bank.clock.now() - world.feesRanAt > 62 * DAY) world.saw('two months of missed runs');
   world.feesRanAt = bank.clock.now();
   return done;
@@ -35,6 +35,6 @@ export async function simultaneousRuns(world) {
 export async function sendTexts({ bank, saw }) {
   const { failed } = await jobs.sendTexts.run(withSmsDown(bank));
   bank.clock.advance(5 * MINUTE);
-  expect((await jobs.sendTexts.run(bank)).done).toBeGreaterThanOrEqual(failed);
+  expect(await inFull(jobs.sendTexts.run(bank))).toBeGreaterThanOrEqual(failed);
   if (failed > 0) saw('SMS down');
 }

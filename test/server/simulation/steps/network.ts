@@ -2,6 +2,7 @@ import { report } from '../../../../dev/functions/pretendNetwork';
 import { jobs } from '../../../../functions/src/jobs';
 import { incomingTo } from '../../../support/payments';
 import { perhapsSlow, persistently } from '../faults';
+import { inFull } from '../world';
 
 export async function receive(world, customer, amountPence, kind = 'domestic') {
   const event = incomingTo(customer, { amountPence, kind });
@@ -41,6 +42,6 @@ export async function concludePayment(world) {
 
 export async function resendPayments({ bank, network, saw }) {
   const before = network.taken.size;
-  expect(await jobs.resendPayments.run(bank)).toMatchObject({ failed: 0 });
+  await inFull(jobs.resendPayments.run(bank));
   if (network.taken.size > before) saw('stuck payment resent');
 }

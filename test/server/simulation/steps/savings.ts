@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { jobs } from '../../../../functions/src/jobs';
 import { cutOffAfter, persistently } from '../faults';
+import { inFull } from '../world';
 
 async function openSavings(world, customer) {
   const application = { applicationId: randomUUID(), product: 'savings', creditConsent: false };
@@ -32,7 +33,5 @@ export async function moveSavings(world, customer) {
 
 export async function payInterest({ bank, dice, saw }) {
   if (dice.chance(30)) await jobs.payInterest.run(cutOffAfter(bank, 1));
-  const { done, failed } = await jobs.payInterest.run(bank);
-  expect(failed).toBe(0);
-  if (done > 0) saw('interest run');
+  if ((await inFull(jobs.payInterest.run(bank))) > 0) saw('interest run');
 }
