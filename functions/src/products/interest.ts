@@ -1,5 +1,11 @@
 import { type Accrual, accrue } from '../../../domain/products/interest';
-import { firstDayOf, type IsoDate, lastDayOf, monthOf } from '../../../domain/time/calendar';
+import {
+  firstDayOf,
+  type IsoDate,
+  lastDayOf,
+  monthAfter,
+  monthOf,
+} from '../../../domain/time/calendar';
 import { formatPeriod } from '../../../domain/time/format';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
@@ -17,10 +23,13 @@ export async function interestOwed(tx: Tx, bank: Bank, accountId: string, to: Is
     rates: rateVersions(bank),
   });
   if (!accrual || accrual.unpaidFrom > to) return null;
-  const { docs } = await tx.get(
-    monthsOf(bank, accountId).where('month', '>=', monthOf(accrual.unpaidFrom)),
-  );
-  const days = new Map(docs.flatMap(doc => Object.entries(doc.data().days)));
+  // By id, because a query locks a range, and savers who are paid together would block each other.
+  const months = [];
+  for (let month = monthOf(accrual.unpaidFrom); month <= monthOf(to); month = monthAfter(month)) {
+    months.push(monthsOf(bank, accountId).doc(month));
+  }
+  const docs = await tx.getAll(...months);
+  const days = new Map(docs.flatMap(doc => Object.entries(doc.data()?.days ?? {})));
   return {
     period: { from: accrual.unpaidFrom, to },
     ...accrue(accrual, to, date => days.get(date)?.closingPence, rates),
