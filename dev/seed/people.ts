@@ -5,12 +5,14 @@ import { openAccount } from '../../functions/src/accounts/open';
 import type { Bank } from '../../functions/src/core/bank';
 import { transact } from '../../functions/src/core/transact';
 import { businesses, staff, users } from '../../functions/src/people/records';
+import { loginIdOf } from '../../functions/src/signIn/logins';
 import { PASSWORD, type Person, type Trader } from '../logins';
 import { actAs } from './actor';
 import { at } from './postings';
 
 async function addUser(bank: Bank, { fullName, email, mobile }: Person, businessId: string | null) {
-  const { uid } = await bank.auth.createUser({ email, password: PASSWORD });
+  const uid = randomUUID();
+  await bank.auth.createUser({ uid: loginIdOf(uid), email, password: PASSWORD });
   await users(bank).doc(uid).create({
     id: uid,
     fullName,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineCalls } from '../contract/define';
-import { isoDate } from '../contract/fields';
+import { isoDate, nothing } from '../contract/fields';
 import { emailAddress, mobileNumber, RESIDENCES } from '../people/fields';
 import { code, codeSentSchema, deviceName, sessionGrantSchema } from '../signIn/calls';
 import { newPassword, personSchema } from './fields';
@@ -31,7 +31,6 @@ export const newcomerCalls = defineCalls({
   createSignIn: {
     access: 'customer',
     input: v.strictObject({ email: emailAddress, password: newPassword }),
-    /** A new password ends Firebase's tokens, so the session carries on under this one. */
-    output: v.object({ token: v.string() }),
+    output: nothing,
   },
 });

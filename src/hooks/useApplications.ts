@@ -1,9 +1,4 @@
-import {
-  confirmMobile,
-  createSignIn,
-  returnToApplication,
-  submitDraft,
-} from '../services/applicationService';
+import { confirmMobile, returnToApplication, submitDraft } from '../services/applicationService';
 import { useAppSelector } from '../store';
 import { useAction, useCall } from './useAction';
 import { useRead } from './useRead';
@@ -19,4 +14,4 @@ export const useConfirmMobile = () => useAction(confirmMobile);
 export const useReturnToApplication = () => useAction(returnToApplication);
 export const useSubmitApplication = () => useAction(submitDraft, ['applications']);
 export const useAnswerRequest = () => useCall('answerApplicationRequest', ['applications']);
-export const useCreateSignIn = () => useAction(createSignIn, ['profile']);
+export const useCreateSignIn = () => useCall('createSignIn', ['profile']);

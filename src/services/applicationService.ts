@@ -29,11 +29,6 @@ export async function returnToApplication(
   );
 }
 
-export async function createSignIn({ backend, call }: Runtime, login: Input<'createSignIn'>) {
-  const { token } = await call('createSignIn', login);
-  await backend.signInWithToken(token);
-}
-
 export function submitDraft(
   { call }: Runtime,
   { draft, today }: { draft: ApplicationDraft; today: IsoDate },

@@ -25,6 +25,7 @@ beforeAll(async () => {
 const recordOf = ({ userId }) => readOne(users(bank).doc(userId));
 const askForCode = (mobile, caller = newVisitor()) =>
   outcomeOf(serve(bank, 'requestMobileCode', caller, { mobile }));
+const selfMade = ({ userId }) => ({ uid: userId, provider: 'password', sessionId: null });
 const createSignIn = ({ call, email }) => call('createSignIn', { email, password: PASSWORD });
 
 async function addApproved() {
@@ -38,7 +39,7 @@ test("a password alone can't change the mobile number, or get a session, by any 
   const before = await recordOf(customer);
   const caller = byPassword(customer);
   const { mobile } = newPerson();
-  await bank.auth.updateUser(customer.userId, { phoneNumber: mobile });
+  await bank.auth.updateUser(caller.uid, { phoneNumber: mobile });
 
   const granted = [];
   for (const name of CALL_NAMES) {
@@ -67,6 +68,33 @@ test("a texted code alone gets an applicant back, until there's a password and n
   );
   expect((await applicant.call('getHome', {})).signInToCreate).toBeNull();
   expect(await outcomeOf(createSignIn(applicant))).toBe('conflict');
+});
+
+test("a password that a texted code's token gives itself never counts", async () => {
+  const applicant = await addApproved();
+  // Firebase can't revoke a custom token, and lets its holder set that Auth user's password.
+  const earlier = await comeBack(bank, applicant);
+  await createSignIn(applicant);
+  expect(await outcomeOf(serve(bank, 'requestSignInCode', selfMade(earlier), {}))).toBe(
+    'not_allowed',
+  );
+});
+
+test("while one phone is creating the sign-in, another can't set a password too", async () => {
+  const applicant = await addApproved();
+  const other = inSession(await comeBack(bank, applicant));
+  const login = { email: newPerson().email, password: 'some other password' };
+  let rival;
+  const auth = Object.create(bank.auth);
+  auth.getUsers = async wanted => {
+    rival = await outcomeOf(serve(bank, 'createSignIn', other, login));
+    return bank.auth.getUsers(wanted);
+  };
+  const { email } = applicant;
+  const own = inSession(await comeBack(bank, applicant));
+  await serve({ ...bank, auth }, 'createSignIn', own, { email, password: PASSWORD });
+  expect(rival).toBe('session_ended');
+  expect(await serve(bank, 'getProfile', own, {})).toMatchObject({ email });
 });
 
 test('a known address, an unknown one and a wrong date of birth get the same refusal', async () => {
@@ -120,7 +148,7 @@ test('there is no sign-in before approval, even with a password attached in Fire
   const applicant = await addApplicant(bank, newPerson());
   await bank.auth.createUser({ uid: applicant.userId, email: applicant.email, password: PASSWORD });
   expect(await outcomeOf(createSignIn(applicant))).toBe('against_rules');
-  expect(await outcomeOf(serve(bank, 'requestSignInCode', byPassword(applicant), {}))).toBe(
+  expect(await outcomeOf(serve(bank, 'requestSignInCode', selfMade(applicant), {}))).toBe(
     'not_allowed',
   );
 });
@@ -134,13 +162,16 @@ test.each([
       await bank.auth.createUser({ uid: userId, email });
     },
   ],
-  ['a customer', async email => bank.auth.updateUser((await addCustomer(bank)).userId, { email })],
+  [
+    'a customer',
+    async email => bank.auth.updateUser(byPassword(await addCustomer(bank)).uid, { email }),
+  ],
 ])("an address that %s has helped themselves to doesn't block its owner", async (_who, take) => {
   const owner = await addApproved();
   await take(owner.email);
   expect((await comeBack(bank, owner)).userId).toBe(owner.userId);
   await createSignIn(owner);
-  expect((await bank.auth.getUserByEmail(owner.email)).uid).toBe(owner.userId);
+  expect((await bank.auth.getUserByEmail(owner.email)).uid).toBe(byPassword(owner).uid);
 });
 
 test("a customer's own sign-in address can't be taken, even in a race", async () => {
@@ -154,6 +185,6 @@ test("a customer's own sign-in address can't be taken, even in a race", async ()
   );
   expect([...outcomes].sort()).toEqual(['answered', 'conflict']);
   expect((await bank.auth.getUserByEmail(email)).uid).toBe(
-    rivals[outcomes.indexOf('answered')].userId,
+    byPassword(rivals[outcomes.indexOf('answered')]).uid,
   );
 });

@@ -180,7 +180,7 @@ describe('the mobile number', () => {
   });
 
   test('survives every call that a password or a session can make, with every code texted', async () => {
-    await bank.auth.updateUser(customer.userId, { phoneNumber: NEW_MOBILE });
+    await bank.auth.updateUser(byPassword(customer).uid, { phoneNumber: NEW_MOBILE });
     await customer.call('requestUnlockCode', {});
     const inNewSession = async () => inSession(await startSession(bank, customer.userId, 'Phone'));
     for (const caller of [() => byPassword(customer), inNewSession]) {

@@ -4,6 +4,7 @@ import { openForBusiness } from '../../dev/seed/areas';
 import { accounts } from '../../functions/src/accounts/records';
 import { readMany, readOne } from '../../functions/src/core/documents';
 import { transactionsOf } from '../../functions/src/ledger/records';
+import { loginIdOf } from '../../functions/src/signIn/logins';
 
 const opened = [];
 
@@ -41,7 +42,11 @@ export async function openTestBank(iso = '2026-01-15T10:00Z') {
 }
 
 export const VISITOR = { uid: 'visitor', provider: 'anonymous', sessionId: null };
-export const byPassword = ({ userId }) => ({ uid: userId, provider: 'password', sessionId: null });
+export const byPassword = ({ userId }) => ({
+  uid: loginIdOf(userId),
+  provider: 'password',
+  sessionId: null,
+});
 export const inSession = ({ userId, sessionId }) => ({
   uid: userId,
   provider: 'custom',

@@ -9,6 +9,7 @@ import type { SweepReport } from '../../../functions/src/core/job';
 import { transact } from '../../../functions/src/core/transact';
 import { jobs } from '../../../functions/src/jobs';
 import { businesses } from '../../../functions/src/people/records';
+import { userIdOfLogin } from '../../../functions/src/signIn/logins';
 import { startSession } from '../../../functions/src/signIn/sessions';
 import { AGENT } from '../../logins';
 import { seed } from '../../seed';
@@ -75,7 +76,7 @@ export const bankControls = {
 
   async agentToken(bank: Bank) {
     const { uid } = await bank.auth.getUserByEmail(AGENT.email);
-    return (await startSession(bank, uid, 'Back office')).token;
+    return (await startSession(bank, userIdOfLogin(uid) ?? uid, 'Back office')).token;
   },
 
   payIn: (bank: Bank, input: { accountId: string; amountPence: number; counterparty: string }) =>

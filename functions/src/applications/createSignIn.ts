@@ -1,11 +1,13 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../domain/contract/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { readAll, readOne } from '../core/documents';
+import { readAll } from '../core/documents';
 import type { Customer } from '../core/gate';
 import { transact } from '../core/transact';
 import { users } from '../people/records';
-import { sessionsOf } from '../signIn/sessions';
+import { loginIdOf } from '../signIn/logins';
+import { endOtherSessions } from '../signIn/sessions';
 import { anyApproved, latestApplications } from './records';
 
 /** The bank's own records decide whose an address is, so two people can't both take it. */
@@ -28,15 +30,10 @@ const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
         "We can't use that e-mail address. Try another, or message us.",
       );
     }
+    // Any other session was had for a texted code, and could be setting a password of its own.
+    await endOtherSessions(tx, bank, caller.uid, caller.session.id);
     tx.update(ref, { email, hasReservedEmail: true });
   });
-
-/** Takes the address off an Auth user who gave it to themselves, without the bank. */
-async function freeAddress(bank: Bank, holderId: string): Promise<void> {
-  const holder = await readOne(users(bank).doc(holderId));
-  const email = holder?.hasPassword ? holder.email : `${holderId}@unproved.invalid`;
-  await bank.auth.updateUser(holderId, { email });
-}
 
 /** Each step can be repeated, and the password counts for nothing until the last. */
 export async function createSignIn(
@@ -44,24 +41,20 @@ export async function createSignIn(
   caller: Customer,
   login: { email: string; password: string },
 ) {
-  const { uid, session } = caller;
   await reserveAddress(bank, caller, login.email);
 
+  const uid = loginIdOf(caller.uid);
   const found = (await bank.auth.getUsers([{ uid }, { email: login.email }])).users;
+  // Whoever else has the address gave it to themselves, without the bank.
   const holder = found.find(each => each.uid !== uid);
-  if (holder) await freeAddress(bank, holder.uid);
+  if (holder) await bank.auth.updateUser(holder.uid, { email: `${randomUUID()}@unproved.invalid` });
   if (found.some(each => each.uid === uid)) await bank.auth.updateUser(uid, login);
   else await bank.auth.createUser({ uid, ...login });
 
-  await transact(bank, async tx => {
-    // Any other session was had for a texted code, which is no longer enough.
-    const { docs } = await tx.get(sessionsOf(bank, uid));
-    for (const other of docs) if (other.id !== session.id) tx.delete(other.ref);
-    const biometricsOn = docs.some(
-      kept => kept.id === session.id && kept.data().publicKey !== null,
-    );
-    tx.update(users(bank).doc(uid), { hasPassword: true, biometricsOn });
-    markChanged(tx, bank, uid, 'profile');
+  return transact(bank, async tx => {
+    await endOtherSessions(tx, bank, caller.uid, caller.session.id);
+    tx.update(users(bank).doc(caller.uid), { hasPassword: true });
+    markChanged(tx, bank, caller.uid, 'profile');
+    return {};
   });
-  return { token: await bank.auth.createCustomToken(uid, { sessionId: session.id }) };
 }

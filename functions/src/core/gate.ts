@@ -1,7 +1,8 @@
 import type { Access } from '../../../domain/contract/define';
 import { Refusal } from '../../../domain/contract/refusal';
 import { staff, type StaffRecord, type UserRecord, users } from '../people/records';
-import { isIdle, type SessionRecord, sessionsOf } from '../signIn/sessions';
+import { userIdOfLogin } from '../signIn/logins';
+import { isIdle, sessionEnded, type SessionRecord, sessionsOf } from '../signIn/sessions';
 import type { Bank } from './bank';
 import { readAll } from './documents';
 
@@ -33,12 +34,13 @@ const signInFirst = () => new Refusal('signed_out', 'Sign in to carry on.');
 
 async function admitByPassword(bank: Bank, identity: Identity) {
   if (identity.provider !== 'password') throw signInFirst();
-  const { user } = await readAll(bank.db, { user: users(bank).doc(identity.uid) });
+  const userId = userIdOfLogin(identity.uid);
+  const { user } = await readAll(bank.db, { user: userId ? users(bank).doc(userId) : null });
   // Anyone can make an Auth user with a password. Only one that the bank set up counts.
   if (!user?.hasPassword) {
     throw new Refusal('not_allowed', 'Those details are not linked to a Coppice account.');
   }
-  return { ...identity, user };
+  return { ...identity, uid: user.id, user };
 }
 
 async function admitBySession(bank: Bank, identity: Identity, access: Access) {
@@ -49,9 +51,7 @@ async function admitBySession(bank: Bank, identity: Identity, access: Access) {
     user: users(bank).doc(identity.uid),
     member: access === 'agent' ? staff(bank).doc(identity.uid) : null,
   });
-  if (!session || !user) {
-    throw new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
-  }
+  if (!session || !user) throw sessionEnded();
   if (access !== 'locked' && isIdle(bank, session)) {
     throw new Refusal('session_locked', 'Coppice is locked. Unlock it to carry on.');
   }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Refusal } from '../../../domain/contract/refusal';
 import type { SessionGrant } from '../../../domain/signIn/calls';
 import { IDLE_LOCK } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
@@ -20,6 +21,9 @@ export interface SessionRecord {
 
 export const sessionsOf = (bank: Bank, userId: string) =>
   collectionAt<SessionRecord>(bank, `users/${userId}/sessions`);
+
+export const sessionEnded = () =>
+  new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
 
 export const isIdle = (bank: Bank, session: SessionRecord): boolean =>
   bank.securityClock.now() - session.lastActiveAt >= IDLE_LOCK;
@@ -68,3 +72,12 @@ export async function editSession(tx: Tx, bank: Bank, userId: string, sessionId:
 
 export const endSession = (bank: Bank, userId: string, sessionId: string) =>
   transact(bank, async tx => (await editSession(tx, bank, userId, sessionId))?.end());
+
+/** Refuses if the kept session has itself ended. It reads, so call it before any write. */
+export async function endOtherSessions(tx: Tx, bank: Bank, userId: string, keptId: string) {
+  const { docs } = await tx.get(sessionsOf(bank, userId));
+  const kept = docs.find(({ id }) => id === keptId);
+  if (!kept) throw sessionEnded();
+  for (const other of docs) if (other !== kept) tx.delete(other.ref);
+  tx.update(users(bank).doc(userId), { biometricsOn: kept.data().publicKey !== null });
+}
