@@ -61,6 +61,13 @@ test('from Welcome to Home, through "more info needed" @joining', async ({ phone
     '1 Sample Yard, Ludlow, SY8 1AA',
   );
   await phone.check('apply-step-6');
+  await phone.tap('Change eligibility answers');
+  await phone.fill('Yearly turnover', '48000');
+  await phone.tap('Continue');
+  await phone.tap('Change business details');
+  await phone.fill('Town or city', 'Clun');
+  await form.next(6);
+  await phone.shows('£48,000', '1 Sample Yard, Clun, SY8 1AA');
   await form.submit();
   await phone.check('application-submitted');
 

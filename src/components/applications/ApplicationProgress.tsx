@@ -9,13 +9,19 @@ import { Callout, Card, DetailCard, StatusPill, Text } from '../ui';
 import { pillOf, STATUS_EMBLEMS } from './applicationWords';
 import { ReplyForm } from './ReplyForm';
 
-export function ApplicationProgress({ application }: { application: Application }) {
+interface ApplicationProgressProps {
+  application: Application;
+  needsSignIn: boolean;
+}
+
+export function ApplicationProgress({ application, needsSignIn }: ApplicationProgressProps) {
   const { id, product, status, requests, declineReason, creditConsentAt } = application;
   const { title, body } = STATUS_NEWS[status];
+  const next = status === 'approved' && needsSignIn ? ' To finish, create your sign-in below.' : '';
   useAnnouncement(title);
   return (
     <>
-      <Placeholder {...STATUS_EMBLEMS[status]} title={title} text={body}>
+      <Placeholder {...STATUS_EMBLEMS[status]} title={title} text={body + next}>
         <View>
           <StatusPill {...pillOf(status)} />
         </View>

@@ -15,7 +15,12 @@ export function DraftExits() {
   return (
     <View style={tw`flex-row flex-wrap justify-around`}>
       <Button kind="link" label="Finish later" onPress={leave} />
-      <Button kind="link" label="Delete answers" onPress={() => setIsAsking(true)} />
+      <Button
+        kind="link"
+        icon="delete-outline"
+        label="Delete answers"
+        onPress={() => setIsAsking(true)}
+      />
       {isAsking && (
         <Question
           destructive

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home } from '../../../domain/accounts/calls';
-import { PRODUCT_NAMES, STATUS_NEWS, supersedes } from '../../../domain/applications/model';
+import {
+  isDecided,
+  PRODUCT_NAMES,
+  STATUS_NEWS,
+  supersedes,
+} from '../../../domain/applications/model';
 import { useDraft } from '../../hooks/useApplications';
 import { Button, Card, Row, Text } from '../ui';
 import { pillOf, STATUS_EMBLEMS } from './applicationWords';
@@ -43,12 +48,13 @@ export function HomeApplications({ home }: { home: Home }) {
   const draft = useDraft();
   const { applications, current, signInToCreate } = home;
   const isUnfinished = !!draft && !applications.some(each => supersedes(each, draft));
+  const isCustomer = !!current || applications.some(({ status }) => status === 'approved');
   const hasNothing = !current && applications.every(({ status }) => status === 'declined');
   return (
     <>
       {signInToCreate && <Prompt route="CreateSignIn" />}
       {applications
-        .filter(({ status }) => status !== 'approved')
+        .filter(({ status }) => !isCustomer || !isDecided(status))
         .map(({ id, product, status }) => (
           <Row
             key={id}

@@ -19,7 +19,9 @@ export function ApplicationStatusScreen({ navigation, route }: ScreenProps<'Appl
       }
     >
       <Loaded reading={reading} what="your application">
-        {application => <ApplicationProgress application={application} />}
+        {application => (
+          <ApplicationProgress application={application} needsSignIn={!!signInToCreate} />
+        )}
       </Loaded>
       <Button
         label="Message us"
