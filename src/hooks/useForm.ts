@@ -21,8 +21,11 @@ export interface FieldProps<Value> {
 export function useForm<Values extends FormikValues, Parsed>(options: FormOptions<Values, Parsed>) {
   const { schema, initialValues, onSubmit, onEdit } = options;
   const [error, setError] = useState<unknown>(null);
+  const [showsMessages, setShowsMessages] = useState(false);
   const formik = useFormik({
     initialValues,
+    // Validating draws the form a second time for each key.
+    validateOnChange: showsMessages,
     validate(values) {
       const errors: Record<string, string> = {};
       for (const issue of v.safeParse(schema, values, { abortPipeEarly: true }).issues ?? []) {
@@ -44,10 +47,11 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     values: formik.values,
     isSubmitting: formik.isSubmitting,
     /** Whether any field is showing a message. */
-    hasFaults: formik.submitCount > 0 && !formik.isValid,
+    hasFaults: !formik.isValid,
     /** What the last submit threw. */
     error,
     submit() {
+      setShowsMessages(true);
       if (!formik.isSubmitting) formik.submitForm();
     },
     field: <Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]> => ({
@@ -58,7 +62,7 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
         formik.setFieldValue(name, value);
         onEdit?.(edit);
       },
-      error: formik.submitCount > 0 ? formik.getFieldMeta(name).error : undefined,
+      error: formik.getFieldMeta(name).error,
     }),
   };
 }
