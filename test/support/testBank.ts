@@ -5,14 +5,18 @@ import { accounts } from '../../functions/src/accounts/records';
 import { readMany, readOne } from '../../functions/src/core/documents';
 import { transactionsOf } from '../../functions/src/ledger/records';
 import { loginIdOf } from '../../functions/src/signIn/logins';
+import { DECLARED_INDEXES, indexesUsedBy } from './indexes';
 
 const opened = [];
 
 afterAll(async () => {
+  const needed = [];
   for (const bank of opened.splice(0)) {
+    needed.push(...(await indexesUsedBy(bank)));
     await bank.wipe();
     await bank.close();
   }
+  expect(DECLARED_INDEXES).toEqual(expect.arrayContaining(needed));
 });
 
 function stoppedClock(iso) {
