@@ -155,25 +155,25 @@ interface Draft {
   answers: Answers;
 }
 
-/** What is being asked for, apart from the product and who is asking. */
+/** What is being asked for, apart from who is asking. */
 export const requestOf = ({ id, product, answers }: Draft) => ({
   applicationId: id,
+  product,
+  internalSwitch: answers.internalSwitch === true,
   creditConsent: answers.creditConsent,
   loan: product === 'loan' ? v.parse(loanForm, answers) : undefined,
 });
 
 /** Throws unless every step has been passed. */
 export function submissionOf(draft: Draft, today: IsoDate): Submission {
-  const { product, answers } = draft;
+  const { answers } = draft;
   const { idDoc, selfie } = v.parse(identityForm, answers);
   return {
     ...requestOf(draft),
-    product,
     eligibility: v.parse(eligibilityForm, answers),
     person: v.parse(personForm(today), answers),
     business: v.parse(businessForm(answers.type), answers),
     idDocKey: idDoc,
     selfieKey: selfie,
-    internalSwitch: answers.internalSwitch === true,
   };
 }

@@ -12,26 +12,25 @@ import { newcomerCalls } from './newcomerCalls';
 const requestSchema = v.strictObject({
   /** Made with the draft, so that a repeat is known for one. */
   applicationId: uuid,
-  product: v.picklist(['savings', 'loan']),
+  product: productSchema,
+  internalSwitch: v.optional(v.boolean(), false),
   creditConsent: v.boolean(),
   loan: v.optional(loanTermsSchema),
 });
 
 const submissionSchema = v.strictObject({
   ...requestSchema.entries,
-  product: productSchema,
   /** Asked of everyone, but only a current account depends on the answers. */
   eligibility: eligibilitySchema,
   person: personSchema,
   business: businessSchema,
   idDocKey: photoKey,
   selfieKey: photoKey,
-  internalSwitch: v.boolean(),
 });
 
 export type Submission = v.InferOutput<typeof submissionSchema>;
 
-export type ProductRequest = Pick<Submission, keyof typeof requestSchema.entries>;
+export type ProductRequest = v.InferOutput<typeof requestSchema>;
 
 export const applicationCalls = defineCalls({
   ...newcomerCalls,

@@ -12,8 +12,6 @@ export const ratesSchema = v.strictObject({
   loanAprBps: v.pipe(bps, v.minValue(1, 'The APR must be above zero')),
 });
 
-export type ProductRates = v.InferOutput<typeof ratesSchema>;
-
 export const datedRatesSchema = v.object({ ...ratesSchema.entries, effectiveFrom: isoDate });
 
 export type DatedRates = v.InferOutput<typeof datedRatesSchema>;

@@ -33,8 +33,7 @@ export function submitDraft(
   { call }: Runtime,
   { draft, today }: { draft: ApplicationDraft; today: IsoDate },
 ) {
-  const { product, isEstablished } = draft;
-  return isEstablished && product !== 'current'
-    ? call('applyAsCustomer', { ...requestOf(draft), product })
+  return draft.isEstablished
+    ? call('applyAsCustomer', requestOf(draft))
     : call('submitApplication', submissionOf(draft, today));
 }

@@ -55,6 +55,12 @@ test('Acceptance 11: savings need no current account, or its eligibility @produc
   await phone.shows('£4,800.00');
   await phone.tap('Withdraw');
   await phone.shows('How much?', 'Brasswick Fixings Ltd');
+
+  await phone.tap('Back');
+  await phone.tab('More');
+  await phone.tap('Savings and loan');
+  await phone.tap('Apply for a current account');
+  await phone.shows('Step 1 of 3', 'Switching in');
 });
 
 test('a move whose answer is lost is made once, and earns interest @products', async ({

@@ -141,6 +141,23 @@ describe('savings', () => {
   });
 });
 
+test('a saver can add a current account, if the details on file qualify', async () => {
+  const outcomes = [];
+  for (const saver of [
+    await addIneligible({ product: 'savings' }),
+    await addApplicant(bank, newPerson(), { product: 'savings' }),
+  ]) {
+    await approve(bank.agent, saver);
+    outcomes.push(
+      await outcomeOf(apply(saver, 'current', { creditConsent: true, internalSwitch: true })),
+    );
+  }
+  expect(outcomes).toEqual(['against_rules', 'answered']);
+  expect((await bank.agent.call('listApplications', { status: 'submitted' })).items).toMatchObject([
+    { product: 'current', internalSwitch: true },
+  ]);
+});
+
 describe('a loan', () => {
   test('needs consent, its terms and the published APR', async () => {
     const customer = await addCustomer(bank);

@@ -48,10 +48,9 @@ function recordOf(
   bank: Bank,
   business: BusinessRecord,
   request: ProductRequest,
-  details?: Submission,
   photos?: Pick<ApplicationRecord, 'idDocKey' | 'selfieKey'>,
 ): ApplicationRecord {
-  const { applicationId: id, product, creditConsent, loan } = request;
+  const { applicationId: id, product, internalSwitch, creditConsent, loan } = request;
   const now = bank.clock.now();
   return {
     id,
@@ -63,7 +62,7 @@ function recordOf(
     loan: loan ? { ...loan, id, businessId: business.id, status: 'applied' } : null,
     idDocKey: photos?.idDocKey ?? null,
     selfieKey: photos?.selfieKey ?? null,
-    internalSwitch: details?.internalSwitch ?? false,
+    internalSwitch,
     creditConsentAt: creditConsent ? now : null,
     checks: {},
     requests: [],
@@ -105,7 +104,7 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
 
     const isChecked = user.hasPassword || anyApproved(latest);
     const photos = details ?? (isChecked ? undefined : latest.find(stands));
-    const application = recordOf(bank, business, request, details, photos);
+    const application = recordOf(bank, business, request, photos);
     const { needsCreditCheck, provide } = PRODUCT_RULES[product];
     // With no identity or credit to check, there is nothing for an agent to review.
     if (isChecked && !details && !needsCreditCheck) {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { supersedes } from '../../../domain/applications/model';
+import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
 import { useHome } from '../../hooks/useAccount';
 import { useDraft } from '../../hooks/useApplications';
 import { useOnline } from '../../hooks/useOnline';
@@ -9,7 +9,11 @@ import { draftStarted } from '../../store/applicationSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import { Button } from '../ui';
 
-const APPLY = { savings: 'Apply for savings', loan: 'Apply for a loan' };
+const APPLY = {
+  current: 'Apply for a current account',
+  savings: 'Apply for savings',
+  loan: 'Apply for a loan',
+};
 
 interface ProductActionProps {
   product: keyof typeof APPLY;
@@ -48,7 +52,7 @@ export function ProductAction({ product, onDrafted }: ProductActionProps) {
     return (
       <Button
         kind="outline"
-        label={`See your ${product} application`}
+        label={`See your ${PRODUCT_NAMES[product]} application`}
         onPress={() => navigation.navigate('ApplicationStatus', { applicationId: held.id })}
       />
     );

@@ -6,6 +6,7 @@ import { ProductAction } from '../../components/products/ProductAction';
 import { LOAN_EMBLEM } from '../../components/products/productLook';
 import { SavingsTerms } from '../../components/products/SavingsTerms';
 import { Card, Detail, Row, Text } from '../../components/ui';
+import { useHome } from '../../hooks/useAccount';
 import { useProductRates } from '../../hooks/useProducts';
 import { useAppDispatch } from '../../store';
 import { answered } from '../../store/applicationSlice';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
   const dispatch = useAppDispatch();
   const rates = useProductRates();
+  const home = useHome().data;
   const answers = route.params?.answers;
 
   // Only once, as the draft's own answers are the newer ones from then on.
@@ -47,6 +49,9 @@ export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
               />
               <ProductAction product="loan" onDrafted={carryOver} />
             </Card>
+            {home?.isEstablished && !home.current && (
+              <ProductAction product="current" onDrafted={carryOver} />
+            )}
           </>
         )}
       </Loaded>

@@ -29,11 +29,10 @@ const Part = ({ title, details, onChange }: PartProps) => (
 
 function Details({ draft, today, goTo }: StepProps) {
   const navigation = useNavigation();
-  const { eligibility, person, business, internalSwitch } = submissionOf(draft, today);
+  const { eligibility, person, business } = submissionOf(draft, today);
   const isCurrent = draft.product === 'current';
   return (
     <>
-      {isCurrent && <FeeTerms internalSwitch={internalSwitch} />}
       <Part
         title="Your details"
         details={{
@@ -67,22 +66,25 @@ function Details({ draft, today, goTo }: StepProps) {
         details={{ 'ID photo and selfie': 'Uploaded' }}
         onChange={() => goTo(identityStep)}
       />
-      {isCurrent && (
-        <Part
-          title="Switch-in answer"
-          details={{ 'Moving an account that you have with us': internalSwitch ? 'Yes' : 'No' }}
-          onChange={() => goTo(switchStep)}
-        />
-      )}
     </>
   );
 }
 
 function Fields(props: StepProps) {
   const { draft, goTo } = props;
-  const { loan, creditConsent } = requestOf(draft);
+  const { loan, internalSwitch, creditConsent } = requestOf(draft);
   return (
     <>
+      {draft.product === 'current' && (
+        <>
+          <FeeTerms internalSwitch={internalSwitch} />
+          <Part
+            title="Switch-in answer"
+            details={{ 'Moving an account that you have with us': internalSwitch ? 'Yes' : 'No' }}
+            onChange={() => goTo(switchStep)}
+          />
+        </>
+      )}
       {loan && (
         <>
           <LoanCost terms={loan} />
