@@ -19,15 +19,13 @@ const HUGE = 'x'.repeat(30_000_000);
 const GATE_READS = 3;
 const AWKWARD_TEXT = ['__proto__', '../a/b', 'a\ud83d', 'a\u0000b', '.'];
 
+// A branch's id is whatever its bank's file says, and is never part of a path.
+const isDocumentId = path => /(^id|\.id|Id)$/.test(path) && path !== 'branchId';
+
 function badValuesFor({ path, schema }) {
   switch (schema.type) {
     case 'string':
-      return [
-        7,
-        { a: 1 },
-        HUGE,
-        ...(/(^id|\.id|Id)$/.test(path) ? ['a/b', '..', '__a__', ''] : []),
-      ];
+      return [7, { a: 1 }, HUGE, ...(isDocumentId(path) ? ['a/b', '..', '__a__', ''] : [])];
     case 'number':
       return ['7', -1, 0.5, 2 ** 53, NaN];
     case 'array':
