@@ -28,16 +28,21 @@ function drawPhoto(): Photo {
   return { uri: pen.canvas.toDataURL('image/jpeg', 0.6), width, height };
 }
 
+const SHUTTER_MS = 100;
+
+/** A real camera answers after the tap, not inside it. */
+const takePhoto = () => new Promise(done => setTimeout(done, SHUTTER_MS)).then(drawPhoto);
+
 function Viewfinder({ ref, onReady }: ViewfinderProps) {
-  const [scene] = useState(drawPhoto);
-  useImperativeHandle(ref, () => ({ takePhoto: async () => drawPhoto() }));
+  const [scene, setScene] = useState<Photo>();
+  useImperativeHandle(ref, () => ({ takePhoto }));
   useEffect(() => {
-    onReady();
+    takePhoto().then(setScene).then(onReady);
   }, [onReady]);
   return (
     <img
       alt=""
-      src={scene.uri}
+      src={scene?.uri}
       style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
     />
   );
