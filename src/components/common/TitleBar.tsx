@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
@@ -10,7 +11,7 @@ interface TitleBarProps {
   hasHelp: boolean;
 }
 
-export function TitleBar({ title, isTab, hasHelp }: TitleBarProps) {
+export const TitleBar = memo(function TitleBar({ title, isTab, hasHelp }: TitleBarProps) {
   const { tw, isLargeText } = useTheme();
   const navigation = useNavigation();
   const unread = useUnreadReplies();
@@ -43,4 +44,4 @@ export function TitleBar({ title, isTab, hasHelp }: TitleBarProps) {
       )}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+export { Deferred } from './Deferred';
 export { Freshness } from './Freshness';
 export { Loaded, NotLoaded } from './Loaded';
 export { Mark } from './Mark';

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { Deferred } from '../common';
 
 interface FigureProps {
   /** What a screen reader says in place of the drawing. */
@@ -19,7 +20,7 @@ export function Figure({ description, minHeight, children }: FigureProps) {
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       <View aria-hidden style={{ minHeight, overflow: 'hidden', pointerEvents: 'none' }}>
-        {width > 0 && children(width)}
+        <Deferred>{width > 0 && children(width)}</Deferred>
       </View>
     </View>
   );

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/transactions/filter';
 import { useSettled } from '../../hooks/useSettled';
 import { useTheme } from '../../theme';
-import { Placeholder } from '../common';
+import { Deferred, Placeholder } from '../common';
 import { Button, SearchField } from '../ui';
 import { FilterButton } from './FilterButton';
 import { FilterPills } from './FilterPills';
@@ -57,12 +57,14 @@ export function TransactionSearch({
         </View>
         <FilterButton filter={chosen} onChange={setChosen} />
       </View>
-      <TransactionList
-        accountId={accountId}
-        filter={filter}
-        header={<FilterPills filter={chosen} onChange={setChosen} />}
-        empty={isFiltering(filter) ? <NoMatches onClear={clear} /> : empty}
-      />
+      <Deferred>
+        <TransactionList
+          accountId={accountId}
+          filter={filter}
+          header={<FilterPills filter={chosen} onChange={setChosen} />}
+          empty={isFiltering(filter) ? <NoMatches onClear={clear} /> : empty}
+        />
+      </Deferred>
     </>
   );
 }

@@ -90,6 +90,8 @@ export function DayPicker({ value, earliest = '2000-01-01', latest, onChange }: 
         onChange={setMonth}
       />
       <Calendar
+        // Without a key, the library draws the old month again before the new one.
+        key={month}
         initialDate={firstDayOf(month)}
         markedDates={marks}
         firstDay={MONDAY}

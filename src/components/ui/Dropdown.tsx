@@ -70,6 +70,7 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
           stickyHeaderIndices: [0],
           contentContainerStyle: tw`gap-2 px-4 pb-4`,
           keyboardShouldPersistTaps: 'handled',
+          windowSize: 3,
         }}
         ArrowDownIconComponent={Arrow}
         ArrowUpIconComponent={Arrow}

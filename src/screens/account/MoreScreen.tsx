@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { formatSortCode } from '../../../domain/accounts/model';
-import { Screen } from '../../components/common';
+import { Deferred, Screen } from '../../components/common';
 import { MenuTiles } from '../../components/more/MenuTiles';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Avatar, Card, Section, Text } from '../../components/ui';
@@ -12,6 +12,11 @@ export function MoreScreen() {
   const { tw } = useTheme();
   const home = useHome().data;
   const account = home?.current?.account;
+  const [first, ...later] = moreMenu(account !== undefined).map(({ title, destinations }) => (
+    <Section key={title} title={title}>
+      <MenuTiles destinations={destinations} />
+    </Section>
+  ));
   return (
     <Screen isTab title="More">
       {!!home?.businessName && (
@@ -27,12 +32,11 @@ export function MoreScreen() {
           </View>
         </Card>
       )}
-      {moreMenu(account !== undefined).map(({ title, destinations }) => (
-        <Section key={title} title={title}>
-          <MenuTiles destinations={destinations} />
-        </Section>
-      ))}
-      <SignOutButton kind="danger" />
+      {first}
+      <Deferred>
+        {later}
+        <SignOutButton kind="danger" />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,8 +1,8 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { LONGEST_SEARCH } from '../../../domain/branches/search';
 import { BranchResults } from '../../components/branches/BranchResults';
-import { NotLoaded, Screen } from '../../components/common';
+import { Deferred, NotLoaded, Screen } from '../../components/common';
 import { SearchField } from '../../components/ui';
 import { useDirectory } from '../../hooks/useBranches';
 import { useTheme } from '../../theme';
@@ -11,8 +11,6 @@ export function BranchFinderScreen() {
   const { tw } = useTheme();
   const reading = useDirectory();
   const [query, setQuery] = useState('');
-  // The field shows each key at once, and the list follows.
-  const searched = useDeferredValue(query);
 
   return (
     <Screen title="Find a branch" scrolls={!reading.data}>
@@ -26,7 +24,9 @@ export function BranchFinderScreen() {
               onChange={setQuery}
             />
           </View>
-          <BranchResults reading={reading} directory={reading.data} query={searched} />
+          <Deferred>
+            <BranchResults reading={reading} directory={reading.data} query={query} />
+          </Deferred>
         </>
       ) : (
         <NotLoaded reading={reading} what="our branches" />

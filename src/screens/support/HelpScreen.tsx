@@ -1,5 +1,5 @@
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
-import { Freshness, PriceListRow, Screen } from '../../components/common';
+import { Deferred, Freshness, PriceListRow, Screen } from '../../components/common';
 import { AnswerList } from '../../components/support/AnswerList';
 import { ComplaintRows } from '../../components/support/ComplaintRows';
 import { MessagesCard } from '../../components/support/MessagesCard';
@@ -19,7 +19,9 @@ export function HelpScreen() {
       {isUnlocked && <ComplaintRows />}
       <PhoneRows />
       <PriceListRow />
-      <AnswerList />
+      <Deferred>
+        <AnswerList />
+      </Deferred>
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { Screen } from '../../components/common';
+import { Deferred, Screen } from '../../components/common';
 import { Composer } from '../../components/support/Composer';
 import { ThreadList } from '../../components/support/ThreadList';
 import type { ScreenProps } from '../../types/navigation';
@@ -10,6 +10,8 @@ export const MessagesScreen = ({ navigation }: ScreenProps<'Messages'>) => (
     scrolls={false}
     footer={<Composer onAddPhoto={() => navigation.navigate('AddPhoto')} />}
   >
-    <ThreadList />
+    <Deferred>
+      <ThreadList />
+    </Deferred>
   </Screen>
 );
