@@ -2,6 +2,7 @@ import noop from 'lodash-es/noop';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { plainWords } from '../../../domain/text/words';
 import { useIsCovered } from '../../hooks/useIsCovered';
 import { useTheme } from '../../theme';
@@ -23,6 +24,7 @@ const squashed = (text: string) => plainWords(text).join('');
 export function Dropdown<Value extends string>(props: PickerProps<Value>) {
   const { options, value, onChange, ...field } = props;
   const { tw, reduceMotion } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
   const isCovered = useIsCovered();
   const [isOpen, setIsOpen] = useState(false);
   const [search, setSearch] = useState('');
@@ -63,7 +65,11 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
         labelProps={{ allowFontScaling: false }}
         props={{ role: 'button', 'aria-label': chosen ? `${field.label}: ${chosen}` : field.label }}
         modalProps={{ 'aria-label': field.label, animationType: reduceMotion ? 'none' : 'slide' }}
-        modalContentContainerStyle={tw`flex-1 bg-page`}
+        // The library keeps clear of the system bars only on iOS.
+        modalContentContainerStyle={[
+          tw`flex-1 bg-page`,
+          { paddingTop: top, paddingBottom: bottom },
+        ]}
         searchContainerStyle={tw`hidden`}
         flatListProps={{
           ListHeaderComponent: header,
