@@ -17,7 +17,7 @@ export function PhoneRows() {
         onPress={() => dial.mutate(fraudPhone)}
       />
       <Row
-        emblem={{ icon: 'call', tone: 'teal' }}
+        emblem={{ icon: 'call', tone: 'green' }}
         title="Call us"
         subtitle={phone}
         onPress={() => dial.mutate(phone)}

@@ -10,12 +10,14 @@ import { useDesk } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { tw, isNarrow } = useTheme();
   const isOnline = useOnline();
   const draft = useDraft();
   const prices = usePrices().data;
-  const phone = useDesk().data?.phone;
+  const phone = useDesk().data?.phone.replaceAll(' ', NO_BREAK_SPACE);
   const fee = prices ? `${formatPence(prices.monthlyFeePence)} a month` : 'a monthly fee';
   return (
     <Screen
