@@ -12,11 +12,14 @@ addEventListener('pointerdown', () => (isTabbing = false), true);
  */
 function keepFocus(screen: HTMLElement) {
   let last: HTMLElement | undefined;
+  let wasShown = false;
   screen.addEventListener('focusin', ({ target }) => {
     if (target instanceof HTMLElement) last = target;
   });
   const observer = new ResizeObserver(() => {
-    if (!isTabbing || !screen.checkVisibility() || screen.contains(document.activeElement)) return;
+    const hasAppeared = !wasShown && screen.checkVisibility();
+    wasShown = screen.checkVisibility();
+    if (!isTabbing || !hasAppeared || screen.contains(document.activeElement)) return;
     (last?.isConnected ? last : screen.querySelector<HTMLElement>('[tabindex="0"]'))?.focus();
   });
   observer.observe(screen);
