@@ -40,7 +40,10 @@ test.describe('@settings', () => {
     await page.reload();
     await phone.shows('Coppice is locked');
     await phone.check('locked-biometrics');
+    // An answer that came after the clock had moved would be too fresh to ask for again.
+    const refreshed = page.waitForResponse(callUrl('getHome'));
     await phone.tap('Unlock with Face ID');
+    await (await refreshed).finished();
     await phone.shows('£123.45');
 
     await phone.setOffline(true);

@@ -40,6 +40,8 @@ export const test = base.extend({
     });
     await page.addInitScript(
       display => {
+        // This also runs in the PDF viewer's frame, which has no storage.
+        if (!localStorage) return;
         localStorage['coppice.state'] ??= JSON.stringify({ format: 1, state: { display } });
       },
       { textSize, reduceMotion: false },
