@@ -11,7 +11,7 @@ export function Funds({ accountId }: { accountId: string }) {
     <DetailCard
       details={{
         Available: formatPence(source.account.availablePence),
-        'Left to pay today': source === current && formatPence(current.allowanceLeftPence),
+        'Daily limit left': source === current && formatPence(current.allowanceLeftPence),
       }}
     />
   );
