@@ -1,5 +1,5 @@
 import noop from 'lodash-es/noop';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,12 +29,13 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
   const [isOpen, setIsOpen] = useState(false);
   const [search, setSearch] = useState('');
   const chosen = options.find(option => option.value === value)?.label;
+  const sought = squashed(useDeferredValue(search));
   const matches = useMemo(
     () =>
-      options.filter(option =>
-        squashed(`${option.label} ${option.description ?? ''}`).includes(squashed(search)),
+      options.filter(
+        ({ label, description = '' }) => !sought || squashed(label + description).includes(sought),
       ),
-    [options, search],
+    [options, sought],
   );
 
   // The library's own header shows no title beside a search, and its close button has no role.
