@@ -2,6 +2,7 @@ import {
   createContext,
   type PropsWithChildren,
   useContext,
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -55,5 +56,6 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     () => themeFor(textScale, isNarrow, reduceMotion),
     [textScale, isNarrow, reduceMotion],
   );
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  // A new theme redraws every mounted screen, so the tap that chose it is answered first.
+  return <ThemeContext value={useDeferredValue(theme)}>{children}</ThemeContext>;
 }

@@ -1,4 +1,4 @@
-import { Loaded, Placeholder, Screen } from '../../components/common';
+import { Deferred, Loaded, Placeholder, Screen } from '../../components/common';
 import { FeeList } from '../../components/fees/FeeList';
 import { Button } from '../../components/ui';
 import { useHome } from '../../hooks/useAccount';
@@ -10,7 +10,9 @@ export function FeesScreen({ navigation }: ScreenProps<'Fees'>) {
   return (
     <Screen title="Fees" scrolls={!current}>
       {current ? (
-        <FeeList current={current} home={home} />
+        <Deferred>
+          <FeeList current={current} home={home} />
+        </Deferred>
       ) : (
         <Loaded reading={home} what="your fees">
           {() => (
