@@ -1,4 +1,6 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import importSort from 'eslint-plugin-simple-import-sort';
 import globals from 'globals';
@@ -28,16 +30,90 @@ const walled = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+/** Each root's folders, lowest first. A folder imports only from those before it. */
+const LAYERS = {
+  domain: [
+    'text',
+    'time',
+    'money',
+    'core',
+    'calendar',
+    'people',
+    'signIn',
+    'settings',
+    'notices',
+    'accounts',
+    'transactions',
+    'insights',
+    'fees',
+    'statements',
+    'branches',
+    'payments',
+    'cheques',
+    'perks',
+    'products',
+    'applications',
+    'support',
+    'home',
+  ],
+  'functions/src': [
+    'core',
+    'calendar',
+    'prices',
+    'people',
+    'access',
+    'texts',
+    'notices',
+    'signIn',
+    'settings',
+    'accounts',
+    'ledger',
+    'transactions',
+    'insights',
+    'fees',
+    'statements',
+    'branches',
+    'payments',
+    'cheques',
+    'perks',
+    'products',
+    'applications',
+    'loans',
+    'accountStatus',
+    'support',
+    'home',
+  ],
+};
+
+/** A folder that is not in `LAYERS` may import no other. The files at a root may import them all. */
+const downwardsOnly = Object.entries(LAYERS).flatMap(([root, layers]) =>
+  readdirSync(`${import.meta.dirname}/${root}`, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(({ name }) => ({
+      target: `${root}/${name}`,
+      from: root,
+      except: layers.includes(name) ? layers.slice(0, layers.indexOf(name) + 1) : [name],
+      message: 'Folders import downwards only: see LAYERS in eslint.config.mjs.',
+    })),
+);
+
+const EXTENSIONS = ['.ts', '.tsx', '.js'];
+
 export default ts.config(
   { ignores: ['.local/', 'android/', 'ios/', '**/lib/'] },
   js.configs.recommended,
   ts.configs.strict,
   reactHooks.configs['recommended-latest'],
   {
-    plugins: { 'import-sort': importSort },
+    plugins: { 'import-sort': importSort, 'import-x': importX },
+    settings: {
+      'import-x/extensions': EXTENSIONS,
+      'import-x/resolver-next': [createNodeResolver({ extensions: EXTENSIONS })],
+    },
     rules: {
       eqeqeq: 'error',
       'import-sort/imports': ['error', { groups: [['^\\u0000', '^node:', '^@?\\w', '^\\.']] }],
+      'import-x/no-duplicates': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/no-unused-vars': [
         'error',
@@ -50,7 +126,14 @@ export default ts.config(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  { files: ['App.tsx', 'src/**', 'domain/**', 'functions/**'], rules: { 'no-console': 'error' } },
+  {
+    files: ['App.tsx', 'src/**', 'domain/**', 'functions/**'],
+    rules: {
+      'no-console': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones: downwardsOnly }],
+    },
+  },
   walled(['index.js'], tooling, server),
   walled(['domain/**'], tooling, server, app, react, firebase),
   walled(['functions/**'], tooling, app),

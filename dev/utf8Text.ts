@@ -1,4 +1,4 @@
-import { Refusal } from '../domain/contract/refusal';
+import { Refusal } from '../domain/core/refusal';
 
 /** A file's text. Any other encoding is refused, since it would garble names without a sign. */
 export function utf8Text(bytes: ArrayBuffer | Uint8Array): string {

@@ -1,4 +1,4 @@
-import { REGION } from '../../domain/contract/define';
+import { REGION } from '../../domain/core/define';
 import type { ControlInput, ControlName, ControlOutput } from '../functions/controls';
 import { LOOPBACK, type Ports, PROJECT_ID } from './address';
 

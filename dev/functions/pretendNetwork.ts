@@ -4,12 +4,12 @@ import { MINUTE } from '../../domain/time/clock';
 import type { Bank } from '../../functions/src/core/bank';
 import { derivedId } from '../../functions/src/core/derivedId';
 import { readMany, readOne } from '../../functions/src/core/documents';
-import { receiveFromNetwork } from '../../functions/src/payments/events';
 import type {
   NetworkEvent,
   OutgoingPayment,
   PaymentNetwork,
-} from '../../functions/src/payments/network';
+} from '../../functions/src/core/paymentNetwork';
+import { receiveFromNetwork } from '../../functions/src/payments/events';
 import { payments } from '../../functions/src/payments/records';
 import { OTHER_BANKS } from '../otherBanks';
 

@@ -1,7 +1,7 @@
 import type { Answer, CallName, Input } from '../../domain/contract';
+import { sessionsOf } from '../../functions/src/access/sessions';
 import type { Bank } from '../../functions/src/core/bank';
 import { serve } from '../../functions/src/serve';
-import { sessionsOf } from '../../functions/src/signIn/sessions';
 
 /** The session that scripts act through. It never goes idle. */
 export const SCRIPT_SESSION = 'script';

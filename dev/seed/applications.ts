@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { Submission } from '../../domain/applications/calls';
 import { CODE_LENGTH } from '../../domain/signIn/policy';
+import type { Identity } from '../../functions/src/access/gate';
+import { sessionsOf } from '../../functions/src/access/sessions';
 import type { Bank } from '../../functions/src/core/bank';
-import type { Identity } from '../../functions/src/core/gate';
 import type { SmsSender } from '../../functions/src/core/providers';
 import { serve } from '../../functions/src/serve';
-import { sessionsOf } from '../../functions/src/signIn/sessions';
 import { APPLICANT_DOB, APPLICANTS, type Trader } from '../logins';
 import { actAs } from './actor';
 import type { AreaSeed } from './areaSeed';

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { firstNameOf } from '../../domain/text/words';
 import type { Instant } from '../../domain/time/clock';
+import { loginIdOf } from '../../functions/src/access/logins';
 import { openAccount } from '../../functions/src/accounts/open';
 import type { Bank } from '../../functions/src/core/bank';
 import { transact } from '../../functions/src/core/transact';
 import { businesses, staff, users } from '../../functions/src/people/records';
-import { loginIdOf } from '../../functions/src/signIn/logins';
 import { PASSWORD, type Person, type Trader } from '../logins';
 import { actAs } from './actor';
 import { at } from './postings';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { count, id, isoDate, pence, signedPence } from '../contract/fields';
+import { count, id, isoDate, pence, signedPence } from '../core/fields';
 
 export const SORT_CODE = '990412';
 

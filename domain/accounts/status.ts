@@ -1,3 +1,4 @@
+import { Refusal } from '../core/refusal';
 import type { IsoDate } from '../time/calendar';
 import type { Account } from './model';
 
@@ -26,3 +27,9 @@ export const STATUS_WORDS: Record<AccountStatus, { state: string; meaning: strin
     meaning: "There's nothing more to pay, and you can still see its transactions.",
   },
 };
+
+export function requireActive({ status }: Pick<Account, 'status'>): void {
+  if (status === 'active') return;
+  const { state, meaning } = STATUS_WORDS[status];
+  throw new Refusal('account_inactive', `Your account is ${state}. ${meaning}`);
+}

@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, id, nothing, pageOf, pence, reason, requiredText } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { cursor, id, nothing, pageOf, pence, photoKey, reason, requiredText } from '../core/fields';
 import { BUSINESS_TYPES, RESIDENCES } from '../people/fields';
-import { photoKey } from '../support/messages';
 import { personSchema } from './fields';
 import {
   applicationSchema,

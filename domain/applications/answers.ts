@@ -1,6 +1,7 @@
 // An application as it is typed, and the forms that read it into what the calls take.
+import pick from 'lodash-es/pick';
 import * as v from 'valibot';
-import { typedPounds } from '../contract/fields';
+import { typedPounds } from '../core/fields';
 import { type BusinessType, mobileNumber, type Residence } from '../people/fields';
 import { loanTermsSchema } from '../products/loan';
 import type { IsoDate } from '../time/calendar';
@@ -177,3 +178,12 @@ export function submissionOf(draft: Draft, today: IsoDate): Submission {
     selfieKey: selfie,
   };
 }
+
+const ELIGIBILITY_QUESTIONS = ['type', 'isSole', 'turnover', 'residenceCountry'] as const;
+
+/** The eligibility questions that have been answered, so that carrying them over erases nothing. */
+export const eligibilityAnswersIn = (answers: Answers): Partial<Answers> =>
+  pick(
+    answers,
+    ELIGIBILITY_QUESTIONS.filter(name => answers[name] !== NO_ANSWERS[name]),
+  );

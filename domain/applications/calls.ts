@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { count, id, nothing, uuid } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { count, id, nothing, photoKey, uuid } from '../core/fields';
 import { loanTermsSchema } from '../products/loan';
-import { photoKey } from '../support/messages';
 import { reviewCalls } from './agentCalls';
 import { eligibilitySchema } from './eligibility';
 import { answerText, businessSchema, personSchema } from './fields';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { pence } from '../contract/fields';
+import { pence } from '../core/fields';
 import { formatPrice } from '../money/format';
 import { BUSINESS_TYPES, type Residence, RESIDENCES } from '../people/fields';
 

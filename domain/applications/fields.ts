@@ -2,7 +2,7 @@ import { formatISO } from 'date-fns/formatISO';
 import { parse } from 'date-fns/parse';
 import { toNormalised } from 'postcode';
 import * as v from 'valibot';
-import { isoDate, requiredText } from '../contract/fields';
+import { isoDate, requiredText } from '../core/fields';
 import { emailAddress } from '../people/fields';
 import { plainWords } from '../text/words';
 import type { IsoDate } from '../time/calendar';

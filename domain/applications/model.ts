@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { id, instant } from '../contract/fields';
+import { id, instant, photoKey } from '../core/fields';
 import { loanSchema } from '../products/loan';
-import { photoKey } from '../support/messages';
 
 export const productSchema = v.picklist(['current', 'savings', 'loan']);
 export type Product = v.InferOutput<typeof productSchema>;

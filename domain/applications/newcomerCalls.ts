@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { isoDate, nothing } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { isoDate, nothing } from '../core/fields';
 import { emailAddress, mobileNumber, RESIDENCES } from '../people/fields';
 import { code, codeSentSchema, deviceName, sessionGrantSchema } from '../signIn/calls';
 import { newPassword, personSchema } from './fields';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { count, isoDate, nothing, requiredText, text } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { count, isoDate, nothing, requiredText, text } from '../core/fields';
 import { branchSchema, calendarSchema } from './model';
 
 const MAX_FILE_MB = 20;

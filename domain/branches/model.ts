@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { holidaysSchema } from '../calendar/holidays';
-import { count, isoDate } from '../contract/fields';
+import { count, isoDate } from '../core/fields';
 
 export const SERVICES = [
   'counter',

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isoDate } from '../contract/fields';
+import { isoDate } from '../core/fields';
 
 /** Bank holidays in England and Wales: each one's name, by its date. */
 export const holidaysSchema = v.record(isoDate, v.string());

@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, id, pageOf, pence, positivePence, reason, uuid } from '../contract/fields';
-import { photoKey } from '../support/messages';
+import { defineCalls } from '../core/define';
+import { cursor, id, pageOf, pence, photoKey, positivePence, reason, uuid } from '../core/fields';
 import { chequeSchema } from './model';
 
 const oneCheque = v.strictObject({ chequeId: id });

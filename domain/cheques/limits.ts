@@ -1,4 +1,4 @@
-import { Refusal } from '../contract/refusal';
+import { Refusal } from '../core/refusal';
 import type { Prices } from '../fees/prices';
 import { formatPence, formatPrice } from '../money/format';
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, pence, positivePence } from '../contract/fields';
+import { id, instant, pence, positivePence } from '../core/fields';
 import { formatPence, formatPrice } from '../money/format';
 import { formatDate, formatMoment } from '../time/format';
 import { ukDate } from '../time/ukTime';

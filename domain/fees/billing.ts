@@ -20,10 +20,13 @@ export interface FeeAccount extends FeeTerms, Pick<Account, 'status' | 'availabl
 export interface Fee extends FeePeriod {
   amountPence: number;
   /** Why it is not charged, if it isn't. */
-  excuse: 'waived' | 'frozen' | null;
+  exemption: 'waived' | 'frozen' | null;
 }
 
-function excuseFor({ waivedThrough, statusChanges }: FeeAccount, dueOn: IsoDate): Fee['excuse'] {
+function exemptionFor(
+  { waivedThrough, statusChanges }: FeeAccount,
+  dueOn: IsoDate,
+): Fee['exemption'] {
   if (waivedThrough && dueOn <= waivedThrough) return 'waived';
   return statusAtStartOf(statusChanges, dueOn) === 'frozen' ? 'frozen' : null;
 }
@@ -32,7 +35,7 @@ function excuseFor({ waivedThrough, statusChanges }: FeeAccount, dueOn: IsoDate)
 const feeFor = (account: FeeAccount, prices: PriceVersion[], period: FeePeriod): Fee => ({
   ...period,
   amountPence: pricesOn(prices, period.from).monthlyFeePence,
-  excuse: excuseFor(account, period.to),
+  exemption: exemptionFor(account, period.to),
 });
 
 /** The periods due by `through`, less those already settled. */
@@ -45,7 +48,7 @@ export const unsettledFees = (
     ? feePeriods(account, through, account.nextFeeOn).map(period => feeFor(account, prices, period))
     : [];
 
-export const isPayable = (fee: Fee): boolean => fee.excuse === null && fee.amountPence > 0;
+export const isPayable = (fee: Fee): boolean => fee.exemption === null && fee.amountPence > 0;
 
 /** The next `count` unsettled periods, or fewer if one of them `isLast`. */
 export function comingFees(

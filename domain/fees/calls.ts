@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, id, isoDate, nothing, pageOf, reason } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { cursor, id, isoDate, nothing, pageOf, reason } from '../core/fields';
 import { transactionSchema } from '../transactions/model';
 import { MOST_FEES_WAIVED } from './billing';
 import { pricesSchema, priceVersionSchema } from './prices';

@@ -1,6 +1,6 @@
 import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
-import { isoDate, pence } from '../contract/fields';
+import { isoDate, pence } from '../core/fields';
 import { type IsoDate, plusMonths } from '../time/calendar';
 import { comingFees, type FeeAccount, isPayable, nextPayableFee, unsettledFees } from './billing';
 import { feePeriods } from './periods';
@@ -17,6 +17,7 @@ export const feeOutlookSchema = v.object({
       from: isoDate,
       to: isoDate,
       amountPence: pence,
+      /** The fee's exemption, under the name by which `getHome` is released. */
       excuse: v.nullable(v.picklist(['waived', 'frozen'])),
     }),
   ),
@@ -42,7 +43,10 @@ export function feeOutlook(
   const nextYear = unsettledFees(account, prices, plusMonths(today, 12)).filter(isPayable);
   return {
     nextFee: next ? { dueOn: next.to, amountPence: next.amountPence } : null,
-    comingFees: comingFees(account, prices, FEES_SHOWN),
+    comingFees: comingFees(account, prices, FEES_SHOWN).map(({ exemption, ...fee }) => ({
+      ...fee,
+      excuse: exemption,
+    })),
     nextYearPence: sumBy(nextYear, fee => fee.amountPence),
     savedPence: savedBy(account, prices, today),
   };

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { isoDate, pence, positivePence } from '../contract/fields';
-import { Refusal } from '../contract/refusal';
+import { isoDate, pence, positivePence } from '../core/fields';
+import { Refusal } from '../core/refusal';
 import { formatPrice } from '../money/format';
 import type { IsoDate } from '../time/calendar';
 

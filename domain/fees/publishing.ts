@@ -1,6 +1,6 @@
 import range from 'lodash-es/range';
 import uniq from 'lodash-es/uniq';
-import { Refusal } from '../contract/refusal';
+import { Refusal } from '../core/refusal';
 import { type IsoDate, plusMonths } from '../time/calendar';
 import { formatDate } from '../time/format';
 import {

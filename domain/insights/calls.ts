@@ -1,5 +1,5 @@
-import { defineCalls } from '../contract/define';
-import { nothing } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { nothing } from '../core/fields';
 import { insightsSchema } from './model';
 
 export const insightCalls = defineCalls({

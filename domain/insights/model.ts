@@ -1,5 +1,6 @@
+import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
-import { count, isoDate, isoMonth } from '../contract/fields';
+import { count, isoDate, isoMonth } from '../core/fields';
 import { CATEGORIES } from '../transactions/categories';
 import { categorySchema } from '../transactions/model';
 
@@ -30,3 +31,14 @@ export type Insights = v.InferOutput<typeof insightsSchema>;
 export type MonthInsight = Insights['months'][number];
 export type DayInsight = Insights['days'][number];
 export type Flow = Pick<DayInsight, 'inPence' | 'outPence'>;
+
+export const netOf = ({ inPence, outPence }: Flow): number => inPence - outPence;
+
+export const totalFlow = (flows: Partial<Flow>[]): Flow => ({
+  inPence: sumBy(flows, flow => flow.inPence ?? 0),
+  outPence: sumBy(flows, flow => flow.outPence ?? 0),
+});
+
+/** Money in less money out, from the first day to the end of each. */
+export const runningNet = (days: DayInsight[]) =>
+  days.map((day, n) => ({ ...day, netPence: netOf(totalFlow(days.slice(0, n + 1))) }));

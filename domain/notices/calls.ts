@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, instant, nothing, pageOf } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { cursor, instant, nothing, pageOf } from '../core/fields';
 import { noticeSchema } from './model';
 
 export const noticeCalls = defineCalls({

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id } from '../contract/fields';
+import { id } from '../core/fields';
 
 /** What a notice or a notification opens. */
 export const linkSchema = v.variant('to', [

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, isoDate } from '../contract/fields';
+import { id, instant, isoDate } from '../core/fields';
 import type { Preferences } from '../people/preferences';
 import type { IsoDate } from '../time/calendar';
 import type { Instant } from '../time/clock';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, id, instant, nothing, pageOf, positivePence, uuid } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { cursor, id, instant, nothing, pageOf, positivePence, uuid } from '../core/fields';
 import { codeSentSchema, proofSchema } from '../signIn/calls';
 import {
   currencyCode,

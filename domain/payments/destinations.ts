@@ -1,6 +1,6 @@
 import { countries } from 'countries-list';
 import { isValidBIC } from 'ibantools';
-import { Refusal } from '../contract/refusal';
+import { Refusal } from '../core/refusal';
 import { bankingCountryOf, isIban, usesIban } from './iban';
 import type { Destination, Payee } from './model';
 import { rateIn, type RateTable } from './rates';

@@ -1,6 +1,6 @@
 // Only shapes are checked here. The server checks the digits, so the app carries no large table.
 import * as v from 'valibot';
-import { requiredText, text } from '../contract/fields';
+import { requiredText, text } from '../core/fields';
 import { plainWords } from '../text/words';
 
 export const LONGEST_REFERENCE = 18;

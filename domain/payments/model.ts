@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, pence, positivePence } from '../contract/fields';
+import { id, instant, pence, positivePence } from '../core/fields';
 import { HOUR, MINUTE } from '../time/clock';
 import { purpose } from './fields';
 

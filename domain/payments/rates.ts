@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { currencies } from 'countries-list/currencies';
-import { Refusal } from '../contract/refusal';
+import { Refusal } from '../core/refusal';
 import { DAY, type Instant } from '../time/clock';
 
 export interface RateTable {

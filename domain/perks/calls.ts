@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { id, nothing, requiredText } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { id, nothing, requiredText } from '../core/fields';
 import { perkSchema } from './model';
 
 export const perkCalls = defineCalls({

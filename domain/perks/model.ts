@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, isoDate, requiredText } from '../contract/fields';
+import { id, isoDate, requiredText } from '../core/fields';
 import type { IsoDate } from '../time/calendar';
 
 /** An offer as it is listed. Its code is left out until the customer asks for it. */

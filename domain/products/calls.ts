@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, id, nothing, pageOf, positivePence, reason, uuid } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { cursor, id, nothing, pageOf, positivePence, reason, uuid } from '../core/fields';
 import { loanSchema } from './loan';
 import { datedRatesSchema, ratesSchema } from './rates';
 
@@ -23,6 +23,9 @@ export const productCalls = defineCalls({
     input: v.strictObject({ accountId: id, reason }),
     output: nothing,
   },
+});
+
+export const loanCalls = defineCalls({
   listOpenLoans: {
     access: 'agent',
     input: v.strictObject({ cursor }),

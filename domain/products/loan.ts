@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, pence } from '../contract/fields';
+import { id, pence } from '../core/fields';
 import { formatPrice } from '../money/format';
 import { bps } from './rates';
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { count, isoDate } from '../contract/fields';
-import { Refusal } from '../contract/refusal';
+import { count, isoDate } from '../core/fields';
+import { Refusal } from '../core/refusal';
 import type { IsoDate } from '../time/calendar';
 
 /** Hundredths of one per cent a year. */

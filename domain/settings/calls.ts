@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { id, instant, isoDate, nothing, reason } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { id, instant, isoDate, nothing, reason } from '../core/fields';
 import { BUSINESS_TYPES, mobileNumber } from '../people/fields';
 import { code, codeSentSchema, rsaBytes } from '../signIn/calls';
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { changeCountsSchema } from '../contract/changes';
-import { defineCalls } from '../contract/define';
-import { count, id, nothing, requiredText } from '../contract/fields';
+import { changeCountsSchema } from '../core/changes';
+import { defineCalls } from '../core/define';
+import { count, id, nothing, requiredText } from '../core/fields';
 import { CODE_LENGTH, IDLE_LOCK } from './policy';
 
 const WRONG_SHAPE = `Enter the ${CODE_LENGTH} digits from our text`;

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
-import { defineCalls } from '../contract/define';
-import { id, isoMonth, nothing } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { id, isoMonth, nothing } from '../core/fields';
 
 const accountMonthsSchema = v.object({
   account: v.pick(accountSchema, ['id', 'kind', 'accountNumber']),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
-import { defineCalls } from '../contract/define';
+import { defineCalls } from '../core/define';
 import {
   count,
   cursor,
@@ -11,7 +11,7 @@ import {
   reason,
   requiredText,
   uuid,
-} from '../contract/fields';
+} from '../core/fields';
 import { complaintSchema, outcomeSchema, topicSchema } from './complaints';
 import { hoursSchema } from './desk';
 import { messageSchema, requiredBody, subjectSchema, threadSchema } from './messages';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { count, cursor, id, nothing, pageOf, uuid } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { count, cursor, id, nothing, pageOf, photoKey, uuid } from '../core/fields';
 import { supportAgentCalls } from './agentCalls';
 import { complaintFields, complaintSchema } from './complaints';
 import { deskSchema } from './desk';
@@ -9,7 +9,6 @@ import {
   hasWords,
   messageBody,
   messageSchema,
-  photoKey,
   READ_MARKS_A_CALL,
   subjectSchema,
   threadSchema,
@@ -19,7 +18,7 @@ export const supportCalls = defineCalls({
   getSupportDesk: { access: 'visitor', watches: [], input: nothing, output: deskSchema },
   getSupportThread: {
     access: 'customer',
-    watches: ['support', 'receipts'],
+    watches: ['support', 'threadStatus'],
     input: v.strictObject({ beforeSeq: v.optional(count) }),
     output: threadSchema,
   },

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { Holidays } from '../calendar/holidays';
-import { id, instant, isoDate } from '../contract/fields';
+import { id, instant, isoDate } from '../core/fields';
 import { type IsoDate, plusDays, plusMonths, weekdayOf } from '../time/calendar';
 import { formatDate } from '../time/format';
 import { requiredBody, type SubjectCard } from './messages';

@@ -2,7 +2,7 @@ import sum from 'lodash-es/sum';
 import * as v from 'valibot';
 import { holidaysSchema } from '../calendar/holidays';
 import { formatOpensAt, openingAt, type Span } from '../calendar/opening';
-import { count } from '../contract/fields';
+import { count } from '../core/fields';
 import { countOf } from '../text/words';
 import { type IsoDate, plusDays, weekdayOf } from '../time/calendar';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/clock';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { count, id, instant } from '../contract/fields';
+import { count, id, instant, photoKey } from '../core/fields';
 import { MINUTE } from '../time/clock';
 
 export const LONGEST_MESSAGE = 4000;
@@ -32,8 +32,6 @@ export type Subject = v.InferOutput<typeof subjectSchema>;
 const cardSchema = v.object({ ...subjectSchema.entries, title: v.string(), subtitle: v.string() });
 
 export type SubjectCard = v.InferOutput<typeof cardSchema>;
-
-export const photoKey = v.pipe(v.string(), v.regex(/^[\w-]{1,200}$/, 'That is not a photo key'));
 
 export const messageSchema = v.object({
   id,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { defineCalls } from '../contract/define';
-import { cursor, id, pageOf } from '../contract/fields';
+import { defineCalls } from '../core/define';
+import { cursor, id, pageOf } from '../core/fields';
 import { filterSchema } from './filter';
 import { categorySchema, noteSchema, transactionSchema } from './model';
 

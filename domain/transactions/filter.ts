@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { isoDate, text } from '../contract/fields';
+import { isoDate, text } from '../core/fields';
 import { CATEGORIES } from './categories';
 import { categorySchema } from './model';
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, isoDate, positivePence, signedPence, text } from '../contract/fields';
+import { id, instant, isoDate, positivePence, signedPence, text } from '../core/fields';
 import { CATEGORIES } from './categories';
 
 /** A `payment` is one that the customer made. An `external` entry was started by someone else. */

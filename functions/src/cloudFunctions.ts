@@ -7,10 +7,10 @@ import {
 } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { CALL_NAMES, type CallName } from '../../domain/contract';
-import { REGION } from '../../domain/contract/define';
-import { isRefusal, type RefusalCode } from '../../domain/contract/refusal';
+import { REGION } from '../../domain/core/define';
+import { isRefusal, type RefusalCode } from '../../domain/core/refusal';
+import type { Identity } from './access/gate';
 import type { Bank } from './core/bank';
-import type { Identity } from './core/gate';
 import type { Job } from './core/job';
 import { jobs } from './jobs';
 import { receiveFromNetwork } from './payments/events';

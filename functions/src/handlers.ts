@@ -1,11 +1,13 @@
 import type { Contract } from '../../domain/contract';
-import { accountHandlers } from './accounts/handlers';
+import type { Handlers } from './access/handler';
+import { accountStatusHandlers } from './accountStatus/handlers';
 import { applicationHandlers } from './applications/handlers';
 import { branchHandlers } from './branches/handlers';
 import { chequeHandlers } from './cheques/handlers';
-import type { Handlers } from './core/handler';
 import { feeHandlers } from './fees/handlers';
+import { homeHandlers } from './home/handlers';
 import { insightHandlers } from './insights/handlers';
+import { loanHandlers } from './loans/handlers';
 import { noticeHandlers } from './notices/handlers';
 import { paymentHandlers } from './payments/handlers';
 import { perkHandlers } from './perks/handlers';
@@ -17,12 +19,14 @@ import { supportHandlers } from './support/handlers';
 import { transactionHandlers } from './transactions/handlers';
 
 export const handlers: Handlers<Contract> = {
-  ...accountHandlers,
+  ...accountStatusHandlers,
   ...applicationHandlers,
   ...branchHandlers,
   ...chequeHandlers,
   ...feeHandlers,
+  ...homeHandlers,
   ...insightHandlers,
+  ...loanHandlers,
   ...noticeHandlers,
   ...paymentHandlers,
   ...perkHandlers,

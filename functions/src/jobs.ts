@@ -1,7 +1,7 @@
 import type { Job } from './core/job';
-import { feeJobs } from './fees/jobs';
+import { feeJobs } from './fees/chargeFees';
 import { paymentJobs } from './payments/jobs';
-import { productJobs } from './products/jobs';
+import { productJobs } from './products/interest';
 import { textJobs } from './texts/jobs';
 
 export const jobs = {

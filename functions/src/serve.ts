@@ -1,10 +1,10 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { type Answer, type CallName, definitionOf } from '../../domain/contract';
-import { Refusal } from '../../domain/contract/refusal';
-import { audited } from './core/audit';
+import { Refusal } from '../../domain/core/refusal';
+import { audited } from './access/audit';
+import { admit, type Identity } from './access/gate';
 import type { Bank } from './core/bank';
-import { admit, type Identity } from './core/gate';
 import { handlers } from './handlers';
 
 const LONGEST_FIELD_NAME = 60;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { CallName, Input } from '../../domain/contract';
-import type { Area } from '../../domain/contract/changes';
+import type { Area } from '../../domain/core/changes';
 import { refreshAreas } from '../services/queries';
 import type { Runtime } from '../services/runtime';
 import { useRuntime } from './useRuntime';

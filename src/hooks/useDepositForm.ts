@@ -3,7 +3,7 @@ import { useState } from 'react';
 import * as v from 'valibot';
 import { chequeAllowance, chequeRefusal } from '../../domain/cheques/limits';
 import type { ChequeDeposit } from '../../domain/cheques/model';
-import { positivePence, typedPounds } from '../../domain/contract/fields';
+import { positivePence, typedPounds } from '../../domain/core/fields';
 import type { Prices } from '../../domain/fees/prices';
 import { useAppDispatch } from '../store';
 import { chequeDrafted } from '../store/chequeSlice';

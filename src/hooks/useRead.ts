@@ -12,7 +12,7 @@ import {
   type Output,
   type ReadName,
 } from '../../domain/contract';
-import type { Page } from '../../domain/contract/fields';
+import type { Page } from '../../domain/core/fields';
 import type { Instant } from '../../domain/time/clock';
 import { FRESH_FOR } from '../constants/timing';
 import { useAppSelector } from '../store';

@@ -1,5 +1,5 @@
 import noop from 'lodash-es/noop';
-import { type Area, changedAreas } from '../../domain/contract/changes';
+import { type Area, changedAreas } from '../../domain/core/changes';
 import type { Link } from '../../domain/notices/link';
 import { isWanted } from '../../domain/notices/model';
 import type { Instant } from '../../domain/time/clock';
@@ -54,7 +54,9 @@ export function alertOnChanges(runtime: Runtime): Unsubscribe {
     if (!before || !after) return;
     if (before.locked && !after.locked) since = bankNow();
 
-    const areas = changedAreas(before.changes, after.changes).filter(area => area !== 'receipts');
+    const areas = changedAreas(before.changes, after.changes).filter(
+      area => area !== 'threadStatus',
+    );
     if (areas.length === 0) return;
     if (!lockIfIdle(runtime)) device.notifications.show(withNoDetails(areas)).catch(noop);
     else if (areas.includes('notices')) showNotices(runtime, since, shown).catch(noop);

@@ -1,5 +1,5 @@
 import noop from 'lodash-es/noop';
-import { type ChangeCounts, changedAreas } from '../../domain/contract/changes';
+import { type ChangeCounts, changedAreas } from '../../domain/core/changes';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { LISTEN_AGAIN_AFTER } from '../constants/timing';
 import { sessionChanged } from '../store/sessionSlice';

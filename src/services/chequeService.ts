@@ -1,7 +1,7 @@
 import { CHEQUE_PHOTO_WIDTH, isInFocus } from '../../domain/cheques/focus';
 import type { ChequeDeposit } from '../../domain/cheques/model';
 import type { Input } from '../../domain/contract';
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import {
   chequeDraftCleared,
   chequeDrafted,

@@ -1,6 +1,6 @@
 import clamp from 'lodash-es/clamp';
 import { type Answer, type CallName, definitionOf, type Input } from '../../domain/contract';
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import type { Instant } from '../../domain/time/clock';
 import type { AppStore } from '../store';
 import { offsetMeasured } from '../store/clockSlice';

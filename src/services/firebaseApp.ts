@@ -2,7 +2,7 @@ import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
-import { REGION } from '../../domain/contract/define';
+import { REGION } from '../../domain/core/define';
 
 export interface FirebaseServices {
   auth: Auth;

@@ -1,6 +1,6 @@
 import { FirebaseError } from 'firebase/app';
 import * as v from 'valibot';
-import { Refusal, refusalSchema } from '../../domain/contract/refusal';
+import { Refusal, refusalSchema } from '../../domain/core/refusal';
 import { NoAnswer } from './noAnswer';
 
 const WRONG_DETAILS = [

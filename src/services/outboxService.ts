@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import * as v from 'valibot';
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import { messageBody, requiredBody } from '../../domain/support/messages';
 import { MINUTE, SECOND } from '../../domain/time/clock';
 import type { RootState } from '../store';

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { Answer } from '../../domain/contract';
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import { formatPence } from '../../domain/money/format';
 import type { Payment } from '../../domain/payments/model';
 import type { Proof } from '../../domain/signIn/calls';

@@ -1,4 +1,4 @@
-import { Refusal } from '../../domain/contract/refusal';
+import { Refusal } from '../../domain/core/refusal';
 import { MINUTE } from '../../domain/time/clock';
 import type { MediaKind, MediaStore } from '../types/media';
 import { withinTime } from '../utils/withinTime';

@@ -1,7 +1,7 @@
 import { type Query, QueryClient } from '@tanstack/react-query';
 import { definitionOf, isCallName } from '../../domain/contract';
-import type { Area } from '../../domain/contract/changes';
-import { isRefusal } from '../../domain/contract/refusal';
+import type { Area } from '../../domain/core/changes';
+import { isRefusal } from '../../domain/core/refusal';
 import { FRESH_FOR } from '../constants/timing';
 import { NoAnswer } from './noAnswer';
 

@@ -1,4 +1,4 @@
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import { type Move, moveAnswered, moveSent } from '../store/savingsSlice';
 import type { Runtime } from './runtime';
 

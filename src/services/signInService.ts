@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import type { CodeSent, Proof, SessionGrant } from '../../domain/signIn/calls';
 import { SIGN_OUT_WAIT } from '../constants/timing';
 import { sessionChanged, signedIn, signedOut } from '../store/sessionSlice';

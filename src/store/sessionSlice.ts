@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { ChangeCounts } from '../../domain/contract/changes';
+import type { ChangeCounts } from '../../domain/core/changes';
 import type { Instant } from '../../domain/time/clock';
 
 export interface Session {

@@ -1,4 +1,4 @@
-import type { ChangeCounts } from '../../domain/contract/changes';
+import type { ChangeCounts } from '../../domain/core/changes';
 import type { Preferences } from '../../domain/people/preferences';
 import type { Unsubscribe } from './device';
 import type { MediaStore } from './media';

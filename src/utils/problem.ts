@@ -1,4 +1,4 @@
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import { NoAnswer } from '../services/noAnswer';
 
 /** Wording for the customer. Other errors' messages are for programmers, so they are not shown. */

@@ -1,5 +1,5 @@
 import { axisFor, formatMark } from '../../domain/insights/axis';
-import { runningNet } from '../../domain/insights/flow';
+import { runningNet } from '../../domain/insights/model';
 import { formatKg } from '../../domain/transactions/carbon';
 import { fc } from '../support/seeded';
 

@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { SAMPLE_RATES } from '../../dev/seed/rates';
+import { requireMayLeave } from '../../domain/accounts/moneyOut';
 import { bankDetailsIn, destinationsFor } from '../../domain/payments/destinations';
 import { internationalPayeeFields, reference } from '../../domain/payments/fields';
 import { isIban } from '../../domain/payments/iban';
-import { requirePayable } from '../../domain/payments/limits';
 import { passesModulusCheck } from '../../domain/payments/modulus';
 import { compareNames } from '../../domain/payments/nameCheck';
 import { convert } from '../../domain/payments/rates';
@@ -81,12 +81,12 @@ test('a payment may use the last penny of the balance or the limit, and no more'
   fc.assert(
     fc.property(pence, pence, fc.nat(5000), (amountPence, paidTodayPence, feePence) => {
       const check = (balanceShort, limitShort) => () =>
-        requirePayable(
-          { amountPence, feePence },
+        requireMayLeave(
+          { status: 'active', availablePence: amountPence + feePence - balanceShort },
           {
-            account: { status: 'active', availablePence: amountPence + feePence - balanceShort },
-            limitPence: paidTodayPence + amountPence - limitShort,
-            paidTodayPence,
+            amountPence,
+            feePence,
+            allowance: { limitPence: paidTodayPence + amountPence - limitShort, paidTodayPence },
           },
         );
       expect(check(0, 0)).not.toThrow();

@@ -1,5 +1,5 @@
 import { LAUNCH_PRICES } from '../../dev/seed/fees';
-import { isRefusal } from '../../domain/contract/refusal';
+import { isRefusal } from '../../domain/core/refusal';
 import { pricesOn } from '../../domain/fees/prices';
 import { withVersion } from '../../domain/fees/publishing';
 import { plusDays, plusMonths } from '../../domain/time/calendar';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Refusal } from '../../domain/contract/refusal';
+import { Refusal } from '../../domain/core/refusal';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { pass, renderApp, signedInStorage } from './support/renderApp';
 

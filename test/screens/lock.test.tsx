@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, BackHandler, Platform } from 'react-native';
-import { Refusal } from '../../domain/contract/refusal';
+import { Refusal } from '../../domain/core/refusal';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { SECOND } from '../../domain/time/clock';
 import { navigationRef } from '../../src/navigation/navigationRef';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Refusal } from '../../domain/contract/refusal';
+import { Refusal } from '../../domain/core/refusal';
 import { MINUTE, SECOND } from '../../domain/time/clock';
 import { supportSlice } from '../../src/store/supportSlice';
 import { pass, signedInStorage } from './support/renderApp';

@@ -2,8 +2,8 @@
 import { SCRIPT_SESSION } from '../../dev/seed/actor';
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
+import { startSession } from '../../functions/src/access/sessions';
 import { serve } from '../../functions/src/serve';
-import { startSession } from '../../functions/src/signIn/sessions';
 import { addCustomer } from '../support/customers';
 import {
   byPassword,

@@ -1,5 +1,5 @@
 import { postSample } from '../../dev/seed/postings';
-import { auditRecords } from '../../functions/src/core/audit';
+import { auditRecords } from '../../functions/src/access/audit';
 import { readAll, readMany } from '../../functions/src/core/documents';
 import { transact } from '../../functions/src/core/transact';
 import { bookOf } from '../../functions/src/ledger/book';

@@ -1,5 +1,6 @@
 import { postSample, postSamples } from '../../dev/seed/postings';
 import { DAY } from '../../domain/time/clock';
+import { accounts } from '../../functions/src/accounts/records';
 import { changesOf } from '../../functions/src/core/changes';
 import { readAll, readMany, readOne } from '../../functions/src/core/documents';
 import { transact } from '../../functions/src/core/transact';
@@ -127,4 +128,22 @@ test("another customer's ids never work", async () => {
   expect(await customer.call('getTransaction', { transactionId })).toMatchObject({
     amountPence: 4000,
   });
+});
+
+test('nothing new leaves a frozen account, though what was on its way and charges still post', async () => {
+  await record({ ...TIMBER, status: 'pending' });
+  await accounts(bank).doc(customer.accountId).update({ status: 'frozen' });
+  const attempts = [
+    { causeId: 'two' },
+    { causeId: 'two', status: 'pending' },
+    { causeId: 'two', leg: 'charge' },
+    { cause: 'ownTransfer' },
+  ];
+  for (const attempt of attempts) {
+    expect(await outcomeOf(record({ ...TIMBER, ...attempt }))).toBe('account_inactive');
+  }
+  await record(TIMBER);
+  await record({ ...TIMBER, cause: 'cheque', direction: 'in', amountPence: 1000 });
+  await record({ ...TIMBER, cause: 'cheque', leg: 'charge', amountPence: 50 });
+  expect(await balances()).toEqual([6950, 6950, 0]);
 });

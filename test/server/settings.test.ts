@@ -1,9 +1,9 @@
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { MINUTE } from '../../domain/time/clock';
+import { startSession } from '../../functions/src/access/sessions';
 import { readOne } from '../../functions/src/core/documents';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
-import { startSession } from '../../functions/src/signIn/sessions';
 import { newBiometricKey } from '../support/biometricKey';
 import { addCustomer } from '../support/customers';
 import { exampleOf } from '../support/schemaExamples';

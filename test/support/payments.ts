@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
 import { OTHER_BANKS, PAYEE_ABROAD } from '../../dev/otherBanks';
 import { SCRIPT_SESSION } from '../../dev/seed/actor';
-import { sessionsOf } from '../../functions/src/signIn/sessions';
+import { sessionsOf } from '../../functions/src/access/sessions';
 import { addCustomer } from './customers';
 
 const keys = generateKeyPairSync('rsa', { modulusLength: 2048 });

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { emulatedServices } from '../../dev/functions/emulatedServices';
 import { openForBusiness } from '../../dev/seed/areas';
+import { loginIdOf } from '../../functions/src/access/logins';
 import { accounts } from '../../functions/src/accounts/records';
 import { readMany, readOne } from '../../functions/src/core/documents';
 import { transactionsOf } from '../../functions/src/ledger/records';
-import { loginIdOf } from '../../functions/src/signIn/logins';
 import { DECLARED_INDEXES, indexesUsedBy } from './indexes';
 
 const opened = [];

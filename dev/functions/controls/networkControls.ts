@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Bank } from '../../../functions/src/core/bank';
-import type { IncomingPayment, Outcome } from '../../../functions/src/payments/network';
+import type { IncomingPayment, Outcome } from '../../../functions/src/core/paymentNetwork';
 import { ratesDoc } from '../../../functions/src/payments/records';
 import { completeWaitingPayments, report, sentBack } from '../pretendNetwork';
 

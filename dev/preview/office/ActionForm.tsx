@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import * as v from 'valibot';
-import { typedPounds } from '../../../domain/contract/fields';
+import { typedPounds } from '../../../domain/core/fields';
 
 /** What was entered in a form, by each input's name. */
 export interface Entered {

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { inMemoryPersistence } from 'firebase/auth';
 import once from 'lodash-es/once';
 import type { Answer, CallName, Input } from '../../../domain/contract';
-import { isRefusal } from '../../../domain/contract/refusal';
+import { isRefusal } from '../../../domain/core/refusal';
 import { firebaseBackend } from '../../../src/services/firebaseBackend';
 import { openEmulatedFirebase } from '../../emulatedFirebase';
 import { LOOPBACK } from '../../emulators/address';

@@ -1,7 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
-import { Refusal } from '../../contract/refusal';
+import { Refusal } from '../../core/refusal';
 import { directoryFile } from '../calls';
 import type { Branch } from '../model';
 import { readAddress } from './address';

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { type Account, SORT_CODE } from '../../../domain/accounts/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { feePeriodAfter } from '../../../domain/fees/periods';
 import { pricesOn } from '../../../domain/fees/prices';
 import { reminderPlan } from '../../../domain/fees/reminders';
@@ -8,8 +8,8 @@ import { feeFreeUntil } from '../../../domain/fees/schedule';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
-import { priceVersions } from '../fees/priceList';
 import { users } from '../people/records';
+import { priceVersions } from '../prices/records';
 import { accountNumbers, type AccountRecord, accounts } from './records';
 
 interface Opening {

@@ -1,5 +1,5 @@
 import type { Account } from '../../../domain/accounts/model';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import type { FeeAccount } from '../../../domain/fees/billing';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
+import type { Customer } from '../access/gate';
+import { loginIdOf } from '../access/logins';
+import { endOtherSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
-import type { Customer } from '../core/gate';
 import { transact } from '../core/transact';
 import { users } from '../people/records';
-import { loginIdOf } from '../signIn/logins';
-import { endOtherSessions } from '../signIn/sessions';
 import { anyApproved, latestApplications } from './records';
 
 /** The bank's own records decide whose an address is, so two people can't both take it. */

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Submission } from '../../../domain/applications/calls';
 import { addressOf } from '../../../domain/applications/fields';
 import type { Product } from '../../../domain/applications/model';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import type { Tx } from '../core/documents';
 import { businesses, type BusinessRecord, type UserRecord, users } from '../people/records';

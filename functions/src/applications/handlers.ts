@@ -1,8 +1,8 @@
 import type { applicationCalls } from '../../../domain/applications/calls';
 import { reasonsAgainst } from '../../../domain/applications/eligibility';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
+import type { Handlers } from '../access/handler';
 import { readAll, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { newcomerHandlers } from './newcomers';
 import { applications } from './records';

@@ -3,16 +3,16 @@
 import { randomUUID } from 'node:crypto';
 import { isAdult, TOO_YOUNG } from '../../../domain/applications/fields';
 import type { newcomerCalls } from '../../../domain/applications/newcomerCalls';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { IsoDate } from '../../../domain/time/calendar';
+import type { Identity } from '../access/gate';
+import type { Handlers } from '../access/handler';
+import { sessionsOf, startSession } from '../access/sessions';
 import { type Bank, today } from '../core/bank';
 import { readMany, readOne } from '../core/documents';
-import type { Identity } from '../core/gate';
-import type { Handlers } from '../core/handler';
 import { type UserRecord, users } from '../people/records';
 import { requireProof } from '../signIn/proof';
 import { sendCode } from '../signIn/sendCode';
-import { sessionsOf, startSession } from '../signIn/sessions';
 import { createSignIn } from './createSignIn';
 
 const subjectOf = ({ uid }: Identity) => `newcomer_${uid}`;

@@ -1,6 +1,6 @@
 import type { Application, Checks } from '../../../domain/applications/model';
 import type { Bank } from '../core/bank';
-import { collectionAt, type Gathered } from '../core/documents';
+import { collectionAt, type CombinedRead } from '../core/documents';
 import type { UserRecord } from '../people/records';
 
 export interface ApplicationRecord extends Application {
@@ -17,7 +17,10 @@ export interface ApplicationRecord extends Application {
 export const applications = (bank: Bank) => collectionAt<ApplicationRecord>(bank, 'applications');
 
 /** For `readAll`: the user's latest application for each product. */
-export function latestApplications(bank: Bank, user: UserRecord): Gathered<ApplicationRecord[]> {
+export function latestApplications(
+  bank: Bank,
+  user: UserRecord,
+): CombinedRead<ApplicationRecord[]> {
   const refs = Object.values(user.applicationIds ?? {}).map(id => applications(bank).doc(id));
   return { refs, build: dataAt => refs.flatMap(ref => dataAt(ref) ?? []) };
 }

@@ -1,5 +1,5 @@
 import { isDecided, STATUS_NEWS } from '../../../domain/applications/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { HOUR } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';

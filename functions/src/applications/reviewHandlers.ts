@@ -1,8 +1,8 @@
 import type { reviewCalls } from '../../../domain/applications/agentCalls';
 import type { Check } from '../../../domain/applications/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
+import type { Handlers } from '../access/handler';
 import { readAll, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
 import { businesses, type BusinessRecord, users } from '../people/records';
 import { PRODUCT_RULES } from './products';

@@ -1,6 +1,6 @@
 import type { ProductRequest, Submission } from '../../../domain/applications/calls';
 import { supersedes } from '../../../domain/applications/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { type DatedRates, formatRate, ratesOn } from '../../../domain/products/rates';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';

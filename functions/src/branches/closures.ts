@@ -1,9 +1,9 @@
 import { notEnded } from '../../../domain/branches/hours';
 import type { Closure } from '../../../domain/branches/model';
 import { formatAddress } from '../../../domain/branches/wording';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { type Bank, today } from '../core/bank';
-import { documentAt, type Gathered, readAll, readOne } from '../core/documents';
+import { type CombinedRead, documentAt, readAll, readOne } from '../core/documents';
 import { transact } from '../core/transact';
 import { loadBranches, pointerDoc } from './directory';
 
@@ -16,7 +16,7 @@ const closuresDoc = (bank: Bank) =>
   documentAt<{ closures: Closure[] }>(bank, 'reference/branchClosures');
 
 /** For `readAll`: the closures that have not ended. */
-export function currentClosures(bank: Bank): Gathered<Closure[]> {
+export function currentClosures(bank: Bank): CombinedRead<Closure[]> {
   const ref = closuresDoc(bank);
   return {
     refs: [ref],

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import range from 'lodash-es/range';
 import type { Branch } from '../../../domain/branches/model';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import { DAY, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { collectionAt, documentAt, readMany } from '../core/documents';

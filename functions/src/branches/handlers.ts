@@ -2,10 +2,10 @@ import { createHash } from 'node:crypto';
 import type { branchCalls } from '../../../domain/branches/calls';
 import { readDirectory } from '../../../domain/branches/reader';
 import { formatWeek } from '../../../domain/calendar/spans';
+import type { Handlers } from '../access/handler';
 import { addHoliday, readHolidays, removeHoliday } from '../calendar/holidays';
 import { today } from '../core/bank';
 import { readAll } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { addClosure, cancelClosure, currentClosures } from './closures';
 import { loadBranches, pointerDoc, replaceBranches } from './directory';
 

@@ -1,5 +1,5 @@
 import type { Holidays } from '../../../domain/calendar/holidays';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { IsoDate } from '../../../domain/time/calendar';
 import { type Bank, today } from '../core/bank';
 import { documentAt, readAll, readOne } from '../core/documents';

@@ -1,6 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { type ChequeDeposit, UNDECIDED } from '../../../domain/cheques/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { formatPence, formatPrice } from '../../../domain/money/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { usageOn } from '../accounts/records';

@@ -1,22 +1,22 @@
 import isMatch from 'lodash-es/isMatch';
+import { requireActive } from '../../../domain/accounts/status';
 import { chequeRefusal } from '../../../domain/cheques/limits';
 import type { Input } from '../../../domain/contract';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { pricesOn } from '../../../domain/fees/prices';
 import { formatPrice } from '../../../domain/money/format';
-import { requireActive } from '../../../domain/payments/limits';
 import { ukDate } from '../../../domain/time/ukTime';
+import type { Customer } from '../access/gate';
 import { usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { derivedId } from '../core/derivedId';
 import { readAll } from '../core/documents';
-import type { Customer } from '../core/gate';
 import { transact } from '../core/transact';
-import { priceVersions } from '../fees/priceList';
 import { amountAndCharge, bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
 import { businesses } from '../people/records';
+import { priceVersions } from '../prices/records';
 import { type ChequeRecord, cheques, creditFor } from './records';
 
 const chargeChanged = (chargePence: number) =>

@@ -1,9 +1,9 @@
 import type { chequeCalls } from '../../../domain/cheques/calls';
 import { UNDECIDED } from '../../../domain/cheques/model';
+import type { Handlers } from '../access/handler';
 import { requireOwnAccount, usageOn } from '../accounts/records';
 import { today } from '../core/bank';
 import { readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
 import { moveCheque } from './decide';
 import { depositCheque } from './deposit';

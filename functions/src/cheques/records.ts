@@ -1,5 +1,5 @@
 import type { ChequeDeposit } from '../../../domain/cheques/model';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { collectionAt, readOne } from '../core/documents';
 import type { Posting } from '../ledger/post';

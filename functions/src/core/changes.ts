@@ -1,5 +1,5 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import type { Area, ChangeCounts } from '../../../domain/contract/changes';
+import type { Area, ChangeCounts } from '../../../domain/core/changes';
 import type { Bank } from './bank';
 import { documentAt, type Tx } from './documents';
 

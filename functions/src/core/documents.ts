@@ -19,15 +19,15 @@ export const documentAt = <Stored>(bank: Bank, path: string) =>
   bank.db.doc(path) as DocumentReference<Stored>;
 
 /** Several documents that are read together and make one value. */
-export interface Gathered<Value> {
+export interface CombinedRead<Value> {
   refs: DocumentReference<unknown>[];
   build(dataAt: <Stored>(ref: DocumentReference<Stored>) => Stored | undefined): Value;
 }
 
-type Readable = DocumentReference<unknown> | Gathered<unknown> | null;
+type Readable = DocumentReference<unknown> | CombinedRead<unknown> | null;
 
 type ValueOf<Source> =
-  Source extends Gathered<infer Value>
+  Source extends CombinedRead<infer Value>
     ? Value
     : Source extends DocumentReference<infer Stored>
       ? Stored | undefined

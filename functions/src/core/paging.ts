@@ -1,5 +1,5 @@
 import { FieldPath, type Query, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import type { Page } from '../../../domain/contract/fields';
+import type { Page } from '../../../domain/core/fields';
 
 export const PAGE_SIZE = 25;
 

@@ -1,6 +1,6 @@
 // The vendors that a bank connects. docs/deploy.md says what each must promise.
-import { Refusal } from '../../../domain/contract/refusal';
-import type { PaymentNetwork } from '../payments/network';
+import { Refusal } from '../../../domain/core/refusal';
+import type { PaymentNetwork } from './paymentNetwork';
 
 export interface SmsSender {
   /** `to` is in E.164 form. A repeated `id` is the same text, and must not be sent again. */

@@ -1,4 +1,4 @@
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { Bank } from './bank';
 import type { Tx } from './documents';
 

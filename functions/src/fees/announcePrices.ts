@@ -6,7 +6,7 @@ import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { raiseNotice, withdrawNoticeText } from '../notices/raise';
-import { priceVersions } from './priceList';
+import { priceVersions } from '../prices/records';
 
 const TEXT_TRIED_FOR = 60 * DAY;
 

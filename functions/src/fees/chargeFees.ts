@@ -2,9 +2,9 @@ import { latestEdition } from '../../../domain/fees/publishing';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll } from '../core/documents';
-import { sweep, type SweepReport } from '../core/job';
+import { type Job, sweep, type SweepReport } from '../core/job';
+import { priceVersions } from '../prices/records';
 import { announcePrices } from './announcePrices';
-import { priceVersions } from './priceList';
 import { reviewAccount } from './reviewAccount';
 
 /** Takes the fees and sends the notices that are due. It reads no account that has neither. */
@@ -24,3 +24,7 @@ export async function chargeFees(bank: Bank, concurrency?: number): Promise<Swee
   const told = await sweep(untold, doc => announcePrices(bank, doc.id), concurrency);
   return { done: reviewed.done + told.done, failed: reviewed.failed + told.failed };
 }
+
+export const feeJobs = {
+  chargeFees: { schedule: '5 * * * *', run: chargeFees },
+} satisfies Record<string, Job>;

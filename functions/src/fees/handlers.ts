@@ -3,14 +3,14 @@ import type { feeCalls } from '../../../domain/fees/calls';
 import { pricesFrom } from '../../../domain/fees/prices';
 import { withVersion } from '../../../domain/fees/publishing';
 import { accountIdOf, postingId } from '../../../domain/transactions/model';
+import type { Handlers } from '../access/handler';
 import { requireOwnAccount } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { transactionsOf } from '../ledger/records';
-import { priceListDoc, priceVersions } from './priceList';
+import { priceListDoc, priceVersions } from '../prices/records';
 import { readCharge, refundFee, refundKeyOf } from './refund';
 import { waiveFees } from './waive';
 

@@ -1,4 +1,4 @@
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { feeRefunded } from '../../../domain/fees/notices';
 import { accountIdOf, type PostingKey, type Transaction } from '../../../domain/transactions/model';
 import type { Bank } from '../core/bank';

@@ -1,4 +1,4 @@
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { comingFees } from '../../../domain/fees/billing';
 import { feesWaived } from '../../../domain/fees/notices';
 import { accounts } from '../accounts/records';
@@ -6,7 +6,7 @@ import { type Bank, today } from '../core/bank';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { raiseNotice } from '../notices/raise';
-import { priceVersions } from './priceList';
+import { priceVersions } from '../prices/records';
 import { saveAndRemind } from './remind';
 
 export const waiveFees = (bank: Bank, accountId: string, count: number) =>
@@ -18,7 +18,9 @@ export const waiveFees = (bank: Bank, accountId: string, count: number) =>
     if (!account) throw notFound('account');
     if (!account.nextFeeOn) throw new Refusal('against_rules', 'That account has no fees to come.');
 
-    const fees = comingFees(account, prices, count).filter(({ excuse }) => excuse !== 'waived');
+    const fees = comingFees(account, prices, count).filter(
+      ({ exemption }) => exemption !== 'waived',
+    );
     const from = fees[0]?.from;
     const to = fees.at(-1)?.to;
     if (!from || !to) throw new Refusal('conflict', 'Those fees are already waived.');

@@ -1,13 +1,13 @@
 import range from 'lodash-es/range';
 import type { insightCalls } from '../../../domain/insights/calls';
-import { totalFlow } from '../../../domain/insights/flow';
+import { totalFlow } from '../../../domain/insights/model';
 import { type MonthInsight, MONTHS_SHOWN, TREND_DAYS } from '../../../domain/insights/model';
 import { type IsoMonth, monthAfter, monthOf, plusDays } from '../../../domain/time/calendar';
 import { CATEGORIES } from '../../../domain/transactions/categories';
+import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import { today } from '../core/bank';
 import { readMany, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { monthsOf, type MonthTotals } from '../ledger/records';
 
 const monthInsight = (month: IsoMonth, totals: MonthTotals | undefined): MonthInsight => ({

@@ -1,9 +1,9 @@
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import type { Category } from '../../../domain/transactions/categories';
 import { postingId, type PostingKey } from '../../../domain/transactions/model';
 import { type AccountRecord, accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
-import type { Gathered } from '../core/documents';
+import type { CombinedRead } from '../core/documents';
 import { overridesOf, type TransactionRecord, transactionsOf } from './records';
 
 /** One account as one Firestore transaction sees it. `post` keeps it up to date as it goes. */
@@ -15,7 +15,7 @@ export interface Book {
 }
 
 /** For `readAll`: all that is needed to post these entries, and no others, to an account. */
-export function bookOf(bank: Bank, accountId: string, keys: PostingKey[]): Gathered<Book> {
+export function bookOf(bank: Bank, accountId: string, keys: PostingKey[]): CombinedRead<Book> {
   const accountRef = accounts(bank).doc(accountId);
   const overridesRef = overridesOf(bank, accountId);
   const entryRefs = keys.map(key => transactionsOf(bank, accountId).doc(postingId(accountId, key)));

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import { positivePence } from '../../../domain/contract/fields';
-import { Refusal } from '../../../domain/contract/refusal';
-import { formatPence } from '../../../domain/money/format';
+import { requireMayLeave } from '../../../domain/accounts/moneyOut';
+import { positivePence } from '../../../domain/core/fields';
+import { Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
 import { categorise, counterpartyKey } from '../../../domain/transactions/categories';
 import {
@@ -21,13 +21,6 @@ import { addToTotals } from './totals';
 export type Posting = PostingKey &
   Pick<Transaction, 'direction' | 'amountPence' | 'counterparty' | 'reference'> &
   Partial<Pick<Transaction, 'status' | 'period'>>;
-
-export const insufficientFunds = (availablePence: number): Refusal =>
-  new Refusal(
-    'insufficient_funds',
-    `There isn't enough in the account. You have ${formatPence(availablePence)} available.`,
-    { availablePence },
-  );
 
 function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' | 'userCategory'> {
   if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
@@ -70,10 +63,11 @@ function effectOnAvailable(entry: Transaction | undefined): number {
 }
 
 /**
- * The monthly fee is the only way below zero. The charge for money coming in is never more than
- * that money, so it can't be the cause, and it mustn't keep a credit out of an overdrawn account.
+ * The bank's own charges post whatever the balance, and on a frozen account. Only the monthly fee
+ * can take an account below zero, because a charge for money coming in is never more than that
+ * money. A payment's fee is not one of these: it leaves only if the payment may.
  */
-const needsFunds = ({ cause, leg }: PostingKey) => leg !== 'charge' || cause === 'payment';
+const isBankCharge = ({ cause, leg }: PostingKey) => leg === 'charge' && cause !== 'payment';
 
 /**
  * The only writer of balances. It records an entry as posted (the default) or pending, or takes a
@@ -90,27 +84,25 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
   const now = Math.max(bank.clock.now(), account.lastPostedAt + 1);
   const entry = { ...(earlier ?? newEntry(book, posting, now)), status };
   const change = effectOnAvailable(entry) - effectOnAvailable(earlier);
-  const kept = {
+  if (change < 0 && !isBankCharge(entry)) requireMayLeave(account, entry);
+  const balances = {
     balancePence: account.balancePence + (status === 'posted' ? signedAmount(entry) : 0),
     availablePence: account.availablePence + change,
     lastPostedAt: now,
     postedCount: account.postedCount + (status === 'posted' ? 1 : 0),
     pendingCount: account.pendingCount + (status === 'pending' ? 1 : 0) - (earlier ? 1 : 0),
   };
-  if (change < 0 && kept.availablePence < 0 && needsFunds(entry)) {
-    throw insufficientFunds(account.availablePence);
-  }
 
   if (status === 'posted') {
     entry.postedAt = now;
-    entry.balanceAfterPence = kept.balancePence;
-    addToTotals(tx, bank, entry, kept.balancePence);
+    entry.balanceAfterPence = balances.balancePence;
+    addToTotals(tx, bank, entry, balances.balancePence);
   }
   tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
-  tx.update(accounts(bank).doc(account.id), kept);
+  tx.update(accounts(bank).doc(account.id), balances);
   markChanged(tx, bank, account.ownerUserId, 'account');
 
-  book.account = { ...account, ...kept };
+  book.account = { ...account, ...balances };
   book.entries.set(entry.id, entry);
   return entry;
 }

@@ -1,7 +1,7 @@
 import type { noticeCalls } from '../../../domain/notices/calls';
+import type { Handlers } from '../access/handler';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { unreadOf } from '../people/records';

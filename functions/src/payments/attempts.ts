@@ -1,8 +1,8 @@
 import type { Input } from '../../../domain/contract';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
+import type { Customer } from '../access/gate';
 import type { Bank } from '../core/bank';
-import { type Gathered, readAll, type Tx } from '../core/documents';
-import type { Customer } from '../core/gate';
+import { type CombinedRead, readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { ownPayment, paymentKeysOf, type PaymentRecord, payments } from './records';
 
@@ -17,7 +17,7 @@ export function attemptOf(
   bank: Bank,
   userId: string,
   { paymentId, idempotencyKey }: Input<'settlePayment'>,
-): Gathered<Attempt> {
+): CombinedRead<Attempt> {
   const keyRef = paymentKeysOf(bank, userId).doc(idempotencyKey);
   const paymentRef = payments(bank).doc(paymentId);
   return {

@@ -1,10 +1,10 @@
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import type { Payment } from '../../../domain/payments/model';
 import type { Instant } from '../../../domain/time/clock';
+import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
-import type { Handlers } from '../core/handler';
 import { issueChallenge } from '../signIn/proof';
 import { sendCode } from '../signIn/sendCode';
 import { payments, readPayment } from './records';

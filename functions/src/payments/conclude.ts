@@ -5,9 +5,9 @@ import { ukDate } from '../../../domain/time/ukTime';
 import { usageOn } from '../accounts/records';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
+import type { Outcome } from '../core/paymentNetwork';
 import type { Book } from '../ledger/book';
 import { raiseNotice } from '../notices/raise';
-import type { Outcome } from './network';
 import { debit } from './postings';
 import { type PaymentRecord, payments } from './records';
 

@@ -1,26 +1,26 @@
 import * as logger from 'firebase-functions/logger';
+import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import type { Input } from '../../../domain/contract';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { pricesOn } from '../../../domain/fees/prices';
-import { requirePayable } from '../../../domain/payments/limits';
 import { ukDate } from '../../../domain/time/ukTime';
+import type { Customer } from '../access/gate';
 import { requireOwnAccount, usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
-import type { Customer } from '../core/gate';
 import { inTurn } from '../core/inTurn';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
-import { priceVersions } from '../fees/priceList';
 import { amountAndCharge, type Book, bookOf } from '../ledger/book';
-import { nominate, requireMayPay } from '../products/nominated';
-import { guardOf } from '../signIn/guard';
+import { priceVersions } from '../prices/records';
 import { spendProof } from '../signIn/proof';
+import { proofStateOf } from '../signIn/proofState';
 import { attemptOf } from './attempts';
 import { purposeOf, refuseIfExpired } from './authorise';
 import { conclude } from './conclude';
 import { handToNetwork, nextResend } from './jobs';
+import { nominate, requireAllowedPayee } from './nominated';
 import { credit, debit } from './postings';
 import { type PaymentRecord, payments } from './records';
 
@@ -57,10 +57,10 @@ async function confirm(
   const { accountId, paymentId, idempotencyKey, proof } = input;
   const now = bank.clock.now();
   const usageRef = usageOn(bank, accountId, ukDate(now));
-  const { attempt, book, guard, usage, versions } = await readAll(tx, {
+  const { attempt, book, proofState, usage, versions } = await readAll(tx, {
     attempt: attemptOf(bank, uid, input),
     book: bookOf(bank, accountId, amountAndCharge('payment', paymentId)),
-    guard: guardOf(bank, uid),
+    proofState: proofStateOf(bank, uid),
     usage: usageRef,
     versions: priceVersions(bank),
   });
@@ -75,11 +75,11 @@ async function confirm(
   refuseIfExpired(payment, now);
   const paidTodayPence = usage?.paidPence ?? 0;
   const limitPence = pricesOn(versions, ukDate(now)).dailyPaymentLimitPence;
-  requirePayable(payment, { account: book.account, limitPence, paidTodayPence });
-  requireMayPay(book.account, payment.payee);
+  requireMayLeave(book.account, { ...payment, allowance: { limitPence, paidTodayPence } });
+  requireAllowedPayee(book.account, payment.payee);
   const payeeBook = await payeeBookOf(tx, bank, payment);
   const offered = { purpose: purposeOf(payment), proof, publicKey: session.publicKey };
-  const wrongProof = spendProof(tx, bank, { ...guard, challenge: payment.challenge }, offered);
+  const wrongProof = spendProof(tx, bank, { ...proofState, challenge: payment.challenge }, offered);
   if (wrongProof) return wrongProof;
 
   attempt.spendKey(tx);

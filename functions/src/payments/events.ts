@@ -3,12 +3,17 @@ import { pricesOn } from '../../../domain/fees/prices';
 import { type Bank, today } from '../core/bank';
 import { derivedId } from '../core/derivedId';
 import { readAll, readOne } from '../core/documents';
+import type {
+  IncomingPayment,
+  NetworkRequest,
+  Outcome,
+  ReturnedPayment,
+} from '../core/paymentNetwork';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
-import { priceVersions } from '../fees/priceList';
 import { amountAndCharge, bookOf, entryIn } from '../ledger/book';
+import { priceVersions } from '../prices/records';
 import { conclude } from './conclude';
-import type { IncomingPayment, NetworkRequest, Outcome, ReturnedPayment } from './network';
 import { credit } from './postings';
 import { coppiceAccountIdOf, payments, returnedPayments } from './records';
 

@@ -1,8 +1,8 @@
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import { destinationsFor } from '../../../domain/payments/destinations';
 import { CURRENCIES } from '../../../domain/payments/rates';
-import type { Handlers } from '../core/handler';
+import type { Handlers } from '../access/handler';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { settlePayment } from './attempts';

@@ -1,21 +1,21 @@
 import * as logger from 'firebase-functions/logger';
 import { SORT_CODE } from '../../../domain/accounts/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import { bankDetailsIn, destinationsFor } from '../../../domain/payments/destinations';
 import { passesModulusCheck } from '../../../domain/payments/modulus';
 import { compareNames, type NameVerdict } from '../../../domain/payments/nameCheck';
+import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { derivedId } from '../core/derivedId';
 import { readAll, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
+import type { NamedAccount } from '../core/paymentNetwork';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { businesses, type UserRecord, users } from '../people/records';
-import type { NamedAccount } from './network';
 import { coppiceAccountIdOf, type PayeeRecord, payeesOf, readRates } from './records';
 
 const IN_THE_UK = {

@@ -1,13 +1,13 @@
 import { SORT_CODE } from '../../../domain/accounts/model';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Payee, Payment } from '../../../domain/payments/model';
 import type { RateTable } from '../../../domain/payments/rates';
 import type { Instant } from '../../../domain/time/clock';
 import { accountNumbers } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { collectionAt, documentAt, readOne } from '../core/documents';
-import type { Guard } from '../signIn/guard';
-import type { NamedAccount, ReturnedPayment } from './network';
+import type { NamedAccount, ReturnedPayment } from '../core/paymentNetwork';
+import type { ProofState } from '../signIn/proofState';
 
 export interface PayeeRecord extends Payee {
   /** Set when the payee banks with us. */
@@ -20,7 +20,7 @@ export interface PaymentRecord extends Payment {
   payer: NamedAccount;
   payee: PayeeRecord;
   /** Kept here so that confirming one payment doesn't spoil the challenge for another. */
-  challenge: Guard['challenge'];
+  challenge: ProofState['challenge'];
   /** When to hand it to the network again, for as long as it has no outcome. */
   resendAt: Instant | null;
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import type { Input } from '../../../domain/contract';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { pricesOn } from '../../../domain/fees/prices';
-import { requirePayable } from '../../../domain/payments/limits';
 import { HELD_FOR, type Payment } from '../../../domain/payments/model';
 import { convert } from '../../../domain/payments/rates';
 import { ukDate } from '../../../domain/time/ukTime';
@@ -10,9 +10,9 @@ import { accounts, requireOwnAccount, usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
 import { connected } from '../core/providers';
-import { priceVersions } from '../fees/priceList';
 import { businesses, type UserRecord } from '../people/records';
-import { requireMayPay } from '../products/nominated';
+import { priceVersions } from '../prices/records';
+import { requireAllowedPayee } from './nominated';
 import { payeesOf, type PaymentRecord, payments, readRates } from './records';
 
 type Instruction = Input<'reviewPayment'> & Pick<Payment, 'kind' | 'purpose'>;
@@ -39,7 +39,7 @@ export async function review(
   if (account.kind === 'savings' && current && current.status !== 'closed') {
     throw new Refusal('against_rules', 'Payments are made from your current account.');
   }
-  requireMayPay(account, payee);
+  requireAllowedPayee(account, payee);
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
   const prices = pricesOn(versions, ukDate(now));
@@ -71,10 +71,12 @@ export async function review(
     rejectReason: null,
     resendAt: null,
   };
-  requirePayable(payment, {
-    account,
-    limitPence: prices.dailyPaymentLimitPence,
-    paidTodayPence: usage?.paidPence ?? 0,
+  requireMayLeave(account, {
+    ...payment,
+    allowance: {
+      limitPence: prices.dailyPaymentLimitPence,
+      paidTodayPence: usage?.paidPence ?? 0,
+    },
   });
   await payments(bank).doc(payment.id).create(payment);
   return payment;

@@ -1,11 +1,11 @@
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { perkCalls } from '../../../domain/perks/calls';
 import { isOnOffer, type Perk } from '../../../domain/perks/model';
 import { formatDate } from '../../../domain/time/format';
+import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { collectionAt, readAll, readMany } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 
 const perks = (bank: Bank) => collectionAt<Perk & { code: string }>(bank, 'perks');

@@ -1,13 +1,10 @@
 import type { productCalls } from '../../../domain/products/calls';
 import { ratesOn } from '../../../domain/products/rates';
-import { applications } from '../applications/records';
+import type { Handlers } from '../access/handler';
 import { today } from '../core/bank';
 import { readAll } from '../core/documents';
-import type { Handlers } from '../core/handler';
-import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
-import { setLoanStatus } from './loans';
-import { clearNominated } from './nominated';
+import { clearNominated } from '../payments/nominated';
 import { productRatesDoc, rateVersions } from './records';
 import { moveSavings } from './savings';
 
@@ -29,12 +26,4 @@ export const productHandlers: Handlers<typeof productCalls> = {
   moveSavings: (bank, { user }, move) => moveSavings(bank, user, move),
 
   clearNominatedAccount: (bank, _agent, { accountId }) => clearNominated(bank, accountId),
-
-  listOpenLoans: (bank, _agent, { cursor }) =>
-    readPage(applications(bank).where('loan.status', 'in', ['approved', 'active']), {
-      by: 'submittedAt',
-      cursor,
-    }),
-
-  setLoanStatus: (bank, _agent, change) => setLoanStatus(bank, change),
 };

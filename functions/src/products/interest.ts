@@ -9,7 +9,7 @@ import {
 import { formatPeriod } from '../../../domain/time/format';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
-import { sweep } from '../core/job';
+import { type Job, sweep } from '../core/job';
 import { transact } from '../core/transact';
 import { bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
@@ -76,3 +76,7 @@ export function payInterest(bank: Bank) {
     },
   );
 }
+
+export const productJobs = {
+  payInterest: { schedule: '15 * * * *', run: payInterest },
+} satisfies Record<string, Job>;

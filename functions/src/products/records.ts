@@ -1,13 +1,13 @@
 import type { Accrual } from '../../../domain/products/interest';
 import type { DatedRates } from '../../../domain/products/rates';
 import type { Bank } from '../core/bank';
-import { collectionAt, documentAt, type Gathered } from '../core/documents';
+import { collectionAt, type CombinedRead, documentAt } from '../core/documents';
 
 export const productRatesDoc = (bank: Bank) =>
   documentAt<{ versions: DatedRates[] }>(bank, 'reference/products');
 
 /** For `readAll`: every published version, in date order. */
-export function rateVersions(bank: Bank): Gathered<DatedRates[]> {
+export function rateVersions(bank: Bank): CombinedRead<DatedRates[]> {
   const ref = productRatesDoc(bank);
   return { refs: [ref], build: dataAt => dataAt(ref)?.versions ?? [] };
 }

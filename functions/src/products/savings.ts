@@ -1,7 +1,7 @@
-import type { Savings } from '../../../domain/accounts/calls';
+import { requireActive } from '../../../domain/accounts/status';
 import type { Input } from '../../../domain/contract';
-import { Refusal } from '../../../domain/contract/refusal';
-import { requireActive } from '../../../domain/payments/limits';
+import { Refusal } from '../../../domain/core/refusal';
+import type { Savings } from '../../../domain/home/calls';
 import { ratesOn } from '../../../domain/products/rates';
 import { openAccount } from '../accounts/open';
 import { accounts } from '../accounts/records';
@@ -79,7 +79,6 @@ export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'mov
       if (earlier.direction === 'out' && earlier.amountPence === amountPence) return {};
       throw new Refusal('conflict', 'That move was already made with other details.');
     }
-    requireActive(from.account);
     requireActive(to.account);
     post(tx, from, { ...leg, direction: 'out', counterparty: `Your ${to.account.kind} account` });
     post(tx, to, { ...leg, direction: 'in', counterparty: `Your ${from.account.kind} account` });

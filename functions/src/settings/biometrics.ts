@@ -1,15 +1,15 @@
 import { createPublicKey } from 'node:crypto';
 import attempt from 'lodash-es/attempt';
 import isError from 'lodash-es/isError';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
+import type { Customer } from '../access/gate';
+import { editSession } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
-import type { Customer } from '../core/gate';
 import { transact } from '../core/transact';
-import { guardOf } from '../signIn/guard';
 import { spendProof, spki } from '../signIn/proof';
+import { proofStateOf } from '../signIn/proofState';
 import { sendCode } from '../signIn/sendCode';
-import { editSession } from '../signIn/sessions';
 
 const SHORTEST_KEY_BITS = 2048;
 
@@ -37,10 +37,10 @@ export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, 
   if (caller.session.publicKey === publicKey) return {};
 
   return transact(bank, async tx => {
-    const { guard } = await readAll(tx, { guard: guardOf(bank, caller.uid) });
+    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, caller.uid) });
     const session = await editSession(tx, bank, caller.uid, caller.session.id);
     const proof = { by: 'code', code } as const;
-    const refusal = spendProof(tx, bank, guard, { purpose: enrolling(caller), proof });
+    const refusal = spendProof(tx, bank, proofState, { purpose: enrolling(caller), proof });
     if (!refusal) session?.setKey(publicKey);
     return refusal ?? {};
   });

@@ -1,23 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { raiseNotice } from '../notices/raise';
 import { users } from '../people/records';
-import { guardDoc, guardOf } from '../signIn/guard';
+import { proofStateDoc, proofStateOf } from '../signIn/proofState';
 
 export const changeMobile = (bank: Bank, userId: string, mobile: string) =>
   transact(bank, async tx => {
     const userRef = users(bank).doc(userId);
-    const { user, guard } = await readAll(tx, { user: userRef, guard: guardOf(bank, userId) });
+    const { user, proofState } = await readAll(tx, {
+      user: userRef,
+      proofState: proofStateOf(bank, userId),
+    });
     if (!user) throw notFound('customer');
     if (user.mobile === mobile) return {};
 
     tx.update(userRef, { mobile });
     // Whoever has the old number may be holding a code.
-    tx.set(guardDoc(bank, userId), { ...guard, code: null });
+    tx.set(proofStateDoc(bank, userId), { ...proofState, code: null });
     markChanged(tx, bank, userId, 'profile');
     raiseNotice(tx, bank, userId, {
       id: `mobile_${randomUUID()}`,

@@ -1,10 +1,10 @@
 import type { settingsCalls } from '../../../domain/settings/calls';
+import type { Handlers } from '../access/handler';
+import { editSession, sessionsOf } from '../access/sessions';
 import { markChanged } from '../core/changes';
 import { readMany, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { businesses } from '../people/records';
-import { editSession, sessionsOf } from '../signIn/sessions';
 import { enrolKey, sendEnrolmentCode, withdrawKey } from './biometrics';
 import { changeMobile } from './changeMobile';
 

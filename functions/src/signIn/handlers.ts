@@ -1,14 +1,14 @@
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { signInCalls } from '../../../domain/signIn/calls';
 import type { Instant } from '../../../domain/time/clock';
+import type { Customer } from '../access/gate';
+import type { Handlers } from '../access/handler';
+import { endSession, sessionsOf, startSession } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
-import type { Customer } from '../core/gate';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { issueChallenge, requireProof } from './proof';
 import { sendCode } from './sendCode';
-import { endSession, sessionsOf, startSession } from './sessions';
 
 const SIGN_IN = 'signIn';
 const unlocking = ({ session }: Customer) => `unlock:${session.id}`;

@@ -1,5 +1,5 @@
 import { randomUUID, timingSafeEqual, verify } from 'node:crypto';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { Proof } from '../../../domain/signIn/calls';
 import { CODE_LIFE, CODE_TRIES, LOCK_OUT } from '../../../domain/signIn/policy';
 import { countOf } from '../../../domain/text/words';
@@ -8,13 +8,13 @@ import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import {
   codesSentTo,
-  type Guard,
-  guardDoc,
-  guardOf,
   hashCode,
   lockedOut,
+  type ProofState,
+  proofStateDoc,
+  proofStateOf,
   refuseIfLockedOut,
-} from './guard';
+} from './proofState';
 
 interface Attempt {
   purpose: string;
@@ -40,16 +40,16 @@ export const spki = (publicKey: string) =>
 /** Gives the text that the device must sign, after a biometric prompt, for this purpose. */
 export function issueChallenge(bank: Bank, subject: string, purpose: string) {
   return transact(bank, async tx => {
-    const { guard } = await readAll(tx, { guard: guardOf(bank, subject) });
+    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, subject) });
     const issuedAt = bank.securityClock.now();
-    refuseIfLockedOut(guard, issuedAt);
+    refuseIfLockedOut(proofState, issuedAt);
     const text = `${purpose}:${randomUUID()}`;
-    tx.set(guardDoc(bank, subject), { ...guard, challenge: { purpose, issuedAt, text } });
+    tx.set(proofStateDoc(bank, subject), { ...proofState, challenge: { purpose, issuedAt, text } });
     return { challenge: text };
   });
 }
 
-function isRight({ code, challenge }: Guard, { proof, publicKey }: Attempt): boolean {
+function isRight({ code, challenge }: ProofState, { proof, publicKey }: Attempt): boolean {
   if (proof.by === 'code') {
     if (!code) return false;
     return timingSafeEqual(Buffer.from(hashCode(proof.code, code.salt)), Buffer.from(code.hash));
@@ -67,29 +67,34 @@ function isRight({ code, challenge }: Guard, { proof, publicKey }: Attempt): boo
  * Uses up a right proof, in the caller's transaction. A wrong one gives a refusal, which the
  * caller must return from `transact`, not throw, so that the try is counted.
  */
-export function spendProof(tx: Tx, bank: Bank, guard: Guard, attempt: Attempt): Refusal | null {
+export function spendProof(
+  tx: Tx,
+  bank: Bank,
+  proofState: ProofState,
+  attempt: Attempt,
+): Refusal | null {
   const now = bank.securityClock.now();
-  refuseIfLockedOut(guard, now);
+  refuseIfLockedOut(proofState, now);
   const { wrong, expired } = WORDING[attempt.proof.by];
-  const asked = attempt.proof.by === 'code' ? guard.code : guard.challenge;
+  const asked = attempt.proof.by === 'code' ? proofState.code : proofState.challenge;
   if (asked?.purpose !== attempt.purpose || now - asked.issuedAt >= CODE_LIFE) {
     throw new Refusal('code_expired', expired);
   }
 
-  const ref = guardDoc(bank, guard.subject);
-  const cleared = { ...guard, wrongTries: 0, code: null, challenge: null };
-  if (isRight(guard, attempt)) {
+  const ref = proofStateDoc(bank, proofState.subject);
+  const cleared = { ...proofState, wrongTries: 0, code: null, challenge: null };
+  if (isRight(proofState, attempt)) {
     tx.set(ref, cleared);
     if ('mobile' in asked) tx.delete(codesSentTo(bank, asked.mobile));
     return null;
   }
 
-  const triesLeft = CODE_TRIES - guard.wrongTries - 1;
+  const triesLeft = CODE_TRIES - proofState.wrongTries - 1;
   if (triesLeft === 0) {
     tx.set(ref, { ...cleared, lockedUntil: now + LOCK_OUT });
     return lockedOut(LOCK_OUT);
   }
-  tx.set(ref, { ...guard, wrongTries: guard.wrongTries + 1 });
+  tx.set(ref, { ...proofState, wrongTries: proofState.wrongTries + 1 });
   const message = `${wrong} You have ${countOf(triesLeft, 'try', 'tries')} left.`;
   return new Refusal('wrong_code', message, { triesLeft });
 }
@@ -97,7 +102,7 @@ export function spendProof(tx: Tx, bank: Bank, guard: Guard, attempt: Attempt): 
 /** Checks a proof in a transaction of its own, and throws unless it is right. */
 export async function requireProof(bank: Bank, subject: string, attempt: Attempt): Promise<void> {
   await transact(bank, async tx => {
-    const { guard } = await readAll(tx, { guard: guardOf(bank, subject) });
-    return spendProof(tx, bank, guard, attempt);
+    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, subject) });
+    return spendProof(tx, bank, proofState, attempt);
   });
 }

@@ -1,6 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { CodeSent } from '../../../domain/signIn/calls';
 import {
   CODE_LENGTH,
@@ -11,19 +11,19 @@ import {
 } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { type Gathered, readAll, type Tx } from '../core/documents';
+import { type CombinedRead, readAll, type Tx } from '../core/documents';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import {
   type Asker,
   codesAskedBy,
   codesSentTo,
-  guardDoc,
-  guardOf,
   hashCode,
   inMinutes,
+  proofStateDoc,
+  proofStateOf,
   refuseIfLockedOut,
-} from './guard';
+} from './proofState';
 
 interface CodeRequest {
   subject: string;
@@ -39,12 +39,12 @@ interface Tally {
   save(sentAt: Instant[]): void;
 }
 
-/** The guard, and the recent codes in each tally that this request counts against. */
+/** The person's tries, and the recent codes in each tally that this request counts against. */
 async function readStanding(tx: Tx, bank: Bank, request: CodeRequest, now: Instant) {
   const { subject, mobile, asker = 'customer' } = request;
   const refs = [codesSentTo(bank, mobile)];
   if (asker === 'stranger') refs.push(codesAskedBy(bank, subject));
-  const tallies: Gathered<Tally[]> = {
+  const tallies: CombinedRead<Tally[]> = {
     refs,
     build: dataAt =>
       refs.map(ref => ({
@@ -52,17 +52,17 @@ async function readStanding(tx: Tx, bank: Bank, request: CodeRequest, now: Insta
         save: sentAt => tx.set(ref, { [asker]: sentAt }, { merge: true }),
       })),
   };
-  return readAll(tx, { guard: guardOf(bank, subject), tallies });
+  return readAll(tx, { proofState: proofStateOf(bank, subject), tallies });
 }
 
 function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string, now: Instant) {
   const { subject, mobile, purpose } = request;
   return transact(bank, async tx => {
-    const { guard, tallies } = await readStanding(tx, bank, request, now);
-    refuseIfLockedOut(guard, now);
-    const triesLeft = CODE_TRIES - guard.wrongTries;
-    if (guard.code?.purpose === purpose && now - guard.code.issuedAt < RESEND_AFTER) {
-      return { isNew: false, age: Math.max(0, now - guard.code.issuedAt), triesLeft };
+    const { proofState, tallies } = await readStanding(tx, bank, request, now);
+    refuseIfLockedOut(proofState, now);
+    const triesLeft = CODE_TRIES - proofState.wrongTries;
+    if (proofState.code?.purpose === purpose && now - proofState.code.issuedAt < RESEND_AFTER) {
+      return { isNew: false, age: Math.max(0, now - proofState.code.issuedAt), triesLeft };
     }
     const full = tallies.find(({ sentAt }) => sentAt.length >= CODES_PER_NUMBER.limit);
     if (full) {
@@ -70,8 +70,8 @@ function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string,
       const message = `We've sent several codes already. Try again in ${inMinutes(waitMs)}.`;
       throw new Refusal('rate_limited', message, { waitMs });
     }
-    tx.set(guardDoc(bank, subject), {
-      ...guard,
+    tx.set(proofStateDoc(bank, subject), {
+      ...proofState,
       code: { purpose, mobile, salt, hash: hashCode(code, salt), issuedAt: now },
     });
     for (const { sentAt, save } of tallies) save([...sentAt, now]);
@@ -82,9 +82,9 @@ function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string,
 /** A text that never left shouldn't make the customer wait, or count against their number. */
 function withdrawCode(bank: Bank, request: CodeRequest, salt: string, issuedAt: Instant) {
   return transact(bank, async tx => {
-    const { guard, tallies } = await readStanding(tx, bank, request, issuedAt);
-    if (guard.code?.salt !== salt) return;
-    tx.set(guardDoc(bank, request.subject), { ...guard, code: null });
+    const { proofState, tallies } = await readStanding(tx, bank, request, issuedAt);
+    if (proofState.code?.salt !== salt) return;
+    tx.set(proofStateDoc(bank, request.subject), { ...proofState, code: null });
     for (const { sentAt, save } of tallies) save(sentAt.slice(0, -1));
   });
 }

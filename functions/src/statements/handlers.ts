@@ -1,10 +1,10 @@
 import sortBy from 'lodash-es/sortBy';
 import type { statementCalls } from '../../../domain/statements/calls';
 import { statementMonths } from '../../../domain/statements/model';
+import type { Handlers } from '../access/handler';
 import { accounts, requireOwnAccount } from '../accounts/records';
 import { today } from '../core/bank';
 import { readMany } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readStatement } from './statement';
 
 export const statementHandlers: Handlers<typeof statementCalls> = {

@@ -1,5 +1,5 @@
 import sumBy from 'lodash-es/sumBy';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import { statementMonths } from '../../../domain/statements/model';
 import { firstDayOf, type IsoMonth, monthAfter } from '../../../domain/time/calendar';
 import { ukInstant } from '../../../domain/time/ukTime';

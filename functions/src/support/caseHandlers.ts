@@ -1,10 +1,10 @@
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { supportCalls } from '../../../domain/support/calls';
 import { WAITS_KEPT } from '../../../domain/support/desk';
+import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readAll, readMany, readOne, type Tx } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { businesses } from '../people/records';

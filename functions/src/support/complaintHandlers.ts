@@ -1,13 +1,13 @@
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { supportCalls } from '../../../domain/support/calls';
 import {
   type Complaint,
   complaintCard,
   finalResponseText,
 } from '../../../domain/support/complaints';
+import type { Handlers } from '../access/handler';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { nextComplaintNumber, openComplaint, readComplaint, saveComplaint } from './complaints';

@@ -1,5 +1,5 @@
 import min from 'lodash-es/min';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import {
   acknowledgement,
   type Complaint,
@@ -11,7 +11,7 @@ import type { SupportMessage } from '../../../domain/support/messages';
 import { ukDate, ukInstant } from '../../../domain/time/ukTime';
 import { readHolidays } from '../calendar/holidays';
 import type { Bank } from '../core/bank';
-import { type Gathered, readOne, type Tx } from '../core/documents';
+import { type CombinedRead, readOne, type Tx } from '../core/documents';
 import { addBankMessage } from './messages';
 import { complaintNumberDoc, complaintsOf } from './records';
 import { type OpenThread, saveThread } from './thread';
@@ -25,7 +25,7 @@ export async function readComplaint(bank: Bank, userId: string, id: string): Pro
 }
 
 /** For `readAll`. */
-export function nextComplaintNumber(bank: Bank): Gathered<number> {
+export function nextComplaintNumber(bank: Bank): CombinedRead<number> {
   const ref = complaintNumberDoc(bank);
   return { refs: [ref], build: dataAt => (dataAt(ref)?.last ?? NUMBERS_START_AFTER) + 1 };
 }

@@ -1,11 +1,11 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { supportCalls } from '../../../domain/support/calls';
 import { typicalReplyMs } from '../../../domain/support/desk';
+import type { Handlers } from '../access/handler';
 import { readHolidays } from '../calendar/holidays';
 import { today } from '../core/bank';
 import { readAll } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { deskDoc, recentWaitsDoc } from './records';
 

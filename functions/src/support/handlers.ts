@@ -1,6 +1,6 @@
 import type { supportCalls } from '../../../domain/support/calls';
+import type { Handlers } from '../access/handler';
 import { readAll } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { caseHandlers } from './caseHandlers';
 import { complaintHandlers } from './complaintHandlers';

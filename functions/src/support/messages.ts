@@ -1,4 +1,4 @@
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import { MESSAGES_A_MINUTE, type SupportMessage } from '../../../domain/support/messages';
 import { MINUTE } from '../../../domain/time/clock';
 import type { Tx } from '../core/documents';

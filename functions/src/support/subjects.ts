@@ -1,5 +1,5 @@
 import { CHEQUE_STATUS_LABELS, chequeCard, chequeDetails } from '../../../domain/cheques/model';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import { formatSignedPence } from '../../../domain/money/format';
 import {
   PAYMENT_STATUS_LABELS,

@@ -1,9 +1,9 @@
 import cloneDeep from 'lodash-es/cloneDeep';
 import isEqual from 'lodash-es/isEqual';
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { type Gathered, readAll, readMany, type Tx } from '../core/documents';
+import { type CombinedRead, readAll, readMany, type Tx } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
 import { unreadOf, type UserRecord, users } from '../people/records';
@@ -33,7 +33,7 @@ const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
 };
 
 /** For `readAll`. Every customer has a thread, though it is stored only once it is used. */
-export function threadOf(bank: Bank, userId: string): Gathered<OpenThread> {
+export function threadOf(bank: Bank, userId: string): CombinedRead<OpenThread> {
   const [userRef, threadRef] = [users(bank).doc(userId), threads(bank).doc(userId)];
   return {
     refs: [userRef, threadRef],
@@ -58,7 +58,7 @@ export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): 
   }
   tx.set(threads(bank).doc(user.id), thread);
   const isNews = NEWS_FIELDS.some(field => !isEqual(thread[field], before[field]));
-  markChanged(tx, bank, user.id, isNews ? 'support' : 'receipts');
+  markChanged(tx, bank, user.id, isNews ? 'support' : 'threadStatus');
 }
 
 /** A thread with its latest page of messages, or with the page before `beforeSeq`. */

@@ -1,12 +1,12 @@
-import { notFound } from '../../../domain/contract/refusal';
+import { notFound } from '../../../domain/core/refusal';
 import type { transactionCalls } from '../../../domain/transactions/calls';
 import { accountIdOf } from '../../../domain/transactions/model';
 import { searchWordsOf } from '../../../domain/transactions/searchWords';
+import type { Handlers } from '../access/handler';
 import { requireOwnAccount } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, readOne } from '../core/documents';
-import type { Handlers } from '../core/handler';
 import { transact } from '../core/transact';
 import { transactionsOf } from '../ledger/records';
 import type { UserRecord } from '../people/records';

@@ -1,5 +1,5 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
 import { type Category, counterpartyKey } from '../../../domain/transactions/categories';
 import { accountIdOf, hasFixedCategory } from '../../../domain/transactions/model';

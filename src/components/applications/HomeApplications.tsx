@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Home } from '../../../domain/accounts/calls';
 import {
   isDecided,
   PRODUCT_NAMES,
   STATUS_NEWS,
   supersedes,
 } from '../../../domain/applications/model';
+import type { Home } from '../../../domain/home/calls';
 import { useDraft } from '../../hooks/useApplications';
 import { Button, Card, Row, Text } from '../ui';
 import { pillOf, STATUS_EMBLEMS } from './applicationWords';

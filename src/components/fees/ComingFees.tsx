@@ -1,13 +1,13 @@
 import { View } from 'react-native';
-import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { freeUntilOn } from '../../../domain/fees/schedule';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { formatDate, formatDayAndMonth } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';
 import { useTheme } from '../../theme';
 import { Card, Detail, Row, Section } from '../ui';
 
-const EXCUSES = { waived: 'Waived', frozen: 'Free if frozen' };
+const EXEMPTIONS = { waived: 'Waived', frozen: 'Free if frozen' };
 
 export function ComingFees({
   current: { account, comingFees, nextYearPence },
@@ -19,10 +19,10 @@ export function ComingFees({
   if (comingFees.length === 0) return null;
   const steps = [
     ...(freeUntil ? [{ title: formatDate(freeUntil), subtitle: 'Last fee-free day' }] : []),
-    ...comingFees.map(({ from, to, amountPence, excuse }) => ({
+    ...comingFees.map(({ from, to, amountPence, excuse: exemption }) => ({
       title: formatDate(to),
       subtitle: `For ${formatDayAndMonth(from)} to ${formatDayAndMonth(to)}`,
-      figure: excuse ? EXCUSES[excuse] : formatPence(amountPence),
+      figure: exemption ? EXEMPTIONS[exemption] : formatPence(amountPence),
     })),
   ];
 

@@ -1,4 +1,4 @@
-import type { CurrentAccount } from '../../../domain/accounts/calls';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { useCharges } from '../../hooks/useFees';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { freeUntilOn } from '../../../domain/fees/schedule';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';

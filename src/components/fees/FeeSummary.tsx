@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { freeUntilOn } from '../../../domain/fees/schedule';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { daysBetween, type IsoDate } from '../../../domain/time/calendar';
 import { formatDate } from '../../../domain/time/format';

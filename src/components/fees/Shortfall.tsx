@@ -1,6 +1,6 @@
-import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { belowZeroAdvice } from '../../../domain/fees/notices';
 import { lowBalanceWarningOn } from '../../../domain/fees/reminders';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';

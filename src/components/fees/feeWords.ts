@@ -1,5 +1,5 @@
-import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { FEE_FREE_MONTHS, type FeeTerms } from '../../../domain/fees/schedule';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';

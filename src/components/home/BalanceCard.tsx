@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import type { CurrentAccount } from '../../../domain/accounts/calls';
 import { formatSortCode } from '../../../domain/accounts/model';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { useTheme } from '../../theme';
 import { FeeStatusRow } from '../fees/FeeStatusRow';

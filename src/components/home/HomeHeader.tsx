@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import type { Home } from '../../../domain/accounts/calls';
+import type { Home } from '../../../domain/home/calls';
 import { ukMinutes } from '../../../domain/time/ukTime';
 import { useNow } from '../../hooks/useBankTime';
 import { useTheme } from '../../theme';

@@ -1,5 +1,5 @@
-import { netOf } from '../../../domain/insights/flow';
 import type { Flow } from '../../../domain/insights/model';
+import { netOf } from '../../../domain/insights/model';
 import { formatPence, formatSignedPence } from '../../../domain/money/format';
 import { Detail, Text } from '../ui';
 

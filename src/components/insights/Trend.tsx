@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { axisFor } from '../../../domain/insights/axis';
-import { netOf, runningNet, totalFlow } from '../../../domain/insights/flow';
+import { netOf, runningNet, totalFlow } from '../../../domain/insights/model';
 import { type DayInsight, TREND_DAYS } from '../../../domain/insights/model';
 import { formatSignedPence } from '../../../domain/money/format';
 import { formatDayAndMonth } from '../../../domain/time/format';

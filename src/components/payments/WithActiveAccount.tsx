@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { CurrentAccount } from '../../../domain/accounts/calls';
+import type { CurrentAccount } from '../../../domain/home/calls';
 import { useHome } from '../../hooks/useAccount';
 import { Loaded, Placeholder, Screen } from '../common';
 import { AccountStatus } from '../home/AccountStatus';

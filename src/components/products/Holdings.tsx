@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Home } from '../../../domain/accounts/calls';
+import type { Home } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { loanLine } from '../../../domain/products/loan';
 import { Row } from '../ui';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Home, Savings } from '../../../domain/accounts/calls';
+import type { Home, Savings } from '../../../domain/home/calls';
 import { useUnansweredMove } from '../../hooks/useProducts';
 import { AccountStatus } from '../home/AccountStatus';
 import { Button, Callout } from '../ui';

@@ -1,5 +1,5 @@
-import type { Savings } from '../../../domain/accounts/calls';
 import { formatSortCode } from '../../../domain/accounts/model';
+import type { Savings } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { Card, Detail, Text } from '../ui';
 import { SavingsRates } from './SavingsRates';

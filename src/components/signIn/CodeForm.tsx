@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { View } from 'react-native';
 import * as v from 'valibot';
-import { isRefusal } from '../../../domain/contract/refusal';
+import { isRefusal } from '../../../domain/core/refusal';
 import { code as codeSchema, type CodeSent } from '../../../domain/signIn/calls';
 import { CODE_LENGTH } from '../../../domain/signIn/policy';
 import { countOf } from '../../../domain/text/words';

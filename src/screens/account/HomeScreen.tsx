@@ -1,4 +1,4 @@
-import type { CurrentAccount, Home } from '../../../domain/accounts/calls';
+import type { CurrentAccount, Home } from '../../../domain/home/calls';
 import { HomeApplications } from '../../components/applications/HomeApplications';
 import { Loaded, Screen } from '../../components/common';
 import { Shortfall } from '../../components/fees/Shortfall';

@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import {
+  eligibilityAnswersIn,
   eligibilityForm,
   eligibilitySoFar,
   NO_ANSWERS,
 } from '../../../domain/applications/answers';
-import { basicsIn } from '../../../domain/applications/basics';
 import { reasonsAgainst } from '../../../domain/applications/eligibility';
 import { EligibilityFields } from '../../components/applications/EligibilityFields';
 import { FormTrouble } from '../../components/applications/FormTrouble';
@@ -41,7 +41,7 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
   function carryOver(): void {
     if (draft?.product !== 'current')
       dispatch(draftStarted({ id: device.newUuid(), product: 'current', ownerId }));
-    dispatch(answered(basicsIn(form.values)));
+    dispatch(answered(eligibilityAnswersIn(form.values)));
     navigation.popTo('Application');
   }
 

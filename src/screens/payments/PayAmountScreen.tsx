@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { positivePence, typedPounds } from '../../../domain/contract/fields';
+import { positivePence, typedPounds } from '../../../domain/core/fields';
 import { formatPence } from '../../../domain/money/format';
 import { LONGEST_REFERENCE, purpose, PURPOSES, reference } from '../../../domain/payments/fields';
 import type { Payment } from '../../../domain/payments/model';

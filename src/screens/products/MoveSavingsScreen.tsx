@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { positivePence, typedPounds } from '../../../domain/contract/fields';
+import { positivePence, typedPounds } from '../../../domain/core/fields';
 import { formatPence } from '../../../domain/money/format';
 import { Placeholder, Screen } from '../../components/common';
 import { OnlineAction } from '../../components/payments/OnlineAction';

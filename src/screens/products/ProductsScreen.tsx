@@ -1,4 +1,4 @@
-import { basicsIn } from '../../../domain/applications/basics';
+import { eligibilityAnswersIn } from '../../../domain/applications/answers';
 import { LOAN_RANGE, TERMS_IN_MONTHS } from '../../../domain/products/loan';
 import { formatRate } from '../../../domain/products/rates';
 import { Loaded, Screen } from '../../components/common';
@@ -21,7 +21,7 @@ export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
   // Only once, as the draft's own answers are the newer ones from then on.
   function carryOver() {
     if (!answers) return;
-    dispatch(answered(basicsIn(answers)));
+    dispatch(answered(eligibilityAnswersIn(answers)));
     navigation.setParams({ answers: undefined });
   }
 

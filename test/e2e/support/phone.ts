@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { PASSWORD } from '../../../dev/logins';
 import { conditionKey } from '../../../dev/preview/phone/conditions';
-import { REGION } from '../../../domain/contract/define';
+import { REGION } from '../../../domain/core/define';
 
 /** A URL pattern for `page.route` that matches one call, or all of them. */
 export const callUrl = (name = '*') => `**/${REGION}/${name}`;

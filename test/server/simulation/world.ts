@@ -1,6 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 import { LAUNCH_PRICES } from '../../../dev/seed/fees';
-import { isRefusal } from '../../../domain/contract/refusal';
+import { isRefusal } from '../../../domain/core/refusal';
 import { SECOND } from '../../../domain/time/clock';
 import { openTestBank } from '../../support/testBank';
 

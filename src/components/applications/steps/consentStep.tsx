@@ -1,5 +1,4 @@
-import { consentForm } from '../../../../domain/applications/answers';
-import { requestOf } from '../../../../domain/applications/answers';
+import { consentForm, requestOf } from '../../../../domain/applications/answers';
 import { LoanCost } from '../../products/LoanCost';
 import { Choice, Field, Text } from '../../ui';
 import type { Step, StepProps } from './step';

@@ -1,4 +1,4 @@
-import { isRefusal } from '../../../../domain/contract/refusal';
+import { isRefusal } from '../../../../domain/core/refusal';
 import { lastCode } from '../../../support/testBank';
 import { persistently, withNetworkDown } from '../faults';
 

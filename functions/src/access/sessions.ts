@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { SessionGrant } from '../../../domain/signIn/calls';
 import { IDLE_LOCK } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';

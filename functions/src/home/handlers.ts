@@ -1,23 +1,23 @@
-import type { accountCalls } from '../../../domain/accounts/calls';
+import { allowanceLeft } from '../../../domain/accounts/moneyOut';
 import { feeOutlook } from '../../../domain/fees/outlook';
 import { pricesOn, type PriceVersion } from '../../../domain/fees/prices';
 import { datedReminders } from '../../../domain/fees/reminders';
+import type { homeCalls } from '../../../domain/home/calls';
 import { firstNameOf } from '../../../domain/text/words';
 import type { IsoDate } from '../../../domain/time/calendar';
+import type { Handlers } from '../access/handler';
+import { type AccountRecord, accounts, type DayUsage, usageOn } from '../accounts/records';
 import { anyApproved, isEstablished, latestApplications } from '../applications/records';
 import { today } from '../core/bank';
 import { readAll, readMany } from '../core/documents';
-import type { Handlers } from '../core/handler';
-import { priceVersions } from '../fees/priceList';
 import { transactionsOf } from '../ledger/records';
 import { businesses, unreadOf } from '../people/records';
+import { priceVersions } from '../prices/records';
 import { savingsOf } from '../products/savings';
-import { changeStatus } from './changeStatus';
-import { type AccountRecord, accounts, type DayUsage, usageOn } from './records';
 
 const RECENT_TRANSACTIONS = 5;
 
-function standingOf(
+function currentAccountSummary(
   account: AccountRecord,
   usage: DayUsage | undefined,
   prices: PriceVersion[],
@@ -26,7 +26,10 @@ function standingOf(
   const { monthlyFeePence, dailyPaymentLimitPence } = pricesOn(prices, date);
   return {
     account: { ...account, monthlyFeePence, interestRateBps: null },
-    allowanceLeftPence: Math.max(0, dailyPaymentLimitPence - (usage?.paidPence ?? 0)),
+    allowanceLeftPence: allowanceLeft({
+      limitPence: dailyPaymentLimitPence,
+      paidTodayPence: usage?.paidPence ?? 0,
+    }),
     reminders: datedReminders(account, prices, date).filter(
       ({ id }) => !account.reminded.includes(id),
     ),
@@ -34,7 +37,7 @@ function standingOf(
   };
 }
 
-export const accountHandlers: Handlers<typeof accountCalls> = {
+export const homeHandlers: Handlers<typeof homeCalls> = {
   async getHome(bank, { user }) {
     const accountId = user.accountIds.current;
     const date = today(bank);
@@ -66,11 +69,7 @@ export const accountHandlers: Handlers<typeof accountCalls> = {
       savings,
       isEstablished: isEstablished(user, applications),
       signInToCreate: !user.hasPassword && anyApproved(applications) ? { email: user.email } : null,
-      current: account ? { recent, ...standingOf(account, usage, prices, date) } : null,
+      current: account ? { recent, ...currentAccountSummary(account, usage, prices, date) } : null,
     };
   },
-
-  freezeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'frozen'),
-  unfreezeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'active'),
-  closeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'closed'),
 };

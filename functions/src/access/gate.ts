@@ -1,10 +1,10 @@
-import type { Access } from '../../../domain/contract/define';
-import { Refusal } from '../../../domain/contract/refusal';
+import type { Access } from '../../../domain/core/define';
+import { Refusal } from '../../../domain/core/refusal';
+import type { Bank } from '../core/bank';
+import { readAll } from '../core/documents';
 import { staff, type StaffRecord, type UserRecord, users } from '../people/records';
-import { userIdOfLogin } from '../signIn/logins';
-import { isIdle, sessionEnded, type SessionRecord, sessionsOf } from '../signIn/sessions';
-import type { Bank } from './bank';
-import { readAll } from './documents';
+import { userIdOfLogin } from './logins';
+import { isIdle, sessionEnded, type SessionRecord, sessionsOf } from './sessions';
 
 /** What a verified Firebase ID token says. */
 export interface Identity {

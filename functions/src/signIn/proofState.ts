@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
-import { Refusal } from '../../../domain/contract/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import { countOf } from '../../../domain/text/words';
 import { type Instant, MINUTE } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { documentAt, type Gathered } from '../core/documents';
+import { type CombinedRead, documentAt } from '../core/documents';
 
 interface Outstanding {
   /** What an answer allows, such as one payment of one amount. It is good for nothing else. */
@@ -12,7 +12,7 @@ interface Outstanding {
 }
 
 /** One person's tries, shared by every kind of proof, and what they have been asked to prove. */
-export interface Guard {
+export interface ProofState {
   subject: string;
   wrongTries: number;
   lockedUntil: Instant;
@@ -20,8 +20,8 @@ export interface Guard {
   challenge: (Outstanding & { text: string }) | null;
 }
 
-export const guardDoc = (bank: Bank, subject: string) =>
-  documentAt<Guard>(bank, `guards/${subject}`);
+export const proofStateDoc = (bank: Bank, subject: string) =>
+  documentAt<ProofState>(bank, `guards/${subject}`);
 
 /** A stranger has only typed the number. They are counted apart, so can't use up a customer's codes. */
 export type Asker = 'customer' | 'stranger';
@@ -37,8 +37,8 @@ export const codesAskedBy = (bank: Bank, subject: string) =>
   documentAt<CodeTally>(bank, `codesAsked/${subject}`);
 
 /** For `readAll`. The subject is usually a user's id. */
-export function guardOf(bank: Bank, subject: string): Gathered<Guard> {
-  const ref = guardDoc(bank, subject);
+export function proofStateOf(bank: Bank, subject: string): CombinedRead<ProofState> {
+  const ref = proofStateDoc(bank, subject);
   return {
     refs: [ref],
     build: dataAt =>
@@ -58,6 +58,6 @@ export const lockedOut = (waitMs: number): Refusal =>
     { waitMs },
   );
 
-export function refuseIfLockedOut(guard: Guard, now: Instant): void {
-  if (guard.lockedUntil > now) throw lockedOut(guard.lockedUntil - now);
+export function refuseIfLockedOut(proofState: ProofState, now: Instant): void {
+  if (proofState.lockedUntil > now) throw lockedOut(proofState.lockedUntil - now);
 }

@@ -1,9 +1,12 @@
 import type { Input } from '../../../domain/contract';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
+import type { loanCalls } from '../../../domain/products/calls';
+import type { Handlers } from '../access/handler';
 import { applications } from '../applications/records';
 import { saveChange } from '../applications/review';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
+import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { raiseNotice } from '../notices/raise';
 
@@ -12,7 +15,7 @@ const MOVES = {
   repaid: { from: 'active', title: 'Your loan is repaid', body: "There's nothing more to pay." },
 } as const;
 
-export const setLoanStatus = (bank: Bank, { loanId, status }: Input<'setLoanStatus'>) =>
+const setLoanStatus = (bank: Bank, { loanId, status }: Input<'setLoanStatus'>) =>
   transact(bank, async tx => {
     const { application } = await readAll(tx, { application: applications(bank).doc(loanId) });
     const loan = application?.loan;
@@ -34,3 +37,13 @@ export const setLoanStatus = (bank: Bank, { loanId, status }: Input<'setLoanStat
     });
     return {};
   });
+
+export const loanHandlers: Handlers<typeof loanCalls> = {
+  listOpenLoans: (bank, _agent, { cursor }) =>
+    readPage(applications(bank).where('loan.status', 'in', ['approved', 'active']), {
+      by: 'submittedAt',
+      cursor,
+    }),
+
+  setLoanStatus: (bank, _agent, change) => setLoanStatus(bank, change),
+};

@@ -8,6 +8,9 @@ export const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9][\w-]{0,199}$/, 'That 
 
 export const uuid = v.pipe(v.string(), v.uuid('That is not a UUID'), v.toLowerCase());
 
+/** What `MediaStore` gave for an upload. */
+export const photoKey = v.pipe(v.string(), v.regex(/^[\w-]{1,200}$/, 'That is not a photo key'));
+
 export const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 export const instant = v.pipe(count, v.maxValue(Date.UTC(2200, 0)));

@@ -9,15 +9,15 @@ export const AREAS = [
   'notices',
   'payments',
   'profile',
-  /** The thread has been read or resolved, which is not news worth a notification. */
-  'receipts',
   'support',
+  /** The support thread has been read or resolved. Unlike a new message, that raises no notification. */
+  'threadStatus',
 ] as const;
 
 export type Area = (typeof AREAS)[number];
 
-/** One counter an area, raised in the same commit as each change to it. */
-export const changeCountsSchema = v.record(v.picklist(AREAS), count);
+/** One counter an area, raised in the same commit as each change to it. Any other is dropped. */
+export const changeCountsSchema = v.object(v.entriesFromList(AREAS, v.optional(count)));
 
 export type ChangeCounts = v.InferOutput<typeof changeCountsSchema>;
 

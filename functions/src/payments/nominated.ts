@@ -1,4 +1,4 @@
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Payee } from '../../../domain/payments/model';
 import { type AccountRecord, accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
@@ -7,7 +7,7 @@ import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 
 /** Savings are paid to one UK account only. A current account may pay anyone. */
-export function requireMayPay({ kind, nominatedPayeeId }: AccountRecord, payee: Payee): void {
+export function requireAllowedPayee({ kind, nominatedPayeeId }: AccountRecord, payee: Payee): void {
   if (
     kind === 'current' ||
     (payee.kind === 'domestic' && payee.id === (nominatedPayeeId ?? payee.id))

@@ -1,30 +1,33 @@
 import type * as v from 'valibot';
-import { accountCalls } from '../accounts/calls';
-import { applicationCalls } from '../applications/calls';
-import { branchCalls } from '../branches/calls';
-import { chequeCalls } from '../cheques/calls';
-import { feeCalls } from '../fees/calls';
-import { insightCalls } from '../insights/calls';
-import { noticeCalls } from '../notices/calls';
-import { paymentCalls } from '../payments/calls';
-import { perkCalls } from '../perks/calls';
-import { productCalls } from '../products/calls';
-import { settingsCalls } from '../settings/calls';
-import { signInCalls } from '../signIn/calls';
-import { statementCalls } from '../statements/calls';
-import { supportCalls } from '../support/calls';
-import type { Instant } from '../time/clock';
-import { transactionCalls } from '../transactions/calls';
-import type { CallDefinition } from './define';
+import { accountStatusCalls } from './accounts/calls';
+import { applicationCalls } from './applications/calls';
+import { branchCalls } from './branches/calls';
+import { chequeCalls } from './cheques/calls';
+import type { CallDefinition } from './core/define';
+import { feeCalls } from './fees/calls';
+import { homeCalls } from './home/calls';
+import { insightCalls } from './insights/calls';
+import { noticeCalls } from './notices/calls';
+import { paymentCalls } from './payments/calls';
+import { perkCalls } from './perks/calls';
+import { loanCalls, productCalls } from './products/calls';
+import { settingsCalls } from './settings/calls';
+import { signInCalls } from './signIn/calls';
+import { statementCalls } from './statements/calls';
+import { supportCalls } from './support/calls';
+import type { Instant } from './time/clock';
+import { transactionCalls } from './transactions/calls';
 
 /** Every callable. The server builds its functions from this, and the app its client. */
 export const contract = {
-  ...accountCalls,
+  ...accountStatusCalls,
   ...applicationCalls,
   ...branchCalls,
   ...chequeCalls,
   ...feeCalls,
+  ...homeCalls,
   ...insightCalls,
+  ...loanCalls,
   ...noticeCalls,
   ...paymentCalls,
   ...perkCalls,

@@ -1,6 +1,6 @@
 import type * as v from 'valibot';
-import type { CallDefinition } from '../../../domain/contract/define';
-import type { Bank } from './bank';
+import type { CallDefinition } from '../../../domain/core/define';
+import type { Bank } from '../core/bank';
 import type { Callers } from './gate';
 
 /** A handler is given an admitted caller and parsed input. Its output is cut to the contract. */

@@ -1,6 +1,6 @@
 import type { Instant } from '../../../domain/time/clock';
-import type { Bank } from './bank';
-import { collectionAt } from './documents';
+import type { Bank } from '../core/bank';
+import { collectionAt } from '../core/documents';
 
 interface AuditRecord {
   agentId: string;

@@ -1,17 +1,19 @@
+import type { accountStatusCalls } from '../../../domain/accounts/calls';
 import { type AccountStatus, STATUS_WORDS } from '../../../domain/accounts/status';
-import { notFound, Refusal } from '../../../domain/contract/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { isPayable, unsettledFees } from '../../../domain/fees/billing';
 import type { PriceVersion } from '../../../domain/fees/prices';
 import { formatPence } from '../../../domain/money/format';
 import type { IsoDate } from '../../../domain/time/calendar';
+import type { Handlers } from '../access/handler';
+import { type AccountRecord, accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
-import { priceVersions } from '../fees/priceList';
 import { saveAndRemind } from '../fees/remind';
 import { raiseNotice } from '../notices/raise';
+import { priceVersions } from '../prices/records';
 import { interestOwed } from '../products/interest';
-import { type AccountRecord, accounts } from './records';
 
 async function checkCanClose(
   tx: Tx,
@@ -33,7 +35,7 @@ async function checkCanClose(
     throw refusal(`${formatPence(interest.amountPence)} of interest is still to be paid`);
 }
 
-export const changeStatus = (bank: Bank, accountId: string, status: AccountStatus) =>
+const changeStatus = (bank: Bank, accountId: string, status: AccountStatus) =>
   transact(bank, async tx => {
     const date = today(bank);
     const { account, prices } = await readAll(tx, {
@@ -63,3 +65,9 @@ export const changeStatus = (bank: Bank, accountId: string, status: AccountStatu
     saveAndRemind(tx, bank, { account, prices, date, change });
     return {};
   });
+
+export const accountStatusHandlers: Handlers<typeof accountStatusCalls> = {
+  freezeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'frozen'),
+  unfreezeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'active'),
+  closeAccount: (bank, _agent, { accountId }) => changeStatus(bank, accountId, 'closed'),
+};

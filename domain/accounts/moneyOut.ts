@@ -1,0 +1,52 @@
+import { Refusal } from '../core/refusal';
+import { formatPence, formatPrice } from '../money/format';
+import type { Account } from './model';
+import { requireActive } from './status';
+
+interface DailyAllowance {
+  limitPence: number;
+  paidTodayPence: number;
+}
+
+interface Outgoing {
+  amountPence: number;
+  /** Counts against the balance, but not against the daily limit. */
+  feePence?: number;
+  /** Left out for money that the daily limit does not cover, such as a move to savings. */
+  allowance?: DailyAllowance;
+}
+
+export const allowanceLeft = ({ limitPence, paidTodayPence }: DailyAllowance): number =>
+  Math.max(0, limitPence - paidTodayPence);
+
+function requireWithin(allowance: DailyAllowance, amountPence: number): void {
+  const { limitPence } = allowance;
+  const remainingPence = allowanceLeft(allowance);
+  if (amountPence <= remainingPence) return;
+  throw new Refusal(
+    'over_limit',
+    `That's over your ${formatPrice(limitPence)} daily limit. You have ${formatPence(remainingPence)} remaining today, and it starts again at midnight, UK time.`,
+    { remainingPence, limitPence },
+  );
+}
+
+/**
+ * Decides whether money may leave an account. The ledger asks it of every debit but the bank's own
+ * charges, so no caller can get round it. A payment also asks early, to refuse before a code is sent.
+ */
+export function requireMayLeave(
+  account: Pick<Account, 'status' | 'availablePence'>,
+  { amountPence, feePence = 0, allowance }: Outgoing,
+): void {
+  requireActive(account);
+  if (allowance) requireWithin(allowance, amountPence);
+  const { availablePence } = account;
+  if (amountPence + feePence <= availablePence) return;
+  const what =
+    feePence > 0 ? `for this payment and its ${formatPrice(feePence)} fee` : 'in the account';
+  throw new Refusal(
+    'insufficient_funds',
+    `There isn't enough ${what}. You have ${formatPence(availablePence)} available.`,
+    { availablePence, feePence },
+  );
+}

@@ -1,0 +1,46 @@
+import * as v from 'valibot';
+import { accountSchema } from '../accounts/model';
+import { summarySchema } from '../applications/model';
+import { defineCalls } from '../core/define';
+import { count, nothing, pence } from '../core/fields';
+import { feeOutlookSchema } from '../fees/outlook';
+import { comingNoticeSchema } from '../notices/model';
+import { payeeSchema } from '../payments/model';
+import { transactionSchema } from '../transactions/model';
+
+const homeSchema = v.object({
+  firstName: v.string(),
+  businessName: v.nullable(v.string()),
+  unread: v.object({ notices: count, replies: count }),
+  /** The latest for each product. */
+  applications: v.array(summarySchema),
+  /** Set from approval until the sign-in is created. */
+  signInToCreate: v.nullable(v.object({ email: v.string() })),
+  /** Whether another product can be had without giving their details and ID again. */
+  isEstablished: v.boolean(),
+  savings: v.nullable(
+    v.object({ account: accountSchema, bankRateBps: count, nominated: v.nullable(payeeSchema) }),
+  ),
+  current: v.nullable(
+    v.object({
+      account: accountSchema,
+      allowanceLeftPence: pence,
+      ...feeOutlookSchema.entries,
+      reminders: v.array(comingNoticeSchema),
+      recent: v.array(transactionSchema),
+    }),
+  ),
+});
+
+export type Home = v.InferOutput<typeof homeSchema>;
+export type Savings = NonNullable<Home['savings']>;
+export type CurrentAccount = NonNullable<Home['current']>;
+
+export const homeCalls = defineCalls({
+  getHome: {
+    access: 'customer',
+    watches: ['account', 'applications', 'notices', 'profile', 'threadStatus', 'support'],
+    input: nothing,
+    output: homeSchema,
+  },
+});
