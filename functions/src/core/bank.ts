@@ -1,7 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { IsoDate } from '../../../domain/time/calendar';
-import type { Clock } from '../../../domain/time/clock';
+import type { Clock, Instant } from '../../../domain/time/clock';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Providers } from './providers';
 
@@ -13,6 +13,8 @@ export interface Bank extends Providers {
   clock: Clock;
   /** For codes, lock-outs, sessions and rate limits. */
   securityClock: Clock;
+  /** When a job must take no more work, on the security clock. */
+  stopAt?: Instant;
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */
   inEveryCommit?: (tx: Transaction) => void;
 }

@@ -2,7 +2,7 @@ import { latestEdition } from '../../../domain/fees/publishing';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll } from '../core/documents';
-import { type Job, sweep, type SweepReport } from '../core/job';
+import { type Job, sweep, type SweepReport, totalOf, withShareOfTime } from '../core/job';
 import { priceVersions } from '../prices/records';
 import { announcePrices } from './announcePrices';
 import { reviewAccount } from './reviewAccount';
@@ -11,18 +11,21 @@ import { reviewAccount } from './reviewAccount';
 export async function chargeFees(bank: Bank, concurrency?: number): Promise<SweepReport> {
   const date = today(bank);
   const { prices } = await readAll(bank.db, { prices: priceVersions(bank) });
-  const due = accounts(bank).where('reviewOn', '<=', date).orderBy('reviewOn');
-  const untold = accounts(bank)
-    .where('priceEdition', '<', latestEdition(prices))
-    .orderBy('priceEdition');
-
-  const reviewed = await sweep(
-    due,
-    doc => reviewAccount(bank, doc.data(), prices, date),
+  const told = await sweep(withShareOfTime(bank, 1 / 2), {
+    name: 'announcePrices',
+    query: accounts(bank).where('priceEdition', '<', latestEdition(prices)),
+    by: 'priceEdition',
+    work: doc => announcePrices(bank, doc.id),
     concurrency,
-  );
-  const told = await sweep(untold, doc => announcePrices(bank, doc.id), concurrency);
-  return { done: reviewed.done + told.done, failed: reviewed.failed + told.failed };
+  });
+  const reviewed = await sweep(bank, {
+    name: 'reviewAccounts',
+    query: accounts(bank).where('reviewOn', '<=', date),
+    by: 'reviewOn',
+    work: doc => reviewAccount(bank, doc.data(), prices, date),
+    concurrency,
+  });
+  return totalOf([told, reviewed]);
 }
 
 export const feeJobs = {

@@ -34,10 +34,13 @@ async function resend(bank: Bank, paymentId: string) {
   if (claimed) await handToNetwork(bank, claimed);
 }
 
-function resendPayments(bank: Bank) {
-  const stuck = payments(bank).where('resendAt', '<=', bank.clock.now()).orderBy('resendAt');
-  return sweep(stuck, doc => resend(bank, doc.id));
-}
+const resendPayments = (bank: Bank) =>
+  sweep(bank, {
+    name: 'resendPayments',
+    query: payments(bank).where('resendAt', '<=', bank.clock.now()),
+    by: 'resendAt',
+    work: doc => resend(bank, doc.id),
+  });
 
 export const paymentJobs = {
   resendPayments: { schedule: '* * * * *', run: resendPayments },

@@ -66,15 +66,17 @@ const payMonth = (bank: Bank, accountId: string, to: IsoDate) =>
 /** Pays each finished month's interest, a commit for each month. */
 export function payInterest(bank: Bank) {
   const thisMonth = firstDayOf(monthOf(today(bank)));
-  return sweep(
-    accruals(bank).where('unpaidFrom', '<', thisMonth).orderBy('unpaidFrom'),
-    async doc => {
+  return sweep(bank, {
+    name: 'payInterest',
+    query: accruals(bank).where('unpaidFrom', '<', thisMonth),
+    by: 'unpaidFrom',
+    async work(doc) {
       let unpaid: Accrual | null = doc.data();
       while (unpaid && unpaid.unpaidFrom < thisMonth) {
         unpaid = await payMonth(bank, doc.id, lastDayOf(monthOf(unpaid.unpaidFrom)));
       }
     },
-  );
+  });
 }
 
 export const productJobs = {

@@ -34,10 +34,13 @@ async function send(bank: Bank, ref: DocumentReference<QueuedText>, userId: stri
   await ref.delete();
 }
 
-function sendTexts(bank: Bank) {
-  const due = queuedTexts(bank).where('sendAt', '<=', bank.clock.now()).orderBy('sendAt');
-  return sweep(due, doc => send(bank, doc.ref, doc.data().userId));
-}
+const sendTexts = (bank: Bank) =>
+  sweep(bank, {
+    name: 'sendTexts',
+    query: queuedTexts(bank).where('sendAt', '<=', bank.clock.now()),
+    by: 'sendAt',
+    work: doc => send(bank, doc.ref, doc.data().userId),
+  });
 
 export const textJobs = {
   sendTexts: { schedule: '* * * * *', run: sendTexts },
