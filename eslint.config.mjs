@@ -82,6 +82,7 @@ const LAYERS = {
     'accountStatus',
     'support',
     'home',
+    'migrations',
   ],
 };
 
