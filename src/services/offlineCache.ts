@@ -1,16 +1,18 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
 import {
+  type PersistedClient,
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 import noop from 'lodash-es/noop';
 import { CACHED_FOR } from '../constants/timing';
 import type { KeyValueStore } from '../types/device';
+import { upgradeAnswer } from './cacheUpgrades';
 import { isPublic } from './queries';
 
-/** Raise it when a cached call's output changes shape. The old cache is then read afresh. */
-const FORMAT = 1;
+/** Answers that were saved in format 1 are brought up to date by `upgradeAnswer`. */
+const FORMAT = 2;
 
 /** A refresh reads every page that is held, one after another, so a long scroll isn't kept whole. */
 const PAGES_KEPT = 4;
@@ -26,6 +28,23 @@ const trimmed = (data: unknown) =>
 const isWorthKeeping = ({ state, meta }: Query) =>
   state.data !== undefined && !meta?.transient && Date.now() - state.dataUpdatedAt < CACHED_FOR;
 
+/** Each answer is upgraded apart, so one that can't be is read afresh and the others still open. */
+function upgraded(saved: PersistedClient): PersistedClient {
+  const [format, owner] = saved.buster.split(':');
+  if (format !== '1') return saved;
+  const queries = saved.clientState.queries.flatMap(query => {
+    const upgrade = (answer: unknown) => upgradeAnswer(query.queryKey[0], answer);
+    const old = query.state.data;
+    try {
+      const data = isPaged(old) ? { ...old, pages: old.pages.map(upgrade) } : upgrade(old);
+      return { ...query, state: { ...query.state, data } };
+    } catch {
+      return [];
+    }
+  });
+  return { ...saved, buster: `${FORMAT}:${owner}`, clientState: { ...saved.clientState, queries } };
+}
+
 /** Keeps reads on the phone in two parts: what anyone may see, and what is one customer's. */
 export async function openOfflineCache(
   queryClient: QueryClient,
@@ -37,7 +56,12 @@ export async function openOfflineCache(
     owner: () => string | null,
     holds: (query: Query) => boolean,
   ) {
-    const persister = createAsyncStoragePersister({ storage, key, throttleTime: 250 });
+    const persister = createAsyncStoragePersister({
+      storage,
+      key,
+      throttleTime: 250,
+      deserialize: text => upgraded(JSON.parse(text) as PersistedClient),
+    });
     const options = () => ({ queryClient, persister, buster: `${FORMAT}:${owner()}` });
     const save = () =>
       persistQueryClientSave({

@@ -13,7 +13,7 @@ import { savingsSlice } from './savingsSlice';
 import { sessionSlice } from './sessionSlice';
 import { supportSlice } from './supportSlice';
 
-const reducer = combineSlices(
+export const reducer = combineSlices(
   applicationSlice,
   biometricsSlice,
   branchSlice,

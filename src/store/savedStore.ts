@@ -1,23 +1,44 @@
-import defaultsDeep from 'lodash-es/defaultsDeep';
+import { jsonrepair } from 'jsonrepair';
+import attempt from 'lodash-es/attempt';
 import noop from 'lodash-es/noop';
+import * as v from 'valibot';
 import type { KeyValueStore } from '../types/device';
-import { createStore, type RootState } from '.';
+import { createStore, reducer, type RootState } from '.';
+import { restoreState } from './savedShapes';
+import { FORMAT, upgradeState } from './savedUpgrades';
+import { signedOut } from './sessionSlice';
 
 const KEY = 'coppice.state';
 
-/** Raise it, and migrate in `readState`, when a released field moves or changes its meaning. */
-const FORMAT = 1;
+/** Opening it here would drop whatever this version doesn't understand. */
+export class SavedByNewerApp extends Error {}
 
-interface Saved {
-  format: number;
-  state: Partial<RootState>;
+const savedSchema = v.object({
+  format: v.pipe(v.number(), v.integer(), v.minValue(1)),
+  state: v.record(v.string(), v.unknown()),
+});
+
+/** The last value before a break is left out, because part of an amount or an id would look whole. */
+const repaired = (text: string) => jsonrepair(text.slice(0, text.lastIndexOf(',"')));
+
+function parseSaved(text: string): v.InferOutput<typeof savedSchema> {
+  const whole: unknown = attempt(() => JSON.parse(text));
+  const json: unknown = whole instanceof Error ? attempt(() => JSON.parse(repaired(text))) : whole;
+  return v.is(savedSchema, json) ? json : { format: FORMAT, state: {} };
 }
 
-/** A field that a slice has gained since the state was saved starts at its initial value. */
-async function readState(storage: KeyValueStore): Promise<RootState> {
+const signedOutSchema = v.object({ session: v.object({ current: v.null() }) });
+
+/** Rejects, and so leaves the storage untouched, if it can't be read or a newer version wrote it. */
+async function readState(storage: KeyValueStore): Promise<Partial<RootState>> {
   const text = await storage.getItem(KEY);
-  const state = text ? (JSON.parse(text) as Saved).state : {};
-  return defaultsDeep(state, createStore({}).getState()) as RootState;
+  if (!text) return {};
+  const { format, state } = parseSaved(text);
+  if (format > FORMAT) throw new SavedByNewerApp();
+  const restored = restoreState(upgradeState(state, format));
+  const hasLostSession = !restored.session.current && !v.is(signedOutSchema, state);
+  // That counts as signing out, or the next person to sign in would find this customer's drafts.
+  return hasLostSession ? reducer(restored, signedOut({})) : restored;
 }
 
 /** The store as it was left, saved again after every change. Writes land in order. */
@@ -29,10 +50,13 @@ export async function openSavedStore(storage: KeyValueStore) {
   async function write() {
     const state = store.getState();
     if (state === written) return;
-    await storage.setItem(KEY, JSON.stringify({ format: FORMAT, state } satisfies Saved));
+    // The session goes first, so that a text which is cut short still says whose it is.
+    const { session, ...rest } = state;
+    await storage.setItem(KEY, JSON.stringify({ format: FORMAT, state: { session, ...rest } }));
     written = state;
   }
 
+  /** Resolves once the store, as it is now, is in storage. It rejects if the write fails. */
   function saved(): Promise<void> {
     queue = queue.catch(noop).then(write);
     return queue;

@@ -1,0 +1,28 @@
+import * as v from 'valibot';
+import { branchSchema, calendarSchema } from '../../domain/branches/model';
+import { definitionOf, isCallName, type Output, type ReadName } from '../../domain/contract';
+
+/**
+ * How an answer that was cached in format 1 (release 1.0.0) becomes what its call gives now. When a
+ * read's output gains a field, give the field a value here, as in
+ * `getHome: old => ({ ...old, pots: [] })`. A paged read is upgraded a page at a time.
+ * `old` has the present type for convenience, but lacks whatever has been added since.
+ */
+const UPGRADES: { [Name in ReadName]?: (old: Output<Name>) => Output<Name> } = {};
+
+/** The phone keeps the whole directory, whereas its call sends only the parts that have changed. */
+const heldDirectorySchema = v.object({
+  version: v.string(),
+  branches: v.array(branchSchema),
+  calendar: calendarSchema,
+});
+
+/** Throws if the result is not what a screen expects of that call. */
+export function upgradeAnswer(name: unknown, old: unknown): unknown {
+  if (!isCallName(name)) throw new Error('There is no such call any more');
+  // `UPGRADES` is checked call by call, but a name in a variable loses that link.
+  const upgrade = UPGRADES[name as ReadName] as ((old: unknown) => unknown) | undefined;
+  const answer = upgrade ? upgrade(old) : old;
+  v.parse(name === 'listBranches' ? heldDirectorySchema : definitionOf(name).output, answer);
+  return answer;
+}

@@ -1,0 +1,20 @@
+/** A saved state by slice. It has not been checked, so any part may be missing or misshapen. */
+export type SavedState = Record<string, unknown>;
+
+/** Gives the slices that it replaces or adds. It reads what it needs leniently, and never throws. */
+type Upgrade = (old: SavedState) => SavedState;
+
+/**
+ * From format 1 (release 1.0.0) to format 2: a function for each slice in which a field has moved or
+ * changed its meaning. A new field needs none, and nor does one that has gone.
+ */
+const TO_FORMAT_2: Upgrade[] = [];
+
+const STEPS = [TO_FORMAT_2];
+
+export const FORMAT = STEPS.length + 1;
+
+export const upgradeState = (saved: SavedState, format: number): SavedState =>
+  STEPS.slice(format - 1)
+    .flat()
+    .reduce((state, upgrade) => ({ ...state, ...upgrade(state) }), saved);
