@@ -2,7 +2,13 @@ import { formatISO } from 'date-fns/formatISO';
 import { parse } from 'date-fns/parse';
 import { toNormalised } from 'postcode';
 import * as v from 'valibot';
-import { isoDate, requiredText } from '../core/fields';
+import {
+  isoDate,
+  requiredMultilineText,
+  requiredName,
+  requiredText,
+  typedCode,
+} from '../core/fields';
 import { emailAddress } from '../people/fields';
 import { plainWords } from '../text/words';
 import type { IsoDate } from '../time/calendar';
@@ -34,17 +40,18 @@ const NOT_A_COMPANY_NUMBER = 'Enter a company number of 8 digits, or 2 letters a
 
 /** Text, not a number. Certificates leave off its leading zeros, so they are put back. */
 export const registryNumber = v.pipe(
-  v.string(),
-  v.maxLength(20, NOT_A_COMPANY_NUMBER),
-  v.transform(typed => typed.replace(/[\s-]/g, '').toUpperCase()),
+  typedCode(NOT_A_COMPANY_NUMBER),
   v.regex(/^(\d{6,8}|[A-Z]{2}\d{6})$/, NOT_A_COMPANY_NUMBER),
   v.transform(number => number.padStart(8, '0')),
 );
 
+const NOT_A_POSTCODE = 'Enter a full UK postcode, like SY8 1AA';
+
 const postcode = v.pipe(
-  requiredText(16, 'Enter the postcode'),
-  v.transform(typed => toNormalised(typed.replace(/[\s-]/g, '')) ?? ''),
-  v.nonEmpty('Enter a full UK postcode, like SY8 1AA'),
+  typedCode(NOT_A_POSTCODE),
+  v.nonEmpty('Enter the postcode'),
+  v.transform(code => toNormalised(code) ?? ''),
+  v.nonEmpty(NOT_A_POSTCODE),
 );
 
 export const INDUSTRIES = [
@@ -66,13 +73,13 @@ export const INDUSTRIES = [
 ] as const;
 
 export const personSchema = v.strictObject({
-  fullName: requiredText(100, 'Enter your full name'),
+  fullName: requiredName(100, 'Enter your full name'),
   dob: isoDate,
   email: emailAddress,
 });
 
 export const businessSchema = v.strictObject({
-  name: requiredText(160, 'Enter your business name'),
+  name: requiredName(160, 'Enter your business name'),
   registryNumber: v.nullable(registryNumber),
   street: requiredText(160, 'Enter the building and street'),
   town: requiredText(60, 'Enter the town or city'),
@@ -83,10 +90,11 @@ export const businessSchema = v.strictObject({
 export const addressOf = (parts: { street: string; town: string; postcode: string }): string =>
   [parts.street, parts.town, parts.postcode].join(', ');
 
-export const answerText = requiredText(2000, 'Write your answer');
+export const answerText = requiredMultilineText(2000, 'Write your answer');
 
 export const SHORTEST_PASSWORD = 10;
 
+/** Never cleaned or trimmed: a password has to keep working exactly as it was set. */
 export const newPassword = v.pipe(
   v.string(),
   v.minLength(SHORTEST_PASSWORD, `Use ${SHORTEST_PASSWORD} characters or more`),

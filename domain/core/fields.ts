@@ -1,6 +1,9 @@
 // The fields that calls and forms share. Each has a stated maximum.
 import * as v from 'valibot';
 import { MAX_PENCE, parsePounds } from '../money/parse';
+import { lengthOf } from '../text/characters';
+import { cleanCode, cleanLine, cleanText, longestUncleaned } from '../text/clean';
+import { plainWords } from '../text/words';
 import { isIsoDate } from '../time/calendar';
 
 /** Safe to use as one segment of a document path. */
@@ -49,23 +52,45 @@ export const typedPounds = v.pipe(
   }),
 );
 
-/** Half an emoji, as a cut-off paste leaves, is not UTF-8, so Firestore can't store it. */
-const wellFormed = (typed: string) => typed.replace(/[\ud800-\udfff]/gu, '\ufffd');
-
-/** Trimmed text that may be empty. */
-export const text = (max: number) =>
+/** Text that fits `max` once it is clean. What is far too long is refused without being read. */
+export const cleaned = (
+  clean: (typed: string) => string,
+  max: number,
+  whenTooLong = `Use ${max} characters or fewer`,
+) =>
   v.pipe(
     v.string(),
-    v.trim(),
-    v.maxLength(max, `Use ${max} characters or fewer`),
-    v.transform(wellFormed),
+    v.maxLength(longestUncleaned(max), whenTooLong),
+    v.transform(clean),
+    v.check(kept => lengthOf(kept) <= max, whenTooLong),
   );
+
+/** One clean line, which may be empty. */
+export const text = (max: number) => cleaned(cleanLine, max);
 
 export const requiredText = (max: number, whenEmpty: string) =>
   v.pipe(text(max), v.nonEmpty(whenEmpty));
 
+/** Clean, trimmed text that keeps its line breaks, and may be empty. */
+export const multilineText = (max: number) => cleaned(typed => cleanText(typed).trim(), max);
+
+export const requiredMultilineText = (max: number, whenEmpty: string) =>
+  v.pipe(multilineText(max), v.nonEmpty(whenEmpty));
+
+/** A person's or business's name. Without a letter or digit, it could not be checked or found. */
+export const requiredName = (max: number, whenEmpty: string) =>
+  v.pipe(
+    text(max),
+    v.check(name => plainWords(name).length > 0, whenEmpty),
+  );
+
+export const LONGEST_CODE = 80;
+
+/** A code as typed, to capitals without spaces or dashes. Pipe it into a check of its shape. */
+export const typedCode = (whenTooLong: string) => cleaned(cleanCode, LONGEST_CODE, whenTooLong);
+
 /** Why an agent did something, for the audit record. */
-export const reason = requiredText(500, 'Give a reason');
+export const reason = requiredMultilineText(500, 'Give a reason');
 
 /** The input or output of a call that has none. */
 export const nothing = v.strictObject({});

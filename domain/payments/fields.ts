@@ -1,30 +1,19 @@
 // Only shapes are checked here. The server checks the digits, so the app carries no large table.
 import * as v from 'valibot';
-import { requiredText, text } from '../core/fields';
-import { plainWords } from '../text/words';
+import { requiredName, text, typedCode } from '../core/fields';
 
+export const LONGEST_NAME = 140;
 export const LONGEST_REFERENCE = 18;
 
-/** A bank's code, whatever its spaces, dashes and case. Invoices print "IBAN" before one. */
+/** A bank's code, whatever its spaces, dots, dashes and case. Invoices print "IBAN" before one. */
 const bankCode = (shape: RegExp, message: string) =>
   v.pipe(
-    v.string(),
-    v.maxLength(80, message),
-    v.transform(typed =>
-      typed
-        .normalize('NFKC')
-        .replace(/^\s*IBAN[\s:]+(?=[A-Z]{2}\d)/i, '')
-        .replace(/[\s.\-\u200b-\u2015\u202a-\u202e\u2212]/g, '')
-        .toUpperCase(),
-    ),
+    typedCode(message),
+    v.transform(code => code.replaceAll('.', '').replace(/^IBAN:?(?=[A-Z]{2}\d\d.{11})/, '')),
     v.regex(shape, message),
   );
 
-const name = v.pipe(
-  requiredText(140, 'Enter the name on their account'),
-  v.transform(typed => typed.replace(/\s+/g, ' ')),
-  v.check(typed => plainWords(typed).length > 0, 'Enter the name on their account'),
-);
+const name = requiredName(LONGEST_NAME, 'Enter the name on their account');
 
 export const currencyCode = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Choose a currency'));
 

@@ -1,10 +1,11 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as v from 'valibot';
+import { cleaned, typedCode } from '../core/fields';
+import { cleanFigures } from '../text/clean';
 
 export const emailAddress = v.pipe(
-  v.string(),
-  v.maxLength(254, 'That e-mail address is too long'),
-  v.transform(typed => typed.replace(/\s/g, '').toLowerCase()),
+  cleaned(cleanFigures, 254, 'That e-mail address is too long'),
+  v.transform(typed => typed.replaceAll(' ', '').toLowerCase()),
   v.nonEmpty('Enter your e-mail address'),
   v.rfcEmail('Enter an e-mail address like name@example.com'),
   v.regex(/@.+\./, 'Enter an e-mail address like name@example.com'),
@@ -17,10 +18,7 @@ const UK_MOBILE = /^\+447(?:[1-57-9]\d{8}|624\d{6})$/;
 
 /** A UK mobile number as typed, to E.164. */
 export const mobileNumber = v.pipe(
-  v.string(),
-  v.maxLength(32, NOT_A_MOBILE),
-  // A number copied from a phone's contacts is wrapped in invisible direction marks.
-  v.transform(typed => typed.replace(/[\s\u200e\u202a-\u202e]/g, '')),
+  typedCode(NOT_A_MOBILE),
   v.nonEmpty('Enter your mobile number'),
   v.transform(
     (typed): string =>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { count, id, instant, photoKey } from '../core/fields';
+import { cleaned, count, id, instant, photoKey } from '../core/fields';
+import { cleanLine, cleanText } from '../text/clean';
 import { MINUTE } from '../time/clock';
 
 export const LONGEST_MESSAGE = 4000;
@@ -10,14 +11,10 @@ export const TEXT_IF_UNREAD_FOR = 10 * MINUTE;
 export const EMPTY_MESSAGE = 'Write a message first';
 const TOO_LONG = 'That is over 4,000 characters. Shorten it, or send it in parts';
 
-/** Kept exactly as typed. Its length is in code points, so a plain emoji counts once. */
-export const messageBody = v.pipe(
-  v.string(),
-  v.maxLength(2 * LONGEST_MESSAGE, TOO_LONG),
-  v.check(body => [...body].length <= LONGEST_MESSAGE, TOO_LONG),
-);
+/** A message keeps its spacing, line breaks and emoji. */
+export const messageBody = cleaned(cleanText, LONGEST_MESSAGE, TOO_LONG);
 
-export const hasWords = (body: string): boolean => /[^\s\u200b-\u200f\u2060]/.test(body);
+export const hasWords = (body: string): boolean => cleanLine(body) !== '';
 
 export const requiredBody = (whenEmpty = EMPTY_MESSAGE) =>
   v.pipe(messageBody, v.check(hasWords, whenEmpty));

@@ -1,10 +1,51 @@
-/** The words of `text`, without case, accents, apostrophes or punctuation. */
-export const plainWords = (text: string): string[] =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'‘’ʼ`]/g, '')
-    .toLowerCase()
-    .match(/[\p{L}\p{N}]+/gu) ?? [];
+import deburr from 'lodash-es/deburr';
+import { firstCharacterOf } from './characters';
+import { cleanText, withoutInvisibles } from './clean';
+
+const APOSTROPHES = /['‘’ʼ`´]/g;
+
+/** Hebrew and Arabic vowel marks, and the Arabic stretching stroke, are as optional as accents. */
+const VOWEL_POINTS = /[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0640|\u0670/g;
+
+const isPlainAscii = (text: string) => !/[^ -~]/.test(text);
+
+/** `deburr` drops accents, and also spells the letters that have none to drop: ł, ø, ß, æ. */
+const withPlainLetters = (text: string) =>
+  deburr(withoutInvisibles(cleanText(text)).normalize('NFKD').toLowerCase())
+    .replace(VOWEL_POINTS, '')
+    .replaceAll('ς', 'σ');
+
+/**
+ * The one folding by which names are compared and searched: the words of `text` without case,
+ * accents, apostrophes or punctuation, and with "&" as "and". Search fragments and category keys
+ * are stored in this form, so a change to it needs a migration.
+ */
+export function plainWords(text: string): string[] {
+  const joined = text.replace(APOSTROPHES, '');
+  // The branch finder folds thousands of place names as it opens, and nearly all are plain already.
+  const plain = isPlainAscii(joined) ? joined.toLowerCase() : withPlainLetters(joined);
+  return plain.replaceAll('&', ' and ').match(/(?!\p{M})[\p{L}\p{N}\p{M}]+/gu) ?? [];
+}
+
+/** A name's plain words without "and", which is as often written "&" or "+", or left out. */
+export const nameWords = (name: string): string[] =>
+  plainWords(name).filter(word => word !== 'and');
+
+/** "AF" for "Alder & Finch Homes". */
+export const initialsOf = (name: string): string =>
+  nameWords(name).slice(0, 2).map(firstCharacterOf).join('').toUpperCase();
+
+/** Whether at most one letter is wrong, missing, extra or swapped with its neighbour. */
+export function isWithinOneSlip(typed: string, key: string): boolean {
+  const extra = typed.length - key.length;
+  if (Math.abs(extra) > 1) return false;
+  let at = 0;
+  while (at < typed.length && typed[at] === key[at]) at += 1;
+  if (extra > 0) return typed.endsWith(key.slice(at));
+  if (extra < 0) return key.endsWith(typed.slice(at));
+  const isSwap = typed[at] === key[at + 1] && typed[at + 1] === key[at];
+  return key.endsWith(typed.slice(at + (isSwap ? 2 : 1)));
+}
 
 /** "1 day", "2 days" */
 export const countOf = (count: number, one: string, many = `${one}s`): string =>

@@ -44,9 +44,6 @@ const SPENDING: Rule[] = [
   ['tax', anyOf('vat return|paye|tax')],
 ];
 
-/** Two names are one counterparty when they differ only in case, spacing or punctuation. */
-export const counterpartyKey = (name: string): string => plainWords(name).join('') || name.trim();
-
 /** Who was paid counts for more than the reference. Money in is a sale unless a rule says not. */
 export function categorise(entry: {
   direction: 'in' | 'out';

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, isoDate, positivePence, signedPence, text } from '../core/fields';
+import { id, instant, isoDate, multilineText, positivePence, signedPence } from '../core/fields';
 import { CATEGORIES } from './categories';
 
 /** A `payment` is one that the customer made. An `external` entry was started by someone else. */
@@ -10,7 +10,7 @@ const LEGS = ['amount', 'charge', 'reversal'] as const;
 
 export const categorySchema = v.picklist(CATEGORIES, 'Choose a category');
 
-export const noteSchema = text(200);
+export const noteSchema = multilineText(200);
 
 export const transactionSchema = v.object({
   id,

@@ -3,10 +3,11 @@ import { passing } from '../../domain/branches/filters';
 import { milesBetween } from '../../domain/branches/places/distance';
 import { gazetteer } from '../../domain/branches/places/gazetteer';
 import { AREA_TOWNS, townOfArea } from '../../domain/branches/places/postcodeAreas';
-import { isWithinOneSlip, keyOf } from '../../domain/branches/places/spelling';
+import { keyOf } from '../../domain/branches/places/spelling';
 import { readDirectory } from '../../domain/branches/reader';
 import { createSearch } from '../../domain/branches/search';
 import { explain, withCounty } from '../../domain/branches/search/explain';
+import { isWithinOneSlip } from '../../domain/text/words';
 import { allPlaces, entryWith, fileOf, largeFile } from '../support/branchFiles';
 import { fc } from '../support/seeded';
 

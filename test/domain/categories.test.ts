@@ -1,5 +1,6 @@
 import { carbonKg, carbonOf } from '../../domain/transactions/carbon';
-import { categorise, counterpartyKey } from '../../domain/transactions/categories';
+import { categorise } from '../../domain/transactions/categories';
+import { counterpartyKey } from '../../domain/transactions/overrides';
 
 test.each([
   ['out', 'FENLAND TIMBER LTD', '', 'supplies'],
@@ -18,6 +19,7 @@ test.each([
 
 test('a counterparty is the same however it is cased or spaced', () => {
   expect(counterpartyKey(' FEN LAND  timber ')).toBe(counterpartyKey('Fenland Timber'));
+  expect(counterpartyKey('Michał & Sons')).toBe(counterpartyKey('MICHAL AND SONS'));
   expect(counterpartyKey('東京木材')).not.toBe(counterpartyKey('大阪木材'));
 });
 

@@ -108,6 +108,35 @@ test.each([
   expect(compareNames(typed, ['Alder & Finch Ltd', "Sian O'Neill"]).nameCheck).toBe(nameCheck);
 });
 
+test.each([
+  ['Michal Wrobel', 'Michał Wróbel', 'match'],
+  ['B and Q plc', 'B&Q PLC', 'match'],
+  ['M S Plumbing', 'MS Plumbing', 'match'],
+  ['Coed Cymru Cyf', 'Coed Cymru Cyfyngedig', 'match'],
+  ['Nia Pritchard', 'Nia Elen Pritchard', 'close'],
+  ['Nia Elen Pritchard', 'Nia Pritchard', 'close'],
+  ['N E Pritchard', 'Nia Elen Pritchard', 'close'],
+  ['N Pritchard', 'Nia Elen Pritchard', 'close'],
+  ['Pritchard, Nia', 'Nia Elen Pritchard', 'close'],
+  ['Nia Prichard', 'Nia Elen Pritchard-Jones', 'close'],
+  ['Alder and Finch', 'Alder & Finch Homes Ltd', 'close'],
+  ['Mr A Khan', 'Mrs A Khan', 'close'],
+  ['Huw Pritchard', 'Nia Elen Pritchard', 'no_match'],
+  ['Nia Mair Pritchard', 'Nia Elen Pritchard', 'no_match'],
+  ['Pritchard', 'Nia Pritchard', 'no_match'],
+  ['N P', 'Nia Pritchard', 'no_match'],
+  ['Nia P', 'Nia Pritchard', 'no_match'],
+  ['Building Services', 'Rees Building Services Ltd', 'no_match'],
+  ['DR Plumbing Ltd', 'MS Plumbing Ltd', 'no_match'],
+  ['AB Ltd', 'AC Ltd', 'no_match'],
+  ['The', '&', 'no_match'],
+])('"%s" for "%s" is a %s', (typed, actual, nameCheck) => {
+  expect(compareNames(typed, [actual])).toEqual({
+    nameCheck,
+    ...(nameCheck === 'close' && { actualName: actual }),
+  });
+});
+
 test('a long reference is refused, never shortened', () => {
   expect(v.parse(reference, ` ${'x'.repeat(18)} `)).toHaveLength(18);
   expect(v.is(reference, 'x'.repeat(19))).toBe(false);

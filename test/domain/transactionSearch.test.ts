@@ -16,6 +16,10 @@ const LEDGER = {
   screws: entry('Screwfix', 'O’Brien job', 50),
   tax: entry('H.M.R.C.', '', 4899),
   tokyo: entry('東京木材', '', 700),
+  yoshida: entry('𠮷田商店', '', 10_000),
+  michal: entry('Michał Sørensen', 'B&Q run', 900),
+  alder: entry('Alder & Finch Homes', '', 300),
+  marks: entry('MARKS SPENCER', 'Salt and vinegar', 200),
 };
 
 const isIndexedFor = ({ fragments }, each) =>
@@ -34,6 +38,18 @@ test.each([
   ["o'brien", 'screws'],
   ['hmrc', 'tax'],
   ['東京', 'tokyo'],
+  ['𠮷', 'yoshida'],
+  ['𠮷田商店', 'yoshida'],
+  ['michal sorensen', 'michal'],
+  ['Mi\u00adchał\u200f', 'michal'],
+  ['b&q', 'michal'],
+  ['bq', 'michal'],
+  ['bandq', 'michal'],
+  ['alder and finch', 'alder'],
+  ['alder an', 'alder'],
+  ['alderfinch', 'alder'],
+  ['marks & spencer', 'marks'],
+  ['salt & vinegar', 'marks'],
   ['fair rail', 'rail'],
   ['£1,240', 'timber'],
   ['£ 1240', 'timber'],
@@ -57,7 +73,8 @@ test.each([
   expect(found.filter(name => isIndexedFor(search, LEDGER[name]))).toEqual(found);
 });
 
-const textUpTo = maxLength => fc.string({ unit: fc.constantFrom(...'aabé10 -£.,p'), maxLength });
+const textUpTo = maxLength =>
+  fc.string({ unit: fc.constantFrom(...'aabé10 -£.,p&𠮷र\u093e', 'and'), maxLength });
 
 test('the stored fragments never hide a match', () => {
   const entries = fc.tuple(textUpTo(12), textUpTo(12), fc.integer({ min: 1, max: 1200 }));

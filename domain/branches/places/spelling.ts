@@ -35,15 +35,3 @@ export function shortForm(words: string[]): string[] {
   const ends = words.findIndex((word, n) => n > 0 && (JOINING_WORDS.has(word) || word === 'spa'));
   return words.slice(words[0] === 'royal' ? 1 : 0, ends < 0 ? undefined : ends);
 }
-
-/** Whether at most one letter is wrong, missing, extra or swapped with its neighbour. */
-export function isWithinOneSlip(typed: string, key: string): boolean {
-  const extra = typed.length - key.length;
-  if (Math.abs(extra) > 1) return false;
-  let at = 0;
-  while (at < typed.length && typed[at] === key[at]) at += 1;
-  if (extra > 0) return typed.endsWith(key.slice(at));
-  if (extra < 0) return key.endsWith(typed.slice(at));
-  const isSwap = typed[at] === key[at + 1] && typed[at + 1] === key[at];
-  return key.endsWith(typed.slice(at + (isSwap ? 2 : 1)));
-}

@@ -2,6 +2,7 @@ import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
 import { Refusal } from '../../core/refusal';
+import { cleanLine } from '../../text/clean';
 import { directoryFile } from '../calls';
 import type { Branch } from '../model';
 import { readAddress } from './address';
@@ -32,7 +33,9 @@ function parse(file: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw refuse(`That file is not a branch directory: it is not JSON, or is cut short. ${error}`);
+    // The parser's message quotes a piece of the file.
+    const cause = cleanLine(String(error));
+    throw refuse(`That file is not a branch directory: it is not JSON, or is cut short. ${cause}`);
   }
 }
 

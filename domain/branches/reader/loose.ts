@@ -1,5 +1,6 @@
 // Banks disagree about what is a list and what is one value, and about capitals in field names.
 import unescape from 'lodash-es/unescape';
+import { cleanLine, fitLine } from '../../text/clean';
 
 const LONGEST_TEXT = 300;
 
@@ -23,11 +24,7 @@ export const valuesAt = (root: unknown, ...path: string[]): unknown[] =>
 
 const tidy = (value: unknown) =>
   typeof value === 'string' || typeof value === 'number'
-    ? unescape(String(value).slice(0, LONGEST_TEXT).replace(MARKUP, ' '))
-        .normalize()
-        .replace(/[\u00ad\u200b\u200e\ufeff]/g, '')
-        .replace(/[\s\p{Cc}]+/gu, ' ')
-        .trim()
+    ? cleanLine(unescape(fitLine(String(value), LONGEST_TEXT).replace(MARKUP, ' ')))
     : '';
 
 const isBlank = (text: string) => /^(|[-.]+|n\/a|null|none|unknown)$/i.test(text);

@@ -1,6 +1,7 @@
 import dropWhile from 'lodash-es/dropWhile';
 import partition from 'lodash-es/partition';
 import takeWhile from 'lodash-es/takeWhile';
+import { cutText } from '../../text/characters';
 import { plainWords } from '../../text/words';
 import type { Branch } from '../model';
 import { isCounty } from '../places/gazetteer';
@@ -66,7 +67,7 @@ export function* prepareSearch(branches: Branch[]): Steps<Search> {
   }
 
   return function search(query, { keep = () => true, chosen } = {}): Found {
-    const typed = plainWords(query.trim().slice(0, LONGEST_SEARCH));
+    const typed = plainWords(cutText(query.trim(), LONGEST_SEARCH));
     const nothing: Found = { by: 'words', hits: [] };
     if (typed.length === 0) return nothing;
 

@@ -1,5 +1,5 @@
 import uniq from 'lodash-es/uniq';
-import { plainWords } from '../../text/words';
+import { isWithinOneSlip, plainWords } from '../../text/words';
 import {
   closestOf,
   gazetteer,
@@ -8,7 +8,7 @@ import {
   POST_TOWN_MILES,
 } from '../places/gazetteer';
 import type { Name, Place } from '../places/names';
-import { isWithinOneSlip, JOINING_WORDS } from '../places/spelling';
+import { JOINING_WORDS } from '../places/spelling';
 import { isStreetOrBuilding } from '../places/streets';
 import type { DirectoryName, Network } from './network';
 

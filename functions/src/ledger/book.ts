@@ -1,6 +1,6 @@
 import { notFound } from '../../../domain/core/refusal';
-import type { Category } from '../../../domain/transactions/categories';
 import { postingId, type PostingKey } from '../../../domain/transactions/model';
+import type { Override } from '../../../domain/transactions/overrides';
 import { type AccountRecord, accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import type { CombinedRead } from '../core/documents';
@@ -10,7 +10,7 @@ import { overridesOf, type TransactionRecord, transactionsOf } from './records';
 export interface Book {
   bank: Bank;
   account: AccountRecord;
-  overrides: Map<string, Category>;
+  overrides: Override[];
   entries: Map<string, TransactionRecord | undefined>;
 }
 
@@ -27,7 +27,7 @@ export function bookOf(bank: Bank, accountId: string, keys: PostingKey[]): Combi
       return {
         bank,
         account,
-        overrides: new Map(dataAt(overridesRef)?.overrides.map(rule => [rule.key, rule.category])),
+        overrides: dataAt(overridesRef)?.overrides ?? [],
         entries: new Map(entryRefs.map(ref => [ref.id, dataAt(ref)])),
       };
     },

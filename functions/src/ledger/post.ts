@@ -3,13 +3,14 @@ import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import { positivePence } from '../../../domain/core/fields';
 import { Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
-import { categorise, counterpartyKey } from '../../../domain/transactions/categories';
+import { categorise } from '../../../domain/transactions/categories';
 import {
   postingId,
   type PostingKey,
   signedAmount,
   type Transaction,
 } from '../../../domain/transactions/model';
+import { chosenCategory } from '../../../domain/transactions/overrides';
 import { searchWordsOf } from '../../../domain/transactions/searchWords';
 import { accounts } from '../accounts/records';
 import { markChanged } from '../core/changes';
@@ -26,7 +27,7 @@ function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' 
   if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
   if (posting.cause === 'ownTransfer') return { category: 'transfers', userCategory: false };
   if (posting.cause === 'interest') return { category: 'other', userCategory: false };
-  const chosen = book.overrides.get(counterpartyKey(posting.counterparty));
+  const chosen = chosenCategory(book.overrides, posting.counterparty);
   return { category: chosen ?? categorise(posting), userCategory: chosen !== undefined };
 }
 

@@ -1,6 +1,7 @@
 import type { IsoDate, IsoMonth } from '../../../domain/time/calendar';
 import type { Category } from '../../../domain/transactions/categories';
 import type { Transaction } from '../../../domain/transactions/model';
+import type { Override } from '../../../domain/transactions/overrides';
 import type { Bank } from '../core/bank';
 import { collectionAt, documentAt } from '../core/documents';
 
@@ -26,7 +27,4 @@ export const monthsOf = (bank: Bank, accountId: string) =>
  * posting can read them before it knows who it is for.
  */
 export const overridesOf = (bank: Bank, accountId: string) =>
-  documentAt<{ overrides: { key: string; category: Category }[] }>(
-    bank,
-    `accounts/${accountId}/rules/categories`,
-  );
+  documentAt<{ overrides: Override[] }>(bank, `accounts/${accountId}/rules/categories`);

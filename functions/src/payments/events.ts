@@ -1,10 +1,15 @@
 import * as logger from 'firebase-functions/logger';
+import * as v from 'valibot';
+import { id as idSchema, LONGEST_CODE } from '../../../domain/core/fields';
 import { pricesOn } from '../../../domain/fees/prices';
+import { LONGEST_NAME } from '../../../domain/payments/fields';
+import { cleanCode, fitLine } from '../../../domain/text/clean';
 import { type Bank, today } from '../core/bank';
 import { derivedId } from '../core/derivedId';
 import { readAll, readOne } from '../core/documents';
 import type {
   IncomingPayment,
+  NetworkEvent,
   NetworkRequest,
   Outcome,
   ReturnedPayment,
@@ -17,8 +22,38 @@ import { conclude } from './conclude';
 import { credit } from './postings';
 import { coppiceAccountIdOf, payments, returnedPayments } from './records';
 
+/** The longest that ISO 20022 carries. A reference from abroad can be longer than one of ours. */
+const LONGEST_INCOMING_REFERENCE = 140;
+const LONGEST_REASON = 500;
+const LONGEST_NETWORK_ID = 500;
+
+/** The money has already moved, so an event is never refused for its wording. */
+function withCleanText(event: NetworkEvent): NetworkEvent {
+  switch (event.type) {
+    case 'completed':
+      return event;
+    case 'rejected':
+      return {
+        ...event,
+        reason: fitLine(event.reason, LONGEST_REASON) || 'The other bank gave no reason.',
+      };
+    case 'incoming':
+      return {
+        ...event,
+        sortCode: cleanCode(fitLine(event.sortCode, LONGEST_CODE)),
+        accountNumber: cleanCode(fitLine(event.accountNumber, LONGEST_CODE)),
+        payerName: fitLine(event.payerName, LONGEST_NAME) || 'Unnamed payer',
+        reference: fitLine(event.reference, LONGEST_INCOMING_REFERENCE),
+      };
+  }
+}
+
 /** The first outcome stands. One that disagrees with our record is logged for a person to look at. */
 async function recordOutcome(bank: Bank, outcome: Outcome) {
+  if (!v.is(idSchema, outcome.paymentId)) {
+    logger.error(`The network ${outcome.type} a payment whose id can't be one of ours`);
+    return;
+  }
   const ref = payments(bank).doc(outcome.paymentId);
   const accountId = (await readOne(ref))?.accountId;
   const recorded = await transact(bank, async tx => {
@@ -49,7 +84,7 @@ async function receivePayment(bank: Bank, incoming: IncomingPayment) {
     if (book && entryIn(book, { cause: 'external', causeId: id, leg: 'amount' })) return null;
     if (!book || book.account.status === 'closed') {
       const refused: ReturnedPayment = {
-        id: incoming.id,
+        id: fitLine(incoming.id, LONGEST_NETWORK_ID),
         reason: book ? 'account_closed' : 'no_such_account',
       };
       tx.create(returnedRef, refused);
@@ -62,13 +97,15 @@ async function receivePayment(bank: Bank, incoming: IncomingPayment) {
     credit(tx, book, { ...incoming, id, feePence: Math.min(listedFee, incoming.amountPence) });
     return null;
   });
-  if (toSendBack) await connected(bank, 'network').sendBack(toSendBack);
+  // The network knows the payment only by its id exactly as it was sent.
+  if (toSendBack) await connected(bank, 'network').sendBack({ ...toSendBack, id: incoming.id });
 }
 
 /** Acts on one request from the network, and says whether it was genuine. A repeat is harmless. */
 export async function receiveFromNetwork(bank: Bank, request: NetworkRequest): Promise<boolean> {
-  const event = await bank.network?.readEvent(request);
-  if (!event) return false;
+  const sent = await bank.network?.readEvent(request);
+  if (!sent) return false;
+  const event = withCleanText(sent);
   await (event.type === 'incoming' ? receivePayment(bank, event) : recordOutcome(bank, event));
   return true;
 }

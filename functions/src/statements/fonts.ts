@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import anyAscii from 'any-ascii';
 import { create, type Font } from 'fontkit';
+import { cleanLine, withoutInvisibles } from '../../../domain/text/clean';
 
 /** From the font's own package, since a deploy uploads none of the app's assets. */
 export const FONT_FILES = {
@@ -13,9 +14,6 @@ const DRAWABLE = new Set(String.fromCodePoint(...characterSet));
 
 /** Text as one paragraph. What the font would draw as empty boxes is spelt in Latin letters. */
 export const printable = (text: string): string =>
-  text
-    .normalize('NFC')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+  withoutInvisibles(cleanLine(text))
     .replace(/./gu, character => (DRAWABLE.has(character) ? character : anyAscii(character)))
     .trim();

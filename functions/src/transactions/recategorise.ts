@@ -1,8 +1,10 @@
 import type { DocumentReference } from 'firebase-admin/firestore';
+import reject from 'lodash-es/reject';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
-import { type Category, counterpartyKey } from '../../../domain/transactions/categories';
+import type { Category } from '../../../domain/transactions/categories';
 import { accountIdOf, hasFixedCategory } from '../../../domain/transactions/model';
+import { appliesTo, overrideFor } from '../../../domain/transactions/overrides';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { overridesOf, type TransactionRecord } from '../ledger/records';
@@ -28,8 +30,7 @@ export async function recategorise(
     );
   }
 
-  const key = counterpartyKey(before.counterparty);
-  const others = rules?.overrides.filter(rule => rule.key !== key) ?? [];
+  const others = reject(rules?.overrides, appliesTo(before.counterparty));
   if (others.length >= MAX_OVERRIDES) {
     throw new Refusal(
       'over_limit',
@@ -40,7 +41,7 @@ export async function recategorise(
   const carbonKg = carbonOf({ ...before, category });
   const after = { ...before, category, carbonKg, userCategory: true };
   tx.set(entryRef, after);
-  tx.set(rulesRef, { overrides: [...others, { key, category }] });
+  tx.set(rulesRef, { overrides: [...others, overrideFor(before.counterparty, category)] });
   moveInTotals(tx, bank, before, after);
   return after;
 }

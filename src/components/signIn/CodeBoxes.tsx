@@ -1,10 +1,15 @@
 import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { CODE_LENGTH } from '../../../domain/signIn/policy';
+import { cutText } from '../../../domain/text/characters';
+import { cleanCode } from '../../../domain/text/clean';
 import type { FieldProps } from '../../hooks/useForm';
 import { useNoteActivity } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
 import { Field, inputBox, NO_RING, Text } from '../ui';
+
+/** People paste our whole text, which starts with the code. */
+const LONGEST_PASTE = 160;
 
 const PLACES = Array.from({ length: CODE_LENGTH }, (_, place) => place);
 
@@ -43,7 +48,9 @@ export function CodeBoxes({ value, onChange, error }: FieldProps<string>) {
           onBlur={() => setFocused(false)}
           onChangeText={typed => {
             noteActivity();
-            onChange(typed.replace(/\D/g, '').slice(0, CODE_LENGTH));
+            onChange(
+              cleanCode(cutText(typed, LONGEST_PASTE)).replace(/\D/g, '').slice(0, CODE_LENGTH),
+            );
           }}
         />
       </View>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { plainWords } from '../../../domain/text/words';
+import { initialsOf } from '../../../domain/text/words';
 import { useTheme } from '../../theme';
 import { Text } from './Text';
 
@@ -7,13 +7,10 @@ import { Text } from './Text';
 export function Avatar({ name }: { name: string }) {
   const { tw, isLargeText } = useTheme();
   if (isLargeText) return null;
-  const initials = plainWords(name)
-    .slice(0, 2)
-    .map(([letter]) => letter?.toUpperCase());
   return (
     <View aria-hidden style={tw`size-12 rounded-full bg-title items-center justify-center`}>
       <Text variant="strong" color="card">
-        {initials.join('')}
+        {initialsOf(name)}
       </Text>
     </View>
   );

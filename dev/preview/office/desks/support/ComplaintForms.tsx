@@ -7,6 +7,7 @@ import {
   TOPIC_LABELS,
   topicSchema,
 } from '../../../../../domain/support/complaints';
+import { cutText } from '../../../../../domain/text/characters';
 import { formatDate } from '../../../../../domain/time/format';
 import { ActionForm, type Entered } from '../../ActionForm';
 import { Select } from '../../inputs';
@@ -53,7 +54,7 @@ export function ComplaintForms({ userId, messages, openComplaints }: Output<'get
           label="Message"
           name="messageId"
           options={Object.fromEntries(
-            fromCustomer.map(({ id, seq, body }) => [id, `${seq}. ${body.slice(0, 40)}`]),
+            fromCustomer.map(({ id, seq, body }) => [id, `${seq}. ${cutText(body, 40)}`]),
           )}
         />
         <Select label="Topic" name="topic" options={TOPIC_LABELS} />
