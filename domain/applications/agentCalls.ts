@@ -49,7 +49,10 @@ export const reviewCalls = defineCalls({
   getApplicationCase: { ...action({}), output: caseSchema },
   startApplicationReview: action({}),
   recordApplicationCheck: action({ check: checkSchema, result: checkResultSchema }),
-  askApplicant: action({ question: requiredText(1000, 'Write the question') }),
-  declineApplication: action({ reason }),
-  approveApplication: action({}),
+  askApplicant: {
+    ...action({ question: requiredText(1000, 'Write the question') }),
+    limit: 'agentUpdates',
+  },
+  declineApplication: { ...action({ reason }), limit: 'agentUpdates' },
+  approveApplication: { ...action({}), limit: 'agentUpdates' },
 });

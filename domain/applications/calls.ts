@@ -39,9 +39,19 @@ export const applicationCalls = defineCalls({
     input: eligibilitySchema,
     output: v.object({ eligible: v.boolean(), reasons: v.array(v.string()) }),
   },
-  submitApplication: { access: 'customer', input: submissionSchema, output: summarySchema },
+  submitApplication: {
+    access: 'customer',
+    limit: 'applications',
+    input: submissionSchema,
+    output: summarySchema,
+  },
   /** For someone whose details the bank has checked, or is checking. */
-  applyAsCustomer: { access: 'customer', input: requestSchema, output: summarySchema },
+  applyAsCustomer: {
+    access: 'customer',
+    limit: 'applications',
+    input: requestSchema,
+    output: summarySchema,
+  },
   getApplicationStatus: {
     access: 'customer',
     watches: ['applications'],
@@ -50,6 +60,7 @@ export const applicationCalls = defineCalls({
   },
   answerApplicationRequest: {
     access: 'customer',
+    limit: 'answers',
     input: v.strictObject({
       applicationId: id,
       /** Its place in `requests`, so that a late repeat can't answer a newer question. */

@@ -11,6 +11,7 @@ const mobileProof = { mobile: mobileNumber, code, deviceName };
 export const newcomerCalls = defineCalls({
   requestMobileCode: {
     access: 'visitor',
+    limit: 'codes',
     input: v.strictObject({ mobile: mobileNumber }),
     output: codeSentSchema,
   },

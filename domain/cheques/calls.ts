@@ -8,6 +8,7 @@ const oneCheque = v.strictObject({ chequeId: id });
 export const chequeCalls = defineCalls({
   depositCheque: {
     access: 'customer',
+    limit: 'cheques',
     input: v.strictObject({
       accountId: id,
       idempotencyKey: uuid,

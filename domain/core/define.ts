@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
 import type { Area } from './changes';
+import type { CALL_LIMITS } from './limits';
 
 /** London. */
 export const REGION = 'europe-west2';
@@ -16,6 +17,8 @@ export type Access = 'visitor' | 'password' | 'locked' | 'customer' | 'agent';
 
 export interface CallDefinition {
   access: Access;
+  /** Every call that sends a text, asks a provider or adds to an agent's queue needs one. */
+  limit?: keyof typeof CALL_LIMITS;
   input: v.GenericSchema;
   output: v.GenericSchema<unknown, object>;
   /** Marks a read, and lists the areas whose changes make its answer stale. */

@@ -38,6 +38,7 @@ export const feeCalls = defineCalls({
   listCustomerCharges: { access: 'agent', ...chargeList },
   publishPrices: {
     access: 'agent',
+    limit: 'agentUpdates',
     input: v.strictObject({ ...pricesSchema.entries, effectiveFrom: isoDate, reason }),
     output: priceVersionSchema,
   },

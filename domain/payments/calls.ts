@@ -40,6 +40,7 @@ export const paymentCalls = defineCalls({
   /** Checks the name. Short of a match, it saves the payee only if `despite` names the outcome. */
   addPayee: {
     access: 'customer',
+    limit: 'nameChecks',
     input: v.strictObject({ ...ukPayeeFields, despite: v.optional(nameCheckSchema) }),
     output: v.object({
       nameCheck: nameCheckSchema,
@@ -62,18 +63,30 @@ export const paymentCalls = defineCalls({
     output: payeeSchema,
   },
 
-  reviewPayment: { access: 'customer', input: v.strictObject(instruction), output: paymentSchema },
+  reviewPayment: {
+    access: 'customer',
+    limit: 'payments',
+    input: v.strictObject(instruction),
+    output: paymentSchema,
+  },
   quoteInternational: {
     access: 'customer',
+    limit: 'payments',
     input: v.strictObject({ ...instruction, purpose }),
     output: paymentSchema,
   },
-  requestPaymentCode: { access: 'customer', input: onePayment, output: codeSentSchema },
+  requestPaymentCode: {
+    access: 'customer',
+    limit: 'codes',
+    input: onePayment,
+    output: codeSentSchema,
+  },
   requestPaymentChallenge: {
     access: 'customer',
     input: onePayment,
     output: v.object({ challenge: v.string() }),
   },
+  /** It needs no limit of its own: it reaches the network once for each review, and those have one. */
   confirmPayment: {
     access: 'customer',
     input: v.strictObject({
@@ -84,7 +97,10 @@ export const paymentCalls = defineCalls({
     }),
     output: paymentSchema,
   },
-  /** Ends doubt over a confirmation. One that has not arrived by now will be refused if it does. */
+  /**
+   * Ends doubt over a confirmation. One that has not arrived by now will be refused if it does.
+   * `not_found` means that nothing was paid, since only an unconfirmed payment is ever deleted.
+   */
   settlePayment: {
     access: 'customer',
     input: v.strictObject({ paymentId: id, idempotencyKey: uuid }),

@@ -40,7 +40,12 @@ export const settingsCalls = defineCalls({
     output: v.object({ devices: v.array(deviceSchema) }),
   },
   removeDevice: { access: 'customer', input: v.strictObject({ sessionId: id }), output: nothing },
-  requestBiometricsCode: { access: 'customer', input: nothing, output: codeSentSchema },
+  requestBiometricsCode: {
+    access: 'customer',
+    limit: 'codes',
+    input: nothing,
+    output: codeSentSchema,
+  },
   turnOnBiometrics: {
     access: 'customer',
     input: v.strictObject({ code, publicKey: rsaBytes }),

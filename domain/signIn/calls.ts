@@ -48,7 +48,7 @@ export const sessionGrantSchema = v.object({
 export type SessionGrant = v.InferOutput<typeof sessionGrantSchema>;
 
 export const signInCalls = defineCalls({
-  requestSignInCode: { access: 'password', input: nothing, output: codeSentSchema },
+  requestSignInCode: { access: 'password', limit: 'codes', input: nothing, output: codeSentSchema },
   answerSignInCode: {
     access: 'password',
     input: v.strictObject({
@@ -59,7 +59,7 @@ export const signInCalls = defineCalls({
     }),
     output: sessionGrantSchema,
   },
-  requestUnlockCode: { access: 'locked', input: nothing, output: codeSentSchema },
+  requestUnlockCode: { access: 'locked', limit: 'codes', input: nothing, output: codeSentSchema },
   requestUnlockChallenge: {
     access: 'locked',
     input: nothing,

@@ -1,3 +1,4 @@
+import type { RateLimit } from '../core/limits';
 import { HOUR, MINUTE, SECOND } from '../time/clock';
 
 export const CODE_LENGTH = 6;
@@ -7,8 +8,11 @@ export const LOCK_OUT = 30 * MINUTE;
 
 export const RESEND_AFTER = 30 * SECOND;
 
-/** How many unanswered codes one mobile number is sent in a window, whoever asks for them. */
-export const CODES_PER_NUMBER = { limit: 5, window: HOUR };
+/** Codes sent to one mobile number that nobody has answered. */
+export const CODES_PER_NUMBER: RateLimit = { most: 5, windowMs: HOUR, what: 'codes' };
+
+/** Codes that someone with no session has had sent, to whichever numbers. */
+export const CODES_PER_STRANGER: RateLimit = { most: 5, windowMs: HOUR, what: 'codes' };
 
 export const IDLE_LOCK = 5 * MINUTE;
 export const IDLE_WARNING = 30 * SECOND;

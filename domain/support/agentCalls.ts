@@ -65,12 +65,14 @@ export const supportAgentCalls = defineCalls({
   markSupportCaseRead: { access: 'agent', input: v.strictObject(seen), output: nothing },
   replyToSupportCase: {
     access: 'agent',
+    limit: 'agentUpdates',
     input: v.strictObject({ ...seen, id: uuid, body: requiredBody() }),
     output: messageSchema,
   },
   resolveSupportCase: { access: 'agent', input: v.strictObject(seen), output: nothing },
   raiseComplaint: {
     access: 'agent',
+    limit: 'agentUpdates',
     input: v.strictObject({ userId: id, messageId: id, topic: topicSchema }),
     output: complaintSchema,
   },
@@ -81,6 +83,7 @@ export const supportAgentCalls = defineCalls({
   },
   answerComplaint: {
     access: 'agent',
+    limit: 'agentUpdates',
     input: v.strictObject({
       ...oneComplaint,
       outcome: outcomeSchema,

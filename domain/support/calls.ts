@@ -24,6 +24,7 @@ export const supportCalls = defineCalls({
   },
   sendSupportMessage: {
     access: 'customer',
+    limit: 'messages',
     input: v.pipe(
       v.strictObject({
         /** Chosen by the phone. A repeat gives back the first message. */
@@ -43,6 +44,7 @@ export const supportCalls = defineCalls({
   },
   makeComplaint: {
     access: 'customer',
+    limit: 'complaints',
     input: v.strictObject({ id: uuid, ...complaintFields }),
     output: complaintSchema,
   },

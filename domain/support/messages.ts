@@ -4,7 +4,6 @@ import { cleanLine, cleanText } from '../text/clean';
 import { MINUTE } from '../time/clock';
 
 export const LONGEST_MESSAGE = 4000;
-export const MESSAGES_A_MINUTE = 30;
 export const READ_MARKS_A_CALL = 100;
 export const TEXT_IF_UNREAD_FOR = 10 * MINUTE;
 

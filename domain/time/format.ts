@@ -1,7 +1,8 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { countOf } from '../text/words';
 import { daysBetween, firstDayOf, type IsoDate, type IsoMonth } from './calendar';
-import type { Instant } from './clock';
+import { HOUR, type Instant, MINUTE } from './clock';
 import { ukDate, ukMinutes } from './ukTime';
 
 const sameYear = (a: IsoDate, b: IsoDate) => a.slice(0, 4) === b.slice(0, 4);
@@ -44,3 +45,7 @@ export const formatTime = (instant: Instant): string => formatTimeOfDay(ukMinute
 /** "1 Mar 2026 at 9:30am", in UK time */
 export const formatMoment = (instant: Instant): string =>
   `${formatDate(ukDate(instant))} at ${formatTime(instant)}`;
+
+/** "1 minute" or "3 hours", rounded up so that waiting that long is always enough */
+export const formatWait = (ms: number): string =>
+  ms > HOUR ? countOf(Math.ceil(ms / HOUR), 'hour') : countOf(Math.ceil(ms / MINUTE), 'minute');

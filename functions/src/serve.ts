@@ -1,10 +1,12 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import * as v from 'valibot';
 import { type Answer, type CallName, definitionOf } from '../../domain/contract';
+import { CALL_LIMITS } from '../../domain/core/limits';
 import { Refusal } from '../../domain/core/refusal';
 import { audited } from './access/audit';
 import { admit, type Identity } from './access/gate';
 import type { Bank } from './core/bank';
+import { withinLimit } from './core/tally';
 import { handlers } from './handlers';
 
 const LONGEST_FIELD_NAME = 60;
@@ -22,7 +24,7 @@ function parseInput(schema: v.GenericSchema, data: unknown): unknown {
 const lostToContention = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
 
-/** Answers one call: admit the caller, parse the input, run the handler, trim the output. */
+/** Answers one call: admit the caller, parse the input, apply the limit, handle, trim the output. */
 export async function serve<Name extends CallName>(
   bank: Bank,
   name: Name,
@@ -38,7 +40,11 @@ export async function serve<Name extends CallName>(
     caller: Identity,
     input: unknown,
   ) => Promise<unknown>;
-  const run = (inBank: Bank) => handler(inBank, caller, input);
+  const handle = (inBank: Bank) => handler(inBank, caller, input);
+  const run = (inBank: Bank) =>
+    definition.limit
+      ? withinLimit(inBank, CALL_LIMITS[definition.limit], [name, caller.uid], handle)
+      : handle(inBank);
 
   try {
     const output = await (definition.access === 'agent'

@@ -11,10 +11,10 @@ import { httpsCallable } from 'firebase/functions';
 import noop from 'lodash-es/noop';
 import * as v from 'valibot';
 import { preferencesSchema } from '../../domain/people/preferences';
+import { withinTime } from '../../domain/time/withinTime';
 import { CALL_TIMEOUT } from '../constants/timing';
 import type { Backend } from '../types/backend';
 import type { MediaStore } from '../types/media';
-import { withinTime } from '../utils/withinTime';
 import type { FirebaseServices } from './firebaseApp';
 import { inOurTerms } from './firebaseErrors';
 

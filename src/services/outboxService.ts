@@ -60,7 +60,7 @@ export function runOutbox(runtime: Runtime, rest = sleep): Unsubscribe {
       update({ ...(await takeStep(runtime, outgoing)), trouble: null });
     } catch (error) {
       if (isRefusal(error, 'rate_limited')) {
-        update({ trouble: { failed: false, text: `${error.message} This will go shortly.` } });
+        update({ trouble: { failed: false, text: "That's a lot at once. This will go shortly." } });
         return rest(error.figures.retryInMs ?? MINUTE);
       }
       if (isRefusal(error, 'session_locked')) return rest(SECOND);

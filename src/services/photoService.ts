@@ -1,7 +1,7 @@
 import { Refusal } from '../../domain/core/refusal';
 import { MINUTE } from '../../domain/time/clock';
+import { withinTime } from '../../domain/time/withinTime';
 import type { MediaKind, MediaStore } from '../types/media';
-import { withinTime } from '../utils/withinTime';
 import type { Runtime } from './runtime';
 
 export const NO_MEDIA_STORE = "We can't accept or show photos at the moment.";

@@ -1,9 +1,9 @@
 import { onlineManager } from '@tanstack/react-query';
 import { isRefusal } from '../../domain/core/refusal';
 import type { CodeSent, Proof, SessionGrant } from '../../domain/signIn/calls';
+import { withinTime } from '../../domain/time/withinTime';
 import { SIGN_OUT_WAIT } from '../constants/timing';
 import { sessionChanged, signedIn, signedOut } from '../store/sessionSlice';
-import { withinTime } from '../utils/withinTime';
 import { proveByBiometrics, reportLostKey } from './biometricService';
 import { NoAnswer } from './noAnswer';
 import type { Runtime } from './runtime';

@@ -29,7 +29,7 @@ test('a rate-limited outbox says so, and carries on by itself', async () => {
   await send('One');
   await send('Two');
   await pass(39 * SECOND);
-  expect(screen.getByText('Too many. This will go shortly.')).toBeVisible();
+  expect(screen.getByText("That's a lot at once. This will go shortly.")).toBeVisible();
   await pass(SECOND);
   expect(sent()).toEqual(['One', 'One', 'Two']);
   expect(screen.getAllByText('Sent')).toHaveLength(2);

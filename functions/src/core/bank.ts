@@ -17,6 +17,8 @@ export interface Bank extends Providers {
   stopAt?: Instant;
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */
   inEveryCommit?: (tx: Transaction) => void;
+  /** Reads the tally that a transaction counts against if it writes. A call's limit sets this. */
+  tallyOfChanges?: (tx: Transaction) => Promise<{ count(tx: Transaction): unknown }>;
 }
 
 export const today = (bank: Bank): IsoDate => ukDate(bank.clock.now());

@@ -1,6 +1,20 @@
+import once from 'lodash-es/once';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Bank } from './bank';
 import type { Tx } from './documents';
+
+const WRITES: PropertyKey[] = ['create', 'set', 'update', 'delete'] satisfies (keyof Tx)[];
+
+/** The same transaction, but `before` runs ahead of its first write, and can throw to stop it. */
+function beforeFirstWrite(tx: Tx, before: () => unknown): Tx {
+  const runOnce = once(before);
+  return new Proxy(tx, {
+    get(target, name) {
+      if (WRITES.includes(name)) runOnce();
+      return Reflect.get(target, name) as unknown;
+    },
+  });
+}
 
 /**
  * One Firestore transaction. Throw a refusal to change nothing. Return one to keep the writes
@@ -11,7 +25,8 @@ export async function transact<Result>(
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Exclude<Result, Refusal>> {
   const result = await bank.db.runTransaction(async tx => {
-    const outcome = await work(tx);
+    const tally = await bank.tallyOfChanges?.(tx);
+    const outcome = await work(tally ? beforeFirstWrite(tx, () => tally.count(tx)) : tx);
     bank.inEveryCommit?.(tx);
     return outcome;
   });

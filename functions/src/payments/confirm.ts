@@ -91,6 +91,7 @@ async function confirm(
     idempotencyKey,
     challenge: null,
     confirmedAt: now,
+    deleteAt: null,
     resendAt: nextResend(now, now),
   };
   return { payment: moveMoney(tx, book, payeeBook, submitted), needsSending: !payeeBook };

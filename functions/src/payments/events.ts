@@ -103,7 +103,7 @@ async function receivePayment(bank: Bank, incoming: IncomingPayment) {
 
 /** Acts on one request from the network, and says whether it was genuine. A repeat is harmless. */
 export async function receiveFromNetwork(bank: Bank, request: NetworkRequest): Promise<boolean> {
-  const sent = await bank.network?.readEvent(request);
+  const sent = bank.network && (await connected(bank, 'network').readEvent(request));
   if (!sent) return false;
   const event = withCleanText(sent);
   await (event.type === 'incoming' ? receivePayment(bank, event) : recordOutcome(bank, event));

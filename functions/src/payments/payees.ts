@@ -50,8 +50,8 @@ async function checkNameHere(bank: Bank, accountId: string | null, name: string)
 const checkNameElsewhere = (bank: Bank, account: NamedAccount) =>
   connected(bank, 'network')
     .checkName(account)
-    .catch((): NameVerdict => {
-      logger.warn('The payment network did not answer a name check');
+    .catch((error: unknown): NameVerdict => {
+      logger.warn('A name was not checked', error);
       return { nameCheck: 'unavailable' };
     });
 

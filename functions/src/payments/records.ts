@@ -2,10 +2,11 @@ import { SORT_CODE } from '../../../domain/accounts/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Payee, Payment } from '../../../domain/payments/model';
 import type { RateTable } from '../../../domain/payments/rates';
-import type { Instant } from '../../../domain/time/clock';
+import { DAY, type Instant } from '../../../domain/time/clock';
 import { accountNumbers } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { collectionAt, documentAt, readOne } from '../core/documents';
+import { deletedAfter, type Expiring } from '../core/expiry';
 import type { NamedAccount, ReturnedPayment } from '../core/paymentNetwork';
 import type { ProofState } from '../signIn/proofState';
 
@@ -15,7 +16,7 @@ export interface PayeeRecord extends Payee {
   addedAt: Instant;
 }
 
-export interface PaymentRecord extends Payment {
+export interface PaymentRecord extends Payment, Expiring {
   ownerUserId: string;
   payer: NamedAccount;
   payee: PayeeRecord;
@@ -29,6 +30,9 @@ export const payeesOf = (bank: Bank, userId: string) =>
   collectionAt<PayeeRecord>(bank, `users/${userId}/payees`);
 
 export const payments = (bank: Bank) => collectionAt<PaymentRecord>(bank, 'payments');
+
+/** A review is deleted a week after it could last be confirmed. Confirming it clears this. */
+export const reviewExpiry = ({ expiresAt }: Payment) => deletedAfter(expiresAt + 7 * DAY);
 
 /** Each idempotency key that has confirmed a payment, or been settled without doing so. */
 export const paymentKeysOf = (bank: Bank, userId: string) =>

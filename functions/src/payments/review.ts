@@ -13,7 +13,7 @@ import { connected } from '../core/providers';
 import { businesses, type UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
 import { requireAllowedPayee } from './nominated';
-import { payeesOf, type PaymentRecord, payments, readRates } from './records';
+import { payeesOf, type PaymentRecord, payments, readRates, reviewExpiry } from './records';
 
 type Instruction = Input<'reviewPayment'> & Pick<Payment, 'kind' | 'purpose'>;
 
@@ -78,6 +78,8 @@ export async function review(
       paidTodayPence: usage?.paidPence ?? 0,
     },
   });
-  await payments(bank).doc(payment.id).create(payment);
+  await payments(bank)
+    .doc(payment.id)
+    .create({ ...payment, ...reviewExpiry(payment) });
   return payment;
 }

@@ -6,7 +6,7 @@ import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { raiseNotice } from '../notices/raise';
 import { users } from '../people/records';
-import { proofStateDoc, proofStateOf } from '../signIn/proofState';
+import { proofStateOf, saveProofState } from '../signIn/proofState';
 
 export const changeMobile = (bank: Bank, userId: string, mobile: string) =>
   transact(bank, async tx => {
@@ -20,7 +20,7 @@ export const changeMobile = (bank: Bank, userId: string, mobile: string) =>
 
     tx.update(userRef, { mobile });
     // Whoever has the old number may be holding a code.
-    tx.set(proofStateDoc(bank, userId), { ...proofState, code: null });
+    saveProofState(tx, bank, { ...proofState, code: null });
     markChanged(tx, bank, userId, 'profile');
     raiseNotice(tx, bank, userId, {
       id: `mobile_${randomUUID()}`,

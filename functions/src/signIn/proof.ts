@@ -7,14 +7,14 @@ import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import {
-  codesSentTo,
   hashCode,
   lockedOut,
   type ProofState,
-  proofStateDoc,
   proofStateOf,
   refuseIfLockedOut,
+  saveProofState,
 } from './proofState';
+import { forgetCodesSentTo } from './sendCode';
 
 interface Attempt {
   purpose: string;
@@ -44,7 +44,7 @@ export function issueChallenge(bank: Bank, subject: string, purpose: string) {
     const issuedAt = bank.securityClock.now();
     refuseIfLockedOut(proofState, issuedAt);
     const text = `${purpose}:${randomUUID()}`;
-    tx.set(proofStateDoc(bank, subject), { ...proofState, challenge: { purpose, issuedAt, text } });
+    saveProofState(tx, bank, { ...proofState, challenge: { purpose, issuedAt, text } });
     return { challenge: text };
   });
 }
@@ -81,20 +81,19 @@ export function spendProof(
     throw new Refusal('code_expired', expired);
   }
 
-  const ref = proofStateDoc(bank, proofState.subject);
   const cleared = { ...proofState, wrongTries: 0, code: null, challenge: null };
   if (isRight(proofState, attempt)) {
-    tx.set(ref, cleared);
-    if ('mobile' in asked) tx.delete(codesSentTo(bank, asked.mobile));
+    saveProofState(tx, bank, cleared);
+    if ('mobile' in asked) forgetCodesSentTo(tx, bank, asked.mobile);
     return null;
   }
 
   const triesLeft = CODE_TRIES - proofState.wrongTries - 1;
   if (triesLeft === 0) {
-    tx.set(ref, { ...cleared, lockedUntil: now + LOCK_OUT });
+    saveProofState(tx, bank, { ...cleared, lockedUntil: now + LOCK_OUT });
     return lockedOut(LOCK_OUT);
   }
-  tx.set(ref, { ...proofState, wrongTries: proofState.wrongTries + 1 });
+  saveProofState(tx, bank, { ...proofState, wrongTries: proofState.wrongTries + 1 });
   const message = `${wrong} You have ${countOf(triesLeft, 'try', 'tries')} left.`;
   return new Refusal('wrong_code', message, { triesLeft });
 }

@@ -1,9 +1,10 @@
 import { createHmac } from 'node:crypto';
 import { Refusal } from '../../../domain/core/refusal';
-import { countOf } from '../../../domain/text/words';
-import { type Instant, MINUTE } from '../../../domain/time/clock';
+import { DAY, type Instant } from '../../../domain/time/clock';
+import { formatWait } from '../../../domain/time/format';
 import type { Bank } from '../core/bank';
-import { type CombinedRead, documentAt } from '../core/documents';
+import { collectionAt, type CombinedRead, type Tx } from '../core/documents';
+import { deletedAfter, type Expiring } from '../core/expiry';
 
 interface Outstanding {
   /** What an answer allows, such as one payment of one amount. It is good for nothing else. */
@@ -12,7 +13,7 @@ interface Outstanding {
 }
 
 /** One person's tries, shared by every kind of proof, and what they have been asked to prove. */
-export interface ProofState {
+export interface ProofState extends Expiring {
   subject: string;
   wrongTries: number;
   lockedUntil: Instant;
@@ -20,25 +21,21 @@ export interface ProofState {
   challenge: (Outstanding & { text: string }) | null;
 }
 
-export const proofStateDoc = (bank: Bank, subject: string) =>
-  documentAt<ProofState>(bank, `guards/${subject}`);
+export const proofStates = (bank: Bank) => collectionAt<ProofState>(bank, 'guards');
 
-/** A stranger has only typed the number. They are counted apart, so can't use up a customer's codes. */
-export type Asker = 'customer' | 'stranger';
+/** Far longer than a code or a lock-out lasts, so waiting to be forgotten gains a guesser nothing. */
+const KEPT_FOR = DAY;
 
-type CodeTally = Partial<Record<Asker, Instant[]>>;
+export const proofStateExpiry = (bank: Bank, { lockedUntil }: ProofState) =>
+  deletedAfter(Math.max(bank.securityClock.now(), lockedUntil) + KEPT_FOR);
 
-/** When a mobile number was sent each code that nobody has yet answered. */
-export const codesSentTo = (bank: Bank, mobile: string) =>
-  documentAt<CodeTally>(bank, `codesSent/${mobile}`);
-
-/** When one caller had each code sent, to whichever numbers. */
-export const codesAskedBy = (bank: Bank, subject: string) =>
-  documentAt<CodeTally>(bank, `codesAsked/${subject}`);
+export function saveProofState(tx: Tx, bank: Bank, state: ProofState): void {
+  tx.set(proofStates(bank).doc(state.subject), { ...state, ...proofStateExpiry(bank, state) });
+}
 
 /** For `readAll`. The subject is usually a user's id. */
 export function proofStateOf(bank: Bank, subject: string): CombinedRead<ProofState> {
-  const ref = proofStateDoc(bank, subject);
+  const ref = proofStates(bank).doc(subject);
   return {
     refs: [ref],
     build: dataAt =>
@@ -49,12 +46,10 @@ export function proofStateOf(bank: Bank, subject: string): CombinedRead<ProofSta
 export const hashCode = (code: string, salt: string): string =>
   createHmac('sha256', salt).update(code).digest('hex');
 
-export const inMinutes = (waitMs: number): string => countOf(Math.ceil(waitMs / MINUTE), 'minute');
-
 export const lockedOut = (waitMs: number): Refusal =>
   new Refusal(
     'locked_out',
-    `Sign-in is locked after three wrong codes. Try again in ${inMinutes(waitMs)}.`,
+    `Sign-in is locked after three wrong codes. Try again in ${formatWait(waitMs)}.`,
     { waitMs },
   );
 

@@ -7,23 +7,21 @@ import {
   CODE_LIFE,
   CODE_TRIES,
   CODES_PER_NUMBER,
+  CODES_PER_STRANGER,
   RESEND_AFTER,
 } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { type CombinedRead, readAll, type Tx } from '../core/documents';
+import { readAll, type Tx } from '../core/documents';
 import { connected } from '../core/providers';
+import { clearTally, tallyOf } from '../core/tally';
 import { transact } from '../core/transact';
-import {
-  type Asker,
-  codesAskedBy,
-  codesSentTo,
-  hashCode,
-  inMinutes,
-  proofStateDoc,
-  proofStateOf,
-  refuseIfLockedOut,
-} from './proofState';
+import { hashCode, proofStateOf, refuseIfLockedOut, saveProofState } from './proofState';
+
+/** A stranger has only typed the number. They are counted apart, so can't use up a customer's codes. */
+const ASKERS = ['customer', 'stranger'] as const;
+
+type Asker = (typeof ASKERS)[number];
 
 interface CodeRequest {
   subject: string;
@@ -34,58 +32,63 @@ interface CodeRequest {
   asker?: Asker;
 }
 
-interface Tally {
-  sentAt: Instant[];
-  save(sentAt: Instant[]): void;
+/** What is needed to take back a stored code. */
+interface Issued {
+  salt: string;
+  wrongTries: number;
+  countedAt: { toNumber: Instant; byStranger?: Instant };
 }
 
-/** The person's tries, and the recent codes in each tally that this request counts against. */
-async function readStanding(tx: Tx, bank: Bank, request: CodeRequest, now: Instant) {
-  const { subject, mobile, asker = 'customer' } = request;
-  const refs = [codesSentTo(bank, mobile)];
-  if (asker === 'stranger') refs.push(codesAskedBy(bank, subject));
-  const tallies: CombinedRead<Tally[]> = {
-    refs,
-    build: dataAt =>
-      refs.map(ref => ({
-        sentAt: dataAt(ref)?.[asker]?.filter(at => now - at < CODES_PER_NUMBER.window) ?? [],
-        save: sentAt => tx.set(ref, { [asker]: sentAt }, { merge: true }),
-      })),
-  };
-  return readAll(tx, { proofState: proofStateOf(bank, subject), tallies });
+const sentTo = (mobile: string, asker: Asker) => ['codesSentTo', mobile, asker];
+
+/** An answered code shows that the number's owner wants these texts. */
+export function forgetCodesSentTo(tx: Tx, bank: Bank, mobile: string): void {
+  for (const asker of ASKERS) clearTally(tx, bank, CODES_PER_NUMBER, sentTo(mobile, asker));
 }
 
-function storeCode(bank: Bank, request: CodeRequest, code: string, salt: string, now: Instant) {
-  const { subject, mobile, purpose } = request;
+/** The person's tries, and each tally that this request counts against. */
+const readTriesAndTallies = (
+  tx: Tx,
+  bank: Bank,
+  { subject, mobile, asker = 'customer' }: CodeRequest,
+) =>
+  readAll(tx, {
+    proofState: proofStateOf(bank, subject),
+    toNumber: tallyOf(bank, CODES_PER_NUMBER, sentTo(mobile, asker)),
+    byStranger:
+      asker === 'stranger' ? tallyOf(bank, CODES_PER_STRANGER, ['codesAskedBy', subject]) : null,
+  });
+
+function storeCode(bank: Bank, request: CodeRequest, code: string) {
+  const { mobile, purpose } = request;
   return transact(bank, async tx => {
-    const { proofState, tallies } = await readStanding(tx, bank, request, now);
+    const { proofState, toNumber, byStranger } = await readTriesAndTallies(tx, bank, request);
+    const now = bank.securityClock.now();
     refuseIfLockedOut(proofState, now);
-    const triesLeft = CODE_TRIES - proofState.wrongTries;
+    const { wrongTries } = proofState;
+    const triesLeft = CODE_TRIES - wrongTries;
     if (proofState.code?.purpose === purpose && now - proofState.code.issuedAt < RESEND_AFTER) {
-      return { isNew: false, age: Math.max(0, now - proofState.code.issuedAt), triesLeft };
+      return { issued: null, age: Math.max(0, now - proofState.code.issuedAt), triesLeft };
     }
-    const full = tallies.find(({ sentAt }) => sentAt.length >= CODES_PER_NUMBER.limit);
-    if (full) {
-      const waitMs = Math.min(...full.sentAt) + CODES_PER_NUMBER.window - now;
-      const message = `We've sent several codes already. Try again in ${inMinutes(waitMs)}.`;
-      throw new Refusal('rate_limited', message, { waitMs });
-    }
-    tx.set(proofStateDoc(bank, subject), {
+    const countedAt = { toNumber: toNumber.count(tx), byStranger: byStranger?.count(tx) };
+    const salt = randomUUID();
+    saveProofState(tx, bank, {
       ...proofState,
       code: { purpose, mobile, salt, hash: hashCode(code, salt), issuedAt: now },
     });
-    for (const { sentAt, save } of tallies) save([...sentAt, now]);
-    return { isNew: true, age: 0, triesLeft };
+    return { issued: { salt, wrongTries, countedAt }, age: 0, triesLeft };
   });
 }
 
-/** A text that never left shouldn't make the customer wait, or count against their number. */
-function withdrawCode(bank: Bank, request: CodeRequest, salt: string, issuedAt: Instant) {
+/** A text that the provider didn't take shouldn't make the customer wait, or count against them. */
+function withdrawCode(bank: Bank, request: CodeRequest, { salt, wrongTries, countedAt }: Issued) {
   return transact(bank, async tx => {
-    const { proofState, tallies } = await readStanding(tx, bank, request, issuedAt);
-    if (proofState.code?.salt !== salt) return;
-    tx.set(proofStateDoc(bank, request.subject), { ...proofState, code: null });
-    for (const { sentAt, save } of tallies) save(sentAt.slice(0, -1));
+    const { proofState, toNumber, byStranger } = await readTriesAndTallies(tx, bank, request);
+    if (proofState.code?.salt === salt) saveProofState(tx, bank, { ...proofState, code: null });
+    // A code that was guessed at stays counted, or an outage would allow guessing without end.
+    if (proofState.wrongTries > wrongTries || proofState.lockedUntil > countedAt.toNumber) return;
+    toNumber.uncount(tx, countedAt.toNumber);
+    if (countedAt.byStranger) byStranger?.uncount(tx, countedAt.byStranger);
   });
 }
 
@@ -95,19 +98,16 @@ function withdrawCode(bank: Bank, request: CodeRequest, salt: string, issuedAt: 
  */
 export async function sendCode(bank: Bank, request: CodeRequest): Promise<CodeSent> {
   const sms = connected(bank, 'sms');
-  const now = bank.securityClock.now();
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const salt = randomUUID();
-  const { isNew, age, triesLeft } = await storeCode(bank, request, code, salt, now);
+  const { issued, age, triesLeft } = await storeCode(bank, request, code);
 
-  if (isNew) {
+  if (issued) {
     const body = `${code} is your Coppice code to ${request.action}. Never share it, even with us.`;
     try {
       await sms.send({ id: randomUUID(), to: request.mobile, body });
-    } catch {
-      // The provider's error is left out, as it may quote the text.
-      logger.error('The SMS provider did not take a code');
-      await withdrawCode(bank, request, salt, now);
+    } catch (error) {
+      logger.error('A code was not sent', error);
+      await withdrawCode(bank, request, issued);
       throw new Refusal('provider_failed', "We couldn't send your code. Try again in a moment.");
     }
   }

@@ -1,6 +1,5 @@
 import { Refusal } from '../../../domain/core/refusal';
-import { MESSAGES_A_MINUTE, type SupportMessage } from '../../../domain/support/messages';
-import { MINUTE } from '../../../domain/time/clock';
+import type { SupportMessage } from '../../../domain/support/messages';
 import type { Tx } from '../core/documents';
 import { messagesOf } from './records';
 import type { OpenThread } from './thread';
@@ -20,23 +19,7 @@ function append(tx: Tx, { bank, thread }: OpenThread, content: Content, fromAgen
   return message;
 }
 
-function countSend({ bank, thread }: OpenThread) {
-  const now = bank.securityClock.now();
-  const recent = thread.recentSends.filter(sentAt => now - sentAt < MINUTE);
-  if (recent.length >= MESSAGES_A_MINUTE) {
-    throw new Refusal(
-      'rate_limited',
-      `You can send up to ${MESSAGES_A_MINUTE} messages a minute.`,
-      {
-        retryInMs: Math.min(...recent) + MINUTE - now,
-      },
-    );
-  }
-  thread.recentSends = [...recent, now];
-}
-
 export function addCustomerMessage(tx: Tx, open: OpenThread, content: Content): SupportMessage {
-  countSend(open);
   const message = append(tx, open, content, false);
   open.thread.lastCustomerSeq = message.seq;
   open.thread.waitingSince ??= message.sentAt;

@@ -15,8 +15,6 @@ export interface ThreadRecord extends SupportCase {
   complaintCount: number;
   /** The start of the nearest complaint deadline, for ordering. */
   complaintDueAt: Instant | null;
-  /** When the customer sent each of the last minute's messages, on the security clock. */
-  recentSends: Instant[];
 }
 
 export const threads = (bank: Bank) => collectionAt<ThreadRecord>(bank, 'threads');

@@ -29,7 +29,6 @@ const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
   openComplaints: [],
   complaintCount: 0,
   complaintDueAt: null,
-  recentSends: [],
 };
 
 /** For `readAll`. Every customer has a thread, though it is stored only once it is used. */
