@@ -12,8 +12,8 @@ export const colors = {
   label: '#547660',
   line: '#e5e7eb',
   field: '#828c9f',
-  lead: '#13ec5b',
-  raised: '#111813',
+  lime: '#13ec5b',
+  charcoal: '#111813',
   green: '#1d7731',
   'green-pressed': '#155724',
   'green-tint': '#d4edda',
@@ -29,8 +29,6 @@ export const colors = {
   'teal-tint': '#ccfbf1',
   orange: '#b64d05',
   'orange-tint': '#ffedd5',
-  grey: '#565e6c',
-  'grey-tint': '#e8eaee',
 } as const;
 
 /** Size and line height, before the customer's text scale. */

@@ -10,13 +10,13 @@ export interface Picture {
   shapes: Shape[];
 }
 
-const square = { path: 'M0 0h48v48H0z', fill: colors.raised };
+const square = { path: 'M0 0h48v48H0z', fill: colors.charcoal };
 const tile = {
   path: 'M12 0h24a12 12 0 0 1 12 12v24a12 12 0 0 1-12 12H12A12 12 0 0 1 0 36V12A12 12 0 0 1 12 0z',
-  fill: colors.raised,
+  fill: colors.charcoal,
 };
 
-const plant = (shoots: string = colors.lead): Shape[] => [
+const plant = (shoots: string = colors.lime): Shape[] => [
   { path: MARK.stems, stroke: shoots },
   { path: MARK.leaves, fill: shoots },
   { path: MARK.stump, fill: colors.card },

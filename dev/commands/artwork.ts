@@ -11,8 +11,8 @@ const ANDROID = 'android/app/src/main/res';
 const IOS = 'ios/Coppice/Images.xcassets';
 
 command(async cleanups => {
-  const { card, green, raised } = colors;
-  await writeFile(`${ANDROID}/values/colors.xml`, asColorResources({ card, green, raised }));
+  const { card, green, charcoal } = colors;
+  await writeFile(`${ANDROID}/values/colors.xml`, asColorResources({ card, green, charcoal }));
   for (const [name, picture] of Object.entries(ANDROID_PICTURES))
     await writeFile(`${ANDROID}/${name}.xml`, asVectorDrawable(picture));
 

@@ -49,7 +49,7 @@ body,
   align-self: center;
   width: 390px;
   height: min(844px, 100% - 48px);
-  border: 8px solid var(--raised);
+  border: 8px solid var(--charcoal);
   border-radius: 32px;
   background: var(--card);
 }
@@ -66,7 +66,7 @@ body,
   overflow: hidden;
   border: 0;
   border-radius: 12px;
-  background: var(--raised);
+  background: var(--charcoal);
   color: var(--card);
   font: 13px Figtree-SemiBold;
   text-align: left;

@@ -32,6 +32,12 @@ export function formatRecentDate(date: IsoDate, today: IsoDate): string {
   return sameYear(date, today) ? formatDayAndMonth(date) : formatDate(date);
 }
 
+/** Heads a day in a list: "Today", "Yesterday" or "Wed 6 Jan". */
+export function formatDayHeading(date: IsoDate, today: IsoDate): string {
+  const day = formatRecentDate(date, today);
+  return daysBetween(date, today) > 1 ? `${formatWeekday(date)} ${day}` : day;
+}
+
 /** "9:30am" or "5pm", from minutes after midnight */
 export function formatTimeOfDay(minutes: number): string {
   const hour = Math.floor(minutes / 60) % 24;

@@ -6,31 +6,60 @@ export interface Destination extends Emblem {
   route: PlainRoute;
 }
 
-const MORE_MENU: Record<string, Destination[]> = {
-  'Your money': [
-    { label: 'Pay in the UK', route: 'Pay', icon: 'send', tone: 'green' },
-    { label: 'Pay abroad', route: 'PayAbroad', icon: 'public', tone: 'violet' },
-    { label: 'Cheques', route: 'Cheques', icon: 'photo-camera', tone: 'blue' },
-    { label: 'Insights', route: 'Insights', icon: 'insights', tone: 'violet' },
-    { label: 'Carbon', route: 'Carbon', icon: 'eco', tone: 'teal' },
-    { label: 'Savings and loan', route: 'Products', icon: 'savings', tone: 'green' },
-    { label: 'Perks', route: 'Perks', icon: 'redeem', tone: 'orange' },
-  ],
-  'Keep in touch': [
-    { label: 'Notices', route: 'Notices', icon: 'notifications', tone: 'violet' },
-    { label: 'Find a branch', route: 'BranchFinder', icon: 'place', tone: 'orange' },
-  ],
-  Settings: [
-    { label: 'Statements', route: 'Statements', icon: 'description', tone: 'blue' },
-    { label: 'Fees', route: 'Fees', icon: 'event-repeat', tone: 'green' },
-    { label: 'Price list', route: 'PriceList', icon: 'list-alt', tone: 'teal' },
-    { label: 'Profile', route: 'Profile', icon: 'person', tone: 'orange' },
-    { label: 'Devices', route: 'Devices', icon: 'devices', tone: 'violet' },
-    { label: 'Biometrics', route: 'Biometrics', icon: 'fingerprint', tone: 'green' },
-    { label: 'Notifications', route: 'Notifications', icon: 'edit-notifications', tone: 'amber' },
-    { label: 'Accessibility', route: 'Accessibility', icon: 'accessibility-new', tone: 'blue' },
-  ],
-};
+export const HOME_BUTTONS: Destination[] = [
+  { label: 'Pay', route: 'Pay', icon: 'send', tone: 'green' },
+  { label: 'Deposit cheque', route: 'DepositCheque', icon: 'photo-camera', tone: 'blue' },
+  { label: 'Insights', route: 'Insights', icon: 'insights', tone: 'violet' },
+  { label: 'More', route: 'More', icon: 'apps', tone: 'teal' },
+];
+
+export interface MenuGroup {
+  title: string;
+  /** Drawn as tiles, three across, so it needs three or six destinations. */
+  tiled?: boolean;
+  destinations: Destination[];
+}
+
+const MORE_MENU: MenuGroup[] = [
+  {
+    title: 'Your account',
+    tiled: true,
+    destinations: [
+      { label: 'Fees', route: 'Fees', icon: 'event-repeat', tone: 'green' },
+      { label: 'Statements', route: 'Statements', icon: 'description', tone: 'blue' },
+      { label: 'Price list', route: 'PriceList', icon: 'list-alt', tone: 'teal' },
+      { label: 'Pay in the UK', route: 'Pay', icon: 'send', tone: 'orange' },
+      { label: 'Pay abroad', route: 'PayAbroad', icon: 'public', tone: 'violet' },
+      { label: 'Cheques', route: 'Cheques', icon: 'photo-camera', tone: 'blue' },
+    ],
+  },
+  {
+    title: 'Your business',
+    destinations: [
+      { label: 'Insights', route: 'Insights', icon: 'insights', tone: 'violet' },
+      { label: 'Carbon', route: 'Carbon', icon: 'eco', tone: 'teal' },
+      { label: 'Savings and loan', route: 'Products', icon: 'savings', tone: 'green' },
+      { label: 'Perks', route: 'Perks', icon: 'redeem', tone: 'orange' },
+    ],
+  },
+  {
+    title: 'Settings',
+    destinations: [
+      { label: 'Profile', route: 'Profile', icon: 'person', tone: 'grey' },
+      { label: 'Devices', route: 'Devices', icon: 'devices', tone: 'grey' },
+      { label: 'Biometrics', route: 'Biometrics', icon: 'fingerprint', tone: 'grey' },
+      { label: 'Notifications', route: 'Notifications', icon: 'edit-notifications', tone: 'grey' },
+      { label: 'Accessibility', route: 'Accessibility', icon: 'accessibility-new', tone: 'grey' },
+    ],
+  },
+  {
+    title: 'Keep in touch',
+    destinations: [
+      { label: 'Notices', route: 'Notices', icon: 'notifications', tone: 'violet' },
+      { label: 'Find a branch', route: 'BranchFinder', icon: 'place', tone: 'orange' },
+    ],
+  },
+];
 
 const NEED_CURRENT_ACCOUNT: PlainRoute[] = [
   'Pay',
@@ -43,11 +72,9 @@ const NEED_CURRENT_ACCOUNT: PlainRoute[] = [
 ];
 
 export const moreMenu = (hasCurrentAccount: boolean) =>
-  Object.entries(MORE_MENU)
-    .map(([title, all]) => ({
-      title,
-      destinations: all.filter(
-        ({ route }) => hasCurrentAccount || !NEED_CURRENT_ACCOUNT.includes(route),
-      ),
-    }))
-    .filter(({ destinations }) => destinations.length > 0);
+  MORE_MENU.map(group => ({
+    ...group,
+    destinations: group.destinations.filter(
+      ({ route }) => hasCurrentAccount || !NEED_CURRENT_ACCOUNT.includes(route),
+    ),
+  })).filter(({ destinations }) => destinations.length > 0);

@@ -9,7 +9,7 @@ export const TONES = {
   violet: { color: 'violet', tint: 'violet-tint' },
   teal: { color: 'teal', tint: 'teal-tint' },
   orange: { color: 'orange', tint: 'orange-tint' },
-  grey: { color: 'grey', tint: 'grey-tint' },
+  grey: { color: 'secondary', tint: 'sunken' },
 } as const satisfies Record<string, { color: Color; tint: Color }>;
 
 export type Tone = keyof typeof TONES;

@@ -2,19 +2,38 @@ import { postSamples } from '../../dev/seed/postings';
 import { addBusyCustomer } from './support/busyCustomer';
 import { expect, test } from './support/journey';
 
+async function expectInView(rows, count) {
+  for (let n = 0; n < count; n += 1) await expect(rows.nth(n)).toBeInViewport({ ratio: 0.95 });
+}
+
 test('Home, the paged list and a transaction @account', async ({ phone, world }) => {
   const customer = await addBusyCustomer(world);
+  const at = world.bank.clock.now();
+  await postSamples(world.bank, customer.accountId, [
+    { at: at - 3000, pence: -3840, counterparty: 'Eastern Rail', reference: 'Ticket' },
+    { at: at - 2000, pence: -14_218, counterparty: 'Wensum Energy', reference: 'Workshop' },
+    { at: at - 1000, pence: 86_000, counterparty: 'Northlight Books', reference: 'Invoice 1398' },
+  ]);
   await phone.signIn(customer);
   await phone.shows(
-    `Balance · 99-04-12 · ${customer.accountNumber}`,
+    `99-04-12 · ${customer.accountNumber}`,
     'Available',
     '£25,000.00',
     'Fee-free until 1 Sep 2026',
   );
+  const isNormalSize = test.info().project.name === 'normal';
+  const transactions = phone.button(/[+−]£/);
+  if (isNormalSize) await expectInView(transactions, 4);
+  const overhang = await phone.page.getByRole('tablist').evaluate(bar => {
+    const tops = [...bar.querySelectorAll('*')].map(part => part.getBoundingClientRect().top);
+    return bar.getBoundingClientRect().top - Math.min(...tops);
+  });
+  expect(overhang, 'how far the bottom bar reaches over the page').toBe(0);
   await phone.check('home');
 
   await phone.tap('See all');
   await expect(phone.heading('Yesterday')).toBeVisible();
+  if (isNormalSize) await expectInView(transactions, 8);
   await phone.check('transactions');
   await expect(async () => {
     await phone.button(/£/).last().scrollIntoViewIfNeeded();
@@ -26,6 +45,7 @@ test('Home, the paged list and a transaction @account', async ({ phone, world })
 
   await phone.tap('Back');
   await phone.tab('More');
+  await phone.shows('Sign out');
   await phone.check('more');
 });
 

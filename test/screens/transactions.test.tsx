@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { Line } from 'react-native-svg';
+import { Rows } from '../../src/components/ui';
+import { CATEGORY_LOOKS } from '../../src/constants/categories';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { colors } from '../../src/theme';
 import { homeWith } from './support/home';
@@ -60,6 +63,35 @@ test('a search says that nothing matches only once it has looked everywhere', as
   finish({ items: [], next: null });
   await pass(10);
   expect(screen.getByText('Nothing matches')).toBeTruthy();
+});
+
+test("a day's rows share one card, even across two pages", async () => {
+  const on = (id, day) => ({ ...TIMBER, id, postedAt: Date.parse(`2026-01-${day}T10:00Z`) });
+  await openAt('Transactions', undefined, {
+    listTransactions: ({ cursor }) =>
+      cursor
+        ? { items: [on('c', '09'), on('d', '08')], next: null }
+        : { items: [on('a', '09'), on('b', '09')], next: '1:b' },
+  });
+  await press(screen.getByRole('button', { name: 'Show more' }));
+  expect(screen.getAllByText('Fri 9 Jan')).toHaveLength(1);
+  const ends = screen
+    .UNSAFE_getByType(FlatList)
+    .findAllByType(Rows)
+    .map(({ props }) => [props.isFirst, props.isLast]);
+  expect(ends).toEqual([
+    [true, false],
+    [false, false],
+    [false, true],
+    [true, true],
+  ]);
+});
+
+test('no two categories of spending have the same colour', () => {
+  const tones = Object.entries(CATEGORY_LOOKS)
+    .filter(([name]) => name !== 'sales')
+    .map(([, { tone }]) => tone);
+  expect([...new Set(tones)]).toEqual(tones);
 });
 
 test('a day on the calendar becomes a filter', async () => {

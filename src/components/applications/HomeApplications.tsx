@@ -7,7 +7,7 @@ import {
 } from '../../../domain/applications/model';
 import type { Home } from '../../../domain/home/calls';
 import { useDraft } from '../../hooks/useApplications';
-import { Button, Card, Row, Text } from '../ui';
+import { Button, Card, Row, Rows, Text } from '../ui';
 import { pillOf, STATUS_EMBLEMS } from './applicationWords';
 
 const PROMPTS = {
@@ -50,21 +50,24 @@ export function HomeApplications({ home }: { home: Home }) {
   const isUnfinished = !!draft && !applications.some(each => supersedes(each, draft));
   const isCustomer = !!current || applications.some(({ status }) => status === 'approved');
   const hasNothing = !current && applications.every(({ status }) => status === 'declined');
+  const shown = applications.filter(({ status }) => !isCustomer || !isDecided(status));
   return (
     <>
       {signInToCreate && <Prompt route="CreateSignIn" />}
-      {applications
-        .filter(({ status }) => !isCustomer || !isDecided(status))
-        .map(({ id, product, status }) => (
-          <Row
-            key={id}
-            emblem={STATUS_EMBLEMS[status]}
-            title={`Your ${PRODUCT_NAMES[product]} application`}
-            subtitle={STATUS_NEWS[status].body}
-            status={pillOf(status)}
-            onPress={() => navigation.navigate('ApplicationStatus', { applicationId: id })}
-          />
-        ))}
+      {shown.length > 0 && (
+        <Rows>
+          {shown.map(({ id, product, status }) => (
+            <Row
+              key={id}
+              emblem={STATUS_EMBLEMS[status]}
+              title={`Your ${PRODUCT_NAMES[product]} application`}
+              subtitle={STATUS_NEWS[status].body}
+              status={pillOf(status)}
+              onPress={() => navigation.navigate('ApplicationStatus', { applicationId: id })}
+            />
+          ))}
+        </Rows>
+      )}
       {isUnfinished ? <Prompt route="Application" /> : hasNothing && <Prompt route="Eligibility" />}
     </>
   );

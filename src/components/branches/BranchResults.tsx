@@ -9,7 +9,7 @@ import type { Reading } from '../../hooks/useRead';
 import { useTheme } from '../../theme';
 import { Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
-import { Pill, PillRow, Spinner, Text } from '../ui';
+import { Pill, PillRow, Rows, Spinner, Text } from '../ui';
 import { FILTER_LABELS } from './branchLook';
 import { BranchRow } from './BranchRow';
 import { DirectoryAge } from './DirectoryAge';
@@ -41,17 +41,19 @@ export function BranchResults({ reading, directory, query }: BranchResultsProps)
       tabIndex={0}
       data={found?.hits}
       keyExtractor={({ branch }) => branch.id}
-      renderItem={({ item: { branch, miles } }) => (
-        <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
+      renderItem={({ item: { branch, miles }, index }) => (
+        <Rows isFirst={index === 0} isLast={index + 1 === found?.hits.length}>
+          <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
+        </Rows>
       )}
       initialNumToRender={7}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      contentContainerStyle={tw`gap-2 px-4 pb-8`}
+      contentContainerStyle={tw`px-4 pb-8`}
       refreshControl={refreshControl}
       ListHeaderComponent={
-        <View style={tw`gap-3 pb-1`}>
+        <View style={tw`gap-3 pb-3`}>
           <PillRow role="group" label="Filters">
             {FILTERS.map(filter => (
               <Pill
@@ -75,7 +77,7 @@ export function BranchResults({ reading, directory, query }: BranchResultsProps)
         )
       }
       ListFooterComponent={
-        <View style={tw`pt-2`}>
+        <View style={tw`pt-4`}>
           <DirectoryAge reading={reading} />
           <Text variant="caption" color="secondary" centred>
             {'Miles are in a straight line.\nPlaces: GeoNames and SimpleMaps, CC BY 4.0.'}

@@ -22,7 +22,7 @@ export const BranchRow = memo(function BranchRow(props: Hit & { calendar: Branch
       subtitle={
         formatAddress(namesTown ? { ...branch, town: null } : branch) || 'Address not known'
       }
-      status={branchStatus(branch, calendar, now)}
+      pill={branchStatus(branch, calendar, now)}
       figure={miles === undefined ? undefined : formatMiles(miles)}
       // Pushed, so that Back returns to the closed branch that suggested this one.
       onPress={() => navigation.dispatch(StackActions.push('Branch', { branchId: branch.id }))}

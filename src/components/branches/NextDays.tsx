@@ -5,26 +5,27 @@ import { formatSpans } from '../../../domain/calendar/spans';
 import { plusDays } from '../../../domain/time/calendar';
 import { formatDayAndMonth, formatWeekday } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';
-import { Card, Detail, Section } from '../ui';
+import { Card, Detail, Rows, Section } from '../ui';
 
 export function NextDays({ branch, calendar }: { branch: Branch; calendar: BranchCalendar }) {
   const today = useToday();
   return (
     <Section title="Next 7 days">
-      <Card classes="gap-3">
+      <Rows>
         {range(7).map(ahead => {
           const date = plusDays(today, ahead);
           const { spans, shutBy, reason } = branchDay(branch, calendar, date);
           return (
-            <Detail
-              key={date}
-              label={ahead === 0 ? 'Today' : `${formatWeekday(date)} ${formatDayAndMonth(date)}`}
-              value={reason ? `Closed: ${reason}` : formatSpans(spans)}
-              color={shutBy && 'red'}
-            />
+            <Card key={date} classes="py-3">
+              <Detail
+                label={ahead === 0 ? 'Today' : `${formatWeekday(date)} ${formatDayAndMonth(date)}`}
+                value={reason ? `Closed: ${reason}` : formatSpans(spans)}
+                color={shutBy && 'red'}
+              />
+            </Card>
           );
         })}
-      </Card>
+      </Rows>
     </Section>
   );
 }

@@ -6,9 +6,9 @@ import { colors } from '../../theme';
 export const Mark = ({ size = 48 }: { size?: number }) => (
   <View aria-hidden>
     <Svg width={size} height={size} viewBox={`0 0 ${MARK.size} ${MARK.size}`}>
-      <Rect width={MARK.size} height={MARK.size} rx={12} fill={colors.raised} />
-      <Path d={MARK.stems} stroke={colors.lead} strokeWidth={MARK.stemWidth} fill="none" />
-      <Path d={MARK.leaves} fill={colors.lead} />
+      <Rect width={MARK.size} height={MARK.size} rx={12} fill={colors.charcoal} />
+      <Path d={MARK.stems} stroke={colors.lime} strokeWidth={MARK.stemWidth} fill="none" />
+      <Path d={MARK.leaves} fill={colors.lime} />
       <Path d={MARK.stump} fill={colors.card} />
     </Svg>
   </View>

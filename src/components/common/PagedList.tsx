@@ -3,7 +3,7 @@ import { FlatList, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import type { PagedReading } from '../../hooks/useRead';
 import { useTheme } from '../../theme';
-import { Button, Section } from '../ui';
+import { Button, Rows, Section } from '../ui';
 import { Freshness } from './Freshness';
 import { NotLoaded } from './Loaded';
 import { Problem } from './Problem';
@@ -13,7 +13,7 @@ interface PagedListProps<Item> {
   reading: PagedReading<Item>;
   what: string;
   renderItem(item: Item): ReactElement;
-  /** Neighbours with the same heading are grouped under it. */
+  /** Neighbours with the same heading share a card beneath it. */
   headingOf?(item: Item): string;
   header?: ReactNode;
   empty: ReactElement;
@@ -29,9 +29,17 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
   function row({ item, index }: { item: Item; index: number }) {
     const heading = headingOf?.(item);
-    const before = data?.[index - 1];
-    const startsGroup = heading && (!before || headingOf?.(before) !== heading);
-    return startsGroup ? <Section title={heading}>{renderItem(item)}</Section> : renderItem(item);
+    const sharesCard = (other?: Item) => !!other && headingOf?.(other) === heading;
+    const isFirst = !sharesCard(data?.[index - 1]);
+    const part = (
+      <Rows isFirst={isFirst} isLast={!sharesCard(data?.[index + 1])}>
+        {renderItem(item)}
+      </Rows>
+    );
+    if (!isFirst) return part;
+    return (
+      <View style={tw`pt-3`}>{heading ? <Section title={heading}>{part}</Section> : part}</View>
+    );
   }
 
   return (
@@ -43,7 +51,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={tw`gap-2 px-4 pb-8`}
+      contentContainerStyle={tw`px-4 pb-8`}
       refreshControl={refreshControl}
       onEndReached={() => hasMore && isOnline && !error && loadMore()}
       onEndReachedThreshold={0.5}
@@ -58,7 +66,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }
       ListFooterComponent={
         hasMore ? (
-          <View style={tw`gap-2`}>
+          <View style={tw`gap-2 pt-2`}>
             <Problem error={error} />
             <Button
               label={isOnline ? 'Show more' : 'Connect to see more'}

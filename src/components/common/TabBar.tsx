@@ -4,19 +4,18 @@ import { useRead } from '../../hooks/useRead';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
 import { Badge, Icon, type IconName, Tappable, withUnread } from '../ui';
-import { PayDisc } from './PayDisc';
 
-/** The shares of the width mirror each other, so that Pay is central and the longest label fits. */
+/** On a small phone "Transactions" needs extra width. Help gets the same, to keep Pay central. */
 const TABS = [
-  { route: 'Home', icon: 'home', share: 4 },
-  { route: 'Transactions', icon: 'receipt-long', share: 6 },
-  { route: 'Pay', icon: 'send', share: 5 },
-  { route: 'Help', icon: 'chat-bubble-outline', share: 6 },
-  { route: 'More', icon: 'menu', share: 4 },
+  { route: 'Home', icon: 'home', isWide: false },
+  { route: 'Transactions', icon: 'receipt-long', isWide: true },
+  { route: 'Pay', icon: 'send', isWide: false },
+  { route: 'Help', icon: 'chat-bubble-outline', isWide: true },
+  { route: 'More', icon: 'menu', isWide: false },
 ] as const satisfies {
   route: keyof ReactNavigation.RootParamList;
   icon: IconName;
-  share: number;
+  isWide: boolean;
 }[];
 
 /** Leaves Home mounted at the bottom of the stack, with at most this one tab above it. */
@@ -36,38 +35,55 @@ export function TabBar() {
   const canPay = !!useRead('getHome', {}, { enabled: false }).data?.current;
   const tabs = TABS.filter(({ route }) => route !== 'Pay' || canPay);
   return (
-    <View role="tablist" style={tw`flex-row px-1`}>
-      {tabs.map(({ route, icon, share }) => {
-        const color = route === current ? 'green' : 'secondary';
+    <View role="tablist" style={tw`flex-row`}>
+      {tabs.map(({ route, icon, isWide }) => {
+        const isCurrent = route === current;
+        const color = isCurrent ? 'green' : 'secondary';
+        const font = isCurrent ? 'font-heading' : 'font-regular';
         const unread = route === 'Help' ? replies : 0;
         return (
           <Tappable
             key={route}
             role="tab"
             aria-label={withUnread(route, unread)}
-            aria-selected={route === current}
+            aria-selected={isCurrent}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route}
-            classes={`flex-${share} items-center justify-end gap-1 py-2 rounded-control`}
+            classes={`flex-1 ${isWide ? 'min-w-19' : ''} items-center pt-2 pb-1.5 rounded-control`}
             onPress={() =>
               route === 'Pay' ? navigation.navigate(route) : navigation.dispatch(switchTo(route))
             }
           >
-            <View>
+            <View style={tw`h-8.5 justify-center`}>
               {route === 'Pay' ? (
-                <PayDisc classes="size-13 -mt-7" color="lead" />
+                <PayDisc classes="w-13 h-8" />
               ) : (
-                <Icon name={icon} color={color} />
+                <View>
+                  <Icon name={icon} color={color} />
+                  <Badge count={unread} />
+                </View>
               )}
-              <Badge count={unread} />
             </View>
             {/* As in the platforms' own tab bars, the labels keep their size so that all fit. */}
-            <Text allowFontScaling={false} style={tw`font-strong text-[12px] text-${color}`}>
+            <Text
+              allowFontScaling={false}
+              style={tw`${font} text-[12px] leading-[16px] text-${color}`}
+            >
               {route}
             </Text>
           </Tappable>
         );
       })}
+    </View>
+  );
+}
+
+/** Pay's bright icon on its dark disc, in the bar and on Home. `classes` give the size. */
+export function PayDisc({ classes }: { classes: string }) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`${classes} items-center justify-center rounded-full bg-charcoal`}>
+      <Icon name="send" color="lime" size={22} />
     </View>
   );
 }

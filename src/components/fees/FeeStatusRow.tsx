@@ -11,7 +11,7 @@ export function FeeStatusRow({ current }: { current: CurrentAccount }) {
   const navigation = useNavigation();
   const { account } = current;
   const freeUntil = freeUntilOn(account, useToday());
-  const row = { bare: true, crowded: true, onPress: () => navigation.navigate('Fees') };
+  const row = { crowded: true, onPress: () => navigation.navigate('Fees') };
 
   if (account.status === 'closed') {
     return <Row {...row} emblem={{ icon: 'event-busy', tone: 'grey' }} title="No more fees" />;

@@ -14,7 +14,7 @@ export function HomeHeader({ home }: { home: Home }) {
   const hour = ukMinutes(useNow()) / 60;
   const name = home.businessName ?? 'Coppice';
   return (
-    <View style={tw`flex-row items-center gap-3 pt-3`}>
+    <View style={tw`flex-row items-center gap-3 pt-2 -mr-3`}>
       <Avatar name={name} />
       <View style={tw`flex-1`}>
         <Text variant="small" color="secondary">
@@ -25,7 +25,6 @@ export function HomeHeader({ home }: { home: Home }) {
         </Text>
       </View>
       <IconButton
-        outlined
         icon="notifications-none"
         label="Notices"
         unread={home.unread.notices}

@@ -4,7 +4,7 @@ import type { Category } from '../../../domain/transactions/categories';
 import { CATEGORY_LOOKS } from '../../constants/categories';
 import { colors, useTheme } from '../../theme';
 import { TONES } from '../../theme/tones';
-import { Card, Row, Section, Text } from '../ui';
+import { Card, Row, Rows, Section, Text } from '../ui';
 import { Figure } from './Figure';
 import { PieChart } from './giftedCharts';
 
@@ -33,39 +33,45 @@ export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySh
 
   return (
     <Section title={title}>
-      <Card classes={isLargeText ? 'gap-8' : 'gap-3'}>
-        {parts.length === 0 && <Text color="secondary">{whenEmpty}</Text>}
+      <Rows>
+        {parts.length === 0 && (
+          <Card>
+            <Text color="secondary">{whenEmpty}</Text>
+          </Card>
+        )}
         {/* At large text the rows lose the emblems that are the ring's key. */}
         {parts.length > 0 && !isLargeText && (
-          <Figure description={description} minHeight={2 * RADIUS}>
-            {() => (
-              <View style={tw`items-center`}>
-                <PieChart
-                  donut
-                  radius={RADIUS}
-                  innerRadius={RADIUS * 0.6}
-                  strokeWidth={2}
-                  strokeColor={colors.card}
-                  data={parts.map(({ value, tone }) => ({
-                    value,
-                    color: colors[TONES[tone].color],
-                  }))}
-                />
-              </View>
-            )}
-          </Figure>
+          <Card>
+            <Figure description={description} minHeight={2 * RADIUS}>
+              {() => (
+                <View style={tw`items-center`}>
+                  <PieChart
+                    donut
+                    radius={RADIUS}
+                    innerRadius={RADIUS * 0.6}
+                    strokeWidth={2}
+                    strokeColor={colors.card}
+                    data={parts.map(({ value, tone }) => ({
+                      value,
+                      color: colors[TONES[tone].color],
+                    }))}
+                  />
+                </View>
+              )}
+            </Figure>
+          </Card>
         )}
         {parts.map(({ label, share, value, ...emblem }) => (
           <Row
             key={label}
-            bare
+            crowded={false}
             emblem={emblem}
             title={label}
             subtitle={share}
             figure={format(value)}
           />
         ))}
-      </Card>
+      </Rows>
     </Section>
   );
 }

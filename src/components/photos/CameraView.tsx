@@ -42,7 +42,7 @@ function LiveCamera({ facing, onTaken }: CameraViewProps) {
   }
   return (
     <>
-      <View style={tw`${CAMERA_FRAME} bg-raised`}>
+      <View style={tw`${CAMERA_FRAME} bg-charcoal`}>
         <camera.Viewfinder ref={shutter} facing={facing} onReady={onReady} onError={onError} />
       </View>
       <Button label="Take photo" icon="photo-camera" busy={state !== 'ready'} onPress={take} />

@@ -2,7 +2,7 @@ import type { Preferences } from '../../../domain/people/preferences';
 import { useOnline } from '../../hooks/useOnline';
 import { usePreference } from '../../hooks/useSettings';
 import { Problem } from '../common';
-import { Choice } from '../ui';
+import { Card, Choice } from '../ui';
 
 interface PreferenceSwitchProps {
   name: keyof Preferences;
@@ -16,7 +16,11 @@ export function PreferenceSwitch({ name, ...words }: PreferenceSwitchProps) {
   return (
     <>
       <Choice role="switch" {...words} checked={isOn} disabled={!isOnline} onPress={toggle} />
-      <Problem error={error} />
+      {!!error && (
+        <Card>
+          <Problem error={error} />
+        </Card>
+      )}
     </>
   );
 }

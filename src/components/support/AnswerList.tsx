@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo, useState } from 'react';
-import { View } from 'react-native';
 import { type AnswerId, ANSWERS } from '../../../domain/support/answers';
 import { answerSearch } from '../../../domain/support/answerSearch';
 import { countOf } from '../../../domain/text/words';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePrices } from '../../hooks/usePrices';
-import { useTheme } from '../../theme';
 import { Placeholder } from '../common';
-import { CARD, Row, SearchField, Section } from '../ui';
+import { Row, Rows, SearchField, Section } from '../ui';
 import { MessageUsButton } from './MessageUsButton';
 
 const LONGEST_SEARCH = 200;
@@ -17,7 +15,6 @@ const AnswerRow = memo(function AnswerRow({ answerId }: { answerId: AnswerId }) 
   const navigation = useNavigation();
   return (
     <Row
-      bare
       title={ANSWERS[answerId].question}
       onPress={() => navigation.navigate('Answer', { answerId })}
     />
@@ -25,7 +22,6 @@ const AnswerRow = memo(function AnswerRow({ answerId }: { answerId: AnswerId }) 
 });
 
 export function AnswerList() {
-  const { tw } = useTheme();
   const prices = usePrices().data;
   const search = useMemo(() => answerSearch(prices), [prices]);
   const [query, setQuery] = useState('');
@@ -44,13 +40,11 @@ export function AnswerList() {
           <MessageUsButton label="Ask us" />
         </Placeholder>
       ) : (
-        <View style={tw`${CARD} px-4 py-1`}>
-          {found.map((answerId, place) => (
-            <View key={answerId} style={tw`py-1 ${place > 0 ? 'border-t border-line' : ''}`}>
-              <AnswerRow answerId={answerId} />
-            </View>
+        <Rows>
+          {found.map(answerId => (
+            <AnswerRow key={answerId} answerId={answerId} />
           ))}
-        </View>
+        </Rows>
       )}
     </Section>
   );

@@ -1,7 +1,7 @@
 import { useAction } from '../../hooks/useAction';
 import { useDesk } from '../../hooks/useSupport';
 import { NotLoaded } from '../common';
-import { Callout, Row } from '../ui';
+import { Callout, Row, Rows } from '../ui';
 
 export function PhoneRows() {
   const reading = useDesk();
@@ -10,18 +10,20 @@ export function PhoneRows() {
   const { phone, fraudPhone } = reading.data;
   return (
     <>
-      <Row
-        emblem={{ icon: 'gpp-maybe', tone: 'red' }}
-        title="Report fraud"
-        subtitle={fraudPhone}
-        onPress={() => dial.mutate(fraudPhone)}
-      />
-      <Row
-        emblem={{ icon: 'call', tone: 'green' }}
-        title="Call us"
-        subtitle={phone}
-        onPress={() => dial.mutate(phone)}
-      />
+      <Rows>
+        <Row
+          emblem={{ icon: 'gpp-maybe', tone: 'red' }}
+          title="Report fraud"
+          subtitle={fraudPhone}
+          onPress={() => dial.mutate(fraudPhone)}
+        />
+        <Row
+          emblem={{ icon: 'call', tone: 'green' }}
+          title="Call us"
+          subtitle={phone}
+          onPress={() => dial.mutate(phone)}
+        />
+      </Rows>
       {dial.isError && (
         <Callout
           alert

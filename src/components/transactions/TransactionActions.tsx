@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { hasFixedCategory, type Transaction } from '../../../domain/transactions/model';
-import { Row } from '../ui';
+import { Row, Rows } from '../ui';
 import { CategorySheet } from './CategorySheet';
 import { NoteSheet } from './NoteSheet';
 
@@ -13,34 +13,36 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
   const sheet = { transaction, onClose: () => setEditing(null) };
   return (
     <>
-      {!hasFixedCategory(transaction) && (
+      <Rows>
+        {!hasFixedCategory(transaction) && (
+          <Row
+            emblem={{ icon: 'sell', tone: 'violet' }}
+            title="Change category"
+            subtitle={userCategory ? 'You chose this one' : 'We chose this one for you'}
+            onPress={() => setEditing('category')}
+          />
+        )}
         <Row
-          emblem={{ icon: 'sell', tone: 'violet' }}
-          title="Change category"
-          subtitle={userCategory ? 'You chose this one' : 'We chose this one for you'}
-          onPress={() => setEditing('category')}
+          emblem={{ icon: 'edit-note', tone: 'teal' }}
+          title={note ? 'Your note' : 'Add a note'}
+          subtitle={note ?? 'For your own records'}
+          onPress={() => setEditing('note')}
         />
-      )}
-      <Row
-        emblem={{ icon: 'edit-note', tone: 'teal' }}
-        title={note ? 'Your note' : 'Add a note'}
-        subtitle={note ?? 'For your own records'}
-        onPress={() => setEditing('note')}
-      />
-      {cause === 'payment' && (
-        <Row
-          emblem={{ icon: 'send', tone: 'green' }}
-          title="See the payment"
-          onPress={() => navigation.navigate('Payment', { paymentId: causeId })}
-        />
-      )}
-      {cause === 'cheque' && (
-        <Row
-          emblem={{ icon: 'photo-camera', tone: 'blue' }}
-          title="See the cheque"
-          onPress={() => navigation.navigate('Cheque', { chequeId: causeId })}
-        />
-      )}
+        {cause === 'payment' && (
+          <Row
+            emblem={{ icon: 'send', tone: 'green' }}
+            title="See the payment"
+            onPress={() => navigation.navigate('Payment', { paymentId: causeId })}
+          />
+        )}
+        {cause === 'cheque' && (
+          <Row
+            emblem={{ icon: 'photo-camera', tone: 'blue' }}
+            title="See the cheque"
+            onPress={() => navigation.navigate('Cheque', { chequeId: causeId })}
+          />
+        )}
+      </Rows>
       {editing === 'category' && <CategorySheet {...sheet} />}
       {editing === 'note' && <NoteSheet {...sheet} />}
     </>

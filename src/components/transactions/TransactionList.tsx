@@ -1,12 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
-import { formatRecentDate } from '../../../domain/time/format';
+import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { isFiltering, type TransactionFilter } from '../../../domain/transactions/filter';
 import { useToday } from '../../hooks/useBankTime';
 import { useTransactions } from '../../hooks/useTransactions';
-import { PagedList } from '../common';
-import { NoTransactions } from './NoTransactions';
+import { PagedList, Placeholder } from '../common';
 import { TransactionRow } from './TransactionRow';
+
+export const NoTransactions = () => (
+  <Placeholder
+    icon="receipt-long"
+    title="No transactions yet"
+    text="Give your customers your sort code and account number, and their payments will show here."
+  />
+);
 
 interface TransactionListProps {
   accountId: string;
@@ -22,7 +29,7 @@ export function TransactionList(props: TransactionListProps) {
     <PagedList
       reading={useTransactions(accountId, filter)}
       what={isFiltering(filter) ? 'the transactions that match' : 'your transactions'}
-      headingOf={({ postedAt }) => formatRecentDate(ukDate(postedAt), today)}
+      headingOf={({ postedAt }) => formatDayHeading(ukDate(postedAt), today)}
       renderItem={item => <TransactionRow transaction={item} aside={item.reference} />}
       header={header}
       empty={empty}

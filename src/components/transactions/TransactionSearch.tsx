@@ -9,8 +9,7 @@ import { useSettled } from '../../hooks/useSettled';
 import { useTheme } from '../../theme';
 import { Deferred, Placeholder } from '../common';
 import { Button, SearchField } from '../ui';
-import { FilterButton } from './FilterButton';
-import { FilterPills } from './FilterPills';
+import { FilterButton, FilterPills } from './TransactionFilters';
 import { TransactionList } from './TransactionList';
 
 const NoMatches = ({ onClear }: { onClear(): void }) => (
@@ -45,7 +44,7 @@ export function TransactionSearch({
 
   return (
     <>
-      <View style={tw`flex-row gap-2 px-4 pt-1 pb-3`}>
+      <View style={tw`flex-row gap-2 px-4 py-1`}>
         <View style={tw`flex-1`}>
           <SearchField
             label="Search transactions"

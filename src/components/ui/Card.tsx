@@ -1,8 +1,38 @@
-import type { PropsWithChildren } from 'react';
+import { createContext, type PropsWithChildren, useContext } from 'react';
 import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { type Color, useTheme } from '../../theme';
+import { Text } from './Text';
 
 export const CARD = 'bg-card border border-line rounded-card';
+
+/**
+ * Each part of a shared card draws a hairline on top and is pulled up by as much. The card clips
+ * the first line, so no part needs to know its position. It would clip a focus ring too, so the
+ * ring is drawn inside.
+ */
+const PART_OF_CARD = '-mt-px border-t border-line -outline-offset-2';
+
+const FrameContext = createContext(CARD);
+
+/** The classes that frame a row or card: a card of its own, or a hairline inside `Rows`. */
+export const useFrame = () => useContext(FrameContext);
+
+interface RowsProps {
+  /** A virtualised list draws the card one row at a time, and says which rows are its ends. */
+  isFirst?: boolean;
+  isLast?: boolean;
+}
+
+/** One card, shared by every `Row`, `Choice` and `Card` inside it and parted by hairlines. */
+export function Rows({ isFirst = true, isLast = true, children }: PropsWithChildren<RowsProps>) {
+  const { tw } = useTheme();
+  const ends = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'border-b rounded-b-card' : ''}`;
+  return (
+    <View style={tw`bg-card border-t border-l border-r border-line overflow-hidden ${ends}`}>
+      <FrameContext value={PART_OF_CARD}>{children}</FrameContext>
+    </View>
+  );
+}
 
 interface CardProps {
   /** A screen's first card, with the cropped pale disc. */
@@ -13,11 +43,36 @@ interface CardProps {
 export function Card({ lead, classes = '', children }: PropsWithChildren<CardProps>) {
   const { tw, isLargeText } = useTheme();
   return (
-    <View style={tw`${CARD} overflow-hidden p-4 gap-2 ${classes}`}>
+    <View style={tw`${useFrame()} overflow-hidden p-4 gap-2 ${classes}`}>
       {lead && !isLargeText && (
-        <View style={tw`absolute -top-6 -right-6 size-24 rounded-full bg-selected`} />
+        <View style={tw`absolute -top-7 -right-5 size-24 rounded-full bg-selected`} />
       )}
       {children}
     </View>
+  );
+}
+
+interface FigureCardProps {
+  label: string;
+  figure: string;
+  figureColor?: Color;
+  testID?: string;
+}
+
+/** A screen's main figure, such as a balance. Its children are the `Detail`s that explain it. */
+export function FigureCard(props: PropsWithChildren<FigureCardProps>) {
+  const { label, figure, figureColor, testID, children } = props;
+  return (
+    <Card lead classes="gap-1 py-3">
+      <View>
+        <Text variant="small" color="secondary" selectable>
+          {label}
+        </Text>
+        <Text variant="display" color={figureColor} testID={testID}>
+          {figure}
+        </Text>
+      </View>
+      {children}
+    </Card>
   );
 }

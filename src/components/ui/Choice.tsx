@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
+import { Rows } from './Card';
+import { Field, type Labelled } from './Field';
 import { Icon } from './Icon';
-import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { Row } from './Row';
 
 const MARKS = {
   radio: { on: 'radio-button-checked', off: 'radio-button-unchecked', size: 24 },
@@ -19,35 +20,57 @@ interface ChoiceProps {
   onPress(): void;
 }
 
-/** A radio button, tick box or switch, where the whole card is the target. */
-export function Choice({ role, label, description, checked, disabled, onPress }: ChoiceProps) {
+/** A radio button, tick box or switch, where the whole row is the target. */
+export function Choice({ label, description, checked, ...control }: ChoiceProps) {
   const { tw } = useTheme();
-  const { on, off, size } = MARKS[role];
-  const look =
-    role === 'switch'
-      ? 'flex-row-reverse rounded-card bg-card border-line py-2'
-      : `flex-row rounded-control py-3 ${checked ? 'bg-selected border-green' : 'bg-card border-field'}`;
+  const { on, off, size } = MARKS[control.role];
+  const color = checked && !control.disabled ? 'green' : 'field';
   return (
-    <Tappable
-      role={role}
+    <Row
+      {...control}
       aria-checked={checked}
-      disabled={disabled}
-      onPress={onPress}
-      classes={`${look} items-center gap-3 px-4 border`}
-    >
-      <Icon
-        name={checked ? on : off}
-        size={size}
-        color={checked && !disabled ? 'green' : 'secondary'}
-      />
-      <View style={tw`flex-1`}>
-        <Text variant="strong">{label}</Text>
-        {!!description && (
-          <Text variant="small" color="secondary">
-            {description}
-          </Text>
-        )}
+      title={label}
+      subtitle={description}
+      trailing={
+        <View style={tw`px-3`}>
+          <Icon name={checked ? on : off} size={size} color={color} />
+        </View>
+      }
+    />
+  );
+}
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+export interface PickerProps<Value> extends Labelled {
+  options: Option<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+/** One choice from a short list, as a card of radio rows. */
+export function RadioCards<Value>({ options, value, onChange, ...field }: PickerProps<Value>) {
+  const { tw } = useTheme();
+  return (
+    <Field {...field}>
+      <View role="radiogroup" aria-label={field.label} style={tw`pt-1`}>
+        <Rows>
+          {options.map(option => (
+            <Choice
+              key={option.label}
+              role="radio"
+              label={option.label}
+              description={option.description}
+              checked={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          ))}
+        </Rows>
       </View>
-    </Tappable>
+    </Field>
   );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { type Color, useTheme } from '../../theme';
-import { Card } from './Card';
+import { Card, Rows } from './Card';
 import { Text } from './Text';
 
 interface DetailProps {
@@ -31,10 +31,14 @@ export function DetailCard({
   details: Record<string, string | false | null | undefined>;
 }) {
   return (
-    <Card classes="gap-4">
+    <Rows>
       {Object.entries(details).map(([label, value]) =>
-        value ? <Detail key={label} label={label} value={value} /> : null,
+        value ? (
+          <Card key={label} classes="py-3">
+            <Detail label={label} value={value} />
+          </Card>
+        ) : null,
       )}
-    </Card>
+    </Rows>
   );
 }

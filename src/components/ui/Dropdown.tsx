@@ -6,13 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { plainWords } from '../../../domain/text/words';
 import { useIsCovered } from '../../hooks/useIsCovered';
 import { useTheme } from '../../theme';
-import { Choice } from './Choice';
+import { Rows } from './Card';
+import { Choice, type PickerProps } from './Choice';
 import { Field, inputBox } from './Field';
 import { Icon } from './Icon';
-import type { PickerProps } from './RadioCards';
-import { SearchField } from './SearchField';
-import { SheetTitle } from './SheetTitle';
+import { SheetTitle } from './Sheet';
 import { Text } from './Text';
+import { SearchField } from './TextField';
 
 const Arrow = () => <Icon name="expand-more" color="secondary" />;
 
@@ -42,7 +42,7 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
   const header = (
     <View style={tw`-mx-4 pt-2 bg-page`}>
       <SheetTitle title={field.label} onClose={() => setIsOpen(false)} />
-      <View style={tw`px-4 pt-1 pb-2`}>
+      <View style={tw`px-4 pt-1 pb-3`}>
         <SearchField label="Search" value={search} onChange={setSearch} />
       </View>
     </View>
@@ -75,7 +75,7 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
         flatListProps={{
           ListHeaderComponent: header,
           stickyHeaderIndices: [0],
-          contentContainerStyle: tw`gap-2 px-4 pb-4`,
+          contentContainerStyle: tw`px-4 pb-4`,
           keyboardShouldPersistTaps: 'handled',
           windowSize: 3,
         }}
@@ -83,15 +83,20 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
         ArrowUpIconComponent={Arrow}
         ListEmptyComponent={NoMatch}
         renderListItem={item => (
-          <Choice
-            role="radio"
-            label={item.label}
-            checked={item.value === value}
-            onPress={() => {
-              onChange(item.value);
-              setIsOpen(false);
-            }}
-          />
+          <Rows
+            isFirst={item.value === matches[0]?.value}
+            isLast={item.value === matches.at(-1)?.value}
+          >
+            <Choice
+              role="radio"
+              label={item.label}
+              checked={item.value === value}
+              onPress={() => {
+                onChange(item.value);
+                setIsOpen(false);
+              }}
+            />
+          </Rows>
         )}
       />
     </Field>

@@ -6,6 +6,8 @@ import { Text } from './Text';
 
 export interface Labelled {
   label: string;
+  /** Keeps the label for screen readers alone. */
+  hideLabel?: boolean;
   hint?: string;
   error?: string;
 }
@@ -21,12 +23,13 @@ export function inputBox(error: string | undefined, focused: boolean) {
 export const NO_RING = { outlineStyle: 'solid', outlineWidth: 0 } as const;
 
 /** A label and hint above a control, and its message beneath. */
-export function Field({ label, hint, error, children }: PropsWithChildren<Partial<Labelled>>) {
+export function Field(props: PropsWithChildren<Partial<Labelled>>) {
+  const { label, hideLabel, hint, error, children } = props;
   const { tw } = useTheme();
   useAnnouncement(error);
   return (
     <View style={tw`gap-1`}>
-      {!!label && <Text variant="smallStrong">{label}</Text>}
+      {!!label && !hideLabel && <Text variant="smallStrong">{label}</Text>}
       {!!hint && (
         <Text variant="small" color="secondary">
           {hint}

@@ -2,7 +2,9 @@ import {
   MaterialIcons,
   type MaterialIconsIconName,
 } from '@react-native-vector-icons/material-icons/static';
-import { type Color, colors } from '../../theme';
+import { View } from 'react-native';
+import { type Color, colors, useTheme } from '../../theme';
+import { type Tone, TONES } from '../../theme/tones';
 
 export type IconName = MaterialIconsIconName;
 
@@ -16,3 +18,26 @@ interface IconProps {
 export const Icon = ({ name, color = 'ink', size = 24 }: IconProps) => (
   <MaterialIcons name={name} size={size} color={colors[color]} aria-hidden />
 );
+
+const SHAPES = {
+  tile: { classes: 'size-10 rounded-control', size: 22 },
+  circle: { classes: 'size-12 rounded-full', size: 22 },
+  disc: { classes: 'size-20 rounded-full', size: 40 },
+};
+
+export interface Emblem {
+  icon: IconName;
+  tone: Tone;
+}
+
+export function IconTile({ icon, tone, shape = 'tile' }: Emblem & { shape?: keyof typeof SHAPES }) {
+  const { tw } = useTheme();
+  const { classes, size } = SHAPES[shape];
+  // A disc sits on the page, where grey's own tint would not show.
+  const tint = shape === 'disc' && tone === 'grey' ? 'line' : TONES[tone].tint;
+  return (
+    <View style={tw`${classes} bg-${tint} items-center justify-center`}>
+      <Icon name={icon} color={TONES[tone].color} size={size} />
+    </View>
+  );
+}

@@ -1,34 +1,77 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { type Color, useTheme } from '../../theme';
-import { CARD } from './Card';
-import { Icon } from './Icon';
-import { type Emblem, IconTile } from './IconTile';
+import { TONES } from '../../theme/tones';
+import { useFrame } from './Card';
+import { type Emblem, Icon, IconTile } from './Icon';
 import { type Status, StatusPill } from './StatusPill';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
-interface RowProps {
+interface RowProps extends Partial<
+  Pick<TappableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'>
+> {
+  /** Names the title from above, when the title is a value such as a sort code. */
+  label?: string;
   title: string;
   subtitle?: string;
   emblem?: Emblem;
+  /** A coloured word or two, at the start of the subtitle. */
   status?: Status;
+  /** A status that is a phrase, such as opening hours, on a line of its own. */
+  pill?: Status;
   /** An amount or a distance, at the end of the row. */
   figure?: string;
   figureColor?: Color;
-  onPress?(): void;
-  /** No card of its own, for use inside one. */
+  /** In place of the chevron: an `Icon` if the row has `onPress`, or else an `IconButton`. */
+  trailing?: ReactNode;
+  /** No frame or padding, for a row on the page itself or among a `Card`'s content. */
   bare?: boolean;
-  /** On a narrow screen, the words need the emblem's room. So it is for any card with a figure. */
+  /** Drops the emblem on a narrow screen, to leave room for the words. The default with a figure. */
   crowded?: boolean;
 }
 
-/** The list row. At large text the emblem gives way and the figure drops below the words. */
-export function Row(props: RowProps) {
-  const { title, subtitle, emblem, status, figure, figureColor, onPress, bare } = props;
-  const { crowded = !bare && figure !== undefined } = props;
+const withStatus = ({ label, tone }: Status, subtitle?: string) => (
+  <>
+    <Text variant="smallStrong" color={TONES[tone].color}>
+      {label}
+    </Text>
+    {!!subtitle && (
+      <>
+        {' · '}
+        <Text variant="small" color="secondary">
+          {subtitle}
+        </Text>
+      </>
+    )}
+  </>
+);
+
+/**
+ * The list row: a card by itself, or part of one inside `Rows`. At large text the emblem is left
+ * out and the figure drops below the words.
+ */
+export function Row({
+  label,
+  title,
+  subtitle,
+  emblem,
+  status,
+  pill,
+  figure,
+  figureColor,
+  trailing,
+  bare,
+  crowded = figure !== undefined,
+  onPress,
+  ...control
+}: RowProps) {
   const { tw, isLargeText, isNarrow } = useTheme();
+  const frame = `${useFrame()} min-h-14 px-4 ${isLargeText || pill ? 'py-3' : 'py-2'}`;
+  const classes = `flex-row items-center gap-3 ${bare ? '' : frame}`;
   const hasRoom = !isLargeText && !(isNarrow && crowded);
-  const classes = `flex-row items-center gap-3 ${bare ? 'rounded-control' : `${CARD} px-4 py-3`}`;
+  // On Android, text that can be selected swallows the tap that was meant for its row.
+  const selectable = !onPress;
   const figureText = figure !== undefined && (
     <Text variant="strong" color={figureColor}>
       {figure}
@@ -37,28 +80,43 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {emblem && hasRoom && <IconTile icon={emblem.icon} tone={emblem.tone} />}
-      <View style={tw`flex-1 gap-1`}>
-        <View>
-          <Text variant="strong">{title}</Text>
-          {!!subtitle && (
-            <Text variant="small" color="secondary">
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {status && <StatusPill label={status.label} tone={status.tone} />}
+      <View style={tw`flex-1`}>
+        {!!label && (
+          <Text variant="small" color="secondary" style={tw`-mb-0.5`}>
+            {label}
+          </Text>
+        )}
+        <Text variant="medium" selectable={selectable}>
+          {title}
+        </Text>
+        {!!(status ?? subtitle) && (
+          <Text variant="small" color="secondary" selectable={selectable} style={tw`-mt-0.5`}>
+            {status ? withStatus(status, subtitle) : subtitle}
+          </Text>
+        )}
+        {pill && (
+          <View style={tw`pt-1`}>
+            <StatusPill label={pill.label} tone={pill.tone} />
+          </View>
+        )}
         {isLargeText && figureText}
       </View>
       {!isLargeText && figureText}
-      {onPress && !figureText && <Icon name="chevron-right" color="secondary" />}
+      {trailing ? (
+        <View style={tw`min-w-12 -my-2 -mx-3 items-center`}>{trailing}</View>
+      ) : (
+        onPress && !figureText && <Icon name="chevron-right" color="secondary" />
+      )}
     </>
   );
 
   return onPress ? (
-    <Tappable classes={classes} onPress={onPress}>
+    <Tappable classes={classes} onPress={onPress} {...control}>
       {content}
     </Tappable>
   ) : (
-    <View style={tw.style(classes)}>{content}</View>
+    <View accessible={!trailing} style={tw.style(classes)}>
+      {content}
+    </View>
   );
 }

@@ -5,7 +5,8 @@ import { useIsCovered } from '../../hooks/useIsCovered';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
 import { IdleWarning } from '../signIn/IdleWarning';
-import { SheetTitle } from './SheetTitle';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
 
 interface SheetProps {
   title: string;
@@ -49,5 +50,22 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Sh
       </keyboard.AvoidingView>
       <IdleWarning />
     </Modal>
+  );
+}
+
+export function SheetTitle({ title, onClose }: { title: string; onClose(): void }) {
+  const { tw, isLargeText } = useTheme();
+  return (
+    <View style={tw`flex-row items-center pl-4 pr-1`}>
+      <Text
+        role="heading"
+        variant={isLargeText ? 'smallStrong' : 'heading'}
+        color="title"
+        style={tw`flex-1`}
+      >
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close" color="secondary" onPress={onClose} />
+    </View>
   );
 }

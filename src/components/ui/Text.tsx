@@ -8,6 +8,7 @@ const VARIANTS = {
   heading: 'font-heading text-xl',
   subheading: 'font-heading text-lg',
   strong: 'font-heading text-base',
+  medium: 'font-strong text-base',
   body: 'font-regular text-base',
   smallStrong: 'font-heading text-sm',
   smallMedium: 'font-strong text-sm',

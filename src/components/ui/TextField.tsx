@@ -1,9 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useNoteActivity } from '../../hooks/useRuntime';
 import { colors, useTheme } from '../../theme';
 import { Field, inputBox, type Labelled, NO_RING } from './Field';
 import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 export interface TextFieldProps
@@ -13,8 +14,6 @@ export interface TextFieldProps
   value: string;
   onChange(value: string): void;
   ref?: Ref<TextInput>;
-  /** Keeps the label for screen readers alone. */
-  hideLabel?: boolean;
   icon?: IconName;
   /** A currency sign, which makes this the tall amount box. */
   unit?: string;
@@ -28,7 +27,7 @@ export function TextField(props: TextFieldProps) {
   const [focused, setFocused] = useState(false);
   const type = unit ? 'font-heavy text-3xl' : 'font-regular text-base';
   return (
-    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <View
         style={tw`${inputBox(error, focused)} flex-row items-center gap-2 pl-3 ${trailing ? '' : 'pr-3'}`}
       >
@@ -56,5 +55,78 @@ export function TextField(props: TextFieldProps) {
         {trailing}
       </View>
     </Field>
+  );
+}
+
+/** The box has a pound sign of its own, so one that is typed or pasted is dropped. */
+export const AmountField = ({ onChange, ...props }: TextFieldProps) => (
+  <TextField
+    unit="£"
+    inputMode="decimal"
+    placeholder="0.00"
+    autoComplete="off"
+    onChange={typed => onChange(typed.replace(/^\s*£\s*/, ''))}
+    {...props}
+  />
+);
+
+export const EmailField = (props: Omit<TextFieldProps, 'label'>) => (
+  <TextField
+    label="E-mail address"
+    icon="mail-outline"
+    inputMode="email"
+    autoComplete="email"
+    autoCapitalize="none"
+    autoCorrect={false}
+    {...props}
+  />
+);
+
+export function PasswordField(props: TextFieldProps) {
+  const [shown, setShown] = useState(false);
+  return (
+    <TextField
+      icon="lock-outline"
+      secureTextEntry={!shown}
+      autoCapitalize="none"
+      autoCorrect={false}
+      trailing={
+        <IconButton
+          icon={shown ? 'visibility-off' : 'visibility'}
+          label={shown ? 'Hide what you typed' : 'Show what you typed'}
+          color="secondary"
+          onPress={() => setShown(!shown)}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+export function SearchField(props: Omit<TextFieldProps, 'ref'>) {
+  const input = useRef<TextInput>(null);
+
+  function clear() {
+    props.onChange('');
+    input.current?.focus();
+  }
+
+  return (
+    <TextField
+      ref={input}
+      hideLabel
+      icon="search"
+      placeholder={props.label}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      trailing={
+        props.value !== '' && (
+          <IconButton icon="close" label="Clear" color="secondary" onPress={clear} />
+        )
+      }
+      {...props}
+    />
   );
 }

@@ -4,8 +4,8 @@ import { Loaded, Screen } from '../../components/common';
 import { Shortfall } from '../../components/fees/Shortfall';
 import { AccountStatus } from '../../components/home/AccountStatus';
 import { BalanceCard } from '../../components/home/BalanceCard';
+import { HomeButtons } from '../../components/home/HomeButtons';
 import { HomeHeader } from '../../components/home/HomeHeader';
-import { HomeTiles } from '../../components/home/HomeTiles';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { UnsettledPayments } from '../../components/payments/UnsettledPayments';
 import { Holdings } from '../../components/products/Holdings';
@@ -16,9 +16,9 @@ const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount
     <AccountStatus account={current.account} />
     <BalanceCard current={current} />
     <Shortfall current={current} />
-    <HomeTiles />
-    <Holdings home={home} />
+    <HomeButtons />
     <RecentTransactions transactions={current.recent} />
+    <Holdings home={home} />
   </>
 );
 

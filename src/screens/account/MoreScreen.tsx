@@ -1,36 +1,27 @@
-import { View } from 'react-native';
 import { formatSortCode } from '../../../domain/accounts/model';
 import { Deferred, Screen } from '../../components/common';
-import { MenuTiles } from '../../components/more/MenuTiles';
+import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
-import { Avatar, Card, Section, Text } from '../../components/ui';
+import { Row } from '../../components/ui';
 import { moreMenu } from '../../constants/menu';
 import { useHome } from '../../hooks/useAccount';
-import { useTheme } from '../../theme';
+import type { ScreenProps } from '../../types/navigation';
 
-export function MoreScreen() {
-  const { tw } = useTheme();
+export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const home = useHome().data;
   const account = home?.current?.account;
-  const [first, ...later] = moreMenu(account !== undefined).map(({ title, destinations }) => (
-    <Section key={title} title={title}>
-      <MenuTiles destinations={destinations} />
-    </Section>
+  const [first, ...later] = moreMenu(account !== undefined).map(group => (
+    <MenuSection key={group.title} {...group} />
   ));
   return (
     <Screen isTab title="More">
       {!!home?.businessName && (
-        <Card classes="flex-row items-center gap-3">
-          <Avatar name={home.businessName} />
-          <View style={tw`flex-1`}>
-            <Text variant="strong">{home.businessName}</Text>
-            {account && (
-              <Text variant="small" color="secondary" selectable>
-                {`Sort code ${formatSortCode(account.sortCode)}\nAccount number ${account.accountNumber}`}
-              </Text>
-            )}
-          </View>
-        </Card>
+        <Row
+          emblem={{ icon: 'store', tone: 'green' }}
+          title={home.businessName}
+          subtitle={account && `${formatSortCode(account.sortCode)} · ${account.accountNumber}`}
+          onPress={() => navigation.navigate('Profile')}
+        />
       )}
       {first}
       <Deferred>

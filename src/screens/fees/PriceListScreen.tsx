@@ -5,9 +5,8 @@ import { formatPrice } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { Loaded, Screen } from '../../components/common';
 import { AnnouncedPrices } from '../../components/fees/AnnouncedPrices';
-import { Callout, Card, Row, Section, Text } from '../../components/ui';
+import { Callout, Row, Rows, Section, Text } from '../../components/ui';
 import { usePrices } from '../../hooks/usePrices';
-import { useTheme } from '../../theme';
 
 const SECTIONS = { charge: 'Charges', limit: 'Limits' };
 
@@ -22,7 +21,6 @@ const NOTES: Record<PriceName, string> = {
 };
 
 export function PriceListScreen() {
-  const { isLargeText } = useTheme();
   const reading = usePrices();
   return (
     <Screen title="Price list" onRefresh={reading.retry}>
@@ -35,17 +33,16 @@ export function PriceListScreen() {
             <AnnouncedPrices />
             {Object.entries(SECTIONS).map(([kind, title]) => (
               <Section key={kind} title={title}>
-                <Card classes={isLargeText ? 'gap-8' : 'gap-4'}>
+                <Rows>
                   {PRICE_NAMES.filter(name => PRICE_ITEMS[name].kind === kind).map(name => (
                     <Row
                       key={name}
-                      bare
                       title={PRICE_ITEMS[name].label}
                       subtitle={NOTES[name]}
                       figure={prices[name] === 0 ? 'Free' : formatPrice(prices[name])}
                     />
                   ))}
-                </Card>
+                </Rows>
               </Section>
             ))}
             <Callout

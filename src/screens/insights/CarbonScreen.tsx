@@ -4,7 +4,7 @@ import { formatKg } from '../../../domain/transactions/carbon';
 import { CategoryShares } from '../../components/insights/CategoryShares';
 import { MonthBars, type Series } from '../../components/insights/MonthBars';
 import { MonthlyReport } from '../../components/insights/MonthlyReport';
-import { Callout, Card, Text } from '../../components/ui';
+import { Callout, FigureCard, Text } from '../../components/ui';
 
 const kgIn = (month: MonthInsight) => sumBy(month.spending, 'carbonGrams') / 1000;
 
@@ -19,12 +19,7 @@ export const CarbonScreen = () => (
   <MonthlyReport title="Carbon" what="your carbon estimate" icon="eco">
     {({ month, nearby }) => (
       <>
-        <Card lead>
-          <Text variant="small" color="secondary">
-            Estimated footprint
-          </Text>
-          <Text variant="display">{formatKg(kgIn(month))} CO₂e</Text>
-        </Card>
+        <FigureCard label="Estimated footprint" figure={`${formatKg(kgIn(month))} CO₂e`} />
         <MonthBars title="Carbon by month" months={nearby} chosen={month} series={[FOOTPRINT]} />
         <CategoryShares
           title="Carbon by category"

@@ -1,4 +1,4 @@
-import { formatRecentDate } from '../../../domain/time/format';
+import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { PagedList, Placeholder, Screen } from '../../components/common';
 import { NoticeRow } from '../../components/notices/NoticeRow';
@@ -15,7 +15,7 @@ export function NoticesScreen() {
         reading={reading}
         what="your notices"
         header={<NotificationsOff />}
-        headingOf={({ raisedAt }) => formatRecentDate(ukDate(raisedAt), today)}
+        headingOf={({ raisedAt }) => formatDayHeading(ukDate(raisedAt), today)}
         renderItem={notice => <NoticeRow notice={notice} isNew={isNew(notice)} />}
         empty={
           <Placeholder

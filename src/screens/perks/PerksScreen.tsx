@@ -1,6 +1,6 @@
 import { formatDate } from '../../../domain/time/format';
 import { Loaded, Placeholder, Screen } from '../../components/common';
-import { Row, Section } from '../../components/ui';
+import { Row, Rows, Section } from '../../components/ui';
 import { usePerks } from '../../hooks/usePerks';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -18,15 +18,17 @@ export function PerksScreen({ navigation }: ScreenProps<'Perks'>) {
             />
           ) : (
             <Section title="From our partners">
-              {perks.map(({ id, title, partner, expiresAt }) => (
-                <Row
-                  key={id}
-                  emblem={{ icon: 'redeem', tone: 'orange' }}
-                  title={title}
-                  subtitle={`${partner}\nEnds ${formatDate(expiresAt)}`}
-                  onPress={() => navigation.navigate('Perk', { perkId: id })}
-                />
-              ))}
+              <Rows>
+                {perks.map(({ id, title, partner, expiresAt }) => (
+                  <Row
+                    key={id}
+                    emblem={{ icon: 'redeem', tone: 'orange' }}
+                    title={title}
+                    subtitle={`${partner}\nEnds ${formatDate(expiresAt)}`}
+                    onPress={() => navigation.navigate('Perk', { perkId: id })}
+                  />
+                ))}
+              </Rows>
             </Section>
           )
         }

@@ -2,7 +2,7 @@ import partition from 'lodash-es/partition';
 import type { SignedInDevice } from '../../../domain/settings/calls';
 import { Loaded, Screen } from '../../components/common';
 import { DeviceCard } from '../../components/settings/DeviceCard';
-import { Section, Text } from '../../components/ui';
+import { Rows, Section, Text } from '../../components/ui';
 import { useDevices } from '../../hooks/useSettings';
 
 const cardFor = (device: SignedInDevice) => <DeviceCard key={device.sessionId} device={device} />;
@@ -18,8 +18,9 @@ export function DevicesScreen() {
             <>
               <Section title="This phone">{here.map(cardFor)}</Section>
               <Section title="Other devices">
-                {elsewhere.map(cardFor)}
-                {elsewhere.length === 0 && (
+                {elsewhere.length > 0 ? (
+                  <Rows>{elsewhere.map(cardFor)}</Rows>
+                ) : (
                   <Text color="secondary">You aren't signed in anywhere else.</Text>
                 )}
               </Section>

@@ -1,7 +1,7 @@
 import { ACCOUNT_NAMES } from '../../../domain/statements/model';
 import { formatMonth } from '../../../domain/time/format';
 import { Loaded, Placeholder, Screen } from '../../components/common';
-import { Row, Section } from '../../components/ui';
+import { Row, Rows, Section } from '../../components/ui';
 import { useStatements } from '../../hooks/useStatements';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -20,14 +20,16 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
           ) : (
             accounts.map(({ account: { id, kind, accountNumber }, months }) => (
               <Section key={id} title={`${ACCOUNT_NAMES[kind]} ${accountNumber}`}>
-                {months.map(month => (
-                  <Row
-                    key={month}
-                    emblem={{ icon: 'description', tone: 'blue' }}
-                    title={formatMonth(month)}
-                    onPress={() => navigation.navigate('Statement', { accountId: id, month })}
-                  />
-                ))}
+                <Rows>
+                  {months.map(month => (
+                    <Row
+                      key={month}
+                      emblem={{ icon: 'description', tone: 'blue' }}
+                      title={formatMonth(month)}
+                      onPress={() => navigation.navigate('Statement', { accountId: id, month })}
+                    />
+                  ))}
+                </Rows>
               </Section>
             ))
           )

@@ -4,6 +4,7 @@ import { AnswerList } from '../../components/support/AnswerList';
 import { ComplaintRows } from '../../components/support/ComplaintRows';
 import { MessagesCard } from '../../components/support/MessagesCard';
 import { PhoneRows } from '../../components/support/PhoneRows';
+import { Rows } from '../../components/ui';
 import { useDesk } from '../../hooks/useSupport';
 import { useAppSelector } from '../../store';
 import { selectIsUnlocked } from '../../store/sessionSlice';
@@ -14,11 +15,15 @@ export function HelpScreen() {
   return (
     <Screen isHelp isTab={isUnlocked} title="Help" onRefresh={desk.retry}>
       <Freshness reading={desk} />
-      <MessagesCard />
-      <FindBranchRow />
-      {isUnlocked && <ComplaintRows />}
+      <Rows>
+        <MessagesCard />
+        <FindBranchRow />
+      </Rows>
       <PhoneRows />
-      <PriceListRow />
+      <Rows>
+        {isUnlocked && <ComplaintRows />}
+        <PriceListRow />
+      </Rows>
       <Deferred>
         <AnswerList />
       </Deferred>

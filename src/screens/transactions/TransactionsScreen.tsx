@@ -1,6 +1,6 @@
 import { NotLoaded, Placeholder, Screen } from '../../components/common';
 import { NothingSaved } from '../../components/products/NothingSaved';
-import { NoTransactions } from '../../components/transactions/NoTransactions';
+import { NoTransactions } from '../../components/transactions/TransactionList';
 import { TransactionSearch } from '../../components/transactions/TransactionSearch';
 import { useHome } from '../../hooks/useAccount';
 

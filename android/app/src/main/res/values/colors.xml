@@ -2,5 +2,5 @@
 <resources>
     <color name="card">#ffffff</color>
     <color name="green">#1d7731</color>
-    <color name="raised">#111813</color>
+    <color name="charcoal">#111813</color>
 </resources>
