@@ -7,6 +7,7 @@ import type { CallDefinition } from './core/define';
 import { feeCalls } from './fees/calls';
 import { homeCalls } from './home/calls';
 import { insightCalls } from './insights/calls';
+import { instructionCalls } from './instructions/calls';
 import { noticeCalls } from './notices/calls';
 import { paymentCalls } from './payments/calls';
 import { perkCalls } from './perks/calls';
@@ -27,6 +28,7 @@ export const contract = {
   ...feeCalls,
   ...homeCalls,
   ...insightCalls,
+  ...instructionCalls,
   ...loanCalls,
   ...noticeCalls,
   ...paymentCalls,

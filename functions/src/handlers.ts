@@ -7,6 +7,7 @@ import { chequeHandlers } from './cheques/handlers';
 import { feeHandlers } from './fees/handlers';
 import { homeHandlers } from './home/handlers';
 import { insightHandlers } from './insights/handlers';
+import { instructionHandlers } from './instructions/handlers';
 import { loanHandlers } from './loans/handlers';
 import { noticeHandlers } from './notices/handlers';
 import { paymentHandlers } from './payments/handlers';
@@ -26,6 +27,7 @@ export const handlers: Handlers<Contract> = {
   ...feeHandlers,
   ...homeHandlers,
   ...insightHandlers,
+  ...instructionHandlers,
   ...loanHandlers,
   ...noticeHandlers,
   ...paymentHandlers,

@@ -10,14 +10,14 @@ import type { Customer } from '../access/gate';
 import { usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { derivedId } from '../core/derivedId';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
+import { refuseVoidKey } from '../core/voidKeys';
 import { amountAndCharge, bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
 import { businesses } from '../people/records';
 import { priceVersions } from '../prices/records';
-import { type ChequeRecord, cheques, creditFor } from './records';
+import { type ChequeRecord, chequeUnderKey, creditFor } from './records';
 
 const chargeChanged = (chargePence: number) =>
   new Refusal(
@@ -33,12 +33,13 @@ export async function depositCheque(bank: Bank, { user }: Customer, input: Input
   if (details.frontKey === details.backKey) {
     throw new Refusal('invalid_input', 'We need one photo of the front and another of the back.');
   }
-  const ref = cheques(bank).doc(derivedId(user.id, idempotencyKey));
+  const ref = chequeUnderKey(bank, user.id, idempotencyKey);
 
   return transact(bank, async tx => {
     const now = bank.clock.now();
     const usageRef = usageOn(bank, accountId, ukDate(now));
     const { earlier, book, business, usage, versions } = await readAll(tx, {
+      key: refuseVoidKey(bank, user.id, idempotencyKey),
       earlier: ref,
       book: bookOf(bank, accountId, amountAndCharge('cheque', ref.id)),
       business: user.businessId ? businesses(bank).doc(user.businessId) : null,

@@ -1,6 +1,7 @@
 import type { ChequeDeposit } from '../../../domain/cheques/model';
 import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
+import { derivedId } from '../core/derivedId';
 import { collectionAt, readOne } from '../core/documents';
 import type { Posting } from '../ledger/post';
 
@@ -11,6 +12,9 @@ export interface ChequeRecord extends ChequeDeposit {
 }
 
 export const cheques = (bank: Bank) => collectionAt<ChequeRecord>(bank, 'cheques');
+
+export const chequeUnderKey = (bank: Bank, userId: string, idempotencyKey: string) =>
+  cheques(bank).doc(derivedId(userId, idempotencyKey));
 
 export async function readCheque(
   bank: Bank,

@@ -3,13 +3,16 @@ import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Savings } from '../../../domain/home/calls';
 import { ratesOn } from '../../../domain/products/rates';
+import { postingId, type PostingKey } from '../../../domain/transactions/model';
 import { openAccount } from '../accounts/open';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
+import { refuseVoidKey } from '../core/voidKeys';
 import { bookOf, entryIn } from '../ledger/book';
 import { post } from '../ledger/post';
+import { transactionsOf } from '../ledger/records';
 import { payeesOf } from '../payments/records';
 import type { UserRecord } from '../people/records';
 import { accruals, rateVersions } from './records';
@@ -53,6 +56,11 @@ export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings |
   };
 }
 
+const postingKeyOf = (moveId: string): PostingKey => ({ cause: 'ownTransfer', causeId: moveId, leg: 'amount' });
+
+export const moveEntry = (bank: Bank, accountId: string, moveId: string) =>
+  transactionsOf(bank, accountId).doc(postingId(accountId, postingKeyOf(moveId)));
+
 /** Between a customer's own two accounts, so it uses none of the daily limit. */
 export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'moveSavings'>) {
   const { current, savings } = user.accountIds;
@@ -61,16 +69,11 @@ export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'mov
   }
   const { amountPence } = move;
   const [fromId, toId] = move.direction === 'in' ? [current, savings] : [savings, current];
-  const leg = {
-    cause: 'ownTransfer',
-    causeId: move.moveId,
-    leg: 'amount',
-    amountPence,
-    reference: '',
-  } as const;
+  const leg = { ...postingKeyOf(move.moveId), amountPence, reference: '' };
 
   return transact(bank, async tx => {
     const { from, to } = await readAll(tx, {
+      key: refuseVoidKey(bank, user.id, move.moveId),
       from: bookOf(bank, fromId, [leg]),
       to: bookOf(bank, toId, [leg]),
     });

@@ -10,6 +10,7 @@ import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
+import { refuseVoidKey } from '../core/voidKeys';
 import { nextComplaintNumber, openComplaint, readComplaint, saveComplaint } from './complaints';
 import { addBankMessage, addCustomerMessage, idInUse } from './messages';
 import { complaintsOf, messagesOf } from './records';
@@ -19,6 +20,7 @@ const MOST_OPEN = 20;
 
 const readForOpening = (tx: Tx, bank: Bank, userId: string, messageId: string) =>
   readAll(tx, {
+    key: refuseVoidKey(bank, userId, messageId),
     open: threadOf(bank, userId),
     sent: messagesOf(bank, userId).doc(messageId),
     made: complaintsOf(bank, userId).doc(messageId),

@@ -1,0 +1,83 @@
+// An instruction is something that a customer tells the bank to do, and that must happen at most once.
+import * as v from 'valibot';
+import type { ChequeDeposit, ChequeStatus } from '../cheques/model';
+import { id } from '../core/fields';
+import { formatPence } from '../money/format';
+import type { Payment } from '../payments/model';
+import { type Complaint, TOPIC_LABELS } from '../support/complaints';
+import type { Transaction } from '../transactions/model';
+
+export const instructionOutcomeSchema = v.object({
+  /** Only `pending` can change: the bank has the instruction, and may yet reject it. */
+  status: v.picklist(['notSent', 'pending', 'done', 'rejected']),
+  /** The payment, cheque or complaint that it concerns, if that has a screen of its own. */
+  id: v.nullable(id),
+  /** Its amount and name, in a line. Null when the bank has no record of it. */
+  summary: v.nullable(v.string()),
+  /** Why it was refused or rejected. */
+  reason: v.nullable(v.string()),
+});
+
+export type InstructionOutcome = v.InferOutput<typeof instructionOutcomeSchema>;
+type Status = InstructionOutcome['status'];
+
+export const NOT_SENT: InstructionOutcome = {
+  status: 'notSent',
+  id: null,
+  summary: null,
+  reason: null,
+};
+
+const PAYMENT_STATUSES: Record<Payment['status'], Status> = {
+  awaiting_confirmation: 'notSent',
+  submitted: 'pending',
+  completed: 'done',
+  rejected: 'rejected',
+};
+
+export const paymentSummary = ({ amountPence, payee }: Payment): string =>
+  `${formatPence(amountPence)} to ${payee.name}`;
+
+export const paymentOutcome = (payment: Payment): InstructionOutcome => ({
+  status: PAYMENT_STATUSES[payment.status],
+  id: payment.id,
+  summary: paymentSummary(payment),
+  reason: payment.rejectReason,
+});
+
+const CHEQUE_STATUSES: Record<ChequeStatus, Status> = {
+  uploaded: 'pending',
+  in_review: 'pending',
+  cleared: 'done',
+  rejected: 'rejected',
+};
+
+export const chequeSummary = ({ amountPence }: Pick<ChequeDeposit, 'amountPence'>): string =>
+  `Cheque for ${formatPence(amountPence)}`;
+
+export const chequeOutcome = (cheque: ChequeDeposit): InstructionOutcome => ({
+  status: CHEQUE_STATUSES[cheque.status],
+  id: cheque.id,
+  summary: chequeSummary(cheque),
+  reason: cheque.rejectReason,
+});
+
+/** A move as the savings account sees it. */
+type Move = Pick<Transaction, 'direction' | 'amountPence'>;
+
+export const moveSummary = ({ direction, amountPence }: Move): string =>
+  `${formatPence(amountPence)} ${direction === 'in' ? 'into' : 'out of'} savings`;
+
+export const moveOutcome = (move: Move): InstructionOutcome => ({
+  status: 'done',
+  id: null,
+  summary: moveSummary(move),
+  reason: null,
+});
+
+export const complaintOutcome = (complaint: Complaint): InstructionOutcome => ({
+  status: 'done',
+  id: complaint.id,
+  summary: `${complaint.reference} · ${TOPIC_LABELS[complaint.topic]}`,
+  reason: null,
+});
