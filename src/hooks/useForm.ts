@@ -1,6 +1,7 @@
 import { type FormikValues, useFormik } from 'formik';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import * as v from 'valibot';
+import { wasJustNow } from './useSingleTap';
 
 interface FormOptions<Values, Parsed> {
   /** Built from the contract's fields, so the form and the server agree. */
@@ -17,11 +18,16 @@ export interface FieldProps<Value> {
   error?: string;
 }
 
-/** Formik on a valibot schema. Messages appear at the first submit, and then follow the typing. */
+/**
+ * Formik on a valibot schema. Messages appear at the first submit, and then follow the typing.
+ * It submits once, however many times its button or the keyboard's Enter key is pressed.
+ */
 export function useForm<Values extends FormikValues, Parsed>(options: FormOptions<Values, Parsed>) {
   const { schema, initialValues, onSubmit, onEdit } = options;
   const [error, setError] = useState<unknown>(null);
   const [showsMessages, setShowsMessages] = useState(false);
+  // Formik's `isSubmitting` changes only at the next render, which a second press can come before.
+  const lastSubmit = useRef({ isRunning: false, startedAt: 0 });
   const formik = useFormik({
     initialValues,
     // Validating draws the form a second time for each key.
@@ -51,14 +57,20 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     /** What the last submit threw. */
     error,
     submit() {
+      if (lastSubmit.current.isRunning || wasJustNow(lastSubmit.current.startedAt)) return;
+      lastSubmit.current = { isRunning: true, startedAt: Date.now() };
       setShowsMessages(true);
-      if (!formik.isSubmitting) formik.submitForm();
+      formik.submitForm().finally(() => {
+        lastSubmit.current.isRunning = false;
+      });
     },
     field: <Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]> => ({
       value: formik.values[name],
       onChange(value) {
         const edit: Partial<Values> = {};
         edit[name] = value;
+        // A submit that follows an edit is meant, however soon it comes.
+        lastSubmit.current.startedAt = 0;
         formik.setFieldValue(name, value);
         onEdit?.(edit);
       },

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { SAMPLE_RATES } from '../../dev/seed/products';
+import { DOUBLE_TAP } from '../../src/hooks/useSingleTap';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';
 import { pass, renderApp } from './support/renderApp';
@@ -29,7 +30,7 @@ async function open(route) {
 async function tap(name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
   await pass(10);
-  await pass(10);
+  await pass(DOUBLE_TAP);
 }
 
 async function fill(label, text) {

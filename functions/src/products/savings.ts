@@ -56,7 +56,11 @@ export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings |
   };
 }
 
-const postingKeyOf = (moveId: string): PostingKey => ({ cause: 'ownTransfer', causeId: moveId, leg: 'amount' });
+const postingKeyOf = (moveId: string): PostingKey => ({
+  cause: 'ownTransfer',
+  causeId: moveId,
+  leg: 'amount',
+});
 
 export const moveEntry = (bank: Bank, accountId: string, moveId: string) =>
   transactionsOf(bank, accountId).doc(postingId(accountId, postingKeyOf(moveId)));

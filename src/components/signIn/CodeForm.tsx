@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import noop from 'lodash-es/noop';
 import { useState } from 'react';
 import { View } from 'react-native';
 import * as v from 'valibot';
@@ -6,6 +6,7 @@ import { isRefusal } from '../../../domain/core/refusal';
 import { code as codeSchema, type CodeSent } from '../../../domain/signIn/calls';
 import { CODE_LENGTH } from '../../../domain/signIn/policy';
 import { countOf } from '../../../domain/text/words';
+import { useAction } from '../../hooks/useAction';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useTheme } from '../../theme';
 import { Placeholder, Problem } from '../common';
@@ -37,33 +38,33 @@ export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }:
   const secondsLeft = useSecondsUntil(standing.expiresAt);
   const secondsToResend = useSecondsUntil(standing.resendAt);
 
-  const answer = useMutation({
-    mutationFn: (code: string) => onSubmit(code),
-    onError(error) {
-      if (!isRefusal(error, 'wrong_code', 'code_expired', 'locked_out')) return;
-      const { triesLeft, waitMs = 0 } = error.figures;
-      setTyped('');
-      setStanding(
-        triesLeft
-          ? { ...standing, triesLeft }
-          : { triesLeft: 0, expiresAt: 0, resendAt: Date.now() + waitMs },
-      );
-    },
-  });
-  const resend = useMutation({
-    mutationFn: () => onResend(),
-    onMutate: () => answer.reset(),
-    onSuccess(again) {
+  const answer = useAction((_runtime, code: string) => onSubmit(code));
+  const resend = useAction(() => onResend());
+
+  function countTry(error: unknown) {
+    if (!isRefusal(error, 'wrong_code', 'code_expired', 'locked_out')) return;
+    const { triesLeft, waitMs = 0 } = error.figures;
+    setTyped('');
+    setStanding(
+      triesLeft
+        ? { ...standing, triesLeft }
+        : { triesLeft: 0, expiresAt: 0, resendAt: Date.now() + waitMs },
+    );
+  }
+
+  function sendAgain() {
+    answer.reset();
+    resend.mutateAsync().then(again => {
       setTyped('');
       setStanding(timed(again));
-    },
-  });
+    }, noop);
+  }
 
   function submit() {
     const parsed = v.safeParse(codeSchema, typed);
     setShapeError(parsed.issues?.[0].message);
     resend.reset();
-    if (parsed.success) answer.mutate(parsed.output);
+    if (parsed.success) answer.mutateAsync(parsed.output).catch(countTry);
   }
 
   return (
@@ -99,7 +100,7 @@ export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }:
         label={`Send a new code${secondsToResend > 0 ? ` in ${asClock(secondsToResend)}` : ''}`}
         busy={resend.isPending}
         disabled={secondsToResend > 0}
-        onPress={resend.mutate}
+        onPress={sendAgain}
       />
     </View>
   );

@@ -1,4 +1,5 @@
 import noop from 'lodash-es/noop';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -23,8 +24,10 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
+/** A double tap counts once. */
 export function Button({ label, onPress, kind = 'primary', icon, busy, disabled }: ButtonProps) {
   const { tw, isLargeText } = useTheme();
+  const tap = useSingleTap(onPress);
   const isLink = kind === 'link';
   const color = disabled ? 'secondary' : KINDS[kind].color;
   const box = disabled && !isLink ? `${BOX} bg-sunken border-line` : KINDS[kind].box;
@@ -32,10 +35,11 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled 
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      // Busy only ignores presses, since a disabled control would drop the focus.
-      aria-disabled={busy}
+      // While busy or resting it only ignores presses, since a disabled control would drop the focus.
+      aria-disabled={busy || tap.isResting}
       disabled={disabled || undefined}
-      onPress={busy ? noop : onPress}
+      onPressIn={tap.onPressIn}
+      onPress={busy ? noop : tap.onPress}
       classes={`${box} flex-row items-center justify-center gap-2 py-2 rounded-control max-w-full`}
       pressedClasses={KINDS[kind].pressed}
     >

@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions } from 'react-native';
 import Dialog from 'react-native-dialog';
 import { useIsCovered } from '../../hooks/useIsCovered';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useTheme } from '../../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
@@ -23,6 +24,8 @@ export function Question(props: QuestionProps) {
   const { tw, reduceMotion } = useTheme();
   const { height } = useWindowDimensions();
   const isCovered = useIsCovered();
+  // The second half of a double tap on the button that asked would land on the backdrop.
+  const backdrop = useSingleTap(props.onCancel);
   const body = (
     <>
       <Text>{text}</Text>
@@ -48,7 +51,7 @@ export function Question(props: QuestionProps) {
     <Dialog.Container
       visible
       aria-label={title}
-      onBackdropPress={props.onCancel}
+      onBackdropPress={backdrop.onPress}
       onRequestClose={props.onCancel}
       contentStyle={tw`w-75 m-0 p-0 bg-card rounded-sheet`}
       blurStyle={tw`bg-card`}

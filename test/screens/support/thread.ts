@@ -1,13 +1,17 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import cloneDeep from 'lodash-es/cloneDeep';
+import { DOUBLE_TAP } from '../../../src/hooks/useSingleTap';
 import { sleep } from '../../../src/services/drain';
 import { homeWith } from './home';
 import { pass, renderApp } from './renderApp';
 
 const PAGE_SIZE = 25;
 
+/** A button that has just been pressed is given its moment's rest first, as a person would. */
 export async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const control = screen.getByRole(role, { name });
+  if (control.props.accessibilityState?.disabled) await pass(DOUBLE_TAP);
+  fireEvent.press(control);
   await pass(10);
   await pass(10);
 }
