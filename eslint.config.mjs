@@ -54,6 +54,7 @@ const LAYERS = {
     'products',
     'applications',
     'support',
+    'instructions',
     'home',
   ],
   'functions/src': [
@@ -81,6 +82,7 @@ const LAYERS = {
     'loans',
     'accountStatus',
     'support',
+    'instructions',
     'home',
     'migrations',
   ],

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { type Complaint, complaintFields } from '../../domain/support/complaints';
 import { complaintDrafted } from '../store/supportSlice';
-import { useCall } from './useAction';
 import { useForm } from './useForm';
+import { useInstructionForm } from './useInstructions';
 import { type Reading, usePagedRead, useRead } from './useRead';
 import { useRuntime } from './useRuntime';
 
@@ -18,20 +18,17 @@ export function useComplaint(complaintId: string): Reading<Complaint> {
 
 const schema = v.object(complaintFields);
 
-/** The complaint form. What is entered is saved as a draft, with the id that a retry reuses. */
-export function useComplaintForm(onMade: () => void) {
-  const { store, device } = useRuntime();
-  const make = useCall('makeComplaint', ['support']);
-  const draft = () =>
-    store.getState().support.complaintDraft ?? { id: device.newUuid(), topic: null, body: '' };
-  const { topic, body } = draft();
-  return useForm({
+/** The complaint form. What is entered is saved as a draft until the bank has it. */
+export function useComplaintForm() {
+  const { store } = useRuntime();
+  const complaint = useInstructionForm('complaint', () => ['Messages', undefined]);
+  const draft = () => store.getState().support.complaintDraft ?? { topic: null, body: '' };
+  const form = useForm({
     schema,
-    initialValues: { topic, body },
-    onEdit: edit => store.dispatch(complaintDrafted({ ...draft(), ...edit, id: device.newUuid() })),
-    async onSubmit(fields) {
-      await make.mutateAsync({ ...fields, id: draft().id }, { onSuccess: onMade });
-      store.dispatch(complaintDrafted(null));
-    },
+    initialValues: draft(),
+    isReadOnly: complaint.isBusy,
+    onEdit: edit => store.dispatch(complaintDrafted({ ...draft(), ...edit })),
+    onSubmit: complaint.send,
   });
+  return { form, complaint };
 }

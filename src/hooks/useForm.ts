@@ -10,6 +10,8 @@ interface FormOptions<Values, Parsed> {
   onSubmit(parsed: Parsed): unknown;
   /** Hears of each edit, for a form that keeps a draft. */
   onEdit?(edit: Partial<Values>): void;
+  /** Ignores edits, while the bank may already have the values. */
+  isReadOnly?: boolean;
 }
 
 export interface FieldProps<Value> {
@@ -23,7 +25,7 @@ export interface FieldProps<Value> {
  * It submits once, however many times its button or the keyboard's Enter key is pressed.
  */
 export function useForm<Values extends FormikValues, Parsed>(options: FormOptions<Values, Parsed>) {
-  const { schema, initialValues, onSubmit, onEdit } = options;
+  const { schema, initialValues, onSubmit, onEdit, isReadOnly } = options;
   const [error, setError] = useState<unknown>(null);
   const [showsMessages, setShowsMessages] = useState(false);
   // Formik's `isSubmitting` changes only at the next render, which a second press can come before.
@@ -67,6 +69,7 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     field: <Name extends keyof Values & string>(name: Name): FieldProps<Values[Name]> => ({
       value: formik.values[name],
       onChange(value) {
+        if (isReadOnly) return;
         const edit: Partial<Values> = {};
         edit[name] = value;
         // A submit that follows an edit is meant, however soon it comes.

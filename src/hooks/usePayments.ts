@@ -1,11 +1,12 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { shallowEqual } from 'react-redux';
-import type { PaymentKind } from '../../domain/payments/model';
-import { confirmByBiometrics, confirmPayment, selectOwnAttempts } from '../services/paymentService';
-import { useAppDispatch, useAppSelector } from '../store';
-import { attemptForgotten } from '../store/paymentSlice';
+import { useNavigation } from '@react-navigation/native';
+import type { Payment, PaymentKind } from '../../domain/payments/model';
+import type { Proof } from '../../domain/signIn/calls';
+import { openScreens, replaceScreens } from '../navigation/replaceScreens';
+import { sendInstruction } from '../services/instructionService';
+import { signPayment } from '../services/paymentService';
+import { instructionDismissed, isInDoubt } from '../store/instructionSlice';
 import { useAction, useCall } from './useAction';
+import { useDismissWhenSeen, useInstructions } from './useInstructions';
 import { usePagedRead, useRead } from './useRead';
 
 export const usePayees = (kind: PaymentKind) => usePagedRead('listPayees', { kind });
@@ -15,35 +16,40 @@ export const useAddInternationalPayee = () => useCall('addInternationalPayee', [
 export const useReviewPayment = () => useCall('reviewPayment');
 export const useQuoteInternational = () => useCall('quoteInternational');
 export const useRequestPaymentCode = () => useCall('requestPaymentCode');
-export const useConfirmPayment = () => useAction(confirmPayment);
-export const useConfirmByBiometrics = () => useAction(confirmByBiometrics);
-export const useAttempts = () => useAppSelector(selectOwnAttempts, shallowEqual);
 
-/** A payment's receipt. Once that shows how an attempt ended, Home no longer needs to. */
-export function useReceipt(paymentId: string) {
-  const dispatch = useAppDispatch();
-  const attempts = useAttempts().filter(attempt => attempt.paymentId === paymentId);
-  const isChecking = attempts.some(({ stage }) => stage === 'sending' || stage === 'checking');
-  const reading = useRead('getPayment', { paymentId }, { enabled: !isChecking });
-  const seen = !isChecking && reading.data ? attempts[0] : undefined;
+export const useIsSendingPayment = () =>
+  useInstructions().some(({ kind, status }) => kind === 'payment' && status === 'sending');
 
-  useEffect(() => {
-    if (seen) dispatch(attemptForgotten(seen));
-  }, [dispatch, seen]);
+/**
+ * Confirms by a code, or by biometrics when given null. The receipt then takes the place of the
+ * payment's steps, so that Back can't lead to paying again. A customer who has left those steps
+ * meanwhile stays where they are, and finds the outcome on Home.
+ */
+export function useConfirmPayment(payment: Payment) {
+  const navigation = useNavigation();
+  return useAction(async (runtime, code: string | null) => {
+    const steps = openScreens().filter(({ name }) => name !== 'Home');
+    const isStep = ({ key }: { key: string }) => steps.some(step => step.key === key);
+    const proof: Proof | null = code ? { by: 'code', code } : await signPayment(runtime, payment);
+    if (!proof) return;
 
-  return { isChecking, reading };
+    const key = runtime.device.newUuid();
+    try {
+      await sendInstruction(runtime, 'payment', { payment, proof }, key);
+    } catch (error) {
+      if (navigation.isFocused()) runtime.store.dispatch(instructionDismissed(key));
+      throw error;
+    }
+    if (openScreens().some(screen => screen.name === 'PayAmount' && isStep(screen)))
+      replaceScreens(isStep, ['Payment', { paymentId: payment.id }]);
+  });
 }
 
-/** Swaps the payment's steps for its receipt, so that Back can't lead to paying again. */
-export function useShowReceipt(paymentId: string) {
-  const navigation = useNavigation();
-  return () =>
-    navigation.dispatch(({ routes }) =>
-      CommonActions.reset({
-        routes: [
-          { name: 'Home', key: routes.find(({ name }) => name === 'Home')?.key },
-          { name: 'Payment', params: { paymentId } },
-        ],
-      }),
-    );
+/** A payment's receipt, which waits while its confirmation is in doubt. */
+export function useReceipt(paymentId: string) {
+  const tries = useInstructions().filter(({ kind, id }) => kind === 'payment' && id === paymentId);
+  const isChecking = tries.some(isInDoubt);
+  const reading = useRead('getPayment', { paymentId }, { enabled: !isChecking });
+  useDismissWhenSeen(!isChecking && reading.data ? tries[0]?.key : undefined);
+  return { isChecking, reading };
 }

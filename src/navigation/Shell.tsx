@@ -1,11 +1,11 @@
 import { StatusBar, View } from 'react-native';
 import { IdleWarning } from '../components/signIn/IdleWarning';
 import { useIdleLock } from '../hooks/useIdleLock';
+import { useSettleInstructions } from '../hooks/useInstructions';
 import { useLiveData } from '../hooks/useLiveData';
 import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
 import { useNoteActivity } from '../hooks/useRuntime';
 import { useSupportInBackground } from '../hooks/useSupportInBackground';
-import { useUnsettledPayments } from '../hooks/useUnsettledPayments';
 import { useTheme } from '../theme';
 import { RootNavigator } from './RootNavigator';
 
@@ -15,7 +15,7 @@ function Background() {
   useLiveData();
   useNoticeAlerts();
   useSupportInBackground();
-  useUnsettledPayments();
+  useSettleInstructions();
   return null;
 }
 

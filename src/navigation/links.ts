@@ -1,10 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import type { Link } from '../../domain/notices/link';
-import type { RouteName } from '../types/navigation';
+import type { Target } from '../types/navigation';
 import { navigationRef } from './navigationRef';
-import type { RouteParams } from './routes';
-
-type Target = { [Name in RouteName]: [Name, RouteParams[Name]] }[RouteName];
 
 const TARGETS: Record<Link['to'], (id: string) => Target> = {
   application: applicationId => ['ApplicationStatus', { applicationId }],

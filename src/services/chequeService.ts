@@ -1,18 +1,11 @@
 import { CHEQUE_PHOTO_WIDTH, isInFocus } from '../../domain/cheques/focus';
 import type { ChequeDeposit } from '../../domain/cheques/model';
 import type { Input } from '../../domain/contract';
-import { isRefusal } from '../../domain/core/refusal';
-import {
-  chequeDraftCleared,
-  chequeDrafted,
-  type ChequePhoto,
-  type Side,
-} from '../store/chequeSlice';
+import { chequeDrafted, type ChequePhoto, type Side } from '../store/chequeSlice';
 import { selectUserId } from '../store/sessionSlice';
 import type { Photo } from '../types/camera';
 import { NoAnswer } from './noAnswer';
 import { uploadPhoto } from './photoService';
-import { refreshAreas } from './queries';
 import type { Runtime } from './runtime';
 
 type Deposit = Input<'depositCheque'>;
@@ -32,28 +25,13 @@ export async function findPhotoFault(
     : 'This photo is out of focus. Hold your phone still, in good light, and retake it.';
 }
 
-export async function sendDeposit(runtime: Runtime, deposit: Deposit): Promise<ChequeDeposit> {
-  const { call, queries, store } = runtime;
-  store.dispatch(chequeDrafted({ unanswered: deposit }));
-  await runtime.saved();
-  try {
-    const cheque = await call('depositCheque', deposit);
-    store.dispatch(chequeDraftCleared());
-    refreshAreas(queries, ['account', 'cheques']);
-    return cheque;
-  } catch (error) {
-    // These two come before the bank looks for the deposit, so an earlier try may still have made it.
-    if (isRefusal(error) && !['session_locked', 'busy'].includes(error.code)) {
-      store.dispatch(chequeDrafted({ unanswered: null }));
-      // The charge or the allowance on show may be out of date. The price list watches notices.
-      refreshAreas(queries, ['cheques', 'notices']);
-    }
-    throw error;
-  }
-}
-
-export async function depositCheque(runtime: Runtime, draft: DraftDeposit): Promise<ChequeDeposit> {
-  const { device, store } = runtime;
+/** Uploads whichever photos have not gone yet, and then makes the deposit. */
+export async function depositCheque(
+  runtime: Runtime,
+  draft: DraftDeposit,
+  idempotencyKey: string,
+): Promise<ChequeDeposit> {
+  const { call, store } = runtime;
   const { front, back, ...details } = draft;
   const userId = selectUserId(store.getState());
 
@@ -65,10 +43,10 @@ export async function depositCheque(runtime: Runtime, draft: DraftDeposit): Prom
     return key;
   }
 
-  return sendDeposit(runtime, {
+  return call('depositCheque', {
     ...details,
     frontKey: await keyOf('front', front),
     backKey: await keyOf('back', back),
-    idempotencyKey: device.newUuid(),
+    idempotencyKey,
   });
 }

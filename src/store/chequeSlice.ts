@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Input } from '../../domain/contract';
 import { signedOut } from './sessionSlice';
 
 export type Side = 'front' | 'back';
@@ -12,11 +11,9 @@ export interface ChequePhoto {
 
 interface ChequeDraft extends Record<Side, ChequePhoto | null> {
   amount: string;
-  /** A deposit that left and got no answer. Only this very one may be sent next. */
-  unanswered: Input<'depositCheque'> | null;
 }
 
-const initialState: ChequeDraft = { amount: '', front: null, back: null, unanswered: null };
+const initialState: ChequeDraft = { amount: '', front: null, back: null };
 
 export const chequeSlice = createSlice({
   name: 'cheque',

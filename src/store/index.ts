@@ -6,10 +6,9 @@ import { branchSlice } from './branchSlice';
 import { chequeSlice } from './chequeSlice';
 import { clockSlice } from './clockSlice';
 import { displaySlice } from './displaySlice';
+import { instructionSlice } from './instructionSlice';
 import { noticeSlice } from './noticeSlice';
-import { paymentSlice } from './paymentSlice';
 import { preferencesSlice } from './preferencesSlice';
-import { savingsSlice } from './savingsSlice';
 import { sessionSlice } from './sessionSlice';
 import { supportSlice } from './supportSlice';
 
@@ -20,10 +19,9 @@ export const reducer = combineSlices(
   chequeSlice,
   clockSlice,
   displaySlice,
+  instructionSlice,
   noticeSlice,
-  paymentSlice,
   preferencesSlice,
-  savingsSlice,
   sessionSlice,
   supportSlice,
 );

@@ -4,14 +4,15 @@ import mapValues from 'lodash-es/mapValues';
 import * as v from 'valibot';
 import { type Answers, NO_ANSWERS } from '../../domain/applications/answers';
 import { productSchema } from '../../domain/applications/model';
-import { contract } from '../../domain/contract';
 import { changeCountsSchema } from '../../domain/core/changes';
+import { instructionOutcomeSchema } from '../../domain/instructions/outcome';
 import { BUSINESS_TYPES, RESIDENCES } from '../../domain/people/fields';
 import { preferencesSchema } from '../../domain/people/preferences';
 import { topicSchema } from '../../domain/support/complaints';
 import { subjectSchema } from '../../domain/support/messages';
 import { reducer, type RootState } from '.';
 import { TEXT_SCALES, type TextSize } from './displaySlice';
+import { INSTRUCTION_KINDS } from './instructionSlice';
 
 type Shape<Value> = v.GenericSchema<unknown, Value>;
 
@@ -104,26 +105,31 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
     amount: words,
     front: chequePhoto,
     back: chequePhoto,
-    unanswered: contract.depositCheque.input,
   },
   clock: { offsetMs: v.number() },
   display: {
     textSize: v.picklist(Object.keys(TEXT_SCALES) as TextSize[]),
     reduceMotion: v.boolean(),
   },
-  notice: { hasAskedPermission: v.boolean(), remindsAt: v.record(v.string(), v.number()) },
-  payment: {
-    attempts: listOf(
+  instruction: {
+    sent: listOf(
       v.object({
+        kind: v.picklist(INSTRUCTION_KINDS),
+        key: v.string(),
         userId: v.string(),
-        paymentId: v.string(),
-        idempotencyKey: v.string(),
-        stage: v.fallback(v.picklist(['sending', 'checking', 'sent', 'notSent']), 'checking'),
+        id: v.nullable(v.string()),
+        // One that was being sent when the app stopped is now in doubt.
+        status: v.fallback(
+          v.picklist([...instructionOutcomeSchema.entries.status.options, 'checking']),
+          'checking',
+        ),
+        summary: orNull(v.string()),
+        reason: orNull(v.string()),
       }),
     ),
   },
+  notice: { hasAskedPermission: v.boolean(), remindsAt: v.record(v.string(), v.number()) },
   preferences: preferencesSchema.entries,
-  savings: { unanswered: contract.moveSavings.input },
   session: {
     current: v.object({
       userId: v.string(),
@@ -137,7 +143,7 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
   },
   support: {
     draft: messageDraft,
-    complaintDraft: v.object({ id: v.string(), topic: orNull(topicSchema), body: words }),
+    complaintDraft: v.object({ topic: orNull(topicSchema), body: words }),
     outbox: listOf(
       v.object({
         ...messageDraft.entries,

@@ -20,9 +20,7 @@ export interface Outgoing extends Draft {
   trouble: { failed: boolean; text: string } | null;
 }
 
-/** Each edit gets a new id, so only an unchanged complaint counts as a retry. */
 export interface ComplaintDraft {
-  id: string;
   topic: Topic | null;
   body: string;
 }

@@ -8,6 +8,9 @@ export type PlainRoute = {
   [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;
 }[RouteName];
 
+/** A route with its parameters. */
+export type Target = { [Name in RouteName]: [Name, RouteParams[Name]] }[RouteName];
+
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RouteParams, Name>;
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type --

@@ -80,13 +80,15 @@ test.describe('@payments', () => {
     await page.route(callUrl('depositCheque'), route => route.fetch().then(() => route.abort()), {
       times: 1,
     });
+    await page.route(callUrl('settleInstruction'), route => route.abort());
     await phone.tap('Deposit cheque');
-    await phone.shows('We may already have this cheque');
+    await phone.shows('Your cheque may have reached us');
     await phone.check('cheque-in-doubt');
 
     await page.reload();
-    await phone.tap('Deposit cheque');
-    await phone.tap('Try again');
+    await page.unroute(callUrl('settleInstruction'));
+    await phone.shows('Your cheque reached us', 'Cheque for £180.00');
+    await phone.tap('See details');
     await phone.shows('Uploaded');
     expect((await customer.call('listCheques', {})).items).toHaveLength(1);
   });

@@ -1,13 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import noop from 'lodash-es/noop';
 import type { Payment } from '../../../domain/payments/model';
 import { useBiometricsLabel } from '../../hooks/useBiometrics';
 import { useOnline } from '../../hooks/useOnline';
-import {
-  useConfirmByBiometrics,
-  useRequestPaymentCode,
-  useShowReceipt,
-} from '../../hooks/usePayments';
+import { useConfirmPayment, useRequestPaymentCode } from '../../hooks/usePayments';
 import { Button } from '../ui';
 import { OnlineAction } from './OnlineAction';
 
@@ -15,9 +10,8 @@ export function ConfirmButtons({ payment }: { payment: Payment }) {
   const navigation = useNavigation();
   const isOnline = useOnline();
   const biometrics = useBiometricsLabel();
-  const sign = useConfirmByBiometrics();
+  const sign = useConfirmPayment(payment);
   const requestCode = useRequestPaymentCode();
-  const showReceipt = useShowReceipt(payment.id);
 
   const byCode = {
     label: 'Confirm with a code',
@@ -33,8 +27,7 @@ export function ConfirmButtons({ payment }: { payment: Payment }) {
 
   function byBiometrics() {
     requestCode.reset();
-    // Unlike `onSuccess`, this shows the receipt even if the customer has gone back meanwhile.
-    sign.mutateAsync(payment).then(wasSigned => wasSigned && showReceipt(), noop);
+    sign.mutate(null);
   }
 
   if (!biometrics) return <OnlineAction {...byCode} icon="sms" error={requestCode.error} />;

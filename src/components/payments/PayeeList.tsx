@@ -6,10 +6,10 @@ import { useHome } from '../../hooks/useAccount';
 import { useOnline } from '../../hooks/useOnline';
 import { usePayees } from '../../hooks/usePayments';
 import { Freshness, PagedList, Placeholder, Screen } from '../common';
+import { InstructionCards } from '../instructions/InstructionCards';
 import { Row } from '../ui';
 import { Funds } from './Funds';
 import { nameWarningFor, PAYEE_EMBLEMS } from './paymentLook';
-import { UnsettledPayments } from './UnsettledPayments';
 import { WithActiveAccount } from './WithActiveAccount';
 
 type PayeeListProps = PropsWithChildren<{ title: string; kind: PaymentKind }>;
@@ -24,7 +24,7 @@ function Payees({ title, kind, accountId, children }: PayeeListProps & { account
     return (
       <Screen title={title}>
         <Freshness reading={home} />
-        <UnsettledPayments />
+        <InstructionCards only="payment" />
         <Funds accountId={accountId} />
         <Placeholder
           icon="cloud-off"
@@ -41,7 +41,7 @@ function Payees({ title, kind, accountId, children }: PayeeListProps & { account
         what="your payees"
         header={
           <>
-            <UnsettledPayments />
+            <InstructionCards only="payment" />
             {children}
           </>
         }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Home, Savings } from '../../../domain/home/calls';
-import { useUnansweredMove } from '../../hooks/useProducts';
 import { AccountStatus } from '../home/AccountStatus';
 import { Button, Callout } from '../ui';
 
@@ -13,13 +12,12 @@ export function SavingsActions({
   savings: Savings;
 }) {
   const navigation = useNavigation();
-  const unanswered = useUnansweredMove();
   if (account.status !== 'active') return <AccountStatus account={account} />;
 
   if (current && current.account.status !== 'closed') {
     return (
       <Button
-        label={unanswered ? 'Finish your last move' : 'Move money'}
+        label="Move money"
         icon="swap-horiz"
         onPress={() => navigation.navigate('MoveSavings')}
       />

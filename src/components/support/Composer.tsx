@@ -1,6 +1,7 @@
 import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
 import { useRuntime } from '../../hooks/useRuntime';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { queueDraft } from '../../services/outboxService';
 import { useAppSelector } from '../../store';
 import { type Draft, draftChanged } from '../../store/supportSlice';
@@ -34,6 +35,7 @@ export function Composer({ onAddPhoto }: { onAddPhoto(): void }) {
   const draft = useAppSelector(state => state.support.draft);
   const [refused, setRefused] = useState<{ draft: Draft; why?: string }>();
   const change = (changed: Partial<Draft>) => runtime.store.dispatch(draftChanged(changed));
+  const send = useSingleTap(() => setRefused({ draft, why: queueDraft(runtime) }));
   const { body, about, photoUri } = draft;
   const mostLines = isLargeText ? 2 : 3;
 
@@ -80,7 +82,8 @@ export function Composer({ onAddPhoto }: { onAddPhoto(): void }) {
             aria-label="Send"
             classes="items-center justify-center rounded-full bg-green"
             pressedClasses="bg-green-pressed"
-            onPress={() => setRefused({ draft, why: queueDraft(runtime) })}
+            aria-disabled={send.isResting}
+            onPress={send.onPress}
           >
             <Icon name="send" color="card" size={22} />
           </Tappable>

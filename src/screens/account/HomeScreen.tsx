@@ -7,7 +7,7 @@ import { BalanceCard } from '../../components/home/BalanceCard';
 import { HomeButtons } from '../../components/home/HomeButtons';
 import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
-import { UnsettledPayments } from '../../components/payments/UnsettledPayments';
+import { InstructionCards } from '../../components/instructions/InstructionCards';
 import { Holdings } from '../../components/products/Holdings';
 import { useHome } from '../../hooks/useAccount';
 
@@ -30,7 +30,7 @@ export function HomeScreen() {
       <Loaded reading={reading} what="your account">
         {home => (
           <>
-            <UnsettledPayments />
+            <InstructionCards />
             <HomeApplications home={home} />
             {home.current ? (
               <AccountSummary home={home} current={home.current} />

@@ -10,7 +10,11 @@ import { OnlineAction } from '../../components/payments/OnlineAction';
 import { NAME_CHECKS, PAYEE_EMBLEMS } from '../../components/payments/paymentLook';
 import { AmountField, Dropdown, Row, TextField } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
-import { useAttempts, useQuoteInternational, useReviewPayment } from '../../hooks/usePayments';
+import {
+  useIsSendingPayment,
+  useQuoteInternational,
+  useReviewPayment,
+} from '../../hooks/usePayments';
 import type { ScreenProps } from '../../types/navigation';
 
 const PURPOSE_OPTIONS = PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
@@ -34,7 +38,7 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
   const review = useReviewPayment();
   const quote = useQuoteInternational();
   // Someone who comes back here from a slow confirmation waits for its receipt, so can't pay twice.
-  const isSending = useAttempts().some(({ stage }) => stage === 'sending');
+  const isSending = useIsSendingPayment();
   const form = useForm({
     schema: schemaFor(isAbroad),
     initialValues: valuesOf(again),

@@ -13,7 +13,7 @@ import { useReceipt } from '../../hooks/usePayments';
 import type { ScreenProps } from '../../types/navigation';
 
 const MEANINGS: Record<Payment['status'], string | null> = {
-  awaiting_confirmation: "Your confirmation didn't reach us, so nothing left your account.",
+  awaiting_confirmation: "This payment wasn't confirmed, so nothing left your account.",
   submitted: "We've set the money aside, and we'll tell you when their bank has it.",
   completed: null,
   rejected:
@@ -53,7 +53,7 @@ const Checking = () => (
       icon="schedule"
       tone="amber"
       title="We're checking your payment"
-      text="We lost the connection as you paid. It may have gone through, so don't make it again. If you leave, the answer will be on Home."
+      text="We didn't get an answer as you paid. It may have gone through, so don't make it again. If you leave, the answer will be on Home."
     >
       <Spinner large />
     </Placeholder>

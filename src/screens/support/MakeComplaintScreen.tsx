@@ -4,32 +4,26 @@ import {
   TOPIC_LABELS,
   topicSchema,
 } from '../../../domain/support/complaints';
-import { OfflineNote, Problem, Screen } from '../../components/common';
-import { Button, RadioCards, Text, TextField } from '../../components/ui';
+import { Screen } from '../../components/common';
+import { SendButton } from '../../components/instructions/SendButton';
+import { RadioCards, Text, TextField } from '../../components/ui';
 import { useComplaintForm } from '../../hooks/useComplaints';
-import { useOnline } from '../../hooks/useOnline';
-import type { ScreenProps } from '../../types/navigation';
 
 const TOPIC_OPTIONS = topicSchema.options.map(value => ({ value, label: TOPIC_LABELS[value] }));
 
-export function MakeComplaintScreen({ navigation }: ScreenProps<'MakeComplaint'>) {
-  const isOnline = useOnline();
-  const form = useComplaintForm(() => navigation.replace('Messages'));
+export function MakeComplaintScreen() {
+  const { form, complaint } = useComplaintForm();
   return (
     <Screen
       isHelp
       title="Make a complaint"
       footer={
-        <>
-          <OfflineNote text="Connect to send this. What you've written is saved." />
-          {isOnline && <Problem error={form.error} />}
-          <Button
-            label="Send complaint"
-            busy={form.isSubmitting}
-            disabled={!isOnline}
-            onPress={form.submit}
-          />
-        </>
+        <SendButton
+          instruction={complaint}
+          label="Send complaint"
+          whenOffline="Connect to send this. What you've written is saved."
+          onPress={form.submit}
+        />
       }
     >
       <Text color="secondary">
@@ -40,6 +34,7 @@ export function MakeComplaintScreen({ navigation }: ScreenProps<'MakeComplaint'>
       <TextField
         {...form.field('body')}
         multiline
+        readOnly={complaint.isBusy}
         numberOfLines={5}
         label="What went wrong?"
         hint="Say when it happened, and how we can put it right."

@@ -1,0 +1,88 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Input } from '../../domain/contract';
+import type { Area } from '../../domain/core/changes';
+import {
+  chequeOutcome,
+  chequeSummary,
+  complaintOutcome,
+  type InstructionOutcome,
+  moveOutcome,
+  moveSummary,
+  paymentSummary,
+} from '../../domain/instructions/outcome';
+import { TOPIC_LABELS } from '../../domain/support/complaints';
+import { chequeDraftCleared } from '../store/chequeSlice';
+import type { InstructionKind } from '../store/instructionSlice';
+import { complaintDrafted } from '../store/supportSlice';
+import type { PlainRoute, Target } from '../types/navigation';
+import { depositCheque, type DraftDeposit } from './chequeService';
+import { type Confirmation, confirmPayment } from './paymentService';
+import type { Runtime } from './runtime';
+
+/** What a screen hands over to send each kind. */
+export interface InstructionDetails {
+  payment: Confirmation;
+  cheque: DraftDeposit;
+  savingsMove: Omit<Input<'moveSavings'>, 'moveId'>;
+  complaint: Omit<Input<'makeComplaint'>, 'id'>;
+}
+
+interface Kind<Details> {
+  /** Fits "Your … wasn't sent". */
+  noun: string;
+  /** How "Your {noun} …" ends once the bank has it, where "reached us" is not enough. */
+  endings?: Partial<Record<'pending' | 'done', string>>;
+  /** All are read again after an answer. A change in the first may be a new outcome. */
+  areas: [Area, ...Area[]];
+  /** What is known before it leaves. Only one of a kind with the same `id` can be in doubt at once. */
+  describe(details: Details): { summary: string; id?: string };
+  send(runtime: Runtime, details: Details, key: string): Promise<InstructionOutcome>;
+  /** Empties the saved draft, once the bank has it and not before. */
+  clearDraft?: UnknownAction;
+  /** The screen that shows it at the bank, given the outcome's `id`. */
+  receipt(id: string): Target;
+  /** Where to try again. */
+  form: PlainRoute;
+}
+
+export const KINDS: { [Name in InstructionKind]: Kind<InstructionDetails[Name]> } = {
+  payment: {
+    noun: 'payment',
+    endings: { pending: 'is on its way', done: 'was paid' },
+    areas: ['payments', 'account'],
+    describe: ({ payment }) => ({ id: payment.id, summary: paymentSummary(payment) }),
+    send: confirmPayment,
+    receipt: paymentId => ['Payment', { paymentId }],
+    form: 'Pay',
+  },
+  cheque: {
+    noun: 'cheque',
+    endings: { done: 'has cleared' },
+    // A refusal may mean that the charge on show is out of date, and the price list watches notices.
+    areas: ['cheques', 'account', 'notices'],
+    describe: draft => ({ summary: chequeSummary(draft) }),
+    send: (runtime, draft, key) => depositCheque(runtime, draft, key).then(chequeOutcome),
+    clearDraft: chequeDraftCleared(),
+    receipt: chequeId => ['Cheque', { chequeId }],
+    form: 'DepositCheque',
+  },
+  savingsMove: {
+    noun: 'savings move',
+    endings: { done: 'went through' },
+    areas: ['account'],
+    describe: move => ({ summary: moveSummary(move) }),
+    send: ({ call }, move, moveId) =>
+      call('moveSavings', { ...move, moveId }).then(() => moveOutcome(move)),
+    receipt: () => ['Savings', undefined],
+    form: 'MoveSavings',
+  },
+  complaint: {
+    noun: 'complaint',
+    areas: ['support'],
+    describe: ({ topic }) => ({ summary: TOPIC_LABELS[topic] }),
+    send: ({ call }, fields, id) => call('makeComplaint', { ...fields, id }).then(complaintOutcome),
+    clearDraft: complaintDrafted(null),
+    receipt: complaintId => ['Complaint', { complaintId }],
+    form: 'MakeComplaint',
+  },
+};

@@ -1,0 +1,157 @@
+import countBy from 'lodash-es/countBy';
+import { PASSWORD } from '../../dev/logins';
+import { contract } from '../../domain/contract';
+import { approve } from '../support/applicants';
+import { addPayer } from '../support/payments';
+import { applying, submitted } from './support/applying';
+import { expect, test } from './support/journey';
+
+const GAP_MS = 80;
+const SLOWDOWN = 4;
+
+/** Calls that the app makes by itself. */
+const UNASKED = ['keepAlive', 'markNoticesRead', 'markSupportRead'];
+
+/** Taps the same spot twice on a slow phone, whatever is there by the second tap. */
+async function doubleTapper(phone) {
+  const { page } = phone;
+  const browser = await page.context().newCDPSession(page);
+  const slowBy = rate => browser.send('Emulation.setCPUThrottlingRate', { rate });
+  // A thumb doesn't wait for the page, so these events queue up behind its work.
+  const tapAt = point =>
+    ['mousePressed', 'mouseReleased'].map(type =>
+      browser.send('Input.dispatchMouseEvent', { ...point, type, button: 'left', clickCount: 1 }),
+    );
+
+  return async name => {
+    const button = phone.button(name).first();
+    await button.click({ trial: true });
+    const { x, y, width, height } = await button.boundingBox();
+    const point = { x: x + width / 2, y: y + height / 2 };
+    await slowBy(SLOWDOWN);
+    const first = tapAt(point);
+    await new Promise(resolve => setTimeout(resolve, GAP_MS));
+    await Promise.all([...first, ...tapAt(point)]);
+    await slowBy(1);
+  };
+}
+
+const writesBy = ({ calls }) =>
+  countBy(calls.filter(name => !contract[name].watches && !UNASKED.includes(name)));
+
+const onceEach = (...names) => Object.fromEntries(names.map(name => [name, 1]));
+
+test('a customer who taps every submit twice does each thing once', async ({ phone, world }) => {
+  test.slow();
+  const payer = await addPayer(world.bank);
+  const tapTwice = await doubleTapper(phone);
+  const fillCode = async () => {
+    await phone.field('6-digit code').waitFor();
+    await phone.fill('6-digit code', (await world.textsTo(payer.mobile))[0].slice(0, 6));
+  };
+
+  await phone.page.goto('/');
+  await phone.tap('Sign in');
+  await phone.fill('E-mail address', payer.email);
+  await phone.fill('Password', PASSWORD);
+  await tapTwice('Sign in');
+  await phone.fill('6-digit code', '000000');
+  await tapTwice('Confirm');
+  await phone.shows(/· 2 tries left$/);
+  await fillCode();
+  await tapTwice('Confirm');
+
+  await phone.tap('Deposit cheque');
+  await phone.fill('Amount', '£6,000');
+  for (const side of ['front', 'back']) {
+    await phone.tap(`Photograph the ${side}`);
+    await tapTwice('Take photo');
+    await tapTwice('Use photo');
+  }
+  await phone.tap('Deposit cheque');
+  await phone.shows(/^That's over the £5,000 limit/);
+  await phone.fill('Amount', '£401');
+  await tapTwice('Deposit cheque');
+  await phone.shows('Uploaded');
+  await phone.tap('Back');
+
+  await phone.tab('Pay');
+  await phone.tap(/^New UK payee/);
+  await phone.fill('Payee name', 'Brasswick Fixings Ltd');
+  await phone.fill('Sort code', '202959');
+  await phone.fill('Account number', '63748472');
+  await tapTwice('Check the name');
+  await phone.fill('Amount', '72');
+  await tapTwice('Review payment');
+  await tapTwice('Confirm with a code');
+  await fillCode();
+  await tapTwice('Pay £72.00');
+  await phone.shows('On its way');
+  await phone.tap('Done');
+
+  await phone.tap(/^Brasswick Fixings Ltd/);
+  await phone.tap(/^Add a note/);
+  await phone.page.getByRole('textbox').fill('Hinges');
+  await tapTwice('Save');
+  await expect(phone.button('Save')).toBeHidden();
+  await phone.tap('Back');
+
+  await phone.tab('More');
+  await phone.tap(/^Savings and loan/);
+  await tapTwice('Apply for savings');
+  await tapTwice('Submit');
+  await phone.shows('Your application is approved');
+  await phone.tap('Back');
+  await phone.tap('See your savings');
+  await phone.tap('Move money');
+  await phone.radio(/^Into savings/).click();
+  await phone.fill('Amount', '300');
+  await tapTwice('Move it');
+  await phone.shows('+£300.00');
+
+  await phone.tap(/^Help/);
+  await phone.tap(/^Make a complaint/);
+  await phone.radio('A fee or charge').click();
+  await phone.fill('What went wrong?', 'I was charged twice.');
+  await tapTwice('Send complaint');
+  await phone.fill('Write a message', 'Please call me.');
+  await tapTwice('Send');
+  await expect.poll(() => phone.calls).toContain('sendSupportMessage');
+  await expect(phone.page.getByRole('alert')).toHaveCount(0);
+
+  await phone.tap('Back');
+  await phone.tab('More');
+  await tapTwice('Sign out');
+  await tapTwice('Yes, sign out');
+  await expect(phone.button('Sign in')).toBeVisible();
+
+  expect(writesBy(phone)).toEqual({
+    answerSignInCode: 2,
+    ...onceEach('requestSignInCode', 'depositCheque', 'addPayee', 'reviewPayment'),
+    ...onceEach('requestPaymentCode', 'confirmPayment', 'setNote', 'applyAsCustomer'),
+    ...onceEach('moveSavings', 'makeComplaint', 'sendSupportMessage', 'signOut'),
+  });
+  expect((await payer.call('listCheques', {})).items).toMatchObject([{ amountPence: 40_100 }]);
+});
+
+test('an applicant who taps every submit twice skips no step, and applies once', async ({
+  phone,
+  world,
+}) => {
+  test.slow();
+  const tapTwice = await doubleTapper(phone);
+  const isSubmit = name => ['Continue', 'Next', 'Submit'].includes(name);
+  const form = applying({ ...phone, tap: name => (isSubmit(name) ? tapTwice : phone.tap)(name) });
+  await form.reachReview();
+  expect(await submitted(world)).toEqual([]);
+  await form.submit();
+  await approve(world.agent, (await submitted(world))[0]);
+  await phone.tap('Create sign-in');
+  await phone.fill('Password', PASSWORD);
+  await tapTwice('Save sign-in');
+  await expect(phone.button('Save sign-in')).toBeHidden();
+
+  const writes = writesBy(phone);
+  expect(writes).toMatchObject(onceEach('requestMobileCode', 'createSignIn'));
+  expect(writes).toEqual(onceEach(...Object.keys(writes)));
+});
