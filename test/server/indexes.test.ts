@@ -1,5 +1,6 @@
-// Every test bank also checks, as it closes, that its queries needed no undeclared index.
+// Every test bank also checks, as it closes, that its queries needed no undeclared or exempted index.
 import { addCustomer } from '../support/customers';
+import { takeExemptIndexesNeeded } from '../support/exemptions';
 import { DECLARED_INDEXES, indexesUsedBy } from '../support/indexes';
 import { openTestBank } from '../support/testBank';
 
@@ -20,4 +21,23 @@ test('firestore.indexes.json holds the indexes that the lists need, and no other
     await bank.agent.call(name, {});
 
   expect((await indexesUsedBy(bank)).sort()).toEqual(DECLARED_INDEXES.toSorted());
+  expect(takeExemptIndexesNeeded()).toEqual([]);
+});
+
+test('a query that needs an exempted index is noticed', async () => {
+  const { db } = await openTestBank();
+  const found = db
+    .collection('accounts/a/transactions')
+    .where('searchWords', 'array-contains', 'a');
+  await found.orderBy('postedAt', 'desc').get();
+  expect(takeExemptIndexesNeeded()).toEqual([]);
+
+  await found.get();
+  await db.collection('audit').orderBy('at').limit(1).get();
+  await db.runTransaction(tx => tx.get(db.collection('guards').where('code.mobile', '==', '')));
+  expect(takeExemptIndexesNeeded()).toEqual([
+    'audit: at',
+    'guards: code.mobile',
+    'transactions: searchWords',
+  ]);
 });

@@ -5,6 +5,7 @@ import { loginIdOf } from '../../functions/src/access/logins';
 import { accounts } from '../../functions/src/accounts/records';
 import { readMany, readOne } from '../../functions/src/core/documents';
 import { transactionsOf } from '../../functions/src/ledger/records';
+import { takeExemptIndexesNeeded } from './exemptions';
 import { DECLARED_INDEXES, indexesUsedBy } from './indexes';
 
 const opened = [];
@@ -17,6 +18,7 @@ afterAll(async () => {
     await bank.close();
   }
   expect(DECLARED_INDEXES).toEqual(expect.arrayContaining(needed));
+  expect(takeExemptIndexesNeeded()).toEqual([]);
 });
 
 function stoppedClock(iso) {

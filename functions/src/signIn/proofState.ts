@@ -21,16 +21,14 @@ export interface ProofState extends Expiring {
   challenge: (Outstanding & { text: string }) | null;
 }
 
-export const proofStates = (bank: Bank) => collectionAt<ProofState>(bank, 'guards');
+const proofStates = (bank: Bank) => collectionAt<ProofState>(bank, 'guards');
 
 /** Far longer than a code or a lock-out lasts, so waiting to be forgotten gains a guesser nothing. */
 const KEPT_FOR = DAY;
 
-export const proofStateExpiry = (bank: Bank, { lockedUntil }: ProofState) =>
-  deletedAfter(Math.max(bank.securityClock.now(), lockedUntil) + KEPT_FOR);
-
 export function saveProofState(tx: Tx, bank: Bank, state: ProofState): void {
-  tx.set(proofStates(bank).doc(state.subject), { ...state, ...proofStateExpiry(bank, state) });
+  const expiry = deletedAfter(Math.max(bank.securityClock.now(), state.lockedUntil) + KEPT_FOR);
+  tx.set(proofStates(bank).doc(state.subject), { ...state, ...expiry });
 }
 
 /** For `readAll`. The subject is usually a user's id. */
