@@ -9,6 +9,7 @@ import { postEntry } from '../support/postEntry';
 import { ledgerOf, openTestBank, outcomeOf } from '../support/testBank';
 
 const GATE_READS = 2;
+const ACCOUNT_READS = 1;
 
 let bank, customer;
 
@@ -80,7 +81,7 @@ describe('in a long history', () => {
   test('a call stops at its limit of reads, and says that there is more to look through', async () => {
     const filter = { search: 'oak ash' };
     expect(await countReads(() => list(filter))).toBe(
-      GATE_READS + PAGES_A_SEARCH * (PAGE_SIZE + 1),
+      GATE_READS + ACCOUNT_READS + PAGES_A_SEARCH * (PAGE_SIZE + 1),
     );
     expect(await list(filter)).toMatchObject({ items: [], next: expect.any(String) });
     expect(await referencesFor(filter)).toEqual(['Oldest']);

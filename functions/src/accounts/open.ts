@@ -54,6 +54,7 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     postedCount: 0,
     pendingCount: 0,
     nominatedPayeeId: null,
+    searchFormat: 2,
     ...terms,
     nextFeeOn: paysFee ? feePeriodAfter(terms, openedAt).to : null,
     waivedThrough: null,

@@ -23,6 +23,8 @@ export interface AccountRecord
   priceEdition: number | null;
   /** The one payee that a savings account may pay. */
   nominatedPayeeId: string | null;
+  /** The format of search words when it was opened. Missing on an account that 1.0.0 opened. */
+  searchFormat?: 2;
 }
 
 /** How much of its daily limits an account has used on one UK day. */

@@ -9,6 +9,9 @@ export interface TransactionRecord extends Transaction {
   searchWords: string[];
 }
 
+/** The id of the migration that rewrites the `searchWords` which 1.0.0 stored. */
+export const SEARCH_WORDS_MIGRATION = 'refoldSearchWords';
+
 /** What posted in one UK month. Moves between a customer's own accounts only change balances. */
 export interface MonthTotals {
   month: IsoMonth;

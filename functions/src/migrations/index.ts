@@ -1,10 +1,11 @@
 import type { Job } from '../core/job';
 import { expiryMigrations } from './expiry';
 import type { Migration } from './migration';
+import { refoldCategoryKeys, refoldSearchWords } from './refoldNames';
 import { runMigrations } from './run';
 
 /** In the order that they apply. A new one goes at the end: see docs/stored-data.md. */
-export const MIGRATIONS: Migration[] = [...expiryMigrations];
+export const MIGRATIONS: Migration[] = [...expiryMigrations, refoldCategoryKeys, refoldSearchWords];
 
 export const migrationJobs = {
   migrate: { schedule: '* * * * *', run: bank => runMigrations(bank, MIGRATIONS) },

@@ -1,3 +1,4 @@
+import { type Progress, progressDoc } from '../core/migrationProgress';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { HOUR, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -12,16 +13,6 @@ import type { Migration } from './migration';
  * has gone by. So each migration makes a second pass, this long after its first.
  */
 const SECOND_PASS_AFTER = HOUR;
-
-interface Progress {
-  firstPassEndedAt?: Instant;
-  secondPassEndedAt?: Instant;
-  /** Both passes have ended, and no document is waiting to be tried again. */
-  isFinished?: true;
-}
-
-const progressDoc = (bank: Bank) =>
-  documentAt<Record<string, Progress>>(bank, 'migrations/progress');
 
 /** The documents whose upgrade failed. Each run tries them again. */
 const retries = (bank: Bank) => collectionAt<{ path: string }>(bank, 'migrationRetries');

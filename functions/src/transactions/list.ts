@@ -1,3 +1,6 @@
+import { accounts } from '../accounts/records';
+import { readOne } from '../core/documents';
+import { isMigrated } from '../core/migrationProgress';
 import type { Query } from 'firebase-admin/firestore';
 import type { Input } from '../../../domain/contract';
 import { plusDays } from '../../../domain/time/calendar';
@@ -5,9 +8,15 @@ import { ukInstant } from '../../../domain/time/ukTime';
 import { searchFor } from '../../../domain/transactions/searchWords';
 import type { Bank } from '../core/bank';
 import { readMatches } from '../core/paging';
-import { type TransactionRecord, transactionsOf } from '../ledger/records';
+import { SEARCH_WORDS_MIGRATION, type TransactionRecord, transactionsOf } from '../ledger/records';
 
-export function readTransactions(bank: Bank, input: Input<'listTransactions'>) {
+/** Fragments that 1.0.0 stored could hide a match, so they narrow nothing until they are migrated. */
+async function hasCurrentFragments(bank: Bank, accountId: string): Promise<boolean> {
+  const account = await readOne(accounts(bank).doc(accountId));
+  return account?.searchFormat === 2 || isMigrated(bank, SEARCH_WORDS_MIGRATION);
+}
+
+export async function readTransactions(bank: Bank, input: Input<'listTransactions'>) {
   const { accountId, cursor, search = '', categories = [], from, to } = input;
   let query: Query<TransactionRecord> = transactionsOf(bank, accountId);
   if (categories.length > 0) query = query.where('category', 'in', categories);
@@ -15,6 +24,9 @@ export function readTransactions(bank: Bank, input: Input<'listTransactions'>) {
   if (to) query = query.where('postedAt', '<', ukInstant(plusDays(to, 1)));
 
   const { fragments, matches } = searchFor(search);
-  const narrowed = fragments.map(each => query.where('searchWords', 'array-contains', each));
-  return readMatches(narrowed.length > 0 ? narrowed : [query], matches, { by: 'postedAt', cursor });
+  const canNarrow = fragments.length > 0 && (await hasCurrentFragments(bank, accountId));
+  const queries = canNarrow
+    ? fragments.map(each => query.where('searchWords', 'array-contains', each))
+    : [query];
+  return readMatches(queries, matches, { by: 'postedAt', cursor });
 }
