@@ -1,6 +1,15 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
-import { cursor, id, nothing, pageOf, pence, photoKey, reason, requiredText } from '../core/fields';
+import {
+  cursor,
+  id,
+  nothing,
+  pageOf,
+  pence,
+  photoKey,
+  reason,
+  requiredMultilineText,
+} from '../core/fields';
 import { BUSINESS_TYPES, RESIDENCES } from '../people/fields';
 import { personSchema } from './fields';
 import {
@@ -50,7 +59,7 @@ export const reviewCalls = defineCalls({
   startApplicationReview: action({}),
   recordApplicationCheck: action({ check: checkSchema, result: checkResultSchema }),
   askApplicant: {
-    ...action({ question: requiredText(1000, 'Write the question') }),
+    ...action({ question: requiredMultilineText(1000, 'Write the question') }),
     limit: 'agentUpdates',
   },
   declineApplication: { ...action({ reason }), limit: 'agentUpdates' },

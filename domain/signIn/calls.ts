@@ -1,15 +1,13 @@
 import * as v from 'valibot';
 import { changeCountsSchema } from '../core/changes';
 import { defineCalls } from '../core/define';
-import { count, id, nothing, requiredText } from '../core/fields';
+import { count, id, nothing, requiredText, typedCode } from '../core/fields';
 import { CODE_LENGTH, IDLE_LOCK } from './policy';
 
 const WRONG_SHAPE = `Enter the ${CODE_LENGTH} digits from our text`;
 
 export const code = v.pipe(
-  v.string(),
-  v.maxLength(32, WRONG_SHAPE),
-  v.transform(typed => typed.replace(/[\s-]/g, '')),
+  typedCode(WRONG_SHAPE),
   v.digits(WRONG_SHAPE),
   v.length(CODE_LENGTH, WRONG_SHAPE),
 );

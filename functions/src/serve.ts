@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { type Answer, type CallName, definitionOf } from '../../domain/contract';
 import { CALL_LIMITS } from '../../domain/core/limits';
 import { Refusal } from '../../domain/core/refusal';
+import { fitLine } from '../../domain/text/clean';
 import { audited } from './access/audit';
 import { admit, type Identity } from './access/gate';
 import type { Bank } from './core/bank';
@@ -16,7 +17,7 @@ function parseInput(schema: v.GenericSchema, data: unknown): unknown {
   const parsed = v.safeParse(schema, data, { abortEarly: true, message: '' });
   if (parsed.success) return parsed.output;
   const [issue] = parsed.issues;
-  const field = v.getDotPath(issue)?.slice(0, LONGEST_FIELD_NAME);
+  const field = fitLine(v.getDotPath(issue) ?? '', LONGEST_FIELD_NAME);
   const fallback = field ? `Check the value of "${field}".` : "We couldn't read that request.";
   throw new Refusal('invalid_input', issue.message || fallback);
 }

@@ -3,9 +3,11 @@ import * as v from 'valibot';
 import { actAs, SCRIPT_SESSION } from '../../dev/seed/actor';
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { serve } from '../../functions/src/serve';
+import { awkwardText } from '../support/awkwardText';
 import { countReads } from '../support/countReads';
 import { addCustomer } from '../support/customers';
 import { exampleOf, fieldsOf } from '../support/schemaExamples';
+import { fc } from '../support/seeded';
 import {
   byPassword,
   everyDocument,
@@ -17,7 +19,14 @@ import {
 
 const HUGE = 'x'.repeat(30_000_000);
 const GATE_READS = 3;
-const AWKWARD_TEXT = ['__proto__', '../a/b', 'a\ud83d', 'a\u0000b', '.'];
+const AWKWARD_TEXT = [
+  '__proto__',
+  '../a/b',
+  'a\ud83d',
+  'a\u0000b',
+  '.',
+  `𠮷${fc.sample(awkwardText(3), 1)}`,
+];
 
 // A branch's id is whatever its bank's file says, and is never part of a path.
 const isDocumentId = path => /(^id|\.id|Id)$/.test(path) && path !== 'branchId';

@@ -1,3 +1,5 @@
+import { cutText } from '../../../domain/text/characters';
+import { cleanText } from '../../../domain/text/clean';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { collectionAt } from '../core/documents';
@@ -15,7 +17,7 @@ const LONGEST_TEXT = 4000;
 export const auditRecords = (bank: Bank) => collectionAt<AuditRecord>(bank, 'audit');
 
 const shortened = (_key: string, value: unknown) =>
-  typeof value === 'string' ? value.slice(0, LONGEST_TEXT) : value;
+  typeof value === 'string' ? cleanText(cutText(value, LONGEST_TEXT)) : value;
 
 /** Runs an agent's call. Its record lands in the same commit as its change, or after its read. */
 export async function audited<Result>(

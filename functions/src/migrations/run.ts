@@ -1,10 +1,10 @@
-import { type Progress, progressDoc } from '../core/migrationProgress';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import { HOUR, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { derivedId } from '../core/derivedId';
 import { collectionAt, documentAt, readOne } from '../core/documents';
 import { sweep, type SweepReport, totalOf, withShareOfTime } from '../core/job';
+import { type Progress, progressDoc } from '../core/migrationProgress';
 import { transact } from '../core/transact';
 import type { Migration } from './migration';
 

@@ -1,5 +1,6 @@
 import { Refusal } from '../../../domain/core/refusal';
 import type { SupportMessage } from '../../../domain/support/messages';
+import { cleanText } from '../../../domain/text/clean';
 import type { Tx } from '../core/documents';
 import { messagesOf } from './records';
 import type { OpenThread } from './thread';
@@ -39,7 +40,8 @@ export function addBankMessage(
 
 /** The answer to a repeated id. Saying "sent" of different words would lose them, so that is refused. */
 export function repeatOf(first: SupportMessage, again: Pick<SupportMessage, 'body' | 'fromAgent'>) {
-  if (first.body === again.body && first.fromAgent === again.fromAgent) return first;
+  // The first may have been stored by 1.0.0, which did not clean messages.
+  if (cleanText(first.body) === again.body && first.fromAgent === again.fromAgent) return first;
   throw idInUse();
 }
 

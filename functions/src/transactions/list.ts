@@ -1,12 +1,12 @@
-import { accounts } from '../accounts/records';
-import { readOne } from '../core/documents';
-import { isMigrated } from '../core/migrationProgress';
 import type { Query } from 'firebase-admin/firestore';
 import type { Input } from '../../../domain/contract';
 import { plusDays } from '../../../domain/time/calendar';
 import { ukInstant } from '../../../domain/time/ukTime';
 import { searchFor } from '../../../domain/transactions/searchWords';
+import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
+import { readOne } from '../core/documents';
+import { isMigrated } from '../core/migrationProgress';
 import { readMatches } from '../core/paging';
 import { SEARCH_WORDS_MIGRATION, type TransactionRecord, transactionsOf } from '../ledger/records';
 
