@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { hasFixedCategory, type Transaction } from '../../../domain/transactions/model';
 import { Row, Rows } from '../ui';
-import { CategorySheet } from './CategorySheet';
-import { NoteSheet } from './NoteSheet';
+import { CategorySheet, NoteSheet } from './TransactionSheets';
 
 /** What a customer can change about a transaction, and the way to what caused it. */
 export function TransactionActions({ transaction }: { transaction: Transaction }) {
