@@ -2,8 +2,11 @@
 // Callers refuse or cut text by its length first, so that none of this runs on a huge input.
 import { cutText } from './characters';
 
-/** Half an emoji, as a cut-off paste leaves, is not UTF-8, so Firestore can't store it. */
-const HALF_A_CHARACTER = /[\ud800-\udfff]/gu;
+/**
+ * Half an emoji, as a cut-off paste leaves, is not UTF-8, so Firestore can't store it. The shorter
+ * form with the `u` flag is no use: Babel rewrites it for the phone to take the letter before too.
+ */
+const HALF_A_CHARACTER = /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
 
 const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 
