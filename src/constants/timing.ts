@@ -3,6 +3,9 @@ import { DAY, MINUTE, SECOND } from '../../domain/time/clock';
 /** When a spinner gains a Retry button. */
 export const SLOW_AFTER = 6 * SECOND;
 
+/** How long an update may take before the data on screen shows its age. */
+export const SHOW_AGE_AFTER = 2.5 * SECOND;
+
 export const CALL_TIMEOUT = 20 * SECOND;
 
 /** How long sign-out waits for the server before it goes ahead on the phone alone. */

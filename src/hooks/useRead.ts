@@ -25,6 +25,8 @@ export interface Reading<Data> {
   error: Error | null;
   /** When the bank gave `data`, in business time. */
   updatedAt: Instant | undefined;
+  /** The queries behind it, so that only what shows its age need be drawn again as they run. */
+  queryKeys: QueryKey[];
   /** Drops any try that is under way and starts another. */
   retry(): Promise<void>;
 }
@@ -59,6 +61,7 @@ export function useReadSetUp(
     },
     stateOf: (query: Pick<UseQueryResult, 'error' | 'isFetching'>) => ({
       error: query.error && !query.isFetching ? query.error : null,
+      queryKeys: [queryKey],
       async retry() {
         await queries.cancelQueries({ queryKey, exact: true });
         await queries.invalidateQueries({ queryKey, exact: true });

@@ -27,13 +27,13 @@ export function useStatement(input: Input<'getStatement'>) {
       return { fileName, uri: await documents.savePdf(fileName, base64) };
     },
   });
-  const { error, retry } = stateOf({
+  const { retry, ...state } = stateOf({
     error: query.error ?? viewerError,
     isFetching: query.isFetching,
   });
   const reading: Reading<SavedPdf> = {
+    ...state,
     data: viewerError ? undefined : query.data,
-    error,
     updatedAt: undefined,
     retry: () => retry().then(() => setViewerError(null)),
   };

@@ -1,7 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import * as v from 'valibot';
 import { Refusal, refusalSchema } from '../../domain/core/refusal';
-import { NoAnswer } from './noAnswer';
+import { NoAnswer, serverFault } from './noAnswer';
 
 const WRONG_DETAILS = [
   'auth/invalid-credential',
@@ -10,6 +10,10 @@ const WRONG_DETAILS = [
   'auth/user-not-found',
   'auth/wrong-password',
 ];
+
+/** A callable gives `internal` for a crash and for a dropped connection, which has status 0. */
+const cameFromServer = ({ code, message }: FirebaseError) =>
+  code === 'auth/internal-error' || /\[[45]\d\d\]$/.test(message);
 
 function translated(error: unknown): Error {
   if (!(error instanceof FirebaseError)) return new NoAnswer();
@@ -28,7 +32,7 @@ function translated(error: unknown): Error {
   if (error.code === 'auth/user-token-expired') {
     return new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
   }
-  return new NoAnswer();
+  return cameFromServer(error) ? serverFault() : new NoAnswer();
 }
 
 /** Runs a Firebase operation, and fails only in the two ways that the app knows. */

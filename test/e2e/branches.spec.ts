@@ -84,7 +84,7 @@ test('once Help has been opened, branches and my branch work offline @branches',
     await phone.tap('Back');
     await expect(phone.heading(screen)).toBeVisible();
   }
-  await phone.shows(/^Your branch is Rhyl, last checked 15 Jan 2026/);
+  await phone.shows(/^Your branch is Rhyl, last checked today at /);
   await phone.setOffline(false);
   await phone.shows('Your branch is Rhyl', 'Open until 4:30pm');
   await phone.check('help-my-branch');

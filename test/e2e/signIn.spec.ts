@@ -74,7 +74,7 @@ test.describe('@sign-in', () => {
     await phone.shows('Coppice is locked');
   });
 
-  test('an unreachable server keeps the customer on the screen, with what they typed', async ({
+  test('an unreachable or broken server keeps the customer on the screen, with what they typed', async ({
     phone,
     page,
     world,
@@ -86,6 +86,11 @@ test.describe('@sign-in', () => {
     await phone.enterPassword(customer);
     await phone.shows(/We couldn't reach Coppice/);
     await expect(phone.field('E-mail address')).toHaveValue(customer.email);
+
+    const crash = { status: 500, json: { error: { status: 'INTERNAL', message: 'INTERNAL' } } };
+    await page.route(callUrl(), route => route.fulfill(crash));
+    await phone.tap('Sign in');
+    await phone.shows(/^Something went wrong at our end/);
 
     await page.unroute(callUrl());
     await phone.tap('Sign in');

@@ -7,6 +7,7 @@ import { pass, renderApp, signedInStorage } from './support/renderApp';
 
 const never = () => new Promise(() => undefined);
 const balance = () => screen.queryByTestId('balance');
+const age = () => screen.queryByText('Last updated today at 10am.');
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -50,6 +51,43 @@ test('after a restart offline, the cache shows with its time', async () => {
   await renderApp({ storage: await storageAfterUse(), online: false });
   expect(balance()).toHaveTextContent('£100.00');
   expect(screen.getByText('Last updated today at 10am.')).toBeVisible();
+});
+
+test('while calls hang, the balance shows its age within 3 s and until an answer comes', async () => {
+  const getHome = jest.fn(never);
+  await renderApp({ storage: await storageAfterUse(), answers: { getHome } });
+  expect(balance()).toHaveTextContent('£100.00');
+  await pass(2900);
+  expect(age()).toBeVisible();
+  await press('Retry');
+  expect(getHome).toHaveBeenCalledTimes(2);
+  expect(age()).toBeVisible();
+  await pass(SECOND);
+  getHome.mockImplementation(() => homeWith(5000));
+  await press('Retry');
+  expect(balance()).toHaveTextContent('£50.00');
+  expect(age()).toBeNull();
+});
+
+test('after a failed update, Retry leaves the age on show', async () => {
+  const answers = {};
+  await renderApp({ storage: await storageAfterUse(), answers });
+  await pass(5 * SECOND);
+  expect(screen.getByText("We couldn't update this")).toBeVisible();
+  answers.getHome = never;
+  await press('Retry');
+  expect(age()).toBeVisible();
+});
+
+test('an update that is answered promptly shows no age', async () => {
+  const getHome = () => new Promise(answer => setTimeout(answer, 2 * SECOND, homeWith(5000)));
+  await renderApp({ storage: await storageAfterUse(), answers: { getHome } });
+  await pass(1900);
+  expect(age()).toBeNull();
+  await pass(200);
+  await pass(2 * SECOND);
+  expect(balance()).toHaveTextContent('£50.00');
+  expect(age()).toBeNull();
 });
 
 test('after a restart five minutes later, the cache is hidden behind the lock', async () => {

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatMoment } from '../../../domain/time/format';
 import { useNow } from '../../hooks/useBankTime';
 import { useDirectory } from '../../hooks/useBranches';
-import { useOnline } from '../../hooks/useOnline';
+import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { useAppSelector } from '../../store';
 import { selectMyBranchId } from '../../store/branchSlice';
 import { Row } from '../ui';
@@ -11,16 +10,17 @@ import { branchStatus } from './branchLook';
 /** Help's way in. Drawing it fetches the directory, so the finder works offline from then on. */
 export function FindBranchRow() {
   const navigation = useNavigation();
-  const { data, error, updatedAt } = useDirectory();
+  const directory = useDirectory();
+  const { data } = directory;
   const myBranchId = useAppSelector(selectMyBranchId);
-  const isCurrent = useOnline() && !error;
+  const lastUpdated = useLastUpdated(directory);
   const now = useNow();
   const mine = data?.branches.find(({ id }) => id === myBranchId);
 
   function subtitle() {
     if (!data || !myBranchId) return 'Opening hours, access and directions';
     if (!mine) return 'Your branch is no longer listed';
-    const age = !isCurrent && updatedAt ? `, last checked ${formatMoment(updatedAt)}` : '';
+    const age = lastUpdated ? `, last checked ${lastUpdated}` : '';
     return `Your branch is ${mine.name}${age}`;
   }
 

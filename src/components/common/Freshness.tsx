@@ -1,25 +1,21 @@
-import { formatMoment, formatTime } from '../../../domain/time/format';
-import { ukDate } from '../../../domain/time/ukTime';
-import { useToday } from '../../hooks/useBankTime';
+import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { useOnline } from '../../hooks/useOnline';
 import type { Reading } from '../../hooks/useRead';
 import { Button, Callout } from '../ui';
 import { OfflineNote } from './OfflineNote';
 
-/** Says how old the data on screen is, whenever it can't be brought up to date. */
-export function Freshness({ reading: { updatedAt, error, retry } }: { reading: Reading<unknown> }) {
+/** Says how old the data on screen is, whenever it may be out of date. */
+export function Freshness({ reading }: { reading: Reading<unknown> }) {
   const isOnline = useOnline();
-  const today = useToday();
-  if (updatedAt === undefined || (isOnline && !error)) return null;
+  const lastUpdated = useLastUpdated(reading);
+  if (!lastUpdated) return null;
 
-  const when =
-    ukDate(updatedAt) === today ? `today at ${formatTime(updatedAt)}` : formatMoment(updatedAt);
-  const text = `Last updated ${when}.`;
-  return isOnline ? (
-    <Callout alert tone="amber" icon="sync-problem" title="We couldn't update this" text={text}>
-      <Button label="Retry" kind="outline" onPress={retry} />
+  const text = `Last updated ${lastUpdated}.`;
+  if (!isOnline) return <OfflineNote text={text} />;
+  const title = reading.error ? "We couldn't update this" : "We're still updating this";
+  return (
+    <Callout alert tone="amber" icon="sync-problem" title={title} text={text}>
+      <Button label="Retry" kind="outline" onPress={reading.retry} />
     </Callout>
-  ) : (
-    <OfflineNote text={text} />
   );
 }

@@ -1,3 +1,4 @@
+import min from 'lodash-es/min';
 import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
@@ -18,7 +19,8 @@ export function FeeList({ current, home }: { current: CurrentAccount; home: Read
       reading={{
         ...charges,
         error: charges.error ?? home.error,
-        updatedAt: charges.updatedAt ?? home.updatedAt,
+        updatedAt: min([charges.updatedAt, home.updatedAt]),
+        queryKeys: [...charges.queryKeys, ...home.queryKeys],
         async retry() {
           await Promise.all([home.retry(), charges.retry()]);
         },

@@ -1,10 +1,13 @@
 import { formatPence } from '../../../domain/money/format';
 import { useHome } from '../../hooks/useAccount';
+import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { DetailCard } from '../ui';
 
 /** The figures that a payment must fit within. */
 export function Funds({ accountId }: { accountId: string }) {
-  const { current, savings } = useHome().data ?? {};
+  const home = useHome();
+  const lastUpdated = useLastUpdated(home);
+  const { current, savings } = home.data ?? {};
   const source = [current, savings].find(each => each?.account.id === accountId);
   if (!source) return null;
   return (
@@ -12,6 +15,7 @@ export function Funds({ accountId }: { accountId: string }) {
       details={{
         Available: formatPence(source.account.availablePence),
         'Daily limit left': source === current && formatPence(current.allowanceLeftPence),
+        'Last updated': lastUpdated,
       }}
     />
   );
