@@ -20,7 +20,8 @@ export function findFirebase(): string {
 export const findChromium = (): string =>
   process.env.CHROMIUM_PATH ??
   find(
-    ['chromium', 'chromium-browser', 'google-chrome'],
+    // The headless shell comes first, as it opens a page with much less work.
+    ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'],
     'Chromium is missing. Put it on your PATH, or set CHROMIUM_PATH to it or to Chrome.',
   );
 

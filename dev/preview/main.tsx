@@ -6,15 +6,18 @@ import { firebaseBackend } from '../../src/services/firebaseBackend';
 import { colors } from '../../tailwind.config';
 import { openEmulatedFirebase } from '../emulatedFirebase';
 import { LOOPBACK } from '../emulators/address';
+import { enterGrantedSession } from './grantedSession';
 import { Office } from './office/Office';
 import { browserDevice } from './phone/device';
 import { browserMedia } from './phone/media';
 
 const DESK_WIDTH = 900;
 
-function phone() {
+async function phone() {
   const services = openEmulatedFirebase(LOOPBACK, EMULATOR_PORTS, browserLocalPersistence);
-  return <App device={browserDevice} backend={firebaseBackend(services, browserMedia)} />;
+  const backend = firebaseBackend(services, browserMedia);
+  await enterGrantedSession(backend);
+  return <App device={browserDevice} backend={backend} />;
 }
 
 // In a frame, the app's window is the phone's, so its sheets and dialogs stay inside it.
@@ -35,4 +38,4 @@ for (const [name, value] of Object.entries(colors))
 // A phone has its fonts with it. Loading them now keeps that true when the page goes offline.
 document.fonts.forEach(font => font.load());
 const root = document.getElementById('root');
-if (root) createRoot(root).render(view());
+if (root) createRoot(root).render(await view());

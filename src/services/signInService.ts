@@ -18,7 +18,10 @@ export async function beginSignIn(
   return call('requestSignInCode', {});
 }
 
-export async function enterSession({ backend, store }: Runtime, grant: SessionGrant) {
+export async function enterSession(
+  { backend, store }: Pick<Runtime, 'backend' | 'store'>,
+  grant: SessionGrant,
+) {
   const { token, userId, sessionId, changes } = grant;
   await backend.signInWithToken(token);
   store.dispatch(signedIn({ userId, sessionId, changes, ...activeNow() }));

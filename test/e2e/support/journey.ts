@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { PROJECT_ID } from '../../../dev/emulators/address';
 import { emulatedServices } from '../../../dev/functions/emulatedServices';
+import { startSession } from '../../../functions/src/access/sessions';
 import { inspect } from './inspect';
 import { phoneOn } from './phone';
 import { freshWorld } from './world';
@@ -47,8 +48,16 @@ export const test = base.extend({
       { textSize, reduceMotion: false },
     );
 
+    const phone = phoneOn(page, world);
     await provide({
-      ...phoneOn(page, world),
+      ...phone,
+      /** Opens the app already signed in. Once the app is open, it goes through the screens. */
+      async signIn(customer) {
+        if (page.url() !== 'about:blank') return phone.signIn(customer);
+        const grant = await startSession(world.bank, customer.userId, 'Browser preview');
+        await page.goto(`/#${new URLSearchParams({ grant: JSON.stringify(grant) })}`);
+        await phone.text(/^Good (morning|afternoon|evening)/).waitFor();
+      },
       check: name => inspect(page, `${name}.${project.name}`),
     });
     await inspect(page);
