@@ -1,7 +1,8 @@
 import { type FormikValues, useFormik } from 'formik';
+import inRange from 'lodash-es/inRange';
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
-import { wasJustNow } from './useSingleTap';
+import { DOUBLE_TAP } from './useSingleTap';
 
 interface FormOptions<Values, Parsed> {
   /** Built from the contract's fields, so the form and the server agree. */
@@ -59,7 +60,8 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     /** What the last submit threw. */
     error,
     submit() {
-      if (lastSubmit.current.isRunning || wasJustNow(lastSubmit.current.startedAt)) return;
+      const { isRunning, startedAt } = lastSubmit.current;
+      if (isRunning || inRange(Date.now() - startedAt, DOUBLE_TAP)) return;
       lastSubmit.current = { isRunning: true, startedAt: Date.now() };
       setShowsMessages(true);
       formik.submitForm().finally(() => {

@@ -1,14 +1,20 @@
 import { NavigationContext } from '@react-navigation/native';
-import inRange from 'lodash-es/inRange';
 import { useCallback, useContext, useEffect, useRef, useState } from 'react';
+import { sleep } from '../services/drain';
 
 /** The longest gap between the halves of a double tap, in milliseconds, as Android measures it. */
 export const DOUBLE_TAP = 300;
 
-export const wasJustNow = (moment: number) => inRange(Date.now() - moment, DOUBLE_TAP);
+/** Taps on any button that may yet turn out to be the first half of a double tap. */
+let recentTaps = 0;
 
-/** When a finger last pressed any button. */
-let lastTapAt = 0;
+/** The wait starts once the tap's own work is done, because a slow phone can spend all of it drawing. */
+async function noteTap() {
+  recentTaps += 1;
+  await sleep(0);
+  await sleep(DOUBLE_TAP);
+  recentTaps -= 1;
+}
 
 /**
  * Makes a double tap count once. The control rests for a moment after it is pressed, and also if it
@@ -16,7 +22,7 @@ let lastTapAt = 0;
  * previous screen's may now be under the same finger.
  */
 export function useSingleTap(action: () => void) {
-  const [isResting, setIsResting] = useState(() => wasJustNow(lastTapAt));
+  const [isResting, setIsResting] = useState(recentTaps > 0);
   // A slow phone can deliver the second tap before it has drawn the first, so state is too late.
   const isRestingNow = useRef(isResting);
   const isTouched = useRef(false);
@@ -28,7 +34,7 @@ export function useSingleTap(action: () => void) {
   }, []);
 
   useEffect(
-    () => navigation?.addListener('focus', () => wasJustNow(lastTapAt) && rest()),
+    () => navigation?.addListener('focus', () => recentTaps > 0 && rest()),
     [navigation, rest],
   );
 
@@ -48,7 +54,7 @@ export function useSingleTap(action: () => void) {
     },
     onPress() {
       if (isResting || isRestingNow.current) return;
-      if (isTouched.current) lastTapAt = Date.now();
+      if (isTouched.current) noteTap();
       isTouched.current = false;
       rest();
       action();

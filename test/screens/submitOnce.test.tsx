@@ -18,6 +18,8 @@ jest.mock('../../src/hooks/useRuntime', () => ({
   useRuntime: () => ({ queries: mockQueries }),
 }));
 
+afterEach(() => pass(SECOND));
+
 function touch(name) {
   const button = screen.getByRole('button', { name });
   fireEvent(button, 'pressIn');
@@ -45,6 +47,8 @@ test('the second tap does not press a button that has appeared under the finger'
   render(<Button key="next" label="Next" onPress={jest.fn()} />, { wrapper: View });
   await pass(SECOND);
   touch('Next');
+  // The next step is slow to draw: the clock moves on, but no timer gets to run.
+  jest.setSystemTime(Date.now() + SECOND);
   screen.rerender(<Button key="submit" label="Submit" onPress={submit} />);
   await pass(80);
   touch('Submit');

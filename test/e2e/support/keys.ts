@@ -46,6 +46,7 @@ export function keysOn(page) {
 
     async use(control, key = 'Enter') {
       await reach(control);
+      await expect(control).toBeEnabled();
       await press(key);
     },
 
