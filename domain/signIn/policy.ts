@@ -17,3 +17,6 @@ export const CODES_PER_STRANGER: RateLimit = { most: 5, windowMs: HOUR, what: 'c
 export const IDLE_LOCK = 5 * MINUTE;
 export const IDLE_WARNING = 30 * SECOND;
 export const KEEP_ALIVE_EVERY = 20 * SECOND;
+
+/** How many devices one customer can be signed in on. */
+export const MOST_DEVICES = 10;

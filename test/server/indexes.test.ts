@@ -1,5 +1,8 @@
 // Every test bank also checks, as it closes, that its queries needed no undeclared or exempted index.
-import { addCustomer } from '../support/customers';
+import { PASSWORD } from '../../dev/logins';
+import { addApplicant } from '../../dev/seed/applications';
+import { approve } from '../support/applicants';
+import { addCustomer, newPerson } from '../support/customers';
 import { takeExemptIndexesNeeded } from '../support/exemptions';
 import { DECLARED_INDEXES, indexesUsedBy } from '../support/indexes';
 import { openTestBank } from '../support/testBank';
@@ -19,6 +22,9 @@ test('firestore.indexes.json holds the indexes that the lists need, and no other
   await bank.agent.call('listApplications', { status: 'submitted' });
   for (const name of ['listOpenLoans', 'listSubmittedPayments', 'listChequeQueue'])
     await bank.agent.call(name, {});
+  const applicant = await addApplicant(bank, newPerson());
+  await approve(bank.agent, applicant);
+  await applicant.call('createSignIn', { email: applicant.email, password: PASSWORD });
 
   expect((await indexesUsedBy(bank)).sort()).toEqual(DECLARED_INDEXES.toSorted());
   expect(takeExemptIndexesNeeded()).toEqual([]);

@@ -41,3 +41,11 @@ test('a code needs an open current account', async () => {
   await bank.agent.call('closeAccount', { accountId: customer.accountId, reason: 'Asked to' });
   expect(await outcomeOf(reveal())).toBe('not_allowed');
 });
+
+test('past a hundred offers a new one is refused, but one on offer can still be changed', async () => {
+  const batch = bank.db.batch();
+  for (let n = 1; n < 100; n += 1) batch.set(bank.db.doc(`perks/p${n}`), { ...OFFER, id: `p${n}` });
+  await batch.commit();
+  const publish = id => outcomeOf(bank.agent.call('publishPerk', { ...OFFER, id, code: 'NEW' }));
+  expect([await publish('another'), await publish(OFFER.id)]).toEqual(['over_limit', 'answered']);
+});

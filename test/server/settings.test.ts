@@ -1,4 +1,5 @@
 import { CALL_NAMES, contract } from '../../domain/contract';
+import { MOST_DEVICES } from '../../domain/signIn/policy';
 import { MINUTE } from '../../domain/time/clock';
 import { startSession } from '../../functions/src/access/sessions';
 import { readOne } from '../../functions/src/core/documents';
@@ -191,4 +192,19 @@ describe('the mobile number', () => {
     }
     expect((await storedUser()).mobile).toBe(customer.mobile);
   });
+});
+
+test('one device too many signs out the one unused for longest, with its key', async () => {
+  const oldest = await newPhone('Oldest');
+  await oldest.enrol();
+  // The customer's own scripted session is one more.
+  for (let n = 2; n < MOST_DEVICES; n += 1) {
+    wait(1);
+    await newPhone();
+  }
+  expect(await oldest.outcome('getProfile')).toBe('answered');
+  const newest = await newPhone();
+  expect(await oldest.outcome('getProfile')).toBe('session_ended');
+  expect((await newest.call('listDevices')).devices).toHaveLength(MOST_DEVICES);
+  expect((await storedUser()).biometricsOn).toBe(false);
 });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Filter } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Customer } from '../access/gate';
 import { loginIdOf } from '../access/logins';
@@ -9,6 +10,11 @@ import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { users } from '../people/records';
 import { anyApproved, latestApplications } from './records';
+
+const HOLDS_ADDRESS = Filter.or(
+  Filter.where('hasPassword', '==', true),
+  Filter.where('hasReservedEmail', '==', true),
+);
 
 /** The bank's own records decide whose an address is, so two people can't both take it. */
 const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
@@ -22,9 +28,10 @@ const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
     if (!anyApproved(latest)) {
       throw new Refusal('against_rules', 'You can create a sign-in once you are approved.');
     }
-    const { docs } = await tx.get(users(bank).where('email', '==', email));
-    const others = docs.map(doc => doc.data()).filter(({ id }) => id !== caller.uid);
-    if (others.some(other => other.hasPassword || other.hasReservedEmail)) {
+    const holders = await tx.get(
+      users(bank).where('email', '==', email).where(HOLDS_ADDRESS).limit(2),
+    );
+    if (holders.docs.some(({ id }) => id !== caller.uid)) {
       throw new Refusal(
         'conflict',
         "We can't use that e-mail address. Try another, or message us.",

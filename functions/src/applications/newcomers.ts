@@ -10,6 +10,7 @@ import type { Handlers } from '../access/handler';
 import { sessionsOf, startSession } from '../access/sessions';
 import { type Bank, today } from '../core/bank';
 import { readMany, readOne } from '../core/documents';
+import { PAGE_SIZE } from '../core/paging';
 import { type UserRecord, users } from '../people/records';
 import { requireProof } from '../signIn/proof';
 import { sendCode } from '../signIn/sendCode';
@@ -33,8 +34,13 @@ export function requireAdult(bank: Bank, dob: IsoDate): void {
 
 /** Anyone can type an address, so it is looked for only among those who proved this number. */
 async function findApplicant(bank: Bank, given: Pick<UserRecord, 'mobile' | 'email' | 'dob'>) {
-  const matches = (await readMany(users(bank).where('mobile', '==', given.mobile))).filter(
-    ({ email, dob, hasPassword }) => !hasPassword && email === given.email && dob === given.dob,
+  const matches = await readMany(
+    users(bank)
+      .where('mobile', '==', given.mobile)
+      .where('email', '==', given.email)
+      .where('dob', '==', given.dob)
+      .where('hasPassword', '==', false)
+      .limit(PAGE_SIZE),
   );
   return matches.find(user => user.applicationIds) ?? matches[0];
 }

@@ -10,10 +10,14 @@ import { transact } from '../core/transact';
 
 const perks = (bank: Bank) => collectionAt<Perk & { code: string }>(bank, 'perks');
 
+/** They are listed all at once. */
+const MOST_ON_OFFER = 100;
+
+const onOffer = (bank: Bank) =>
+  perks(bank).where('expiresAt', '>=', today(bank)).orderBy('expiresAt').limit(MOST_ON_OFFER);
+
 export const perkHandlers: Handlers<typeof perkCalls> = {
-  listPerks: async bank => ({
-    perks: await readMany(perks(bank).where('expiresAt', '>=', today(bank)).orderBy('expiresAt')),
-  }),
+  listPerks: async bank => ({ perks: await readMany(onOffer(bank)) }),
 
   async revealPerkCode(bank, { user }, { perkId }) {
     const { current } = user.accountIds;
@@ -31,6 +35,13 @@ export const perkHandlers: Handlers<typeof perkCalls> = {
 
   publishPerk: (bank, _agent, perk) =>
     transact(bank, async tx => {
+      const { docs } = await tx.get(onOffer(bank));
+      if (docs.filter(({ id }) => id !== perk.id).length >= MOST_ON_OFFER) {
+        throw new Refusal(
+          'over_limit',
+          `There are already ${MOST_ON_OFFER} offers. End one first.`,
+        );
+      }
       tx.set(perks(bank).doc(perk.id), perk);
       return {};
     }),

@@ -1,8 +1,8 @@
 import type { settingsCalls } from '../../../domain/settings/calls';
 import type { Handlers } from '../access/handler';
-import { editSession, sessionsOf } from '../access/sessions';
+import { editSession, latestSessions } from '../access/sessions';
 import { markChanged } from '../core/changes';
-import { readMany, readOne } from '../core/documents';
+import { readOne } from '../core/documents';
 import { transact } from '../core/transact';
 import { businesses } from '../people/records';
 import { enrolKey, sendEnrolmentCode, withdrawKey } from './biometrics';
@@ -15,7 +15,7 @@ export const settingsHandlers: Handlers<typeof settingsCalls> = {
   },
 
   async listDevices(bank, caller) {
-    const sessions = await readMany(sessionsOf(bank, caller.uid).orderBy('lastActiveAt', 'desc'));
+    const sessions = await latestSessions(bank, caller.uid);
     return {
       devices: sessions.map(({ id, deviceName, publicKey, createdAt, lastActiveAt }) => ({
         sessionId: id,
