@@ -1,4 +1,3 @@
-import range from 'lodash-es/range';
 import uniq from 'lodash-es/uniq';
 import { Refusal } from '../core/refusal';
 import { type IsoDate, plusMonths } from '../time/calendar';
@@ -23,10 +22,6 @@ export interface PriceEdition extends PriceVersion {
 }
 
 export const latestEdition = (versions: PriceEdition[]): number => versions.at(-1)?.edition ?? 0;
-
-/** The editions withdrawn from under someone who was last told of edition `told`. */
-export const editionsWithdrawn = (versions: PriceEdition[], told: number): number[] =>
-  range(latestEdition(versions.filter(({ edition }) => edition <= told)) + 1, told + 1);
 
 export const earliestRise = (announcedOn: IsoDate): IsoDate =>
   plusMonths(announcedOn, RISE_NOTICE_MONTHS);

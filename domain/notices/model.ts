@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { id, instant, isoDate } from '../core/fields';
 import type { Preferences } from '../people/preferences';
-import type { IsoDate } from '../time/calendar';
+import { type IsoDate, plusDays } from '../time/calendar';
 import type { Instant } from '../time/clock';
-import { ukInstant } from '../time/ukTime';
+import { ukDate, ukInstant } from '../time/ukTime';
 import { linkSchema } from './link';
 
 const contentSchema = v.object({
@@ -45,3 +45,11 @@ export function isWanted({ topic }: NoticeContent, preferences: Preferences): bo
 
 /** When a day's texts and reminders start, so that work done at midnight wakes nobody. */
 export const morningOf = (date: IsoDate): Instant => ukInstant(date, 8 * 60);
+
+const eveningOf = (date: IsoDate): Instant => ukInstant(date, 21 * 60);
+
+/** `now` between 8am and 9pm UK time, and otherwise the next 8am. */
+export function nextWakingMoment(now: Instant): Instant {
+  const date = ukDate(now);
+  return now < eveningOf(date) ? Math.max(now, morningOf(date)) : morningOf(plusDays(date, 1));
+}

@@ -1,8 +1,12 @@
+import { applicationTextChecks } from './applications/review';
 import type { Job } from './core/job';
 import { feeJobs } from './fees/chargeFees';
+import { feeTextChecks } from './fees/textChecks';
 import { migrationJobs } from './migrations';
 import { paymentJobs } from './payments/jobs';
 import { productJobs } from './products/interest';
+import { supportTextChecks } from './support/reminders';
+import { supportJobs } from './support/waits';
 import { textJobs } from './texts/jobs';
 
 export const jobs = {
@@ -10,5 +14,6 @@ export const jobs = {
   ...migrationJobs,
   ...paymentJobs,
   ...productJobs,
-  ...textJobs,
+  ...supportJobs,
+  ...textJobs({ ...applicationTextChecks, ...feeTextChecks, ...supportTextChecks }),
 } satisfies Record<string, Job>;

@@ -211,6 +211,7 @@ test.describe('@support', () => {
       await say(customer, `Question ${n}`);
       await reply(world.agent, customer, `Reply ${n}`);
     }
+    await world.runJobs();
     await office.getByRole('button', { name: 'Support', exact: true }).click();
     await office.getByLabel('thu closes').fill('17:30');
     await office.getByLabel('Reason').fill('Training');
@@ -265,16 +266,16 @@ test.describe('@support', () => {
       await phone.tap(/^Make a complaint/);
       await phone.tap('Send complaint');
       await phone.shows(
-        /reference is C100001, and we must answer it by 21 Apr 2026/,
+        /reference is C\d{7}, and we must answer it by 21 Apr 2026/,
         /^Automatic message/,
         'Closed until Sat 9am',
       );
       await phone.check('messages-complaint');
-      await phone.tap(/^Complaint C100001/);
+      await phone.tap(/^Complaint C\d{7}/);
       await phone.shows('Received', '21 Apr 2026');
 
       await openCase(office);
-      await expect(office.getByText('C100001 is due by 21 Apr 2026')).toBeVisible();
+      await expect(office.getByText(/C\d{7} is due by 21 Apr 2026/)).toBeVisible();
       await office.getByRole('button', { name: 'Start looking into it' }).click();
       await phone.shows('Being looked into');
       await world.moveClock('2026-04-22T09:00Z');
@@ -287,7 +288,7 @@ test.describe('@support', () => {
       await phone.tap('Back');
       await phone.tap('Back');
       await phone.tap(/^Your complaints/);
-      await phone.shows('C100001 · answered 22 Apr 2026');
+      await phone.shows(/C\d{7} · answered 22 Apr 2026/);
       await phone.check('complaints');
     });
   });

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import range from 'lodash-es/range';
+import { emulatedServices } from '../../dev/functions/emulatedServices';
+import { addAgent } from '../../dev/seed/people';
 import { reply, say } from '../support/conversation';
-import { addCustomer } from '../support/customers';
+import { addCustomer, newPerson } from '../support/customers';
 import { openTestBank, outcomeOf } from '../support/testBank';
 
 let bank, customer, userId;
@@ -47,6 +50,27 @@ test('a retry makes one complaint, and the queue puts the nearest deadline first
   expect(second.reference).not.toBe(first.reference);
   expect(await deadlines()).toEqual(['2026-04-21', '2026-05-22']);
   expect((await customer.call('listComplaints', {})).items).toMatchObject([{ id: first.id }]);
+});
+
+test('twenty complaints at once, on two instances, each get a reference and a reply', async () => {
+  const second = emulatedServices(bank.projectId);
+  const instances = [bank, { ...bank, db: second.db }];
+  const customers = await Promise.all(range(20).map(() => addCustomer(bank)));
+  const agents = await Promise.all(range(20).map(() => addAgent(bank, newPerson())));
+  const atOnce = call =>
+    Promise.all(customers.map((each, n) => call(each, instances[n % 2], agents[n])));
+
+  const made = await atOnce(({ call }, instance) =>
+    call('makeComplaint', { id: randomUUID(), topic: 'fees', body: 'It went wrong' }, instance),
+  );
+  const replies = await atOnce((each, instance, agent) =>
+    reply({ call: (name, input) => agent.call(name, input, instance) }, each, 'Sorry'),
+  );
+  await second.close();
+
+  const references = new Set(made.map(({ reference }) => reference));
+  expect([...references]).toEqual(Array(20).fill(expect.stringMatching(/^C\d{7}$/)));
+  expect(replies.map(({ seq }) => seq)).toEqual(Array(20).fill(3));
 });
 
 test('a message turned into a complaint is dated from that message, once', async () => {

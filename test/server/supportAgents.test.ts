@@ -2,6 +2,7 @@ import { SAMPLE_DESK } from '../../dev/seed/support';
 import { MINUTE } from '../../domain/time/clock';
 import { changesOf } from '../../functions/src/core/changes';
 import { readOne } from '../../functions/src/core/documents';
+import { jobs } from '../../functions/src/jobs';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { reply, say } from '../support/conversation';
@@ -87,6 +88,7 @@ test('the reply time is measured from first replies, once there are five', async
     bank.clock.advance(minutes * MINUTE);
     await reply(agent, nia, 'An answer');
     await reply(agent, nia, 'An afterthought');
+    await jobs.updateReplyTime.run(bank);
   }
   expect((await desk()).typicalReplyMs).toBe(6 * MINUTE);
 });

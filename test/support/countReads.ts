@@ -1,23 +1,42 @@
 import { Firestore, Query, Transaction } from 'firebase-admin/firestore';
 
-// A document's own `get` goes through Firestore's `getAll`.
-const READERS = [
-  [Firestore.prototype, 'getAll'],
-  [Transaction.prototype, 'getAll'],
-  [Transaction.prototype, 'get'],
-  [Query.prototype, 'get'],
-];
+const COUNTED_FOR_ONE_READ = 1000;
 
-/** Documents that `work` reads in this process, as Firestore bills them: an empty result is one. */
-export async function countReads(work) {
+function sizeOf(result) {
+  const isCount = result.query && result.data;
+  if (isCount) return Math.ceil(result.data().count / COUNTED_FOR_ONE_READ);
+  return result.length ?? result.size ?? 1;
+}
+
+/**
+ * Documents that `work` reads in this process, as Firestore bills them: an empty result is one.
+ * `queried` gains the name of each collection in which a query finds something.
+ */
+export async function countReads(work, queried = new Set()) {
   let reads = 0;
-  const restorers = READERS.map(([owner, name]) => {
-    const original = owner[name];
-    owner[name] = async function (...args) {
+  const reading = original =>
+    async function (...args) {
       const result = await original.apply(this, args);
-      reads += Math.max(1, result.length ?? result.size ?? 1);
+      reads += Math.max(1, sizeOf(result));
+      if (result.docs?.[0]) queried.add(result.docs[0].ref.parent.id);
       return result;
     };
+  const counting = original =>
+    function () {
+      const count = original.call(this);
+      return Object.assign(count, { get: reading(count.get) });
+    };
+
+  // A document's own `get` goes through Firestore's `getAll`.
+  const restorers = [
+    [Firestore.prototype, 'getAll', reading],
+    [Transaction.prototype, 'getAll', reading],
+    [Transaction.prototype, 'get', reading],
+    [Query.prototype, 'get', reading],
+    [Query.prototype, 'count', counting],
+  ].map(([owner, name, wrap]) => {
+    const original = owner[name];
+    owner[name] = wrap(original);
     return () => (owner[name] = original);
   });
   try {

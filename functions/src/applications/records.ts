@@ -1,6 +1,6 @@
 import type { Application, Checks } from '../../../domain/applications/model';
 import type { Bank } from '../core/bank';
-import { collectionAt, type CombinedRead } from '../core/documents';
+import { allOf, collectionAt, type CombinedRead } from '../core/documents';
 import type { UserRecord } from '../people/records';
 
 export interface ApplicationRecord extends Application {
@@ -21,8 +21,7 @@ export function latestApplications(
   bank: Bank,
   user: UserRecord,
 ): CombinedRead<ApplicationRecord[]> {
-  const refs = Object.values(user.applicationIds ?? {}).map(id => applications(bank).doc(id));
-  return { refs, build: dataAt => refs.flatMap(ref => dataAt(ref) ?? []) };
+  return allOf(Object.values(user.applicationIds ?? {}).map(id => applications(bank).doc(id)));
 }
 
 export const anyApproved = (all: Application[]): boolean =>

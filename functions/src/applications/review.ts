@@ -5,8 +5,9 @@ import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
-import { raiseNotice, withdrawNoticeText } from '../notices/raise';
-import { type ApplicationRecord, applications } from './records';
+import { raiseNotice } from '../notices/raise';
+import type { TextChecks } from '../texts/queue';
+import { type ApplicationRecord, applications, latestApplications } from './records';
 
 type Change = Partial<
   Pick<ApplicationRecord, 'status' | 'checks' | 'requests' | 'declineReason' | 'loan'>
@@ -18,12 +19,17 @@ const TEXT_LIFE = 72 * HOUR;
 const noticeIdOf = ({ id, status, requests }: ApplicationRecord) =>
   `application_${id}_${status}_${requests.length}`;
 
+export const applicationTextChecks: TextChecks = {
+  async application(tx, bank, { user, cause, body }) {
+    const { latest } = await readAll(tx, { latest: latestApplications(bank, user) });
+    return latest.map(noticeIdOf).includes(cause) ? body : null;
+  },
+};
+
 export function saveChange(tx: Tx, bank: Bank, before: ApplicationRecord, change: Change) {
   const after = { ...before, ...change, updatedAt: bank.clock.now() };
   tx.set(applications(bank).doc(after.id), after);
   markChanged(tx, bank, after.userId, 'applications');
-  if (after.status !== before.status)
-    withdrawNoticeText(tx, bank, after.userId, noticeIdOf(before));
   return after;
 }
 

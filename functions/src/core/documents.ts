@@ -24,6 +24,12 @@ export interface CombinedRead<Value> {
   build(dataAt: <Stored>(ref: DocumentReference<Stored>) => Stored | undefined): Value;
 }
 
+/** For `readAll`: those of `refs` that exist. */
+export const allOf = <Stored>(refs: DocumentReference<Stored>[]): CombinedRead<Stored[]> => ({
+  refs,
+  build: dataAt => refs.flatMap(ref => dataAt(ref) ?? []),
+});
+
 type Readable = DocumentReference<unknown> | CombinedRead<unknown> | null;
 
 type ValueOf<Source> =

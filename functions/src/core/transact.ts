@@ -1,3 +1,4 @@
+import { GrpcStatus } from 'firebase-admin/firestore';
 import once from 'lodash-es/once';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Bank } from './bank';
@@ -16,6 +17,23 @@ function beforeFirstWrite(tx: Tx, before: () => unknown): Tx {
   });
 }
 
+type Step = () => Promise<void>;
+
+const lastSteps = new WeakMap<Tx, Map<string, Step>>();
+
+/**
+ * Has `transact` finish `step` just before it commits, once for each `key`. A transaction can't
+ * read once it has written, so the step reads outside it and guards its write with `tx.create`.
+ */
+export function beforeCommit(tx: Tx, key: string, step: Step): void {
+  const steps = lastSteps.get(tx);
+  if (!steps) throw new Error('That transaction was not started by transact');
+  if (!steps.has(key)) steps.set(key, step);
+}
+
+const lostRaceToCreate = (error: unknown) =>
+  error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
+
 /**
  * One Firestore transaction. Throw a refusal to change nothing. Return one to keep the writes
  * and then refuse, as a wrong code does so that the try is counted.
@@ -24,11 +42,20 @@ export async function transact<Result>(
   bank: Bank,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Exclude<Result, Refusal>> {
-  const result = await bank.db.runTransaction(async tx => {
-    const tally = await bank.tallyOfChanges?.(tx);
-    const outcome = await work(tally ? beforeFirstWrite(tx, () => tally.count(tx)) : tx);
-    bank.inEveryCommit?.(tx);
-    return outcome;
+  const attempt = () =>
+    bank.db.runTransaction(async tx => {
+      const tally = await bank.tallyOfChanges?.(tx);
+      const counted = tally ? beforeFirstWrite(tx, () => tally.count(tx)) : tx;
+      const steps = new Map<string, Step>();
+      lastSteps.set(counted, steps);
+      const outcome = await work(counted);
+      await Promise.all([...steps.values()].map(step => step()));
+      bank.inEveryCommit?.(tx);
+      return outcome;
+    });
+  const result = await attempt().catch((error: unknown) => {
+    if (lostRaceToCreate(error)) return attempt();
+    throw error;
   });
   if (result instanceof Refusal) throw result;
   return result as Exclude<Result, Refusal>;

@@ -1,11 +1,11 @@
-import { priceNoticeId, pricesChanged } from '../../../domain/fees/notices';
-import { editionsWithdrawn, latestEdition } from '../../../domain/fees/publishing';
+import { pricesChanged } from '../../../domain/fees/notices';
+import { latestEdition } from '../../../domain/fees/publishing';
 import { DAY } from '../../../domain/time/clock';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
-import { raiseNotice, withdrawNoticeText } from '../notices/raise';
+import { raiseNotice } from '../notices/raise';
 import { priceVersions } from '../prices/records';
 
 const TEXT_TRIED_FOR = 60 * DAY;
@@ -18,9 +18,6 @@ export const announcePrices = (bank: Bank, accountId: string) =>
     if (!account?.priceEdition) return;
     const { ownerUserId, priceEdition: told } = account;
 
-    for (const edition of editionsWithdrawn(prices, told)) {
-      withdrawNoticeText(tx, bank, ownerUserId, priceNoticeId(edition));
-    }
     prices.forEach((version, n) => {
       if (version.edition <= told) return;
       const notice = pricesChanged(prices[n - 1], version);

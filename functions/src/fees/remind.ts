@@ -6,7 +6,7 @@ import { type AccountRecord, accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
-import { raiseNotice, withdrawNoticeText } from '../notices/raise';
+import { raiseNotice } from '../notices/raise';
 
 /** No more than two are ever true at once, so older ones can't come round again. */
 const REMINDERS_REMEMBERED = 2;
@@ -19,8 +19,8 @@ interface FeeChange {
 }
 
 /**
- * Saves a change that bears on an account's fees, and brings its reminders into line: those now
- * true are sent, the texts of those no longer true are withdrawn, and the next look is booked.
+ * Saves a change that bears on an account's fees, raises the reminders that are now true, and
+ * books the next day on which the fee job looks at it.
  */
 export function saveAndRemind(
   tx: Tx,
@@ -30,13 +30,11 @@ export function saveAndRemind(
   const { ownerUserId: userId, reminded } = account;
   const { standing, reviewOn } = reminderPlan({ ...account, ...change }, prices, date);
   const fresh = standing.filter(({ id }) => !reminded.includes(id));
-  const lapsed = reminded.filter(id => !standing.some(reminder => reminder.id === id));
 
   for (const { text, until, ...content } of fresh) {
     const staleAt = ukInstant(plusDays(until, 1));
     raiseNotice(tx, bank, userId, { ...content, text: text ? { body: text, staleAt } : undefined });
   }
-  for (const id of lapsed) withdrawNoticeText(tx, bank, userId, id);
   tx.update(accounts(bank).doc(account.id), {
     ...change,
     reviewOn,

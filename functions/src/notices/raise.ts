@@ -1,48 +1,46 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { morningOf, type NoticeContent } from '../../../domain/notices/model';
-import type { Instant } from '../../../domain/time/clock';
-import { type Bank, today } from '../core/bank';
+import type { NoticeContent } from '../../../domain/notices/model';
+import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
-import type { Tx } from '../core/documents';
+import { readAll, type Tx } from '../core/documents';
+import { beforeCommit } from '../core/transact';
 import { unreadOf } from '../people/records';
-import { cancelText, queueText } from '../texts/queue';
+import { type NewText, queueText } from '../texts/queue';
 import { noticesOf } from './records';
 
 interface NewNotice extends NoticeContent {
-  /** A text to send as well, unless it is still waiting at `staleAt`. */
-  text?: { body: string; staleAt: Instant };
+  /** A text to send as well. Its cause is the notice's id. */
+  text?: Pick<NewText, 'body' | 'staleAt' | 'urgent'>;
 }
 
-const textId = (userId: string, noticeId: string) => `${userId}_${noticeId}`;
+export const fromCoppice = (words: string): string => `Coppice: ${words}`;
 
 /**
- * Puts a notice in a customer's inbox, in the same commit as its cause. It reads nothing, so call
- * it only on the path that makes the change, and not on a repeat.
+ * Puts a notice in a customer's inbox, in the same commit as its cause. If they already have one
+ * with that id, it does nothing.
  */
 export function raiseNotice(tx: Tx, bank: Bank, userId: string, notice: NewNotice): void {
   const { id, topic, title, body, link, text } = notice;
-  const raisedAt = bank.clock.now();
-  tx.set(noticesOf(bank, userId).doc(id), {
-    id,
-    topic,
-    title,
-    body,
-    ...(link && { link }),
-    raisedAt,
-    unread: true,
-  });
-  tx.set(unreadOf(bank, userId), { notices: FieldValue.increment(1) }, { merge: true });
-  markChanged(tx, bank, userId, 'notices');
-  if (!text) return;
-  queueText(tx, bank, {
-    id: textId(userId, id),
-    userId,
-    body: `Coppice: ${text.body}`,
-    sendAt: Math.max(raisedAt, morningOf(today(bank))),
-    staleAt: text.staleAt,
+  const ref = noticesOf(bank, userId).doc(id);
+  const countsRef = unreadOf(bank, userId);
+  const now = bank.clock.now();
+
+  beforeCommit(tx, ref.path, async () => {
+    const { raised, counts } = await readAll(bank.db, { raised: ref, counts: countsRef });
+    if (raised) return;
+    // Instances' clocks differ a little, and a new notice must never be dated among those read.
+    const raisedAt = Math.max(now, (counts?.noticesReadThrough ?? 0) + 1);
+    tx.create(ref, { id, topic, title, body, ...(link && { link }), raisedAt, unread: true });
+    tx.set(countsRef, { notices: FieldValue.increment(1) }, { merge: true });
+    markChanged(tx, bank, userId, 'notices');
+    if (text) {
+      queueText(tx, bank, {
+        ...text,
+        userId,
+        cause: id,
+        body: fromCoppice(text.body),
+        sendAt: now,
+      });
+    }
   });
 }
-
-/** Stops a notice's text, if it has not gone, because it is no longer true. */
-export const withdrawNoticeText = (tx: Tx, bank: Bank, userId: string, noticeId: string): void =>
-  cancelText(tx, bank, textId(userId, noticeId));

@@ -14,12 +14,16 @@ export const nextResend = (confirmedAt: Instant, now: Instant): Instant =>
 export async function handToNetwork(bank: Bank, payment: PaymentRecord): Promise<void> {
   const { id, payer, amountPence, currency, amountReceived, reference, purpose } = payment;
   const { addedAt, coppiceAccountId, ...payee } = payment.payee;
-  await connected(bank, 'network')
-    .send({ id, payer, payee, amountPence, currency, amountReceived, reference, purpose })
-    .catch(() => {
-      // The network's own error may quote the payment, and this one is logged.
-      throw new Error('The payment network did not take the payment');
-    });
+  await connected(bank, 'network').send({
+    id,
+    payer,
+    payee,
+    amountPence,
+    currency,
+    amountReceived,
+    reference,
+    purpose,
+  });
 }
 
 async function resend(bank: Bank, paymentId: string) {

@@ -49,6 +49,13 @@ export const users = (bank: Bank) => collectionAt<UserRecord>(bank, 'users');
 export const businesses = (bank: Bank) => collectionAt<BusinessRecord>(bank, 'businesses');
 export const staff = (bank: Bank) => collectionAt<StaffRecord>(bank, 'staff');
 
+interface UnreadCounts {
+  notices?: number;
+  /** Notices raised up to this moment have been read, whatever their own `unread` says. */
+  noticesReadThrough?: Instant;
+  replies?: number;
+}
+
 /** The numbers on Home's bell and on Help. Write it with a merge: each has its own keeper. */
 export const unreadOf = (bank: Bank, userId: string) =>
-  documentAt<{ notices?: number; replies?: number }>(bank, `users/${userId}/counts/unread`);
+  documentAt<UnreadCounts>(bank, `users/${userId}/counts/unread`);

@@ -1,17 +1,17 @@
 import { Refusal } from '../../../domain/core/refusal';
 import type { supportCalls } from '../../../domain/support/calls';
-import { WAITS_KEPT } from '../../../domain/support/desk';
 import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
-import { readAll, readMany, readOne, type Tx } from '../core/documents';
-import { readPage } from '../core/paging';
+import { readAll, readMany, readOne } from '../core/documents';
+import { PAGE_SIZE, readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { businesses } from '../people/records';
 import { addBankMessage, repeatOf } from './messages';
-import { messagesOf, recentWaitsDoc, type ThreadRecord, threads } from './records';
+import { messagesOf, type ThreadRecord, threads } from './records';
 import { describeSubject } from './subjects';
 import { changeThread, readThread, saveThread, threadOf } from './thread';
+import { recordWait } from './waits';
 
 const QUEUE_ORDER = {
   waiting: 'waitingSince',
@@ -23,11 +23,17 @@ function noteSeen(thread: ThreadRecord, seenSeq: number) {
   thread.agentReadSeq = Math.max(thread.agentReadSeq, Math.min(seenSeq, thread.lastCustomerSeq));
 }
 
-/** When the customer sent their first message after `seenSeq`, if they have sent one. */
-async function firstUnseenAt(tx: Tx, bank: Bank, thread: ThreadRecord, seenSeq: number) {
+/**
+ * When the customer sent their first message after `seenSeq`, if they have sent one. If a whole
+ * page of the bank's messages comes first, the last of those dates it, so they lose no place in
+ * the queue. Messages never change, so they are read without a lock.
+ */
+async function firstUnseenAt(bank: Bank, thread: ThreadRecord, seenSeq: number) {
   if (thread.lastCustomerSeq <= seenSeq) return null;
-  const { docs } = await tx.get(messagesOf(bank, thread.userId).orderBy('seq').startAfter(seenSeq));
-  return docs.map(doc => doc.data()).find(message => !message.fromAgent)?.sentAt ?? null;
+  const unseen = await readMany(
+    messagesOf(bank, thread.userId).orderBy('seq').startAfter(seenSeq).limit(PAGE_SIZE),
+  );
+  return (unseen.find(message => !message.fromAgent) ?? unseen.at(-1))?.sentAt ?? null;
 }
 
 export const caseHandlers = {
@@ -55,20 +61,18 @@ export const caseHandlers = {
 
   replyToSupportCase: (bank, { staff }, { userId, seenSeq, id, body }) =>
     transact(bank, async tx => {
-      const { open, sent, recent } = await readAll(tx, {
+      const { open, sent } = await readAll(tx, {
         open: threadOf(bank, userId),
         sent: messagesOf(bank, userId).doc(id),
-        recent: recentWaitsDoc(bank),
       });
       if (sent) return repeatOf(sent, { body, fromAgent: true });
 
       const { thread } = open;
-      const unseenAt = await firstUnseenAt(tx, bank, thread, seenSeq);
+      const unseenAt = await firstUnseenAt(bank, thread, seenSeq);
       const reply = addBankMessage(tx, open, { id, body, agentName: staff.firstName });
       const from = thread.waitingSince;
       if (from !== null && (unseenAt === null || unseenAt > from)) {
-        const waits = [...(recent?.waits ?? []), { from, to: reply.sentAt }];
-        tx.set(recentWaitsDoc(bank), { waits: waits.slice(-WAITS_KEPT) });
+        recordWait(tx, bank, { from, to: reply.sentAt });
         thread.waitingSince = unseenAt;
       }
       noteSeen(thread, seenSeq);

@@ -11,7 +11,7 @@ import { readAll, type Tx } from '../core/documents';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { refuseVoidKey } from '../core/voidKeys';
-import { nextComplaintNumber, openComplaint, readComplaint, saveComplaint } from './complaints';
+import { openComplaint, readComplaint, saveComplaint } from './complaints';
 import { addBankMessage, addCustomerMessage, idInUse } from './messages';
 import { complaintsOf, messagesOf } from './records';
 import { type OpenThread, threadOf } from './thread';
@@ -24,7 +24,6 @@ const readForOpening = (tx: Tx, bank: Bank, userId: string, messageId: string) =
     open: threadOf(bank, userId),
     sent: messagesOf(bank, userId).doc(messageId),
     made: complaintsOf(bank, userId).doc(messageId),
-    number: nextComplaintNumber(bank),
   });
 
 const advance = (
@@ -47,7 +46,7 @@ const advance = (
 export const complaintHandlers = {
   makeComplaint: (bank, { user }, { id, topic, body }) =>
     transact(bank, async tx => {
-      const { open, sent, made, number } = await readForOpening(tx, bank, user.id, id);
+      const { open, sent, made } = await readForOpening(tx, bank, user.id, id);
       if (made?.body === body && made.topic === topic) return made;
       if (sent) throw idInUse();
       if (open.thread.openComplaints.length >= MOST_OPEN) {
@@ -57,7 +56,7 @@ export const complaintHandlers = {
         );
       }
       const message = addCustomerMessage(tx, open, { id, body });
-      return openComplaint(tx, open, { message, topic, number, by: 'customer' });
+      return openComplaint(tx, open, { message, topic, by: 'customer' });
     }),
 
   listComplaints: (bank, { user }, { cursor }) =>
@@ -67,10 +66,10 @@ export const complaintHandlers = {
 
   raiseComplaint: (bank, _agent, { userId, messageId, topic }) =>
     transact(bank, async tx => {
-      const { open, sent, made, number } = await readForOpening(tx, bank, userId, messageId);
+      const { open, sent, made } = await readForOpening(tx, bank, userId, messageId);
       if (made) return made;
       if (!sent || sent.fromAgent) throw notFound('message from this customer');
-      return openComplaint(tx, open, { message: sent, topic, number, by: 'agent' });
+      return openComplaint(tx, open, { message: sent, topic, by: 'agent' });
     }),
 
   investigateComplaint: (bank, _agent, input) =>

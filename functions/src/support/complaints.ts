@@ -11,23 +11,16 @@ import type { SupportMessage } from '../../../domain/support/messages';
 import { ukDate, ukInstant } from '../../../domain/time/ukTime';
 import { readHolidays } from '../calendar/holidays';
 import type { Bank } from '../core/bank';
-import { type CombinedRead, readOne, type Tx } from '../core/documents';
+import { readOne, type Tx } from '../core/documents';
+import { issueReference } from '../core/references';
 import { addBankMessage } from './messages';
-import { complaintNumberDoc, complaintsOf } from './records';
+import { complaintsOf } from './records';
 import { type OpenThread, saveThread } from './thread';
-
-const NUMBERS_START_AFTER = 100_000;
 
 export async function readComplaint(bank: Bank, userId: string, id: string): Promise<Complaint> {
   const complaint = await readOne(complaintsOf(bank, userId).doc(id));
   if (!complaint) throw notFound('complaint');
   return complaint;
-}
-
-/** For `readAll`. */
-export function nextComplaintNumber(bank: Bank): CombinedRead<number> {
-  const ref = complaintNumberDoc(bank);
-  return { refs: [ref], build: dataAt => (dataAt(ref)?.last ?? NUMBERS_START_AFTER) + 1 };
 }
 
 /** Saves the thread too, which carries the deadlines that the queue shows. */
@@ -46,16 +39,15 @@ interface Opening {
   /** The customer's words. The complaint dates from when they were sent. */
   message: SupportMessage;
   topic: Topic;
-  number: number;
   by: 'customer' | 'agent';
 }
 
 export async function openComplaint(tx: Tx, open: OpenThread, opening: Opening) {
-  const { message, topic, number, by } = opening;
+  const { message, topic, by } = opening;
   const receivedOn = ukDate(message.sentAt);
   const complaint: Complaint = {
     id: message.id,
-    reference: `C${number}`,
+    reference: await issueReference(tx, open.bank, 'C', open.user.id),
     topic,
     body: message.body,
     receivedAt: message.sentAt,
@@ -70,6 +62,5 @@ export async function openComplaint(tx: Tx, open: OpenThread, opening: Opening) 
     quiet: by === 'customer',
   });
   open.thread.complaintCount += 1;
-  tx.set(complaintNumberDoc(open.bank), { last: number });
   return saveComplaint(tx, open, complaint);
 }

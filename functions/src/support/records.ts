@@ -10,8 +10,6 @@ export interface ThreadRecord extends SupportCase {
   lastCustomerSeq: number;
   agentReadSeq: number;
   unread: Pick<SupportMessage, 'seq' | 'sentAt'>[];
-  /** Replies from before this have had their text. */
-  textedAt: Instant;
   complaintCount: number;
   /** The start of the nearest complaint deadline, for ordering. */
   complaintDueAt: Instant | null;
@@ -30,5 +28,4 @@ export const deskDoc = (bank: Bank) =>
 
 export const recentWaitsDoc = (bank: Bank) => documentAt<{ waits: Wait[] }>(bank, 'support/waits');
 
-export const complaintNumberDoc = (bank: Bank) =>
-  documentAt<{ last: number }>(bank, 'support/complaintNumber');
+export const newWaits = (bank: Bank) => collectionAt<Wait>(bank, 'newSupportWaits');

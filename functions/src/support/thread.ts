@@ -8,7 +8,7 @@ import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
 import { unreadOf, type UserRecord, users } from '../people/records';
 import { messagesOf, type ThreadRecord, threads } from './records';
-import { updateReminders } from './reminders';
+import { textIfLeftUnread } from './reminders';
 
 /** A customer's thread as it was read. Change `thread`, then `saveThread`. */
 export interface OpenThread {
@@ -23,7 +23,6 @@ const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
   lastCustomerSeq: 0,
   agentReadSeq: 0,
   unread: [],
-  textedAt: 0,
   waitingSince: null,
   openSince: null,
   openComplaints: [],
@@ -53,7 +52,9 @@ export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): 
   if (isEqual(thread, before)) return;
   if (!isEqual(thread.unread, before.unread)) {
     tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });
-    updateReminders(tx, bank, before, thread);
+    for (const reply of thread.unread) {
+      if (reply.seq > before.lastSeq) textIfLeftUnread(tx, bank, user.id, reply);
+    }
   }
   tx.set(threads(bank).doc(user.id), thread);
   const isNews = NEWS_FIELDS.some(field => !isEqual(thread[field], before[field]));
