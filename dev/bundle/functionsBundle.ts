@@ -2,8 +2,11 @@ import '../emulators/stayLocal';
 import { cp, mkdir, mkdtemp, rm, symlink } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join, resolve } from 'node:path';
-import { build } from 'esbuild';
+import difference from 'lodash-es/difference';
+import uniq from 'lodash-es/uniq';
+import { build } from 'rolldown';
 import { CALL_NAMES } from '../../domain/contract';
+import { callableOf } from '../../domain/routing';
 import deployed from '../../functions/package.json';
 import { PROJECT_ID } from '../emulators/address';
 import { functionsBuild } from '../emulators/functionsBuild';
@@ -20,8 +23,8 @@ const FOLDER = 'functions';
 async function exportsOfCopy(needs: string[]): Promise<string[]> {
   const copy = await mkdtemp(join(tmpdir(), 'coppice-functions-'));
   try {
-    for (const file of ['package.json', deployed.main])
-      await cp(join(FOLDER, file), join(copy, file));
+    for (const file of ['package.json', dirname(deployed.main)])
+      await cp(join(FOLDER, file), join(copy, file), { recursive: true });
     for (const name of Object.keys(deployed.dependencies)) {
       const link = join(copy, 'node_modules', name);
       await mkdir(dirname(link), { recursive: true });
@@ -44,17 +47,29 @@ async function exportsOfCopy(needs: string[]): Promise<string[]> {
   }
 }
 
-/** Builds the functions for a deploy, and gives the bundle's path. */
-export async function bundleFunctions(): Promise<string> {
-  const { metafile } = await build({
-    ...functionsBuild(`${FOLDER}/src/index.ts`, FOLDER),
-    metafile: true,
-  });
-  requireOnlyShippedCode('functions', Object.keys(metafile.inputs));
+/** The files, such as fonts, that `code` finds with `require.resolve`. The bundler doesn't list them. */
+const resolvedIn = (code: string) => code.match(/(?<=require\.resolve\(")[^"]+/g) ?? [];
 
-  const needs = Object.values(metafile.outputs).flatMap(({ imports }) => imports);
-  const exported = await exportsOfCopy([...new Set(needs.map(({ path }) => path))]);
-  const missing = CALL_NAMES.filter(name => !exported.includes(name));
+/** Builds the functions for a deploy, and gives the path of their entry. */
+export async function bundleFunctions(): Promise<string> {
+  const { output } = await build(functionsBuild(`${FOLDER}/src/index.ts`, FOLDER));
+  const chunks = output.filter(file => file.type === 'chunk');
+  requireOnlyShippedCode(
+    'functions',
+    chunks.flatMap(chunk => chunk.moduleIds),
+  );
+
+  const needs = difference(
+    uniq(
+      chunks.flatMap(chunk => [
+        ...chunk.imports,
+        ...chunk.dynamicImports,
+        ...resolvedIn(chunk.code),
+      ]),
+    ),
+    chunks.map(chunk => chunk.fileName),
+  );
+  const missing = difference(uniq(CALL_NAMES.map(callableOf)), await exportsOfCopy(needs));
   if (missing.length > 0)
     throw new SetUpProblem(`The functions bundle doesn't export ${missing.join(', ')}.`);
   return join(FOLDER, deployed.main);

@@ -1,14 +1,13 @@
 import { existsSync, mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { context } from 'esbuild';
 import { createServer } from 'vite';
 import { MINUTE } from '../../domain/time/clock';
 import { DEV_PORTS, DEV_PREVIEW_PORT, LOOPBACK } from '../emulators/address';
 import { callControl } from '../emulators/callControl';
 import { launchEmulators } from '../emulators/firebaseCli';
-import { functionsBuild } from '../emulators/functionsBuild';
+import { keepBuilt } from '../emulators/functionsBuild';
 import { findFirebase, requireFreePorts } from '../emulators/prerequisites';
-import { oneWorker, requireFunctions } from '../emulators/scratchEmulators';
+import { requireFunctions } from '../emulators/scratchEmulators';
 import { previewConfig } from '../preview/viteConfig';
 import { command } from './command';
 
@@ -20,16 +19,12 @@ command(async cleanups => {
   await requireFreePorts({ ...DEV_PORTS, preview: DEV_PREVIEW_PORT });
   mkdirSync(FOLDER, { recursive: true });
 
-  const functions = await context(functionsBuild('dev/functions/index.ts', 'dev/functions'));
-  cleanups.push(() => functions.dispose());
-  await functions.rebuild();
-  await functions.watch();
+  await keepBuilt('dev/functions/index.ts', 'dev/functions', cleanups);
 
   console.log('Starting the emulators…');
   const emulators = launchEmulators(FOLDER, DEV_PORTS, [
     ...['--config', resolve('firebase.dev.json'), '--only', 'auth,firestore,functions'],
     ...['--export-on-exit', DATA, ...(existsSync(DATA) ? ['--import', DATA] : [])],
-    ...(await oneWorker()),
   ]);
   cleanups.push(emulators.stop, () => console.log('\nSaving the data and stopping…'));
   await emulators.ready;

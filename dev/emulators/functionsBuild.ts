@@ -1,13 +1,45 @@
-import type { BuildOptions } from 'esbuild';
+import { basename, dirname, join } from 'node:path';
+import { type BuildOptions, watch } from 'rolldown';
 import deployed from '../../functions/package.json';
+import type { Cleanups } from '../commands/command';
+import { SetUpProblem } from './prerequisites';
 
-/** A deploy uploads one folder, so all but that folder's own dependencies is bundled in. */
-export const functionsBuild = (entry: string, folder: string): BuildOptions => ({
-  entryPoints: [entry],
-  outfile: `${folder}/${deployed.main}`,
-  external: Object.keys(deployed.dependencies),
-  bundle: true,
-  platform: 'node',
-  target: 'node20',
-  logLevel: 'warning',
-});
+const isInstalledByDeploy = (id: string) =>
+  Object.keys(deployed.dependencies).some(name => id === name || id.startsWith(`${name}/`));
+
+/**
+ * A deploy uploads one folder, so all but that folder's own dependencies is bundled in. Code that is
+ * reached only through `import()` gets a file of its own, which a cold start never reads.
+ */
+export const functionsBuild = (entry: string, folder: string) =>
+  ({
+    input: entry,
+    platform: 'node',
+    external: isInstalledByDeploy,
+    // Firebase searches every export of the entry for functions, so shared code must not join them.
+    preserveEntrySignatures: 'strict',
+    output: {
+      // Firebase's libraries take twice as long to load from an ES module.
+      format: 'cjs',
+      dir: join(folder, dirname(deployed.main)),
+      entryFileNames: basename(deployed.main),
+      cleanDir: true,
+      comments: { jsdoc: false, annotation: false },
+    },
+  }) satisfies BuildOptions;
+
+/** Builds the functions, and again whenever their source changes. Settles with the first build. */
+export function keepBuilt(entry: string, folder: string, cleanups: Cleanups): Promise<void> {
+  const watcher = watch(functionsBuild(entry, folder));
+  cleanups.push(() => watcher.close());
+  return new Promise((resolve, reject) => {
+    watcher.on('event', async event => {
+      if (event.code === 'BUNDLE_END') resolve();
+      if (event.code === 'ERROR') {
+        console.error(event.error.message);
+        reject(new SetUpProblem('The functions did not build.'));
+      }
+      if ('result' in event) await event.result.close();
+    });
+  });
+}

@@ -1,26 +1,30 @@
 import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { build } from 'esbuild';
+import { build } from 'rolldown';
+import { pathOf } from '../../domain/routing';
 import config from '../../firebase.dev.json';
 import type { Cleanups } from '../commands/command';
 import { LOOPBACK, type Ports } from './address';
 import { functionUrl } from './callControl';
-import { launchEmulators } from './firebaseCli';
+import { launchEmulators, REQUESTS_AT_ONCE } from './firebaseCli';
 import { functionsBuild } from './functionsBuild';
 import { freePort, SetUpProblem } from './prerequisites';
 
-/** One warm worker. Without it, the emulator starts one for each function and each request. */
-export const oneWorker = async () => ['--inspect-functions', String(await freePort())];
-
-/** The emulators start even when the functions fail to load, so this makes a call to find out. */
+/**
+ * The emulators start even when the functions fail to load, so this makes calls to find out. Making
+ * them together also starts every worker that the app's calls will use.
+ */
 export async function requireFunctions(ports: Ports): Promise<void> {
-  const response = await fetch(functionUrl(ports, 'getPriceList'), {
-    method: 'POST',
-    headers: { 'content-type': 'application/json' },
-    body: '{"data":{}}',
-  });
-  const body = await response.text();
-  if (!body.includes('signed_out')) throw new SetUpProblem(`The functions did not load: ${body}`);
+  async function probe() {
+    const response = await fetch(functionUrl(ports, pathOf('getPriceList')), {
+      method: 'POST',
+      headers: { 'content-type': 'application/json' },
+      body: '{"data":{}}',
+    });
+    const body = await response.text();
+    if (!body.includes('signed_out')) throw new SetUpProblem(`The functions did not load: ${body}`);
+  }
+  await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, probe));
 }
 
 /** Empty emulators on ports of their own, with the functions of `functionsEntry` if it is given. */
@@ -53,10 +57,8 @@ export async function startScratchEmulators(
   if (functionsEntry)
     await build(functionsBuild(functionsEntry, join(folder, config.functions.source)));
 
-  const args = functionsEntry
-    ? ['--only', 'auth,firestore,functions', ...(await oneWorker())]
-    : ['--only', 'auth,firestore'];
-  const running = launchEmulators(folder, ports, args);
+  const wanted = functionsEntry ? 'auth,firestore,functions' : 'auth,firestore';
+  const running = launchEmulators(folder, ports, ['--only', wanted]);
   cleanups.push(async () => {
     await running.stop();
     cpSync(join(folder, 'emulators.log'), '.local/last-emulators.log');

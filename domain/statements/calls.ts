@@ -19,6 +19,7 @@ export const statementCalls = defineCalls({
   getStatement: {
     access: 'customer',
     watches: [],
+    makesFile: true,
     input: v.strictObject({ accountId: id, month: isoMonth }),
     output: v.object({ fileName: v.string(), base64: v.string() }),
   },

@@ -1,22 +1,48 @@
 import {
+  type CallableOptions,
   type CallableRequest,
   type FunctionsErrorCode,
   HttpsError,
   onCall,
   onRequest,
 } from 'firebase-functions/https';
+import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import { CALL_NAMES, type CallName } from '../../domain/contract';
+import pickBy from 'lodash-es/pickBy';
+import { isCallName } from '../../domain/contract';
 import { REGION } from '../../domain/core/define';
-import { isRefusal, type RefusalCode } from '../../domain/core/refusal';
+import { isRefusal, Refusal, type RefusalCode } from '../../domain/core/refusal';
+import { type CallableName, callableOf } from '../../domain/routing';
+import { SECOND } from '../../domain/time/clock';
 import type { Identity } from './access/gate';
 import type { Bank } from './core/bank';
-import type { Job } from './core/job';
+import { runJobs, type Schedule } from './core/job';
 import { jobs } from './jobs';
 import { receiveFromNetwork } from './payments/events';
 import { serve } from './serve';
 
-type OpenBank = () => Bank | Promise<Bank>;
+/** What an entry point hands in. */
+interface Deployment {
+  /** Called while a request or job is being served, which is the only time that secrets can be read. */
+  openBank(): Bank | Promise<Bank>;
+  /** The providers' keys in Secret Manager. They are bound to every function. */
+  secrets?: GlobalOptions['secrets'];
+}
+
+const DEFAULTS = { region: REGION, memory: '512MiB' } as const;
+
+/** The instance limits cap the bill in a flood of requests. docs/deploy.md explains each figure. */
+const CAPACITY: Record<CallableName, CallableOptions> = {
+  customerCalls: { minInstances: 1, maxInstances: 50, concurrency: 80 },
+  agentCalls: { maxInstances: 5, concurrency: 40 },
+  // Making a file fills memory and blocks the processor, so each request has an instance to itself.
+  fileCalls: { maxInstances: 20, concurrency: 1, memory: '1GiB' },
+};
+
+const SCHEDULES: Record<Schedule, { schedule: string; timeoutSeconds: number }> = {
+  everyMinute: { schedule: '* * * * *', timeoutSeconds: 60 },
+  hourly: { schedule: '5 * * * *', timeoutSeconds: 540 },
+};
 
 const STATUSES: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   signed_out: 'unauthenticated',
@@ -41,10 +67,13 @@ function identityOf({ auth }: CallableRequest<unknown>): Identity | null {
 }
 
 /** A callable that sends a refusal on as its error's `details`. */
-export const callable = (answer: (data: unknown, identity: Identity | null) => Promise<unknown>) =>
-  onCall<unknown>({ region: REGION, memory: '512MiB' }, async request => {
+export const callable = (
+  answer: (request: CallableRequest<unknown>) => Promise<unknown>,
+  options?: CallableOptions,
+) =>
+  onCall<unknown>({ ...DEFAULTS, ...options }, async request => {
     try {
-      return await answer(request.data, identityOf(request));
+      return await answer(request);
     } catch (error) {
       if (!isRefusal(error)) throw error;
       const { code, message, figures } = error;
@@ -56,37 +85,49 @@ export const callable = (answer: (data: unknown, identity: Identity | null) => P
     }
   });
 
-const served = (openBank: OpenBank, name: CallName) =>
-  callable(async (data, identity) => serve(await openBank(), name, identity, data));
+/** Everything that a deploy creates. A new call or job joins one of these, and adds none. */
+export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
+  const servingCalls = (own: CallableName) =>
+    callable(
+      async request => {
+        const name = request.rawRequest.path.split('/').at(-1);
+        if (!isCallName(name) || callableOf(name) !== own) {
+          throw new Refusal(
+            'invalid_input',
+            "We don't recognise that request. Update Coppice and try again.",
+          );
+        }
+        return serve(await openBank(), name, identityOf(request), request.data);
+      },
+      { ...CAPACITY[own], secrets },
+    );
 
-const scheduled = (openBank: OpenBank, job: Job) =>
-  onSchedule(
-    {
-      schedule: job.schedule,
-      timeZone: 'Europe/London',
-      region: REGION,
-      memory: '512MiB',
-      timeoutSeconds: 540,
-    },
-    async () => {
-      const { failed } = await job.run(await openBank());
-      // The rest of the work is done by now. Failing the run is what alerts the bank.
-      if (failed > 0) throw new Error(`${failed} left for the next run`);
-    },
-  );
+  function runningJobs(schedule: Schedule) {
+    const timing = SCHEDULES[schedule];
+    const due = pickBy(jobs, job => job.schedule === schedule);
+    return onSchedule(
+      { ...DEFAULTS, ...timing, timeZone: 'Europe/London', maxInstances: 1, secrets },
+      async () => {
+        const { failed } = await runJobs(await openBank(), due, timing.timeoutSeconds * SECOND);
+        // The rest of the work is done by now. Failing the run is what alerts the bank.
+        if (failed > 0) throw new Error(`${failed} left for the next run`);
+      },
+    );
+  }
 
-/** A failure answers 500, which tells the network to repeat the event. */
-const networkWebhook = (openBank: OpenBank) =>
-  onRequest({ region: REGION, memory: '512MiB' }, async (request, response) => {
-    const isGenuine = await receiveFromNetwork(await openBank(), request);
-    response.sendStatus(isGenuine ? 204 : 401);
-  });
-
-/** One function for each call in the contract and each job, by name, and the network's way in. */
-export const cloudFunctions = (openBank: OpenBank) => ({
-  ...Object.fromEntries(CALL_NAMES.map(name => [name, served(openBank, name)])),
-  ...Object.fromEntries(
-    Object.entries(jobs).map(([name, job]) => [name, scheduled(openBank, job)]),
-  ),
-  paymentNetworkEvents: networkWebhook(openBank),
-});
+  return {
+    customerCalls: servingCalls('customerCalls'),
+    agentCalls: servingCalls('agentCalls'),
+    fileCalls: servingCalls('fileCalls'),
+    everyMinuteJobs: runningJobs('everyMinute'),
+    hourlyJobs: runningJobs('hourly'),
+    // A failure answers 500, which tells the network to repeat the event.
+    paymentNetworkEvents: onRequest(
+      { ...DEFAULTS, maxInstances: 10, concurrency: 80, secrets },
+      async (request, response) => {
+        const isGenuine = await receiveFromNetwork(await openBank(), request);
+        response.sendStatus(isGenuine ? 204 : 401);
+      },
+    ),
+  };
+}

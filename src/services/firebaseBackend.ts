@@ -11,6 +11,7 @@ import { httpsCallable } from 'firebase/functions';
 import noop from 'lodash-es/noop';
 import * as v from 'valibot';
 import { preferencesSchema } from '../../domain/people/preferences';
+import { pathOf } from '../../domain/routing';
 import { withinTime } from '../../domain/time/withinTime';
 import { CALL_TIMEOUT } from '../constants/timing';
 import type { Backend } from '../types/backend';
@@ -50,7 +51,8 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
         await withinTime(CALL_TIMEOUT, ensureToken());
         // The SDK would send an undefined field as null, where JSON leaves it out.
         const data: unknown = JSON.parse(JSON.stringify(input));
-        return (await httpsCallable(functions, name, { timeout: CALL_TIMEOUT })(data)).data;
+        const send = httpsCallable(functions, pathOf(name), { timeout: CALL_TIMEOUT });
+        return (await send(data)).data;
       }),
     signInWithPassword: (email, password) =>
       signingIn(() => signInWithEmailAndPassword(auth, email, password)),

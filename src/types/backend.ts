@@ -1,3 +1,4 @@
+import type { CallName } from '../../domain/contract';
 import type { ChangeCounts } from '../../domain/core/changes';
 import type { Preferences } from '../../domain/people/preferences';
 import type { Unsubscribe } from './device';
@@ -6,7 +7,7 @@ import type { MediaStore } from './media';
 /** The bank as the app reaches it. Each method fails with a `Refusal` or with `NoAnswer`. */
 export interface Backend {
   /** Signs in anonymously first if there is no token yet. */
-  call(name: string, input: unknown): Promise<unknown>;
+  call(name: CallName, input: unknown): Promise<unknown>;
   signInWithPassword(email: string, password: string): Promise<void>;
   signInWithToken(token: string): Promise<void>;
   /** Drops any token but an anonymous one. It needs no connection. */

@@ -1,6 +1,5 @@
-// These walk the contract, so a new call is covered as soon as it is declared.
 import { SCRIPT_SESSION } from '../../dev/seed/actor';
-import { CALL_NAMES, contract } from '../../domain/contract';
+import { CALL_NAMES } from '../../domain/contract';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { startSession } from '../../functions/src/access/sessions';
 import { serve } from '../../functions/src/serve';
@@ -13,6 +12,7 @@ import {
   outcomeOf,
   VISITOR,
 } from '../support/testBank';
+import { WHO_MAY_CALL } from './whoMayCall';
 
 const NO_SESSION = {
   'no token': 'signed_out',
@@ -66,15 +66,18 @@ beforeAll(async () => {
   expect(before).toHaveProperty([`users/${customer.userId}/live/changes`]);
 });
 
-describe.each(CALL_NAMES)('%s', name => {
-  const { access } = contract[name];
+test('whoMayCall.ts has a row for each call in the contract, in alphabetical order', () => {
+  expect(Object.keys(WHO_MAY_CALL)).toEqual(CALL_NAMES.toSorted());
+});
 
+describe.each(Object.entries(WHO_MAY_CALL))('%s', (name, access) => {
   test(`refuses everyone below ${access}, and malformed input, and changes nothing`, async () => {
     const outcomes = {};
     for (const who of Object.keys(REFUSED[access]))
       outcomes[who] = await outcomeOf(serve(bank, name, callers[who], {}));
     expect(outcomes).toEqual(REFUSED[access]);
 
+    // Input is read only once the caller is admitted, so this also shows that their level is enough.
     for (const input of MALFORMED) {
       await expect(serve(bank, name, callers[access], input)).rejects.toMatchObject({
         code: 'invalid_input',

@@ -1,6 +1,5 @@
 import { createHash } from 'node:crypto';
 import type { branchCalls } from '../../../domain/branches/calls';
-import { readDirectory } from '../../../domain/branches/reader';
 import { formatWeek } from '../../../domain/calendar/spans';
 import type { Handlers } from '../access/handler';
 import { addHoliday, readHolidays, removeHoliday } from '../calendar/holidays';
@@ -32,6 +31,8 @@ export const branchHandlers: Handlers<typeof branchCalls> = {
   },
 
   async publishBranches(bank, _agent, { file }) {
+    // Loaded here, so that its table of place names doesn't slow every cold start.
+    const { readDirectory } = await import('../../../domain/branches/reader');
     const { branches, skipped } = readDirectory(file);
     await replaceBranches(bank, branches);
     return { published: branches.length, skipped };

@@ -13,10 +13,12 @@ export interface SweepReport {
   unfinished?: true;
 }
 
+/** The jobs of one schedule share one deployed function. */
+export type Schedule = 'everyMinute' | 'hourly';
+
 /** Scheduled work. It may run twice, overlap itself or be cut off, and must be right even so. */
 export interface Job {
-  /** A cron expression, in UK time. */
-  schedule: string;
+  schedule: Schedule;
   run(bank: Bank): Promise<SweepReport>;
 }
 

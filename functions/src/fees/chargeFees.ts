@@ -29,5 +29,5 @@ export async function chargeFees(bank: Bank, concurrency?: number): Promise<Swee
 }
 
 export const feeJobs = {
-  chargeFees: { schedule: '5 * * * *', run: chargeFees },
+  chargeFees: { schedule: 'hourly', run: chargeFees },
 } satisfies Record<string, Job>;

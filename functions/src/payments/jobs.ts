@@ -47,5 +47,5 @@ const resendPayments = (bank: Bank) =>
   });
 
 export const paymentJobs = {
-  resendPayments: { schedule: '* * * * *', run: resendPayments },
+  resendPayments: { schedule: 'everyMinute', run: resendPayments },
 } satisfies Record<string, Job>;

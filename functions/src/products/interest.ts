@@ -80,5 +80,5 @@ export function payInterest(bank: Bank) {
 }
 
 export const productJobs = {
-  payInterest: { schedule: '15 * * * *', run: payInterest },
+  payInterest: { schedule: 'hourly', run: payInterest },
 } satisfies Record<string, Job>;

@@ -88,5 +88,5 @@ async function sendTexts(bank: Bank, checks: TextChecks) {
 /** The areas that queue texts sit above this one, so their checks are handed in. */
 export const textJobs = (checks: TextChecks) =>
   ({
-    sendTexts: { schedule: '* * * * *', run: bank => sendTexts(bank, checks) },
+    sendTexts: { schedule: 'everyMinute', run: bank => sendTexts(bank, checks) },
   }) satisfies Record<string, Job>;

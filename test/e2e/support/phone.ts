@@ -4,7 +4,7 @@ import { conditionKey } from '../../../dev/preview/phone/conditions';
 import { REGION } from '../../../domain/core/define';
 
 /** A URL pattern for `page.route` that matches one call, or all of them. */
-export const callUrl = (name = '*') => `**/${REGION}/${name}`;
+export const callUrl = (name = '*') => `**/${REGION}/*/${name}`;
 
 /** The app as a customer handles it. Names match exactly unless they are patterns. */
 export function phoneOn(page, world) {
@@ -12,8 +12,8 @@ export function phoneOn(page, world) {
   const calls = [];
   const system = [];
   page.on('request', request => {
-    const [, name] = request.url().split(`/${REGION}/`);
-    if (name && request.method() === 'POST') calls.push(name);
+    const [, path] = request.url().split(`/${REGION}/`);
+    if (path && request.method() === 'POST') calls.push(path.split('/').at(-1));
   });
   page.on('console', message => {
     const [, words] = message.text().split('[phone] ');
