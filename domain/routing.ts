@@ -5,9 +5,9 @@ import { type CallName, definitionOf } from './contract';
 export type CallableName = 'customerCalls' | 'agentCalls' | 'fileCalls';
 
 export function callableOf(name: CallName): CallableName {
-  const definition = definitionOf(name);
-  if ('makesFile' in definition) return 'fileCalls';
-  return definition.access === 'agent' ? 'agentCalls' : 'customerCalls';
+  const { access, makesFile } = definitionOf(name);
+  if (makesFile) return 'fileCalls';
+  return access === 'agent' ? 'agentCalls' : 'customerCalls';
 }
 
 /** Where a call is sent. Its name is in the path, so request logs and metrics tell calls apart. */

@@ -23,6 +23,8 @@ export interface CallDefinition {
   output: v.GenericSchema<unknown, object>;
   /** Marks a read, and lists the areas whose changes make its answer stale. */
   watches?: readonly Area[];
+  /** Marks a call that builds a PDF or an export. It is served apart, where it can slow no other. */
+  makesFile?: true;
 }
 
 export const defineCalls = <const Calls extends Record<string, CallDefinition>>(calls: Calls) =>

@@ -3,7 +3,6 @@ import { SORT_CODE } from '../../../domain/accounts/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import { bankDetailsIn, destinationsFor } from '../../../domain/payments/destinations';
-import { passesModulusCheck } from '../../../domain/payments/modulus';
 import { compareNames, type NameVerdict } from '../../../domain/payments/nameCheck';
 import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
@@ -76,6 +75,8 @@ export const payeeHandlers = {
     readPage(payeesOf(bank, uid).where('kind', '==', kind), { by: 'addedAt', cursor }),
 
   async addPayee(bank, { user }, { despite, ...account }) {
+    // Loaded here, so that its table of sort codes doesn't slow every cold start.
+    const { passesModulusCheck } = await import('../../../domain/payments/modulus');
     if (!passesModulusCheck(account.sortCode, account.accountNumber)) throw noSuchAccount();
     const coppiceAccountId = await coppiceAccountIdOf(bank, account);
     if (coppiceAccountId && Object.values(user.accountIds).includes(coppiceAccountId)) {
