@@ -1,5 +1,9 @@
+import { register } from 'node:module';
+import { pathToFileURL } from 'node:url';
 import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './test/e2e/support/browser';
+
+register('./test/e2e/support/lazyImports.mjs', pathToFileURL(__filename));
 
 const normal = { name: 'normal', use: { viewport: PHONE } };
 const largest = {

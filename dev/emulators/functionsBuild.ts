@@ -1,4 +1,4 @@
-import { basename, dirname, join } from 'node:path';
+import { basename, dirname, join, resolve } from 'node:path';
 import { type BuildOptions, watch } from 'rolldown';
 import deployed from '../../functions/package.json';
 import type { Cleanups } from '../commands/command';
@@ -13,7 +13,7 @@ const isInstalledByDeploy = (id: string) =>
  */
 export const functionsBuild = (entry: string, folder: string) =>
   ({
-    input: entry,
+    input: resolve(entry),
     platform: 'node',
     external: isInstalledByDeploy,
     // Firebase searches every export of the entry for functions, so shared code must not join them.
@@ -32,12 +32,12 @@ export const functionsBuild = (entry: string, folder: string) =>
 export function keepBuilt(entry: string, folder: string, cleanups: Cleanups): Promise<void> {
   const watcher = watch(functionsBuild(entry, folder));
   cleanups.push(() => watcher.close());
-  return new Promise((resolve, reject) => {
+  return new Promise((built, failed) => {
     watcher.on('event', async event => {
-      if (event.code === 'BUNDLE_END') resolve();
+      if (event.code === 'BUNDLE_END') built();
       if (event.code === 'ERROR') {
         console.error(event.error.message);
-        reject(new SetUpProblem('The functions did not build.'));
+        failed(new SetUpProblem('The functions did not build.'));
       }
       if ('result' in event) await event.result.close();
     });

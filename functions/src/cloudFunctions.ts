@@ -8,7 +8,6 @@ import {
 } from 'firebase-functions/https';
 import type { GlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
-import pickBy from 'lodash-es/pickBy';
 import { isCallName } from '../../domain/contract';
 import { REGION } from '../../domain/core/define';
 import { isRefusal, Refusal, type RefusalCode } from '../../domain/core/refusal';
@@ -17,8 +16,6 @@ import { SECOND } from '../../domain/time/clock';
 import type { Identity } from './access/gate';
 import type { Bank } from './core/bank';
 import { runJobs, type Schedule } from './core/job';
-import { jobs } from './jobs';
-import { receiveFromNetwork } from './payments/events';
 import { serve } from './serve';
 
 /** What an entry point hands in. */
@@ -85,7 +82,10 @@ export const callable = (
     }
   });
 
-/** Everything that a deploy creates. A new call or job joins one of these, and adds none. */
+/**
+ * Everything that a deploy creates. A new call or job joins one of these, and adds none. They all
+ * start from this file, so each imports the code that only it needs when it runs.
+ */
 export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
   const servingCalls = (own: CallableName) =>
     callable(
@@ -104,10 +104,11 @@ export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
 
   function runningJobs(schedule: Schedule) {
     const timing = SCHEDULES[schedule];
-    const due = pickBy(jobs, job => job.schedule === schedule);
     return onSchedule(
       { ...DEFAULTS, ...timing, timeZone: 'Europe/London', maxInstances: 1, secrets },
       async () => {
+        const { jobs } = await import('./jobs');
+        const due = Object.fromEntries(Object.entries(jobs).filter(([, job]) => job.schedule === schedule));
         const { failed } = await runJobs(await openBank(), due, timing.timeoutSeconds * SECOND);
         // The rest of the work is done by now. Failing the run is what alerts the bank.
         if (failed > 0) throw new Error(`${failed} left for the next run`);
@@ -125,6 +126,7 @@ export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
     paymentNetworkEvents: onRequest(
       { ...DEFAULTS, maxInstances: 10, concurrency: 80, secrets },
       async (request, response) => {
+        const { receiveFromNetwork } = await import('./payments/events');
         const isGenuine = await receiveFromNetwork(await openBank(), request);
         response.sendStatus(isGenuine ? 204 : 401);
       },

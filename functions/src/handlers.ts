@@ -1,41 +1,52 @@
+import { accountStatusCalls } from '../../domain/accounts/calls';
+import { applicationCalls } from '../../domain/applications/calls';
+import { branchCalls } from '../../domain/branches/calls';
+import { chequeCalls } from '../../domain/cheques/calls';
+import { feeCalls } from '../../domain/fees/calls';
+import { homeCalls } from '../../domain/home/calls';
+import { insightCalls } from '../../domain/insights/calls';
+import { instructionCalls } from '../../domain/instructions/calls';
+import { noticeCalls } from '../../domain/notices/calls';
+import { paymentCalls } from '../../domain/payments/calls';
+import { perkCalls } from '../../domain/perks/calls';
+import { loanCalls, productCalls } from '../../domain/products/calls';
+import { settingsCalls } from '../../domain/settings/calls';
+import { signInCalls } from '../../domain/signIn/calls';
+import { statementCalls } from '../../domain/statements/calls';
+import { supportCalls } from '../../domain/support/calls';
+import { transactionCalls } from '../../domain/transactions/calls';
 import type { Contract } from '../../domain/contract';
+import type { CallDefinition } from '../../domain/core/define';
 import type { Handlers } from './access/handler';
-import { accountStatusHandlers } from './accountStatus/handlers';
-import { applicationHandlers } from './applications/handlers';
-import { branchHandlers } from './branches/handlers';
-import { chequeHandlers } from './cheques/handlers';
-import { feeHandlers } from './fees/handlers';
-import { homeHandlers } from './home/handlers';
-import { insightHandlers } from './insights/handlers';
-import { instructionHandlers } from './instructions/handlers';
-import { loanHandlers } from './loans/handlers';
-import { noticeHandlers } from './notices/handlers';
-import { paymentHandlers } from './payments/handlers';
-import { perkHandlers } from './perks/handlers';
-import { productHandlers } from './products/handlers';
-import { settingsHandlers } from './settings/handlers';
-import { signInHandlers } from './signIn/handlers';
-import { statementHandlers } from './statements/handlers';
-import { supportHandlers } from './support/handlers';
-import { transactionHandlers } from './transactions/handlers';
 
+/** Handlers for `calls` that load their area's code when one of them is first called. */
+function onFirstUse<Calls extends Record<string, CallDefinition>>(
+  calls: Calls,
+  load: () => Promise<Handlers<NoInfer<Calls>>>,
+): Handlers<Calls> {
+  const deferred = {} as Handlers<Calls>;
+  for (const name in calls) deferred[name] = async (...given) => (await load())[name](...given);
+  return deferred;
+}
+
+/** A cold start loads only the area that it is asked for, so it doesn't slow as areas are added. */
 export const handlers: Handlers<Contract> = {
-  ...accountStatusHandlers,
-  ...applicationHandlers,
-  ...branchHandlers,
-  ...chequeHandlers,
-  ...feeHandlers,
-  ...homeHandlers,
-  ...insightHandlers,
-  ...instructionHandlers,
-  ...loanHandlers,
-  ...noticeHandlers,
-  ...paymentHandlers,
-  ...perkHandlers,
-  ...productHandlers,
-  ...settingsHandlers,
-  ...signInHandlers,
-  ...statementHandlers,
-  ...supportHandlers,
-  ...transactionHandlers,
+  ...onFirstUse(accountStatusCalls, async () => (await import('./accountStatus/handlers')).accountStatusHandlers),
+  ...onFirstUse(applicationCalls, async () => (await import('./applications/handlers')).applicationHandlers),
+  ...onFirstUse(branchCalls, async () => (await import('./branches/handlers')).branchHandlers),
+  ...onFirstUse(chequeCalls, async () => (await import('./cheques/handlers')).chequeHandlers),
+  ...onFirstUse(feeCalls, async () => (await import('./fees/handlers')).feeHandlers),
+  ...onFirstUse(homeCalls, async () => (await import('./home/handlers')).homeHandlers),
+  ...onFirstUse(insightCalls, async () => (await import('./insights/handlers')).insightHandlers),
+  ...onFirstUse(instructionCalls, async () => (await import('./instructions/handlers')).instructionHandlers),
+  ...onFirstUse(loanCalls, async () => (await import('./loans/handlers')).loanHandlers),
+  ...onFirstUse(noticeCalls, async () => (await import('./notices/handlers')).noticeHandlers),
+  ...onFirstUse(paymentCalls, async () => (await import('./payments/handlers')).paymentHandlers),
+  ...onFirstUse(perkCalls, async () => (await import('./perks/handlers')).perkHandlers),
+  ...onFirstUse(productCalls, async () => (await import('./products/handlers')).productHandlers),
+  ...onFirstUse(settingsCalls, async () => (await import('./settings/handlers')).settingsHandlers),
+  ...onFirstUse(signInCalls, async () => (await import('./signIn/handlers')).signInHandlers),
+  ...onFirstUse(statementCalls, async () => (await import('./statements/handlers')).statementHandlers),
+  ...onFirstUse(supportCalls, async () => (await import('./support/handlers')).supportHandlers),
+  ...onFirstUse(transactionCalls, async () => (await import('./transactions/handlers')).transactionHandlers),
 };

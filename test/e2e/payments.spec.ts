@@ -254,7 +254,7 @@ test.describe('@payments', () => {
   }) => {
     const home = page.waitForRequest(callUrl('getHome'));
     const data = incomingTo(await signInPayer(phone, world), { kind: 'international' });
-    const webhook = (await home).url().replace('getHome', 'paymentNetworkEvents');
+    const webhook = (await home).url().replace('customerCalls/getHome', 'paymentNetworkEvents');
     expect((await request.post(webhook, { data })).status()).toBe(401);
     expect((await request.post(webhook, { data, headers: NETWORK_HEADERS })).status()).toBe(204);
     await phone.shows('£50,097.00', 'Northlight Books', 'Fee for money from abroad');

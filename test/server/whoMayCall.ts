@@ -98,6 +98,7 @@ export const WHO_MAY_CALL = {
   setCategory: 'customer',
   setLoanStatus: 'agent',
   setNote: 'customer',
+  settleInstruction: 'customer',
   settlePayment: 'customer',
   signOut: 'locked',
   startApplicationReview: 'agent',

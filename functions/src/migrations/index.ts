@@ -8,5 +8,5 @@ import { runMigrations } from './run';
 export const MIGRATIONS: Migration[] = [...expiryMigrations, refoldCategoryKeys, refoldSearchWords];
 
 export const migrationJobs = {
-  migrate: { schedule: '* * * * *', run: bank => runMigrations(bank, MIGRATIONS) },
+  migrate: { schedule: 'everyMinute', run: bank => runMigrations(bank, MIGRATIONS) },
 } satisfies Record<string, Job>;
