@@ -108,7 +108,9 @@ export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
       { ...DEFAULTS, ...timing, timeZone: 'Europe/London', maxInstances: 1, secrets },
       async () => {
         const { jobs } = await import('./jobs');
-        const due = Object.fromEntries(Object.entries(jobs).filter(([, job]) => job.schedule === schedule));
+        const due = Object.fromEntries(
+          Object.entries(jobs).filter(([, job]) => job.schedule === schedule),
+        );
         const { failed } = await runJobs(await openBank(), due, timing.timeoutSeconds * SECOND);
         // The rest of the work is done by now. Failing the run is what alerts the bank.
         if (failed > 0) throw new Error(`${failed} left for the next run`);

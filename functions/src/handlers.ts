@@ -2,6 +2,8 @@ import { accountStatusCalls } from '../../domain/accounts/calls';
 import { applicationCalls } from '../../domain/applications/calls';
 import { branchCalls } from '../../domain/branches/calls';
 import { chequeCalls } from '../../domain/cheques/calls';
+import type { Contract } from '../../domain/contract';
+import type { CallDefinition } from '../../domain/core/define';
 import { feeCalls } from '../../domain/fees/calls';
 import { homeCalls } from '../../domain/home/calls';
 import { insightCalls } from '../../domain/insights/calls';
@@ -15,8 +17,6 @@ import { signInCalls } from '../../domain/signIn/calls';
 import { statementCalls } from '../../domain/statements/calls';
 import { supportCalls } from '../../domain/support/calls';
 import { transactionCalls } from '../../domain/transactions/calls';
-import type { Contract } from '../../domain/contract';
-import type { CallDefinition } from '../../domain/core/define';
 import type { Handlers } from './access/handler';
 
 /** Handlers for `calls` that load their area's code when one of them is first called. */
@@ -31,14 +31,23 @@ function onFirstUse<Calls extends Record<string, CallDefinition>>(
 
 /** A cold start loads only the area that it is asked for, so it doesn't slow as areas are added. */
 export const handlers: Handlers<Contract> = {
-  ...onFirstUse(accountStatusCalls, async () => (await import('./accountStatus/handlers')).accountStatusHandlers),
-  ...onFirstUse(applicationCalls, async () => (await import('./applications/handlers')).applicationHandlers),
+  ...onFirstUse(
+    accountStatusCalls,
+    async () => (await import('./accountStatus/handlers')).accountStatusHandlers,
+  ),
+  ...onFirstUse(
+    applicationCalls,
+    async () => (await import('./applications/handlers')).applicationHandlers,
+  ),
   ...onFirstUse(branchCalls, async () => (await import('./branches/handlers')).branchHandlers),
   ...onFirstUse(chequeCalls, async () => (await import('./cheques/handlers')).chequeHandlers),
   ...onFirstUse(feeCalls, async () => (await import('./fees/handlers')).feeHandlers),
   ...onFirstUse(homeCalls, async () => (await import('./home/handlers')).homeHandlers),
   ...onFirstUse(insightCalls, async () => (await import('./insights/handlers')).insightHandlers),
-  ...onFirstUse(instructionCalls, async () => (await import('./instructions/handlers')).instructionHandlers),
+  ...onFirstUse(
+    instructionCalls,
+    async () => (await import('./instructions/handlers')).instructionHandlers,
+  ),
   ...onFirstUse(loanCalls, async () => (await import('./loans/handlers')).loanHandlers),
   ...onFirstUse(noticeCalls, async () => (await import('./notices/handlers')).noticeHandlers),
   ...onFirstUse(paymentCalls, async () => (await import('./payments/handlers')).paymentHandlers),
@@ -46,7 +55,13 @@ export const handlers: Handlers<Contract> = {
   ...onFirstUse(productCalls, async () => (await import('./products/handlers')).productHandlers),
   ...onFirstUse(settingsCalls, async () => (await import('./settings/handlers')).settingsHandlers),
   ...onFirstUse(signInCalls, async () => (await import('./signIn/handlers')).signInHandlers),
-  ...onFirstUse(statementCalls, async () => (await import('./statements/handlers')).statementHandlers),
+  ...onFirstUse(
+    statementCalls,
+    async () => (await import('./statements/handlers')).statementHandlers,
+  ),
   ...onFirstUse(supportCalls, async () => (await import('./support/handlers')).supportHandlers),
-  ...onFirstUse(transactionCalls, async () => (await import('./transactions/handlers')).transactionHandlers),
+  ...onFirstUse(
+    transactionCalls,
+    async () => (await import('./transactions/handlers')).transactionHandlers,
+  ),
 };

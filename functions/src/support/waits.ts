@@ -30,5 +30,5 @@ const updateReplyTime = (bank: Bank) =>
   });
 
 export const supportJobs = {
-  updateReplyTime: { schedule: '* * * * *', run: updateReplyTime },
+  updateReplyTime: { schedule: 'everyMinute', run: updateReplyTime },
 } satisfies Record<string, Job>;
