@@ -3,6 +3,7 @@ import { defineCalls } from '../core/define';
 import { cursor, id, instant, nothing, pageOf, positivePence, uuid } from '../core/fields';
 import { codeSentSchema, proofSchema } from '../signIn/calls';
 import {
+  actualName,
   currencyCode,
   internationalPayeeFields,
   purpose,
@@ -44,7 +45,7 @@ export const paymentCalls = defineCalls({
     input: v.strictObject({ ...ukPayeeFields, despite: v.optional(nameCheckSchema) }),
     output: v.object({
       nameCheck: nameCheckSchema,
-      actualName: v.nullable(v.string()),
+      actualName: v.nullable(actualName),
       payee: v.nullable(payeeSchema),
     }),
   },

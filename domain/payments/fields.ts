@@ -1,6 +1,7 @@
 // Only shapes are checked here. The server checks the digits, so the app carries no large table.
 import * as v from 'valibot';
 import { requiredName, text, typedCode } from '../core/fields';
+import { fitLine } from '../text/clean';
 
 export const LONGEST_NAME = 140;
 export const LONGEST_REFERENCE = 18;
@@ -14,6 +15,12 @@ const bankCode = (shape: RegExp, message: string) =>
   );
 
 const name = requiredName(LONGEST_NAME, 'Enter the name on their account');
+
+/** The name that a bank holds for an account. It can't be refused, so it is cut to fit a payee's. */
+export const actualName = v.pipe(
+  v.string(),
+  v.transform(held => fitLine(held, LONGEST_NAME)),
+);
 
 export const currencyCode = v.pipe(v.string(), v.regex(/^[A-Z]{3}$/, 'Choose a currency'));
 

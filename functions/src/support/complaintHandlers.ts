@@ -5,6 +5,7 @@ import {
   complaintCard,
   finalResponseText,
 } from '../../../domain/support/complaints';
+import { cleanText } from '../../../domain/text/clean';
 import type { Handlers } from '../access/handler';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
@@ -47,7 +48,8 @@ export const complaintHandlers = {
   makeComplaint: (bank, { user }, { id, topic, body }) =>
     transact(bank, async tx => {
       const { open, sent, made } = await readForOpening(tx, bank, user.id, id);
-      if (made?.body === body && made.topic === topic) return made;
+      // It may have been stored by 1.0.0, which did not clean complaints.
+      if (made && cleanText(made.body) === body && made.topic === topic) return made;
       if (sent) throw idInUse();
       if (open.thread.openComplaints.length >= MOST_OPEN) {
         throw new Refusal(
