@@ -7,9 +7,9 @@ export const CATEGORY_LOOKS: Record<Category, Emblem & { label: string }> = {
   supplies: { label: 'Supplies', icon: 'inventory-2', tone: 'orange' },
   travel: { label: 'Travel', icon: 'train', tone: 'blue' },
   utilities: { label: 'Utilities', icon: 'bolt', tone: 'teal' },
-  payroll: { label: 'Payroll', icon: 'groups', tone: 'red' },
+  payroll: { label: 'Payroll', icon: 'groups', tone: 'violet' },
   fees: { label: 'Fees', icon: 'account-balance', tone: 'grey' },
-  tax: { label: 'Tax', icon: 'gavel', tone: 'violet' },
+  tax: { label: 'Tax', icon: 'gavel', tone: 'red' },
   transfers: { label: 'Transfers', icon: 'swap-horiz', tone: 'green' },
   other: { label: 'Other', icon: 'category', tone: 'amber' },
 };
