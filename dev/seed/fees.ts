@@ -15,8 +15,10 @@ export const LAUNCH_PRICES = {
 const LAUNCH = '2024-01-01';
 
 export const feeSeed: AreaSeed = {
-  reference: (_bank, agent) =>
-    agent.call('publishPrices', { ...LAUNCH_PRICES, effectiveFrom: LAUNCH, reason: 'Launch' }),
+  reference: {
+    'reference/prices': (_bank, agent) =>
+      agent.call('publishPrices', { ...LAUNCH_PRICES, effectiveFrom: LAUNCH, reason: 'Launch' }),
+  },
 
   async samples(bank, { agent, nia, priya, tom }) {
     const through = bank.clock.now() - 14 * DAY;

@@ -2,12 +2,14 @@ import { feeDueDates, feeFreeUntil } from '../../domain/fees/schedule';
 import { type IsoDate, plusDays, plusMonths } from '../../domain/time/calendar';
 import type { Instant } from '../../domain/time/clock';
 import { ukInstant } from '../../domain/time/ukTime';
+import { userIdOfLogin } from '../../functions/src/access/logins';
 import { sessionsOf } from '../../functions/src/access/sessions';
 import { type Bank, today } from '../../functions/src/core/bank';
 import { jobs } from '../../functions/src/jobs';
-import { CUSTOMERS, type Trader } from '../logins';
-import { SCRIPT_SESSION } from './actor';
-import { AREA_SEEDS, openForBusiness } from './areas';
+import { migrationJobs } from '../../functions/src/migrations';
+import { AGENT, CUSTOMERS, type Trader } from '../logins';
+import { actAs, SCRIPT_SESSION } from './actor';
+import { AREA_SEEDS, openForBusiness, publishMissingReference } from './areas';
 import { addAccountHolder } from './people';
 import { at, postSamples, type Sample } from './postings';
 import { TRADES, tradingHistory } from './trading';
@@ -82,4 +84,17 @@ export async function seed(bank: Bank): Promise<void> {
 
   const users = await bank.db.collection('users').listDocuments();
   await Promise.all(users.map(({ id }) => sessionsOf(bank, id).doc(SCRIPT_SESSION).delete()));
+}
+
+export async function seededAgentId(bank: Bank): Promise<string> {
+  const { uid } = await bank.auth.getUserByEmail(AGENT.email);
+  return userIdOfLogin(uid) ?? uid;
+}
+
+/** For a bank that an earlier release seeded: migrates it, and publishes any new reference data. */
+export async function bringUpToDate(bank: Bank): Promise<void> {
+  await migrationJobs.migrate.run(bank);
+  const agent = await actAs(bank, await seededAgentId(bank));
+  await publishMissingReference(bank, agent);
+  await sessionsOf(bank, agent.userId).doc(SCRIPT_SESSION).delete();
 }

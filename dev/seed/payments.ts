@@ -3,7 +3,9 @@ import type { AreaSeed } from './areaSeed';
 import { SAMPLE_RATES } from './rates';
 
 export const paymentSeed: AreaSeed = {
-  reference: (_bank, agent) => agent.call('publishRates', { rates: SAMPLE_RATES }),
+  reference: {
+    'reference/rates': (_bank, agent) => agent.call('publishRates', { rates: SAMPLE_RATES }),
+  },
 
   async samples(_bank, { nia, tom }) {
     const { businessName: name, sortCode, accountNumber } = tom;

@@ -5,7 +5,9 @@ import type { AreaSeed } from './areaSeed';
 export const SAMPLE_RATES = { savingsRateBps: 325, bankRateBps: 375, loanAprBps: 990 };
 
 export const productSeed: AreaSeed = {
-  reference: (_bank, agent) => agent.call('publishProductRates', SAMPLE_RATES),
+  reference: {
+    'reference/products': (_bank, agent) => agent.call('publishProductRates', SAMPLE_RATES),
+  },
 
   async samples(_bank, { tom }) {
     await tom.call('applyAsCustomer', {

@@ -30,7 +30,9 @@ export const SAMPLE_DESK = {
 };
 
 export const supportSeed: AreaSeed = {
-  reference: (_bank, agent) => agent.call('publishSupportDesk', SAMPLE_DESK),
+  reference: {
+    'reference/supportDesk': (_bank, agent) => agent.call('publishSupportDesk', SAMPLE_DESK),
+  },
 
   async samples(bank, { agent, nia, tom, priya }) {
     async function exchange(
