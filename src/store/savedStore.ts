@@ -15,7 +15,7 @@ export class SavedByNewerApp extends Error {}
 
 const savedSchema = v.object({
   format: v.pipe(v.number(), v.integer(), v.minValue(1)),
-  state: v.record(v.string(), v.unknown()),
+  state: v.fallback(v.record(v.string(), v.unknown()), {}),
 });
 
 /** The last value before a break is left out, because part of an amount or an id would look whole. */
@@ -24,7 +24,7 @@ const repaired = (text: string) => jsonrepair(text.slice(0, text.lastIndexOf(',"
 function parseSaved(text: string): v.InferOutput<typeof savedSchema> {
   const whole: unknown = attempt(() => JSON.parse(text));
   const json: unknown = whole instanceof Error ? attempt(() => JSON.parse(repaired(text))) : whole;
-  return v.is(savedSchema, json) ? json : { format: FORMAT, state: {} };
+  return v.parse(v.fallback(savedSchema, { format: FORMAT, state: {} }), json);
 }
 
 const signedOutSchema = v.object({ session: v.object({ current: v.null() }) });
