@@ -89,7 +89,7 @@ export const eligibilityForm = v.pipe(
   })),
 );
 
-/** What a half-filled form already says, so that nobody finishes it only to be turned away. */
+/** The eligibility answers given so far, so that an ineligible applicant hears before finishing. */
 export const eligibilitySoFar = (answers: Answers): Partial<Eligibility> => ({
   ...(answers.type && answers.isSole !== null && ownershipOf(answers.type, answers.isSole)),
   turnoverPence: v.parse(v.fallback(typedPounds, 0), answers.turnover),
@@ -123,7 +123,7 @@ export const businessForm = (type: BusinessType | null) =>
     registryNumber: type === 'limited' ? registryNumber : notAsked,
   });
 
-/** An upload, to its key. */
+/** Requires that a photo has been uploaded, and gives its key. */
 export const uploadedKey = (whenMissing?: string) =>
   v.pipe(
     v.object({ key: v.string('This photo needs to upload first') }, whenMissing),

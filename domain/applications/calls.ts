@@ -9,7 +9,7 @@ import { applicationSchema, productSchema, summarySchema } from './model';
 import { newcomerCalls } from './newcomerCalls';
 
 const requestSchema = v.strictObject({
-  /** Made with the draft, so that a repeat is known for one. */
+  /** Made when the draft is started, so that the server can recognise a repeated submission. */
   applicationId: uuid,
   product: productSchema,
   internalSwitch: v.optional(v.boolean(), false),

@@ -32,7 +32,9 @@ export const STATUS_LABELS: Record<ApplicationStatus, string> = {
   declined: 'Declined',
 };
 
-/** For the status screen and for notices, which a locked phone may show: so, no particulars. */
+/**
+ * Used on the status screen and in notices. A locked phone may show those, so they give no details.
+ */
 export const STATUS_NEWS: Record<ApplicationStatus, { title: string; body: string }> = {
   submitted: {
     title: "We've got your application",

@@ -7,7 +7,10 @@ import { newPassword, personSchema } from './fields';
 
 const mobileProof = { mobile: mobileNumber, code, deviceName };
 
-/** How someone with no password gets a session, gets it back, and at last gets a password. */
+/**
+ * The calls by which an applicant with no password starts a session, returns to it, and sets a
+ * password.
+ */
 export const newcomerCalls = defineCalls({
   requestMobileCode: {
     access: 'visitor',

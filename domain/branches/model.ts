@@ -71,7 +71,9 @@ const closureSchema = v.object({
 
 export type Closure = v.InferOutput<typeof closureSchema>;
 
-/** The shut days that are kept apart from the file, and so outlast it. */
+/**
+ * Closures and bank holidays. They are stored apart from the branch file, so a new file keeps them.
+ */
 export const calendarSchema = v.object({
   closures: v.array(closureSchema),
   holidays: holidaysSchema,

@@ -15,7 +15,10 @@ export const chequeCalls = defineCalls({
       amountPence: positivePence,
       frontKey: photoKey,
       backKey: photoKey,
-      /** It sets nothing. The deposit is refused if the price list says otherwise. */
+      /**
+       * The charge that the customer saw. The deposit is refused if the price list has a different
+       * one.
+       */
       shownChargePence: pence,
     }),
     output: chequeSchema,

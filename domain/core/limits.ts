@@ -25,7 +25,8 @@ export interface CallLimit extends RateLimit {
 
 /** What a call can name as its `limit`. Each caller has a count of their own for each call. */
 export const CALL_LIMITS = {
-  // The window is short because texts that fail are counted too.
+  // The window is short because failed texts count too, and an SMS outage must not lock anyone out
+  // for long.
   codes: { most: 30, windowMs: 10 * MINUTE, what: 'codes', counts: 'calls' },
   nameChecks: { most: 60, windowMs: HOUR, what: 'name checks', counts: 'calls' },
   payments: { most: 200, windowMs: HOUR, what: 'payments', counts: 'calls' },

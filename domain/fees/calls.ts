@@ -22,7 +22,7 @@ const chargeList = {
 export const feeCalls = defineCalls({
   getPriceList: {
     access: 'visitor',
-    // A new version reaches each customer as a notice.
+    // Each customer gets a notice of a new price list, so a change in notices may mean new prices.
     watches: ['notices'],
     input: nothing,
     output: v.object({ versions: v.array(priceVersionSchema) }),

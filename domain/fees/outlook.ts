@@ -17,7 +17,10 @@ export const feeOutlookSchema = v.object({
       from: isoDate,
       to: isoDate,
       amountPence: pence,
-      /** The fee's exemption, under the name by which `getHome` is released. */
+      /**
+       * The fee's `exemption`. It keeps this name here because `getHome` has returned it since
+       * 1.0.0.
+       */
       excuse: v.nullable(v.picklist(['waived', 'frozen'])),
     }),
   ),

@@ -60,7 +60,8 @@ export function withVersion(versions: PriceEdition[], next: PriceVersion): Price
     checkChange(versions, next);
   }
   const kept = versions.filter(({ effectiveFrom }) => effectiveFrom < next.effectiveFrom);
-  // Customers may not yet have heard what a withdrawn version had itself withdrawn.
+  // Includes what the withdrawn versions had withdrawn, in case customers have not been told of
+  // that yet.
   const withdrew = uniq(
     versions.slice(kept.length).flatMap(old => [...old.withdrew, old.effectiveFrom]),
   );

@@ -6,7 +6,7 @@ import { formatDate, formatPeriod } from '../time/format';
 import { type Fee, type FeeAccount, nextPayableFee } from './billing';
 import { pricesOn, type PriceVersion } from './prices';
 
-/** Each stands from `days` before the end until the next takes over. */
+/** Each warning applies from `days` before the free period ends until the next warning starts. */
 const FREE_PERIOD_WARNINGS = [
   { days: 60, untilDays: 31, isTexted: false },
   { days: 30, untilDays: 8, isTexted: true },
@@ -85,7 +85,7 @@ export function datedReminders(
   );
 }
 
-/** The warnings that are true today, and the next day on which the account needs a look. */
+/** The warnings that apply today, and the next day on which the fee job must review the account. */
 export function reminderPlan(account: FeeAccount, prices: PriceVersion[], today: IsoDate) {
   const fee = nextPayableFee(account, prices);
   const isShort = fee && account.availablePence < fee.amountPence;

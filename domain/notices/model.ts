@@ -43,7 +43,7 @@ export function isWanted({ topic }: NoticeContent, preferences: Preferences): bo
   return name === null || preferences[name];
 }
 
-/** When a day's texts and reminders start, so that work done at midnight wakes nobody. */
+/** The time at which a day's texts and reminders start to go, so that midnight's jobs wake nobody. */
 export const morningOf = (date: IsoDate): Instant => ukInstant(date, 8 * 60);
 
 const eveningOf = (date: IsoDate): Instant => ukInstant(date, 21 * 60);

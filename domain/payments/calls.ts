@@ -38,7 +38,10 @@ export const paymentCalls = defineCalls({
     input: v.strictObject({ kind: kindSchema, cursor }),
     output: pageOf(payeeSchema),
   },
-  /** Checks the name. Short of a match, it saves the payee only if `despite` names the outcome. */
+  /**
+   * Checks the name. Unless it matches, the payee is saved only if `despite` names the check's
+   * outcome.
+   */
   addPayee: {
     access: 'customer',
     limit: 'nameChecks',

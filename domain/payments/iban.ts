@@ -7,7 +7,7 @@ const BANKS_WITH: Record<string, string[]> = {
   GB: ['GG', 'IM', 'JE'],
 };
 
-// The IBAN registry is ahead of ibantools on these two points.
+// Two entries of the IBAN registry that ibantools does not have yet.
 const NEWLY_REGISTERED = ['BI', 'DJ', 'FK', 'HN'];
 const BRAZIL = /^BR\d{2}[A-Z0-9]{8}\d{15}[A-Z][A-Z0-9]$/;
 

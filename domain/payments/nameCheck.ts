@@ -2,7 +2,7 @@ import partition from 'lodash-es/partition';
 import { isWithinOneSlip, nameWords } from '../text/words';
 import type { NameCheck } from './model';
 
-/** The real name is given away only to someone who nearly knows it. */
+/** The account's real name is revealed only for a close match. */
 export type NameVerdict =
   { nameCheck: 'close'; actualName: string } | { nameCheck: Exclude<NameCheck, 'close'> };
 

@@ -9,7 +9,7 @@ export const productCalls = defineCalls({
   moveSavings: {
     access: 'customer',
     input: v.strictObject({
-      /** Made on the phone, so that a repeat is known for one. */
+      /** Made on the phone, so that the server can recognise a repeated move. */
       moveId: uuid,
       /** As the savings account sees it. */
       direction: v.picklist(['in', 'out']),

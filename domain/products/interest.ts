@@ -13,7 +13,7 @@ export interface Accrual {
   carriedParts: number;
 }
 
-/** The interest on each day's closing balance up to and including `to`, and where that leaves off. */
+/** The interest on each day's closing balance up to and including `to`, and the next `Accrual`. */
 export function accrue(
   { unpaidFrom, openingPence, carriedParts }: Accrual,
   to: IsoDate,

@@ -61,7 +61,7 @@ export type Thread = v.InferOutput<typeof threadSchema>;
 export const earlierThan = ([first]: SupportMessage[]): number | undefined =>
   first && first.seq > 1 ? first.seq : undefined;
 
-/** Puts an earlier run in front of a later one, unless that would hide a gap between them. */
+/** Puts earlier messages in front of later ones, unless messages are missing between the two. */
 export function joinRuns(earlier: SupportMessage[], later: SupportMessage[]): SupportMessage[] {
   const start = later[0]?.seq ?? 0;
   const before = earlier.filter(({ seq }) => seq < start);

@@ -49,6 +49,9 @@ export const accountIdOf = (transactionId: string): string => transactionId.repl
 export const signedAmount = (entry: Pick<Transaction, 'direction' | 'amountPence'>): number =>
   entry.direction === 'in' ? entry.amountPence : -entry.amountPence;
 
-/** Fees, interest and moves between a customer's own accounts are always what they are. */
+/**
+ * The category of a fee, of interest and of a move between a customer's own accounts can't be
+ * changed.
+ */
 export const hasFixedCategory = ({ leg, cause }: PostingKey): boolean =>
   leg !== 'amount' || cause === 'ownTransfer' || cause === 'interest';

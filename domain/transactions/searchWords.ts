@@ -1,5 +1,5 @@
 // Firestore can only ask whether a list holds one exact string. So each transaction is stored with
-// short fragments of its words, which narrow a search down, and `matches` has the last word.
+// short fragments of its words, which narrow the query, and `matches` then checks each result.
 import uniq from 'lodash-es/uniq';
 import { parsePounds } from '../money/parse';
 import { lengthOf } from '../text/characters';
@@ -10,7 +10,7 @@ import type { Transaction } from './model';
 type Searchable = Pick<Transaction, 'counterparty' | 'reference' | 'note' | 'amountPence'>;
 
 export interface Search {
-  /** Each of these is among the `searchWordsOf` every match. */
+  /** Every matching transaction has all of these in its `searchWords`, so a query can use any one. */
   fragments: string[];
   matches(entry: Searchable): boolean;
 }

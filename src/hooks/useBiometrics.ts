@@ -9,7 +9,10 @@ import { useDevice } from './useRuntime';
 export const useBiometricsLabel = (): string | null =>
   useAppSelector(state => state.biometrics.label);
 
-/** What the phone offers, on or not: null for nothing, and undefined until it has said. */
+/**
+ * The name of the phone's biometrics, whether or not they are on. Null if it has none, and
+ * undefined while asking.
+ */
 export function useSensorLabel(): string | null | undefined {
   const { biometrics } = useDevice();
   const [label, setLabel] = useState<string | null>();

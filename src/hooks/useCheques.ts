@@ -10,7 +10,7 @@ export const useChequeUsage = (accountId: string) =>
 export const useChequeDraft = () => useAppSelector(state => state.cheque);
 export const useFindPhotoFault = () => useAction(findPhotoFault);
 
-/** One that has been listed opens offline too. */
+/** Falls back on the list's copy of the cheque, so that it opens offline too. */
 export function useCheque(chequeId: string): Reading<ChequeDeposit> {
   const reading = useRead('getCheque', { chequeId });
   const { data, updatedAt } = usePagedRead('listCheques', {}, { enabled: false });

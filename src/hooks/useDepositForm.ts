@@ -21,7 +21,8 @@ export function useDepositForm(accountId: string, prices: Prices) {
   const parsed = v.safeParse(amountSchema, amount);
   const refusal = parsed.success ? chequeRefusal(parsed.output, prices, depositedPence ?? 0) : null;
   const { isBusy } = deposit;
-  // The day's total can count this cheque a moment before its answer arrives.
+  // The limit is not shown while sending, because the day's total can include this cheque before
+  // its answer arrives.
   const isOverLimit = !isBusy && refusal?.code === 'over_limit';
   const showsErrors = wasSubmitted && !isBusy;
 

@@ -9,7 +9,7 @@ interface FormOptions<Values, Parsed> {
   schema: v.GenericSchema<unknown, Parsed>;
   initialValues: Values;
   onSubmit(parsed: Parsed): unknown;
-  /** Hears of each edit, for a form that keeps a draft. */
+  /** Called after each edit, for a form that keeps a draft. */
   onEdit?(edit: Partial<Values>): void;
   /** Ignores edits, while the bank may already have the values. */
   isReadOnly?: boolean;
@@ -74,7 +74,7 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
         if (isReadOnly) return;
         const edit: Partial<Values> = {};
         edit[name] = value;
-        // A submit that follows an edit is meant, however soon it comes.
+        // A submit that follows an edit is not a double tap, however soon it comes.
         lastSubmit.current.startedAt = 0;
         formik.setFieldValue(name, value);
         onEdit?.(edit);

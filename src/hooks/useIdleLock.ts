@@ -23,7 +23,8 @@ export function useIdleLock(): void {
     const left = locksAt - Date.now();
     const report = setTimeout(() => reportActivity(runtime), left - IDLE_WARNING);
     const lock = setTimeout(() => runtime.store.dispatch(sessionChanged({ locked: true })), left);
-    // Timers stop in the background, so leaving reports the last touch and returning may lock.
+    // Timers stop in the background. So the last touch is reported on leaving, and idleness is
+    // checked on return.
     const switching = AppState.addEventListener('change', () => reportActivity(runtime));
     return () => {
       clearTimeout(report);

@@ -12,7 +12,10 @@ import { useRuntime } from './useRuntime';
 const dateAnswered = (data: unknown) =>
   data instanceof Object && 'serverTime' in data ? ukDate(Number(data.serverTime)) : null;
 
-/** Keeps what is on screen true: as the bank changes it, as the app returns, and at midnight. */
+/**
+ * Refetches what is on screen when the bank changes it, when the app comes forward, and at
+ * midnight.
+ */
 export function useLiveData(): void {
   const runtime = useRuntime();
   const { backend, queries, store } = runtime;

@@ -3,7 +3,10 @@ import { BackHandler, Platform } from 'react-native';
 import { useAppSelector } from '../store';
 import { selectIsLocked } from '../store/sessionSlice';
 
-/** A press of Back that the lock's own stack doesn't take would otherwise pop the hidden one. */
+/**
+ * While locked, stops Android's Back button from closing screens that are hidden under the lock
+ * screen.
+ */
 export function useLockedBackButton(): void {
   const isLocked = useAppSelector(selectIsLocked);
 

@@ -11,7 +11,9 @@ import { useOnline } from './useOnline';
 import { usePagedRead } from './useRead';
 import { useDevice } from './useRuntime';
 
-/** Seeing the inbox reads it. What was unread stays marked as new until the screen is left. */
+/**
+ * Opening the inbox marks it as read. What was unread still shows as new until the screen is left.
+ */
 export function useInbox() {
   const reading = usePagedRead('listNotices', {});
   const { mutate: markRead } = useCall('markNoticesRead', ['notices']);

@@ -7,7 +7,10 @@ import { repliesSeen } from '../store/supportSlice';
 import { useAnnouncement } from './useAnnouncement';
 import { useIsCovered } from './useIsCovered';
 
-/** Wholly in view, or filling much of it, for longer than it takes to scroll past. */
+/**
+ * A message counts as seen once it is wholly in view, or fills much of the list, for longer than
+ * scrolling past takes.
+ */
 const viewabilityConfig = { viewAreaCoveragePercentThreshold: 30, minimumViewTime: 300 };
 
 function useIsOnShow(): boolean {

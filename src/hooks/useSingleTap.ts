@@ -17,9 +17,9 @@ async function noteTap() {
 }
 
 /**
- * Makes a double tap count once. The control rests for a moment after it is pressed, and also if it
- * comes into view just after a tap on another, because the next step's button, a dialog's or the
- * previous screen's may now be under the same finger.
+ * Makes a double tap count once. The control "rests", ignoring presses, for a moment after it is
+ * pressed. It also rests if it comes into view just after a tap on another, because the next step's
+ * button, a dialog's or the previous screen's may now be under the same finger.
  */
 export function useSingleTap(action: () => void) {
   const [isResting, setIsResting] = useState(recentTaps > 0);

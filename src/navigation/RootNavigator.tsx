@@ -27,7 +27,10 @@ function useSignOutCount(isSignedIn: boolean): number {
   return seen.count;
 }
 
-/** A screen that outlasts signing in, as an application does, has lost Welcome from beneath it. */
+/**
+ * Signing in removes Welcome from the stack. A screen that stays open, as an application does, gets
+ * Home beneath it.
+ */
 function putHomeBeneath(): void {
   const routes = navigationRef.getRootState()?.routes;
   if (!routes || routes[0]?.name === 'Home') return;

@@ -14,7 +14,7 @@ function linkTo(areas: Area[]): Link | null {
   return areas.includes('support') ? { to: 'messages' } : null;
 }
 
-/** Its id never varies, so a locked phone holds only one. */
+/** The notification shown while locked. Its id is fixed, so a new one replaces the last. */
 const withNoDetails = (areas: Area[]): LocalNotification => ({
   id: 'whileLocked',
   title: 'Coppice',
@@ -44,7 +44,8 @@ export function alertOnChanges(runtime: Runtime): Unsubscribe {
   const { device, store } = runtime;
   const bankNow = () => Date.now() + store.getState().clock.offsetMs;
   const shown = new Set<string>();
-  // Notices from before the app was opened or unlocked are left to Home's bell.
+  // Notices from before the app was opened or unlocked raise no notification. Home's bell counts
+  // them.
   let since = bankNow();
   let latest = store.getState().session.current;
 

@@ -15,7 +15,7 @@ export async function updateDirectory(
   held: Omit<HeldDirectory, 'serverTime'> = NOTHING_HELD,
 ): Promise<HeldDirectory> {
   const { branches, calendar, ...stamp } = await call('listBranches', { version: held.version });
-  // The app words the hours itself, so the sentence would only take up storage.
+  // The app formats opening hours itself, so the server's wording of them is not stored.
   const lean = branches?.map(({ openingHours, ...branch }) => branch);
   return {
     ...stamp,

@@ -21,8 +21,8 @@ export function followChanges(
     refreshAreas(queries, areas);
   }
 
-  // The session has probably ended. A call finds out for certain, and signs out if so.
-  // Reads stop while locked, so it is a keep-alive that claims no recent touch.
+  // The session has probably ended. Any call would find out, and sign out if so. `keepAlive` is
+  // used because reads don't run while locked. It reports no recent touch, so it extends nothing.
   function onDenied() {
     call('keepAlive', { idleMs: IDLE_LOCK }).catch(noop);
     const timer = setTimeout(listen, LISTEN_AGAIN_AFTER);

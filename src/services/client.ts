@@ -9,7 +9,7 @@ import type { Backend } from '../types/backend';
 
 export type Call = <Name extends CallName>(name: Name, input: Input<Name>) => Promise<Answer<Name>>;
 
-/** The typed client. It keeps business time, and follows the server when a session locks or ends. */
+/** The typed client. It tracks the bank's time, and locks or signs out when the server says so. */
 export function createClient(
   backend: Backend,
   store: AppStore,

@@ -45,7 +45,8 @@ function record(
   const summary = outcome.summary ?? instruction.summary;
   store.dispatch(instructionChanged({ ...outcome, key, summary }));
   if (!isInDoubt(instruction)) return;
-  // One that already has an id is only being asked about again, and any draft is for a later one.
+  // The draft is cleared only at the bank's first answer. After that, any draft is for a new
+  // instruction.
   if (clearDraft && outcome.status !== 'notSent' && !instruction.id) store.dispatch(clearDraft);
   refreshAreas(queries, areas);
 }
@@ -107,7 +108,10 @@ export function settleInstructions(runtime: Runtime): Unsubscribe {
   const { store } = runtime;
   let misses = 0;
 
-  /** Moves on after a miss, so that one which the bank can't answer doesn't hold up the rest. */
+  /**
+   * Moves to the next after a failure, so that one which the bank can't answer doesn't hold up the
+   * rest.
+   */
   function nextToAskAbout(state: RootState) {
     const unsettled = selectUnsettled(state);
     return unsettled[misses % unsettled.length];

@@ -19,7 +19,7 @@ import { NoAnswer } from './noAnswer';
 import { uploadPhoto } from './photoService';
 import type { Runtime } from './runtime';
 
-/** The rests between tries that get no answer. After the last, the message shows as failed. */
+/** The waits between tries that get no answer. After the last, the message shows as failed. */
 const RESTS = [SECOND, 2 * SECOND, 4 * SECOND];
 
 /** Moves the draft to the outbox. If it can't be sent, it stays put and this says why. */

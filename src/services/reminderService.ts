@@ -34,7 +34,7 @@ export async function askToNotify({ device, store }: Runtime): Promise<boolean> 
   return isAllowed;
 }
 
-/** A phone that has had its answer won't ask again, which leaves its settings. */
+/** The phone asks for permission only once. After a refusal, this opens its settings instead. */
 export async function turnOnNotifications(runtime: Runtime): Promise<void> {
   if (!(await askToNotify(runtime))) await runtime.device.links.settings();
 }

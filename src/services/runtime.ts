@@ -39,8 +39,8 @@ export async function startRuntime(device: Device, backend: Backend): Promise<Ru
   };
 
   lockIfIdle(runtime);
-  // The keychain outlives both a reinstall and a sign-in that was left at the code.
-  // Firebase first checks its user over the network, which the first screen must not wait for.
+  // The keychain may hold a token from before a reinstall, or from an unfinished sign-in, so it is
+  // dropped. That isn't awaited, because Firebase first checks its user over the network.
   if (!userId()) backend.signOut().catch(noop);
   return runtime;
 }

@@ -72,7 +72,10 @@ export async function unlockByBiometrics(runtime: Runtime) {
   else runtime.store.dispatch(sessionChanged(activeNow()));
 }
 
-/** Takes everything of the customer's off this phone. One part failing doesn't spare the rest. */
+/**
+ * Removes all of the customer's data from this phone. If one part fails, the rest are still
+ * removed.
+ */
 export async function forgetCustomer(runtime: Runtime, abandonedSessionId?: string) {
   const { backend, cache, device, store, saved } = runtime;
   store.dispatch(signedOut({ abandonedSessionId }));

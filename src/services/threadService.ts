@@ -25,7 +25,7 @@ const heldMessages = ({ queries }: Runtime) =>
 
 const lastSeqOf = (messages: SupportMessage[]) => messages.at(-1)?.seq ?? 0;
 
-/** Only the query's own read can make the thread fresh, so this leaves it as stale as it was. */
+/** Edits the cached thread without marking it as fresh, which only a real read may do. */
 function changeHeld({ queries }: Runtime, change: Partial<HeldThread>) {
   const { dataUpdatedAt: updatedAt, isInvalidated } = queries.getQueryState(THREAD_KEY) ?? {};
   queries.setQueryData<HeldThread>(THREAD_KEY, held => held && { ...held, ...change }, {
@@ -52,7 +52,7 @@ export async function readLatest(runtime: Runtime): Promise<HeldThread> {
     messages = [...earlier.messages, ...messages];
   }
   const thread = { ...latest, messages };
-  // Any later change drops this read and starts another, which a new message needn't wait for.
+  // New messages are cached at once, because a later change may cancel this read before it returns.
   const isNews = lastSeqOf(messages) > lastSeqOf(heldMessages(runtime));
   if (isNews && isOwn(runtime, latest.messages)) changeHeld(runtime, thread);
   return thread;

@@ -16,7 +16,7 @@ export interface Outgoing extends Draft {
   photoKey: string | null;
   /** Set once the bank has it. It then waits here only until the thread is next read. */
   seq: number | null;
-  /** Why it has not gone. A failed one holds back those behind it, to keep their order. */
+  /** Why it has not been sent. A failed message holds back later ones, to keep their order. */
   trouble: { failed: boolean; text: string } | null;
 }
 

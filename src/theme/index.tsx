@@ -42,7 +42,9 @@ export function usePhoneReducesMotion(): boolean {
   return reduces;
 }
 
-/** Whichever asks for more, the app's setting or the phone's, wins. */
+/**
+ * Where the app's display setting and the phone's differ, the larger text or lesser motion is used.
+ */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const display = useAppSelector(state => state.display);
   const { fontScale, width } = useWindowDimensions();
@@ -56,6 +58,7 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     () => themeFor(textScale, isNarrow, reduceMotion),
     [textScale, isNarrow, reduceMotion],
   );
-  // A new theme redraws every mounted screen, so the tap that chose it is answered first.
+  // A new theme redraws every mounted screen, so it is deferred until the tap that chose it has
+  // been drawn.
   return <ThemeContext value={useDeferredValue(theme)}>{children}</ThemeContext>;
 }

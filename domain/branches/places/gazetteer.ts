@@ -64,7 +64,8 @@ export function closestOf(places: Place[], point: Point | null, miles: number): 
 
 export function placeNamed(name: string, near: Point | null, miles: number): Place | undefined {
   const names = gazetteer().exactly(keyOf(name));
-  // With nothing to go by, Newcastle is the town of just that name before it is short for another.
+  // With no location to compare, prefer a place whose full name this is to one that it is short
+  // for.
   const own = near ? [] : names.filter(({ isOwn }) => isOwn);
   const places = (own.length > 0 ? own : names).map(({ place }) => place);
   return closestOf(places, near, miles);

@@ -5,7 +5,7 @@ import { keysOf, shortForm } from './spelling';
 
 export interface Place {
   name: string;
-  /** What tells it from its namesakes. */
+  /** Tells it from other places with the same name. */
   county: string | null;
   point: Point | null;
   /** How likely it is to be the one meant: its population, marked down where no customer lives. */

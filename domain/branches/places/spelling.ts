@@ -12,7 +12,7 @@ const SAME_WORDS = [
   ['the', ''],
 ];
 
-/** Each such word doubles the count, so a freak name must not be followed all the way. */
+/** Each word with two spellings doubles the combinations, so their number is capped. */
 const MOST_SPELLINGS = 16;
 
 const SPELLINGS = new Map(SAME_WORDS.flatMap(group => group.map(word => [word, group] as const)));

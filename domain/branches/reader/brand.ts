@@ -49,7 +49,8 @@ export function learnBrand(brandName: string, entries: unknown[]): Brand {
   ).join(' ');
   const names = [habit, brandName, brandWords[0]].filter(Boolean).map(escapeRegExp).join('|');
 
-  // Halifax Road is not named after the bank, so the bare name goes only where that is the habit.
+  // "Halifax Road" is not named after the bank, so the bank's bare name is removed only if its
+  // branches usually start with it.
   const titled = new RegExp(`^(${names})(${TITLES}+${GAP}|$)`, 'i');
   const bare = new RegExp(`^(${names})${TITLES}*${GAP}`, 'i');
   const off = (start: RegExp) => (text: string) =>

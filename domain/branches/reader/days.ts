@@ -5,7 +5,7 @@ import { textAt, textsAt, valuesAt } from './loose';
 
 const MIDNIGHT = 24 * 60;
 
-// Banks write the time on the door, whatever zone they put after it, so the zone is ignored.
+// Banks give local time, whatever zone they write after it, so the zone is ignored.
 const TIME =
   /^(\d\d?)(?:[:.]?([0-5]\d))?(?::\d\d(?:[.:]\d+)?)? ?([ap]m)? ?(?:z|[+-]\d\d(?::?\d\d)?)?$/;
 

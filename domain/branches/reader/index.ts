@@ -39,7 +39,7 @@ function parse(file: string): unknown {
   }
 }
 
-/** The branches of each brand, however much of the envelope is around them. */
+/** The branches of each brand, whether or not the file has the standard's outer wrapping. */
 function brandsIn(json: unknown) {
   const data = [...valuesAt(json), ...valuesAt(json, 'data')];
   const bare = data.filter(each => valuesAt(each, 'PostalAddress').length > 0);
@@ -69,7 +69,10 @@ function readEntry(entry: unknown, brand: Brand): FiledBranch | Skipped {
   };
 }
 
-/** Closures hang on ids, so those of branches that share one must not depend on the file's order. */
+/**
+ * Gives distinct ids to branches that share one. Closures refer to these ids, so they must not
+ * depend on the order of the file.
+ */
 function withOwnIds(branches: FiledBranch[]): (FiledBranch | Skipped)[] {
   const siteOf = ({ id, postcode, address, name }: Branch) => [id, postcode, address, name].join();
   const sites = new Set<string>();

@@ -110,12 +110,12 @@ export function* prepareSearch(branches: Branch[]): Steps<Search> {
         each => starts.every(start => each.words.includes(start)) && keep(each.branch),
       );
       if (hits.length === 0) return undefined;
-      // Oxford Street goes before a street in Oxford.
+      // For "Oxford Street", branches on a street of that name come before branches in Oxford.
       const phrase = starts.join('');
       return { by: 'words', hits: partition(hits, each => each.words.includes(phrase)).flat() };
     }
 
-    // A real place is looked up before any slip: Abergele is not a misspelt Abergavenny.
+    // Exact place names are tried before typos, so Abergele is not read as a misspelt Abergavenny.
     const plain = meanings.plain();
     const isOnlyCounty = meanings.exact.size === 0 && isCounty(words.join(''));
     return (

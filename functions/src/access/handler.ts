@@ -3,7 +3,10 @@ import type { CallDefinition } from '../../../domain/core/define';
 import type { Bank } from '../core/bank';
 import type { Callers } from './gate';
 
-/** A handler is given an admitted caller and parsed input. Its output is cut to the contract. */
+/**
+ * A handler gets an admitted caller and parsed input. Fields of its output that the contract
+ * doesn't list are dropped.
+ */
 export type Handler<Call extends CallDefinition> = (
   bank: Bank,
   caller: Callers[Call['access']],

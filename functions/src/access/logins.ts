@@ -1,5 +1,6 @@
-// A password has a Firebase Auth user of its own. Firebase can't revoke a session's custom token,
-// and lets its holder set the password of the Auth user that it names, so that one can't count.
+// Each customer has two Firebase Auth users: one that sessions' custom tokens name, and a "login"
+// that holds the password. Firebase can't revoke a custom token, and lets its holder set a password
+// on the user that it names. So only a password on the login user is accepted for signing in.
 const PREFIX = 'login_';
 
 export const loginIdOf = (userId: string): string => PREFIX + userId;

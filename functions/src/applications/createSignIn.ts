@@ -37,12 +37,13 @@ const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
         "We can't use that e-mail address. Try another, or message us.",
       );
     }
-    // Any other session was had for a texted code, and could be setting a password of its own.
+    // Other sessions needed only a texted code, and one could be setting a password too, so they
+    // end.
     await endOtherSessions(tx, bank, caller.uid, caller.session.id);
     tx.update(ref, { email, hasReservedEmail: true });
   });
 
-/** Each step can be repeated, and the password counts for nothing until the last. */
+/** Each step is safe to repeat, and the password can't be used to sign in until the last has run. */
 export async function createSignIn(
   bank: Bank,
   caller: Customer,
@@ -52,7 +53,7 @@ export async function createSignIn(
 
   const uid = loginIdOf(caller.uid);
   const found = (await bank.auth.getUsers([{ uid }, { email: login.email }])).users;
-  // Whoever else has the address gave it to themselves, without the bank.
+  // Any other Auth user with this address set it directly through Firebase, so has no claim to it.
   const holder = found.find(each => each.uid !== uid);
   if (holder) await bank.auth.updateUser(holder.uid, { email: `${randomUUID()}@unproved.invalid` });
   if (found.some(each => each.uid === uid)) await bank.auth.updateUser(uid, login);

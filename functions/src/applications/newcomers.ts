@@ -47,7 +47,8 @@ async function findApplicant(bank: Bank, given: Pick<UserRecord, 'mobile' | 'ema
 
 async function readmit(bank: Bank, { id }: UserRecord, deviceName: string) {
   const grant = await startSession(bank, id, deviceName);
-  // A sign-in created since they were found would have been too early to end this session.
+  // Creating a sign-in ends other sessions, but would miss this one if it happened since the
+  // look-up.
   if (!(await readOne(users(bank).doc(id)))?.hasPassword) return grant;
   await sessionsOf(bank, id).doc(grant.sessionId).delete();
   throw noMatch();
@@ -66,7 +67,8 @@ export const newcomerHandlers: Handlers<typeof newcomerCalls> = {
   async confirmMobile(bank, caller, { code, deviceName, ...person }) {
     requireAdult(bank, person.dob);
     await proveMobile(bank, caller, person.mobile, code);
-    // Starting again gives all that coming back asks for, so it doesn't make a second user.
+    // Someone who starts again with the same details is a returning applicant, and keeps their
+    // user.
     const returning = await findApplicant(bank, person);
     if (returning) return readmit(bank, returning, deviceName);
 

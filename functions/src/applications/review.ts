@@ -45,8 +45,8 @@ function announce(tx: Tx, bank: Bank, application: ApplicationRecord): void {
 }
 
 /**
- * An agent's change to an undecided application. `changeOf` gives null for a repeat, and repeating
- * the `decision` that already stands does nothing either.
+ * Applies an agent's change to an undecided application. `changeOf` gives null for a repeat.
+ * Repeating the `decision` that was already made does nothing either.
  */
 export const review = (
   bank: Bank,

@@ -73,8 +73,8 @@ function recordOf(
 }
 
 /**
- * A repeat, or a second application for a product while the first stands, gives the first. Only
- * someone whose details the bank already holds may leave them out.
+ * A repeat gives back the first application, as does a second one for the same product unless the
+ * first was declined. Only someone whose details the bank already holds may leave them out.
  */
 export const submit = (bank: Bank, userId: string, request: ProductRequest, details?: Submission) =>
   transact(bank, async tx => {
@@ -96,7 +96,7 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
 
     if (details) checkDetails(bank, user, details);
     checkRequest(bank, request, rates);
-    // Details that the bank has checked, or is checking, are not the applicant's to rewrite.
+    // An applicant can't change details that the bank has checked, or is checking.
     const held = isEstablished(user, latest) ? onFile : undefined;
     if (held) checkOnFile(user, held, product);
     const business = held ?? (details && saveDetails(tx, bank, user, details));

@@ -42,7 +42,8 @@ export async function addClosure(bank: Bank, closure: Closure) {
   const branches = await loadBranches(bank, await readOne(pointerDoc(bank)));
   const site = branches.find(({ id }) => id === branchId);
   if (!site) throw notFound('branch');
-  // A file may list one building once for each sort code, and its doors shut for all of them.
+  // A file may list one building once for each sort code, so a closure applies to all those
+  // entries.
   const added = branches
     .filter(each => each === site || (site.address && formatAddress(each) === formatAddress(site)))
     .map(({ id }) => ({ ...closure, branchId: id }));

@@ -4,9 +4,9 @@ import type { Bank } from './bank';
 const lastInLine = new WeakMap<Firestore, Map<string, Promise<unknown>>>();
 
 /**
- * Runs this instance's work on one key in the order that it came. A crowd of transactions on one
- * document block each other until all abort. This only thins the crowd: other instances still race,
- * so the work must be a transaction all the same.
+ * Runs this instance's work on one key one piece at a time, in order of arrival, because many
+ * transactions on one document block each other until all abort. It only reduces contention: other
+ * instances can still race, so the work must be a transaction too.
  */
 export function inTurn<Result>({ db }: Bank, key: string, work: () => Promise<Result>) {
   const lines = lastInLine.get(db) ?? new Map<string, Promise<unknown>>();

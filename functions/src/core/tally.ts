@@ -88,7 +88,7 @@ export async function withinLimit<Result>(
   try {
     return await run(bank);
   } catch (error) {
-    // With no provider connected nothing was asked of one, so the call leaves nothing behind.
+    // A call that was refused for want of a provider cost nothing, so it is not counted.
     if (isRefusal(error, 'not_set_up')) {
       await transact(bank, async tx => (await readTally(tx)).uncount(tx, countedAt));
     }

@@ -9,7 +9,7 @@ import { post } from '../ledger/post';
 import { transactionsOf } from '../ledger/records';
 import { raiseNotice } from '../notices/raise';
 
-/** A refund shares its charge's cause, which links the two and leaves room for only one. */
+/** A refund has the same cause as its charge. That links the two, and allows only one refund. */
 export const refundKeyOf = ({ cause, causeId }: PostingKey): PostingKey => ({
   cause,
   causeId,

@@ -8,7 +8,7 @@ import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
 import { raiseNotice } from '../notices/raise';
 
-/** No more than two are ever true at once, so older ones can't come round again. */
+/** At most two reminders apply at once, so an older one can be forgotten without being sent again. */
 const REMINDERS_REMEMBERED = 2;
 
 interface FeeChange {

@@ -31,7 +31,8 @@ export function reviewAccount(
   prices: PriceVersion[],
   date: IsoDate,
 ) {
-  // The listed copy may be stale. Periods only ever get settled, so it names all that could post.
+  // The job's copy of the account may be stale. Settled periods stay settled, so its unsettled ones
+  // include every fee that could post.
   const possible = unsettledFees(listed, prices, date).map(postingOf);
 
   return transact(bank, async tx => {

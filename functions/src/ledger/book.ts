@@ -6,7 +6,10 @@ import type { Bank } from '../core/bank';
 import type { CombinedRead } from '../core/documents';
 import { overridesOf, type TransactionRecord, transactionsOf } from './records';
 
-/** One account as one Firestore transaction sees it. `post` keeps it up to date as it goes. */
+/**
+ * An account and the ledger documents that one Firestore transaction has read. `post` updates it
+ * with each entry.
+ */
 export interface Book {
   bank: Bank;
   account: AccountRecord;

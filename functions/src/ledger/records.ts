@@ -27,7 +27,7 @@ export const monthsOf = (bank: Bank, accountId: string) =>
 
 /**
  * The categories that the customer chose, by `counterpartyKey`. They share one document so that a
- * posting can read them before it knows who it is for.
+ * posting can read them before it knows its counterparty.
  */
 export const overridesOf = (bank: Bank, accountId: string) =>
   documentAt<{ overrides: Override[] }>(bank, `accounts/${accountId}/rules/categories`);

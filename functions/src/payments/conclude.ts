@@ -21,7 +21,10 @@ function newsOf({ status, amountPence, feePence, payee }: Payment) {
   };
 }
 
-/** Takes a submitted payment to its end. A rejection frees the allowance of the day that it used. */
+/**
+ * Completes or rejects a submitted payment. A rejection gives back the daily allowance that it
+ * used.
+ */
 export function conclude(
   tx: Tx,
   book: Book,

@@ -24,7 +24,10 @@ import { nominate, requireAllowedPayee } from './nominated';
 import { credit, debit } from './postings';
 import { type PaymentRecord, payments } from './records';
 
-/** The payee's book if they bank with us. If they don't, the network must be there to take it. */
+/**
+ * The payee's `Book` if they bank with us. Otherwise it refuses unless a payment network is
+ * connected.
+ */
 async function payeeBookOf(tx: Tx, bank: Bank, { id, payee }: PaymentRecord): Promise<Book | null> {
   if (!payee.coppiceAccountId) {
     connected(bank, 'network');
@@ -66,7 +69,8 @@ async function confirm(
   });
   const { payment } = attempt;
   if (payment.accountId !== accountId) throw notFound('payment');
-  // A repeat comes before every rule, since the payment has used up its own code and allowance.
+  // A repeat is answered before any rule is checked, because the first call used up the code and
+  // the allowance.
   if (payment.status !== 'awaiting_confirmation') return { payment, needsSending: false };
   if (attempt.isKeyUsed) {
     throw new Refusal('conflict', 'That confirmation came too late, and nothing was paid.');

@@ -19,7 +19,10 @@ export function requireAllowedPayee({ kind, nominatedPayeeId }: AccountRecord, p
   );
 }
 
-/** The first confirmed withdrawal nominates its payee, so nominating is proved as a payment is. */
+/**
+ * The first confirmed withdrawal nominates its payee, so nominating needs the same proof as a
+ * payment.
+ */
 export function nominate(tx: Tx, bank: Bank, account: AccountRecord, payee: Payee): void {
   if (account.kind === 'savings')
     tx.update(accounts(bank).doc(account.id), { nominatedPayeeId: payee.id });

@@ -17,7 +17,10 @@ export interface UserRecord {
   biometricsOn: boolean;
   /** Whether the bank has set up an e-mail and password sign-in for them. */
   hasPassword: boolean;
-  /** Set as that begins. Until then `email` is only what they typed, and others may have it too. */
+  /**
+   * Set when creating the sign-in begins. Until then `email` is only what they typed, and may not
+   * be unique.
+   */
   hasReservedEmail?: true;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };
@@ -56,6 +59,9 @@ interface UnreadCounts {
   replies?: number;
 }
 
-/** The numbers on Home's bell and on Help. Write it with a merge: each has its own keeper. */
+/**
+ * The unread counts on Home's bell and on Help. Notices and support each write their own fields, so
+ * always merge.
+ */
 export const unreadOf = (bank: Bank, userId: string) =>
   documentAt<UnreadCounts>(bank, `users/${userId}/counts/unread`);

@@ -19,7 +19,7 @@ export const changeMobile = (bank: Bank, userId: string, mobile: string) =>
     if (user.mobile === mobile) return {};
 
     tx.update(userRef, { mobile });
-    // Whoever has the old number may be holding a code.
+    // Cancels any code that was texted to the old number.
     saveProofState(tx, bank, { ...proofState, code: null });
     markChanged(tx, bank, userId, 'profile');
     raiseNotice(tx, bank, userId, {

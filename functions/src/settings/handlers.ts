@@ -31,7 +31,8 @@ export const settingsHandlers: Handlers<typeof settingsCalls> = {
   removeDevice: (bank, { uid }, { sessionId }) =>
     transact(bank, async tx => {
       (await editSession(tx, bank, uid, sessionId))?.end();
-      // If the removed phone is listening, it is refused this change and signs itself out.
+      // The rules deny this update to the removed phone's listener, which makes that phone sign
+      // out.
       markChanged(tx, bank, uid, 'profile');
       return {};
     }),

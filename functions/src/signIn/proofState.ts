@@ -12,7 +12,10 @@ interface Outstanding {
   issuedAt: Instant;
 }
 
-/** One person's tries, shared by every kind of proof, and what they have been asked to prove. */
+/**
+ * One person's wrong tries, for codes and biometrics together, and their outstanding code or
+ * challenge.
+ */
 export interface ProofState extends Expiring {
   subject: string;
   wrongTries: number;
@@ -23,7 +26,10 @@ export interface ProofState extends Expiring {
 
 const proofStates = (bank: Bank) => collectionAt<ProofState>(bank, 'guards');
 
-/** Far longer than a code or a lock-out lasts, so waiting to be forgotten gains a guesser nothing. */
+/**
+ * Far longer than a code or a lock-out lasts, so waiting for deletion gives a guesser no extra
+ * tries.
+ */
 const KEPT_FOR = DAY;
 
 export function saveProofState(tx: Tx, bank: Bank, state: ProofState): void {

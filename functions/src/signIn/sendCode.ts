@@ -18,7 +18,7 @@ import { clearTally, tallyOf } from '../core/tally';
 import { transact } from '../core/transact';
 import { hashCode, proofStateOf, refuseIfLockedOut, saveProofState } from './proofState';
 
-/** A stranger has only typed the number. They are counted apart, so can't use up a customer's codes. */
+/** Someone with no session can type any number, so their codes are counted apart from its owner's. */
 const ASKERS = ['customer', 'stranger'] as const;
 
 type Asker = (typeof ASKERS)[number];
@@ -41,7 +41,7 @@ interface Issued {
 
 const sentTo = (mobile: string, asker: Asker) => ['codesSentTo', mobile, asker];
 
-/** An answered code shows that the number's owner wants these texts. */
+/** Resets the number's count of codes. A right answer shows that its owner asked for them. */
 export function forgetCodesSentTo(tx: Tx, bank: Bank, mobile: string): void {
   for (const asker of ASKERS) clearTally(tx, bank, CODES_PER_NUMBER, sentTo(mobile, asker));
 }
@@ -93,8 +93,8 @@ function withdrawCode(bank: Bank, request: CodeRequest, { salt, wrongTries, coun
 }
 
 /**
- * Texts a new code, which replaces any earlier one and brings no new tries. Asked again too soon,
- * it sends nothing and describes the code that stands.
+ * Texts a new code, which replaces any earlier one and does not reset the wrong tries. Asked again
+ * too soon, it sends nothing and describes the current code.
  */
 export async function sendCode(bank: Bank, request: CodeRequest): Promise<CodeSent> {
   const sms = connected(bank, 'sms');

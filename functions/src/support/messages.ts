@@ -38,7 +38,10 @@ export function addBankMessage(
   return message;
 }
 
-/** The answer to a repeated id. Saying "sent" of different words would lose them, so that is refused. */
+/**
+ * Answers a repeated message id with the first message. A repeat with different words is refused,
+ * or they would be lost.
+ */
 export function repeatOf(first: SupportMessage, again: Pick<SupportMessage, 'body' | 'fromAgent'>) {
   // The first may have been stored by 1.0.0, which did not clean messages.
   if (cleanText(first.body) === again.body && first.fromAgent === again.fromAgent) return first;

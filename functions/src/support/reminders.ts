@@ -11,7 +11,10 @@ type Reply = Pick<SupportMessage, 'seq' | 'sentAt'>;
 
 const causeFor = ({ seq }: Reply) => `reply_${seq}`;
 
-/** Every reply has the same words, so the first text to go stands for all that are waiting. */
+/**
+ * Queues a text about an unread reply. All such texts are worded alike, so only one is sent for
+ * several replies.
+ */
 export const textIfLeftUnread = (tx: Tx, bank: Bank, userId: string, reply: Reply): void =>
   queueText(tx, bank, {
     userId,

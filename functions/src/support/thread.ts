@@ -44,7 +44,10 @@ export function threadOf(bank: Bank, userId: string): CombinedRead<OpenThread> {
   };
 }
 
-/** A change to any other field is only a receipt, which raises no notification. */
+/**
+ * A change to one of these raises a notification. A change to any other, such as a read mark, does
+ * not.
+ */
 const NEWS_FIELDS = ['lastSeq', 'openComplaints'] as const;
 
 /** The only writer of a thread, so that the badge and the reminder texts always agree with it. */

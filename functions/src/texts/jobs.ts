@@ -30,7 +30,10 @@ function wordsNow(tx: Tx, bank: Bank, checks: TextChecks, user: UserRecord, text
   return check ? check(tx, bank, { user, cause, body: text.body }) : text.body;
 }
 
-/** Decides whether a text goes now, waits or is dropped. One that goes stands for its copies. */
+/**
+ * Decides whether a text goes now, waits or is dropped. When it goes, identical waiting texts are
+ * dropped.
+ */
 async function claim(bank: Bank, checks: TextChecks, listed: QueuedText) {
   const copyRefs = (await copiesOf(bank, listed)).map(copy => refOf(bank, copy));
   return transact(bank, async tx => {

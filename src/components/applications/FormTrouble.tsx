@@ -7,7 +7,10 @@ interface FormTroubleProps {
   whenOffline: string;
 }
 
-/** Why a long form won't go, beside its button, as the field at fault may be out of sight. */
+/**
+ * Says beside a long form's button why it wasn't submitted, as the field at fault may be out of
+ * sight.
+ */
 export function FormTrouble({ form, whenOffline }: FormTroubleProps) {
   const isOnline = useOnline();
   if (!isOnline) return <OfflineNote text={whenOffline} />;

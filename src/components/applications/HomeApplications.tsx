@@ -42,7 +42,7 @@ function Prompt({ route }: { route: keyof typeof PROMPTS }) {
   );
 }
 
-/** Whatever stands between this customer and a working account. */
+/** Home's cards for a draft, an application under way, and a sign-in that is still to be created. */
 export function HomeApplications({ home }: { home: Home }) {
   const navigation = useNavigation();
   const draft = useDraft();

@@ -26,7 +26,8 @@ export function PhotoField(props: PhotoFieldProps) {
 
   function send(uri: string) {
     onChange({ uri, key: null });
-    // This callback is dropped with the field, after which the draft may be someone else's.
+    // A callback given to `mutate` doesn't run after unmounting, when the draft may be someone
+    // else's.
     upload.mutate(uri, { onSuccess: key => onChange({ uri, key }) });
   }
 

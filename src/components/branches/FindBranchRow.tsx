@@ -7,7 +7,10 @@ import { selectMyBranchId } from '../../store/branchSlice';
 import { Row } from '../ui';
 import { branchStatus } from './branchLook';
 
-/** Help's way in. Drawing it fetches the directory, so the finder works offline from then on. */
+/**
+ * Help's link to the branch finder. It fetches the directory, so the finder works offline from then
+ * on.
+ */
 export function FindBranchRow() {
   const navigation = useNavigation();
   const directory = useDirectory();

@@ -11,7 +11,7 @@ export const SIDE_LABELS: Record<Side, string> = {
 
 interface ChequeSideProps {
   side: Side;
-  /** Whether to say so if it is missing. */
+  /** Whether to show an error if the photo is missing. */
   isDue: boolean;
   disabled: boolean;
 }

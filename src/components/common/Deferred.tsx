@@ -1,7 +1,7 @@
 import { type PropsWithChildren, useDeferredValue } from 'react';
 
 /**
- * Draws a heavy part after the frame that answers a tap or a key, in slices that give way to the
- * next one. Its props arrive late, so a text field's value must not pass through it.
+ * Renders a heavy part at low priority, so that taps and keys are answered first. Its props arrive
+ * late, so a text field's value must not pass through it.
  */
 export const Deferred = ({ children }: PropsWithChildren) => useDeferredValue(children, null);

@@ -17,7 +17,7 @@ export const TitleBar = memo(function TitleBar({ title, isTab, hasHelp }: TitleB
   const unread = useUnreadReplies();
   const { key } = useRoute();
   const depth = useNavigationState(state => state.routes.findIndex(route => route.key === key));
-  // A tab sits directly on Home, and the bar beneath it is the way back.
+  // A tab has no Back button, because the tab bar leads back to Home.
   const hasBack = depth > (isTab ? 1 : 0);
   return (
     <View style={tw`flex-row items-center min-h-15 py-1 pr-1 ${hasBack ? 'pl-1' : 'pl-4'}`}>

@@ -34,7 +34,10 @@ function WhyCharged({ charge }: { charge: Transaction }) {
   );
 }
 
-/** Why a fee was charged, and the way between it and its refund. Other entries get nothing. */
+/**
+ * Why a fee was charged, with a link between the fee and its refund. Draws nothing for other
+ * entries.
+ */
 export function FeeExplanation({ transaction }: { transaction: Transaction }) {
   const open = useOpenLinked();
   if (transaction.leg === 'amount' || transaction.status !== 'posted') return null;

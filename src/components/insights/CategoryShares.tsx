@@ -39,7 +39,7 @@ export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySh
             <Text color="secondary">{whenEmpty}</Text>
           </Card>
         )}
-        {/* At large text the rows lose the emblems that are the ring's key. */}
+        {/* The ring is hidden at large text, because the rows then lose the coloured icons that explain it. */}
         {parts.length > 0 && !isLargeText && (
           <Card>
             <Figure description={description} minHeight={2 * RADIUS}>

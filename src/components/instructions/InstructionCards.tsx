@@ -36,7 +36,7 @@ export function InstructionCard({
   instruction: { kind, status, summary, reason },
   children,
 }: PropsWithChildren<{ instruction: Instruction }>) {
-  // Home stays mounted under other screens, and must not speak over them.
+  // Home stays mounted under other screens, so its cards are announced only while it is in view.
   const isFocused = useIsFocused();
   const { noun, endings } = KINDS[kind];
   const { icon, tone, ending, advice } = LOOKS[status];
@@ -74,7 +74,9 @@ function Actions({ instruction: { kind, key, id, status } }: { instruction: Inst
   );
 }
 
-/** A card for each instruction whose end the customer has not seen, or for those of one kind. */
+/**
+ * A card for each instruction whose outcome the customer has not seen, optionally of one kind only.
+ */
 export const InstructionCards = ({ only }: { only?: InstructionKind }) =>
   useInstructions()
     .filter(({ kind }) => kind === (only ?? kind))

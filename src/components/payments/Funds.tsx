@@ -3,7 +3,7 @@ import { useHome } from '../../hooks/useAccount';
 import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { DetailCard } from '../ui';
 
-/** The figures that a payment must fit within. */
+/** The available balance and what is left of the daily limit. */
 export function Funds({ accountId }: { accountId: string }) {
   const home = useHome();
   const lastUpdated = useLastUpdated(home);

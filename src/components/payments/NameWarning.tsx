@@ -14,7 +14,7 @@ interface NameWarningProps {
   onEdit(): void;
 }
 
-/** Stops a payee whose name didn't match, until the customer has chosen what to do. */
+/** Warns that a payee's name didn't match, and asks the customer what to do. */
 export function NameWarning(props: NameWarningProps) {
   const { nameCheck, typedName, actualName, busy, error, onUseName, onCarryOn, onEdit } = props;
   const { label, tone, text } = NAME_CHECKS[nameCheck];

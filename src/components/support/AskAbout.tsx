@@ -4,7 +4,10 @@ import { useAppDispatch } from '../../store';
 import { draftChanged } from '../../store/supportSlice';
 import { Button } from '../ui';
 
-/** Opens the thread with a card on the draft. Once it is sent, the server's own wording replaces it. */
+/**
+ * Opens the thread with a subject card attached to the draft. Once sent, the card is worded by the
+ * server.
+ */
 export function AskAbout({ kind, id, title, subtitle }: SubjectCard) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

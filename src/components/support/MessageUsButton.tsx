@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store';
 import { selectIsLocked, selectIsUnlocked } from '../../store/sessionSlice';
 import { Button } from '../ui';
 
-/** Opens the thread, or the way in for someone who is locked out of it or signed out. */
+/** Opens the thread or, for someone who is locked or signed out, the screen that lets them in. */
 export function MessageUsButton({ label = 'Message us' }: { label?: string }) {
   const navigation = useNavigation();
   const isUnlocked = useAppSelector(selectIsUnlocked);
@@ -11,7 +11,8 @@ export function MessageUsButton({ label = 'Message us' }: { label?: string }) {
   if (isUnlocked) return <Button label={label} onPress={() => navigation.navigate('Messages')} />;
 
   function leaveHelp() {
-    // Help also exists after sign-in, where it would be left standing in place of Home.
+    // Help is closed first. Its route also exists after sign-in, so it would stay on screen in
+    // place of Home.
     navigation.dispatch(StackActions.popToTop());
     if (!isLocked) navigation.navigate('SignIn');
   }

@@ -11,7 +11,7 @@ export type ThreadRow = { key: string } & (
   | { kind: 'outgoing'; outgoing: Outgoing; isHeldUp: boolean }
 );
 
-/** Whether the thread has caught up with an outgoing message, even one whose response was lost. */
+/** Whether the thread now contains an outgoing message, even one whose response was lost. */
 export const hasArrived = ({ id, seq }: Outgoing, messages: SupportMessage[]): boolean =>
   messages.some(message => message.id === id || (seq !== null && message.seq >= seq));
 

@@ -4,7 +4,7 @@ import { hasFixedCategory, type Transaction } from '../../../domain/transactions
 import { Row, Rows } from '../ui';
 import { CategorySheet, NoteSheet } from './TransactionSheets';
 
-/** What a customer can change about a transaction, and the way to what caused it. */
+/** Changes a transaction's category or note, and links to the payment or cheque behind it. */
 export function TransactionActions({ transaction }: { transaction: Transaction }) {
   const { cause, causeId, note, userCategory } = transaction;
   const navigation = useNavigation();

@@ -34,7 +34,7 @@ export function TransactionSearch({
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<TransactionFilter>({});
   const settled = useSettled(typed.trim());
-  // Clearing the field needs no pause.
+  // Typing is debounced, but clearing the field takes effect at once.
   const filter = { ...chosen, search: typed && settled };
 
   function clear() {

@@ -35,7 +35,8 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled 
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      // While busy or resting it only ignores presses, since a disabled control would drop the focus.
+      // While busy or just pressed it ignores presses but stays enabled, since a disabled control
+      // loses the focus.
       aria-disabled={busy || tap.isResting}
       disabled={disabled || undefined}
       onPressIn={tap.onPressIn}

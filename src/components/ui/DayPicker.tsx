@@ -42,7 +42,7 @@ interface DayProps {
 }
 
 function Day({ date, marking, onPress }: DayProps) {
-  // Seven of the largest numbers would run together.
+  // The size is capped, because at the largest text a week's seven numbers would run together.
   const size = useTheme().isLargeText ? 'caption' : 'small';
   if (!date) return null;
   const isChosen = !!marking?.selected;

@@ -33,7 +33,7 @@ export interface Emblem {
 export function IconTile({ icon, tone, shape = 'tile' }: Emblem & { shape?: keyof typeof SHAPES }) {
   const { tw } = useTheme();
   const { classes, size } = SHAPES[shape];
-  // A disc sits on the page, where grey's own tint would not show.
+  // Grey's usual tint is the colour of the page, so a grey disc needs a darker one.
   const tint = shape === 'disc' && tone === 'grey' ? 'line' : TONES[tone].tint;
   return (
     <View style={tw`${classes} bg-${tint} items-center justify-center`}>

@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../store';
 import { steppedTo } from '../../store/applicationSlice';
 import type { ScreenProps } from '../../types/navigation';
 
-/** It exists only while signed out, so the session's start closes it and uncovers the stepper. */
+/** This route exists only while signed out, so it closes by itself when the session starts. */
 export function ConfirmMobileScreen({ route }: ScreenProps<'ConfirmMobile'>) {
   const { sent, person, nextStep } = route.params;
   const dispatch = useAppDispatch();

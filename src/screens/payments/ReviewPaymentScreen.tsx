@@ -13,7 +13,8 @@ import type { ScreenProps } from '../../types/navigation';
 export function ReviewPaymentScreen({ navigation, route }: ScreenProps<'ReviewPayment'>) {
   const { payment } = route.params;
   const isQuote = payment.kind === 'international';
-  // It ends as the minute that we show begins, so the phone never offers what the bank will refuse.
+  // The review expires at the start of the minute that is shown, so the phone never offers what the
+  // bank would refuse.
   const hasExpired = useNow() + MINUTE > payment.expiresAt;
   const expired = (
     <>

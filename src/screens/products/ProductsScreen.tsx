@@ -18,7 +18,8 @@ export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
   const home = useHome().data;
   const answers = route.params?.answers;
 
-  // Only once, as the draft's own answers are the newer ones from then on.
+  // Eligibility answers are copied to the draft only once, so that later edits to the draft are
+  // kept.
   function carryOver() {
     if (!answers) return;
     dispatch(answered(eligibilityAnswersIn(answers)));
