@@ -1,5 +1,5 @@
 import type { Instant } from '../time/clock';
-import { passing } from './filters';
+import { matchesFilters } from './filters';
 import { branchState, isOutOfAction } from './hours';
 import type { Branch, Directory } from './model';
 import { type Hit, nearestTo } from './search/nearest';
@@ -19,7 +19,7 @@ export function alternativeTo(
   const point = isOutOfAction(branchState(branch, calendar, now)) && pointOf(branch);
   if (!point) return null;
 
-  const trading = nearestTo(point, branches, passing([], calendar, now), CANDIDATES)
+  const trading = nearestTo(point, branches, matchesFilters([], calendar, now), CANDIDATES)
     .map(hit => ({ hit, other: branchState(hit.branch, calendar, now) }))
     .filter(({ other }) => other.is !== 'unknown' && !isOutOfAction(other));
   const furthest = (trading[0]?.hit.miles ?? 0) + DETOUR_MILES;

@@ -10,7 +10,7 @@ export type Filter = (typeof FILTERS)[number];
 const SATURDAY = 5;
 
 /** Tests a branch against every filter. One that has closed for good never passes. */
-export function passing(filters: Filter[], calendar: BranchCalendar, now: Instant) {
+export function matchesFilters(filters: Filter[], calendar: BranchCalendar, now: Instant) {
   const [today, minutes] = [ukDate(now), ukMinutes(now)];
 
   function passes(branch: Branch, filter: Filter) {

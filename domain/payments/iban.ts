@@ -7,7 +7,7 @@ const BANKS_WITH: Record<string, string[]> = {
   GB: ['GG', 'IM', 'JE'],
 };
 
-// Two entries of the IBAN registry that ibantools does not have yet.
+// The IBAN registry has these countries, and this format for Brazil, but ibantools does not yet.
 const NEWLY_REGISTERED = ['BI', 'DJ', 'FK', 'HN'];
 const BRAZIL = /^BR\d{2}[A-Z0-9]{8}\d{15}[A-Z][A-Z0-9]$/;
 

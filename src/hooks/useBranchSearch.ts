@@ -1,6 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import { useEffect, useMemo, useState } from 'react';
-import { type Filter, passing } from '../../domain/branches/filters';
+import { type Filter, matchesFilters } from '../../domain/branches/filters';
 import type { Branch, Directory } from '../../domain/branches/model';
 import type { Place } from '../../domain/branches/places/names';
 import type { Found, Search } from '../../domain/branches/search';
@@ -37,7 +37,7 @@ export function useBranchSearch(
   const search = useSearchOf(branches);
 
   const found = useMemo((): Found | undefined => {
-    const keep = passing(filters, calendar, now);
+    const keep = matchesFilters(filters, calendar, now);
     if (query.trim()) return search?.(query, { keep, chosen });
     const all = sortBy(branches.filter(keep), ({ id }) => id !== myBranchId);
     return { by: 'words', hits: all.map(branch => ({ branch })) };

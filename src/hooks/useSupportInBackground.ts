@@ -10,7 +10,7 @@ import { useAppSelector } from '../store';
 import { selectUserId } from '../store/sessionSlice';
 import { selectHasFailed } from '../store/supportSlice';
 import type { LocalNotification } from '../types/device';
-import { useHome } from './useAccount';
+import { useHome } from './useHome';
 import { useRuntime } from './useRuntime';
 
 /** It can show on the phone's own lock screen, so it must quote no message. */

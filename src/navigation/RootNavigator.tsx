@@ -62,13 +62,13 @@ export function RootNavigator() {
             onStateChange={isSignedIn ? putHomeBeneath : undefined}
             {...container}
           >
-            <RouteStack standing={isSignedIn ? 'signedIn' : 'signedOut'} />
+            <RouteStack signInState={isSignedIn ? 'signedIn' : 'signedOut'} />
           </NavigationContainer>
         </CoveredContext>
       </View>
       {isLocked && (
         <NavigationContainer {...container}>
-          <RouteStack standing="locked" />
+          <RouteStack signInState="locked" />
         </NavigationContainer>
       )}
     </>

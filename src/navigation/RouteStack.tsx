@@ -3,26 +3,26 @@ import { type ComponentType, memo } from 'react';
 import { useTheme } from '../theme';
 import type { RouteName } from '../types/navigation';
 import { routes } from './routes';
-import type { Standing } from './routeTable';
+import type { SignInState } from './routeTable';
 
 const Stack = createNativeStackNavigator();
 
-const FIRST_ROUTE: Record<Standing, RouteName> = {
+const FIRST_ROUTE: Record<SignInState, RouteName> = {
   signedOut: 'Welcome',
   signedIn: 'Home',
   locked: 'Locked',
 };
 
 /** A stack of only those routes that exist in this sign-in state. */
-export const RouteStack = memo(function RouteStack({ standing }: { standing: Standing }) {
+export const RouteStack = memo(function RouteStack({ signInState }: { signInState: SignInState }) {
   const { reduceMotion } = useTheme();
   return (
     <Stack.Navigator
-      initialRouteName={FIRST_ROUTE[standing]}
+      initialRouteName={FIRST_ROUTE[signInState]}
       screenOptions={{ headerShown: false }}
     >
       {Object.entries(routes)
-        .filter(([, route]) => route.when.includes(standing))
+        .filter(([, route]) => route.when.includes(signInState))
         .map(([name, { screen, isTab }]) => (
           <Stack.Screen
             key={name}

@@ -1,15 +1,15 @@
 import type { ComponentType } from 'react';
 import type { RouteName, ScreenProps } from '../types/navigation';
 
-export type Standing = 'signedOut' | 'signedIn' | 'locked';
+export type SignInState = 'signedOut' | 'signedIn' | 'locked';
 
-export const EVERYONE: Standing[] = ['signedOut', 'signedIn', 'locked'];
+export const EVERYONE: SignInState[] = ['signedOut', 'signedIn', 'locked'];
 
 /** Each route's screen, and the sign-in states in which the route exists. */
 export type RouteTable<Params> = {
   [Name in keyof Params & RouteName]: {
     screen: ComponentType<ScreenProps<Name>>;
-    when: Standing[];
+    when: SignInState[];
     isTab?: boolean;
   };
 };

@@ -1,7 +1,7 @@
 import sortBy from 'lodash-es/sortBy';
 import type { Branch, Directory } from '../../domain/branches/model';
 import { prepareSearch, type Search } from '../../domain/branches/search';
-import { gradually } from '../../domain/branches/steps';
+import { runGradually } from '../../domain/branches/steps';
 import type { Instant } from '../../domain/time/clock';
 import type { Call } from './client';
 
@@ -28,7 +28,7 @@ const searches = new WeakMap<Branch[], Promise<Search>>();
 
 /** A directory is indexed once, a little at a time, so that taps and keys are not held up. */
 export function searchOf(branches: Branch[]): Promise<Search> {
-  const search = searches.get(branches) ?? gradually(prepareSearch(branches));
+  const search = searches.get(branches) ?? runGradually(prepareSearch(branches));
   searches.set(branches, search);
   return search;
 }

@@ -17,7 +17,7 @@ import { CALL_TIMEOUT } from '../constants/timing';
 import type { Backend } from '../types/backend';
 import type { MediaStore } from '../types/media';
 import type { FirebaseServices } from './firebaseApp';
-import { inOurTerms } from './firebaseErrors';
+import { withAppErrors } from './firebaseErrors';
 
 export function firebaseBackend(services: FirebaseServices, media: MediaStore | null): Backend {
   const { auth, firestore, functions } = services;
@@ -38,7 +38,7 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
 
   /** A sign-out or an anonymous sign-in that finished later would undo this, so it waits its turn. */
   const signingIn = (signIn: () => Promise<UserCredential>) =>
-    inOurTerms(async () => {
+    withAppErrors(async () => {
       await withinTime(CALL_TIMEOUT, Promise.allSettled([auth.authStateReady(), becomingVisitor]));
       // On a phone, Auth by itself waits a full minute.
       await withinTime(CALL_TIMEOUT, signIn());
@@ -47,7 +47,7 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
   return {
     media,
     call: (name, input) =>
-      inOurTerms(async () => {
+      withAppErrors(async () => {
         await withinTime(CALL_TIMEOUT, ensureToken());
         // The SDK would send an undefined field as null, where JSON leaves it out.
         const data: unknown = JSON.parse(JSON.stringify(input));
@@ -62,7 +62,7 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
       if (!auth.currentUser?.isAnonymous) await signOut(auth);
     },
     sendPasswordReset: email =>
-      inOurTerms(() => withinTime(CALL_TIMEOUT, sendPasswordResetEmail(auth, email))),
+      withAppErrors(() => withinTime(CALL_TIMEOUT, sendPasswordResetEmail(auth, email))),
     watchChanges: (userId, onChange, onDenied) =>
       onSnapshot(
         doc(firestore, `users/${userId}/live/changes`),
@@ -82,7 +82,7 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
       ),
     // Firestore would wait for a connection for ever.
     savePreferences: (userId, changed) =>
-      inOurTerms(() =>
+      withAppErrors(() =>
         withinTime(CALL_TIMEOUT, setDoc(preferencesOf(userId), changed, { merge: true })),
       ),
   };

@@ -36,7 +36,7 @@ function translated(error: unknown): Error {
 }
 
 /** Runs a Firebase operation, and fails only in the two ways that the app knows. */
-export async function inOurTerms<Result>(operation: () => Promise<Result>): Promise<Result> {
+export async function withAppErrors<Result>(operation: () => Promise<Result>): Promise<Result> {
   try {
     return await operation();
   } catch (error) {

@@ -20,7 +20,7 @@ import { uploadPhoto } from './photoService';
 import type { Runtime } from './runtime';
 
 /** The waits between tries that get no answer. After the last, the message shows as failed. */
-const RESTS = [SECOND, 2 * SECOND, 4 * SECOND];
+const RETRY_DELAYS = [SECOND, 2 * SECOND, 4 * SECOND];
 
 /** Moves the draft to the outbox. If it can't be sent, it stays put and this says why. */
 export function queueDraft({ store, device }: Runtime): string | undefined {
@@ -64,8 +64,9 @@ export function runOutbox(runtime: Runtime, rest = sleep): Unsubscribe {
         return rest(error.figures.retryInMs ?? MINUTE);
       }
       if (isRefusal(error, 'session_locked')) return rest(SECOND);
-      const restMs = (error instanceof NoAnswer || isRefusal(error, 'busy')) && RESTS[misses++];
-      if (restMs) return rest(restMs);
+      const delayMs =
+        (error instanceof NoAnswer || isRefusal(error, 'busy')) && RETRY_DELAYS[misses++];
+      if (delayMs) return rest(delayMs);
       update({ trouble: { failed: true, text: problemText(error) } });
     }
     misses = 0;

@@ -30,7 +30,7 @@ const withAttempts = v.fallback(
 const UNKNOWN = { status: 'checking', id: null, summary: null, reason: null } as const;
 
 /** Format 1 kept each kind of unanswered instruction in its own slice. The bank is asked about them all. */
-export function gatherInstructions(old: Record<string, unknown>) {
+export function upgradeInstructions(old: Record<string, unknown>) {
   const { session, payment, cheque, savings, support } = old;
   const sent = v
     .parse(withAttempts, payment)

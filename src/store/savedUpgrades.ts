@@ -1,4 +1,4 @@
-import { gatherInstructions } from './instructionUpgrade';
+import { upgradeInstructions } from './instructionUpgrade';
 
 /** A saved state by slice. It has not been checked, so any part may be missing or misshapen. */
 export type SavedState = Record<string, unknown>;
@@ -10,7 +10,7 @@ type Upgrade = (old: SavedState) => SavedState;
  * From format 1 (release 1.0.0) to format 2: a function for each slice in which a field has moved or
  * changed its meaning. A new field needs none, and nor does one that has gone.
  */
-const TO_FORMAT_2: Upgrade[] = [gatherInstructions];
+const TO_FORMAT_2: Upgrade[] = [upgradeInstructions];
 
 const STEPS = [TO_FORMAT_2];
 

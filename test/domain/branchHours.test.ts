@@ -1,5 +1,5 @@
 import { alternativeTo } from '../../domain/branches/alternative';
-import { passing } from '../../domain/branches/filters';
+import { matchesFilters } from '../../domain/branches/filters';
 import { branchState } from '../../domain/branches/hours';
 import { readDirectory } from '../../domain/branches/reader';
 import { formatState } from '../../domain/branches/wording';
@@ -106,7 +106,7 @@ test('closures, closing for good and unknown hours', () => {
 test('a branch opens and shuts exactly when it said, and "Open now" agrees', () => {
   const branch = branchWith({ special: LUNCH });
   const calendar = { holidays, closures: [closure('2026-03-25', '2026-04-02')] };
-  const isOpen = now => passing(['openNow'], calendar, now)(branch);
+  const isOpen = now => matchesFilters(['openNow'], calendar, now)(branch);
   fc.assert(
     fc.property(
       fc.nat(600 * 24 * 60),

@@ -1,5 +1,5 @@
 import { sampleDirectory } from '../../dev/seed/branchNetwork';
-import { passing } from '../../domain/branches/filters';
+import { matchesFilters } from '../../domain/branches/filters';
 import { milesBetween } from '../../domain/branches/places/distance';
 import { gazetteer } from '../../domain/branches/places/gazetteer';
 import { AREA_TOWNS, townOfArea } from '../../domain/branches/places/postcodeAreas';
@@ -104,7 +104,7 @@ test('a postcode finds its district, then its area, and no other', () => {
 
 test('when filters or a closing rule out a town’s branch, the nearest that pass are given', () => {
   const gone = { branchId: 'CPC-LL30', from: '2026-01-01', to: null, reason: 'Moved' };
-  const keep = passing(
+  const keep = matchesFilters(
     ['saturdays', 'stepFree'],
     { holidays: {}, closures: [gone] },
     Date.UTC(2026, 0, 2),

@@ -103,7 +103,7 @@ test.describe('@payments', () => {
     await phone.check('payment-rejected');
     await phone.tap('Done');
     await phone.shows('Failed', '£25,000.00');
-    expect(await payer.standing()).toEqual([5_000_000, 5_000_000, 2_500_000]);
+    expect(await payer.balancesAndAllowance()).toEqual([5_000_000, 5_000_000, 2_500_000]);
   });
 
   test('an international payment is quoted, quoted again and paid', async ({ phone, world }) => {
@@ -188,7 +188,7 @@ test.describe('@payments', () => {
     await phone.setOffline(false);
     await phone.shows('On its way');
     expect(await statuses(world)).toEqual(['submitted']);
-    expect(await payer.standing()).toEqual([5_000_000, 3_000_000, 500_000]);
+    expect(await payer.balancesAndAllowance()).toEqual([5_000_000, 3_000_000, 500_000]);
   });
 
   test('a restart in mid-payment settles it', async ({ phone, page, world }) => {

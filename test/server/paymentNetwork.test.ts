@@ -57,7 +57,7 @@ describe('a quote', () => {
   test('needs the balance to cover the fee too', async () => {
     expect(await outcomeOf(payer.quote(199_201))).toBe('insufficient_funds');
     await payer.confirm(await payer.quote(199_200));
-    expect(await payer.standing()).toEqual([200_000, 0, 2_300_800]);
+    expect(await payer.balancesAndAllowance()).toEqual([200_000, 0, 2_300_800]);
   });
 
   test('keeps its rate and fee through a change to both, until it expires', async () => {
@@ -78,7 +78,7 @@ describe('a quote', () => {
       amountReceived: '116.42',
       feePence: 800,
     });
-    expect((await payer.standing())[1]).toBe(189_200);
+    expect((await payer.balancesAndAllowance())[1]).toBe(189_200);
     bank.clock.advance(1);
     expect(await outcomeOf(payer.call('confirmPayment', late))).toBe('expired');
     expect(await payer.quote(100)).toMatchObject({ fxRate: '1.01', feePence: 1200 });
@@ -102,7 +102,7 @@ describe('a submitted payment', () => {
     await report(bank, { type: 'rejected', paymentId: payment.id, reason: 'Too late' });
 
     expect(await statusOf(payment)).toBe('completed');
-    expect(await payer.standing()).toEqual([189_200, 189_200, 2_490_000]);
+    expect(await payer.balancesAndAllowance()).toEqual([189_200, 189_200, 2_490_000]);
     expect((await payer.call('listCharges', { accountId: payer.accountId })).items).toMatchObject([
       { amountPence: 800, status: 'posted', category: 'fees' },
     ]);
@@ -117,7 +117,7 @@ describe('a submitted payment', () => {
     for (const { id } of [yesterdays, todays, todays])
       await report(bank, { type: 'rejected', paymentId: id, reason: 'Closed' });
 
-    expect(await payer.standing()).toEqual([200_000, 199_300, 2_499_300]);
+    expect(await payer.balancesAndAllowance()).toEqual([200_000, 199_300, 2_499_300]);
     expect((await ledgerOf(bank, payer)).map(({ status }) => status)).toEqual([
       'posted',
       'failed',

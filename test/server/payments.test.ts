@@ -26,10 +26,10 @@ async function addNeighbour() {
 test('a review holds nothing, and a confirmation holds the money and the allowance', async () => {
   const reviewed = await payer.review(100_000);
   expect(reviewed.status).toBe('awaiting_confirmation');
-  expect(await payer.standing()).toEqual(UNTOUCHED);
+  expect(await payer.balancesAndAllowance()).toEqual(UNTOUCHED);
 
   expect((await payer.confirm(reviewed)).status).toBe('submitted');
-  expect(await payer.standing()).toEqual([5_000_000, 4_900_000, 2_400_000]);
+  expect(await payer.balancesAndAllowance()).toEqual([5_000_000, 4_900_000, 2_400_000]);
   expect((await ledgerOf(bank, payer)).at(-1)).toMatchObject({
     status: 'pending',
     cause: 'payment',
@@ -47,7 +47,7 @@ test('a code or a signature confirms only the payment that it was for', async ()
   expect(bank.texts.at(-1).body).toContain('to pay £1.00 to Fenland Timber Ltd.');
   const proof = { by: 'code', code: lastCode(bank) };
   expect(await outcomeOf(confirm({ ...forLarge, proof }))).toBe('code_expired');
-  expect(await payer.standing()).toEqual(UNTOUCHED);
+  expect(await payer.balancesAndAllowance()).toEqual(UNTOUCHED);
   expect((await confirm({ ...forSmall, proof })).status).toBe('submitted');
 });
 
@@ -74,14 +74,14 @@ test('a retried £20,000 gives the first payment, whatever has changed since', a
   bank.clock.set('2026-01-15T20:00Z');
   expect(await confirm(input)).toMatchObject(first);
   expect(await settle(input)).toMatchObject(first);
-  expect(await payer.standing()).toEqual([5_000_000, 3_000_000, 500_000]);
+  expect(await payer.balancesAndAllowance()).toEqual([5_000_000, 3_000_000, 500_000]);
 });
 
 test('a confirmation that arrives after it was settled as not sent pays nothing', async () => {
   const input = await payer.signed(await payer.review(100));
   expect((await settle(input)).status).toBe('awaiting_confirmation');
   expect(await outcomeOf(confirm(input))).toBe('conflict');
-  expect(await payer.standing()).toEqual(UNTOUCHED);
+  expect(await payer.balancesAndAllowance()).toEqual(UNTOUCHED);
 });
 
 test.each([
@@ -103,7 +103,7 @@ test.each([
 
   bank.clock.advance(1);
   await confirm(waiting);
-  expect((await payer.standing())[2]).toBe(2_499_999);
+  expect((await payer.balancesAndAllowance())[2]).toBe(2_499_999);
 });
 
 test('a frozen account can neither review nor confirm', async () => {
@@ -117,7 +117,7 @@ test('a payment to another Coppice account settles at once, with no network', as
   const tom = await addNeighbour();
   delete bank.network;
   expect((await payer.pay(25_000, tom.payeeId)).status).toBe('completed');
-  expect(await payer.standing()).toEqual([4_975_000, 4_975_000, 2_475_000]);
+  expect(await payer.balancesAndAllowance()).toEqual([4_975_000, 4_975_000, 2_475_000]);
   expect(await ledgerOf(bank, tom)).toMatchObject([
     {
       cause: 'external',
@@ -135,7 +135,7 @@ test('a Coppice account that has closed since the review is not paid', async () 
   const reviewed = await payer.review(100, tom.payeeId);
   await bank.agent.call('closeAccount', { accountId: tom.accountId, reason: 'Asked' });
   expect(await outcomeOf(payer.confirm(reviewed))).toBe('against_rules');
-  expect(await payer.standing()).toEqual(UNTOUCHED);
+  expect(await payer.balancesAndAllowance()).toEqual(UNTOUCHED);
   expect((await accountOf(bank, tom)).balancePence).toBe(0);
 });
 

@@ -70,7 +70,7 @@ describe('savings', () => {
     expect(await move(saver, 'in', 3_000_000, id)).toBe('answered');
     expect(await move(saver, 'out', 3_000_000, id)).toBe('conflict');
     expect(await move(saver, 'out', 3_000_001)).toBe('insufficient_funds');
-    expect(await saver.standing()).toEqual([2_000_000, 2_000_000, 2_500_000]);
+    expect(await saver.balancesAndAllowance()).toEqual([2_000_000, 2_000_000, 2_500_000]);
 
     const { accountId, balancePence } = await savingsOf(saver);
     expect(balancePence).toBe(3_000_000);

@@ -47,7 +47,7 @@ export async function addPayer(bank, options = {}) {
     pay: async (amountPence, payeeId) => payer.confirm(await payer.review(amountPence, payeeId)),
 
     /** The balance, the available balance and what is left to pay today. */
-    async standing() {
+    async balancesAndAllowance() {
       const { account, allowanceLeftPence } = (await call('getHome', {})).current;
       return [account.balancePence, account.availablePence, allowanceLeftPence];
     },

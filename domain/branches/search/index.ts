@@ -8,10 +8,10 @@ import { isCounty } from '../places/gazetteer';
 import type { Place } from '../places/names';
 import { townOfArea } from '../places/postcodeAreas';
 import { keysOf } from '../places/spelling';
-import { atOnce, type Steps } from '../steps';
+import { runAtOnce, type Steps } from '../steps';
 import { inFull } from './abbreviations';
 import { meaningsOf } from './meanings';
-import { type Hit, type Keep, nearestTo } from './nearest';
+import { type BranchTest, type Hit, nearestTo } from './nearest';
 import { indexNetwork } from './network';
 import { indexPostcodes, type Postcode, postcodeIn } from './postcodes';
 
@@ -33,7 +33,7 @@ export type Found = { hits: Hit[] } & (
 );
 
 interface SearchOptions {
-  keep?: Keep;
+  keep?: BranchTest;
   /** One of the `choices` that this same search gave. */
   chosen?: Place | null;
 }
@@ -48,7 +48,7 @@ export function* prepareSearch(branches: Branch[]): Steps<Search> {
   const network = yield* indexNetwork(branches);
   const byPostcode = yield* indexPostcodes(branches);
 
-  function around(place: Place, keep: Keep): Hit[] {
+  function around(place: Place, keep: BranchTest): Hit[] {
     const own = network.branchesIn.get(place)?.filter(keep) ?? [];
     const wanted = FEWEST_SHOWN - own.length;
     if (wanted <= 0 || !place.point) return hitsOf(own);
@@ -56,7 +56,7 @@ export function* prepareSearch(branches: Branch[]): Steps<Search> {
     return [...hitsOf(own), ...nearestTo(place.point, branches, isOther, wanted)];
   }
 
-  function asPostcode(postcode: Postcode, keep: Keep): Found {
+  function asPostcode(postcode: Postcode, keep: BranchTest): Found {
     const { area, outward } = postcode;
     const { inDistrict, beyond } = byPostcode(postcode);
     const hits = hitsOf([...inDistrict, ...beyond].filter(keep));
@@ -134,4 +134,4 @@ export function* prepareSearch(branches: Branch[]): Steps<Search> {
   };
 }
 
-export const createSearch = (branches: Branch[]): Search => atOnce(prepareSearch(branches));
+export const createSearch = (branches: Branch[]): Search => runAtOnce(prepareSearch(branches));

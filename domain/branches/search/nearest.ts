@@ -9,10 +9,10 @@ export interface Hit {
   miles?: number;
 }
 
-export type Keep = (branch: Branch) => boolean;
+export type BranchTest = (branch: Branch) => boolean;
 
 /** The closest `count` branches that `keep` passes, closest first. */
-export function nearestTo(point: Point, branches: Branch[], keep: Keep, count: number) {
+export function nearestTo(point: Point, branches: Branch[], keep: BranchTest, count: number) {
   const closest: Required<Hit>[] = [];
   let furthest = Infinity;
   for (const branch of branches) {

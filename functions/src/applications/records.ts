@@ -27,8 +27,8 @@ export function latestApplications(
 export const anyApproved = (all: Application[]): boolean =>
   all.some(({ status }) => status === 'approved');
 
-export const stands = ({ status }: Application): boolean => status !== 'declined';
+export const isNotDeclined = ({ status }: Application): boolean => status !== 'declined';
 
 /** Whether the bank has checked this user's details, or is checking them, and so needn't ask again. */
 export const isEstablished = (user: UserRecord, latest: Application[]): boolean =>
-  user.businessId !== null && (user.hasPassword || latest.some(stands));
+  user.businessId !== null && (user.hasPassword || latest.some(isNotDeclined));

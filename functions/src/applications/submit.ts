@@ -15,8 +15,8 @@ import {
   type ApplicationRecord,
   applications,
   isEstablished,
+  isNotDeclined,
   latestApplications,
-  stands,
 } from './records';
 
 const DETAILS_FIRST = 'We need your details and ID first. Delete these answers and apply again.';
@@ -103,7 +103,7 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
     if (!business) throw new Refusal('against_rules', DETAILS_FIRST);
 
     const isChecked = user.hasPassword || anyApproved(latest);
-    const photos = details ?? (isChecked ? undefined : latest.find(stands));
+    const photos = details ?? (isChecked ? undefined : latest.find(isNotDeclined));
     const application = recordOf(bank, business, request, photos);
     const { needsCreditCheck, provide } = PRODUCT_RULES[product];
     // With no identity or credit to check, there is nothing for an agent to review.

@@ -25,7 +25,7 @@ function newsOf({ status, amountPence, feePence, payee }: Payment) {
  * Completes or rejects a submitted payment. A rejection gives back the daily allowance that it
  * used.
  */
-export function conclude(
+export function concludePayment(
   tx: Tx,
   book: Book,
   submitted: PaymentRecord,

@@ -18,7 +18,7 @@ import { spendProof } from '../signIn/proof';
 import { proofStateOf } from '../signIn/proofState';
 import { attemptOf } from './attempts';
 import { purposeOf, refuseIfExpired } from './authorise';
-import { conclude } from './conclude';
+import { concludePayment } from './conclude';
 import { handToNetwork, nextResend } from './jobs';
 import { nominate, requireAllowedPayee } from './nominated';
 import { credit, debit } from './postings';
@@ -43,7 +43,7 @@ async function payeeBookOf(tx: Tx, bank: Bank, { id, payee }: PaymentRecord): Pr
 function moveMoney(tx: Tx, book: Book, payeeBook: Book | null, payment: PaymentRecord) {
   if (payeeBook) {
     credit(tx, payeeBook, { ...payment, feePence: 0, payerName: payment.payer.name });
-    return conclude(tx, book, payment, { type: 'completed', paymentId: payment.id });
+    return concludePayment(tx, book, payment, { type: 'completed', paymentId: payment.id });
   }
   debit(tx, book, payment, 'pending');
   tx.set(payments(book.bank).doc(payment.id), payment);

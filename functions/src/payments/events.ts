@@ -18,7 +18,7 @@ import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { amountAndCharge, bookOf, entryIn } from '../ledger/book';
 import { priceVersions } from '../prices/records';
-import { conclude } from './conclude';
+import { concludePayment } from './conclude';
 import { credit } from './postings';
 import { coppiceAccountIdOf, payments, returnedPayments } from './records';
 
@@ -61,7 +61,9 @@ async function recordOutcome(bank: Bank, outcome: Outcome) {
       payment: ref,
       book: accountId ? bookOf(bank, accountId, amountAndCharge('payment', ref.id)) : null,
     });
-    return book && payment?.status === 'submitted' ? conclude(tx, book, payment, outcome) : payment;
+    return book && payment?.status === 'submitted'
+      ? concludePayment(tx, book, payment, outcome)
+      : payment;
   });
   if (recorded?.status !== outcome.type) {
     logger.error(

@@ -6,26 +6,26 @@ import { answered, revisited } from '../../store/applicationSlice';
 import { Screen } from '../common';
 import { Button, ButtonPair } from '../ui';
 import { DraftExits } from './DraftExits';
-import { FormTrouble } from './FormTrouble';
+import { FormProblem } from './FormProblem';
 import { StepBars } from './StepBars';
 import { stepsOf } from './steps';
-import type { Situation, Step } from './steps/step';
+import type { Step, StepContext } from './steps/step';
 
 interface StepFormProps {
   step: Step;
-  situation: Situation;
+  context: StepContext;
   onPassed(): Promise<void>;
 }
 
 /** One step of the stepper. Each edit goes straight to the draft. */
-export function StepForm({ step, situation, onPassed }: StepFormProps) {
+export function StepForm({ step, context, onPassed }: StepFormProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
-  const steps = stepsOf(situation.draft);
+  const steps = stepsOf(context.draft);
   const form = useForm({
-    schema: step.schema(situation),
-    initialValues: situation.draft.answers,
+    schema: step.schema(context),
+    initialValues: context.draft.answers,
     onEdit: edit => dispatch(answered(edit)),
     onSubmit: onPassed,
   });
@@ -35,7 +35,7 @@ export function StepForm({ step, situation, onPassed }: StepFormProps) {
       title="Application"
       footer={
         <>
-          <FormTrouble form={form} whenOffline="Your answers are saved. Connect to carry on." />
+          <FormProblem form={form} whenOffline="Your answers are saved. Connect to carry on." />
           <ButtonPair>
             <Button label="Back" kind="outline" onPress={navigation.goBack} />
             <Button
@@ -50,7 +50,7 @@ export function StepForm({ step, situation, onPassed }: StepFormProps) {
     >
       <StepBars index={steps.indexOf(step)} count={steps.length} title={step.title} />
       <step.Fields
-        {...situation}
+        {...context}
         field={form.field}
         goTo={target => dispatch(revisited(steps.indexOf(target)))}
       />

@@ -32,7 +32,7 @@ export function FindBranchRow() {
       emblem={{ icon: 'place', tone: 'orange' }}
       title="Find a branch"
       subtitle={subtitle()}
-      status={data && mine && branchStatus(mine, data.calendar, now)}
+      pill={data && mine && branchStatus(mine, data.calendar, now)}
       onPress={() => navigation.navigate('BranchFinder')}
     />
   );

@@ -12,17 +12,17 @@ export const SIDE_LABELS: Record<Side, string> = {
 interface ChequeSideProps {
   side: Side;
   /** Whether to show an error if the photo is missing. */
-  isDue: boolean;
+  showsErrors: boolean;
   disabled: boolean;
 }
 
-export function ChequeSide({ side, isDue, disabled }: ChequeSideProps) {
+export function ChequeSide({ side, showsErrors, disabled }: ChequeSideProps) {
   const navigation = useNavigation();
   const photo = useChequeDraft()[side];
   return (
     <Field
       label={SIDE_LABELS[side]}
-      error={isDue && !photo ? `We need a photo of the ${side}` : undefined}
+      error={showsErrors && !photo ? `We need a photo of the ${side}` : undefined}
     >
       {photo && (
         <Picture

@@ -41,8 +41,8 @@ export function DepositForm({ title, accountId, prices }: DepositFormProps) {
           'Left today': leftTodayPence !== null && formatPrice(leftTodayPence),
         }}
       />
-      <ChequeSide side="front" isDue={form.showsErrors} disabled={isBusy} />
-      <ChequeSide side="back" isDue={form.showsErrors} disabled={isBusy} />
+      <ChequeSide side="front" showsErrors={form.showsErrors} disabled={isBusy} />
+      <ChequeSide side="back" showsErrors={form.showsErrors} disabled={isBusy} />
       <Button
         label="See your cheques"
         kind="link"

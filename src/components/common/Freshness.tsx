@@ -2,7 +2,7 @@ import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { useOnline } from '../../hooks/useOnline';
 import type { Reading } from '../../hooks/useRead';
 import { Button, Callout } from '../ui';
-import { OfflineNote } from './OfflineNote';
+import { OfflineNote } from './Problem';
 
 /** Says how old the data on screen is, whenever it may be out of date. */
 export function Freshness({ reading }: { reading: Reading<unknown> }) {

@@ -2,7 +2,14 @@ import { useOnline } from '../../hooks/useOnline';
 import { NoAnswer } from '../../services/noAnswer';
 import { problemText } from '../../utils/problem';
 import { Callout } from '../ui';
-import { OfflineNote } from './OfflineNote';
+
+/** Shows only while offline. `text` says what that means for this screen. */
+export function OfflineNote({ text }: { text: string }) {
+  const isOnline = useOnline();
+  return isOnline ? null : (
+    <Callout alert tone="amber" icon="cloud-off" title="You're offline" text={text} />
+  );
+}
 
 /** Why an action failed, beside the button that started it. */
 export function Problem({ error }: { error: unknown }) {

@@ -3,8 +3,8 @@ import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { postingId, type Transaction } from '../../../domain/transactions/model';
 import { CATEGORY_LOOKS } from '../../constants/categories';
-import { useHome } from '../../hooks/useAccount';
 import { useRefundOf } from '../../hooks/useFees';
+import { useHome } from '../../hooks/useHome';
 import { Callout, Row } from '../ui';
 import { whyCharged } from './feeWords';
 

@@ -1,5 +1,5 @@
 import { formatPence } from '../../../domain/money/format';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { DetailCard } from '../ui';
 

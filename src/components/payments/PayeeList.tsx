@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import type { PaymentKind } from '../../../domain/payments/model';
 import { payeeLine } from '../../../domain/payments/wording';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../hooks/useOnline';
 import { usePayees } from '../../hooks/usePayments';
 import { Freshness, PagedList, Placeholder, Screen } from '../common';

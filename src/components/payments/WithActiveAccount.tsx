@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { CurrentAccount } from '../../../domain/home/calls';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import { Loaded, Placeholder, Screen } from '../common';
 import { AccountStatus } from '../home/AccountStatus';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
-import { useHome } from '../../hooks/useAccount';
 import { useDraft } from '../../hooks/useApplications';
+import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../hooks/useOnline';
 import { useDevice } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../store';

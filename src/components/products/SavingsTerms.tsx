@@ -3,7 +3,7 @@ import { useProductRates } from '../../hooks/useProducts';
 import { NotLoaded } from '../common';
 import { Card, Row } from '../ui';
 import { SAVINGS_EMBLEM } from './productLook';
-import { SavingsRates } from './SavingsRates';
+import { SavingsRates } from './SavingsCard';
 
 export function SavingsTerms({ children }: PropsWithChildren) {
   const rates = useProductRates();

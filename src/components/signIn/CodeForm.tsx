@@ -32,11 +32,11 @@ const asClock = (seconds: number) =>
 /** Takes a texted code, for any purpose. Tries are few, so it never submits by itself. */
 export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }: CodeFormProps) {
   const { tw } = useTheme();
-  const [standing, setStanding] = useState(() => timed(sent));
+  const [currentCode, setCurrentCode] = useState(() => timed(sent));
   const [typed, setTyped] = useState('');
   const [shapeError, setShapeError] = useState<string>();
-  const secondsLeft = useSecondsUntil(standing.expiresAt);
-  const secondsToResend = useSecondsUntil(standing.resendAt);
+  const secondsLeft = useSecondsUntil(currentCode.expiresAt);
+  const secondsToResend = useSecondsUntil(currentCode.resendAt);
 
   const answer = useAction((_runtime, code: string) => onSubmit(code));
   const resend = useAction(() => onResend());
@@ -45,9 +45,9 @@ export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }:
     if (!isRefusal(error, 'wrong_code', 'code_expired', 'locked_out')) return;
     const { triesLeft, waitMs = 0 } = error.figures;
     setTyped('');
-    setStanding(
+    setCurrentCode(
       triesLeft
-        ? { ...standing, triesLeft }
+        ? { ...currentCode, triesLeft }
         : { triesLeft: 0, expiresAt: 0, resendAt: Date.now() + waitMs },
     );
   }
@@ -56,7 +56,7 @@ export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }:
     answer.reset();
     resend.mutateAsync().then(again => {
       setTyped('');
-      setStanding(timed(again));
+      setCurrentCode(timed(again));
     }, noop);
   }
 
@@ -85,7 +85,7 @@ export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }:
       />
       <Text variant="small" color="secondary" centred>
         {secondsLeft > 0
-          ? `Expires in ${asClock(secondsLeft)} · ${countOf(standing.triesLeft, 'try', 'tries')} left`
+          ? `Expires in ${asClock(secondsLeft)} · ${countOf(currentCode.triesLeft, 'try', 'tries')} left`
           : 'This code can no longer be used.'}
       </Text>
       <Problem error={resend.error ?? answer.error} />

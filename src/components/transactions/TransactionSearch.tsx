@@ -5,7 +5,7 @@ import {
   MAX_SEARCH_LENGTH,
   type TransactionFilter,
 } from '../../../domain/transactions/filter';
-import { useSettled } from '../../hooks/useSettled';
+import { useDebounced } from '../../hooks/useDebounced';
 import { useTheme } from '../../theme';
 import { Deferred, Placeholder } from '../common';
 import { Button, SearchField } from '../ui';
@@ -33,9 +33,9 @@ export function TransactionSearch({
   const { tw, isLargeText } = useTheme();
   const [typed, setTyped] = useState('');
   const [chosen, setChosen] = useState<TransactionFilter>({});
-  const settled = useSettled(typed.trim());
+  const debounced = useDebounced(typed.trim());
   // Typing is debounced, but clearing the field takes effect at once.
-  const filter = { ...chosen, search: typed && settled };
+  const filter = { ...chosen, search: typed && debounced };
 
   function clear() {
     setTyped('');

@@ -9,7 +9,7 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { InstructionCards } from '../../components/instructions/InstructionCards';
 import { Holdings } from '../../components/products/Holdings';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 
 const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount }) => (
   <>

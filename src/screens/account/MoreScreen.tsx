@@ -4,7 +4,7 @@ import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Row } from '../../components/ui';
 import { moreMenu } from '../../constants/menu';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {

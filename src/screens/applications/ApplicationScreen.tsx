@@ -6,9 +6,9 @@ import { supersedes } from '../../../domain/applications/model';
 import { StepForm } from '../../components/applications/StepForm';
 import { stepReached, stepsOf } from '../../components/applications/steps';
 import { personalStep } from '../../components/applications/steps/personalStep';
-import { useHome } from '../../hooks/useAccount';
 import { useDraft, useRequestMobileCode, useSubmitApplication } from '../../hooks/useApplications';
 import { useToday } from '../../hooks/useBankTime';
+import { useHome } from '../../hooks/useHome';
 import { useAppDispatch, useAppSelector } from '../../store';
 import {
   type ApplicationDraft,
@@ -28,9 +28,9 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
   const hasSession = useAppSelector(selectUserId) !== null;
   const requestCode = useRequestMobileCode();
   const submit = useSubmitApplication();
-  const situation = { draft, today, hasSession };
+  const context = { draft, today, hasSession };
   const steps = stepsOf(draft);
-  const step = stepReached(situation);
+  const step = stepReached(context);
   const index = steps.indexOf(step);
   // Home also knows of a submission whose answer was lost, or that was made on another phone.
   const atBank = useHome().data?.applications.find(each => supersedes(each, draft));
@@ -47,7 +47,7 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
     dispatch(draftRemoved());
   }, [applicationId, isFocused, dispatch, navigation]);
 
-  const returnTo = v.is(step.schema(situation), draft.answers) ? draft.returnTo : undefined;
+  const returnTo = v.is(step.schema(context), draft.answers) ? draft.returnTo : undefined;
   const [previous, next] = [returnTo ?? index - 1, returnTo ?? index + 1];
 
   usePreventRemove(previous >= 0, ({ data: { action } }) => {
@@ -64,7 +64,7 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
     else await submit.mutateAsync({ draft, today });
   }
 
-  return <StepForm key={index} step={step} situation={situation} onPassed={onPassed} />;
+  return <StepForm key={index} step={step} context={context} onPassed={onPassed} />;
 }
 
 export function ApplicationScreen(props: Props) {

@@ -1,8 +1,8 @@
 import { ApplicationProgress } from '../../components/applications/ApplicationProgress';
 import { Loaded, Screen } from '../../components/common';
 import { Button } from '../../components/ui';
-import { useHome } from '../../hooks/useAccount';
 import { useApplication } from '../../hooks/useApplications';
+import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
 export function ApplicationStatusScreen({ navigation, route }: ScreenProps<'ApplicationStatus'>) {

@@ -3,9 +3,9 @@ import { newcomerCalls } from '../../../domain/applications/newcomerCalls';
 import { Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
 import { Button, EmailField, PasswordField } from '../../components/ui';
-import { useHome } from '../../hooks/useAccount';
 import { useCreateSignIn } from '../../hooks/useApplications';
 import { useForm } from '../../hooks/useForm';
+import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
 export function CreateSignInScreen({ navigation }: ScreenProps<'CreateSignIn'>) {

@@ -7,7 +7,7 @@ import {
 } from '../../../domain/applications/answers';
 import { reasonsAgainst } from '../../../domain/applications/eligibility';
 import { EligibilityFields } from '../../components/applications/EligibilityFields';
-import { FormTrouble } from '../../components/applications/FormTrouble';
+import { FormProblem } from '../../components/applications/FormProblem';
 import { NotEligible } from '../../components/applications/NotEligible';
 import { Screen } from '../../components/common';
 import { Button, Text } from '../../components/ui';
@@ -61,7 +61,7 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
       title="Eligibility"
       footer={
         <>
-          <FormTrouble form={form} whenOffline="Connect to apply." />
+          <FormProblem form={form} whenOffline="Connect to apply." />
           <Button
             label="Continue"
             busy={form.isSubmitting}

@@ -1,7 +1,7 @@
 import { Deferred, Loaded, Placeholder, Screen } from '../../components/common';
 import { FeeList } from '../../components/fees/FeeList';
 import { Button } from '../../components/ui';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
 export function FeesScreen({ navigation }: ScreenProps<'Fees'>) {

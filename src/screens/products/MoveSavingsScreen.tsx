@@ -2,7 +2,7 @@ import { formatPence } from '../../../domain/money/format';
 import { Screen } from '../../components/common';
 import { SendButton } from '../../components/instructions/SendButton';
 import { AmountField, RadioCards } from '../../components/ui';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import { useMoveForm } from '../../hooks/useProducts';
 
 const available = (held?: { account: { kind: string; availablePence: number } } | null) =>

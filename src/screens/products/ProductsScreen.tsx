@@ -6,7 +6,7 @@ import { ProductAction } from '../../components/products/ProductAction';
 import { LOAN_EMBLEM } from '../../components/products/productLook';
 import { SavingsTerms } from '../../components/products/SavingsTerms';
 import { Card, Detail, Row, Text } from '../../components/ui';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 import { useProductRates } from '../../hooks/useProducts';
 import { useAppDispatch } from '../../store';
 import { answered } from '../../store/applicationSlice';

@@ -3,7 +3,7 @@ import { NothingSaved } from '../../components/products/NothingSaved';
 import { SavingsActions } from '../../components/products/SavingsActions';
 import { SavingsCard } from '../../components/products/SavingsCard';
 import { TransactionList } from '../../components/transactions/TransactionList';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 
 export function SavingsScreen() {
   const reading = useHome();

@@ -2,7 +2,7 @@ import { NotLoaded, Placeholder, Screen } from '../../components/common';
 import { NothingSaved } from '../../components/products/NothingSaved';
 import { NoTransactions } from '../../components/transactions/TransactionList';
 import { TransactionSearch } from '../../components/transactions/TransactionSearch';
-import { useHome } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
 
 const NoAccount = () => (
   <Placeholder

@@ -7,7 +7,7 @@ import { identityStep } from './identityStep';
 import { loanStep } from './loanStep';
 import { personalStep } from './personalStep';
 import { reviewStep } from './reviewStep';
-import type { Situation, Step } from './step';
+import type { Step, StepContext } from './step';
 import { switchStep } from './switchStep';
 
 const DETAILS = [backgroundStep, personalStep, businessStep, identityStep];
@@ -18,13 +18,13 @@ const STEPS: Record<Product, Step[]> = {
   loan: [loanStep, ...DETAILS, consentStep, reviewStep],
 };
 
-export const stepsOf = ({ product, isEstablished }: Situation['draft']): Step[] =>
+export const stepsOf = ({ product, isEstablished }: StepContext['draft']): Step[] =>
   STEPS[product].filter(step => !isEstablished || !DETAILS.includes(step));
 
 /** Where the draft was left, unless a changed answer has undone an earlier step. */
-export function stepReached(situation: Situation): Step {
-  const { step, answers } = situation.draft;
+export function stepReached(context: StepContext): Step {
+  const { step, answers } = context.draft;
   const isDue = ({ schema }: Step, index: number) =>
-    index === step || !v.is(schema(situation), answers);
-  return stepsOf(situation.draft).find(isDue) ?? reviewStep;
+    index === step || !v.is(schema(context), answers);
+  return stepsOf(context.draft).find(isDue) ?? reviewStep;
 }

@@ -7,13 +7,13 @@ import type { ApplicationDraft } from '../../../store/applicationSlice';
 
 export type FieldOf = <Name extends keyof Answers>(name: Name) => FieldProps<Answers[Name]>;
 
-export interface Situation {
+export interface StepContext {
   draft: ApplicationDraft;
   today: IsoDate;
   hasSession: boolean;
 }
 
-export interface StepProps extends Situation {
+export interface StepProps extends StepContext {
   field: FieldOf;
   goTo(step: Step): void;
 }
@@ -21,6 +21,6 @@ export interface StepProps extends Situation {
 export interface Step {
   title: string;
   /** What the answers must satisfy before the next step. */
-  schema(situation: Situation): v.GenericSchema;
+  schema(context: StepContext): v.GenericSchema;
   Fields: ComponentType<StepProps>;
 }

@@ -53,7 +53,7 @@ export async function leave(world) {
   const customer = oneThatIs(world, 'active', each => each.isDormant);
   if (!customer) return;
   await runFees(world);
-  const [balancePence] = await customer.standing();
+  const [balancePence] = await customer.balancesAndAllowance();
   if (balancePence < 0) await receive(world, customer, -balancePence);
   if (balancePence > 0) {
     const payment = await prepare(world, customer, balancePence);

@@ -75,7 +75,7 @@ export async function payAnotherCustomer(world, payer) {
 
 /** Each would pass alone, so only the checks at confirmation can stop the second. */
 export async function reviewTwoThenConfirm(world, payer) {
-  const [, availablePence, allowancePence] = await payer.standing();
+  const [, availablePence, allowancePence] = await payer.balancesAndAllowance();
   const amountPence = Math.max(1, Math.min(availablePence, allowancePence));
   const both = [await prepare(world, payer, amountPence), await prepare(world, payer, amountPence)];
   if (both.includes(null)) return;

@@ -2,7 +2,7 @@ import { useOnline } from '../../hooks/useOnline';
 import { OfflineNote, Problem } from '../common';
 import { Text } from '../ui';
 
-interface FormTroubleProps {
+interface FormProblemProps {
   form: { error: unknown; hasFaults: boolean };
   whenOffline: string;
 }
@@ -11,7 +11,7 @@ interface FormTroubleProps {
  * Says beside a long form's button why it wasn't submitted, as the field at fault may be out of
  * sight.
  */
-export function FormTrouble({ form, whenOffline }: FormTroubleProps) {
+export function FormProblem({ form, whenOffline }: FormProblemProps) {
   const isOnline = useOnline();
   if (!isOnline) return <OfflineNote text={whenOffline} />;
   if (!form.hasFaults) return <Problem error={form.error} />;
