@@ -9,7 +9,7 @@ import { CALL_NAMES } from '../../domain/contract';
 import { callableOf } from '../../domain/routing';
 import deployed from '../../functions/package.json';
 import { PROJECT_ID } from '../emulators/address';
-import { functionsBuild } from '../emulators/functionsBuild';
+import { functionsBuild, RELEASE_ENTRY } from '../emulators/functionsBuild';
 import { SetUpProblem } from '../emulators/prerequisites';
 import { outputOf } from './outputOf';
 import { requireOnlyShippedCode } from './shipped';
@@ -52,7 +52,7 @@ const resolvedIn = (code: string) => code.match(/(?<=require\.resolve\(")[^"]+/g
 
 /** Builds the functions for a deploy, and gives the path of their entry. */
 export async function bundleFunctions(): Promise<string> {
-  const { output } = await build(functionsBuild(`${FOLDER}/src/index.ts`, FOLDER));
+  const { output } = await build(functionsBuild(RELEASE_ENTRY, FOLDER));
   const chunks = output.filter(file => file.type === 'chunk');
   requireOnlyShippedCode(
     'functions',

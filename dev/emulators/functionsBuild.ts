@@ -4,6 +4,8 @@ import deployed from '../../functions/package.json';
 import type { Cleanups } from '../commands/command';
 import { SetUpProblem } from './prerequisites';
 
+export const RELEASE_ENTRY = 'functions/src/index.ts';
+
 const isInstalledByDeploy = (id: string) =>
   Object.keys(deployed.dependencies).some(name => id === name || id.startsWith(`${name}/`));
 
@@ -18,6 +20,8 @@ export const functionsBuild = (entry: string, folder: string) =>
     external: isInstalledByDeploy,
     // Firebase searches every export of the entry for functions, so shared code must not join them.
     preserveEntrySignatures: 'strict',
+    // The dev controls import directly some of what the release loads only when it is used.
+    checks: { ineffectiveDynamicImport: entry === RELEASE_ENTRY },
     output: {
       // Firebase's libraries take twice as long to load from an ES module.
       format: 'cjs',
