@@ -29,7 +29,9 @@ export const functionsBuild = (entry: string, folder: string) =>
       entryFileNames: basename(deployed.main),
       cleanDir: true,
       // All that the entry imports goes in one file, which loads faster than fifty small ones.
-      codeSplitting: { groups: [{ name: 'start', tags: ['$initial'], test: id => id !== resolve(entry) }] },
+      codeSplitting: {
+        groups: [{ name: 'start', tags: ['$initial'], test: id => id !== resolve(entry) }],
+      },
       comments: { jsdoc: false, annotation: false },
     },
   }) satisfies BuildOptions;
