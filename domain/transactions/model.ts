@@ -2,8 +2,21 @@ import * as v from 'valibot';
 import { id, instant, isoDate, multilineText, positivePence, signedPence } from '../core/fields';
 import { CATEGORIES } from './categories';
 
+/** Money that an agent pays to put something right. It is never a sale. */
+const BANK_CREDITS = ['reimbursement', 'goodwill', 'redress'] as const;
+
+export type BankCredit = (typeof BANK_CREDITS)[number];
+
 /** A `payment` is one that the customer made. An `external` entry was started by someone else. */
-const CAUSES = ['monthlyFee', 'payment', 'external', 'cheque', 'ownTransfer', 'interest'] as const;
+const CAUSES = [
+  'monthlyFee',
+  'payment',
+  'external',
+  'cheque',
+  'ownTransfer',
+  'interest',
+  ...BANK_CREDITS,
+] as const;
 
 /** The sum itself, the bank's charge for it, or the refund of that charge. */
 const LEGS = ['amount', 'charge', 'reversal'] as const;
@@ -16,7 +29,7 @@ export const transactionSchema = v.object({
   id,
   accountId: id,
   cause: v.picklist(CAUSES),
-  /** Which one: a fee's due date, or the id of a payment, cheque or move. */
+  /** Which one: a fee's due date, or the id of a payment, cheque, move, case or credit. */
   causeId: id,
   leg: v.picklist(LEGS),
   direction: v.picklist(['in', 'out']),
@@ -49,9 +62,12 @@ export const accountIdOf = (transactionId: string): string => transactionId.repl
 export const signedAmount = (entry: Pick<Transaction, 'direction' | 'amountPence'>): number =>
   entry.direction === 'in' ? entry.amountPence : -entry.amountPence;
 
+export const isBankCredit = (cause: Transaction['cause']): cause is BankCredit =>
+  BANK_CREDITS.some(each => each === cause);
+
 /**
- * The category of a fee, of interest and of a move between a customer's own accounts can't be
- * changed.
+ * The category of a fee, of money from the bank and of a move between a customer's own accounts
+ * can't be changed.
  */
 export const hasFixedCategory = ({ leg, cause }: PostingKey): boolean =>
-  leg !== 'amount' || cause === 'ownTransfer' || cause === 'interest';
+  leg !== 'amount' || cause === 'ownTransfer' || cause === 'interest' || isBankCredit(cause);

@@ -5,6 +5,7 @@ import { Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
 import { categorise } from '../../../domain/transactions/categories';
 import {
+  hasFixedCategory,
   postingId,
   type PostingKey,
   signedAmount,
@@ -26,7 +27,7 @@ export type Posting = PostingKey &
 function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' | 'userCategory'> {
   if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
   if (posting.cause === 'ownTransfer') return { category: 'transfers', userCategory: false };
-  if (posting.cause === 'interest') return { category: 'other', userCategory: false };
+  if (hasFixedCategory(posting)) return { category: 'other', userCategory: false };
   const chosen = chosenCategory(book.overrides, posting.counterparty);
   return { category: chosen ?? categorise(posting), userCategory: chosen !== undefined };
 }

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../domain/core/refusal';
 import type { SupportMessage } from '../../../domain/support/messages';
 import { cleanText } from '../../../domain/text/clean';
 import type { Tx } from '../core/documents';
 import { messagesOf } from './records';
-import type { OpenThread } from './thread';
+import { type OpenThread, saveThread } from './thread';
 
 type Content = Pick<SupportMessage, 'id' | 'body'> &
   Partial<Pick<SupportMessage, 'about' | 'photoKey' | 'agentName'>>;
@@ -36,6 +37,23 @@ export function addBankMessage(
   const message = append(tx, open, content, true);
   if (!content.quiet) open.thread.unread.push({ seq: message.seq, sentAt: message.sentAt });
   return message;
+}
+
+/**
+ * Adds a line that says what the bank has just done, and saves the thread, in the caller's commit.
+ * It needs no answer, so it leaves a resolved thread resolved.
+ */
+export function tellCustomer(
+  tx: Tx,
+  open: OpenThread,
+  body: string,
+  options: Partial<Pick<Content, 'about' | 'agentName'>> & { quiet?: boolean } = {},
+): SupportMessage {
+  const { openSince } = open.thread;
+  const line = addBankMessage(tx, open, { id: randomUUID(), body, ...options });
+  open.thread.openSince = openSince;
+  saveThread(tx, open);
+  return line;
 }
 
 /**
