@@ -56,6 +56,7 @@ const LAYERS = {
     'support',
     'instructions',
     'home',
+    'staff',
   ],
   'functions/src': [
     'core',
@@ -84,6 +85,7 @@ const LAYERS = {
     'support',
     'instructions',
     'home',
+    'staff',
     'migrations',
   ],
 };

@@ -69,3 +69,10 @@ export const AGENT: Person = {
   email: 'sam@example.com',
   mobile: '+447700900100',
 };
+
+/** Approves the calls that need a second agent. */
+export const SECOND_AGENT: Person = {
+  fullName: 'Jo Tremlett',
+  email: 'jo@example.com',
+  mobile: '+447700900120',
+};

@@ -14,6 +14,7 @@ import { perkCalls } from './perks/calls';
 import { loanCalls, productCalls } from './products/calls';
 import { settingsCalls } from './settings/calls';
 import { signInCalls } from './signIn/calls';
+import { approvalCalls } from './staff/calls';
 import { statementCalls } from './statements/calls';
 import { supportCalls } from './support/calls';
 import type { Instant } from './time/clock';
@@ -23,6 +24,7 @@ import { transactionCalls } from './transactions/calls';
 export const contract = {
   ...accountStatusCalls,
   ...applicationCalls,
+  ...approvalCalls,
   ...branchCalls,
   ...chequeCalls,
   ...feeCalls,

@@ -1,3 +1,4 @@
+import { ROLES } from '../../domain/core/define';
 import { feeDueDates, feeFreeUntil } from '../../domain/fees/schedule';
 import { type IsoDate, plusDays, plusMonths } from '../../domain/time/calendar';
 import type { Instant } from '../../domain/time/clock';
@@ -7,8 +8,10 @@ import { sessionsOf } from '../../functions/src/access/sessions';
 import { type Bank, today } from '../../functions/src/core/bank';
 import { jobs } from '../../functions/src/jobs';
 import { migrationJobs } from '../../functions/src/migrations';
+import { staff } from '../../functions/src/people/records';
 import { AGENT, CUSTOMERS, type Trader } from '../logins';
 import { actAs, SCRIPT_SESSION } from './actor';
+import { secondAgent } from './approvals';
 import { AREA_SEEDS, openForBusiness, publishMissingReference } from './areas';
 import { addAccountHolder } from './people';
 import { at, postSamples, type Sample } from './postings';
@@ -47,6 +50,7 @@ async function replay(bank: Bank, histories: History[]) {
 /** Fills an empty project with the sample customers, dated back from today. */
 export async function seed(bank: Bank): Promise<void> {
   const agent = await openForBusiness(bank);
+  await secondAgent(bank);
   const ago = (months: number, days: number) => plusDays(plusMonths(today(bank), -months), -days);
   const histories: History[] = [];
 
@@ -95,6 +99,9 @@ export async function seededAgentId(bank: Bank): Promise<string> {
 export async function bringUpToDate(bank: Bank): Promise<void> {
   await migrationJobs.migrate.run(bank);
   const agent = await actAs(bank, await seededAgentId(bank));
+  await staff(bank)
+    .doc(agent.userId)
+    .update({ roles: [...ROLES] });
   await publishMissingReference(bank, agent);
   await sessionsOf(bank, agent.userId).doc(SCRIPT_SESSION).delete();
 }

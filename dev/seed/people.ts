@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { type Role, ROLES } from '../../domain/core/define';
 import { firstNameOf } from '../../domain/text/words';
 import type { Instant } from '../../domain/time/clock';
 import { loginIdOf } from '../../functions/src/access/logins';
@@ -29,11 +30,11 @@ async function addUser(bank: Bank, { fullName, email, mobile }: Person, business
   return { fullName, email, mobile, ...(await actAs(bank, uid)) };
 }
 
-export async function addAgent(bank: Bank, person: Person) {
+export async function addAgent(bank: Bank, person: Person, roles: Role[] = [...ROLES]) {
   const agent = await addUser(bank, person, null);
   await staff(bank)
     .doc(agent.userId)
-    .create({ firstName: firstNameOf(person.fullName) });
+    .create({ firstName: firstNameOf(person.fullName), roles });
   return agent;
 }
 

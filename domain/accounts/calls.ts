@@ -4,6 +4,7 @@ import { id, nothing, reason } from '../core/fields';
 
 const statusChange = {
   access: 'agent',
+  role: 'accounts',
   input: v.strictObject({ accountId: id, reason }),
   output: nothing,
 } as const;

@@ -45,6 +45,7 @@ export type ApplicationCase = v.InferOutput<typeof caseSchema>;
 const action = <Entries extends v.ObjectEntries>(entries: Entries) =>
   ({
     access: 'agent',
+    role: 'applications',
     input: v.strictObject({ applicationId: id, ...entries }),
     output: nothing,
   }) as const;
@@ -52,6 +53,7 @@ const action = <Entries extends v.ObjectEntries>(entries: Entries) =>
 export const reviewCalls = defineCalls({
   listApplications: {
     access: 'agent',
+    role: 'applications',
     input: v.strictObject({ status: statusSchema, cursor }),
     output: pageOf(v.object({ ...applicationSchema.entries, businessName: v.string() })),
   },

@@ -33,6 +33,7 @@ export const branchCalls = defineCalls({
   },
   publishBranches: {
     access: 'agent',
+    role: 'publishing',
     input: v.strictObject({ file: directoryFile }),
     output: v.object({
       published: count,
@@ -41,17 +42,29 @@ export const branchCalls = defineCalls({
   },
   closeBranch: {
     access: 'agent',
+    role: 'publishing',
     input: v.strictObject({
       ...closedDays,
       reason: requiredText(80, 'Give a reason that customers can read'),
     }),
     output: nothing,
   },
-  cancelBranchClosure: { access: 'agent', input: v.strictObject(closedDays), output: nothing },
+  cancelBranchClosure: {
+    access: 'agent',
+    role: 'publishing',
+    input: v.strictObject(closedDays),
+    output: nothing,
+  },
   addHoliday: {
     access: 'agent',
+    role: 'publishing',
     input: v.strictObject({ date: isoDate, name: requiredText(60, 'Name the holiday') }),
     output: nothing,
   },
-  removeHoliday: { access: 'agent', input: v.strictObject({ date: isoDate }), output: nothing },
+  removeHoliday: {
+    access: 'agent',
+    role: 'publishing',
+    input: v.strictObject({ date: isoDate }),
+    output: nothing,
+  },
 });

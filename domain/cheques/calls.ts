@@ -39,15 +39,17 @@ export const chequeCalls = defineCalls({
 
   listChequeQueue: {
     access: 'agent',
+    role: 'money',
     watches: ['cheques'],
     input: v.strictObject({ cursor }),
     output: pageOf(v.object({ ...chequeSchema.entries, businessName: v.string() })),
   },
-  reviewCheque: { access: 'agent', input: oneCheque, output: chequeSchema },
-  clearCheque: { access: 'agent', input: oneCheque, output: chequeSchema },
+  reviewCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
+  clearCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
   /** The customer is shown the reason. */
   rejectCheque: {
     access: 'agent',
+    role: 'money',
     input: v.strictObject({ chequeId: id, reason }),
     output: chequeSchema,
   },

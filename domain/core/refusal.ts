@@ -6,6 +6,7 @@ const REFUSAL_CODES = [
   'session_ended',
   'session_locked',
   'not_allowed',
+  'needs_approval',
   'wrong_password',
   'wrong_code',
   'code_expired',

@@ -35,20 +35,24 @@ export const feeCalls = defineCalls({
     output: v.object({ refund: v.nullable(transactionSchema) }),
   },
 
-  listCustomerCharges: { access: 'agent', ...chargeList },
+  listCustomerCharges: { access: 'agent', role: 'support', ...chargeList },
   publishPrices: {
     access: 'agent',
+    role: 'publishing',
     limit: 'agentUpdates',
     input: v.strictObject({ ...pricesSchema.entries, effectiveFrom: isoDate, reason }),
     output: priceVersionSchema,
   },
   refundFee: {
     access: 'agent',
+    role: 'money',
+    approval: 'byAmount',
     input: v.strictObject({ transactionId: id, reason }),
     output: transactionSchema,
   },
   waiveFees: {
     access: 'agent',
+    role: 'money',
     /** `count` starts at the next unsettled fee, waived or not, so a repeat waives no more. */
     input: v.strictObject({ accountId: id, count: feeCount, reason }),
     output: v.object({ waivedThrough: isoDate }),

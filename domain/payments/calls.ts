@@ -119,15 +119,22 @@ export const paymentCalls = defineCalls({
 
   listSubmittedPayments: {
     access: 'agent',
+    role: 'money',
     watches: ['payments'],
     input: v.strictObject({ cursor }),
     output: pageOf(paymentSchema),
   },
   getRates: {
     access: 'agent',
+    role: 'publishing',
     watches: [],
     input: nothing,
     output: v.object({ rates, publishedAt: instant }),
   },
-  publishRates: { access: 'agent', input: v.strictObject({ rates }), output: nothing },
+  publishRates: {
+    access: 'agent',
+    role: 'publishing',
+    input: v.strictObject({ rates }),
+    output: nothing,
+  },
 });

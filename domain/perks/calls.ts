@@ -19,6 +19,7 @@ export const perkCalls = defineCalls({
   /** Publishing an id again replaces that offer, and a past date ends it. */
   publishPerk: {
     access: 'agent',
+    role: 'publishing',
     input: v.strictObject({ ...perkSchema.entries, code: requiredText(40, 'Give the code') }),
     output: nothing,
   },

@@ -17,9 +17,10 @@ export const productCalls = defineCalls({
     }),
     output: nothing,
   },
-  publishProductRates: { access: 'agent', input: ratesSchema, output: nothing },
+  publishProductRates: { access: 'agent', role: 'publishing', input: ratesSchema, output: nothing },
   clearNominatedAccount: {
     access: 'agent',
+    role: 'accounts',
     input: v.strictObject({ accountId: id, reason }),
     output: nothing,
   },
@@ -28,11 +29,13 @@ export const productCalls = defineCalls({
 export const loanCalls = defineCalls({
   listOpenLoans: {
     access: 'agent',
+    role: 'applications',
     input: v.strictObject({ cursor }),
     output: pageOf(v.object({ businessName: v.string(), loan: v.nullable(loanSchema) })),
   },
   setLoanStatus: {
     access: 'agent',
+    role: 'applications',
     input: v.strictObject({ loanId: id, status: v.picklist(['active', 'repaid']) }),
     output: nothing,
   },

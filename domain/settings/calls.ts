@@ -55,6 +55,8 @@ export const settingsCalls = defineCalls({
   turnOffBiometrics: { access: 'locked', input: nothing, output: nothing },
   changeMobile: {
     access: 'agent',
+    role: 'accounts',
+    approval: 'always',
     input: v.strictObject({ userId: id, mobile: mobileNumber, reason }),
     output: nothing,
   },

@@ -41,12 +41,14 @@ const phoneNumber = requiredText(30, 'Enter a phone number');
 export const supportAgentCalls = defineCalls({
   listSupportQueue: {
     access: 'agent',
+    role: 'support',
     watches: [],
     input: v.strictObject({ queue: v.optional(queueSchema, 'waiting'), cursor }),
     output: pageOf(caseSchema),
   },
   getSupportCase: {
     access: 'agent',
+    role: 'support',
     watches: [],
     input: v.strictObject({ userId: id, beforeSeq: v.optional(count) }),
     output: v.object({
@@ -58,31 +60,46 @@ export const supportAgentCalls = defineCalls({
   },
   getSupportSubject: {
     access: 'agent',
+    role: 'support',
     watches: [],
     input: v.strictObject({ userId: id, about: subjectSchema }),
     output: v.object({ details: v.record(v.string(), v.string()) }),
   },
-  markSupportCaseRead: { access: 'agent', input: v.strictObject(seen), output: nothing },
+  markSupportCaseRead: {
+    access: 'agent',
+    role: 'support',
+    input: v.strictObject(seen),
+    output: nothing,
+  },
   replyToSupportCase: {
     access: 'agent',
+    role: 'support',
     limit: 'agentUpdates',
     input: v.strictObject({ ...seen, id: uuid, body: requiredBody() }),
     output: messageSchema,
   },
-  resolveSupportCase: { access: 'agent', input: v.strictObject(seen), output: nothing },
+  resolveSupportCase: {
+    access: 'agent',
+    role: 'support',
+    input: v.strictObject(seen),
+    output: nothing,
+  },
   raiseComplaint: {
     access: 'agent',
+    role: 'support',
     limit: 'agentUpdates',
     input: v.strictObject({ userId: id, messageId: id, topic: topicSchema }),
     output: complaintSchema,
   },
   investigateComplaint: {
     access: 'agent',
+    role: 'support',
     input: v.strictObject(oneComplaint),
     output: complaintSchema,
   },
   answerComplaint: {
     access: 'agent',
+    role: 'support',
     limit: 'agentUpdates',
     input: v.strictObject({
       ...oneComplaint,
@@ -93,6 +110,7 @@ export const supportAgentCalls = defineCalls({
   },
   publishSupportDesk: {
     access: 'agent',
+    role: 'publishing',
     input: v.strictObject({
       hours: hoursSchema,
       phone: phoneNumber,

@@ -1,9 +1,11 @@
+import * as v from 'valibot';
 import { accountStatusCalls } from '../../domain/accounts/calls';
 import { applicationCalls } from '../../domain/applications/calls';
 import { branchCalls } from '../../domain/branches/calls';
 import { chequeCalls } from '../../domain/cheques/calls';
-import type { Contract } from '../../domain/contract';
+import { type CallName, type Contract, definitionOf } from '../../domain/contract';
 import type { CallDefinition } from '../../domain/core/define';
+import { CALL_LIMITS } from '../../domain/core/limits';
 import { feeCalls } from '../../domain/fees/calls';
 import { homeCalls } from '../../domain/home/calls';
 import { insightCalls } from '../../domain/insights/calls';
@@ -14,10 +16,14 @@ import { perkCalls } from '../../domain/perks/calls';
 import { loanCalls, productCalls } from '../../domain/products/calls';
 import { settingsCalls } from '../../domain/settings/calls';
 import { signInCalls } from '../../domain/signIn/calls';
+import { approvalCalls } from '../../domain/staff/calls';
 import { statementCalls } from '../../domain/statements/calls';
 import { supportCalls } from '../../domain/support/calls';
 import { transactionCalls } from '../../domain/transactions/calls';
+import type { Identity } from './access/gate';
 import type { Handlers } from './access/handler';
+import type { Bank } from './core/bank';
+import { withinLimit } from './core/tally';
 
 /** Handlers for `calls` that load their area's code when one of them is first called. */
 function onFirstUse<Calls extends Record<string, CallDefinition>>(
@@ -38,6 +44,9 @@ export const handlers: Handlers<Contract> = {
   ...onFirstUse(
     applicationCalls,
     async () => (await import('./applications/handlers')).applicationHandlers,
+  ),
+  ...onFirstUse(approvalCalls, async () =>
+    (await import('./staff/handlers')).approvalHandlers(handle),
   ),
   ...onFirstUse(branchCalls, async () => (await import('./branches/handlers')).branchHandlers),
   ...onFirstUse(chequeCalls, async () => (await import('./cheques/handlers')).chequeHandlers),
@@ -65,3 +74,28 @@ export const handlers: Handlers<Contract> = {
     async () => (await import('./transactions/handlers')).transactionHandlers,
   ),
 };
+
+/** Runs a call that has been allowed: apply its limit, run its handler, and trim its output. */
+export async function handle(
+  bank: Bank,
+  name: CallName,
+  caller: Identity,
+  input: unknown,
+): Promise<object> {
+  const { limit, output } = definitionOf(name);
+  // `handlers` is checked against the contract call by call; a name in a variable loses that link.
+  const handler = handlers[name] as (
+    bank: Bank,
+    caller: Identity,
+    input: unknown,
+  ) => Promise<unknown>;
+  const run = (inBank: Bank) => handler(inBank, caller, input);
+  const result = await (limit
+    ? withinLimit(bank, CALL_LIMITS[limit], [name, caller.uid], run)
+    : run(bank));
+  const answer = v.safeParse(output, result, { abortEarly: true });
+  // Only the path is named: this is logged, and Valibot's own error holds the whole answer.
+  if (!answer.success)
+    throw new Error(`${name} broke its contract at ${v.getDotPath(answer.issues[0])}`);
+  return answer.output;
+}

@@ -1,9 +1,13 @@
+import without from 'lodash-es/without';
 import { SCRIPT_SESSION } from '../../dev/seed/actor';
-import { CALL_NAMES } from '../../domain/contract';
+import { addAgent } from '../../dev/seed/people';
+import { CALL_NAMES, contract } from '../../domain/contract';
+import { ROLES } from '../../domain/core/define';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { startSession } from '../../functions/src/access/sessions';
 import { serve } from '../../functions/src/serve';
-import { addCustomer } from '../support/customers';
+import { addCustomer, newPerson } from '../support/customers';
+import { exampleOf } from '../support/schemaExamples';
 import {
   byPassword,
   everyDocument,
@@ -45,6 +49,9 @@ const MALFORMED = [undefined, null, 7, 'text', true, [1], { unheardOf: 1 }];
 
 let bank, callers, before;
 
+/** For each role, an agent who has all the others. */
+const lacking = {};
+
 beforeAll(async () => {
   bank = await openTestBank();
   const customer = await addCustomer(bank, { pence: 10_000 });
@@ -61,6 +68,7 @@ beforeAll(async () => {
     customer: inSession({ ...customer, sessionId: SCRIPT_SESSION }),
     agent: inSession({ ...bank.agent, sessionId: SCRIPT_SESSION }),
   };
+  for (const role of ROLES) lacking[role] = await addAgent(bank, newPerson(), without(ROLES, role));
   bank.securityClock.advance(IDLE_LOCK);
   before = await everyDocument(bank);
   expect(before).toHaveProperty([`users/${customer.userId}/live/changes`]);
@@ -70,12 +78,20 @@ test('whoMayCall.ts has a row for each call in the contract, in alphabetical ord
   expect(Object.keys(WHO_MAY_CALL)).toEqual(CALL_NAMES.toSorted());
 });
 
-describe.each(Object.entries(WHO_MAY_CALL))('%s', (name, access) => {
-  test(`refuses everyone below ${access}, and malformed input, and changes nothing`, async () => {
+describe.each(Object.entries(WHO_MAY_CALL))('%s', (name, needed) => {
+  const access = ROLES.includes(needed) ? 'agent' : needed;
+
+  test(`refuses everyone below ${needed}, and malformed input, and changes nothing`, async () => {
     const outcomes = {};
     for (const who of Object.keys(REFUSED[access]))
       outcomes[who] = await outcomeOf(serve(bank, name, callers[who], {}));
     expect(outcomes).toEqual(REFUSED[access]);
+
+    if (access === 'agent') expect(contract[name].role).toBe(needed);
+    if (access === 'agent' && needed !== 'support') {
+      const call = lacking[needed].call(name, exampleOf(contract[name].input));
+      expect(await outcomeOf(call)).toBe('not_allowed');
+    }
 
     // Input is read only once the caller is admitted, so this also shows that their level is enough.
     for (const input of MALFORMED) {

@@ -20,7 +20,7 @@ test('firestore.indexes.json holds the indexes that the lists need, and no other
   await call('listPayees', { kind: 'domestic' });
   await call('listCheques', {});
   await bank.agent.call('listApplications', { status: 'submitted' });
-  for (const name of ['listOpenLoans', 'listSubmittedPayments', 'listChequeQueue'])
+  for (const name of ['listApprovals', 'listOpenLoans', 'listSubmittedPayments', 'listChequeQueue'])
     await bank.agent.call(name, {});
   const applicant = await addApplicant(bank, newPerson());
   await approve(bank.agent, applicant);

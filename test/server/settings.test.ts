@@ -1,3 +1,4 @@
+import { withApproval } from '../../dev/seed/approvals';
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { MOST_DEVICES } from '../../domain/signIn/policy';
 import { MINUTE } from '../../domain/time/clock';
@@ -165,8 +166,8 @@ describe('the mobile number', () => {
     const request = () => serve(bank, 'requestSignInCode', byPassword(customer), {});
     await request();
     const change = { userId: customer.userId, mobile: '07700 900-077', reason: 'New phone' };
-    await bank.agent.call('changeMobile', change);
-    await bank.agent.call('changeMobile', change);
+    await withApproval(bank, 'changeMobile', change);
+    await withApproval(bank, 'changeMobile', change);
 
     const answer = { code: lastCode(bank), deviceName: 'Phone' };
     expect(await outcomeOf(serve(bank, 'answerSignInCode', byPassword(customer), answer))).toBe(

@@ -1,6 +1,7 @@
 import mapValues from 'lodash-es/mapValues';
 import { PASSWORD } from '../../dev/logins';
 import { actAs } from '../../dev/seed/actor';
+import { ROLES } from '../../domain/core/define';
 import { HOUR } from '../../domain/time/clock';
 import { migrationJobs } from '../../functions/src/migrations';
 import authUsers from '../fixtures/1.0.0/auth.json';
@@ -34,6 +35,8 @@ export async function openReleasedBank() {
   const [nia, michal, carys, agent] = await Promise.all(
     ['nia', 'michal', 'carys', 'sam'].map(person),
   );
+  // The one manual step of the upgrade.
+  await bank.db.doc(`staff/${agent.userId}`).update({ roles: ROLES });
   return Object.assign(bank, { nia, michal, carys, agent });
 }
 

@@ -74,7 +74,7 @@ export const outcomeOf = call =>
     error => (error.name === 'Refusal' ? error.code : Promise.reject(error)),
   );
 
-/** Every document in the project, by path. */
+/** Every document in the project, by path, but for the audit records of refused calls. */
 export async function everyDocument({ projectId }) {
   const root = `projects/${projectId}/databases/(default)/documents`;
   const response = await fetch(
@@ -87,6 +87,8 @@ export async function everyDocument({ projectId }) {
   );
   const documents = (await response.json()).flatMap(({ document }) => document ?? []);
   return Object.fromEntries(
-    documents.map(({ name, fields }) => [name.slice(root.length + 1), fields]),
+    documents
+      .filter(({ name, fields }) => !(name.includes('/audit/') && fields.refusal))
+      .map(({ name, fields }) => [name.slice(root.length + 1), fields]),
   );
 }

@@ -11,6 +11,7 @@ import { transact } from '../../../functions/src/core/transact';
 import { jobs } from '../../../functions/src/jobs';
 import { businesses } from '../../../functions/src/people/records';
 import { bringUpToDate, seed, seededAgentId } from '../../seed';
+import { secondAgent } from '../../seed/approvals';
 import { postSample } from '../../seed/postings';
 import type { EmulatedServices } from '../emulatedServices';
 import { writeOffsets } from '../movableClock';
@@ -77,6 +78,10 @@ export const bankControls = {
 
   async agentToken(bank: Bank) {
     return (await startSession(bank, await seededAgentId(bank), 'Back office')).token;
+  },
+
+  async secondAgentToken(bank: Bank) {
+    return (await startSession(bank, (await secondAgent(bank)).userId, 'Back office')).token;
   },
 
   payIn: (bank: Bank, input: { accountId: string; amountPence: number; counterparty: string }) =>

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { PropsWithChildren } from 'react';
 import * as v from 'valibot';
 import { typedPounds } from '../../../domain/core/fields';
+import { isRefusal } from '../../../domain/core/refusal';
 
 /** What was entered in a form, by each input's name. */
 export interface Entered {
@@ -16,6 +17,11 @@ interface ActionFormProps {
   actions: Record<string, (entered: Entered) => Promise<unknown>>;
 }
 
+function sayIfWaiting(error: unknown) {
+  if (isRefusal(error, 'needs_approval')) return `${error.message} See Approvals, at the top.`;
+  throw error;
+}
+
 export function ActionForm({ title, actions, children }: PropsWithChildren<ActionFormProps>) {
   const queries = useQueryClient();
   const { mutate, data, error, isPending, isSuccess } = useMutation({
@@ -25,9 +31,9 @@ export function ActionForm({ title, actions, children }: PropsWithChildren<Actio
         text,
         pence: name => v.parse(typedPounds, text(name)),
         data: form,
-      });
+      }).catch(sayIfWaiting);
     },
-    onSuccess: () => queries.invalidateQueries(),
+    onSettled: () => queries.invalidateQueries(),
   });
 
   return (

@@ -2,6 +2,7 @@ import './office.css';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { formatMoment } from '../../../domain/time/format';
+import { Approvals } from './Approvals';
 import { ApplicationDesk } from './desks/ApplicationDesk';
 import { BankDesk } from './desks/BankDesk';
 import { BranchDesk } from './desks/BranchDesk';
@@ -55,6 +56,7 @@ function Panel() {
           </p>
         ))}
       </section>
+      <Approvals />
       <nav className="buttons">
         {(Object.keys(DESKS) as (typeof open)[]).map(name => (
           <button key={name} aria-current={name === open} onClick={() => setOpen(name)}>

@@ -14,33 +14,36 @@ const OVERVIEW_EVERY_MS = 2000;
 export const control = <Name extends ControlName>(name: Name, ...input: ControlInput<Name>) =>
   callControl(EMULATOR_PORTS, name, ...input);
 
-const backend = once(() =>
-  firebaseBackend(
-    openEmulatedFirebase(LOOPBACK, EMULATOR_PORTS, inMemoryPersistence, 'office'),
-    null,
-  ),
-);
+/** Makes real calls as a test agent, who is signed in again whenever their session lapses. */
+function agentWith(token: 'agentToken' | 'secondAgentToken') {
+  const backend = once(() =>
+    firebaseBackend(
+      openEmulatedFirebase(LOOPBACK, EMULATOR_PORTS, inMemoryPersistence, token),
+      null,
+    ),
+  );
+  const signIn = async () => backend().signInWithToken(await control(token));
+  let session: Promise<void> | undefined;
 
-let session: Promise<void> | undefined;
-
-const signIn = async () => backend().signInWithToken(await control('agentToken'));
-
-/** Makes a real call as the test agent, who is signed in again whenever their session lapses. */
-export async function asAgent<Name extends CallName>(
-  name: Name,
-  input: Input<Name>,
-): Promise<Answer<Name>> {
-  const used = (session ??= signIn());
-  try {
-    await used;
-    return (await backend().call(name, input)) as Answer<Name>;
-  } catch (error) {
-    const hasLapsed = isRefusal(error, 'session_locked', 'session_ended');
-    if (session === used && (hasLapsed || !isRefusal(error))) session = undefined;
-    if (hasLapsed) return asAgent(name, input);
-    throw error;
-  }
+  return async function call<Name extends CallName>(
+    name: Name,
+    input: Input<Name>,
+  ): Promise<Answer<Name>> {
+    const used = (session ??= signIn());
+    try {
+      await used;
+      return (await backend().call(name, input)) as Answer<Name>;
+    } catch (error) {
+      const hasLapsed = isRefusal(error, 'session_locked', 'session_ended');
+      if (session === used && (hasLapsed || !isRefusal(error))) session = undefined;
+      if (hasLapsed) return call(name, input);
+      throw error;
+    }
+  };
 }
+
+export const asAgent = agentWith('agentToken');
+export const asSecondAgent = agentWith('secondAgentToken');
 
 /** The clock, the latest texts, every account, and a mark that moves when any customer's data does. */
 export const useOverview = () =>

@@ -1,3 +1,4 @@
+import { isRefusal, type RefusalCode } from '../../../domain/core/refusal';
 import { cutText } from '../../../domain/text/characters';
 import { cleanText } from '../../../domain/text/clean';
 import type { Instant } from '../../../domain/time/clock';
@@ -7,8 +8,12 @@ import { collectionAt } from '../core/documents';
 interface AuditRecord {
   agentId: string;
   call: string;
-  /** The call's input as JSON, with any very long text cut short. */
+  /** The call's input as JSON, with any very long text cut short. It is "null" if it was invalid. */
   input: string;
+  /** The second agent, for a call that waited for one. */
+  approvedBy?: string;
+  /** Why the call got no answer. `error` means that it broke. */
+  refusal?: RefusalCode | 'error';
   at: Instant;
 }
 
@@ -19,15 +24,24 @@ export const auditRecords = (bank: Bank) => collectionAt<AuditRecord>(bank, 'aud
 const shortened = (_key: string, value: unknown) =>
   typeof value === 'string' ? cleanText(cutText(value, LONGEST_TEXT)) : value;
 
-/** Runs an agent's call. Its record lands in the same commit as its change, or after its read. */
+/** Runs an agent's call. Its record lands in the same commit as its change, or else afterwards. */
 export async function audited<Result>(
   bank: Bank,
-  { agentId, call, input }: { agentId: string; call: string; input: unknown },
+  { input, ...made }: Pick<AuditRecord, 'agentId' | 'call' | 'approvedBy'> & { input: unknown },
   run: (bank: Bank) => Promise<Result>,
 ): Promise<Result> {
   const ref = auditRecords(bank).doc();
-  const record = { agentId, call, input: JSON.stringify(input, shortened), at: bank.clock.now() };
-  const result = await run({ ...bank, inEveryCommit: tx => tx.set(ref, record) });
-  await ref.set(record);
-  return result;
+  const record: AuditRecord = {
+    ...made,
+    input: JSON.stringify(input, shortened),
+    at: bank.clock.now(),
+  };
+  try {
+    return await run({ ...bank, inEveryCommit: tx => tx.set(ref, record) });
+  } catch (error) {
+    record.refusal = isRefusal(error) ? error.code : 'error';
+    throw error;
+  } finally {
+    await ref.set(record);
+  }
 }

@@ -18,7 +18,9 @@ export interface Customer extends Identity {
   session: SessionRecord;
 }
 
-export interface Agent extends Customer {
+/** A call that waited for approval runs as the agent who asked, outside any session of theirs. */
+export interface Agent extends Identity {
+  user: UserRecord;
   staff: StaffRecord;
 }
 

@@ -5,6 +5,19 @@ import type { Clock, Instant } from '../../../domain/time/clock';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Providers } from './providers';
 
+/** Money that a transaction moves into or out of a customer's account. */
+export interface Movement {
+  userId: string;
+  direction: 'in' | 'out';
+  amountPence: number;
+}
+
+/**
+ * Runs as a transaction starts, where it can read. It may give a second check, which runs just before
+ * the commit. Either can throw, and then nothing is changed.
+ */
+export type Guard = (tx: Transaction) => Promise<void> | Promise<(moved: Movement[]) => void>;
+
 /** All that handlers and jobs can reach. An entry point hands it in. */
 export interface Bank extends Providers {
   db: Firestore;
@@ -15,6 +28,8 @@ export interface Bank extends Providers {
   securityClock: Clock;
   /** When a job must take no more work, on the security clock. */
   stopAt?: Instant;
+  /** Checks that every transaction must pass. `withGuard` adds one. */
+  guards?: Guard[];
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */
   inEveryCommit?: (tx: Transaction) => void;
   /** Reads the tally that a transaction counts against if it writes. A call's limit sets this. */

@@ -1,7 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 import once from 'lodash-es/once';
 import { Refusal } from '../../../domain/core/refusal';
-import type { Bank } from './bank';
+import type { Bank, Guard, Movement } from './bank';
 import type { Tx } from './documents';
 
 const WRITES: PropertyKey[] = ['create', 'set', 'update', 'delete'] satisfies (keyof Tx)[];
@@ -19,17 +19,42 @@ function beforeFirstWrite(tx: Tx, before: () => unknown): Tx {
 
 type Step = () => Promise<void>;
 
-const lastSteps = new WeakMap<Tx, Map<string, Step>>();
+/** What a transaction's work leaves for `transact` to deal with before the commit. */
+interface Pending {
+  steps: Map<string, Step>;
+  moved: Movement[];
+}
+
+const pendingByTx = new WeakMap<Tx, Pending>();
+
+function pendingIn(tx: Tx): Pending {
+  const pending = pendingByTx.get(tx);
+  if (!pending) throw new Error('That transaction was not started by transact');
+  return pending;
+}
 
 /**
  * Has `transact` finish `step` just before it commits, once for each `key`. A transaction can't
  * read once it has written, so the step reads outside it and guards its write with `tx.create`.
  */
 export function beforeCommit(tx: Tx, key: string, step: Step): void {
-  const steps = lastSteps.get(tx);
-  if (!steps) throw new Error('That transaction was not started by transact');
+  const { steps } = pendingIn(tx);
   if (!steps.has(key)) steps.set(key, step);
 }
+
+/**
+ * Tells the guards of money that this commit moves. `post` does so by itself, so call this only for
+ * money that the commit releases and a job posts later.
+ */
+export function noteMovement(tx: Tx, movement: Movement): void {
+  pendingIn(tx).moved.push(movement);
+}
+
+/** The same bank, but every transaction in it must also pass `guard`. */
+export const withGuard = (bank: Bank, guard: Guard): Bank => ({
+  ...bank,
+  guards: [...(bank.guards ?? []), guard],
+});
 
 const lostRaceToCreate = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
@@ -44,12 +69,14 @@ export async function transact<Result>(
 ): Promise<Exclude<Result, Refusal>> {
   const attempt = () =>
     bank.db.runTransaction(async tx => {
+      const lastChecks = await Promise.all((bank.guards ?? []).map(guard => guard(tx)));
       const tally = await bank.tallyOfChanges?.(tx);
       const counted = tally ? beforeFirstWrite(tx, () => tally.count(tx)) : tx;
-      const steps = new Map<string, Step>();
-      lastSteps.set(counted, steps);
+      const pending: Pending = { steps: new Map(), moved: [] };
+      pendingByTx.set(counted, pending);
       const outcome = await work(counted);
-      await Promise.all([...steps.values()].map(step => step()));
+      await Promise.all([...pending.steps.values()].map(step => step()));
+      for (const check of lastChecks) check?.(pending.moved);
       bank.inEveryCommit?.(tx);
       return outcome;
     });

@@ -16,6 +16,7 @@ import { searchWordsOf } from '../../../domain/transactions/searchWords';
 import { accounts } from '../accounts/records';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
+import { noteMovement } from '../core/transact';
 import { type Book, entryIn } from './book';
 import { type TransactionRecord, transactionsOf } from './records';
 import { addToTotals } from './totals';
@@ -103,6 +104,10 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
   tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
   tx.update(accounts(bank).doc(account.id), balances);
   markChanged(tx, bank, account.ownerUserId, 'account');
+  if (!isBankCharge(entry)) {
+    const { direction, amountPence } = entry;
+    noteMovement(tx, { userId: account.ownerUserId, direction, amountPence });
+  }
 
   book.account = { ...account, ...balances };
   book.entries.set(entry.id, entry);

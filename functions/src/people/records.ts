@@ -1,4 +1,5 @@
 import type { Product } from '../../../domain/applications/model';
+import type { Role } from '../../../domain/core/define';
 import type { BusinessType, Residence } from '../../../domain/people/fields';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
@@ -46,6 +47,10 @@ export interface BusinessRecord {
 export interface StaffRecord {
   /** The name that customers see. */
   firstName: string;
+  /** With none, they can only answer support. */
+  roles?: Role[];
+  /** Other users whose affairs count as their own, such as their personal account or a partner's. */
+  ownUserIds?: string[];
 }
 
 export const users = (bank: Bank) => collectionAt<UserRecord>(bank, 'users');

@@ -1,5 +1,12 @@
 import { formatDate } from '../../../../../domain/time/format';
-import { AGENT, APPLICANT_DOB, APPLICANTS, CUSTOMERS, PASSWORD } from '../../../../logins';
+import {
+  AGENT,
+  APPLICANT_DOB,
+  APPLICANTS,
+  CUSTOMERS,
+  PASSWORD,
+  SECOND_AGENT,
+} from '../../../../logins';
 import { useOverview } from '../../server';
 
 export function Logins() {
@@ -11,7 +18,8 @@ export function Logins() {
     <section>
       <h2>Test logins</h2>
       <p>
-        The password is <code>{PASSWORD}</code>. This panel acts as the agent, {AGENT.fullName}.
+        The password is <code>{PASSWORD}</code>. This panel acts as the agent, {AGENT.fullName}, and
+        approves as {SECOND_AGENT.fullName}.
       </p>
       {Object.values(CUSTOMERS).map(({ email, businessName, story }) => {
         const nextFee = nextFeeOf(businessName);

@@ -1,0 +1,94 @@
+import { randomInt } from 'node:crypto';
+import type { CallName } from '../../../domain/contract';
+import type { AgentRules, Role } from '../../../domain/core/define';
+import { CALL_LIMITS } from '../../../domain/core/limits';
+import { Refusal } from '../../../domain/core/refusal';
+import type { Agent } from '../access/gate';
+import type { Bank } from '../core/bank';
+import { derivedId } from '../core/derivedId';
+import { readAll } from '../core/documents';
+import { tallyOf } from '../core/tally';
+import { transact, withGuard } from '../core/transact';
+import type { StaffRecord, UserRecord } from '../people/records';
+import { TooMuchForOneAgent, withinOwnAuthority } from './amounts';
+import { customersNamedIn, readCustomers, refuseOwnAffairs } from './ownAffairs';
+import { approvals, named, statusOf } from './records';
+
+export const hasRole = ({ roles }: StaffRecord, role: Role): boolean =>
+  role === 'support' || (roles?.includes(role) ?? false);
+
+export function requireRole({ staff }: Agent, role: Role): void {
+  if (!hasRole(staff, role)) throw new Refusal('not_allowed', `That needs the ${role} role.`);
+}
+
+interface AgentCall {
+  call: CallName;
+  agent: Agent;
+  input: object;
+}
+
+/** Saves the call for a second agent, unless it is waiting already, and refuses it for now. */
+const askForApproval = (
+  bank: Bank,
+  { call, agent, input }: AgentCall,
+  customers: UserRecord[],
+  amountPence: number | null,
+) =>
+  transact(bank, async tx => {
+    const request = { call, input: JSON.stringify(input), amountPence };
+    const key = derivedId(agent.uid, JSON.stringify(request));
+    const { tally } = await readAll(tx, {
+      tally: tallyOf(bank, CALL_LIMITS.agentUpdates, ['approvals', agent.uid]),
+    });
+    const { docs } = await tx.get(approvals(bank).where('waitingKey', '==', key).limit(1));
+    const waitFor = (approvalNumber: number) =>
+      new Refusal('needs_approval', 'Nothing has changed yet: a second agent must approve this.', {
+        approvalNumber,
+      });
+
+    for (const earlier of docs) {
+      if (statusOf(bank, earlier.data()) === 'waiting') return waitFor(earlier.data().number);
+      tx.update(earlier.ref, { status: 'expired', waitingKey: null });
+    }
+    tally.count(tx);
+    const number = randomInt(1e9, 1e10);
+    tx.create(approvals(bank).doc(String(number)), {
+      ...request,
+      number,
+      customers: customers.map(named),
+      requestedBy: named(agent.user),
+      requestedAt: bank.clock.now(),
+      status: 'waiting',
+      waitingKey: key,
+      decidedBy: null,
+      reason: null,
+      answer: null,
+    });
+    return waitFor(number);
+  });
+
+/** Runs an agent's call under the rules for staff: their role, their own affairs and approval. */
+export async function supervise<Result>(
+  bank: Bank,
+  { role, approval }: AgentRules,
+  made: AgentCall,
+  run: (bank: Bank) => Promise<Result>,
+): Promise<Result> {
+  requireRole(made.agent, role);
+  const customers = await customersNamedIn(bank, made.input);
+  refuseOwnAffairs(made.agent, customers);
+  if (!approval) return run(bank);
+  if (approval === 'always') return askForApproval(bank, made, customers, null);
+
+  try {
+    return await run(withGuard(bank, withinOwnAuthority(bank, made.agent.uid)));
+  } catch (error) {
+    if (!(error instanceof TooMuchForOneAgent)) throw error;
+    const affected = await readCustomers(bank, [
+      ...customers.map(({ id }) => id),
+      ...error.userIds,
+    ]);
+    refuseOwnAffairs(made.agent, affected);
+    return askForApproval(bank, made, affected, error.amountPence);
+  }
+}
