@@ -11,6 +11,8 @@ import { transactionSchema } from '../transactions/model';
 const homeSchema = v.object({
   firstName: v.string(),
   businessName: v.nullable(v.string()),
+  /** The branch finder opens on the branches nearest to it, offline too. */
+  tradingAddress: v.nullable(v.string()),
   unread: v.object({ notices: count, replies: count }),
   /** The latest for each product. */
   applications: v.array(summarySchema),

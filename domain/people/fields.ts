@@ -1,7 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
 import * as v from 'valibot';
 import { cleaned, typedCode } from '../core/fields';
 import { cleanFigures } from '../text/clean';
+import { readMobile } from './phoneNumbers';
 
 export const emailAddress = v.pipe(
   cleaned(cleanFigures, 254, 'That e-mail address is too long'),
@@ -13,18 +13,12 @@ export const emailAddress = v.pipe(
 
 const NOT_A_MOBILE = 'Enter a UK mobile number, like 07700 900123';
 
-// 070 and most of 076 look like mobiles, but are personal numbers and pagers.
-const UK_MOBILE = /^\+447(?:[1-57-9]\d{8}|624\d{6})$/;
-
 /** A UK mobile number as typed, to E.164. */
 export const mobileNumber = v.pipe(
   typedCode(NOT_A_MOBILE),
   v.nonEmpty('Enter your mobile number'),
-  v.transform(
-    (typed): string =>
-      parsePhoneNumberFromString(typed, { defaultCountry: 'GB', extract: false })?.number ?? '',
-  ),
-  v.regex(UK_MOBILE, NOT_A_MOBILE),
+  v.transform(typed => readMobile(typed) ?? ''),
+  v.nonEmpty(NOT_A_MOBILE),
 );
 
 export const RESIDENCES = ['england', 'wales', 'scotland', 'northernIreland', 'other'] as const;

@@ -8,6 +8,7 @@ import { camera } from './camera';
 import { documents } from './documents';
 import { keyboard } from './keyboard';
 import { links } from './links';
+import { locate } from './location';
 import { watchNetwork } from './network';
 import { notifications } from './notifications';
 import { newUuid } from './uuid';
@@ -24,6 +25,7 @@ export const phoneDevice: Device = {
   storage: createAsyncStorage('coppice'),
   watchNetwork,
   newUuid,
+  locate,
   biometrics,
   camera,
   documents,

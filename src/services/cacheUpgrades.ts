@@ -8,7 +8,9 @@ import { definitionOf, isCallName, type Output, type ReadName } from '../../doma
  * `getHome: old => ({ ...old, pots: [] })`. A paged read is upgraded a page at a time.
  * `old` has the present type for convenience, but lacks whatever has been added since.
  */
-const UPGRADES: { [Name in ReadName]?: (old: Output<Name>) => Output<Name> } = {};
+const UPGRADES: { [Name in ReadName]?: (old: Output<Name>) => Output<Name> } = {
+  getHome: old => ({ ...old, tradingAddress: null }),
+};
 
 /** The phone keeps the whole directory, whereas its call sends only the parts that have changed. */
 const heldDirectorySchema = v.object({

@@ -2,6 +2,7 @@
 import type { ComponentType, PropsWithChildren } from 'react';
 import type { ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
 import type { Metrics } from 'react-native-safe-area-context';
+import type { Point } from '../../domain/branches/places/distance';
 import type { Link } from '../../domain/notices/link';
 import type { Instant } from '../../domain/time/clock';
 import type { Camera } from './camera';
@@ -66,6 +67,7 @@ export interface Keyboard {
 }
 
 export interface Links {
+  /** Takes a number as it is shown, and leaves off any extension. */
   call(phoneNumber: string): Promise<void>;
   /** Hands an address, or "latitude,longitude", to the phone's maps app. */
   directions(destination: string): Promise<void>;
@@ -73,6 +75,9 @@ export interface Links {
   /** Opens this app's page in the phone's settings. */
   settings(): Promise<void>;
 }
+
+/** `noFix` also covers location being switched off. */
+export type LocationFailure = 'refused' | 'noFix';
 
 export interface Device {
   /** How this phone is named in the customer's list of devices. */
@@ -84,6 +89,8 @@ export interface Device {
   watchNetwork(listener: (online: boolean) => void): Unsubscribe;
   /** A version 4 UUID from a secure source. */
   newUuid(): string;
+  /** Where the phone is now. It asks for permission if need be, and waits `timeoutMs` for a fix. */
+  locate(timeoutMs: number): Promise<{ point: Point } | { failure: LocationFailure }>;
   biometrics: Biometrics;
   camera: Camera;
   documents: Documents;

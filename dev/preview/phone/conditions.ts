@@ -3,6 +3,7 @@ export const CONDITIONS = {
   camera: ['sharp', 'blurred', 'small', 'refused'],
   uploads: ['work', 'fail'],
   biometrics: ['match', 'cancelled', 'changed', 'missing'],
+  location: ['allowed', 'refused', 'lost'],
   notifications: ['allowed', 'refused'],
 } as const;
 

@@ -1,15 +1,18 @@
+import { withoutExtension } from '../../../domain/people/phoneNumbers';
 import type { Device } from '../../../src/types/device';
 import { showBanner } from './banner';
 import { browserBiometrics } from './biometrics';
 import { browserCamera } from './camera';
 import { browserDocuments } from './documents';
 import { keyboard } from './keyboard';
+import { browserLocate } from './location';
 import { browserNotifications } from './notifications';
 
 export const browserDevice: Device = {
   name: 'Browser preview',
   safeArea: null,
   newUuid: () => crypto.randomUUID(),
+  locate: browserLocate,
   biometrics: browserBiometrics,
   camera: browserCamera,
   documents: browserDocuments,
@@ -21,7 +24,7 @@ export const browserDevice: Device = {
     removeItem: async key => localStorage.removeItem(key),
   },
   links: {
-    call: async number => showBanner('Call', number),
+    call: async number => showBanner('Call', withoutExtension(number)),
     directions: async destination => showBanner('Directions', destination),
     website: async url => showBanner('Website', url),
     settings: async () => showBanner('Phone settings', 'Coppice'),

@@ -64,6 +64,7 @@ export const homeHandlers: Handlers<typeof homeCalls> = {
     return {
       firstName: firstNameOf(user.fullName),
       businessName: business?.name ?? null,
+      tradingAddress: business?.address ?? null,
       unread: { notices: 0, replies: 0, ...unread },
       applications,
       savings,

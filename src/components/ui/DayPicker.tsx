@@ -1,12 +1,16 @@
+import chunk from 'lodash-es/chunk';
+import range from 'lodash-es/range';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Calendar, type DateData } from 'react-native-calendars';
 import {
+  daysBetween,
   firstDayOf,
   type IsoDate,
+  type IsoMonth,
   lastDayOf,
   monthOf,
   plusDays,
+  weekdayOf,
 } from '../../../domain/time/calendar';
 import { formatDate } from '../../../domain/time/format';
 import { useTheme } from '../../theme';
@@ -14,8 +18,15 @@ import { MonthStepper } from './MonthStepper';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-const MONDAY = 1;
-const CALENDAR_THEME = { weekVerticalMargin: 0 };
+/** The whole weeks, Monday to Sunday, that a month touches. */
+function weeksOf(month: IsoMonth): IsoDate[][] {
+  const monday = plusDays(firstDayOf(month), -weekdayOf(firstDayOf(month)));
+  const weeks = Math.floor(daysBetween(monday, lastDayOf(month)) / 7) + 1;
+  return chunk(
+    range(weeks * 7).map(day => plusDays(monday, day)),
+    7,
+  );
+}
 
 function Weekdays() {
   const { tw } = useTheme();
@@ -30,37 +41,30 @@ function Weekdays() {
   );
 }
 
-interface Marking {
-  selected?: boolean;
-  disabled?: boolean;
-}
-
 interface DayProps {
-  date?: DateData;
-  marking?: Marking;
-  onPress?(date: DateData): void;
+  date: IsoDate;
+  isChosen: boolean;
+  disabled: boolean;
+  onPress(): void;
 }
 
-function Day({ date, marking, onPress }: DayProps) {
+function Day({ date, isChosen, disabled, onPress }: DayProps) {
   // The size is capped, because at the largest text a week's seven numbers would run together.
   const size = useTheme().isLargeText ? 'caption' : 'small';
-  if (!date) return null;
-  const isChosen = !!marking?.selected;
-  const disabled = marking?.disabled;
   return (
     <Tappable
       role="radio"
-      aria-label={formatDate(date.dateString)}
+      aria-label={formatDate(date)}
       aria-checked={isChosen}
       disabled={disabled}
-      classes={`min-w-0 w-full items-center justify-center rounded-control ${isChosen ? 'bg-green' : ''}`}
-      onPress={() => onPress?.(date)}
+      classes={`min-w-0 flex-1 items-center justify-center rounded-control ${isChosen ? 'bg-green' : ''}`}
+      onPress={onPress}
     >
       <Text
         variant={disabled ? size : `${size}Strong`}
         color={isChosen ? 'card' : disabled ? 'secondary' : 'ink'}
       >
-        {date.day}
+        {Number(date.slice(-2))}
       </Text>
     </Tappable>
   );
@@ -73,15 +77,10 @@ export interface DayPickerProps {
   onChange(date: IsoDate): void;
 }
 
-/** A month at a time. The header and days are our own, so that they have roles and follow the theme. */
+/** A calendar, a month at a time. */
 export function DayPicker({ value, earliest = '2000-01-01', latest, onChange }: DayPickerProps) {
   const { tw } = useTheme();
   const [month, setMonth] = useState(monthOf(value ?? latest));
-  // The library's own limits never disable the phone's today, so every day is marked instead.
-  const marks: Record<IsoDate, Marking> = {};
-  for (let day = firstDayOf(month); day <= lastDayOf(month); day = plusDays(day, 1)) {
-    marks[day] = { selected: day === value, disabled: day < earliest || day > latest };
-  }
   return (
     <View>
       <MonthStepper
@@ -89,20 +88,24 @@ export function DayPicker({ value, earliest = '2000-01-01', latest, onChange }: 
         allows={other => other >= monthOf(earliest) && other <= monthOf(latest)}
         onChange={setMonth}
       />
-      <Calendar
-        // Without a key, the library draws the old month again before the new one.
-        key={month}
-        initialDate={firstDayOf(month)}
-        markedDates={marks}
-        firstDay={MONDAY}
-        hideExtraDays
-        disableMonthChange
-        customHeader={Weekdays}
-        dayComponent={Day}
-        theme={CALENDAR_THEME}
-        style={tw`pl-0 pr-0`}
-        onDayPress={day => onChange(day.dateString)}
-      />
+      <Weekdays />
+      {weeksOf(month).map(week => (
+        <View key={week[0]} style={tw`flex-row`}>
+          {week.map(date =>
+            monthOf(date) === month ? (
+              <Day
+                key={date}
+                date={date}
+                isChosen={date === value}
+                disabled={date < earliest || date > latest}
+                onPress={() => onChange(date)}
+              />
+            ) : (
+              <View key={date} style={tw`flex-1`} />
+            ),
+          )}
+        </View>
+      ))}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { formatMobile } from '../../../domain/people/phoneNumbers';
 import { formatDate } from '../../../domain/time/format';
 import { TYPE_LABELS } from '../../components/applications/applicationWords';
 import { Loaded, Screen } from '../../components/common';
@@ -19,7 +19,7 @@ export function ProfileScreen() {
                   Name: fullName,
                   'Date of birth': formatDate(dob),
                   'E-mail address': email,
-                  'Mobile number': parsePhoneNumberFromString(mobile)?.formatNational(),
+                  'Mobile number': formatMobile(mobile),
                 }}
               />
             </Section>

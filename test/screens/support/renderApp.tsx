@@ -56,6 +56,7 @@ export async function renderApp({
       return listen('network', listener);
     },
     newUuid: randomUUID,
+    locate: jest.fn(async () => ({ failure: 'refused' })),
     keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
     biometrics: asyncMocks('label', 'enrol', 'sign', 'forget'),
     camera: asyncMocks('requestPermission', 'readGrey', 'clear'),
