@@ -10,7 +10,7 @@ function sizeOf(result) {
 
 /**
  * Documents that `work` reads in this process, as Firestore bills them: an empty result is one.
- * `queried` gains the name of each collection in which a query finds something.
+ * `queried` gains the name of each collection that it queries.
  */
 export async function countReads(work, queried = new Set()) {
   let reads = 0;
@@ -26,6 +26,12 @@ export async function countReads(work, queried = new Set()) {
       const count = original.call(this);
       return Object.assign(count, { get: reading(count.get) });
     };
+  // A query that finds nothing can only be told by the collection that it was built on.
+  const narrowing = original =>
+    function (...args) {
+      queried.add(this.id);
+      return original.apply(this, args);
+    };
 
   // A document's own `get` goes through Firestore's `getAll`.
   const restorers = [
@@ -34,6 +40,8 @@ export async function countReads(work, queried = new Set()) {
     [Transaction.prototype, 'get', reading],
     [Query.prototype, 'get', reading],
     [Query.prototype, 'count', counting],
+    [Query.prototype, 'where', narrowing],
+    [Query.prototype, 'orderBy', narrowing],
   ].map(([owner, name, wrap]) => {
     const original = owner[name];
     owner[name] = wrap(original);
