@@ -102,7 +102,7 @@ test('names that the font lacks are spelt in Latin letters', async () => {
     北京贸易: 'BeiJingMaoYi',
     'ООО Ромашка': 'OOO Romashka',
     'Łódź Dw\u0302r': 'Łódź Dŵr',
-    'Two\nlines\u202e\u0000here': 'Two lines here',
+    'Two\nlines\u202e\u0000\there': 'Two lines here',
   };
   for (const name of Object.keys(spellings)) await pay('2026-04-02T10:00Z', 100, name);
   const text = await textOf('2026-04');
