@@ -20,9 +20,6 @@ const READY = 'All emulators ready';
 const LOG_TAIL = 3000;
 const LOOK_EVERY = 100;
 
-/** The emulator starts a process for each request that a function has in hand, so they are capped. */
-export const REQUESTS_AT_ONCE = 4;
-
 /** A home for the CLI in which it checks for no updates or news, and meets no other run. */
 function privateHome() {
   const home = mkdtempSync(join(tmpdir(), 'coppice-'));
@@ -36,7 +33,10 @@ function privateHome() {
     TMPDIR: home,
     NO_UPDATE_NOTIFIER: '1',
     npm_config_offline: 'true',
-    FUNCTIONS_EMULATOR_PARALLEL: String(REQUESTS_AT_ONCE),
+    // The emulator would otherwise start a process for each request that a function has in hand.
+    FUNCTIONS_EMULATOR_PARALLEL: '1',
+    // In seconds. A request is never answered if its process takes longer than this to start.
+    FUNCTIONS_DISCOVERY_TIMEOUT: '120',
   };
   return { home, env: { ...process.env, ...env } };
 }

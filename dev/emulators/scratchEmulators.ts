@@ -6,17 +6,19 @@ import config from '../../firebase.dev.json';
 import type { Cleanups } from '../commands/command';
 import { LOOPBACK, type Ports } from './address';
 import { functionUrl } from './callControl';
-import { launchEmulators, REQUESTS_AT_ONCE } from './firebaseCli';
+import { launchEmulators } from './firebaseCli';
 import { functionsBuild } from './functionsBuild';
 import { freePort, SetUpProblem } from './prerequisites';
 
+const PROBES = [pathOf('getPriceList'), pathOf('getRates'), pathOf('getStatement')];
+
 /**
- * The emulators start even when the functions fail to load, so this makes calls to find out. Making
- * them together also starts every worker that the app's calls will use.
+ * The emulators start even when the functions fail to load, so this calls each one to find out. That
+ * also starts their processes, so that no later call waits for one.
  */
 export async function requireFunctions(ports: Ports): Promise<void> {
-  async function probe() {
-    const response = await fetch(functionUrl(ports, pathOf('getPriceList')), {
+  for (const path of PROBES) {
+    const response = await fetch(functionUrl(ports, path), {
       method: 'POST',
       headers: { 'content-type': 'application/json' },
       body: '{"data":{}}',
@@ -24,7 +26,6 @@ export async function requireFunctions(ports: Ports): Promise<void> {
     const body = await response.text();
     if (!body.includes('signed_out')) throw new SetUpProblem(`The functions did not load: ${body}`);
   }
-  await Promise.all(Array.from({ length: REQUESTS_AT_ONCE }, probe));
 }
 
 /** Empty emulators on ports of their own, with the functions of `functionsEntry` if it is given. */

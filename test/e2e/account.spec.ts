@@ -38,7 +38,9 @@ test('Home, the paged list and a transaction @account', async ({ phone, world })
   await expect(async () => {
     await phone.button(/£/).last().scrollIntoViewIfNeeded();
     // Rows come and go as the list settles, so this one is pressed the moment that it is there.
-    const pressed = await phone.button(/Opening balance/).evaluateAll(rows => rows.map(row => row.click()));
+    const pressed = await phone
+      .button(/Opening balance/)
+      .evaluateAll(rows => rows.map(row => row.click()));
     expect(pressed).toHaveLength(1);
   }).toPass({ intervals: [0] });
   await phone.shows('Own account', '1 Sep 2025 at 11am', 'Transfers', 'Balance after');
