@@ -7,6 +7,9 @@ import { useAppDispatch } from '../store';
 import { chequeDrafted } from '../store/chequeSlice';
 import { useChequeDraft, useChequeUsage } from './useCheques';
 import { useInstructionForm } from './useInstructions';
+import { useLastUpdated } from './useLastUpdated';
+import { usePriceList } from './usePrices';
+import { alongWith } from './useRead';
 
 const amountSchema = v.pipe(typedPounds, positivePence);
 
@@ -14,7 +17,9 @@ const amountSchema = v.pipe(typedPounds, positivePence);
 export function useDepositForm(accountId: string, prices: Prices) {
   const dispatch = useAppDispatch();
   const { amount, front, back } = useChequeDraft();
-  const depositedPence = useChequeUsage(accountId).data?.depositedTodayPence;
+  const usage = useChequeUsage(accountId);
+  const depositedPence = usage.data?.depositedTodayPence;
+  const lastUpdated = useLastUpdated(alongWith(usage, usePriceList()));
   const deposit = useInstructionForm('cheque', chequeId => ['Cheque', { chequeId }]);
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
@@ -29,6 +34,7 @@ export function useDepositForm(accountId: string, prices: Prices) {
   return {
     deposit,
     isOverLimit,
+    lastUpdated,
     showsErrors,
     leftTodayPence: depositedPence === undefined ? null : chequeAllowance(prices, depositedPence),
     amount: {

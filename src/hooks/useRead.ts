@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import min from 'lodash-es/min';
 import {
   type Answer,
   definitionOf,
@@ -36,6 +37,20 @@ export interface PagedReading<Item> extends Reading<Item[]> {
   isLoadingMore: boolean;
   loadMore(): void;
 }
+
+/** For a screen that also shows data from `other`: the age is the older one's, and Retry reads both. */
+export const alongWith = <Main extends Reading<unknown>>(
+  main: Main,
+  other: Reading<unknown>,
+): Main => ({
+  ...main,
+  error: main.error ?? other.error,
+  updatedAt: min([main.updatedAt, other.updatedAt]),
+  queryKeys: [...main.queryKeys, ...other.queryKeys],
+  async retry() {
+    await Promise.all([main.retry(), other.retry()]);
+  },
+});
 
 interface ReadOptions {
   enabled?: boolean;

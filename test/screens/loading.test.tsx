@@ -1,7 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { LAUNCH_PRICES } from '../../dev/seed/fees';
 import { Refusal } from '../../domain/core/refusal';
 import { MINUTE, SECOND } from '../../domain/time/clock';
 import { SLOW_AFTER } from '../../src/constants/timing';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';
 import { pass, renderApp, signedInStorage } from './support/renderApp';
 
@@ -67,6 +69,31 @@ test('while calls hang, the balance shows its age within 3 s and until an answer
   await press('Retry');
   expect(balance()).toHaveTextContent('£50.00');
   expect(age()).toBeNull();
+});
+
+test.each([
+  ['Savings', 'getHome', 'Last updated today at 10am.'],
+  ['MoveSavings', 'getHome', 'Balances last updated today at 10am.'],
+  ['DepositCheque', 'getChequeUsage', 'today at 10am'],
+  ['DepositCheque', 'getPriceList', 'today at 10am'],
+])('%s shows the age of its figures when only %s hangs', async (route, call, words) => {
+  const account = { ...homeWith().current.account, id: 'savings', kind: 'savings' };
+  const prices = { ...LAUNCH_PRICES, effectiveFrom: '2024-01-01', announcedOn: '2024-01-01' };
+  const answers = {
+    getHome: () => ({ ...homeWith(), savings: { account, bankRateBps: 375, nominated: null } }),
+    listTransactions: () => ({ items: [], next: null }),
+    getChequeUsage: () => ({ depositedTodayPence: 0 }),
+    getPriceList: () => ({ versions: [prices] }),
+  };
+  const { emit } = await renderApp({ answers });
+  act(() => navigationRef.navigate(route));
+  await pass(SECOND);
+  expect(screen.queryByText(words)).toBeNull();
+
+  answers[call] = never;
+  await emit('changes', { account: 1, cheques: 1, notices: 1 });
+  await pass(2900);
+  expect(screen.getByText(words)).toBeVisible();
 });
 
 test('after a failed update, Retry leaves the age on show', async () => {

@@ -39,6 +39,7 @@ export function DepositForm({ title, accountId, prices }: DepositFormProps) {
           'Largest cheque': formatPrice(prices.chequeLimitPence),
           'Daily limit': formatPrice(prices.dailyChequeLimitPence),
           'Left today': leftTodayPence !== null && formatPrice(leftTodayPence),
+          'Last updated': form.lastUpdated,
         }}
       />
       <ChequeSide side="front" showsErrors={form.showsErrors} disabled={isBusy} />

@@ -1,9 +1,8 @@
-import min from 'lodash-es/min';
 import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { useCharges } from '../../hooks/useFees';
-import type { Reading } from '../../hooks/useRead';
+import { alongWith, type Reading } from '../../hooks/useRead';
 import { PagedList, Placeholder, PriceListRow } from '../common';
 import { TransactionRow } from '../transactions/TransactionRow';
 import { AnnouncedPrices } from './AnnouncedPrices';
@@ -16,15 +15,7 @@ export function FeeList({ current, home }: { current: CurrentAccount; home: Read
   const charges = useCharges(current.account.id);
   return (
     <PagedList
-      reading={{
-        ...charges,
-        error: charges.error ?? home.error,
-        updatedAt: min([charges.updatedAt, home.updatedAt]),
-        queryKeys: [...charges.queryKeys, ...home.queryKeys],
-        async retry() {
-          await Promise.all([home.retry(), charges.retry()]);
-        },
-      }}
+      reading={alongWith(charges, home)}
       what="your past charges"
       header={
         <>

@@ -3,6 +3,7 @@ import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { isFiltering, type TransactionFilter } from '../../../domain/transactions/filter';
 import { useToday } from '../../hooks/useBankTime';
+import { alongWith, type Reading } from '../../hooks/useRead';
 import { useTransactions } from '../../hooks/useTransactions';
 import { PagedList, Placeholder } from '../common';
 import { TransactionRow } from './TransactionRow';
@@ -19,15 +20,18 @@ interface TransactionListProps {
   accountId: string;
   filter?: TransactionFilter;
   header?: ReactNode;
+  /** The read that `header` shows, so that the list's age and Retry cover it too. */
+  headerReading?: Reading<unknown>;
   empty?: ReactElement;
 }
 
 export function TransactionList(props: TransactionListProps) {
-  const { accountId, filter = {}, header, empty = <NoTransactions /> } = props;
+  const { accountId, filter = {}, header, headerReading, empty = <NoTransactions /> } = props;
   const today = useToday();
+  const list = useTransactions(accountId, filter);
   return (
     <PagedList
-      reading={useTransactions(accountId, filter)}
+      reading={headerReading ? alongWith(list, headerReading) : list}
       what={isFiltering(filter) ? 'the transactions that match' : 'your transactions'}
       headingOf={({ postedAt }) => formatDayHeading(ukDate(postedAt), today)}
       renderItem={item => <TransactionRow transaction={item} aside={item.reference} />}

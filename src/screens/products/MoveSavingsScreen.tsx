@@ -3,6 +3,7 @@ import { Screen } from '../../components/common';
 import { SendButton } from '../../components/instructions/SendButton';
 import { AmountField, RadioCards } from '../../components/ui';
 import { useHome } from '../../hooks/useHome';
+import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { useMoveForm } from '../../hooks/useProducts';
 
 const available = (held?: { account: { kind: string; availablePence: number } } | null) =>
@@ -11,7 +12,9 @@ const available = (held?: { account: { kind: string; availablePence: number } } 
     : undefined;
 
 export function MoveSavingsScreen() {
-  const home = useHome().data;
+  const reading = useHome();
+  const home = reading.data;
+  const lastUpdated = useLastUpdated(reading);
   const { form, move } = useMoveForm();
   return (
     <Screen
@@ -21,6 +24,7 @@ export function MoveSavingsScreen() {
       <RadioCards
         {...form.field('direction')}
         label="Which way?"
+        hint={lastUpdated ? `Balances last updated ${lastUpdated}.` : undefined}
         options={[
           { value: 'in', label: 'Into savings', description: available(home?.current) },
           { value: 'out', label: 'Out of savings', description: available(home?.savings) },

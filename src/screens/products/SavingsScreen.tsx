@@ -13,6 +13,7 @@ export function SavingsScreen() {
       {home?.savings ? (
         <TransactionList
           accountId={home.savings.account.id}
+          headerReading={reading}
           header={
             <>
               <SavingsCard savings={home.savings} />
