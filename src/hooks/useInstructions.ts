@@ -2,7 +2,7 @@ import { useIsFocused, useRoute } from '@react-navigation/native';
 import noop from 'lodash-es/noop';
 import { useEffect, useState } from 'react';
 import { shallowEqual } from 'react-redux';
-import { replaceScreens } from '../navigation/replaceScreens';
+import { replaceScreen } from '../navigation/replaceScreens';
 import type { InstructionDetails } from '../services/instructionKinds';
 import {
   selectInDoubt,
@@ -59,14 +59,12 @@ export function useInstructionForm<Kind extends InstructionKind>(
   const stored = useAppSelector(state => selectInstruction(state, key));
   const [latest, setLatest] = useState<Instruction>();
   if (stored && stored !== latest) setLatest(stored);
-  useDismissWhenSeen(stored?.status === 'notSent' ? key : undefined);
+  useDismissWhenSeen(stored && !isInDoubt(stored) ? key : undefined);
 
   const hasArrived = !!latest && !isInDoubt(latest) && latest.status !== 'notSent';
   useEffect(() => {
-    if (!hasArrived) return;
-    runtime.store.dispatch(instructionDismissed(latest.key));
-    replaceScreens(screen => screen.key === route.key, next?.(latest.id ?? ''));
-  }, [hasArrived, latest, next, route.key, runtime]);
+    if (hasArrived) replaceScreen(route, next?.(latest.id ?? ''));
+  }, [hasArrived, latest, next, route]);
 
   return {
     latest,

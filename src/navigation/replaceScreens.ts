@@ -27,3 +27,7 @@ export function replaceScreens(
   });
   navigationRef.dispatch(CommonActions.reset({ routes }));
 }
+
+/** `replaceScreens` for one screen, which moves on when its call is answered. */
+export const replaceScreen = (route: { key: string }, target?: Target): void =>
+  replaceScreens(({ key }) => key === route.key, target);

@@ -121,6 +121,32 @@ describe('while a payment is slow to confirm', () => {
   });
 });
 
+test('a slow name check replaces its own form, and not a screen opened over it', async () => {
+  const addPayee = slowly({ nameCheck: 'match', payee });
+  await renderApp({ answers: { getHome: () => homeWith(), addPayee } });
+  await open('NewPayee');
+  fireEvent.changeText(screen.getByLabelText('Payee name'), payee.name);
+  fireEvent.changeText(screen.getByLabelText('Sort code'), payee.sortCode);
+  fireEvent.changeText(screen.getByLabelText('Account number'), payee.accountNumber);
+  await press('Check the name');
+  await open('MakeComplaint');
+  await pass(SLOW);
+  const screens = navigationRef.getRootState().routes.map(({ name }) => name);
+  expect(screens).toEqual(['Home', 'PayAmount', 'MakeComplaint']);
+});
+
+test('a slow sign-in opens no screen for someone who has left it', async () => {
+  const sent = { mobileEnding: '123', expiresInMs: HOUR, resendInMs: HOUR, triesLeft: 3 };
+  const app = await renderApp({ storage: new Map(), answers: { requestSignInCode: slowly(sent) } });
+  await open('SignIn');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'nia@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'three random words');
+  await pressEach('Sign in', 'Back');
+  await pass(SLOW);
+  expect(app.callsTo('requestSignInCode')).toHaveLength(1);
+  expect(navigationRef.getCurrentRoute().name).toBe('Welcome');
+});
+
 describe('a payment that 1.0.0 left in doubt', () => {
   const attempt = { userId: 'nia', paymentId: 'payment', idempotencyKey: 'key', stage: 'sending' };
   const reopen = settlePayment =>
@@ -172,6 +198,23 @@ test("1.0.0's unanswered cheque, savings move and complaint are settled under th
     cheque: { amount: '180' },
     support: { complaintDraft: { body: 'Charged twice.' } },
   });
+});
+
+test.each([
+  ['is on Home if another screen was open', 'Help', 1],
+  ['is not repeated on Home if its form was in view', 'MoveSavings', 0],
+])('the outcome of a slow savings move %s', async (_, route, cards) => {
+  await renderApp({ answers: { getHome: () => homeWith(), moveSavings: slowly({}) } });
+  await open('MoveSavings');
+  await press(/^Into savings/, 'radio');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '12');
+  await press('Move it');
+  await open(route);
+  await pass(SLOW);
+  expect(navigationRef.getRootState().routes.map(({ name }) => name)).not.toContain('MoveSavings');
+  act(() => navigationRef.navigate('Home', undefined, { pop: true }));
+  await pass(10);
+  expect(screen.queryAllByText('£12.00 into savings')).toHaveLength(cards);
 });
 
 describe('a complaint', () => {

@@ -58,8 +58,12 @@ function Stepper({ navigation, draft }: Props & { draft: ApplicationDraft }) {
   async function onPassed() {
     if (!hasSession && step === personalStep) {
       const person = v.parse(newcomerForm(today), draft.answers);
-      const sent = await requestCode.mutateAsync({ mobile: person.mobile });
-      navigation.navigate('ConfirmMobile', { sent, person, nextStep: next });
+      await requestCode.mutateAsync(
+        { mobile: person.mobile },
+        {
+          onSuccess: sent => navigation.navigate('ConfirmMobile', { sent, person, nextStep: next }),
+        },
+      );
     } else if (index < steps.length - 1) dispatch(steppedTo(next));
     else await submit.mutateAsync({ draft, today });
   }

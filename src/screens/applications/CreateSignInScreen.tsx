@@ -6,17 +6,18 @@ import { Button, EmailField, PasswordField } from '../../components/ui';
 import { useCreateSignIn } from '../../hooks/useApplications';
 import { useForm } from '../../hooks/useForm';
 import { useHome } from '../../hooks/useHome';
-import type { ScreenProps } from '../../types/navigation';
+import { openScreens, replaceScreens } from '../../navigation/replaceScreens';
 
-export function CreateSignInScreen({ navigation }: ScreenProps<'CreateSignIn'>) {
+export function CreateSignInScreen() {
   const create = useCreateSignIn();
   const email = useHome().data?.signInToCreate?.email ?? '';
   const form = useForm({
     schema: newcomerCalls.createSignIn.input,
     initialValues: { email, password: '' },
     async onSubmit(login) {
+      const [, ...steps] = openScreens();
       await create.mutateAsync(login);
-      navigation.popToTop();
+      replaceScreens(({ key }) => steps.some(step => step.key === key));
     },
   });
   return (

@@ -31,11 +31,10 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
   const form = useForm({
     schema: eligibilityForm,
     initialValues: draft?.answers ?? NO_ANSWERS,
-    async onSubmit(eligibility) {
-      const verdict = await check.mutateAsync(eligibility);
-      if (verdict.eligible) carryOver();
-      else setReasons(verdict.reasons);
-    },
+    onSubmit: eligibility =>
+      check.mutateAsync(eligibility, {
+        onSuccess: verdict => (verdict.eligible ? carryOver() : setReasons(verdict.reasons)),
+      }),
   });
 
   function carryOver(): void {

@@ -16,10 +16,11 @@ export function FindApplicationScreen({ navigation }: ScreenProps<'FindApplicati
   const form = useForm({
     schema: detailsSchema,
     initialValues: { email: '', dob: '', mobile: '' },
-    async onSubmit(details) {
-      const sent = await requestCode.mutateAsync({ mobile: details.mobile });
-      navigation.navigate('ReturnCode', { sent, details });
-    },
+    onSubmit: details =>
+      requestCode.mutateAsync(
+        { mobile: details.mobile },
+        { onSuccess: sent => navigation.navigate('ReturnCode', { sent, details }) },
+      ),
   });
   return (
     <Screen white title="">

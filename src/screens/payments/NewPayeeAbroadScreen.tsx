@@ -9,6 +9,7 @@ import { WithActiveAccount } from '../../components/payments/WithActiveAccount';
 import { Dropdown } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useAddInternationalPayee, useDestinations } from '../../hooks/usePayments';
+import { replaceScreen } from '../../navigation/replaceScreens';
 import type { ScreenProps } from '../../types/navigation';
 
 const TITLE = 'New payee abroad';
@@ -85,11 +86,11 @@ function PayeeForm({ onSaved }: { onSaved(payee: Payee): void }) {
   );
 }
 
-export const NewPayeeAbroadScreen = ({ navigation }: ScreenProps<'NewPayeeAbroad'>) => (
+export const NewPayeeAbroadScreen = ({ route }: ScreenProps<'NewPayeeAbroad'>) => (
   <WithActiveAccount title={TITLE}>
     {({ account }) => (
       <PayeeForm
-        onSaved={payee => navigation.replace('PayAmount', { accountId: account.id, payee })}
+        onSaved={payee => replaceScreen(route, ['PayAmount', { accountId: account.id, payee }])}
       />
     )}
   </WithActiveAccount>

@@ -1,15 +1,16 @@
 import { PayeeForm } from '../../components/payments/PayeeForm';
 import { WithActiveAccount } from '../../components/payments/WithActiveAccount';
+import { replaceScreen } from '../../navigation/replaceScreens';
 import type { ScreenProps } from '../../types/navigation';
 
 const TITLE = 'New UK payee';
 
-export const NewPayeeScreen = ({ navigation }: ScreenProps<'NewPayee'>) => (
+export const NewPayeeScreen = ({ route }: ScreenProps<'NewPayee'>) => (
   <WithActiveAccount title={TITLE}>
     {({ account }) => (
       <PayeeForm
         title={TITLE}
-        onSaved={payee => navigation.replace('PayAmount', { accountId: account.id, payee })}
+        onSaved={payee => replaceScreen(route, ['PayAmount', { accountId: account.id, payee }])}
       />
     )}
   </WithActiveAccount>

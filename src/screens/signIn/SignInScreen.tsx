@@ -20,7 +20,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const form = useForm({
     schema: loginSchema,
     initialValues: { email: '', password: '' },
-    onSubmit: async login => navigation.navigate('Code', await beginSignIn.mutateAsync(login)),
+    onSubmit: login =>
+      beginSignIn.mutateAsync(login, { onSuccess: sent => navigation.navigate('Code', sent) }),
   });
   return (
     <Screen white title="">
