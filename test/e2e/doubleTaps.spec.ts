@@ -1,6 +1,8 @@
 import countBy from 'lodash-es/countBy';
 import { PASSWORD } from '../../dev/logins';
+import { perkSeed } from '../../dev/seed/perks';
 import { contract } from '../../domain/contract';
+import { MINUTE } from '../../domain/time/clock';
 import { approve } from '../support/applicants';
 import { addPayer } from '../support/payments';
 import { applying, submitted } from './support/applying';
@@ -23,8 +25,8 @@ async function doubleTapper(phone) {
       browser.send('Input.dispatchMouseEvent', { ...point, type, button: 'left', clickCount: 1 }),
     );
 
-  return async name => {
-    const button = phone.button(name).first();
+  return async (name, role = 'button') => {
+    const button = page.getByRole(role, { name, exact: true }).first();
     await button.click({ trial: true });
     const { x, y, width, height } = await button.boundingBox();
     const point = { x: x + width / 2, y: y + height / 2 };
@@ -45,20 +47,23 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
   test.slow();
   const payer = await addPayer(world.bank);
   const tapTwice = await doubleTapper(phone);
-  const fillCode = async () => {
-    await phone.field('6-digit code').waitFor();
-    await phone.fill('6-digit code', (await world.textsTo(payer.mobile))[0].slice(0, 6));
-  };
+  let resetLinks = 0;
+  phone.page.on('request', request => {
+    if (request.method() === 'POST' && request.url().includes('sendOobCode')) resetLinks += 1;
+  });
 
   await phone.page.goto('/');
   await phone.tap('Sign in');
   await phone.fill('E-mail address', payer.email);
+  await phone.tap('Forgotten your password?');
+  await tapTwice('Send the link');
+  await phone.tap('Back to sign in');
   await phone.fill('Password', PASSWORD);
   await tapTwice('Sign in');
   await phone.fill('6-digit code', '000000');
   await tapTwice('Confirm');
   await phone.shows(/· 2 tries left$/);
-  await fillCode();
+  await phone.fillCode(payer);
   await tapTwice('Confirm');
 
   await phone.tap('Deposit cheque');
@@ -84,7 +89,7 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
   await phone.fill('Amount', '72');
   await tapTwice('Review payment');
   await tapTwice('Confirm with a code');
-  await fillCode();
+  await phone.fillCode(payer);
   await tapTwice('Pay £72.00');
   await phone.shows('On its way');
   await phone.tap('Done');
@@ -92,6 +97,10 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
   await phone.tap(/^Brasswick Fixings Ltd/);
   await phone.tap(/^Add a note/);
   await phone.page.getByRole('textbox').fill('Hinges');
+  await tapTwice('Save');
+  await expect(phone.button('Save')).toBeHidden();
+  await phone.tap(/^Change category/);
+  await phone.radio('Travel').click();
   await tapTwice('Save');
   await expect(phone.button('Save')).toBeHidden();
   await phone.tap('Back');
@@ -129,9 +138,84 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
     answerSignInCode: 2,
     ...onceEach('requestSignInCode', 'depositCheque', 'addPayee', 'reviewPayment'),
     ...onceEach('requestPaymentCode', 'confirmPayment', 'setNote', 'applyAsCustomer'),
-    ...onceEach('moveSavings', 'makeComplaint', 'sendSupportMessage', 'signOut'),
+    ...onceEach('moveSavings', 'makeComplaint', 'sendSupportMessage', 'setCategory', 'signOut'),
   });
+  expect(resetLinks).toBe(1);
   expect((await payer.call('listCheques', {})).items).toMatchObject([{ amountPence: 40_100 }]);
+});
+
+test('double taps count once with biometrics, the lock, payments abroad, perks and devices', async ({
+  phone,
+  world,
+}) => {
+  test.slow();
+  await perkSeed.samples(world.bank, world);
+  const payer = await addPayer(world.bank);
+  const tapTwice = await doubleTapper(phone);
+  const { choose } = applying(phone);
+  const faceId = phone.page.getByRole('switch', { name: /^Use Face ID/ });
+  // The screen's first read finds that the session has gone idle.
+  async function openWhenIdle(name) {
+    await world.passSecurityTime(5 * MINUTE);
+    await phone.tap(name);
+    await phone.shows('Coppice is locked');
+  }
+
+  await phone.signIn(payer);
+  await phone.tab('More');
+  await phone.tap('Biometrics');
+  await tapTwice(/^Use Face ID/, 'switch');
+  await phone.fillCode(payer);
+  await tapTwice('Turn on Face ID');
+  await expect(faceId).toBeChecked();
+  await phone.tap('Back');
+
+  await openWhenIdle('Perks');
+  await tapTwice('Unlock with Face ID');
+  await phone.tap(/^250 business cards/);
+  await tapTwice('Reveal code');
+  await phone.shows('CARDS-250');
+  await phone.tap('Back');
+  await phone.tap('Back');
+
+  await openWhenIdle('Devices');
+  await tapTwice('Text me a code');
+  await phone.fillCode(payer);
+  await tapTwice('Confirm');
+  await tapTwice(/^Remove /);
+  await tapTwice('Yes, remove it');
+  await phone.shows("You aren't signed in anywhere else.");
+  await phone.tap('Back');
+
+  await phone.tap('Pay abroad');
+  await phone.tap(/^New payee abroad/);
+  await phone.tap('Country');
+  await phone.fill('Search', 'fran');
+  await phone.radio('France').click();
+  await phone.field('Search').waitFor({ state: 'detached' });
+  await phone.fill('Payee name', 'Atelier Marchand');
+  await phone.fill('IBAN', 'FR1420041010050500013M02606');
+  await phone.fill('SWIFT/BIC', 'PSSTFRPP');
+  await tapTwice('Continue');
+  await phone.fill('Amount', '1000');
+  await choose('Purpose', 'Goods');
+  await tapTwice('Get a quote');
+  await tapTwice('Confirm with Face ID');
+  await phone.shows('On its way');
+  await phone.tap('Done');
+
+  await phone.tab('More');
+  await phone.tap('Biometrics');
+  await tapTwice(/^Use Face ID/, 'switch');
+  await expect(faceId).not.toBeChecked();
+
+  expect(writesBy(phone)).toEqual({
+    unlock: 2,
+    ...onceEach('requestBiometricsCode', 'turnOnBiometrics', 'turnOffBiometrics'),
+    ...onceEach('requestUnlockChallenge', 'requestUnlockCode', 'revealPerkCode', 'removeDevice'),
+    ...onceEach('addInternationalPayee', 'quoteInternational'),
+    ...onceEach('requestPaymentChallenge', 'confirmPayment'),
+  });
 });
 
 test('an applicant who taps every submit twice skips no step, and applies once', async ({
@@ -141,17 +225,41 @@ test('an applicant who taps every submit twice skips no step, and applies once',
   test.slow();
   const tapTwice = await doubleTapper(phone);
   const isSubmit = name => ['Continue', 'Next', 'Submit'].includes(name);
-  const form = applying({ ...phone, tap: name => (isSubmit(name) ? tapTwice : phone.tap)(name) });
+  const form = applying({
+    ...phone,
+    tap: name => (isSubmit(name) ? tapTwice : phone.tap)(name),
+    enterCode: person => phone.fillCode(person).then(() => tapTwice('Confirm')),
+  });
   await form.reachReview();
   expect(await submitted(world)).toEqual([]);
   await form.submit();
-  await approve(world.agent, (await submitted(world))[0]);
+  const [application] = await submitted(world);
+  await phone.tap('Back');
+  await phone.tab('More');
+  await phone.tap('Sign out');
+  await phone.tap('Yes, sign out');
+
+  await world.agent.call('startApplicationReview', application);
+  await world.agent.call('askApplicant', { ...application, question: 'What do you make?' });
+  await phone.tap(/Find your application/);
+  await form.details();
+  await tapTwice('Text me a code');
+  await phone.fillCode(form.person);
+  await tapTwice('Confirm');
+  await phone.tap(/Your current account application/);
+  await phone.fill('Your answer', 'Staircases.');
+  await tapTwice('Send answer');
+  await phone.shows('In review');
+
+  await approve(world.agent, application);
   await phone.tap('Create sign-in');
   await phone.fill('Password', PASSWORD);
   await tapTwice('Save sign-in');
   await expect(phone.button('Save sign-in')).toBeHidden();
 
-  const writes = writesBy(phone);
-  expect(writes).toMatchObject(onceEach('requestMobileCode', 'createSignIn'));
-  expect(writes).toEqual(onceEach(...Object.keys(writes)));
+  expect(writesBy(phone)).toEqual({
+    requestMobileCode: 2,
+    ...onceEach('checkEligibility', 'confirmMobile', 'submitApplication', 'signOut'),
+    ...onceEach('returnToApplication', 'answerApplicationRequest', 'createSignIn'),
+  });
 });

@@ -50,9 +50,13 @@ export function phoneOn(page, world) {
       await phone.tap('Sign in');
     },
 
-    async enterCode({ mobile }, confirmLabel = 'Confirm') {
+    async fillCode({ mobile }) {
       await phone.field('6-digit code').waitFor();
       await phone.fill('6-digit code', (await world.textsTo(mobile))[0].slice(0, 6));
+    },
+
+    async enterCode(customer, confirmLabel = 'Confirm') {
+      await phone.fillCode(customer);
       await phone.tap(confirmLabel);
     },
 
