@@ -2,7 +2,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 import { HOUR, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { derivedId } from '../core/derivedId';
-import { collectionAt, documentAt, readOne } from '../core/documents';
+import { collectionAt, readOne } from '../core/documents';
 import { sweep, type SweepReport, totalOf, withShareOfTime } from '../core/job';
 import { type Progress, progressDoc } from '../core/migrationProgress';
 import { transact } from '../core/transact';
@@ -15,7 +15,8 @@ import type { Migration } from './migration';
 const SECOND_PASS_AFTER = HOUR;
 
 /** The documents whose upgrade failed. Each run tries them again. */
-const retries = (bank: Bank) => collectionAt<{ path: string }>(bank, 'migrationRetries');
+const retries = (bank: Bank) =>
+  collectionAt<{ ref: DocumentReference<unknown> }>(bank, 'migrationRetries');
 
 /** Applies every migration that the document needs, so that they always reach it in their order. */
 async function upgradeDocument(bank: Bank, list: Migration[], ref: DocumentReference<unknown>) {
@@ -33,7 +34,7 @@ const retryFailures = (bank: Bank, list: Migration[]) =>
     name: 'migrationRetries',
     query: retries(bank),
     async work(retry) {
-      await upgradeDocument(bank, list, documentAt(bank, retry.data().path));
+      await upgradeDocument(bank, list, retry.data().ref);
       await retry.ref.delete();
     },
   });
@@ -47,7 +48,7 @@ const makePass = (bank: Bank, list: Migration[], migration: Migration, pass: str
       try {
         if (migration.needsUpgrade(doc.data(), ref)) await upgradeDocument(bank, list, ref);
       } catch (error) {
-        await retries(bank).doc(derivedId(ref.path)).set({ path: ref.path });
+        await retries(bank).doc(derivedId(ref.path)).set({ ref });
         throw error;
       }
     },
