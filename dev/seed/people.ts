@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { type Role, ROLES } from '../../domain/core/define';
 import { firstNameOf } from '../../domain/text/words';
 import type { Instant } from '../../domain/time/clock';
-import { loginIdOf } from '../../functions/src/access/logins';
+import { changedAtOf, loginIdOf } from '../../functions/src/access/logins';
 import { openAccount } from '../../functions/src/accounts/open';
 import type { Bank } from '../../functions/src/core/bank';
 import { transact } from '../../functions/src/core/transact';
@@ -13,20 +13,23 @@ import { at } from './postings';
 
 async function addUser(bank: Bank, { fullName, email, mobile }: Person, businessId: string | null) {
   const uid = randomUUID();
-  await bank.auth.createUser({ uid: loginIdOf(uid), email, password: PASSWORD });
-  await users(bank).doc(uid).create({
-    id: uid,
-    fullName,
-    email,
-    mobile,
-    businessId,
-    dob: '1987-05-14',
-    residenceCountry: 'england',
-    biometricsOn: false,
-    hasPassword: true,
-    accountIds: {},
-    createdAt: bank.clock.now(),
-  });
+  const login = await bank.auth.createUser({ uid: loginIdOf(uid), email, password: PASSWORD });
+  await users(bank)
+    .doc(uid)
+    .create({
+      id: uid,
+      fullName,
+      email,
+      mobile,
+      businessId,
+      dob: '1987-05-14',
+      residenceCountry: 'england',
+      biometricsOn: false,
+      hasPassword: true,
+      loginChangedAt: changedAtOf(login),
+      accountIds: {},
+      createdAt: bank.clock.now(),
+    });
   return { fullName, email, mobile, ...(await actAs(bank, uid)) };
 }
 

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { id, instant, isoDate, nothing, reason } from '../core/fields';
 import { BUSINESS_TYPES, mobileNumber } from '../people/fields';
-import { code, codeSentSchema, rsaBytes } from '../signIn/calls';
+import { code, rsaBytes } from '../signIn/calls';
 
 const profileSchema = v.object({
   fullName: v.string(),
@@ -40,12 +40,6 @@ export const settingsCalls = defineCalls({
     output: v.object({ devices: v.array(deviceSchema) }),
   },
   removeDevice: { access: 'customer', input: v.strictObject({ sessionId: id }), output: nothing },
-  requestBiometricsCode: {
-    access: 'customer',
-    limit: 'codes',
-    input: nothing,
-    output: codeSentSchema,
-  },
   turnOnBiometrics: {
     access: 'customer',
     input: v.strictObject({ code, publicKey: rsaBytes }),

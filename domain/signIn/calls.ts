@@ -3,6 +3,7 @@ import { changeCountsSchema } from '../core/changes';
 import { defineCalls } from '../core/define';
 import { count, id, nothing, requiredText, typedCode } from '../core/fields';
 import { CODE_LENGTH, IDLE_LOCK } from './policy';
+import { PROOF_PURPOSES, type ProofPurpose } from './wording';
 
 const WRONG_SHAPE = `Enter the ${CODE_LENGTH} digits from our text`;
 
@@ -45,6 +46,12 @@ export const sessionGrantSchema = v.object({
 
 export type SessionGrant = v.InferOutput<typeof sessionGrantSchema>;
 
+const challengeSchema = v.object({ challenge: v.string() });
+
+const forPurpose = v.strictObject({
+  purpose: v.picklist(Object.keys(PROOF_PURPOSES) as ProofPurpose[]),
+});
+
 export const signInCalls = defineCalls({
   requestSignInCode: { access: 'password', limit: 'codes', input: nothing, output: codeSentSchema },
   answerSignInCode: {
@@ -58,12 +65,15 @@ export const signInCalls = defineCalls({
     output: sessionGrantSchema,
   },
   requestUnlockCode: { access: 'locked', limit: 'codes', input: nothing, output: codeSentSchema },
-  requestUnlockChallenge: {
-    access: 'locked',
-    input: nothing,
-    output: v.object({ challenge: v.string() }),
-  },
+  requestUnlockChallenge: { access: 'locked', input: nothing, output: challengeSchema },
   unlock: { access: 'locked', input: v.strictObject({ proof: proofSchema }), output: nothing },
+  requestProofCode: {
+    access: 'customer',
+    limit: 'codes',
+    input: forPurpose,
+    output: codeSentSchema,
+  },
+  requestProofChallenge: { access: 'customer', input: forPurpose, output: challengeSchema },
   signOut: { access: 'locked', input: nothing, output: nothing },
   keepAlive: {
     access: 'customer',

@@ -1,5 +1,5 @@
 import type { RateLimit } from '../core/limits';
-import { HOUR, MINUTE, SECOND } from '../time/clock';
+import { DAY, HOUR, MINUTE, SECOND } from '../time/clock';
 
 export const CODE_LENGTH = 6;
 export const CODE_LIFE = 5 * MINUTE;
@@ -8,15 +8,32 @@ export const LOCK_OUT = 30 * MINUTE;
 
 export const RESEND_AFTER = 30 * SECOND;
 
-/** Codes sent to one mobile number that nobody has answered. */
-export const CODES_PER_NUMBER: RateLimit = { most: 5, windowMs: HOUR, what: 'codes' };
+const codesAnHour = (most: number): RateLimit => ({ most, windowMs: HOUR, what: 'codes' });
+
+/**
+ * Unanswered codes sent to one mobile number. Each kind is counted apart, so that using up one never
+ * blocks another.
+ */
+export const CODES_PER_NUMBER = {
+  signIn: codesAnHour(5),
+  unlock: codesAnHour(5),
+  /** For payments and other changes in an open session, where people often think again. */
+  confirm: codesAnHour(20),
+  /** For someone with no session, who can type any number. */
+  stranger: codesAnHour(5),
+};
+
+export type CodeKind = keyof typeof CODES_PER_NUMBER;
 
 /** Codes that someone with no session has had sent, to whichever numbers. */
-export const CODES_PER_STRANGER: RateLimit = { most: 5, windowMs: HOUR, what: 'codes' };
+export const CODES_PER_STRANGER = codesAnHour(5);
 
 export const IDLE_LOCK = 5 * MINUTE;
 export const IDLE_WARNING = 30 * SECOND;
 export const KEEP_ALIVE_EVERY = 20 * SECOND;
+
+/** A session ends once it has gone unused for this long. */
+export const UNUSED_SESSION_LIFE = 90 * DAY;
 
 /** How many devices one customer can be signed in on. */
 export const MOST_DEVICES = 10;

@@ -60,6 +60,7 @@ function identityOf({ auth }: CallableRequest<unknown>): Identity | null {
     uid: auth.uid,
     provider: auth.token.firebase.sign_in_provider,
     sessionId: typeof sessionId === 'string' ? sessionId : null,
+    signedInAt: auth.token.auth_time * SECOND,
   };
 }
 

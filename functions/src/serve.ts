@@ -6,6 +6,7 @@ import { Refusal } from '../../domain/core/refusal';
 import { fitLine } from '../../domain/text/clean';
 import { audited } from './access/audit';
 import { admit, type Agent, type Identity } from './access/gate';
+import { whileAdmitted } from './access/recheck';
 import type { Bank } from './core/bank';
 import { handle } from './handlers';
 
@@ -37,9 +38,11 @@ export async function serve<Name extends CallName>(
     const caller = await admit(inBank, definition.access, identity);
     const input = inputOf(parse());
     const run = (under: Bank) => handle(under, name, caller, input);
-    if (definition.access !== 'agent') return run(inBank);
+    if (definition.access !== 'agent') return whileAdmitted(inBank, caller, run);
     const { supervise } = await import('./staff/supervise');
-    return supervise(inBank, definition, { call: name, agent: caller as Agent, input }, run);
+    return whileAdmitted(inBank, caller, under =>
+      supervise(under, definition, { call: name, agent: caller as Agent, input }, run),
+    );
   }
 
   function answerOnRecord(agentId: string) {

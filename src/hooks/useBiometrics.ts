@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { beginEnrolment, finishEnrolment, turnOffBiometrics } from '../services/biometricService';
 import { useAppSelector } from '../store';
-import { useAction, useCall } from './useAction';
+import { useAction } from './useAction';
 import { useDevice } from './useRuntime';
 
 /** The phone's name for its biometrics while they are on for this session, or else null. */
@@ -28,6 +28,5 @@ export function useSensorLabel(): string | null | undefined {
 }
 
 export const useBeginEnrolment = () => useAction(beginEnrolment);
-export const useResendEnrolmentCode = () => useCall('requestBiometricsCode');
 export const useFinishEnrolment = () => useAction(finishEnrolment, ['profile']);
 export const useTurnOffBiometrics = () => useAction(turnOffBiometrics, ['profile']);

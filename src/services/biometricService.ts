@@ -1,5 +1,7 @@
 import noop from 'lodash-es/noop';
+import upperFirst from 'lodash-es/upperFirst';
 import type { CodeSent, Proof } from '../../domain/signIn/calls';
+import { PROOF_PURPOSES, type ProofPurpose } from '../../domain/signIn/wording';
 import { biometricsTurnedOff, biometricsTurnedOn, keyLost } from '../store/biometricsSlice';
 import type { Runtime } from './runtime';
 
@@ -16,7 +18,9 @@ export async function beginEnrolment(
   label: string,
 ): Promise<Enrolment | null> {
   const publicKey = await device.biometrics.enrol(`Use ${label} with Coppice`);
-  return publicKey ? { label, publicKey, sent: await call('requestBiometricsCode', {}) } : null;
+  return publicKey
+    ? { label, publicKey, sent: await call('requestProofCode', { purpose: 'enrol' }) }
+    : null;
 }
 
 export async function finishEnrolment(
@@ -54,4 +58,13 @@ export async function proveByBiometrics(
     await device.biometrics.forget().catch(noop);
   }
   return null;
+}
+
+/** A fresh proof by biometrics. Null means that a texted code is needed instead. */
+export async function signForPurpose(
+  runtime: Runtime,
+  purpose: ProofPurpose,
+): Promise<Proof | null> {
+  const { challenge } = await runtime.call('requestProofChallenge', { purpose });
+  return proveByBiometrics(runtime, challenge, upperFirst(PROOF_PURPOSES[purpose]));
 }

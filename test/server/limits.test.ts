@@ -18,7 +18,7 @@ const MUST_BE_LIMITED = {
   requestMobileCode: [30, 10 * MINUTE],
   requestSignInCode: [30, 10 * MINUTE],
   requestUnlockCode: [30, 10 * MINUTE],
-  requestBiometricsCode: [30, 10 * MINUTE],
+  requestProofCode: [30, 10 * MINUTE],
   requestPaymentCode: [30, 10 * MINUTE],
   replyToSupportCase: [600, HOUR],
   raiseComplaint: [600, HOUR],

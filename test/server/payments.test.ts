@@ -44,7 +44,7 @@ test('a code or a signature confirms only the payment that it was for', async ()
   expect(await outcomeOf(confirm({ ...forLarge, proof: forSmall.proof }))).toBe('wrong_code');
 
   await payer.call('requestPaymentCode', { paymentId: small.id });
-  expect(bank.texts.at(-1).body).toContain('to pay £1.00 to Fenland Timber Ltd.');
+  expect(bank.texts.at(-1).body).toContain('to pay £1.00 to "Fenland Timber Ltd".');
   const proof = { by: 'code', code: lastCode(bank) };
   expect(await outcomeOf(confirm({ ...forLarge, proof }))).toBe('code_expired');
   expect(await payer.balancesAndAllowance()).toEqual(UNTOUCHED);

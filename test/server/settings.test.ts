@@ -38,7 +38,7 @@ async function newPhone(name = 'Phone') {
     challenge: async () => (await call('requestUnlockChallenge')).challenge,
     unlock: proof => outcome('unlock', { proof }),
     async enrol({ publicKey } = KEY) {
-      await call('requestBiometricsCode');
+      await call('requestProofCode', { purpose: 'enrol' });
       return outcome('turnOnBiometrics', { publicKey, code: lastCode(bank) });
     },
   };
@@ -53,9 +53,9 @@ describe('enrolling a key', () => {
     expect(await turnOn(phone, '123456')).toBe('code_expired');
     await phone.call('requestUnlockCode');
     expect(await turnOn(phone)).toBe('code_expired');
-    await tablet.call('requestBiometricsCode');
+    await tablet.call('requestProofCode', { purpose: 'enrol' });
     expect(await turnOn(phone)).toBe('code_expired');
-    await phone.call('requestBiometricsCode');
+    await phone.call('requestProofCode', { purpose: 'enrol' });
     expect(await turnOn(phone, lastCode(bank) === '000000' ? '111111' : '000000')).toBe(
       'wrong_code',
     );

@@ -1,16 +1,19 @@
 import type { Access } from '../../../domain/core/define';
 import { Refusal } from '../../../domain/core/refusal';
+import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { readAll } from '../core/documents';
+import { readAll, readOne } from '../core/documents';
 import { staff, type StaffRecord, type UserRecord, users } from '../people/records';
-import { userIdOfLogin } from './logins';
-import { isIdle, sessionEnded, type SessionRecord, sessionsOf } from './sessions';
+import { changedAtOf, type Login, readLogin, refuseIfOldPassword, userIdOfLogin } from './logins';
+import { isIdle, type SessionRecord, sessionsOf, whySessionEnded } from './sessions';
 
 /** What a verified Firebase ID token says. */
 export interface Identity {
   uid: string;
   provider: string;
   sessionId: string | null;
+  /** When the token's holder signed in, on Firebase Auth's clock. A call made in-process has none. */
+  signedInAt?: Instant;
 }
 
 export interface Customer extends Identity {
@@ -26,7 +29,7 @@ export interface Agent extends Identity {
 
 export interface Callers {
   visitor: Identity;
-  password: Identity & { user: UserRecord };
+  password: Identity & { user: UserRecord; login: Login };
   locked: Customer;
   customer: Customer;
   agent: Agent;
@@ -37,12 +40,15 @@ const signInFirst = () => new Refusal('signed_out', 'Sign in to carry on.');
 async function admitByPassword(bank: Bank, identity: Identity) {
   if (identity.provider !== 'password') throw signInFirst();
   const userId = userIdOfLogin(identity.uid);
-  const { user } = await readAll(bank.db, { user: userId ? users(bank).doc(userId) : null });
+  const [user, login] = userId
+    ? await Promise.all([readOne(users(bank).doc(userId)), readLogin(bank, userId)])
+    : [];
   // Anyone can make an Auth user with a password. Only one that the bank set up counts.
-  if (!user?.hasPassword) {
+  if (!user?.hasPassword || !login) {
     throw new Refusal('not_allowed', 'Those details are not linked to a Coppice account.');
   }
-  return { ...identity, uid: user.id, user };
+  refuseIfOldPassword(identity, changedAtOf(login));
+  return { ...identity, uid: user.id, user, login };
 }
 
 async function admitBySession(bank: Bank, identity: Identity, access: Access) {
@@ -53,7 +59,7 @@ async function admitBySession(bank: Bank, identity: Identity, access: Access) {
     user: users(bank).doc(identity.uid),
     member: access === 'agent' ? staff(bank).doc(identity.uid) : null,
   });
-  if (!session || !user) throw sessionEnded();
+  if (!session || !user) throw await whySessionEnded(bank, identity.uid, identity.sessionId);
   if (access !== 'locked' && isIdle(bank, session)) {
     throw new Refusal('session_locked', 'Coppice is locked. Unlock it to carry on.');
   }

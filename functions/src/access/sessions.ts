@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { Refusal } from '../../../domain/core/refusal';
 import type { SessionGrant } from '../../../domain/signIn/calls';
 import { IDLE_LOCK, MOST_DEVICES } from '../../../domain/signIn/policy';
-import type { Instant } from '../../../domain/time/clock';
+import { SESSION_ENDINGS, type SessionEnding } from '../../../domain/signIn/wording';
+import { DAY, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
-import { changesOf } from '../core/changes';
-import { collectionAt, readAll, readMany, readOne, type Tx } from '../core/documents';
+import { changesOf, markChanged } from '../core/changes';
+import { collectionAt, readMany, readOne, type Tx } from '../core/documents';
+import { deletedAfter, type Expiring } from '../core/expiry';
 import { transact } from '../core/transact';
 import { users } from '../people/records';
 
@@ -22,77 +24,121 @@ export interface SessionRecord {
 export const sessionsOf = (bank: Bank, userId: string) =>
   collectionAt<SessionRecord>(bank, `users/${userId}/sessions`);
 
-/** Well over the limit of devices, since sessions started under release 1.0.0 had no limit. */
-const SESSIONS_READ = 5 * MOST_DEVICES;
+/** Why each session ended, by its id, for when its phone next reaches the bank. */
+const endingsOf = (bank: Bank, userId: string) =>
+  collectionAt<Expiring & { ending: SessionEnding }>(bank, `users/${userId}/sessionEndings`);
+
+const ENDING_KEPT_FOR = 365 * DAY;
+
+/** Far over the limit of devices, since release 1.0.0 set no limit. */
+const SESSIONS_READ = 20 * MOST_DEVICES;
+
+const byLatestUse = (bank: Bank, userId: string) =>
+  sessionsOf(bank, userId).orderBy('lastActiveAt', 'desc').limit(SESSIONS_READ);
 
 /** The most recently used come first. */
-export const latestSessions = (bank: Bank, userId: string) =>
-  readMany(sessionsOf(bank, userId).orderBy('lastActiveAt', 'desc').limit(SESSIONS_READ));
+export const latestSessions = (bank: Bank, userId: string) => readMany(byLatestUse(bank, userId));
 
-export const sessionEnded = () =>
-  new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
+export const sessionEnded = (ending: SessionEnding = 'signedOut') =>
+  new Refusal('session_ended', SESSION_ENDINGS[ending]);
+
+/** The refusal for a session that no longer exists, which says why. */
+export const whySessionEnded = async (bank: Bank, userId: string, sessionId: string) =>
+  sessionEnded((await readOne(endingsOf(bank, userId).doc(sessionId)))?.ending);
 
 export const isIdle = (bank: Bank, session: SessionRecord): boolean =>
   bank.securityClock.now() - session.lastActiveAt >= IDLE_LOCK;
 
 /**
- * Call it only once the user has proved who they are. Past the limit of devices, it signs out
- * those that have gone unused for longest.
+ * Reads a user's sessions, so call it before any write. What it gives only writes, and keeps
+ * `biometricsOn` true exactly while one of the user's devices has a key.
  */
-export async function startSession(
-  bank: Bank,
-  userId: string,
-  deviceName: string,
-): Promise<SessionGrant> {
-  const sessionId = randomUUID();
-  const now = bank.securityClock.now();
-  const [token, changes = {}] = await Promise.all([
-    bank.auth.createCustomToken(userId, { sessionId }),
-    readOne(changesOf(bank, userId)),
-  ]);
-  await sessionsOf(bank, userId)
-    .doc(sessionId)
-    .create({ id: sessionId, deviceName, createdAt: now, lastActiveAt: now, publicKey: null });
-  const sessions = await latestSessions(bank, userId);
-  for (const { id } of sessions.filter(each => each.id !== sessionId).slice(MOST_DEVICES - 1)) {
-    await endSession(bank, userId, id);
-  }
-  return { token, userId, sessionId, changes };
-}
+export async function editSessions(tx: Tx, bank: Bank, userId: string) {
+  const refOf = (id: string) => sessionsOf(bank, userId).doc(id);
+  let sessions = (await tx.get(byLatestUse(bank, userId))).docs.map(doc => doc.data());
 
-/**
- * Changes a session's key or ends it, and keeps `biometricsOn` true exactly while one of the user's
- * devices has a key. It reads, so call it before any write. Null if the session has already ended.
- */
-export async function editSession(tx: Tx, bank: Bank, userId: string, sessionId: string) {
-  const ref = sessionsOf(bank, userId).doc(sessionId);
-  const { session } = await readAll(tx, { session: ref });
-  if (!session) return null;
-  const withKeys = await tx.get(sessionsOf(bank, userId).where('publicKey', '!=', null).limit(2));
-  const isOnElsewhere = withKeys.docs.some(({ id }) => id !== sessionId);
-  const recordKey = (hasKey: boolean) =>
-    tx.update(users(bank).doc(userId), { biometricsOn: hasKey || isOnElsewhere });
+  // The rules deny this change to an ended session's listener, which makes that phone sign out.
+  function become(changed: SessionRecord[]) {
+    sessions = changed;
+    const biometricsOn = sessions.some(({ publicKey }) => publicKey !== null);
+    tx.update(users(bank).doc(userId), { biometricsOn });
+    markChanged(tx, bank, userId, 'profile');
+  }
+
+  function end(ending: SessionEnding, isEnded: (session: SessionRecord, place: number) => boolean) {
+    const ended = sessions.filter(isEnded);
+    if (ended.length === 0) return;
+    const record = { ending, ...deletedAfter(bank.securityClock.now() + ENDING_KEPT_FOR) };
+    for (const { id } of ended) {
+      tx.delete(refOf(id));
+      if (ending !== 'signedOut') tx.set(endingsOf(bank, userId).doc(id), record);
+    }
+    become(sessions.filter(session => !ended.includes(session)));
+  }
 
   return {
-    setKey(publicKey: string | null) {
-      tx.update(ref, { publicKey });
-      recordKey(publicKey !== null);
+    end,
+
+    /** Past the limit of devices, it ends those that have gone unused for longest. */
+    start(deviceName: string): SessionRecord {
+      end('tooManyDevices', (_session, place) => place >= MOST_DEVICES - 1);
+      const now = bank.securityClock.now();
+      const session = {
+        id: randomUUID(),
+        deviceName,
+        createdAt: now,
+        lastActiveAt: now,
+        publicKey: null,
+      };
+      tx.create(refOf(session.id), session);
+      become([session, ...sessions]);
+      return session;
     },
-    end() {
-      tx.delete(ref);
-      recordKey(false);
+
+    setKey(sessionId: string, publicKey: string | null) {
+      tx.update(refOf(sessionId), { publicKey });
+      become(sessions.map(each => (each.id === sessionId ? { ...each, publicKey } : each)));
     },
   };
 }
 
-export const endSession = (bank: Bank, userId: string, sessionId: string) =>
-  transact(bank, async tx => (await editSession(tx, bank, userId, sessionId))?.end());
+/**
+ * Ends all of a user's sessions, or all but one. It reads and then writes, so call it after the
+ * transaction's other reads and before its other writes.
+ */
+export async function endSessions(
+  tx: Tx,
+  bank: Bank,
+  userId: string,
+  ending: SessionEnding,
+  { except }: { except?: string } = {},
+) {
+  (await editSessions(tx, bank, userId)).end(ending, ({ id }) => id !== except);
+}
 
-/** Refuses if the kept session has itself ended. It reads, so call it before any write. */
-export async function endOtherSessions(tx: Tx, bank: Bank, userId: string, keptId: string) {
-  const { docs } = await tx.get(sessionsOf(bank, userId));
-  const kept = docs.find(({ id }) => id === keptId);
-  if (!kept) throw sessionEnded();
-  for (const other of docs) if (other !== kept) tx.delete(other.ref);
-  tx.update(users(bank).doc(userId), { biometricsOn: kept.data().publicKey !== null });
+export const endSession = (bank: Bank, userId: string, sessionId: string, ending: SessionEnding) =>
+  transact(bank, async tx => {
+    (await editSessions(tx, bank, userId)).end(ending, ({ id }) => id === sessionId);
+    return {};
+  });
+
+/** What a phone needs to enter a session that has been committed. */
+export async function grantOf(
+  bank: Bank,
+  userId: string,
+  { id: sessionId }: SessionRecord,
+): Promise<SessionGrant> {
+  const [token, changes = {}] = await Promise.all([
+    bank.auth.createCustomToken(userId, { sessionId }),
+    readOne(changesOf(bank, userId)),
+  ]);
+  return { token, userId, sessionId, changes };
+}
+
+/** Call it only once the user has proved who they are. */
+export async function startSession(bank: Bank, userId: string, deviceName: string) {
+  const session = await transact(bank, async tx =>
+    (await editSessions(tx, bank, userId)).start(deviceName),
+  );
+  return grantOf(bank, userId, session);
 }

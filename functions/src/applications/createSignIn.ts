@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Filter } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Customer } from '../access/gate';
-import { loginIdOf } from '../access/logins';
-import { endOtherSessions } from '../access/sessions';
+import { changedAtOf, loginIdOf } from '../access/logins';
+import { endSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
@@ -39,7 +39,7 @@ const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
     }
     // Other sessions needed only a texted code, and one could be setting a password too, so they
     // end.
-    await endOtherSessions(tx, bank, caller.uid, caller.session.id);
+    await endSessions(tx, bank, caller.uid, 'signInCreated', { except: caller.session.id });
     tx.update(ref, { email, hasReservedEmail: true });
   });
 
@@ -56,12 +56,16 @@ export async function createSignIn(
   // Any other Auth user with this address set it directly through Firebase, so has no claim to it.
   const holder = found.find(each => each.uid !== uid);
   if (holder) await bank.auth.updateUser(holder.uid, { email: `${randomUUID()}@unproved.invalid` });
-  if (found.some(each => each.uid === uid)) await bank.auth.updateUser(uid, login);
-  else await bank.auth.createUser({ uid, ...login });
+  const saved = await (found.some(each => each.uid === uid)
+    ? bank.auth.updateUser(uid, login)
+    : bank.auth.createUser({ uid, ...login }));
 
   return transact(bank, async tx => {
-    await endOtherSessions(tx, bank, caller.uid, caller.session.id);
-    tx.update(users(bank).doc(caller.uid), { hasPassword: true });
+    await endSessions(tx, bank, caller.uid, 'signInCreated', { except: caller.session.id });
+    tx.update(users(bank).doc(caller.uid), {
+      hasPassword: true,
+      loginChangedAt: changedAtOf(saved),
+    });
     markChanged(tx, bank, caller.uid, 'profile');
     return {};
   });

@@ -13,7 +13,7 @@ import { readMany, readOne } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
 import { type UserRecord, users } from '../people/records';
 import { requireProof } from '../signIn/proof';
-import { sendCode } from '../signIn/sendCode';
+import { sendCodeToStranger } from '../signIn/sendCode';
 import { createSignIn } from './createSignIn';
 
 const subjectOf = ({ uid }: Identity) => `newcomer_${uid}`;
@@ -56,8 +56,7 @@ async function readmit(bank: Bank, { id }: UserRecord, deviceName: string) {
 
 export const newcomerHandlers: Handlers<typeof newcomerCalls> = {
   requestMobileCode: (bank, caller, { mobile }) =>
-    sendCode(bank, {
-      asker: 'stranger',
+    sendCodeToStranger(bank, caller, {
       subject: subjectOf(caller),
       mobile,
       purpose: holding(mobile),

@@ -3,6 +3,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Clock, Instant } from '../../../domain/time/clock';
 import { ukDate } from '../../../domain/time/ukTime';
+import type { CombinedRead } from './documents';
 import type { Providers } from './providers';
 
 /** Money that a transaction moves into or out of a customer's account. */
@@ -30,6 +31,8 @@ export interface Bank extends Providers {
   stopAt?: Instant;
   /** Checks that every transaction must pass. `withGuard` adds one. */
   guards?: Guard[];
+  /** Throws if the caller is no longer admitted. It joins the first read of every transaction. */
+  recheck?: CombinedRead<void>;
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */
   inEveryCommit?: (tx: Transaction) => void;
   /** Reads the tally that a transaction counts against if it writes. A call's limit sets this. */

@@ -42,6 +42,13 @@ type ValueOf<Source> =
 const refsOf = (source: Readable) =>
   source === null ? [] : 'refs' in source ? source.refs : [source];
 
+const waitingChecks = new WeakMap<Tx | Firestore, CombinedRead<void>>();
+
+/** Has the transaction's next `readAll` make this check too, so that it costs no round trip. */
+export function checkWithNextRead(tx: Tx, check: CombinedRead<void>): void {
+  waitingChecks.set(tx, check);
+}
+
 /**
  * Reads everything in one `getAll`. Under contention that aborts far less often than separate
  * reads do. A null source, like a missing document, gives undefined.
@@ -50,7 +57,9 @@ export async function readAll<Sources extends Record<string, Readable>>(
   reader: Tx | Firestore,
   sources: Sources,
 ): Promise<{ [Name in keyof Sources]: ValueOf<Sources[Name]> }> {
-  const refs = Object.values(sources).flatMap(refsOf) as DocumentReference[];
+  const check = waitingChecks.get(reader) ?? null;
+  waitingChecks.delete(reader);
+  const refs = [check, ...Object.values(sources)].flatMap(refsOf) as DocumentReference[];
   const snapshots: DocumentSnapshot[] = refs.length > 0 ? await reader.getAll(...refs) : [];
   const byPath = new Map(snapshots.map(snapshot => [snapshot.ref.path, snapshot]));
   const dataAt = <Stored>(ref: DocumentReference<Stored>) =>
@@ -58,6 +67,7 @@ export async function readAll<Sources extends Record<string, Readable>>(
   const valueOf = (source: Readable) =>
     source === null ? undefined : 'refs' in source ? source.build(dataAt) : dataAt(source);
 
+  check?.build(dataAt);
   return Object.fromEntries(
     Object.entries(sources).map(([name, source]) => [name, valueOf(source)]),
   ) as { [Name in keyof Sources]: ValueOf<Sources[Name]> };

@@ -1,8 +1,9 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import noop from 'lodash-es/noop';
 import once from 'lodash-es/once';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Bank, Guard, Movement } from './bank';
-import type { Tx } from './documents';
+import { checkWithNextRead, readAll, type Tx } from './documents';
 
 const WRITES: PropertyKey[] = ['create', 'set', 'update', 'delete'] satisfies (keyof Tx)[];
 
@@ -70,11 +71,18 @@ export async function transact<Result>(
   const attempt = () =>
     bank.db.runTransaction(async tx => {
       const lastChecks = await Promise.all((bank.guards ?? []).map(guard => guard(tx)));
-      const tally = await bank.tallyOfChanges?.(tx);
-      const counted = tally ? beforeFirstWrite(tx, () => tally.count(tx)) : tx;
       const pending: Pending = { steps: new Map(), moved: [] };
-      pendingByTx.set(counted, pending);
-      const outcome = await work(counted);
+      const watched: Tx = beforeFirstWrite(tx, () => {
+        // Work that has read nothing has not made the recheck, and no read can start after a write.
+        const rechecked = readAll(watched, {}).then(noop);
+        rechecked.catch(noop);
+        pending.steps.set('recheck', () => rechecked);
+        tally?.count(tx);
+      });
+      pendingByTx.set(watched, pending);
+      if (bank.recheck) checkWithNextRead(watched, bank.recheck);
+      const tally = await bank.tallyOfChanges?.(watched);
+      const outcome = await work(watched);
       await Promise.all([...pending.steps.values()].map(step => step()));
       for (const check of lastChecks) check?.(pending.moved);
       bank.inEveryCommit?.(tx);

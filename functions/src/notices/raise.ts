@@ -11,6 +11,8 @@ import { noticesOf } from './records';
 interface NewNotice extends NoticeContent {
   /** A text to send as well. Its cause is the notice's id. */
   text?: Pick<NewText, 'body' | 'staleAt' | 'urgent'>;
+  /** Another number that gets the same text. */
+  copyTo?: string;
 }
 
 export const fromCoppice = (words: string): string => `Coppice: ${words}`;
@@ -20,7 +22,7 @@ export const fromCoppice = (words: string): string => `Coppice: ${words}`;
  * with that id, it does nothing.
  */
 export function raiseNotice(tx: Tx, bank: Bank, userId: string, notice: NewNotice): void {
-  const { id, topic, title, body, link, text } = notice;
+  const { id, topic, title, body, link, text, copyTo } = notice;
   const ref = noticesOf(bank, userId).doc(id);
   const countsRef = unreadOf(bank, userId);
   const now = bank.clock.now();
@@ -33,14 +35,9 @@ export function raiseNotice(tx: Tx, bank: Bank, userId: string, notice: NewNotic
     tx.create(ref, { id, topic, title, body, ...(link && { link }), raisedAt, unread: true });
     tx.set(countsRef, { notices: FieldValue.increment(1) }, { merge: true });
     markChanged(tx, bank, userId, 'notices');
-    if (text) {
-      queueText(tx, bank, {
-        ...text,
-        userId,
-        cause: id,
-        body: fromCoppice(text.body),
-        sendAt: now,
-      });
-    }
+    if (!text) return;
+    const queued = { ...text, userId, cause: id, body: fromCoppice(text.body), sendAt: now };
+    queueText(tx, bank, queued);
+    if (copyTo) queueText(tx, bank, { ...queued, cause: `${id}_copy`, to: copyTo });
   });
 }

@@ -2,11 +2,12 @@ import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import type { Payment } from '../../../domain/payments/model';
+import { quotedName } from '../../../domain/signIn/wording';
 import type { Instant } from '../../../domain/time/clock';
 import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
 import { issueChallenge } from '../signIn/proof';
-import { sendCode } from '../signIn/sendCode';
+import { sendCodeTo } from '../signIn/sendCode';
 import { payments, readPayment } from './records';
 
 /** What a code or a signature allows: this amount, to this payee, once. */
@@ -34,21 +35,17 @@ async function readUnconfirmed(bank: Bank, userId: string, paymentId: string) {
 export const authoriseHandlers = {
   async requestPaymentCode(bank, { user }, { paymentId }) {
     const payment = await readUnconfirmed(bank, user.id, paymentId);
-    return sendCode(bank, {
-      subject: user.id,
-      mobile: user.mobile,
+    return sendCodeTo(bank, user, {
+      kind: 'confirm',
       purpose: purposeOf(payment),
-      action: `pay ${formatPence(payment.amountPence)} to ${payment.payee.name}`,
+      action: `pay ${formatPence(payment.amountPence)} to ${quotedName(payment.payee.name) ?? 'your payee'}`,
     });
   },
 
-  async requestPaymentChallenge(bank, { uid, session }, { paymentId }) {
-    const purpose = purposeOf(await readUnconfirmed(bank, uid, paymentId));
-    if (!session.publicKey) {
-      throw new Refusal('against_rules', 'Biometrics are not set up on this phone. Use a code.');
-    }
+  async requestPaymentChallenge(bank, caller, { paymentId }) {
+    const purpose = purposeOf(await readUnconfirmed(bank, caller.uid, paymentId));
     const issuedAt = bank.securityClock.now();
-    const { challenge } = await issueChallenge(bank, uid, purpose);
+    const { challenge } = await issueChallenge(bank, caller, purpose);
     await payments(bank)
       .doc(paymentId)
       .update({ challenge: { purpose, issuedAt, text: challenge } });

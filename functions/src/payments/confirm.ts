@@ -5,15 +5,16 @@ import { notFound, Refusal } from '../../../domain/core/refusal';
 import { pricesOn } from '../../../domain/fees/prices';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Customer } from '../access/gate';
+import { requireTwoFactors } from '../access/logins';
 import { requireOwnAccount, usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
 import { inTurn } from '../core/inTurn';
 import { connected } from '../core/providers';
-import { transact } from '../core/transact';
 import { amountAndCharge, type Book, bookOf } from '../ledger/book';
 import { priceVersions } from '../prices/records';
+import { transactUnlessPasswordChanged } from '../signIn/passwordChanges';
 import { spendProof } from '../signIn/proof';
 import { proofStateOf } from '../signIn/proofState';
 import { attemptOf } from './attempts';
@@ -103,8 +104,9 @@ async function confirm(
 
 export async function confirmPayment(bank: Bank, caller: Customer, input: Input<'confirmPayment'>) {
   requireOwnAccount(caller.user, input.accountId, 'payment');
+  requireTwoFactors(caller.user);
   const { payment, needsSending } = await inTurn(bank, input.accountId, () =>
-    transact(bank, tx => confirm(tx, bank, caller, input)),
+    transactUnlessPasswordChanged(bank, caller.user, tx => confirm(tx, bank, caller, input)),
   );
   if (needsSending) {
     await handToNetwork(bank, payment).catch(() =>

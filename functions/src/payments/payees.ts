@@ -9,7 +9,7 @@ import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { derivedId } from '../core/derivedId';
-import { readAll, readOne } from '../core/documents';
+import { allOf, readAll, readOne } from '../core/documents';
 import { readPage } from '../core/paging';
 import type { NamedAccount } from '../core/paymentNetwork';
 import { connected } from '../core/providers';
@@ -31,6 +31,15 @@ const noSuchAccount = () =>
     'invalid_input',
     "That sort code and account number don't go together. Check both with the payee.",
   );
+
+/** A name check can reveal a customer's full name, so it is only for those whom the bank has approved. */
+async function requireOpenAccount(bank: Bank, { accountIds }: UserRecord) {
+  const refs = Object.values(accountIds).map(id => accounts(bank).doc(id));
+  const { own } = await readAll(bank.db, { own: allOf(refs) });
+  if (own.every(({ status }) => status === 'closed')) {
+    throw new Refusal('not_allowed', 'You need an open Coppice account to add a payee.');
+  }
+}
 
 async function checkNameHere(bank: Bank, accountId: string | null, name: string) {
   const account = accountId && (await readOne(accounts(bank).doc(accountId)));
@@ -75,6 +84,7 @@ export const payeeHandlers = {
     readPage(payeesOf(bank, uid).where('kind', '==', kind), { by: 'addedAt', cursor }),
 
   async addPayee(bank, { user }, { despite, ...account }) {
+    await requireOpenAccount(bank, user);
     // Loaded here, so that its table of sort codes doesn't slow every cold start.
     const { passesModulusCheck } = await import('../../../domain/payments/modulus');
     if (!passesModulusCheck(account.sortCode, account.accountNumber)) throw noSuchAccount();

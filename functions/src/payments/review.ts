@@ -6,6 +6,7 @@ import { pricesOn } from '../../../domain/fees/prices';
 import { HELD_FOR, type Payment } from '../../../domain/payments/model';
 import { convert } from '../../../domain/payments/rates';
 import { ukDate } from '../../../domain/time/ukTime';
+import { requireTwoFactors } from '../access/logins';
 import { accounts, requireOwnAccount, usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
@@ -25,6 +26,7 @@ export async function review(
 ): Promise<Payment> {
   const { accountId, payeeId, amountPence, kind } = instruction;
   requireOwnAccount(user, accountId);
+  requireTwoFactors(user);
   const now = bank.clock.now();
   const { account, current, business, payee, usage, versions } = await readAll(bank.db, {
     account: accounts(bank).doc(accountId),

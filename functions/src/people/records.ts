@@ -23,6 +23,11 @@ export interface UserRecord {
    * be unique.
    */
   hasReservedEmail?: true;
+  /**
+   * The last change to their login that the bank knows of, from `changedAtOf`. A later one ends their
+   * sessions, so whatever changes the login on purpose writes this too.
+   */
+  loginChangedAt?: Instant;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };
   /** Their latest application for each product. */

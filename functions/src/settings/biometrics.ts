@@ -3,17 +3,19 @@ import attempt from 'lodash-es/attempt';
 import isError from 'lodash-es/isError';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Customer } from '../access/gate';
-import { editSession } from '../access/sessions';
+import { editSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
-import { readAll } from '../core/documents';
+import type { Tx } from '../core/documents';
 import { transact } from '../core/transact';
-import { spendProof, spki } from '../signIn/proof';
-import { proofStateOf } from '../signIn/proofState';
-import { sendCode } from '../signIn/sendCode';
+import { transactWithProof } from '../signIn/freshProof';
+import { spki } from '../signIn/proof';
 
 const SHORTEST_KEY_BITS = 2048;
 
-const enrolling = ({ session }: Customer) => `enrol:${session.id}`;
+async function setKey(tx: Tx, bank: Bank, { uid, session }: Customer, publicKey: string | null) {
+  (await editSessions(tx, bank, uid)).setKey(session.id, publicKey);
+  return {};
+}
 
 function isStrongKey(publicKey: string): boolean {
   const key = attempt(() => createPublicKey(spki(publicKey)));
@@ -21,33 +23,16 @@ function isStrongKey(publicKey: string): boolean {
   return (key.asymmetricKeyDetails?.modulusLength ?? 0) >= SHORTEST_KEY_BITS;
 }
 
-export const sendEnrolmentCode = (bank: Bank, caller: Customer) =>
-  sendCode(bank, {
-    subject: caller.uid,
-    mobile: caller.user.mobile,
-    purpose: enrolling(caller),
-    action: 'let a face or fingerprint unlock the app and confirm payments',
-  });
-
 /** A key can confirm payments, so an open session is not enough to enrol one: it takes a code. */
 export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, code: string) {
   if (!isStrongKey(publicKey))
     throw new Refusal('invalid_input', "We can't use the key that this phone made.");
   // A retry after a lost answer, whose code is already spent.
   if (caller.session.publicKey === publicKey) return {};
-
-  return transact(bank, async tx => {
-    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, caller.uid) });
-    const session = await editSession(tx, bank, caller.uid, caller.session.id);
-    const proof = { by: 'code', code } as const;
-    const refusal = spendProof(tx, bank, proofState, { purpose: enrolling(caller), proof });
-    if (!refusal) session?.setKey(publicKey);
-    return refusal ?? {};
-  });
+  return transactWithProof(bank, caller, 'enrol', { by: 'code', code }, tx =>
+    setKey(tx, bank, caller, publicKey),
+  );
 }
 
-export const withdrawKey = (bank: Bank, { uid, session }: Customer) =>
-  transact(bank, async tx => {
-    (await editSession(tx, bank, uid, session.id))?.setKey(null);
-    return {};
-  });
+export const withdrawKey = (bank: Bank, caller: Customer) =>
+  transact(bank, tx => setKey(tx, bank, caller, null));

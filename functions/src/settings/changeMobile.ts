@@ -4,7 +4,7 @@ import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
-import { raiseNotice } from '../notices/raise';
+import { raiseSecurityAlert } from '../notices/securityAlert';
 import { users } from '../people/records';
 import { proofStateOf, saveProofState } from '../signIn/proofState';
 
@@ -22,11 +22,11 @@ export const changeMobile = (bank: Bank, userId: string, mobile: string) =>
     // Cancels any code that was texted to the old number.
     saveProofState(tx, bank, { ...proofState, code: null });
     markChanged(tx, bank, userId, 'profile');
-    raiseNotice(tx, bank, userId, {
+    raiseSecurityAlert(tx, bank, userId, {
       id: `mobile_${randomUUID()}`,
-      topic: 'account',
       title: 'Your mobile number has changed',
-      body: `We now text your codes to the number ending ${mobile.slice(-3)}. If you didn't ask for this, call our fraud line now.`,
+      body: `We now text your codes to the number ending ${mobile.slice(-3)}.`,
+      oldMobile: user.mobile,
     });
     return {};
   });

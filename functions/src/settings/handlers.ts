@@ -1,11 +1,9 @@
 import type { settingsCalls } from '../../../domain/settings/calls';
 import type { Handlers } from '../access/handler';
-import { editSession, latestSessions } from '../access/sessions';
-import { markChanged } from '../core/changes';
+import { endSession, latestSessions } from '../access/sessions';
 import { readOne } from '../core/documents';
-import { transact } from '../core/transact';
 import { businesses } from '../people/records';
-import { enrolKey, sendEnrolmentCode, withdrawKey } from './biometrics';
+import { enrolKey, withdrawKey } from './biometrics';
 import { changeMobile } from './changeMobile';
 
 export const settingsHandlers: Handlers<typeof settingsCalls> = {
@@ -28,16 +26,7 @@ export const settingsHandlers: Handlers<typeof settingsCalls> = {
     };
   },
 
-  removeDevice: (bank, { uid }, { sessionId }) =>
-    transact(bank, async tx => {
-      (await editSession(tx, bank, uid, sessionId))?.end();
-      // The rules deny this update to the removed phone's listener, which makes that phone sign
-      // out.
-      markChanged(tx, bank, uid, 'profile');
-      return {};
-    }),
-
-  requestBiometricsCode: sendEnrolmentCode,
+  removeDevice: (bank, { uid }, { sessionId }) => endSession(bank, uid, sessionId, 'removed'),
   turnOnBiometrics: (bank, caller, { publicKey, code }) => enrolKey(bank, caller, publicKey, code),
   turnOffBiometrics: withdrawKey,
   changeMobile: (bank, _agent, { userId, mobile }) => changeMobile(bank, userId, mobile),

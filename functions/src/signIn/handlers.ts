@@ -1,4 +1,3 @@
-import { Refusal } from '../../../domain/core/refusal';
 import type { signInCalls } from '../../../domain/signIn/calls';
 import type { Instant } from '../../../domain/time/clock';
 import type { Customer } from '../access/gate';
@@ -7,8 +6,9 @@ import { endSession, sessionsOf, startSession } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
+import { freshProofHandlers } from './freshProof';
 import { issueChallenge, requireProof } from './proof';
-import { sendCode } from './sendCode';
+import { sendCodeTo } from './sendCode';
 
 const SIGN_IN = 'signIn';
 const unlocking = ({ session }: Customer) => `unlock:${session.id}`;
@@ -23,29 +23,25 @@ async function markActive(bank: Bank, { uid, session }: Customer, at: Instant) {
 }
 
 export const signInHandlers: Handlers<typeof signInCalls> = {
+  ...freshProofHandlers,
+
   requestSignInCode: (bank, { user }) =>
-    sendCode(bank, { subject: user.id, mobile: user.mobile, purpose: SIGN_IN, action: 'sign in' }),
+    sendCodeTo(bank, user, { kind: 'signIn', purpose: SIGN_IN, action: 'sign in' }),
 
   async answerSignInCode(bank, { uid }, { code, deviceName, abandonedSessionId }) {
     await requireProof(bank, uid, { purpose: SIGN_IN, proof: { by: 'code', code } });
-    if (abandonedSessionId) await endSession(bank, uid, abandonedSessionId);
+    if (abandonedSessionId) await endSession(bank, uid, abandonedSessionId, 'signedOut');
     return startSession(bank, uid, deviceName);
   },
 
   requestUnlockCode: (bank, caller) =>
-    sendCode(bank, {
-      subject: caller.uid,
-      mobile: caller.user.mobile,
+    sendCodeTo(bank, caller.user, {
+      kind: 'unlock',
       purpose: unlocking(caller),
       action: 'unlock the app',
     }),
 
-  async requestUnlockChallenge(bank, caller) {
-    if (!caller.session.publicKey) {
-      throw new Refusal('against_rules', 'Biometrics are not set up on this phone. Use a code.');
-    }
-    return issueChallenge(bank, caller.uid, unlocking(caller));
-  },
+  requestUnlockChallenge: (bank, caller) => issueChallenge(bank, caller, unlocking(caller)),
 
   async unlock(bank, caller, { proof }) {
     const { publicKey } = caller.session;
@@ -53,10 +49,7 @@ export const signInHandlers: Handlers<typeof signInCalls> = {
     return markActive(bank, caller, bank.securityClock.now());
   },
 
-  async signOut(bank, { uid, session }) {
-    await endSession(bank, uid, session.id);
-    return {};
-  },
+  signOut: (bank, { uid, session }) => endSession(bank, uid, session.id, 'signedOut'),
 
   keepAlive: (bank, caller, { idleMs }) =>
     markActive(bank, caller, bank.securityClock.now() - idleMs),

@@ -3,6 +3,7 @@ import { Refusal } from '../../../domain/core/refusal';
 import type { Proof } from '../../../domain/signIn/calls';
 import { CODE_LIFE, CODE_TRIES, LOCK_OUT } from '../../../domain/signIn/policy';
 import { countOf } from '../../../domain/text/words';
+import type { Customer } from '../access/gate';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
@@ -14,7 +15,7 @@ import {
   refuseIfLockedOut,
   saveProofState,
 } from './proofState';
-import { forgetCodesSentTo } from './sendCode';
+import { forgetCodesSent } from './sendCode';
 
 interface Attempt {
   purpose: string;
@@ -38,9 +39,12 @@ export const spki = (publicKey: string) =>
   ({ key: Buffer.from(publicKey, 'base64'), format: 'der', type: 'spki' }) as const;
 
 /** Gives the text that the device must sign, after a biometric prompt, for this purpose. */
-export function issueChallenge(bank: Bank, subject: string, purpose: string) {
+export async function issueChallenge(bank: Bank, { uid, session }: Customer, purpose: string) {
+  if (!session.publicKey) {
+    throw new Refusal('against_rules', 'Biometrics are not set up on this phone. Use a code.');
+  }
   return transact(bank, async tx => {
-    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, subject) });
+    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, uid) });
     const issuedAt = bank.securityClock.now();
     refuseIfLockedOut(proofState, issuedAt);
     const text = `${purpose}:${randomUUID()}`;
@@ -63,45 +67,62 @@ function isRight({ code, challenge }: ProofState, { proof, publicKey }: Attempt)
   );
 }
 
+/** Judges a proof without writing. `record` then uses it up, or counts the wrong try. */
+function judgeProof(bank: Bank, proofState: ProofState, attempt: Attempt) {
+  const now = bank.securityClock.now();
+  refuseIfLockedOut(proofState, now);
+  const { wrong, expired } = WORDING[attempt.proof.by];
+  const code = attempt.proof.by === 'code' ? proofState.code : null;
+  const asked = attempt.proof.by === 'code' ? code : proofState.challenge;
+  if (asked?.purpose !== attempt.purpose || now - asked.issuedAt >= CODE_LIFE) {
+    throw new Refusal('code_expired', expired);
+  }
+  const isAccepted = isRight(proofState, attempt);
+
+  function record(tx: Tx): Refusal | null {
+    const cleared = { ...proofState, wrongTries: 0, code: null, challenge: null };
+    if (isAccepted) {
+      saveProofState(tx, bank, cleared);
+      if (code?.kind) forgetCodesSent(tx, bank, code.mobile, code.kind);
+      return null;
+    }
+    const triesLeft = CODE_TRIES - proofState.wrongTries - 1;
+    if (triesLeft === 0) {
+      saveProofState(tx, bank, { ...cleared, lockedUntil: now + LOCK_OUT });
+      return lockedOut(LOCK_OUT);
+    }
+    saveProofState(tx, bank, { ...proofState, wrongTries: proofState.wrongTries + 1 });
+    const message = `${wrong} You have ${countOf(triesLeft, 'try', 'tries')} left.`;
+    return new Refusal('wrong_code', message, { triesLeft });
+  }
+
+  return { isAccepted, record };
+}
+
 /**
  * Uses up a right proof, in the caller's transaction. A wrong one gives a refusal, which the
  * caller must return from `transact`, not throw, so that the try is counted.
  */
-export function spendProof(
-  tx: Tx,
-  bank: Bank,
-  proofState: ProofState,
-  attempt: Attempt,
-): Refusal | null {
-  const now = bank.securityClock.now();
-  refuseIfLockedOut(proofState, now);
-  const { wrong, expired } = WORDING[attempt.proof.by];
-  const asked = attempt.proof.by === 'code' ? proofState.code : proofState.challenge;
-  if (asked?.purpose !== attempt.purpose || now - asked.issuedAt >= CODE_LIFE) {
-    throw new Refusal('code_expired', expired);
-  }
+export const spendProof = (tx: Tx, bank: Bank, proofState: ProofState, attempt: Attempt) =>
+  judgeProof(bank, proofState, attempt).record(tx);
 
-  const cleared = { ...proofState, wrongTries: 0, code: null, challenge: null };
-  if (isRight(proofState, attempt)) {
-    saveProofState(tx, bank, cleared);
-    if ('mobile' in asked) forgetCodesSentTo(tx, bank, asked.mobile);
-    return null;
-  }
-
-  const triesLeft = CODE_TRIES - proofState.wrongTries - 1;
-  if (triesLeft === 0) {
-    saveProofState(tx, bank, { ...cleared, lockedUntil: now + LOCK_OUT });
-    return lockedOut(LOCK_OUT);
-  }
-  saveProofState(tx, bank, { ...proofState, wrongTries: proofState.wrongTries + 1 });
-  const message = `${wrong} You have ${countOf(triesLeft, 'try', 'tries')} left.`;
-  return new Refusal('wrong_code', message, { triesLeft });
-}
+/**
+ * The work of a transaction that needs a proof. `work` runs only if the proof is right, and can read
+ * as well as write. If it throws, the proof is not used up.
+ */
+export const onceProved =
+  <Result>(bank: Bank, subject: string, attempt: Attempt, work: (tx: Tx) => Promise<Result>) =>
+  async (tx: Tx): Promise<Result | Refusal> => {
+    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, subject) });
+    const { isAccepted, record } = judgeProof(bank, proofState, attempt);
+    const result = isAccepted ? await work(tx) : null;
+    return record(tx) ?? (result as Result);
+  };
 
 /** Checks a proof in a transaction of its own, and throws unless it is right. */
 export async function requireProof(bank: Bank, subject: string, attempt: Attempt): Promise<void> {
-  await transact(bank, async tx => {
-    const { proofState } = await readAll(tx, { proofState: proofStateOf(bank, subject) });
-    return spendProof(tx, bank, proofState, attempt);
-  });
+  await transact(
+    bank,
+    onceProved(bank, subject, attempt, async () => null),
+  );
 }

@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { Refusal } from '../../../domain/core/refusal';
+import type { CodeKind } from '../../../domain/signIn/policy';
 import { DAY, type Instant } from '../../../domain/time/clock';
 import { formatWait } from '../../../domain/time/format';
 import type { Bank } from '../core/bank';
@@ -20,7 +21,8 @@ export interface ProofState extends Expiring {
   subject: string;
   wrongTries: number;
   lockedUntil: Instant;
-  code: (Outstanding & { mobile: string; salt: string; hash: string }) | null;
+  /** One that release 1.0.0 stored has no `kind`. */
+  code: (Outstanding & { kind?: CodeKind; mobile: string; salt: string; hash: string }) | null;
   challenge: (Outstanding & { text: string }) | null;
 }
 
@@ -37,13 +39,25 @@ export function saveProofState(tx: Tx, bank: Bank, state: ProofState): void {
   tx.set(proofStates(bank).doc(state.subject), { ...state, ...expiry });
 }
 
+const cleanState = (subject: string): ProofState => ({
+  subject,
+  wrongTries: 0,
+  lockedUntil: 0,
+  code: null,
+  challenge: null,
+});
+
+/** Forgets their wrong tries, any lock-out, and any code or challenge. It needs no read. */
+export function clearProofState(tx: Tx, bank: Bank, subject: string): void {
+  saveProofState(tx, bank, cleanState(subject));
+}
+
 /** For `readAll`. The subject is usually a user's id. */
 export function proofStateOf(bank: Bank, subject: string): CombinedRead<ProofState> {
   const ref = proofStates(bank).doc(subject);
   return {
     refs: [ref],
-    build: dataAt =>
-      dataAt(ref) ?? { subject, wrongTries: 0, lockedUntil: 0, code: null, challenge: null },
+    build: dataAt => dataAt(ref) ?? cleanState(subject),
   };
 }
 

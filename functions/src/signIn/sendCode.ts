@@ -6,89 +6,108 @@ import {
   CODE_LENGTH,
   CODE_LIFE,
   CODE_TRIES,
+  type CodeKind,
   CODES_PER_NUMBER,
   CODES_PER_STRANGER,
   RESEND_AFTER,
 } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
+import type { Identity } from '../access/gate';
 import type { Bank } from '../core/bank';
-import { readAll, type Tx } from '../core/documents';
+import { type CombinedRead, readAll, type Tx } from '../core/documents';
 import { connected } from '../core/providers';
-import { clearTally, tallyOf } from '../core/tally';
+import { clearTally, type Tally, tallyOf } from '../core/tally';
 import { transact } from '../core/transact';
-import { hashCode, proofStateOf, refuseIfLockedOut, saveProofState } from './proofState';
-
-/** Someone with no session can type any number, so their codes are counted apart from its owner's. */
-const ASKERS = ['customer', 'stranger'] as const;
-
-type Asker = (typeof ASKERS)[number];
+import { type UserRecord, users } from '../people/records';
+import {
+  clearProofState,
+  hashCode,
+  proofStateOf,
+  refuseIfLockedOut,
+  saveProofState,
+} from './proofState';
 
 interface CodeRequest {
+  kind: CodeKind;
+  /** Whose tries the code counts against: the user's id, unless it is for a stranger. */
   subject: string;
   mobile: string;
   purpose: string;
   /** Ends the sentence "123456 is your Coppice code to …". */
   action: string;
-  asker?: Asker;
 }
+
+type Tallies = CombinedRead<Tally[]>;
 
 /** What is needed to take back a stored code. */
 interface Issued {
   salt: string;
   wrongTries: number;
-  countedAt: { toNumber: Instant; byStranger?: Instant };
+  issuedAt: Instant;
+  /** When each tally counted it. */
+  countedAt: Instant[];
 }
 
-const sentTo = (mobile: string, asker: Asker) => ['codesSentTo', mobile, asker];
+const sentTo = (mobile: string, kind: CodeKind) => ['codesSentTo', mobile, kind];
 
-/** Resets the number's count of codes. A right answer shows that its owner asked for them. */
-export function forgetCodesSentTo(tx: Tx, bank: Bank, mobile: string): void {
-  for (const asker of ASKERS) clearTally(tx, bank, CODES_PER_NUMBER, sentTo(mobile, asker));
+const together = (tallies: CombinedRead<Tally>[]): Tallies => ({
+  refs: tallies.flatMap(({ refs }) => refs),
+  build: dataAt => tallies.map(tally => tally.build(dataAt)),
+});
+
+/** Resets a number's count of one kind of code. A right answer shows that its owner asked for them. */
+export function forgetCodesSent(tx: Tx, bank: Bank, mobile: string, kind: CodeKind): void {
+  clearTally(tx, bank, CODES_PER_NUMBER[kind], sentTo(mobile, kind));
 }
 
-/** The person's tries, and each tally that this request counts against. */
-const readTriesAndTallies = (
-  tx: Tx,
-  bank: Bank,
-  { subject, mobile, asker = 'customer' }: CodeRequest,
-) =>
-  readAll(tx, {
-    proofState: proofStateOf(bank, subject),
-    toNumber: tallyOf(bank, CODES_PER_NUMBER, sentTo(mobile, asker)),
-    byStranger:
-      asker === 'stranger' ? tallyOf(bank, CODES_PER_STRANGER, ['codesAskedBy', subject]) : null,
-  });
+/** Gives a user back their three tries and their allowance of codes. It needs no read. */
+export function liftLockOut(tx: Tx, bank: Bank, { id, mobile }: UserRecord): void {
+  clearProofState(tx, bank, id);
+  for (const kind of Object.keys(CODES_PER_NUMBER) as CodeKind[])
+    forgetCodesSent(tx, bank, mobile, kind);
+}
 
-function storeCode(bank: Bank, request: CodeRequest, code: string) {
-  const { mobile, purpose } = request;
+function storeCode(bank: Bank, request: CodeRequest, counts: Tallies, code: string) {
+  const { kind, subject, mobile, purpose } = request;
   return transact(bank, async tx => {
-    const { proofState, toNumber, byStranger } = await readTriesAndTallies(tx, bank, request);
-    const now = bank.securityClock.now();
-    refuseIfLockedOut(proofState, now);
-    const { wrongTries } = proofState;
-    const triesLeft = CODE_TRIES - wrongTries;
-    if (proofState.code?.purpose === purpose && now - proofState.code.issuedAt < RESEND_AFTER) {
-      return { issued: null, age: Math.max(0, now - proofState.code.issuedAt), triesLeft };
+    const { proofState, tallies, user } = await readAll(tx, {
+      proofState: proofStateOf(bank, subject),
+      tallies: counts,
+      user: kind === 'stranger' ? null : users(bank).doc(subject),
+    });
+    // Changing the number cancels any stored code, so no code for an old number outlives the change.
+    if (user && user.mobile !== mobile) {
+      throw new Refusal('conflict', 'Your mobile number has just changed. Ask for the code again.');
     }
-    const countedAt = { toNumber: toNumber.count(tx), byStranger: byStranger?.count(tx) };
+    const issuedAt = bank.securityClock.now();
+    refuseIfLockedOut(proofState, issuedAt);
+    const { wrongTries, code: earlier } = proofState;
+    const triesLeft = CODE_TRIES - wrongTries;
+    if (earlier?.purpose === purpose && issuedAt - earlier.issuedAt < RESEND_AFTER) {
+      return { issued: null, age: Math.max(0, issuedAt - earlier.issuedAt), triesLeft };
+    }
+    const countedAt = tallies.map(tally => tally.count(tx));
     const salt = randomUUID();
     saveProofState(tx, bank, {
       ...proofState,
-      code: { purpose, mobile, salt, hash: hashCode(code, salt), issuedAt: now },
+      code: { kind, purpose, mobile, salt, hash: hashCode(code, salt), issuedAt },
     });
-    return { issued: { salt, wrongTries, countedAt }, age: 0, triesLeft };
+    return { issued: { salt, wrongTries, issuedAt, countedAt }, age: 0, triesLeft };
   });
 }
 
 /** A text that the provider didn't take shouldn't make the customer wait, or count against them. */
-function withdrawCode(bank: Bank, request: CodeRequest, { salt, wrongTries, countedAt }: Issued) {
+function withdrawCode(bank: Bank, subject: string, counts: Tallies, issued: Issued) {
+  const { salt, wrongTries, issuedAt, countedAt } = issued;
   return transact(bank, async tx => {
-    const { proofState, toNumber, byStranger } = await readTriesAndTallies(tx, bank, request);
+    const { proofState, tallies } = await readAll(tx, {
+      proofState: proofStateOf(bank, subject),
+      tallies: counts,
+    });
     if (proofState.code?.salt === salt) saveProofState(tx, bank, { ...proofState, code: null });
     // A code that was guessed at stays counted, or an outage would allow guessing without end.
-    if (proofState.wrongTries > wrongTries || proofState.lockedUntil > countedAt.toNumber) return;
-    toNumber.uncount(tx, countedAt.toNumber);
-    if (countedAt.byStranger) byStranger?.uncount(tx, countedAt.byStranger);
+    if (proofState.wrongTries > wrongTries || proofState.lockedUntil > issuedAt) return;
+    countedAt.forEach((moment, place) => tallies[place]?.uncount(tx, moment));
   });
 }
 
@@ -96,25 +115,51 @@ function withdrawCode(bank: Bank, request: CodeRequest, { salt, wrongTries, coun
  * Texts a new code, which replaces any earlier one and does not reset the wrong tries. Asked again
  * too soon, it sends nothing and describes the current code.
  */
-export async function sendCode(bank: Bank, request: CodeRequest): Promise<CodeSent> {
+async function sendCode(
+  bank: Bank,
+  request: CodeRequest,
+  alsoCounted: CombinedRead<Tally>[] = [],
+): Promise<CodeSent> {
+  const { kind, subject, mobile, action } = request;
   const sms = connected(bank, 'sms');
+  const counts = together([
+    tallyOf(bank, CODES_PER_NUMBER[kind], sentTo(mobile, kind)),
+    ...alsoCounted,
+  ]);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const { issued, age, triesLeft } = await storeCode(bank, request, code);
+  const { issued, age, triesLeft } = await storeCode(bank, request, counts, code);
 
   if (issued) {
-    const body = `${code} is your Coppice code to ${request.action}. Never share it, even with us.`;
+    const body = `${code} is your Coppice code to ${action}. Never share it, even with us.`;
     try {
-      await sms.send({ id: randomUUID(), to: request.mobile, body });
+      await sms.send({ id: randomUUID(), to: mobile, body });
     } catch (error) {
       logger.error('A code was not sent', error);
-      await withdrawCode(bank, request, issued);
+      await withdrawCode(bank, subject, counts, issued);
       throw new Refusal('provider_failed', "We couldn't send your code. Try again in a moment.");
     }
   }
   return {
-    mobileEnding: request.mobile.slice(-3),
+    mobileEnding: mobile.slice(-3),
     expiresInMs: CODE_LIFE - age,
     resendInMs: RESEND_AFTER - age,
     triesLeft,
   };
 }
+
+/** Texts a code to a user's confirmed number. */
+export const sendCodeTo = (
+  bank: Bank,
+  { id, mobile }: UserRecord,
+  request: Pick<CodeRequest, 'kind' | 'purpose' | 'action'>,
+) => sendCode(bank, { ...request, subject: id, mobile });
+
+/** Texts a code to whatever number someone with no session has typed. */
+export const sendCodeToStranger = (
+  bank: Bank,
+  caller: Identity,
+  request: Omit<CodeRequest, 'kind'>,
+) =>
+  sendCode(bank, { ...request, kind: 'stranger' }, [
+    tallyOf(bank, CODES_PER_STRANGER, ['codesAskedBy', caller.uid]),
+  ]);

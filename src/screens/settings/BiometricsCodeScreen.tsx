@@ -1,12 +1,13 @@
 import { Screen } from '../../components/common';
 import { CodeForm } from '../../components/signIn/CodeForm';
-import { useFinishEnrolment, useResendEnrolmentCode } from '../../hooks/useBiometrics';
+import { useFinishEnrolment } from '../../hooks/useBiometrics';
+import { useRequestProofCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 
 export function BiometricsCodeScreen({ navigation, route }: ScreenProps<'BiometricsCode'>) {
   const enrolment = route.params;
   const finish = useFinishEnrolment();
-  const resend = useResendEnrolmentCode();
+  const resend = useRequestProofCode();
   return (
     <Screen white title="">
       <CodeForm
@@ -15,7 +16,7 @@ export function BiometricsCodeScreen({ navigation, route }: ScreenProps<'Biometr
         onSubmit={code =>
           finish.mutateAsync({ ...enrolment, code }, { onSuccess: () => navigation.goBack() })
         }
-        onResend={() => resend.mutateAsync({})}
+        onResend={() => resend.mutateAsync({ purpose: 'enrol' })}
       />
     </Screen>
   );

@@ -1,0 +1,50 @@
+// For changes that an open session is not enough for: the customer proves again that it is them.
+import type { Proof, signInCalls } from '../../../domain/signIn/calls';
+import { PROOF_PURPOSES, type ProofPurpose } from '../../../domain/signIn/wording';
+import type { Customer } from '../access/gate';
+import type { Handlers } from '../access/handler';
+import { requireTwoFactors } from '../access/logins';
+import type { Bank } from '../core/bank';
+import type { Tx } from '../core/documents';
+import { transactUnlessPasswordChanged } from './passwordChanges';
+import { issueChallenge, onceProved } from './proof';
+import { sendCodeTo } from './sendCode';
+
+/** A proof is good for one purpose, in the session that asked for it. */
+const inSession = (purpose: ProofPurpose, { session }: Customer) => `${purpose}:${session.id}`;
+
+export const freshProofHandlers = {
+  requestProofCode: (bank, caller, { purpose }) =>
+    sendCodeTo(bank, caller.user, {
+      kind: 'confirm',
+      purpose: inSession(purpose, caller),
+      action: PROOF_PURPOSES[purpose],
+    }),
+
+  requestProofChallenge: (bank, caller, { purpose }) =>
+    issueChallenge(bank, caller, inSession(purpose, caller)),
+} satisfies Partial<Handlers<typeof signInCalls>>;
+
+/**
+ * `transact`, but `work` runs only on a right proof, which the same commit uses up. A repeat after a
+ * lost answer therefore gets `code_expired`, so look first whether the change has been made.
+ */
+export async function transactWithProof<Result>(
+  bank: Bank,
+  caller: Customer,
+  purpose: ProofPurpose,
+  proof: Proof,
+  work: (tx: Tx) => Promise<Result>,
+) {
+  const attempt = {
+    purpose: inSession(purpose, caller),
+    proof,
+    publicKey: caller.session.publicKey,
+  };
+  if (purpose !== 'enrol') requireTwoFactors(caller.user);
+  return transactUnlessPasswordChanged(
+    bank,
+    caller.user,
+    onceProved(bank, caller.uid, attempt, work),
+  );
+}

@@ -1,0 +1,83 @@
+// Firebase Auth tells the bank nothing when a password is reset. So the bank keeps the moment at which
+// it last knew the login to have changed, and compares the two whenever that matters.
+import { type Instant, SECOND } from '../../../domain/time/clock';
+import { changedAtOf, type Login, readLogin } from '../access/logins';
+import { editSessions, type SessionRecord } from '../access/sessions';
+import type { Bank } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { transact } from '../core/transact';
+import { raiseSecurityAlert } from '../notices/securityAlert';
+import { type UserRecord, users } from '../people/records';
+import { proofStateOf, saveProofState } from './proofState';
+
+/** Ends the sessions and any sign-in that the old password began, and tells the customer. */
+export function recordPasswordChange(
+  bank: Bank,
+  userId: string,
+  changedAt: Instant,
+  changedIn?: string,
+) {
+  return transact(bank, async tx => {
+    const ref = users(bank).doc(userId);
+    const { user, proofState } = await readAll(tx, {
+      user: ref,
+      proofState: proofStateOf(bank, userId),
+    });
+    const known = user?.loginChangedAt;
+    if (!changedIn && known !== undefined && known >= changedAt) return;
+
+    // Release 1.0.0 noticed no change, so some of its sessions may have begun with the new password.
+    const isKept = ({ id, createdAt }: SessionRecord) =>
+      changedIn ? id === changedIn : known === undefined && createdAt >= changedAt + SECOND;
+    (await editSessions(tx, bank, userId)).end('passwordChanged', session => !isKept(session));
+    tx.update(ref, { loginChangedAt: changedAt });
+    saveProofState(tx, bank, { ...proofState, code: null, challenge: null });
+    raiseSecurityAlert(tx, bank, userId, {
+      id: `password_${changedAt}`,
+      title: 'Your password has changed',
+      body: "We've signed out the devices that used the old one.",
+    });
+  });
+}
+
+/** When the login changed, if the bank has yet to act on that. */
+function unnoticedChange({ loginChangedAt }: UserRecord, login: Login | undefined): Instant | null {
+  if (!login) return null;
+  // Creating a login sets both of its times, but not always within the same second.
+  const known = loginChangedAt ?? Date.parse(login.metadata.creationTime) + SECOND;
+  return changedAtOf(login) > known ? changedAtOf(login) : null;
+}
+
+const loginOf = async (bank: Bank, user: UserRecord) =>
+  user.hasPassword ? readLogin(bank, user.id) : undefined;
+
+/** Acts on a change that the bank did not make itself, such as a reset by e-mail. */
+export async function noticePasswordChange(bank: Bank, user: UserRecord, login: Login | undefined) {
+  const changedAt = unnoticedChange(user, login);
+  if (changedAt) await recordPasswordChange(bank, user.id, changedAt);
+}
+
+class PasswordChanged extends Error {}
+
+/**
+ * `transact`, for what a changed password must stop at once. Firebase Auth is asked while the
+ * transaction reads, so the usual case takes no longer.
+ */
+export async function transactUnlessPasswordChanged<Result>(
+  bank: Bank,
+  user: UserRecord,
+  work: (tx: Tx) => Promise<Result>,
+) {
+  const login = loginOf(bank, user);
+  const unlessChanged = transact(bank, async tx => {
+    const result = await work(tx);
+    if (unnoticedChange(user, await login)) throw new PasswordChanged();
+    return result;
+  });
+  await Promise.allSettled([unlessChanged, login]);
+  if (!unnoticedChange(user, await login)) return unlessChanged;
+
+  await noticePasswordChange(bank, user, await login);
+  // Every commit checks its caller's session, so this is refused if that has just been ended.
+  return transact(bank, work);
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import type { CodeSent, Proof } from '../../../domain/signIn/calls';
+import { PROOF_PURPOSES, type ProofPurpose } from '../../../domain/signIn/wording';
+import { useBiometricProof, useRequestProofCode } from '../../hooks/useSignIn';
+import { Sheet, Text } from '../ui';
+import { CodeForm } from './CodeForm';
+import { ProofButtons } from './ProofButtons';
+
+interface ProofSheetProps {
+  purpose: ProofPurpose;
+  /** The button under the code, such as "Close my account". */
+  confirmLabel: string;
+  /** Makes the call that needs the proof. If it rejects, the sheet shows why and stays open. */
+  onProof(proof: Proof): Promise<unknown>;
+  /** Called when the customer backs out, and after `onProof` has succeeded. */
+  onClose(): void;
+}
+
+/** Takes a fresh proof, by biometrics or a texted code. It is open for as long as it is rendered. */
+export function ProofSheet({ purpose, confirmLabel, onProof, onClose }: ProofSheetProps) {
+  const [sent, setSent] = useState<CodeSent>();
+  const finish = (proof: Proof) => onProof(proof).then(onClose);
+  const sign = useBiometricProof(purpose, finish);
+  const requestCode = useRequestProofCode();
+  return (
+    <Sheet title="Confirm it's you" onClose={onClose}>
+      {sent ? (
+        <CodeForm
+          sent={sent}
+          confirmLabel={confirmLabel}
+          onSubmit={code => finish({ by: 'code', code })}
+          onResend={() => requestCode.mutateAsync({ purpose })}
+        />
+      ) : (
+        <>
+          <Text>We check that it's you before we {PROOF_PURPOSES[purpose]}.</Text>
+          <ProofButtons
+            signing={sign}
+            requestingCode={requestCode}
+            onBiometrics={() => sign.mutate()}
+            onCode={() => requestCode.mutate({ purpose }, { onSuccess: setSent })}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
