@@ -1,4 +1,9 @@
 import { DAY } from '../../domain/time/clock';
+import type { Bank } from '../../functions/src/core/bank';
+import { readAll } from '../../functions/src/core/documents';
+import { announcePrices } from '../../functions/src/fees/announcePrices';
+import { priceVersions } from '../../functions/src/prices/records';
+import { announceRates } from '../../functions/src/products/rateCuts';
 import type { AreaSeed } from './areaSeed';
 
 /** The international fees are samples. The rest are the product's launch terms. */
@@ -13,6 +18,15 @@ export const LAUNCH_PRICES = {
 };
 
 const LAUNCH = '2024-01-01';
+
+/**
+ * Tells customers of what has been published, as the jobs would within the hour. Do this before
+ * moving the clock on, or the notice is late and the change is put back.
+ */
+export async function announceChanges(bank: Bank): Promise<void> {
+  const { prices } = await readAll(bank.db, { prices: priceVersions(bank) });
+  await Promise.all([announcePrices(bank, prices), announceRates(bank)]);
+}
 
 export const feeSeed: AreaSeed = {
   reference: {

@@ -1,9 +1,11 @@
+import * as v from 'valibot';
 import type { Account } from '../accounts/model';
 import { statusAtStartOf, type StatusChange } from '../accounts/status';
+import { isoDate, pence } from '../core/fields';
 import type { IsoDate } from '../time/calendar';
-import { type FeePeriod, feePeriods, feePeriodsFrom } from './periods';
+import { type FeePeriod, feePeriodAfter, feePeriods, feePeriodsFrom } from './periods';
 import { pricesOn, type PriceVersion } from './prices';
-import type { FeeTerms } from './schedule';
+import { feeFreeUntil, type FeeTerms } from './schedule';
 
 export const MOST_FEES_WAIVED = 12;
 
@@ -16,6 +18,24 @@ export interface FeeAccount extends FeeTerms, Pick<Account, 'status' | 'availabl
   waivedThrough: IsoDate | null;
   hasPaidFee: boolean;
 }
+
+/** A current account on the day that it opens. */
+export function newFeeAccount(openedAt: IsoDate, internalSwitch: boolean): FeeAccount {
+  const terms = { openedAt, feeFreeUntil: feeFreeUntil(openedAt, internalSwitch) };
+  return {
+    ...terms,
+    status: 'active',
+    statusChanges: [],
+    availablePence: 0,
+    nextFeeOn: feePeriodAfter(terms, openedAt).to,
+    waivedThrough: null,
+    hasPaidFee: false,
+  };
+}
+
+export const datedFeeSchema = v.object({ dueOn: isoDate, amountPence: pence });
+
+export type DatedFee = v.InferOutput<typeof datedFeeSchema>;
 
 export interface Fee extends FeePeriod {
   amountPence: number;
@@ -50,6 +70,14 @@ export const unsettledFees = (
 
 export const isPayable = (fee: Fee): boolean => fee.exemption === null && fee.amountPence > 0;
 
+/** Every unsettled period, with no end while the account stays open. */
+export function* feesAhead(account: FeeAccount, prices: PriceVersion[]): Generator<Fee, void> {
+  if (!account.nextFeeOn) return;
+  for (const period of feePeriodsFrom(account, account.nextFeeOn)) {
+    yield feeFor(account, prices, period);
+  }
+}
+
 /** The next `count` unsettled periods, or fewer if one of them `isLast`. */
 export function comingFees(
   account: FeeAccount,
@@ -57,10 +85,8 @@ export function comingFees(
   count: number,
   isLast?: (fee: Fee) => boolean,
 ): Fee[] {
-  if (!account.nextFeeOn) return [];
   const fees: Fee[] = [];
-  for (const period of feePeriodsFrom(account, account.nextFeeOn)) {
-    const fee = feeFor(account, prices, period);
+  for (const fee of feesAhead(account, prices)) {
     fees.push(fee);
     if (fees.length >= count || isLast?.(fee)) break;
   }
@@ -68,5 +94,7 @@ export function comingFees(
 }
 
 /** The next fee that will really be taken, as things stand. */
-export const nextPayableFee = (account: FeeAccount, prices: PriceVersion[]): Fee | undefined =>
-  comingFees(account, prices, MOST_FEES_WAIVED + 1, isPayable).find(isPayable);
+export function nextFeeOf(account: FeeAccount, prices: PriceVersion[]): DatedFee | null {
+  const fee = comingFees(account, prices, MOST_FEES_WAIVED + 1, isPayable).find(isPayable);
+  return fee ? { dueOn: fee.to, amountPence: fee.amountPence } : null;
+}

@@ -1,25 +1,24 @@
-// What a customer is told after something happens to a fee or a price.
+// What a customer is told after something happens to a fee.
 import { formatPence } from '../money/format';
 import type { NoticeContent } from '../notices/model';
-import { formatDate, formatPeriod } from '../time/format';
+import { formatPeriod } from '../time/format';
 import type { Transaction } from '../transactions/model';
 import type { FeePeriod } from './periods';
-import { priceChanges, type Prices } from './prices';
-import type { PriceEdition } from './publishing';
+import { payInAdvice, type Shortfall } from './shortfall';
 
-export const belowZeroAdvice = (availablePence: number): string =>
-  `Pay in ${formatPence(-availablePence)} to get back to zero. There's no interest or penalty.`;
-
-export function feeTaken(fee: Transaction, availablePence: number): NoticeContent {
+export function feeTaken(fee: Transaction, shortfall: Shortfall | null): NoticeContent {
   const taken = `We took ${formatPence(fee.amountPence)} for ${fee.reference}.`;
   return {
     id: `feeTaken_${fee.causeId}`,
     topic: 'fees',
     title: 'Monthly fee taken',
-    body: availablePence < 0 ? `${taken} ${belowZeroAdvice(availablePence)}` : taken,
+    body: shortfall ? `${taken} ${payInAdvice(shortfall)}` : taken,
     link: { to: 'transaction', id: fee.id },
   };
 }
+
+export const belowZeroText = (fee: Transaction): string =>
+  `We took your ${formatPence(fee.amountPence)} monthly fee, and your balance is below zero. There's no interest or penalty. The app says how much to pay in.`;
 
 export const feeRefunded = (charge: Transaction, refund: Transaction): NoticeContent => ({
   id: refund.id,
@@ -35,19 +34,4 @@ export const feesWaived = (span: FeePeriod, count: number): NoticeContent => ({
   title: `We've waived ${count === 1 ? 'a monthly fee' : `${count} monthly fees`}`,
   body: `There's no monthly fee to pay for ${formatPeriod(span)}.`,
   link: { to: 'fees' },
-});
-
-export const priceNoticeId = (edition: number): string => `prices_${edition}`;
-
-export const pricesChanged = (before: Prices | undefined, after: PriceEdition): NoticeContent => ({
-  id: priceNoticeId(after.edition),
-  topic: 'prices',
-  title: `Our prices from ${formatDate(after.effectiveFrom)}`,
-  body: [
-    ...(before ? priceChanges(before, after) : []),
-    ...after.withdrew.map(
-      date => `The prices that we announced earlier for ${formatDate(date)} no longer apply.`,
-    ),
-  ].join(' '),
-  link: { to: 'prices' },
 });

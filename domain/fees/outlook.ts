@@ -2,16 +2,27 @@ import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
 import { isoDate, pence } from '../core/fields';
 import { type IsoDate, plusMonths } from '../time/calendar';
-import { comingFees, type FeeAccount, isPayable, nextPayableFee, unsettledFees } from './billing';
+import {
+  comingFees,
+  datedFeeSchema,
+  type FeeAccount,
+  isPayable,
+  nextFeeOf,
+  unsettledFees,
+} from './billing';
+import { leavingSchema, leavingTerms } from './leaving';
 import { feePeriods } from './periods';
 import { pricesOn, type PriceVersion } from './prices';
+import { priceSteps } from './quote';
 import { freeUntilOn } from './schedule';
 
 const FEES_SHOWN = 3;
 
 /** What a customer is told of the fees ahead. It travels with Home, so Fees opens offline too. */
 export const feeOutlookSchema = v.object({
-  nextFee: v.nullable(v.object({ dueOn: isoDate, amountPence: pence })),
+  nextFee: v.nullable(datedFeeSchema),
+  priceSteps: v.array(datedFeeSchema),
+  leaving: leavingSchema,
   comingFees: v.array(
     v.object({
       from: isoDate,
@@ -42,11 +53,18 @@ export function feeOutlook(
   prices: PriceVersion[],
   today: IsoDate,
 ): FeeOutlook {
-  const next = nextPayableFee(account, prices);
+  const nextFee = nextFeeOf(account, prices);
+  // However many are waived, the list goes on to a fee that will be taken.
+  const shown = Math.max(
+    FEES_SHOWN,
+    unsettledFees(account, prices, nextFee?.dueOn ?? today).length,
+  );
   const nextYear = unsettledFees(account, prices, plusMonths(today, 12)).filter(isPayable);
   return {
-    nextFee: next ? { dueOn: next.to, amountPence: next.amountPence } : null,
-    comingFees: comingFees(account, prices, FEES_SHOWN).map(({ exemption, ...fee }) => ({
+    nextFee,
+    priceSteps: priceSteps(account, prices, today),
+    leaving: leavingTerms(account, prices, today),
+    comingFees: comingFees(account, prices, shown).map(({ exemption, ...fee }) => ({
       ...fee,
       excuse: exemption,
     })),

@@ -6,6 +6,7 @@ import {
   PRICE_ITEMS,
   PRICE_NAMES,
   priceChanges,
+  type PriceName,
   type Prices,
   pricesFrom,
   type PriceVersion,
@@ -13,12 +14,17 @@ import {
 
 export const RISE_NOTICE_MONTHS = 2;
 
-/** A version as the bank keeps it. */
-export interface PriceEdition extends PriceVersion {
+interface Numbered extends PriceVersion {
   /** Goes up with each publication. An account records the last that its holder was told of. */
   edition: number;
+}
+
+/** A version as the bank keeps it. */
+export interface PriceEdition extends Numbered {
   /** The start dates of the announced versions that this one withdrew. */
   withdrew: IsoDate[];
+  /** Those versions in full. Missing on what 1.0.0 published. */
+  withdrawn?: Numbered[];
 }
 
 export const latestEdition = (versions: PriceEdition[]): number => versions.at(-1)?.edition ?? 0;
@@ -26,8 +32,24 @@ export const latestEdition = (versions: PriceEdition[]): number => versions.at(-
 export const earliestRise = (announcedOn: IsoDate): IsoDate =>
   plusMonths(announcedOn, RISE_NOTICE_MONTHS);
 
-const isRise = (before: Prices, after: Prices) =>
-  PRICE_NAMES.some(name => PRICE_ITEMS[name].kind === 'charge' && after[name] > before[name]);
+/** The charges that have gone up and the limits that have come down. */
+export const worsened = (before: Prices, after: Prices): PriceName[] =>
+  PRICE_NAMES.filter(name =>
+    PRICE_ITEMS[name].kind === 'charge' ? after[name] > before[name] : after[name] < before[name],
+  );
+
+export const isWorse = (before: Prices, after: Prices): boolean =>
+  worsened(before, after).length > 0;
+
+const startingBefore = <Version extends PriceVersion>(versions: Version[], next: PriceVersion) =>
+  versions.filter(({ effectiveFrom }) => effectiveFrom < next.effectiveFrom);
+
+/** The price list as it stood when `edition` was the latest. */
+export const versionsAtEdition = (versions: PriceEdition[], edition: number): PriceVersion[] =>
+  versions
+    .flatMap(version => [...(version.withdrawn ?? []), version])
+    .filter(version => version.edition <= edition)
+    .reduce<PriceVersion[]>((list, next) => [...startingBefore(list, next), next], []);
 
 function checkChange(versions: PriceVersion[], next: PriceVersion): void {
   const { announcedOn, effectiveFrom } = next;
@@ -42,11 +64,11 @@ function checkChange(versions: PriceVersion[], next: PriceVersion): void {
   const earliest = earliestRise(announcedOn);
   if (
     effectiveFrom < earliest &&
-    promised.some(version => version.effectiveFrom < earliest && isRise(version, next))
+    promised.some(version => version.effectiveFrom < earliest && isWorse(version, next))
   ) {
     throw new Refusal(
       'against_rules',
-      `A rise needs ${RISE_NOTICE_MONTHS} months' notice. The earliest it can start is ${formatDate(earliest)}.`,
+      `A rise in a charge or a cut in a limit needs ${RISE_NOTICE_MONTHS} months' notice. The earliest it can start is ${formatDate(earliest)}.`,
     );
   }
 }
@@ -59,11 +81,14 @@ export function withVersion(versions: PriceEdition[], next: PriceVersion): Price
   if (versions.some(({ effectiveFrom }) => effectiveFrom <= next.announcedOn)) {
     checkChange(versions, next);
   }
-  const kept = versions.filter(({ effectiveFrom }) => effectiveFrom < next.effectiveFrom);
+  const kept = startingBefore(versions, next);
+  const replaced = versions.slice(kept.length);
   // Includes what the withdrawn versions had withdrawn, in case customers have not been told of
   // that yet.
-  const withdrew = uniq(
-    versions.slice(kept.length).flatMap(old => [...old.withdrew, old.effectiveFrom]),
-  );
-  return [...kept, { ...next, withdrew, edition: latestEdition(versions) + 1 }];
+  const withdrew = uniq(replaced.flatMap(old => [...old.withdrew, old.effectiveFrom]));
+  const withdrawn = replaced.flatMap(({ withdrew: _dates, withdrawn: earlier = [], ...old }) => [
+    ...earlier,
+    old,
+  ]);
+  return [...kept, { ...next, withdrew, withdrawn, edition: latestEdition(versions) + 1 }];
 }

@@ -3,6 +3,7 @@ import { accountSchema } from '../accounts/model';
 import { summarySchema } from '../applications/model';
 import { defineCalls } from '../core/define';
 import { count, nothing, pence } from '../core/fields';
+import { priceHoldSchema } from '../fees/accountPrices';
 import { feeOutlookSchema } from '../fees/outlook';
 import { comingNoticeSchema } from '../notices/model';
 import { payeeSchema } from '../payments/model';
@@ -28,6 +29,7 @@ const homeSchema = v.object({
       account: accountSchema,
       allowanceLeftPence: pence,
       ...feeOutlookSchema.entries,
+      priceHold: v.nullable(priceHoldSchema),
       reminders: v.array(comingNoticeSchema),
       recent: v.array(transactionSchema),
     }),

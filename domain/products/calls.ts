@@ -5,7 +5,12 @@ import { loanSchema } from './loan';
 import { datedRatesSchema, ratesSchema } from './rates';
 
 export const productCalls = defineCalls({
-  getProductRates: { access: 'visitor', watches: [], input: nothing, output: datedRatesSchema },
+  getProductRates: {
+    access: 'visitor',
+    watches: [],
+    input: nothing,
+    output: v.object({ ...datedRatesSchema.entries, comingCut: v.optional(datedRatesSchema) }),
+  },
   moveSavings: {
     access: 'customer',
     input: v.strictObject({

@@ -1,5 +1,7 @@
+import type { DatedFee } from '../fees/billing';
 import type { PriceVersion } from '../fees/prices';
 import { RISE_NOTICE_MONTHS } from '../fees/publishing';
+import { quoteOf } from '../fees/quote';
 import { FEE_FREE_MONTHS } from '../fees/schedule';
 import { formatPrice } from '../money/format';
 import { CODE_TRIES, IDLE_LOCK, LOCK_OUT } from '../signIn/policy';
@@ -10,7 +12,8 @@ export interface HelpAnswer {
   question: string;
   /** Other words that people use for it. */
   keywords: string;
-  text: string | ((prices: PriceVersion) => string);
+  /** `steps` is the monthly fee that the reader will pay, which may not be today's list price. */
+  text: string | ((prices: PriceVersion, steps?: DatedFee[]) => string);
   /** Where the reader may want to go next. */
   leadsTo?: 'prices' | 'branches' | 'phones';
 }
@@ -19,8 +22,8 @@ const answers = {
   feeStart: {
     question: 'When does my monthly fee start?',
     keywords: 'free year period cost maintenance switched',
-    text: prices =>
-      `New customers pay no monthly fee for ${FEE_FREE_MONTHS} months. After that it is ${formatPrice(prices.monthlyFeePence)}, taken after each month on the day of the month when you opened the account. Home shows your date, and we remind you beforehand.\n\nIf you switched in from another account with us, there is no free period. Savings and loans have no monthly fee.`,
+    text: (_prices, steps) =>
+      `New customers pay no monthly fee for ${FEE_FREE_MONTHS} months. After that it is ${steps ? quoteOf(steps) : 'on our price list.'} We take it after each month, on the day of the month when you opened the account. Home shows your date, and we remind you beforehand.\n\nIf you switched in from another account with us, there is no free period. Savings and loans have no monthly fee.`,
     leadsTo: 'prices',
   },
   feeShort: {

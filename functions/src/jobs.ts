@@ -5,6 +5,7 @@ import { feeTextChecks } from './fees/textChecks';
 import { migrationJobs } from './migrations';
 import { paymentJobs } from './payments/jobs';
 import { productJobs } from './products/interest';
+import { productTextChecks } from './products/rateCuts';
 import { supportTextChecks } from './support/reminders';
 import { supportJobs } from './support/waits';
 import { textJobs } from './texts/jobs';
@@ -15,5 +16,10 @@ export const jobs = {
   ...paymentJobs,
   ...productJobs,
   ...supportJobs,
-  ...textJobs({ ...applicationTextChecks, ...feeTextChecks, ...supportTextChecks }),
+  ...textJobs({
+    ...applicationTextChecks,
+    ...feeTextChecks,
+    ...productTextChecks,
+    ...supportTextChecks,
+  }),
 } satisfies Record<string, Job>;

@@ -12,6 +12,7 @@ const TARGETS: Record<Link['to'], (id: string) => Target> = {
   notices: () => ['Notices', undefined],
   payment: paymentId => ['Payment', { paymentId }],
   prices: () => ['PriceList', undefined],
+  savings: () => ['Savings', undefined],
   transaction: transactionId => ['Transaction', { transactionId }],
 };
 

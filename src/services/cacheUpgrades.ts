@@ -1,6 +1,20 @@
 import * as v from 'valibot';
 import { branchSchema, calendarSchema } from '../../domain/branches/model';
 import { definitionOf, isCallName, type Output, type ReadName } from '../../domain/contract';
+import { feePeriodAfter } from '../../domain/fees/periods';
+import type { CurrentAccount } from '../../domain/home/calls';
+import { plusDays } from '../../domain/time/calendar';
+
+function withFeeQuote(old: CurrentAccount): CurrentAccount {
+  const { account, nextFee } = old;
+  const isPaying = old.comingFees[0]?.to !== feePeriodAfter(account, account.openedAt).to;
+  return {
+    ...old,
+    priceSteps: nextFee ? [nextFee] : [],
+    leaving: { closeBy: nextFee && plusDays(nextFee.dueOn, -1), isPaying },
+    priceHold: null,
+  };
+}
 
 /**
  * How an answer that was cached in format 1 (release 1.0.0) becomes what its call gives now. When a
@@ -9,7 +23,11 @@ import { definitionOf, isCallName, type Output, type ReadName } from '../../doma
  * `old` has the present type for convenience, but lacks whatever has been added since.
  */
 const UPGRADES: { [Name in ReadName]?: (old: Output<Name>) => Output<Name> } = {
-  getHome: old => ({ ...old, tradingAddress: null }),
+  getHome: old => ({
+    ...old,
+    current: old.current && withFeeQuote(old.current),
+    tradingAddress: null,
+  }),
 };
 
 /** The phone keeps the whole directory, whereas its call sends only the parts that have changed. */

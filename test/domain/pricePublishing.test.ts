@@ -16,6 +16,7 @@ const LAUNCHED = withVersion([], version('2026-01-15', '2024-01-01'));
 test.each([
   ['2026-06-14', { monthlyFeePence: 651 }, 'The earliest it can start is 15 Jun 2026'],
   ['2026-06-14', { monthlyFeePence: 1, chequeChargePence: 51 }, "needs 2 months' notice"],
+  ['2026-06-14', { dailyPaymentLimitPence: 2_499_999 }, "cut in a limit needs 2 months' notice"],
   ['2026-04-14', { monthlyFeePence: 500 }, "can't start in the past"],
   ['2026-07-01', {}, 'already the prices'],
 ])('on 15 Apr, prices from %s with %j are refused', (from, prices, words) => {

@@ -29,7 +29,9 @@ test.describe(() => {
     const customer = await world.addCustomer({ opened, pence: 10_000 });
     const scheduled = () =>
       page.evaluate(() =>
-        JSON.parse(localStorage['preview.scheduled'] ?? '[]').map(({ id }) => id),
+        JSON.parse(localStorage['preview.scheduled'] ?? '[]')
+          .map(({ id }) => id)
+          .slice(0, 4),
       );
     await phone.signIn(customer);
     await expect
@@ -54,7 +56,9 @@ test.describe(() => {
     await world.moveClock('2026-01-30T09:00Z');
     await notified(phone, 'Your fee-free period ends in 30 days');
     expect((await world.textsTo(customer.mobile))[0]).toContain('last fee-free day is 1 Mar 2026');
-    await expect.poll(scheduled).toEqual(['freePeriod_7', 'firstFee_2026-04-01']);
+    await expect
+      .poll(scheduled)
+      .toEqual(['freePeriod_7', 'firstFee_2026-04-01', 'feeDue_2026-04-01', 'feeDue_2026-05-01']);
     await world.moveClock('2026-02-22T09:00Z');
     await world.moveClock('2026-03-01T23:00Z');
     await phone.shows('Last free day');
@@ -160,7 +164,10 @@ test.describe(() => {
     await phone.tap('Back');
 
     await world.moveClock('2026-06-15T09:00Z');
-    await phone.shows('£7.50 monthly fee', 'Next £6.50 fee on 1 Jul 2026');
+    await phone.shows(
+      '£6.50 monthly fee',
+      /^Next £6.50 fee on 1 Jul 2026\sYour first £7.50 fee is on 1 Aug 2026$/,
+    );
     await world.moveClock('2026-08-01T09:00Z');
     await expect(balance(phone)).toHaveText('£66.50');
     await phone.shows('−£7.50', '−£6.50');
@@ -196,11 +203,7 @@ test('a switch-in is told why they pay, and sees a freeze and a closure @fees', 
   await phone.set('notifications', 'refused');
   await phone.setOffline(true);
   await phone.tap(/^£6.50 monthly fee/);
-  await phone.shows(
-    /You switched from another account with us/,
-    'For 16 Jan to 15 Feb',
-    /^Last updated/,
-  );
+  await phone.shows(/You've had another account with us/, 'For 16 Jan to 15 Feb', /^Last updated/);
   await phone.check('fees-offline');
   await phone.setOffline(false);
   await phone.tap('Back');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sampleDeposit } from '../../dev/seed/cheques';
-import { LAUNCH_PRICES } from '../../dev/seed/fees';
+import { announceChanges, LAUNCH_PRICES } from '../../dev/seed/fees';
 import { addAgent } from '../../dev/seed/people';
 import { addCustomer, newPerson } from '../support/customers';
 import { noticeTitles } from '../support/payments';
@@ -82,6 +82,7 @@ test('only a charge that was shown is ever taken', async () => {
     effectiveFrom: '2026-04-01',
     reason: 'Costs',
   });
+  await announceChanges(bank);
   bank.clock.set('2026-04-01T09:00Z');
   await bank.agent.call('clearCheque', cheque);
   expect(await balances()).toEqual([9950, 9950]);

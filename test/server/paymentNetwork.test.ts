@@ -1,7 +1,7 @@
 import { controls } from '../../dev/functions/controls';
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS } from '../../dev/otherBanks';
-import { LAUNCH_PRICES } from '../../dev/seed/fees';
+import { announceChanges, LAUNCH_PRICES } from '../../dev/seed/fees';
 import { DAY, MINUTE } from '../../domain/time/clock';
 import { jobs } from '../../functions/src/jobs';
 import { receiveFromNetwork } from '../../functions/src/payments/events';
@@ -67,6 +67,7 @@ describe('a quote', () => {
       effectiveFrom: '2026-03-20',
       reason: 'Costs',
     });
+    await announceChanges(bank);
     bank.clock.set('2026-03-19T23:55Z');
     await bank.agent.call('publishRates', { rates: [{ currency: 'EUR', rate: '1.1642' }] });
     const [kept, late] = [await payer.quote(10_000), await payer.signed(await payer.quote(100))];

@@ -80,6 +80,28 @@ describe('savings', () => {
     expect(await move(saver, 'out', 1)).toBe('account_inactive');
   });
 
+  test('a cut in the rate starts 14 days after savers are told, and can be called off', async () => {
+    const saver = await addSaver();
+    const publish = rates => bank.agent.call('publishProductRates', { ...SAMPLE_RATES, ...rates });
+    async function rateAndNewsOn(date) {
+      bank.clock.set(`${date}T10:00Z`);
+      await jobs.announceRates.run(bank);
+      const { items } = await saver.call('listNotices', {});
+      return [(await savingsOf(saver)).interestRateBps, items[0].title];
+    }
+    const falls = 'Your savings rate falls on 31 Jan 2026';
+    await publish({ savingsRateBps: 300 });
+    expect(await rateAndNewsOn('2026-01-17')).toEqual([325, falls]);
+    await publish({ savingsRateBps: 300, loanAprBps: 890 });
+    expect(await rateAndNewsOn('2026-01-30')).toEqual([325, falls]);
+    expect(await rateAndNewsOn('2026-01-31')).toEqual([300, falls]);
+
+    await publish({ savingsRateBps: 200 });
+    await rateAndNewsOn('2026-02-01');
+    await publish({ savingsRateBps: 300 });
+    expect(await rateAndNewsOn('2026-03-01')).toEqual([300, "Your savings rate isn't falling"]);
+  });
+
   test('interest follows daily balances and rates, and missed months post once each', async () => {
     const saver = await addSaver();
     await move(saver, 'in', 3_650_000);

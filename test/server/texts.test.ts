@@ -80,6 +80,7 @@ test('a reminder is worded as things stand when it goes', async () => {
 });
 
 test('texts queued by release 1.0.0 get the same checks', async () => {
+  await fees.publish('2026-03-01', { monthlyFeePence: 750 });
   const { userId } = customer;
   for (const n of range(3)) await reply(bank.agent, customer, `Reply ${n}`);
   await customer.call('markSupportRead', { seqs: [1] });
@@ -89,11 +90,14 @@ test('texts queued by release 1.0.0 get the same checks', async () => {
     [`reply_${userId}_1`, 'Read already'],
     [`reply_${userId}_2`, 'Unread'],
     [`reply_${userId}_3`, 'Unread'],
-    [`${userId}_prices_1`, 'Prices that stand'],
-    [`${userId}_prices_2`, 'Prices withdrawn'],
+    [`${userId}_prices_2`, 'Prices that stand'],
+    [`${userId}_prices_3`, 'Prices withdrawn'],
     [`${userId}_application_a1_info_needed_1`, 'Answered already'],
   ]) {
     await bank.db.doc(`texts/${id}`).set({ id, userId, body, sendAt, staleAt: sendAt + DAY });
   }
-  expect((await textsAt('2025-12-01T12:00Z')).sort()).toEqual(['Prices that stand', 'Unread']);
+  expect((await textsAt('2025-12-01T12:00Z')).sort()).toEqual([
+    expect.stringContaining('Our prices from 1 Mar 2026'),
+    'Unread',
+  ]);
 });

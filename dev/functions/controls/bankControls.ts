@@ -12,6 +12,7 @@ import { jobs } from '../../../functions/src/jobs';
 import { businesses } from '../../../functions/src/people/records';
 import { bringUpToDate, seed, seededAgentId } from '../../seed';
 import { secondAgent } from '../../seed/approvals';
+import { announceChanges } from '../../seed/fees';
 import { postSample } from '../../seed/postings';
 import type { EmulatedServices } from '../emulatedServices';
 import { writeOffsets } from '../movableClock';
@@ -67,6 +68,7 @@ export const bankControls = {
   async moveClock(bank: Bank, { to }: { to: Instant }) {
     if (!(to >= bank.clock.now()))
       throw new Refusal('against_rules', 'The clock only goes forward.');
+    await announceChanges(bank);
     await writeOffsets(bank.db, { businessMs: to - Date.now() });
     const reports = await runJobs({ ...bank, clock: { now: () => to } });
     const users = await bank.db.collection('users').listDocuments();

@@ -1,10 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { type Account, SORT_CODE } from '../../../domain/accounts/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
-import { feePeriodAfter } from '../../../domain/fees/periods';
+import { newFeeAccount } from '../../../domain/fees/billing';
 import { pricesOn } from '../../../domain/fees/prices';
+import { latestEdition } from '../../../domain/fees/publishing';
 import { reminderPlan } from '../../../domain/fees/reminders';
-import { feeFreeUntil } from '../../../domain/fees/schedule';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
@@ -36,9 +36,12 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     throw new Refusal('conflict', `This customer already has a ${kind} account.`);
   }
 
-  const paysFee = kind === 'current';
   const openedAt = today(bank);
-  const terms = { openedAt, feeFreeUntil: paysFee ? feeFreeUntil(openedAt, internalSwitch) : null };
+  const terms = {
+    ...newFeeAccount(openedAt, internalSwitch),
+    ...(kind === 'savings' && { feeFreeUntil: null, nextFeeOn: null }),
+  };
+  const { reviewOn, nextFee } = reminderPlan(terms, prices, openedAt);
   const account: AccountRecord = {
     id: randomUUID(),
     ownerUserId: userId,
@@ -46,24 +49,19 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     kind,
     sortCode: SORT_CODE,
     accountNumber: await unusedNumber(tx, bank),
-    status: 'active',
-    statusChanges: [],
     balancePence: 0,
-    availablePence: 0,
     lastPostedAt: 0,
     postedCount: 0,
     pendingCount: 0,
     nominatedPayeeId: null,
     searchFormat: 2,
     ...terms,
-    nextFeeOn: paysFee ? feePeriodAfter(terms, openedAt).to : null,
-    waivedThrough: null,
-    hasPaidFee: false,
-    reviewOn: null,
+    nextFee,
+    reviewOn,
     reminded: [],
-    priceEdition: paysFee ? pricesOn(prices, openedAt).edition : null,
+    priceEdition: pricesOn(prices, openedAt).edition,
+    openingEdition: latestEdition(prices),
   };
-  account.reviewOn = reminderPlan(account, prices, openedAt).reviewOn;
   tx.create(accounts(bank).doc(account.id), account);
   tx.create(accountNumbers(bank).doc(account.accountNumber), { accountId: account.id });
   tx.update(userRef, { accountIds: { ...user.accountIds, [kind]: account.id } });

@@ -1,6 +1,7 @@
 import type { Account } from '../../../domain/accounts/model';
 import { notFound } from '../../../domain/core/refusal';
-import type { FeeAccount } from '../../../domain/fees/billing';
+import type { PriceKnowledge } from '../../../domain/fees/accountPrices';
+import type { DatedFee, FeeAccount } from '../../../domain/fees/billing';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -9,7 +10,7 @@ import type { UserRecord } from '../people/records';
 
 /** The fee and the interest rate are read from what is published, so they are never stale. */
 export interface AccountRecord
-  extends Omit<Account, 'monthlyFeePence' | 'interestRateBps'>, FeeAccount {
+  extends Omit<Account, 'monthlyFeePence' | 'interestRateBps'>, FeeAccount, PriceKnowledge {
   ownerUserId: string;
   /** The ledger keeps these three, as it does the balances. */
   lastPostedAt: Instant;
@@ -19,8 +20,8 @@ export interface AccountRecord
   reviewOn: IsoDate | null;
   /** The ids of the latest reminders sent. */
   reminded: string[];
-  /** The last edition of the price list that the holder was told of, or null if none applies. */
-  priceEdition: number | null;
+  /** As of the last review, so that the ledger can warn without reading the price list. */
+  nextFee?: DatedFee | null;
   /** The one payee that a savings account may pay. */
   nominatedPayeeId: string | null;
   /** The format of search words when it was opened. Missing on an account that 1.0.0 opened. */

@@ -3,7 +3,7 @@ import { requireActive } from '../../../domain/accounts/status';
 import { chequeRefusal } from '../../../domain/cheques/limits';
 import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
-import { pricesOn } from '../../../domain/fees/prices';
+import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { formatPrice } from '../../../domain/money/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Customer } from '../access/gate';
@@ -51,7 +51,7 @@ export async function depositCheque(bank: Bank, { user }: Customer, input: Input
     if (!business) throw notFound('business');
 
     requireActive(book.account);
-    const prices = pricesOn(versions, ukDate(now));
+    const prices = accountPricesOn(book.account, versions, ukDate(now));
     const depositedTodayPence = usage?.chequesPence ?? 0;
     const refusal = chequeRefusal(amountPence, prices, depositedTodayPence);
     if (refusal) throw refusal;

@@ -1,4 +1,3 @@
-import { latestEdition } from '../../../domain/fees/publishing';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll } from '../core/documents';
@@ -11,13 +10,7 @@ import { reviewAccount } from './reviewAccount';
 export async function chargeFees(bank: Bank, concurrency?: number): Promise<SweepReport> {
   const date = today(bank);
   const { prices } = await readAll(bank.db, { prices: priceVersions(bank) });
-  const told = await sweep(withShareOfTime(bank, 1 / 2), {
-    name: 'announcePrices',
-    query: accounts(bank).where('priceEdition', '<', latestEdition(prices)),
-    by: 'priceEdition',
-    work: doc => announcePrices(bank, doc.id),
-    concurrency,
-  });
+  const told = await announcePrices(withShareOfTime(bank, 1 / 2), prices, concurrency);
   const reviewed = await sweep(bank, {
     name: 'reviewAccounts',
     query: accounts(bank).where('reviewOn', '<=', date),

@@ -1,19 +1,16 @@
-import type { PriceVersion } from '../../../domain/fees/prices';
+import { accountPrices } from '../../../domain/fees/accountPrices';
+import type { PriceEdition } from '../../../domain/fees/publishing';
 import { reminderPlan } from '../../../domain/fees/reminders';
-import { type IsoDate, plusDays } from '../../../domain/time/calendar';
-import { ukInstant } from '../../../domain/time/ukTime';
+import type { IsoDate } from '../../../domain/time/calendar';
 import { type AccountRecord, accounts } from '../accounts/records';
+import { remembering, sendReminder } from '../accounts/reminders';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
-import { raiseNotice } from '../notices/raise';
-
-/** At most two reminders apply at once, so an older one can be forgotten without being sent again. */
-const REMINDERS_REMEMBERED = 2;
 
 interface FeeChange {
   account: AccountRecord;
-  prices: PriceVersion[];
+  prices: PriceEdition[];
   date: IsoDate;
   change?: Partial<AccountRecord>;
 }
@@ -27,18 +24,15 @@ export function saveAndRemind(
   bank: Bank,
   { account, prices, date, change }: FeeChange,
 ): void {
-  const { ownerUserId: userId, reminded } = account;
-  const { standing, reviewOn } = reminderPlan({ ...account, ...change }, prices, date);
-  const fresh = standing.filter(({ id }) => !reminded.includes(id));
+  const changed = { ...account, ...change };
+  const { standing, ...plan } = reminderPlan(changed, accountPrices(changed, prices, date), date);
+  const fresh = standing.filter(({ id }) => !account.reminded.includes(id));
 
-  for (const { text, until, ...content } of fresh) {
-    const staleAt = ukInstant(plusDays(until, 1));
-    raiseNotice(tx, bank, userId, { ...content, text: text ? { body: text, staleAt } : undefined });
-  }
+  for (const reminder of fresh) sendReminder(tx, bank, changed, reminder);
   tx.update(accounts(bank).doc(account.id), {
     ...change,
-    reviewOn,
-    reminded: [...reminded, ...fresh.map(({ id }) => id)].slice(-REMINDERS_REMEMBERED),
+    ...plan,
+    reminded: remembering(account, fresh),
   });
-  if (change) markChanged(tx, bank, userId, 'account');
+  if (change) markChanged(tx, bank, account.ownerUserId, 'account');
 }

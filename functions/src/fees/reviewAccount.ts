@@ -1,8 +1,11 @@
-import { type Fee, isPayable, unsettledFees } from '../../../domain/fees/billing';
-import { feeTaken } from '../../../domain/fees/notices';
+import { accountPrices } from '../../../domain/fees/accountPrices';
+import { type Fee, isPayable, nextFeeOf, unsettledFees } from '../../../domain/fees/billing';
+import { belowZeroText, feeTaken } from '../../../domain/fees/notices';
 import { feePeriodAfter } from '../../../domain/fees/periods';
-import type { PriceVersion } from '../../../domain/fees/prices';
+import type { PriceEdition } from '../../../domain/fees/publishing';
+import { shortfallOf } from '../../../domain/fees/shortfall';
 import type { IsoDate } from '../../../domain/time/calendar';
+import { DAY } from '../../../domain/time/clock';
 import { formatPeriod } from '../../../domain/time/format';
 import type { AccountRecord } from '../accounts/records';
 import type { Bank } from '../core/bank';
@@ -12,6 +15,8 @@ import { bookOf } from '../ledger/book';
 import { post, type Posting } from '../ledger/post';
 import { raiseNotice } from '../notices/raise';
 import { saveAndRemind } from './remind';
+
+const TEXT_TRIED_FOR = 7 * DAY;
 
 const postingOf = ({ from, to, amountPence }: Fee): Posting => ({
   cause: 'monthlyFee',
@@ -28,7 +33,7 @@ const postingOf = ({ from, to, amountPence }: Fee): Posting => ({
 export function reviewAccount(
   bank: Bank,
   listed: AccountRecord,
-  prices: PriceVersion[],
+  prices: PriceEdition[],
   date: IsoDate,
 ) {
   // The job's copy of the account may be stale. Settled periods stay settled, so its unsettled ones
@@ -40,11 +45,9 @@ export function reviewAccount(
     const { reviewOn, ownerUserId, hasPaidFee } = book.account;
     if (!reviewOn || reviewOn > date) return;
 
-    const due = unsettledFees(book.account, prices, date);
+    const own = accountPrices(book.account, prices, date);
+    const due = unsettledFees(book.account, own, date);
     const taken = due.filter(isPayable).map(fee => post(tx, book, postingOf(fee)));
-    for (const entry of taken) {
-      raiseNotice(tx, bank, ownerUserId, feeTaken(entry, book.account.availablePence));
-    }
     const change =
       due.length > 0
         ? {
@@ -52,6 +55,16 @@ export function reviewAccount(
             hasPaidFee: hasPaidFee || taken.length > 0,
           }
         : undefined;
+    const nextFee = nextFeeOf({ ...book.account, ...change }, own);
+    const shortfall = shortfallOf(book.account.availablePence, nextFee, date);
+    for (const fee of taken) {
+      const isTexted = shortfall?.isBelowZero && fee === taken.at(-1);
+      const text = { body: belowZeroText(fee), staleAt: bank.clock.now() + TEXT_TRIED_FOR };
+      raiseNotice(tx, bank, ownerUserId, {
+        ...feeTaken(fee, shortfall),
+        ...(isTexted && { text }),
+      });
+    }
     saveAndRemind(tx, bank, { account: book.account, prices, date, change });
   });
 }

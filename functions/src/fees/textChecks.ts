@@ -1,35 +1,47 @@
-import { priceNoticeId } from '../../../domain/fees/notices';
+// Each text is worded afresh as it goes, since a payment, waiver or new price may have changed it.
+import { accountPrices } from '../../../domain/fees/accountPrices';
+import { priceNotice, priceNoticeId } from '../../../domain/fees/priceNotice';
 import { reminderPlan } from '../../../domain/fees/reminders';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
-import { readAll, type Tx } from '../core/documents';
+import { allOf, readAll, type Tx } from '../core/documents';
 import { fromCoppice } from '../notices/raise';
 import type { UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
 import type { TextCheck, TextChecks } from '../texts/queue';
 
-const readTerms = (tx: Tx, bank: Bank, { accountIds }: UserRecord) =>
-  readAll(tx, {
-    account: accountIds.current ? accounts(bank).doc(accountIds.current) : null,
+/** The price list, and the customer's open current account or else their savings. */
+async function readTerms(tx: Tx, bank: Bank, { accountIds: { current, savings } }: UserRecord) {
+  const { own, prices } = await readAll(tx, {
+    own: allOf([current, savings].flatMap(id => (id ? accounts(bank).doc(id) : []))),
     prices: priceVersions(bank),
   });
+  return { account: own.find(({ status }) => status !== 'closed'), prices, date: today(bank) };
+}
 
-const checkPrices: TextCheck = async (tx, bank, { user, cause, body }) => {
-  const { account, prices } = await readTerms(tx, bank, user);
-  const stands = prices.some(({ edition }) => priceNoticeId(edition) === cause);
-  return stands && account && account.status !== 'closed' ? body : null;
+const checkPrices: TextCheck = async (tx, bank, { user, cause }) => {
+  const { account, prices, date } = await readTerms(tx, bank, user);
+  const version = prices.find(({ edition }) => priceNoticeId(edition) === cause);
+  const notice = account && version && priceNotice(account, prices, version.edition, date);
+  return notice ? fromCoppice(`${notice.title}. ${notice.body}`) : null;
 };
 
-/** The words are made afresh, since a waiver or a new price may have changed them. */
 const checkReminder: TextCheck = async (tx, bank, { user, cause }) => {
-  const { account, prices } = await readTerms(tx, bank, user);
-  const standing = account ? reminderPlan(account, prices, today(bank)).standing : [];
-  const words = standing.find(({ id }) => id === cause)?.text;
+  const { account, prices, date } = await readTerms(tx, bank, user);
+  if (!account) return null;
+  const { standing } = reminderPlan(account, accountPrices(account, prices, date), date);
+  const words = standing.find(({ id }) => cause.startsWith(id))?.text;
   return words ? fromCoppice(words) : null;
+};
+
+const checkBelowZero: TextCheck = async (tx, bank, { user, body }) => {
+  const { account } = await readTerms(tx, bank, user);
+  return account && account.availablePence < 0 ? body : null;
 };
 
 export const feeTextChecks: TextChecks = {
   prices: checkPrices,
   freePeriod: checkReminder,
   lowBalance: checkReminder,
+  feeTaken: checkBelowZero,
 };

@@ -1,6 +1,8 @@
 import { allowanceLeft } from '../../../domain/accounts/moneyOut';
+import { holdIfToldOn, withHold } from '../../../domain/fees/accountPrices';
 import { feeOutlook } from '../../../domain/fees/outlook';
-import { pricesOn, type PriceVersion } from '../../../domain/fees/prices';
+import { pricesOn } from '../../../domain/fees/prices';
+import type { PriceEdition } from '../../../domain/fees/publishing';
 import { datedReminders } from '../../../domain/fees/reminders';
 import type { homeCalls } from '../../../domain/home/calls';
 import { firstNameOf } from '../../../domain/text/words';
@@ -20,10 +22,14 @@ const RECENT_TRANSACTIONS = 5;
 function currentAccountSummary(
   account: AccountRecord,
   usage: DayUsage | undefined,
-  prices: PriceVersion[],
+  versions: PriceEdition[],
   date: IsoDate,
 ) {
-  const { monthlyFeePence, dailyPaymentLimitPence } = pricesOn(prices, date);
+  const priceHold = holdIfToldOn(account, versions, date);
+  const prices = withHold(versions, priceHold);
+  const outlook = feeOutlook(account, prices, date);
+  const monthlyFeePence = outlook.priceSteps[0]?.amountPence ?? 0;
+  const { dailyPaymentLimitPence } = pricesOn(prices, date);
   return {
     account: { ...account, monthlyFeePence, interestRateBps: null },
     allowanceLeftPence: allowanceLeft({
@@ -33,7 +39,8 @@ function currentAccountSummary(
     reminders: datedReminders(account, prices, date).filter(
       ({ id }) => !account.reminded.includes(id),
     ),
-    ...feeOutlook(account, prices, date),
+    priceHold: priceHold && priceHold.until > date ? priceHold : null,
+    ...outlook,
   };
 }
 

@@ -14,6 +14,7 @@ import {
 import { chosenCategory } from '../../../domain/transactions/overrides';
 import { searchWordsOf } from '../../../domain/transactions/searchWords';
 import { accounts } from '../accounts/records';
+import { warnIfNewlyShort } from '../accounts/reminders';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
 import { noteMovement } from '../core/transact';
@@ -102,14 +103,15 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
     addToTotals(tx, bank, entry, balances.balancePence);
   }
   tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
-  tx.update(accounts(bank).doc(account.id), balances);
+  const saved = { ...balances, ...warnIfNewlyShort(tx, bank, account, balances.availablePence) };
+  tx.update(accounts(bank).doc(account.id), saved);
   markChanged(tx, bank, account.ownerUserId, 'account');
   if (!isBankCharge(entry)) {
     const { direction, amountPence } = entry;
     noteMovement(tx, { userId: account.ownerUserId, direction, amountPence });
   }
 
-  book.account = { ...account, ...balances };
+  book.account = { ...account, ...saved };
   book.entries.set(entry.id, entry);
   return entry;
 }

@@ -2,7 +2,7 @@ import * as logger from 'firebase-functions/logger';
 import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
-import { pricesOn } from '../../../domain/fees/prices';
+import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Customer } from '../access/gate';
 import { requireTwoFactors } from '../access/logins';
@@ -79,7 +79,7 @@ async function confirm(
 
   refuseIfExpired(payment, now);
   const paidTodayPence = usage?.paidPence ?? 0;
-  const limitPence = pricesOn(versions, ukDate(now)).dailyPaymentLimitPence;
+  const limitPence = accountPricesOn(book.account, versions, ukDate(now)).dailyPaymentLimitPence;
   requireMayLeave(book.account, { ...payment, allowance: { limitPence, paidTodayPence } });
   requireAllowedPayee(book.account, payment.payee);
   const payeeBook = await payeeBookOf(tx, bank, payment);

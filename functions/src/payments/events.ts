@@ -1,7 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import * as v from 'valibot';
 import { id as idSchema, LONGEST_CODE } from '../../../domain/core/fields';
-import { pricesOn } from '../../../domain/fees/prices';
+import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { LONGEST_NAME } from '../../../domain/payments/fields';
 import { cleanCode, fitLine } from '../../../domain/text/clean';
 import { type Bank, today } from '../core/bank';
@@ -94,7 +94,7 @@ async function receivePayment(bank: Bank, incoming: IncomingPayment) {
     }
     const listedFee =
       incoming.kind === 'international'
-        ? pricesOn(versions, today(bank)).incomingInternationalFeePence
+        ? accountPricesOn(book.account, versions, today(bank)).incomingInternationalFeePence
         : 0;
     credit(tx, book, { ...incoming, id, feePence: Math.min(listedFee, incoming.amountPence) });
     return null;

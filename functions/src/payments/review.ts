@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
-import { pricesOn } from '../../../domain/fees/prices';
+import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { HELD_FOR, type Payment } from '../../../domain/payments/model';
 import { convert } from '../../../domain/payments/rates';
 import { ukDate } from '../../../domain/time/ukTime';
@@ -44,7 +44,7 @@ export async function review(
   requireAllowedPayee(account, payee);
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
-  const prices = pricesOn(versions, ukDate(now));
+  const prices = accountPricesOn(account, versions, ukDate(now));
   const quote =
     kind === 'international'
       ? {

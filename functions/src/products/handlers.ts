@@ -3,25 +3,20 @@ import { ratesOn } from '../../../domain/products/rates';
 import type { Handlers } from '../access/handler';
 import { today } from '../core/bank';
 import { readAll } from '../core/documents';
-import { transact } from '../core/transact';
 import { clearNominated } from '../payments/nominated';
-import { productRatesDoc, rateVersions } from './records';
+import { publishProductRates } from './rateCuts';
+import { rateVersions } from './records';
 import { moveSavings } from './savings';
 
 export const productHandlers: Handlers<typeof productCalls> = {
   async getProductRates(bank) {
     const { versions } = await readAll(bank.db, { versions: rateVersions(bank) });
-    return ratesOn(versions, today(bank));
+    const date = today(bank);
+    const comingCut = versions.find(({ effectiveFrom }, n) => n > 0 && effectiveFrom > date);
+    return { ...ratesOn(versions, date), ...(comingCut && { comingCut }) };
   },
 
-  publishProductRates: (bank, _agent, rates) =>
-    transact(bank, async tx => {
-      const { versions } = await readAll(tx, { versions: rateVersions(bank) });
-      const effectiveFrom = today(bank);
-      const earlier = versions.filter(version => version.effectiveFrom < effectiveFrom);
-      tx.set(productRatesDoc(bank), { versions: [...earlier, { ...rates, effectiveFrom }] });
-      return {};
-    }),
+  publishProductRates: (bank, _agent, rates) => publishProductRates(bank, rates),
 
   moveSavings: (bank, { user }, move) => moveSavings(bank, user, move),
 

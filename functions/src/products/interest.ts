@@ -14,6 +14,7 @@ import { transact } from '../core/transact';
 import { bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
 import { monthsOf } from '../ledger/records';
+import { announceRates } from './rateCuts';
 import { accruals, rateVersions } from './records';
 
 /** What an account has earned up to `to` and not been paid, or null if it earns no interest. */
@@ -80,5 +81,6 @@ export function payInterest(bank: Bank) {
 }
 
 export const productJobs = {
+  announceRates: { schedule: 'everyMinute', run: announceRates },
   payInterest: { schedule: 'hourly', run: payInterest },
 } satisfies Record<string, Job>;

@@ -1,10 +1,10 @@
 import type { Accrual } from '../../../domain/products/interest';
-import type { DatedRates } from '../../../domain/products/rates';
+import type { DatedRates, PublishedRates } from '../../../domain/products/rates';
 import type { Bank } from '../core/bank';
 import { collectionAt, type CombinedRead, documentAt } from '../core/documents';
 
 export const productRatesDoc = (bank: Bank) =>
-  documentAt<{ versions: DatedRates[] }>(bank, 'reference/products');
+  documentAt<PublishedRates>(bank, 'reference/products');
 
 /** For `readAll`: every published version, in date order. */
 export function rateVersions(bank: Bank): CombinedRead<DatedRates[]> {

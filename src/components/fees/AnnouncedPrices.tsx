@@ -1,18 +1,24 @@
+import { effectOnPayer } from '../../../domain/fees/priceNotice';
 import { priceChanges, type PriceVersion } from '../../../domain/fees/prices';
 import { formatDate } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';
+import { useOwnAccount } from '../../hooks/useHome';
 import { usePriceList } from '../../hooks/usePrices';
 import { Callout } from '../ui';
 
 function Announcement({ before, after }: { before: PriceVersion; after: PriceVersion }) {
-  const lines = priceChanges(before, after);
-  if (lines.length === 0) return null;
+  const today = useToday();
+  const current = useOwnAccount();
+  const payer = current?.priceSteps.length ? current : null;
+  const changes = priceChanges(before, after);
+  if (changes.length === 0) return null;
+  const effect = payer && effectOnPayer(before, after, payer, today).join(' ');
   return (
     <Callout
       tone="violet"
       icon="campaign"
       title={`Changing on ${formatDate(after.effectiveFrom)}`}
-      text={lines.join('\n')}
+      text={[...changes, effect].filter(Boolean).join('\n')}
     />
   );
 }

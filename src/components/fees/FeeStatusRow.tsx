@@ -5,7 +5,7 @@ import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { useToday } from '../../hooks/useBankTime';
 import { Row } from '../ui';
-import { nextFeeLine } from './feeWords';
+import { feeLines } from './feeWords';
 
 export function FeeStatusRow({ current }: { current: CurrentAccount }) {
   const navigation = useNavigation();
@@ -21,14 +21,14 @@ export function FeeStatusRow({ current }: { current: CurrentAccount }) {
       {...row}
       emblem={{ icon: 'event-available', tone: 'green' }}
       title={`Fee-free until ${formatDate(freeUntil)}`}
-      subtitle={nextFeeLine('First', current)}
+      subtitle={feeLines(current)}
     />
   ) : (
     <Row
       {...row}
       emblem={{ icon: 'event-repeat', tone: 'blue' }}
       title={`${formatPence(account.monthlyFeePence)} monthly fee`}
-      subtitle={nextFeeLine('Next', current)}
+      subtitle={feeLines(current)}
     />
   );
 }

@@ -29,7 +29,7 @@ function FreePeriod({ current, lastDay }: { current: CurrentAccount; lastDay: Is
       <Headline
         status={{ label: 'Fee-free', tone: 'green' }}
         figure={['Last free day', '1 day left'][left] ?? `${left} days left`}
-        text={`No monthly fee until ${formatDate(lastDay)}. Other charges apply.`}
+        text={`No monthly fee until ${formatDate(lastDay)}. ${nextFeeLine(current)}. Other charges apply.`}
       />
       <View aria-hidden style={tw`h-2 my-1 rounded-full bg-line`}>
         <View style={[tw`h-2 min-w-2 rounded-full bg-green`, { width: `${percentUsed}%` }]} />
@@ -62,7 +62,7 @@ export function FeeSummary({ current }: { current: CurrentAccount }) {
       <Headline
         status={{ label: 'Monthly fee', tone: 'blue' }}
         figure={`${formatPence(account.monthlyFeePence)} a month`}
-        text={`${nextFeeLine('Next', current)}. ${whyFeeApplies(account)}`}
+        text={`${nextFeeLine(current)}. ${whyFeeApplies(account)}`}
       />
       {savedPence > 0 && <Detail label="Saved in your free year" value={formatPence(savedPence)} />}
     </Card>

@@ -2,14 +2,25 @@ import { formatSortCode } from '../../../domain/accounts/model';
 import type { Savings } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { formatRate } from '../../../domain/products/rates';
+import { formatDate } from '../../../domain/time/format';
+import { useProductRates } from '../../hooks/useProducts';
 import { Detail, FigureCard } from '../ui';
 
-export const SavingsRates = (rates: { savingsRateBps: number; bankRateBps: number }) => (
-  <>
-    <Detail label="Our rate" value={`${formatRate(rates.savingsRateBps)} gross, variable`} />
-    <Detail label="Bank Rate" value={formatRate(rates.bankRateBps)} />
-  </>
-);
+export function SavingsRates(rates: { savingsRateBps: number; bankRateBps: number }) {
+  const cut = useProductRates().data?.comingCut;
+  return (
+    <>
+      <Detail label="Our rate" value={`${formatRate(rates.savingsRateBps)} gross, variable`} />
+      {cut && (
+        <Detail
+          label={`From ${formatDate(cut.effectiveFrom)}`}
+          value={formatRate(cut.savingsRateBps)}
+        />
+      )}
+      <Detail label="Bank Rate" value={formatRate(rates.bankRateBps)} />
+    </>
+  );
+}
 
 export const SavingsCard = ({ savings: { account, bankRateBps } }: { savings: Savings }) => (
   <FigureCard

@@ -5,7 +5,7 @@ import { formatPrice } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { Loaded, Screen } from '../../components/common';
 import { AnnouncedPrices } from '../../components/fees/AnnouncedPrices';
-import { Callout, Row, Rows, Section, Text } from '../../components/ui';
+import { Callout, Card, Row, Rows, Section, Text } from '../../components/ui';
 import { usePrices } from '../../hooks/usePrices';
 
 const SECTIONS = { charge: 'Charges', limit: 'Limits' };
@@ -19,6 +19,17 @@ const NOTES: Record<PriceName, string> = {
   chequeLimitPence: 'Paid in with the app',
   dailyChequeLimitPence: 'Paid in with the app',
 };
+
+const FREE = [
+  'Sending and receiving UK payments',
+  'Paying in cash at a branch',
+  'A savings account, and moves to and from it',
+  'Statements and support',
+  'Closing your account',
+];
+
+const EXCHANGE_RATE =
+  'We set our own rate for each currency, and never use one that is more than a day old. It can differ from the market rate. You see the rate, the fee and what the payee gets before you confirm. Money from abroad reaches us in pounds, at the rate of the bank or network that converted it.';
 
 export function PriceListScreen() {
   const reading = usePrices();
@@ -45,9 +56,21 @@ export function PriceListScreen() {
                 </Rows>
               </Section>
             ))}
+            <Section title="Free">
+              <Rows>
+                {FREE.map(title => (
+                  <Row key={title} title={title} figure="Free" />
+                ))}
+              </Rows>
+            </Section>
+            <Section title="Exchange rates">
+              <Card>
+                <Text variant="small">{EXCHANGE_RATE}</Text>
+              </Card>
+            </Section>
             <Callout
               title="No surprises"
-              text={`We tell you at least ${RISE_NOTICE_MONTHS} months before a charge goes up. If the monthly fee takes you below zero, there's no interest or penalty. Savings accounts have no monthly fee.`}
+              text={`We tell you at least ${RISE_NOTICE_MONTHS} months before a charge goes up or a limit comes down. If the monthly fee takes you below zero, there's no interest or penalty.`}
             />
           </>
         )}

@@ -1,11 +1,11 @@
 import { View } from 'react-native';
+import { quoteOf } from '../../../domain/fees/quote';
 import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
-import { formatPence } from '../../../domain/money/format';
 import { Mark, OfflineNote, Screen } from '../../components/common';
 import { Button, Row, Text } from '../../components/ui';
 import { useDraft } from '../../hooks/useApplications';
 import { useOnline } from '../../hooks/useOnline';
-import { usePrices } from '../../hooks/usePrices';
+import { usePriceSteps } from '../../hooks/usePrices';
 import { useDesk } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
@@ -16,9 +16,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { tw, isNarrow } = useTheme();
   const isOnline = useOnline();
   const draft = useDraft();
-  const prices = usePrices().data;
+  const steps = usePriceSteps();
   const phone = useDesk().data?.phone.replaceAll(' ', NO_BREAK_SPACE);
-  const fee = prices ? `${formatPence(prices.monthlyFeePence)} a month` : 'a monthly fee';
+  const fee = steps ? quoteOf(steps) : 'a monthly fee.';
   return (
     <Screen
       white
@@ -59,7 +59,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         bare
         emblem={{ icon: 'event-available', tone: 'green' }}
         title={`No monthly fee for ${FEE_FREE_MONTHS} months`}
-        subtitle={`Then ${fee}. For new customers; other charges apply.`}
+        subtitle={`Then ${fee} For new customers; other charges apply.`}
       />
       <Row
         bare

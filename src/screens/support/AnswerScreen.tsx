@@ -4,7 +4,7 @@ import { Loaded, PriceListRow, Screen } from '../../components/common';
 import { MessageUsButton } from '../../components/support/MessageUsButton';
 import { PhoneRows } from '../../components/support/PhoneRows';
 import { Card, Text } from '../../components/ui';
-import { usePrices } from '../../hooks/usePrices';
+import { usePrices, usePriceSteps } from '../../hooks/usePrices';
 import type { ScreenProps } from '../../types/navigation';
 
 const NEXT_STEPS = { prices: PriceListRow, branches: FindBranchRow, phones: PhoneRows };
@@ -12,6 +12,7 @@ const NEXT_STEPS = { prices: PriceListRow, branches: FindBranchRow, phones: Phon
 export function AnswerScreen({ route }: ScreenProps<'Answer'>) {
   const { question, text, leadsTo } = ANSWERS[route.params.answerId];
   const reading = usePrices();
+  const steps = usePriceSteps();
   const NextStep = leadsTo && NEXT_STEPS[leadsTo];
   return (
     <Screen isHelp title="Answer" footer={<MessageUsButton />}>
@@ -23,7 +24,7 @@ export function AnswerScreen({ route }: ScreenProps<'Answer'>) {
           <Text selectable>{text}</Text>
         ) : (
           <Loaded reading={reading} what="today's prices">
-            {prices => <Text selectable>{text(prices)}</Text>}
+            {prices => <Text selectable>{text(prices, steps)}</Text>}
           </Loaded>
         )}
       </Card>

@@ -1,4 +1,5 @@
 import { loanLine } from '../../../../domain/products/loan';
+import { RATE_CUT_NOTICE_DAYS } from '../../../../domain/products/rates';
 import { ActionForm, type Entered } from '../ActionForm';
 import { AccountSelect, Input } from '../inputs';
 import { asAgent, useAgentRead } from '../server';
@@ -21,6 +22,9 @@ export function ProductDesk() {
     <>
       {rates && (
         <ActionForm title="Rates, from today" actions={{ 'Publish rates': publish }}>
+          <small>
+            A cut in the savings rate starts {RATE_CUT_NOTICE_DAYS} days after savers are told.
+          </small>
           <Input
             label="Savings rate (%)"
             name="savings"

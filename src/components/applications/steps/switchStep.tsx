@@ -1,7 +1,7 @@
 import { switchForm } from '../../../../domain/applications/answers';
-import { FEE_FREE_MONTHS } from '../../../../domain/fees/schedule';
+import { firstYearPence } from '../../../../domain/fees/quote';
 import { formatPrice } from '../../../../domain/money/format';
-import { usePrices } from '../../../hooks/usePrices';
+import { usePriceList } from '../../../hooks/usePrices';
 import { Loaded } from '../../common';
 import { RadioCards } from '../../ui';
 import { feeTermsOf } from '../FeeTerms';
@@ -9,8 +9,8 @@ import type { Step, StepProps } from './step';
 
 function Fields({ field }: StepProps) {
   return (
-    <Loaded reading={usePrices()} what="our fees">
-      {({ monthlyFeePence }) => (
+    <Loaded reading={usePriceList()} what="our fees">
+      {prices => (
         <RadioCards<boolean>
           {...field('internalSwitch')}
           label="Are you moving an account that you already have with us?"
@@ -19,9 +19,9 @@ function Fields({ field }: StepProps) {
             {
               value: true,
               label: 'Yes',
-              description: `${feeTermsOf(true, monthlyFeePence)} That's ${formatPrice(monthlyFeePence * FEE_FREE_MONTHS)} over the year.`,
+              description: `${feeTermsOf(true, prices)} That's ${formatPrice(firstYearPence(prices.versions, prices.today))} over the year.`,
             },
-            { value: false, label: 'No', description: feeTermsOf(false, monthlyFeePence) },
+            { value: false, label: 'No', description: feeTermsOf(false, prices) },
           ]}
         />
       )}

@@ -1,5 +1,5 @@
 import mapValues from 'lodash-es/mapValues';
-import { LAUNCH_PRICES } from '../../../../dev/seed/fees';
+import { announceChanges, LAUNCH_PRICES } from '../../../../dev/seed/fees';
 import { plusDays } from '../../../../domain/time/calendar';
 import { today } from '../../../../functions/src/core/bank';
 import { persistently } from '../faults';
@@ -11,6 +11,7 @@ async function publish(world, prices, daysAhead, what) {
     world.note('prices', version);
     world.saw(what);
   }, world.refusedWith('against_rules'));
+  await announceChanges(world.bank);
 }
 
 export function changePrices(world) {
@@ -22,7 +23,7 @@ export function changePrices(world) {
 export async function cutPricesToday(world) {
   const standing = await pricesNow(world);
   const prices = mapValues(LAUNCH_PRICES, (pence, name) =>
-    Math.floor(Math.min(pence, standing[name]) * 0.9),
+    name.endsWith('LimitPence') ? pence * 1.5 : Math.floor(Math.min(pence, standing[name]) * 0.9),
   );
   await publish(world, prices, 0, 'same-day cut');
 }
