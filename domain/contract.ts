@@ -16,7 +16,9 @@ import { settingsCalls } from './settings/calls';
 import { signInCalls } from './signIn/calls';
 import { approvalCalls } from './staff/calls';
 import { statementCalls } from './statements/calls';
+import { stopCalls } from './stops/calls';
 import { supportCalls } from './support/calls';
+import { caseCalls } from './support/caseCalls';
 import type { Instant } from './time/clock';
 import { transactionCalls } from './transactions/calls';
 
@@ -26,6 +28,7 @@ export const contract = {
   ...applicationCalls,
   ...approvalCalls,
   ...branchCalls,
+  ...caseCalls,
   ...chequeCalls,
   ...feeCalls,
   ...homeCalls,
@@ -39,6 +42,7 @@ export const contract = {
   ...settingsCalls,
   ...signInCalls,
   ...statementCalls,
+  ...stopCalls,
   ...supportCalls,
   ...transactionCalls,
 };

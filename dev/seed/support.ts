@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Span } from '../../domain/calendar/opening';
+import { ALL_HOURS } from '../../domain/support/desk';
 import type { Subject } from '../../domain/support/messages';
 import { plusDays } from '../../domain/time/calendar';
 import { MINUTE } from '../../domain/time/clock';
@@ -26,6 +27,7 @@ export const SAMPLE_DESK = {
   },
   phone: '03069 990123',
   fraudPhone: '08081 570999',
+  fraudHours: ALL_HOURS,
   reason: 'Opening hours at launch',
 };
 

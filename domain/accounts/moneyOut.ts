@@ -2,6 +2,7 @@ import { Refusal } from '../core/refusal';
 import { formatPence, formatPrice } from '../money/format';
 import type { Account } from './model';
 import { requireActive } from './status';
+import { requireNotStopped, type Stoppable } from './stop';
 
 interface DailyAllowance {
   limitPence: number;
@@ -35,10 +36,11 @@ function requireWithin(allowance: DailyAllowance, amountPence: number): void {
  * charges, so no caller can get round it. A payment also asks early, to refuse before a code is sent.
  */
 export function requireMayLeave(
-  account: Pick<Account, 'status' | 'availablePence'>,
+  account: Pick<Account, 'status' | 'availablePence'> & Stoppable,
   { amountPence, feePence = 0, allowance }: Outgoing,
 ): void {
   requireActive(account);
+  requireNotStopped(account);
   if (allowance) requireWithin(allowance, amountPence);
   const { availablePence } = account;
   if (amountPence + feePence <= availablePence) return;

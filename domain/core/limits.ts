@@ -32,6 +32,8 @@ export const CALL_LIMITS = {
   payments: { most: 200, windowMs: HOUR, what: 'payments', counts: 'calls' },
   messages: { most: 30, windowMs: MINUTE, what: 'messages', counts: 'changes' },
   complaints: { most: 30, windowMs: HOUR, what: 'complaints', counts: 'changes' },
+  reports: { most: 200, windowMs: HOUR, what: 'reports', counts: 'changes' },
+  lostPhones: { most: 10, windowMs: HOUR, what: 'reports', counts: 'changes' },
   cheques: { most: 60, windowMs: HOUR, what: 'cheques', counts: 'changes' },
   applications: { most: 20, windowMs: DAY, what: 'applications', counts: 'changes' },
   answers: { most: 30, windowMs: HOUR, what: 'answers', counts: 'changes' },

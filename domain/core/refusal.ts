@@ -20,6 +20,7 @@ const REFUSAL_CODES = [
   'over_limit',
   'insufficient_funds',
   'account_inactive',
+  'payments_stopped',
   // Worth trying again
   'rate_limited',
   'busy',

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
+import { paymentStopSchema } from '../accounts/stop';
 import { summarySchema } from '../applications/model';
 import { defineCalls } from '../core/define';
 import { count, nothing, pence } from '../core/fields';
@@ -15,6 +16,9 @@ const homeSchema = v.object({
   /** The branch finder opens on the branches nearest to it, offline too. */
   tradingAddress: v.nullable(v.string()),
   unread: v.object({ notices: count, replies: count }),
+  paymentStop: v.nullable(paymentStopSchema),
+  /** So that a phone which has never opened Help has it offline. */
+  fraudPhone: v.nullable(v.string()),
   /** The latest for each product. */
   applications: v.array(summarySchema),
   /** Set from approval until the sign-in is created. */

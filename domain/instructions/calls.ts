@@ -10,7 +10,10 @@ export const instructionCalls = defineCalls({
    */
   settleInstruction: {
     access: 'customer',
-    input: v.strictObject({ kind: v.picklist(['cheque', 'savingsMove', 'complaint']), key: uuid }),
+    input: v.strictObject({
+      kind: v.picklist(['cheque', 'savingsMove', 'complaint', 'dispute']),
+      key: uuid,
+    }),
     output: instructionOutcomeSchema,
   },
 });

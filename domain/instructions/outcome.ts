@@ -1,16 +1,17 @@
 // An instruction is something that a customer tells the bank to do, and that must happen at most once.
 import * as v from 'valibot';
+import type { Case } from '../cases/model';
+import { caseTopic } from '../cases/wording';
 import type { ChequeDeposit, ChequeStatus } from '../cheques/model';
 import { id } from '../core/fields';
 import { formatPence } from '../money/format';
 import type { Payment } from '../payments/model';
-import { type Complaint, TOPIC_LABELS } from '../support/complaints';
 import type { Transaction } from '../transactions/model';
 
 export const instructionOutcomeSchema = v.object({
   /** Only `pending` can change: the bank has the instruction, and may yet reject it. */
   status: v.picklist(['notSent', 'pending', 'done', 'rejected']),
-  /** The payment, cheque or complaint that it concerns, if that has a screen of its own. */
+  /** The payment, cheque or case that it concerns, if that has a screen of its own. */
   id: v.nullable(id),
   /** Its amount and name, in a line. Null when the bank has no record of it. */
   summary: v.nullable(v.string()),
@@ -75,9 +76,9 @@ export const moveOutcome = (move: Move): InstructionOutcome => ({
   reason: null,
 });
 
-export const complaintOutcome = (complaint: Complaint): InstructionOutcome => ({
+export const caseOutcome = (opened: Case): InstructionOutcome => ({
   status: 'done',
-  id: complaint.id,
-  summary: `${complaint.reference} · ${TOPIC_LABELS[complaint.topic]}`,
+  id: opened.id,
+  summary: `${opened.reference} · ${caseTopic(opened)}`,
   reason: null,
 });

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
+import { complaintSchema, problemSchema } from '../cases/model';
 import { defineCalls } from '../core/define';
 import {
   count,
@@ -12,30 +13,42 @@ import {
   requiredText,
   uuid,
 } from '../core/fields';
-import { complaintSchema, outcomeSchema, topicSchema } from './complaints';
 import { hoursSchema } from './desk';
 import { messageSchema, requiredBody, subjectSchema, threadSchema } from './messages';
 
-/** Threads that need a reply, that are not yet resolved, or that have a complaint open. */
+/** Threads that need a reply, that are not yet resolved, or that have a case of either kind open. */
 export const queueSchema = v.picklist(['waiting', 'open', 'complaints']);
 
 export type Queue = v.InferOutput<typeof queueSchema>;
 
-const caseSchema = v.object({
+const openCaseSchema = v.pick(complaintSchema, ['id', 'reference', 'dueOn', 'status']);
+
+const queuedThreadSchema = v.object({
   userId: id,
   customerName: v.string(),
   lastSeq: count,
   waitingSince: v.nullable(instant),
   openSince: v.nullable(instant),
-  openComplaints: v.array(v.pick(complaintSchema, ['id', 'reference', 'dueOn', 'status'])),
+  openComplaints: v.array(openCaseSchema),
+  // A thread that was last saved by release 1.0.0 has neither of these.
+  openDisputes: v.optional(
+    v.array(v.object({ ...openCaseSchema.entries, problem: problemSchema })),
+    [],
+  ),
+  /** A fraud case is open, or payments are stopped until an agent lifts the stop. */
+  hasFraud: v.optional(v.boolean(), false),
 });
 
 /** A thread as the queue lists it. */
-export type SupportCase = v.InferOutput<typeof caseSchema>;
+export type QueuedThread = v.InferOutput<typeof queuedThreadSchema>;
+
+export const openCasesIn = (thread: QueuedThread) => [
+  ...thread.openDisputes,
+  ...thread.openComplaints,
+];
 
 /** `seenSeq` is the last message on the agent's screen. Later ones stay unread and unanswered. */
 const seen = { userId: id, seenSeq: count };
-const oneComplaint = { userId: id, complaintId: id };
 const phoneNumber = requiredText(30, 'Enter a phone number');
 
 export const supportAgentCalls = defineCalls({
@@ -44,7 +57,7 @@ export const supportAgentCalls = defineCalls({
     role: 'support',
     watches: [],
     input: v.strictObject({ queue: v.optional(queueSchema, 'waiting'), cursor }),
-    output: pageOf(caseSchema),
+    output: pageOf(queuedThreadSchema),
   },
   getSupportCase: {
     access: 'agent',
@@ -52,7 +65,7 @@ export const supportAgentCalls = defineCalls({
     watches: [],
     input: v.strictObject({ userId: id, beforeSeq: v.optional(count) }),
     output: v.object({
-      ...caseSchema.entries,
+      ...queuedThreadSchema.entries,
       ...threadSchema.entries,
       businessName: v.nullable(v.string()),
       accounts: v.array(v.omit(accountSchema, ['monthlyFeePence', 'interestRateBps'])),
@@ -84,30 +97,6 @@ export const supportAgentCalls = defineCalls({
     input: v.strictObject(seen),
     output: nothing,
   },
-  raiseComplaint: {
-    access: 'agent',
-    role: 'support',
-    limit: 'agentUpdates',
-    input: v.strictObject({ userId: id, messageId: id, topic: topicSchema }),
-    output: complaintSchema,
-  },
-  investigateComplaint: {
-    access: 'agent',
-    role: 'support',
-    input: v.strictObject(oneComplaint),
-    output: complaintSchema,
-  },
-  answerComplaint: {
-    access: 'agent',
-    role: 'support',
-    limit: 'agentUpdates',
-    input: v.strictObject({
-      ...oneComplaint,
-      outcome: outcomeSchema,
-      body: requiredBody('Explain the decision'),
-    }),
-    output: complaintSchema,
-  },
   publishSupportDesk: {
     access: 'agent',
     role: 'publishing',
@@ -115,6 +104,7 @@ export const supportAgentCalls = defineCalls({
       hours: hoursSchema,
       phone: phoneNumber,
       fraudPhone: phoneNumber,
+      fraudHours: v.optional(hoursSchema),
       reason,
     }),
     output: nothing,

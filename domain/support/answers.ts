@@ -1,3 +1,4 @@
+import { OTHER_COMPLAINT_WEEKS, PAYMENT_COMPLAINT_DAYS } from '../cases/deadlines';
 import type { DatedFee } from '../fees/billing';
 import type { PriceVersion } from '../fees/prices';
 import { RISE_NOTICE_MONTHS } from '../fees/publishing';
@@ -6,7 +7,6 @@ import { FEE_FREE_MONTHS } from '../fees/schedule';
 import { formatPrice } from '../money/format';
 import { CODE_TRIES, IDLE_LOCK, LOCK_OUT } from '../signIn/policy';
 import { MINUTE } from '../time/clock';
-import { OTHER_WEEKS, PAYMENT_BUSINESS_DAYS } from './complaints';
 
 export interface HelpAnswer {
   question: string;
@@ -115,7 +115,7 @@ const answers = {
   complaints: {
     question: 'How do I complain?',
     keywords: 'complaint unhappy',
-    text: `Sign in and tap "Make a complaint" in Help, or call us. We must answer within ${PAYMENT_BUSINESS_DAYS} business days if it is about a payment or a fee, and within ${OTHER_WEEKS} weeks otherwise.\n\nIf we're late, or you're not happy with our answer, you may be able to go to the Financial Ombudsman Service.`,
+    text: `Sign in and tap "Make a complaint" in Help, or call us. We must answer within ${PAYMENT_COMPLAINT_DAYS} business days if it is about a payment or a fee, and within ${OTHER_COMPLAINT_WEEKS} weeks otherwise.\n\nIf we're late, or you're not happy with our answer, you may be able to go to the Financial Ombudsman Service.`,
     leadsTo: 'phones',
   },
 } satisfies Record<string, HelpAnswer>;

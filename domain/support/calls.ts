@@ -1,8 +1,7 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
-import { count, cursor, id, nothing, pageOf, photoKey, uuid } from '../core/fields';
+import { count, nothing, photoKey, uuid } from '../core/fields';
 import { supportAgentCalls } from './agentCalls';
-import { complaintFields, complaintSchema } from './complaints';
 import { deskSchema } from './desk';
 import {
   EMPTY_MESSAGE,
@@ -41,24 +40,6 @@ export const supportCalls = defineCalls({
     access: 'customer',
     input: v.strictObject({ seqs: v.pipe(v.array(count), v.maxLength(READ_MARKS_A_CALL)) }),
     output: nothing,
-  },
-  makeComplaint: {
-    access: 'customer',
-    limit: 'complaints',
-    input: v.strictObject({ id: uuid, ...complaintFields }),
-    output: complaintSchema,
-  },
-  listComplaints: {
-    access: 'customer',
-    watches: ['support'],
-    input: v.strictObject({ cursor }),
-    output: pageOf(complaintSchema),
-  },
-  getComplaint: {
-    access: 'customer',
-    watches: ['support'],
-    input: v.strictObject({ complaintId: id }),
-    output: complaintSchema,
   },
   ...supportAgentCalls,
 });

@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import sum from 'lodash-es/sum';
 import * as v from 'valibot';
 import { holidaysSchema } from '../calendar/holidays';
@@ -24,11 +25,18 @@ export const DAY_KINDS = [...WEEKDAYS, 'holiday'] as const;
 
 export const hoursSchema = v.strictObject(v.entriesFromList(DAY_KINDS, dayHours));
 
+export const ALL_HOURS = v.parse(
+  hoursSchema,
+  Object.fromEntries(DAY_KINDS.map(day => [day, [0, DAY / MINUTE]])),
+);
+
 export const deskSchema = v.object({
   hours: hoursSchema,
   holidays: holidaysSchema,
   phone: v.string(),
   fraudPhone: v.string(),
+  /** Left out when the fraud line keeps the desk's hours. */
+  fraudHours: v.optional(hoursSchema),
   typicalReplyMs: v.nullable(count),
 });
 
@@ -54,6 +62,12 @@ export function deskStatus(timetable: Timetable, now: Instant): { open: boolean;
   }
   const { opensAt } = opening;
   return { open: false, label: opensAt ? `Closed until ${formatOpensAt(opensAt, now)}` : 'Closed' };
+}
+
+/** "Open 24 hours", or else as `deskStatus` words it. */
+export function fraudLineHours({ fraudHours, ...desk }: Desk, now: Instant): string {
+  const hours = fraudHours ?? desk.hours;
+  return isEqual(hours, ALL_HOURS) ? 'Open 24 hours' : deskStatus({ ...desk, hours }, now).label;
 }
 
 /** From a customer's first unanswered message to an agent's reply. */

@@ -19,7 +19,7 @@ export const requiredBody = (whenEmpty = EMPTY_MESSAGE) =>
   v.pipe(messageBody, v.check(hasWords, whenEmpty));
 
 /** What a message can be about. The server and the app each have a table with these keys. */
-const SUBJECT_KINDS = ['transaction', 'payment', 'cheque', 'complaint'] as const;
+const SUBJECT_KINDS = ['transaction', 'payment', 'cheque', 'complaint', 'dispute'] as const;
 
 export const subjectSchema = v.strictObject({ kind: v.picklist(SUBJECT_KINDS), id });
 

@@ -18,7 +18,9 @@ import { settingsCalls } from '../../domain/settings/calls';
 import { signInCalls } from '../../domain/signIn/calls';
 import { approvalCalls } from '../../domain/staff/calls';
 import { statementCalls } from '../../domain/statements/calls';
+import { stopCalls } from '../../domain/stops/calls';
 import { supportCalls } from '../../domain/support/calls';
+import { caseCalls } from '../../domain/support/caseCalls';
 import { transactionCalls } from '../../domain/transactions/calls';
 import type { Identity } from './access/gate';
 import type { Handlers } from './access/handler';
@@ -49,6 +51,7 @@ export const handlers: Handlers<Contract> = {
     (await import('./staff/handlers')).approvalHandlers(handle),
   ),
   ...onFirstUse(branchCalls, async () => (await import('./branches/handlers')).branchHandlers),
+  ...onFirstUse(caseCalls, async () => (await import('./cases/handlers')).caseHandlers),
   ...onFirstUse(chequeCalls, async () => (await import('./cheques/handlers')).chequeHandlers),
   ...onFirstUse(feeCalls, async () => (await import('./fees/handlers')).feeHandlers),
   ...onFirstUse(homeCalls, async () => (await import('./home/handlers')).homeHandlers),
@@ -68,6 +71,7 @@ export const handlers: Handlers<Contract> = {
     statementCalls,
     async () => (await import('./statements/handlers')).statementHandlers,
   ),
+  ...onFirstUse(stopCalls, async () => (await import('./stops/handlers')).stopHandlers),
   ...onFirstUse(supportCalls, async () => (await import('./support/handlers')).supportHandlers),
   ...onFirstUse(
     transactionCalls,

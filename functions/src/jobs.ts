@@ -1,4 +1,5 @@
 import { applicationTextChecks } from './applications/review';
+import { caseJobs } from './cases/lateCases';
 import type { Job } from './core/job';
 import { feeJobs } from './fees/chargeFees';
 import { feeTextChecks } from './fees/textChecks';
@@ -11,6 +12,7 @@ import { supportJobs } from './support/waits';
 import { textJobs } from './texts/jobs';
 
 export const jobs = {
+  ...caseJobs,
   ...feeJobs,
   ...migrationJobs,
   ...paymentJobs,

@@ -1,5 +1,7 @@
+import type { QueryKey } from '@tanstack/react-query';
 import * as v from 'valibot';
 import { branchSchema, calendarSchema } from '../../domain/branches/model';
+import { upgradeCase } from '../../domain/cases/model';
 import { definitionOf, isCallName, type Output, type ReadName } from '../../domain/contract';
 import { feePeriodAfter } from '../../domain/fees/periods';
 import type { CurrentAccount } from '../../domain/home/calls';
@@ -23,12 +25,25 @@ function withFeeQuote(old: CurrentAccount): CurrentAccount {
  * `old` has the present type for convenience, but lacks whatever has been added since.
  */
 const UPGRADES: { [Name in ReadName]?: (old: Output<Name>) => Output<Name> } = {
+  getCase: upgradeCase,
   getHome: old => ({
     ...old,
     current: old.current && withFeeQuote(old.current),
+    fraudPhone: null,
+    paymentStop: null,
     tradingAddress: null,
   }),
+  listCases: old => ({ ...old, items: old.items.map(upgradeCase) }),
 };
+
+/** Where the app now asks another call for what it cached in format 1, the answer moves to that key. */
+export function upgradeKey(key: QueryKey): QueryKey {
+  const [name, input] = key;
+  if (name === 'listComplaints') return ['listCases', input];
+  return name === 'getComplaint' && v.is(v.object({ complaintId: v.string() }), input)
+    ? ['getCase', { caseId: input.complaintId }]
+    : key;
+}
 
 /** The phone keeps the whole directory, whereas its call sends only the parts that have changed. */
 const heldDirectorySchema = v.object({

@@ -1,19 +1,20 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import { TOPIC_LABELS } from '../../domain/cases/complaints';
+import { PROBLEM_LABELS } from '../../domain/cases/disputes';
 import type { Input } from '../../domain/contract';
 import type { Area } from '../../domain/core/changes';
 import {
+  caseOutcome,
   chequeOutcome,
   chequeSummary,
-  complaintOutcome,
   type InstructionOutcome,
   moveOutcome,
   moveSummary,
   paymentSummary,
 } from '../../domain/instructions/outcome';
-import { TOPIC_LABELS } from '../../domain/support/complaints';
 import { chequeDraftCleared } from '../store/chequeSlice';
 import type { InstructionKind } from '../store/instructionSlice';
-import { complaintDrafted } from '../store/supportSlice';
+import { complaintDrafted, disputeDrafted } from '../store/supportSlice';
 import type { PlainRoute, Target } from '../types/navigation';
 import { depositCheque, type DraftDeposit } from './chequeService';
 import { type Confirmation, confirmPayment } from './paymentService';
@@ -25,6 +26,7 @@ export interface InstructionDetails {
   cheque: DraftDeposit;
   savingsMove: Omit<Input<'moveSavings'>, 'moveId'>;
   complaint: Omit<Input<'makeComplaint'>, 'id'>;
+  dispute: Omit<Input<'reportProblem'>, 'id'>;
 }
 
 interface Kind<Details> {
@@ -80,9 +82,18 @@ export const KINDS: { [Name in InstructionKind]: Kind<InstructionDetails[Name]> 
     noun: 'complaint',
     areas: ['support'],
     describe: ({ topic }) => ({ summary: TOPIC_LABELS[topic] }),
-    send: ({ call }, fields, id) => call('makeComplaint', { ...fields, id }).then(complaintOutcome),
+    send: ({ call }, fields, id) => call('makeComplaint', { ...fields, id }).then(caseOutcome),
     clearDraft: complaintDrafted(null),
-    receipt: complaintId => ['Complaint', { complaintId }],
+    receipt: caseId => ['Case', { caseId }],
     form: 'MakeComplaint',
+  },
+  dispute: {
+    noun: 'report',
+    areas: ['support', 'account'],
+    describe: ({ problem }) => ({ summary: PROBLEM_LABELS[problem] }),
+    send: ({ call }, fields, id) => call('reportProblem', { ...fields, id }).then(caseOutcome),
+    clearDraft: disputeDrafted(null),
+    receipt: caseId => ['Case', { caseId }],
+    form: 'ChoosePayment',
   },
 };

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query, QueryClient } from '@tanstack/react-query';
+import { hashKey, type InfiniteData, type Query, type QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -8,7 +8,7 @@ import {
 import noop from 'lodash-es/noop';
 import { CACHED_FOR } from '../constants/timing';
 import type { KeyValueStore } from '../types/device';
-import { upgradeAnswer } from './cacheUpgrades';
+import { upgradeAnswer, upgradeKey } from './cacheUpgrades';
 import { isPublic } from './queries';
 
 /** Answers that were saved in format 1 are brought up to date by `upgradeAnswer`. */
@@ -33,11 +33,12 @@ function upgraded(saved: PersistedClient): PersistedClient {
   const [format, owner] = saved.buster.split(':');
   if (format !== '1') return saved;
   const queries = saved.clientState.queries.flatMap(query => {
-    const upgrade = (answer: unknown) => upgradeAnswer(query.queryKey[0], answer);
+    const queryKey = upgradeKey(query.queryKey);
+    const upgrade = (answer: unknown) => upgradeAnswer(queryKey[0], answer);
     const old = query.state.data;
     try {
       const data = isPaged(old) ? { ...old, pages: old.pages.map(upgrade) } : upgrade(old);
-      return { ...query, state: { ...query.state, data } };
+      return { ...query, queryKey, queryHash: hashKey(queryKey), state: { ...query.state, data } };
     } catch {
       return [];
     }

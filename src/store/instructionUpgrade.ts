@@ -1,6 +1,7 @@
 import * as v from 'valibot';
+import { TOPIC_LABELS } from '../../domain/cases/complaints';
+import { topicSchema } from '../../domain/cases/model';
 import { chequeSummary, moveSummary } from '../../domain/instructions/outcome';
-import { TOPIC_LABELS, topicSchema } from '../../domain/support/complaints';
 import type { Instruction } from './instructionSlice';
 import { listOf } from './savedShapes';
 

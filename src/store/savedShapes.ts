@@ -4,11 +4,11 @@ import mapValues from 'lodash-es/mapValues';
 import * as v from 'valibot';
 import { type Answers, NO_ANSWERS } from '../../domain/applications/answers';
 import { productSchema } from '../../domain/applications/model';
+import { problemSchema, topicSchema } from '../../domain/cases/model';
 import { changeCountsSchema } from '../../domain/core/changes';
 import { instructionOutcomeSchema } from '../../domain/instructions/outcome';
 import { BUSINESS_TYPES, RESIDENCES } from '../../domain/people/fields';
 import { preferencesSchema } from '../../domain/people/preferences';
-import { topicSchema } from '../../domain/support/complaints';
 import { subjectSchema } from '../../domain/support/messages';
 import { reducer, type RootState } from '.';
 import { TEXT_SCALES, type TextSize } from './displaySlice';
@@ -144,6 +144,11 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
   support: {
     draft: messageDraft,
     complaintDraft: v.object({ topic: orNull(topicSchema), body: words }),
+    disputeDraft: v.object({
+      transactionId: v.string(),
+      problem: orNull(problemSchema),
+      body: words,
+    }),
     outbox: listOf(
       v.object({
         ...messageDraft.entries,

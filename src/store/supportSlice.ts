@@ -1,7 +1,7 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import difference from 'lodash-es/difference';
 import union from 'lodash-es/union';
-import type { Topic } from '../../domain/support/complaints';
+import type { Problem, Topic } from '../../domain/cases/model';
 import type { SubjectCard } from '../../domain/support/messages';
 import { signedIn, signedOut } from './sessionSlice';
 
@@ -25,9 +25,16 @@ export interface ComplaintDraft {
   body: string;
 }
 
+export interface DisputeDraft {
+  transactionId: string;
+  problem: Problem | null;
+  body: string;
+}
+
 interface SupportState {
   draft: Draft;
   complaintDraft: ComplaintDraft | null;
+  disputeDraft: DisputeDraft | null;
   outbox: Outgoing[];
   /** Replies that have been on screen, which the bank has yet to hear of. */
   seenSeqs: number[];
@@ -36,6 +43,7 @@ interface SupportState {
 const initialState: SupportState = {
   draft: { body: '', about: null, photoUri: null },
   complaintDraft: null,
+  disputeDraft: null,
   outbox: [],
   seenSeqs: [],
 };
@@ -73,6 +81,9 @@ export const supportSlice = createSlice({
     complaintDrafted(state, { payload }: PayloadAction<ComplaintDraft | null>) {
       state.complaintDraft = payload;
     },
+    disputeDrafted(state, { payload }: PayloadAction<DisputeDraft | null>) {
+      state.disputeDraft = payload;
+    },
   },
   extraReducers: builder => builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
   selectors: {
@@ -91,5 +102,6 @@ export const {
   repliesSeen,
   repliesMarked,
   complaintDrafted,
+  disputeDrafted,
 } = supportSlice.actions;
 export const { selectNextUnsent, selectHasFailed, selectUnsentCount } = supportSlice.selectors;

@@ -1,7 +1,7 @@
 import range from 'lodash-es/range';
+import { dueOnFor } from '../../domain/cases/deadlines';
 import { ANSWER_IDS, ANSWERS, answerText } from '../../domain/support/answers';
 import { answerSearch } from '../../domain/support/answerSearch';
-import { complaintDueOn } from '../../domain/support/complaints';
 import { deskStatus, formatReplyTime, typicalReplyMs } from '../../domain/support/desk';
 import { joinRuns } from '../../domain/support/messages';
 import { DAY, MINUTE } from '../../domain/time/clock';
@@ -34,7 +34,9 @@ test('a payment complaint is due on the fifteenth business day after it', () => 
       const working = range(day + 1, day + 60).filter(
         each => new Date(each * DAY).getUTCDay() % 6 !== 0 && !daysOff.includes(each - day),
       );
-      expect(complaintDueOn('payments', dateOf(day), holidays)).toBe(dateOf(working[14]));
+      expect(dueOnFor({ kind: 'complaint', topic: 'payments' }, dateOf(day), holidays)).toBe(
+        dateOf(working[14]),
+      );
     }),
   );
 });

@@ -234,8 +234,10 @@ test.describe('@support', () => {
     await phone.shows(/up to £5,000 a cheque and £10,000 a day/);
     await phone.check('answer');
     await phone.tap('Back');
-    await phone.tap(/^Report fraud/);
+    await phone.tap(/^Fraud or a lost phone/);
+    await phone.tap(/^Call our fraud line/);
     await phone.tap(/^Call\s0808 157 0999/);
+    await phone.tap('Back');
 
     const customer = await world.addCustomer();
     await phone.tap('Sign in to message us');
@@ -287,9 +289,9 @@ test.describe('@support', () => {
 
       await phone.tap('Back');
       await phone.tap('Back');
-      await phone.tap(/^Your complaints/);
+      await phone.tap('See all');
       await phone.shows(/C\d{7} · answered 22 Apr 2026/);
-      await phone.check('complaints');
+      await phone.check('cases');
     });
   });
 });

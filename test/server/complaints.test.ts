@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import range from 'lodash-es/range';
 import { emulatedServices } from '../../dev/functions/emulatedServices';
 import { addAgent } from '../../dev/seed/people';
+import { jobs } from '../../functions/src/jobs';
 import { reply, say } from '../support/conversation';
 import { addCustomer, newPerson } from '../support/customers';
 import { openTestBank, outcomeOf } from '../support/testBank';
@@ -111,6 +112,48 @@ test('only a final response, which names the Ombudsman, closes a complaint', asy
     /final response.*not upheld.*The fee was due.*may be able to go to the Financial Ombudsman Service.*six months, by 30 Sep 2026/s,
   );
   expect([unreadSeqs, await deadlines()]).toEqual([[3], []]);
+});
+
+test.each([
+  [true, /We waive the time limits/],
+  [undefined, /We do not waive the time limits/],
+])(
+  'a final response gives the leaflet, and says whether time limits are waived (%s)',
+  async (waivesTimeLimits, words) => {
+    const { id: complaintId } = await complain('fees');
+    await bank.agent.call('answerComplaint', {
+      userId,
+      complaintId,
+      outcome: 'upheld',
+      body: 'Sorry.',
+      waivesTimeLimits,
+    });
+    const { body } = (await thread()).messages.at(-1);
+    expect(body).toMatch(words);
+    expect(body).toMatch(/leaflet is at www\.financial-ombudsman\.org\.uk\/\S+/);
+  },
+);
+
+test('the deadline follows a corrected topic and a holding reply, and missing it is owned up to', async () => {
+  const { id } = await complain('service');
+  const correct = topic =>
+    bank.agent.call('correctComplaintTopic', { userId, complaintId: id, topic });
+  const hold = () =>
+    bank.agent.call('extendCase', { userId, caseId: id, reason: 'Their bank has not answered.' });
+  expect(await outcomeOf(hold())).toBe('against_rules');
+  expect((await correct('payments')).dueOn).toBe('2026-04-21');
+  expect((await hold()).dueOn).toBe('2026-05-20');
+  expect((await correct('fees')).dueOn).toBe('2026-05-20');
+  expect(await correct('other')).toMatchObject({ dueOn: '2026-05-22', extendedBecause: null });
+  expect(await deadlines()).toEqual(['2026-05-22']);
+
+  bank.clock.set('2026-05-22T23:00Z');
+  await jobs.flagLateCases.run(bank);
+  const { messages, unreadSeqs } = await thread();
+  expect(messages.at(-1).body).toMatch(
+    /should have answered complaint C\d+ by 22 May 2026.*Ombudsman Service now.*leaflet/,
+  );
+  expect(unreadSeqs).toEqual([3, 4, 5, 6, 7]);
 });
 
 test("another customer's complaint can't be read or attached", async () => {

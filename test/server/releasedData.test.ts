@@ -54,6 +54,7 @@ describe.each([
       accountId,
       userId: nia.userId,
       applicationId: storedIn('applications').find(({ userId }) => userId === nia.userId).id,
+      caseId: storedIn('complaints')[0].id,
       chequeId: storedIn('cheques')[0].id,
       complaintId: storedIn('complaints')[0].id,
       payeeId: storedIn('payees')[0].id,

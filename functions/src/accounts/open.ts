@@ -49,6 +49,7 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     kind,
     sortCode: SORT_CODE,
     accountNumber: await unusedNumber(tx, bank),
+    paymentStop: user.paymentStop ?? null,
     balancePence: 0,
     lastPostedAt: 0,
     postedCount: 0,

@@ -1,4 +1,5 @@
 import type { Account } from '../../../domain/accounts/model';
+import type { Stoppable } from '../../../domain/accounts/stop';
 import { notFound } from '../../../domain/core/refusal';
 import type { PriceKnowledge } from '../../../domain/fees/accountPrices';
 import type { DatedFee, FeeAccount } from '../../../domain/fees/billing';
@@ -10,7 +11,11 @@ import type { UserRecord } from '../people/records';
 
 /** The fee and the interest rate are read from what is published, so they are never stale. */
 export interface AccountRecord
-  extends Omit<Account, 'monthlyFeePence' | 'interestRateBps'>, FeeAccount, PriceKnowledge {
+  extends
+    Omit<Account, 'monthlyFeePence' | 'interestRateBps'>,
+    FeeAccount,
+    PriceKnowledge,
+    Stoppable {
   ownerUserId: string;
   /** The ledger keeps these three, as it does the balances. */
   lastPostedAt: Instant;

@@ -16,6 +16,7 @@ import { transactionsOf } from '../ledger/records';
 import { businesses, unreadOf } from '../people/records';
 import { priceVersions } from '../prices/records';
 import { savingsOf } from '../products/savings';
+import { deskDoc } from '../support/records';
 
 const RECENT_TRANSACTIONS = 5;
 
@@ -48,13 +49,14 @@ export const homeHandlers: Handlers<typeof homeCalls> = {
   async getHome(bank, { user }) {
     const accountId = user.accountIds.current;
     const date = today(bank);
-    const [{ business, account, usage, prices, unread, applications }, recent, savings] =
+    const [{ business, account, usage, prices, unread, applications, desk }, recent, savings] =
       await Promise.all([
         readAll(bank.db, {
           business: user.businessId ? businesses(bank).doc(user.businessId) : null,
           account: accountId ? accounts(bank).doc(accountId) : null,
           usage: accountId ? usageOn(bank, accountId, date) : null,
           prices: priceVersions(bank),
+          desk: deskDoc(bank),
           unread: unreadOf(bank, user.id),
           applications: latestApplications(bank, user),
         }),
@@ -73,6 +75,8 @@ export const homeHandlers: Handlers<typeof homeCalls> = {
       businessName: business?.name ?? null,
       tradingAddress: business?.address ?? null,
       unread: { notices: 0, replies: 0, ...unread },
+      paymentStop: user.paymentStop ?? null,
+      fraudPhone: desk?.fraudPhone ?? null,
       applications,
       savings,
       isEstablished: isEstablished(user, applications),

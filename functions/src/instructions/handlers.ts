@@ -1,8 +1,8 @@
 import type { Input } from '../../../domain/contract';
 import type { instructionCalls } from '../../../domain/instructions/calls';
 import {
+  caseOutcome,
   chequeOutcome,
-  complaintOutcome,
   type InstructionOutcome,
   moveOutcome,
   NOT_SENT,
@@ -15,7 +15,7 @@ import { transact } from '../core/transact';
 import { voidKeysOf } from '../core/voidKeys';
 import type { UserRecord } from '../people/records';
 import { moveEntry } from '../products/savings';
-import { complaintsOf } from '../support/records';
+import { casesOf } from '../support/records';
 
 type Finder = (
   tx: Tx,
@@ -23,6 +23,11 @@ type Finder = (
   user: UserRecord,
   key: string,
 ) => Promise<InstructionOutcome | undefined>;
+
+const findCase: Finder = async (tx, bank, user, key) => {
+  const opened = (await tx.get(casesOf(bank, user.id).doc(key))).data();
+  return opened && caseOutcome(opened);
+};
 
 /** Finds what each kind of instruction leaves behind. Its handler must read `refuseVoidKey`. */
 const FINDERS: Record<Input<'settleInstruction'>['kind'], Finder> = {
@@ -35,10 +40,8 @@ const FINDERS: Record<Input<'settleInstruction'>['kind'], Finder> = {
     const entry = (await tx.get(moveEntry(bank, accountIds.savings, key))).data();
     return entry && moveOutcome(entry);
   },
-  async complaint(tx, bank, user, key) {
-    const complaint = (await tx.get(complaintsOf(bank, user.id).doc(key))).data();
-    return complaint && complaintOutcome(complaint);
-  },
+  complaint: findCase,
+  dispute: findCase,
 };
 
 export const instructionHandlers: Handlers<typeof instructionCalls> = {

@@ -19,6 +19,7 @@ import { spendProof } from '../signIn/proof';
 import { proofStateOf } from '../signIn/proofState';
 import { attemptOf } from './attempts';
 import { purposeOf, refuseIfExpired } from './authorise';
+import { blockedPayeesOf } from './blockedPayees';
 import { concludePayment } from './conclude';
 import { handToNetwork, nextResend } from './jobs';
 import { nominate, requireAllowedPayee } from './nominated';
@@ -61,8 +62,9 @@ async function confirm(
   const { accountId, paymentId, idempotencyKey, proof } = input;
   const now = bank.clock.now();
   const usageRef = usageOn(bank, accountId, ukDate(now));
-  const { attempt, book, proofState, usage, versions } = await readAll(tx, {
+  const { attempt, blocked, book, proofState, usage, versions } = await readAll(tx, {
     attempt: attemptOf(bank, uid, input),
+    blocked: blockedPayeesOf(bank, uid),
     book: bookOf(bank, accountId, amountAndCharge('payment', paymentId)),
     proofState: proofStateOf(bank, uid),
     usage: usageRef,
@@ -82,6 +84,7 @@ async function confirm(
   const limitPence = accountPricesOn(book.account, versions, ukDate(now)).dailyPaymentLimitPence;
   requireMayLeave(book.account, { ...payment, allowance: { limitPence, paidTodayPence } });
   requireAllowedPayee(book.account, payment.payee);
+  blocked.refuse(payment.payee);
   const payeeBook = await payeeBookOf(tx, bank, payment);
   const offered = { purpose: purposeOf(payment), proof, publicKey: session.publicKey };
   const wrongProof = spendProof(tx, bank, { ...proofState, challenge: payment.challenge }, offered);

@@ -13,6 +13,7 @@ import { readAll } from '../core/documents';
 import { connected } from '../core/providers';
 import { businesses, type UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
+import { blockedPayeesOf } from './blockedPayees';
 import { requireAllowedPayee } from './nominated';
 import { payeesOf, type PaymentRecord, payments, readRates, reviewExpiry } from './records';
 
@@ -28,11 +29,12 @@ export async function review(
   requireOwnAccount(user, accountId);
   requireTwoFactors(user);
   const now = bank.clock.now();
-  const { account, current, business, payee, usage, versions } = await readAll(bank.db, {
+  const { account, current, business, payee, blocked, usage, versions } = await readAll(bank.db, {
     account: accounts(bank).doc(accountId),
     current: user.accountIds.current ? accounts(bank).doc(user.accountIds.current) : null,
     business: user.businessId ? businesses(bank).doc(user.businessId) : null,
     payee: payeesOf(bank, user.id).doc(payeeId),
+    blocked: blockedPayeesOf(bank, user.id),
     usage: usageOn(bank, accountId, ukDate(now)),
     versions: priceVersions(bank),
   });
@@ -42,6 +44,7 @@ export async function review(
     throw new Refusal('against_rules', 'Payments are made from your current account.');
   }
   requireAllowedPayee(account, payee);
+  blocked.refuse(payee);
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
   const prices = accountPricesOn(account, versions, ukDate(now));

@@ -1,3 +1,4 @@
+import type { Stoppable } from '../../../domain/accounts/stop';
 import type { Product } from '../../../domain/applications/model';
 import type { Role } from '../../../domain/core/define';
 import type { BusinessType, Residence } from '../../../domain/people/fields';
@@ -7,7 +8,7 @@ import type { Bank } from '../core/bank';
 import { collectionAt, documentAt } from '../core/documents';
 
 /** A password alone can edit the Auth user, so all that the bank trusts is kept here instead. */
-export interface UserRecord {
+export interface UserRecord extends Stoppable {
   id: string;
   email: string;
   /** Confirmed by a code, in E.164 form. */

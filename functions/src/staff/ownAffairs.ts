@@ -42,6 +42,7 @@ const OWNERS: Record<IdField, FindOwner | null> & Record<string, FindOwner | nul
   chequeId: async (bank, id) => (await readOne(cheques(bank).doc(id)))?.ownerUserId,
   applicationId: applicant,
   loanId: applicant,
+  blockId: WITH_USER_ID,
   caseId: WITH_USER_ID,
   complaintId: WITH_USER_ID,
   messageId: WITH_USER_ID,

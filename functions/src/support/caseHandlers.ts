@@ -1,23 +1,19 @@
 import { Refusal } from '../../../domain/core/refusal';
+import { openCasesIn } from '../../../domain/support/agentCalls';
 import type { supportCalls } from '../../../domain/support/calls';
 import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readAll, readMany, readOne } from '../core/documents';
-import { PAGE_SIZE, readPage } from '../core/paging';
+import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
 import { businesses } from '../people/records';
 import { addBankMessage, repeatOf } from './messages';
-import { messagesOf, type ThreadRecord, threads } from './records';
+import { readQueue } from './queue';
+import { messagesOf, type ThreadRecord } from './records';
 import { describeSubject } from './subjects';
 import { changeThread, readThread, saveThread, threadOf } from './thread';
 import { recordWait } from './waits';
-
-const QUEUE_ORDER = {
-  waiting: 'waitingSince',
-  open: 'openSince',
-  complaints: 'complaintDueAt',
-} as const;
 
 function noteSeen(thread: ThreadRecord, seenSeq: number) {
   thread.agentReadSeq = Math.max(thread.agentReadSeq, Math.min(seenSeq, thread.lastCustomerSeq));
@@ -37,10 +33,7 @@ async function firstUnseenAt(bank: Bank, thread: ThreadRecord, seenSeq: number) 
 }
 
 export const caseHandlers = {
-  listSupportQueue(bank, _agent, { queue, cursor }) {
-    const by = QUEUE_ORDER[queue];
-    return readPage(threads(bank).where(by, '>=', 0), { by, cursor, order: 'asc' });
-  },
+  listSupportQueue: (bank, _agent, { queue, cursor }) => readQueue(bank, queue, cursor),
 
   async getSupportCase(bank, _agent, { userId, beforeSeq }) {
     const { user, ...thread } = await readThread(bank, userId, beforeSeq);
@@ -85,8 +78,8 @@ export const caseHandlers = {
       if (thread.lastCustomerSeq > seenSeq) {
         throw new Refusal('conflict', 'The customer has written again. Read that first.');
       }
-      if (thread.openComplaints.length > 0) {
-        throw new Refusal('against_rules', 'A complaint still needs its final response.');
+      if (openCasesIn(thread).length > 0) {
+        throw new Refusal('against_rules', 'A case or complaint still needs its answer.');
       }
       noteSeen(thread, seenSeq);
       thread.waitingSince = null;

@@ -30,9 +30,14 @@ export const deskHandlers = {
     };
   },
 
-  publishSupportDesk: (bank, _agent, { hours, phone, fraudPhone }) =>
+  publishSupportDesk: (bank, _agent, { hours, fraudHours, phone, fraudPhone }) =>
     transact(bank, async tx => {
-      tx.set(deskDoc(bank), { hours, phone: ukNumber(phone), fraudPhone: ukNumber(fraudPhone) });
+      tx.set(deskDoc(bank), {
+        hours,
+        ...(fraudHours && { fraudHours }),
+        phone: ukNumber(phone),
+        fraudPhone: ukNumber(fraudPhone),
+      });
       return {};
     }),
 } satisfies Partial<Handlers<typeof supportCalls>>;

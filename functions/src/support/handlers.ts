@@ -3,7 +3,6 @@ import type { Handlers } from '../access/handler';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { caseHandlers } from './caseHandlers';
-import { complaintHandlers } from './complaintHandlers';
 import { deskHandlers } from './deskHandlers';
 import { addCustomerMessage, repeatOf } from './messages';
 import { messagesOf } from './records';
@@ -12,7 +11,6 @@ import { changeThread, readThread, saveThread, threadOf } from './thread';
 
 export const supportHandlers: Handlers<typeof supportCalls> = {
   ...caseHandlers,
-  ...complaintHandlers,
   ...deskHandlers,
 
   getSupportThread: (bank, { user }, { beforeSeq }) => readThread(bank, user.id, beforeSeq),

@@ -1,3 +1,5 @@
+import { STATUS_LABELS } from '../../../domain/cases/model';
+import { caseCard } from '../../../domain/cases/wording';
 import { CHEQUE_STATUS_LABELS, chequeCard, chequeDetails } from '../../../domain/cheques/model';
 import { notFound } from '../../../domain/core/refusal';
 import { formatSignedPence } from '../../../domain/money/format';
@@ -6,7 +8,6 @@ import {
   paymentCard,
   paymentDetails,
 } from '../../../domain/payments/wording';
-import { complaintCard, STATUS_LABELS } from '../../../domain/support/complaints';
 import type { Subject, SubjectCard } from '../../../domain/support/messages';
 import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
@@ -18,7 +19,7 @@ import { readOne } from '../core/documents';
 import { transactionsOf } from '../ledger/records';
 import { readPayment } from '../payments/records';
 import type { UserRecord } from '../people/records';
-import { readComplaint } from './complaints';
+import { readCase } from './records';
 
 interface Description extends Pick<SubjectCard, 'title' | 'subtitle'> {
   /** What an agent sees on opening the card. */
@@ -31,6 +32,19 @@ const standing = (status: string, rejectReason: string | null) => ({
   Status: status,
   ...(rejectReason && { Reason: rejectReason }),
 });
+
+const describeCase: Describe = async (bank, owner, id) => {
+  const found = await readCase(bank, owner.id, id);
+  return {
+    ...caseCard(found),
+    details: {
+      Status: STATUS_LABELS[found.status],
+      Received: formatMoment(found.receivedAt),
+      'Answer due': formatDate(found.dueOn),
+      'What went wrong': found.body,
+    },
+  };
+};
 
 /** Each must refuse, as not found, an id that is not the owner's. */
 const SUBJECTS: Record<Subject['kind'], Describe> = {
@@ -64,18 +78,8 @@ const SUBJECTS: Record<Subject['kind'], Describe> = {
     return { ...chequeCard(cheque), details: { ...status, ...chequeDetails(cheque) } };
   },
 
-  async complaint(bank, owner, id) {
-    const complaint = await readComplaint(bank, owner.id, id);
-    return {
-      ...complaintCard(complaint),
-      details: {
-        Status: STATUS_LABELS[complaint.status],
-        Received: formatMoment(complaint.receivedAt),
-        'Answer due': formatDate(complaint.dueOn),
-        'What went wrong': complaint.body,
-      },
-    };
-  },
+  complaint: describeCase,
+  dispute: describeCase,
 };
 
 export const describeSubject = (bank: Bank, owner: UserRecord, { kind, id }: Subject) =>

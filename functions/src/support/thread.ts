@@ -1,5 +1,7 @@
 import cloneDeep from 'lodash-es/cloneDeep';
 import isEqual from 'lodash-es/isEqual';
+import { needsAgentToLift } from '../../../domain/accounts/stop';
+import { isFraud } from '../../../domain/cases/model';
 import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
@@ -26,6 +28,8 @@ const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
   waitingSince: null,
   openSince: null,
   openComplaints: [],
+  openDisputes: [],
+  hasFraud: false,
   complaintCount: 0,
   complaintDueAt: null,
 };
@@ -48,10 +52,11 @@ export function threadOf(bank: Bank, userId: string): CombinedRead<OpenThread> {
  * A change to one of these raises a notification. A change to any other, such as a read mark, does
  * not.
  */
-const NEWS_FIELDS = ['lastSeq', 'openComplaints'] as const;
+const NEWS_FIELDS = ['lastSeq', 'openComplaints', 'openDisputes'] as const;
 
 /** The only writer of a thread, so that the badge and the reminder texts always agree with it. */
 export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): void {
+  thread.hasFraud = thread.openDisputes.some(isFraud) || needsAgentToLift(user.paymentStop);
   if (isEqual(thread, before)) return;
   if (!isEqual(thread.unread, before.unread)) {
     tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });

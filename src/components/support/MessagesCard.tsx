@@ -19,15 +19,17 @@ export function MessagesCard() {
     unread > 0 ? thread?.messages.find(({ seq }) => seq === thread.unreadSeqs.at(-1)) : undefined;
   const replyMs = desk?.typicalReplyMs ?? null;
   const pace =
-    replyMs !== null && status?.open ? ` Recent replies took ${formatReplyTime(replyMs)}.` : '';
+    replyMs !== null && status?.open
+      ? `Recent replies took ${formatReplyTime(replyMs)}`
+      : "Write at any time, and we'll answer while we're open";
   return (
-    <Card lead>
+    <Card>
       {status && <StatusPill label={status.label} tone={status.open ? 'green' : 'amber'} />}
       <Text role="heading" variant="heading">
         {unread > 0 ? `${reply?.agentName ?? 'We'} replied` : 'Talk to a person'}
       </Text>
       <Text variant="small" color="secondary" numberOfLines={reply && 2}>
-        {reply?.body ?? `Write at any time, and we'll answer while we're open.${pace}`}
+        {reply?.body ?? pace}
       </Text>
       {hasFailed && (
         <Callout

@@ -1,37 +1,71 @@
+import { fraudLineHours } from '../../../domain/support/desk';
 import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useBankTime';
+import { useHome } from '../../hooks/useHome';
 import { useDesk } from '../../hooks/useSupport';
 import { NotLoaded } from '../common';
-import { Callout, Row, Rows } from '../ui';
+import { Callout, Card, type Emblem, Row, Rows } from '../ui';
 
-export function PhoneRows() {
+interface PhoneRowProps {
+  emblem: Emblem;
+  title: string;
+  number: string | null | undefined;
+  hours?: string;
+}
+
+function PhoneRow({ number, hours, ...row }: PhoneRowProps) {
   const reading = useDesk();
-  const dial = useAction(({ device }, number: string) => device.links.call(number));
-  if (!reading.data) return <NotLoaded reading={reading} what="our phone numbers" />;
-  const { phone, fraudPhone } = reading.data;
+  const dial = useAction(({ device }, to: string) => device.links.call(to));
+  if (!number) {
+    return (
+      <Card>
+        <NotLoaded reading={reading} what="our phone number" />
+      </Card>
+    );
+  }
   return (
     <>
-      <Rows>
-        <Row
-          emblem={{ icon: 'gpp-maybe', tone: 'red' }}
-          title="Report fraud"
-          subtitle={fraudPhone}
-          onPress={() => dial.mutate(fraudPhone)}
-        />
-        <Row
-          emblem={{ icon: 'call', tone: 'green' }}
-          title="Call us"
-          subtitle={phone}
-          onPress={() => dial.mutate(phone)}
-        />
-      </Rows>
+      <Row
+        {...row}
+        subtitle={hours ? `${number} · ${hours}` : number}
+        onPress={() => dial.mutate(number)}
+      />
       {dial.isError && (
-        <Callout
-          alert
-          tone="red"
-          icon="error-outline"
-          text={`This device couldn't start the call. Dial ${dial.variables} from a phone.`}
-        />
+        <Card>
+          <Callout
+            alert
+            tone="red"
+            icon="error-outline"
+            text={`This device couldn't start the call. Dial ${number} from a phone.`}
+          />
+        </Card>
       )}
     </>
   );
 }
+
+export function CallUsRow() {
+  const desk = useDesk().data;
+  return <PhoneRow emblem={{ icon: 'call', tone: 'green' }} title="Call us" number={desk?.phone} />;
+}
+
+export function FraudLineRow() {
+  const desk = useDesk().data;
+  const home = useHome().data;
+  const now = useNow();
+  return (
+    <PhoneRow
+      emblem={{ icon: 'call', tone: 'red' }}
+      title="Call our fraud line"
+      number={(desk ?? home)?.fraudPhone}
+      hours={desk && fraudLineHours(desk, now)}
+    />
+  );
+}
+
+export const PhoneRows = () => (
+  <Rows>
+    <FraudLineRow />
+    <CallUsRow />
+  </Rows>
+);

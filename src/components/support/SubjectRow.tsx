@@ -1,5 +1,6 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { SubjectCard } from '../../../domain/support/messages';
+import { CASE_EMBLEM } from '../cases/CaseRow';
 import { type Emblem, Row } from '../ui';
 
 interface SubjectLook extends Emblem {
@@ -8,6 +9,11 @@ interface SubjectLook extends Emblem {
     id: string,
   ): void;
 }
+
+const CASE_LOOK: SubjectLook = {
+  ...CASE_EMBLEM,
+  open: (navigation, caseId) => navigation.navigate('Case', { caseId }),
+};
 
 const SUBJECT_LOOKS: Record<SubjectCard['kind'], SubjectLook> = {
   transaction: {
@@ -25,11 +31,8 @@ const SUBJECT_LOOKS: Record<SubjectCard['kind'], SubjectLook> = {
     tone: 'blue',
     open: (navigation, chequeId) => navigation.navigate('Cheque', { chequeId }),
   },
-  complaint: {
-    icon: 'flag',
-    tone: 'violet',
-    open: (navigation, complaintId) => navigation.navigate('Complaint', { complaintId }),
-  },
+  complaint: CASE_LOOK,
+  dispute: CASE_LOOK,
 };
 
 /** The card on a message, which opens what the message is about. */

@@ -9,6 +9,7 @@ import { useTheme } from '../../theme';
 import { Freshness, NotLoaded, Placeholder, Problem } from '../common';
 import { Button, IconButton } from '../ui';
 import { DeskLine } from './DeskLine';
+import { DeskShut } from './DeskShut';
 import { MessageBubble } from './MessageBubble';
 import { OutgoingBubble } from './OutgoingBubble';
 import { ThreadLine } from './ThreadLine';
@@ -66,8 +67,9 @@ export function ThreadList() {
     </View>
   );
   const below = (
-    <View style={tw`pt-1`}>
+    <View style={tw`gap-2 pt-1`}>
       {isLargeText && <DeskLine />}
+      <DeskShut />
       <Freshness reading={reading} />
     </View>
   );

@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { problemsWith } from '../../../domain/cases/disputes';
 import { hasFixedCategory, type Transaction } from '../../../domain/transactions/model';
+import { CASE_EMBLEM } from '../cases/CaseRow';
+import { DisputeRows } from '../cases/DisputeRows';
 import { Row, Rows } from '../ui';
 import { CategorySheet, NoteSheet } from './TransactionSheets';
 
-/** Changes a transaction's category or note, and links to the payment or cheque behind it. */
+/** Changes a transaction's category or note, links to what is behind it, and reports a problem. */
 export function TransactionActions({ transaction }: { transaction: Transaction }) {
   const { cause, causeId, note, userCategory } = transaction;
   const navigation = useNavigation();
@@ -41,6 +44,14 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
             onPress={() => navigation.navigate('Cheque', { chequeId: causeId })}
           />
         )}
+        {cause === 'reimbursement' && (
+          <Row
+            emblem={CASE_EMBLEM}
+            title="See the case"
+            onPress={() => navigation.navigate('Case', { caseId: causeId })}
+          />
+        )}
+        {problemsWith(transaction).length > 0 && <DisputeRows transactionId={transaction.id} />}
       </Rows>
       {editing === 'category' && <CategorySheet {...sheet} />}
       {editing === 'note' && <NoteSheet {...sheet} />}

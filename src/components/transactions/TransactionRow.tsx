@@ -8,11 +8,13 @@ interface TransactionRowProps {
   transaction: Transaction;
   /** Follows the category: a date where there are no date headings, or else the reference. */
   aside: string;
+  opens?: 'Transaction' | 'ReportProblem';
 }
 
 export const TransactionRow = memo(function TransactionRow({
   transaction,
   aside,
+  opens = 'Transaction',
 }: TransactionRowProps) {
   const navigation = useNavigation();
   const { category, status, amount, amountColor } = transactionLook(transaction);
@@ -24,7 +26,7 @@ export const TransactionRow = memo(function TransactionRow({
       status={transaction.status === 'posted' ? undefined : status}
       figure={amount}
       figureColor={amountColor}
-      onPress={() => navigation.navigate('Transaction', { transactionId: transaction.id })}
+      onPress={() => navigation.navigate(opens, { transactionId: transaction.id })}
     />
   );
 });

@@ -2,6 +2,7 @@ import type { RouteTable } from '../routeTable';
 import { type AccountParams, accountRoutes } from './accountRoutes';
 import { type ApplicationParams, applicationRoutes } from './applicationRoutes';
 import { type BranchParams, branchRoutes } from './branchRoutes';
+import { type CaseParams, caseRoutes } from './caseRoutes';
 import { type ChequeParams, chequeRoutes } from './chequeRoutes';
 import { type FeeParams, feeRoutes } from './feeRoutes';
 import { type InsightParams, insightRoutes } from './insightRoutes';
@@ -17,6 +18,7 @@ import { type TransactionParams, transactionRoutes } from './transactionRoutes';
 export type RouteParams = AccountParams &
   ApplicationParams &
   BranchParams &
+  CaseParams &
   ChequeParams &
   FeeParams &
   InsightParams &
@@ -33,6 +35,7 @@ export const routes: RouteTable<RouteParams> = {
   ...accountRoutes,
   ...applicationRoutes,
   ...branchRoutes,
+  ...caseRoutes,
   ...chequeRoutes,
   ...feeRoutes,
   ...insightRoutes,

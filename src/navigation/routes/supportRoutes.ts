@@ -1,10 +1,7 @@
 import type { AnswerId } from '../../../domain/support/answers';
 import { AddPhotoScreen } from '../../screens/support/AddPhotoScreen';
 import { AnswerScreen } from '../../screens/support/AnswerScreen';
-import { ComplaintScreen } from '../../screens/support/ComplaintScreen';
-import { ComplaintsScreen } from '../../screens/support/ComplaintsScreen';
 import { HelpScreen } from '../../screens/support/HelpScreen';
-import { MakeComplaintScreen } from '../../screens/support/MakeComplaintScreen';
 import { MessagesScreen } from '../../screens/support/MessagesScreen';
 import { SentPhotoScreen } from '../../screens/support/SentPhotoScreen';
 import { EVERYONE, type RouteTable } from '../routeTable';
@@ -15,9 +12,6 @@ export type SupportParams = {
   Messages: undefined;
   AddPhoto: undefined;
   SentPhoto: { photoKey: string };
-  MakeComplaint: undefined;
-  Complaints: undefined;
-  Complaint: { complaintId: string };
 };
 
 export const supportRoutes: RouteTable<SupportParams> = {
@@ -26,7 +20,4 @@ export const supportRoutes: RouteTable<SupportParams> = {
   Messages: { screen: MessagesScreen, when: ['signedIn'] },
   AddPhoto: { screen: AddPhotoScreen, when: ['signedIn'] },
   SentPhoto: { screen: SentPhotoScreen, when: ['signedIn'] },
-  MakeComplaint: { screen: MakeComplaintScreen, when: ['signedIn'] },
-  Complaints: { screen: ComplaintsScreen, when: ['signedIn'] },
-  Complaint: { screen: ComplaintScreen, when: ['signedIn'] },
 };

@@ -9,6 +9,7 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { InstructionCards } from '../../components/instructions/InstructionCards';
 import { Holdings } from '../../components/products/Holdings';
+import { PaymentsStopped } from '../../components/stops/PaymentsStopped';
 import { useHome } from '../../hooks/useHome';
 
 const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount }) => (
@@ -30,6 +31,7 @@ export function HomeScreen() {
       <Loaded reading={reading} what="your account">
         {home => (
           <>
+            <PaymentsStopped />
             <InstructionCards />
             <HomeApplications home={home} />
             {home.current ? (

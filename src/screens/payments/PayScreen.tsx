@@ -1,10 +1,12 @@
 import { PayeeList } from '../../components/payments/PayeeList';
 import { PAYEE_EMBLEMS } from '../../components/payments/paymentLook';
+import { PaymentsStopped } from '../../components/stops/PaymentsStopped';
 import { Row, Rows } from '../../components/ui';
 import type { ScreenProps } from '../../types/navigation';
 
 export const PayScreen = ({ navigation }: ScreenProps<'Pay'>) => (
   <PayeeList title="Pay" kind="domestic">
+    <PaymentsStopped />
     <Rows>
       <Row
         emblem={{ icon: 'person-add', tone: 'green' }}

@@ -5,10 +5,12 @@ import {
   paymentCard,
   paymentDetails,
 } from '../../../domain/payments/wording';
+import { postingId } from '../../../domain/transactions/model';
+import { DisputeRows } from '../../components/cases/DisputeRows';
 import { Loaded, OfflineNote, Placeholder, Receipt, Screen } from '../../components/common';
 import { STATUS_EMBLEMS } from '../../components/payments/paymentLook';
 import { AskAbout } from '../../components/support/AskAbout';
-import { Button, Callout, DetailCard, Spinner } from '../../components/ui';
+import { Button, Callout, DetailCard, Rows, Spinner } from '../../components/ui';
 import { useReceipt } from '../../hooks/usePayments';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -41,6 +43,17 @@ function Particulars({ payment }: { payment: Payment }) {
         />
       )}
       <DetailCard details={paymentDetails(payment)} />
+      {status !== 'awaiting_confirmation' && (
+        <Rows>
+          <DisputeRows
+            transactionId={postingId(payment.accountId, {
+              cause: 'payment',
+              causeId: payment.id,
+              leg: 'amount',
+            })}
+          />
+        </Rows>
+      )}
       <AskAbout kind="payment" id={payment.id} {...paymentCard(payment)} />
     </>
   );

@@ -1,5 +1,6 @@
 import { Screen } from '../../components/common';
 import { CodeForm } from '../../components/signIn/CodeForm';
+import { LostPhoneButton } from '../../components/stops/LostPhoneButton';
 import { useFinishSignIn, useResendSignInCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -13,6 +14,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
         onSubmit={finish.mutateAsync}
         onResend={() => resend.mutateAsync({})}
       />
+      <LostPhoneButton />
     </Screen>
   );
 }

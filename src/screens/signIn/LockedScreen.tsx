@@ -34,6 +34,12 @@ export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
         <>
           <Button
             kind="link"
+            icon="block"
+            label="Stop payments"
+            onPress={() => navigation.navigate('StopPayments')}
+          />
+          <Button
+            kind="link"
             icon="help-outline"
             label="Help and branches"
             onPress={() => navigation.navigate('Help')}

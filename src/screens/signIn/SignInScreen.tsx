@@ -1,9 +1,11 @@
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import * as v from 'valibot';
+import { isRefusal } from '../../../domain/core/refusal';
 import { emailAddress } from '../../../domain/people/fields';
 import { Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
+import { LostPhoneButton } from '../../components/stops/LostPhoneButton';
 import { Button, EmailField, PasswordField } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useBeginSignIn } from '../../hooks/useSignIn';
@@ -13,6 +15,10 @@ const loginSchema = v.object({
   email: emailAddress,
   password: v.pipe(v.string(), v.nonEmpty('Enter your password')),
 });
+
+/** A thief can cause a lock-out, which must not keep the owner from reporting the phone lost. */
+const isCodeWithheld = (error: unknown) =>
+  isRefusal(error, 'locked_out', 'rate_limited', 'provider_failed');
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const beginSignIn = useBeginSignIn();
@@ -46,6 +52,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         label="Forgotten your password?"
         onPress={() => navigation.navigate('ForgottenPassword', { email: form.values.email })}
       />
+      {isCodeWithheld(form.error) && <LostPhoneButton />}
     </Screen>
   );
 }

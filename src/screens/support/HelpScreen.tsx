@@ -1,32 +1,38 @@
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
-import { Deferred, Freshness, PriceListRow, Screen } from '../../components/common';
-import { AnswerList } from '../../components/support/AnswerList';
-import { ComplaintRows } from '../../components/support/ComplaintRows';
+import { HelpCases } from '../../components/cases/HelpCases';
+import { Freshness, PriceListRow, Screen } from '../../components/common';
+import { AnswerSearch } from '../../components/support/AnswerSearch';
 import { MessagesCard } from '../../components/support/MessagesCard';
-import { PhoneRows } from '../../components/support/PhoneRows';
-import { Rows } from '../../components/ui';
+import { CallUsRow } from '../../components/support/PhoneRows';
+import { Row, Rows } from '../../components/ui';
+import { usePaymentStop } from '../../hooks/useStops';
 import { useDesk } from '../../hooks/useSupport';
 import { useAppSelector } from '../../store';
 import { selectIsUnlocked } from '../../store/sessionSlice';
+import type { ScreenProps } from '../../types/navigation';
 
-export function HelpScreen() {
+export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const desk = useDesk();
+  const stop = usePaymentStop();
   return (
     <Screen isHelp isTab={isUnlocked} title="Help" onRefresh={desk.retry}>
-      <Freshness reading={desk} />
-      <Rows>
-        <MessagesCard />
-        <FindBranchRow />
-      </Rows>
-      <PhoneRows />
-      <Rows>
-        {isUnlocked && <ComplaintRows />}
-        <PriceListRow />
-      </Rows>
-      <Deferred>
-        <AnswerList />
-      </Deferred>
+      <AnswerSearch>
+        <Row
+          emblem={{ icon: 'gpp-maybe', tone: 'red' }}
+          title="Fraud or a lost phone"
+          subtitle={stop ? 'Your payments are stopped' : 'Stop payments now, at any hour'}
+          onPress={() => navigation.navigate('Fraud')}
+        />
+        <Freshness reading={desk} />
+        <Rows>
+          <MessagesCard />
+          <FindBranchRow />
+          <CallUsRow />
+        </Rows>
+        {isUnlocked && <HelpCases />}
+      </AnswerSearch>
+      <PriceListRow />
     </Screen>
   );
 }

@@ -3,6 +3,8 @@ export const homeWith = (balancePence = 10_000) => ({
   firstName: 'Nia',
   businessName: 'Harbour Joinery Ltd',
   unread: { notices: 0, replies: 0 },
+  paymentStop: null,
+  fraudPhone: '0808 157 0999',
   applications: [],
   signInToCreate: null,
   isEstablished: true,

@@ -1,5 +1,6 @@
 import { replay } from './faults';
 import * as accounts from './steps/accounts';
+import * as cases from './steps/cases';
 import * as cheques from './steps/cheques';
 import * as feeActions from './steps/feeActions';
 import * as feeRuns from './steps/feeRuns';
@@ -25,6 +26,8 @@ const EVERYDAY = [
   [1, savings.payInterest],
   [1, feeActions.waiveFees],
   [2, feeActions.refundFee],
+  [1, cases.stopForAWhile],
+  [1, cases.dispute],
   [1, accounts.freeze],
   [1, accounts.unfreeze],
   [1, feeRuns.runFeesOnAnyServer],

@@ -20,6 +20,26 @@ export const PLANTED_FAULTS = [
   ],
   [/in interest/, ({ books }) => postAgain(books, ({ cause }) => cause === 'interest')],
   [
+    /left while payments were stopped/,
+    ({ diary }) =>
+      diary.push({
+        ...diary.find(({ type }) => type === 'paid'),
+        type: 'stop',
+        isStopped: true,
+        number: 0,
+      }),
+  ],
+  [
+    /was paid back, but only/,
+    ({ diary }) =>
+      (diary.find(({ cause, paymentId }) => cause === 'reimbursement' && paymentId).amountPence +=
+        200_001),
+  ],
+  [
+    /counted as a sale/,
+    ({ books }) => (entryWhere(books, ({ cause }) => cause === 'reimbursement').category = 'sales'),
+  ],
+  [
     /wrongly taken/,
     ({ diary }) => {
       const refused = diary.find(({ type, limit }) => type === 'overLimit' && limit === 'payments');

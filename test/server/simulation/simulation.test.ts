@@ -19,6 +19,7 @@ const MUST_HAPPEN = [
   ...['over_limit', 'insufficient_funds', 'account_inactive'],
   ...['account opened', 'account frozen', 'account active', 'account closed'],
   ...['price change', 'same-day cut', 'waiver', 'refund'],
+  ...['payments_stopped', 'reimbursement'],
   ...['simultaneous runs', 'overtaken run', 'cut-off run', 'two months of missed runs'],
   ...['replay', 'response lost', 'commit failed'],
   ...['network down', 'stuck payment resent', 'SMS down'],

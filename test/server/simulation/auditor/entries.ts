@@ -38,6 +38,9 @@ function* expectedEntries(diary) {
     yield entry(from, 'ownTransfer', id, 'amount', -amountPence);
     yield entry(to, 'ownTransfer', id, 'amount', amountPence);
   }
+  for (const { id, accountId, cause, amountPence } of diary.once('credited')) {
+    yield entry(accountId, cause, id, 'amount', amountPence);
+  }
   for (const { accountId, cause, causeId, amountPence, status } of diary.once('refunded')) {
     if (status === 'posted') yield entry(accountId, cause, causeId, 'reversal', amountPence);
   }

@@ -1,5 +1,6 @@
 // Nothing in this folder imports from the bank, so that a mistake there can't be repeated here.
 import { auditBalances } from './balances';
+import { auditCases } from './cases';
 import { auditEntries } from './entries';
 import { indexDiary } from './evidence';
 import { auditFees } from './fees';
@@ -7,7 +8,15 @@ import { auditInterest } from './interest';
 import { auditKeys } from './keys';
 import { auditLimits } from './limits';
 
-const CHECKS = [auditBalances, auditEntries, auditFees, auditInterest, auditKeys, auditLimits];
+const CHECKS = [
+  auditBalances,
+  auditCases,
+  auditEntries,
+  auditFees,
+  auditInterest,
+  auditKeys,
+  auditLimits,
+];
 
 /** A line for each thing that is wrong. */
 export function audit({ books, diary, now }) {

@@ -2,7 +2,7 @@ import { isRefusal } from '../../../../domain/core/refusal';
 import { lastCode } from '../../../support/testBank';
 import { persistently, withNetworkDown } from '../faults';
 
-const CANNOT_PAY = ['over_limit', 'insufficient_funds', 'account_inactive'];
+const CANNOT_PAY = ['over_limit', 'insufficient_funds', 'account_inactive', 'payments_stopped'];
 const TOO_LATE = ['conflict', 'expired', 'code_expired'];
 
 /** For `catch`. The auditor checks that an amount said to be over the limit really was. */

@@ -26,7 +26,7 @@ export async function moveSavings(world, customer) {
         world.note('moved', { id, from, to, amountPence });
         world.saw('savings move');
       },
-      world.refusedWith('insufficient_funds', 'account_inactive'),
+      world.refusedWith('insufficient_funds', 'account_inactive', 'payments_stopped'),
     ),
   );
 }

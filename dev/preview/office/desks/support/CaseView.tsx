@@ -7,8 +7,10 @@ import { earlierThan } from '../../../../../domain/support/messages';
 import { formatDate } from '../../../../../domain/time/format';
 import { ActionForm } from '../../ActionForm';
 import { asAgent, useAgentRead } from '../../server';
+import { CaseForms } from './CaseForms';
 import { CaseMessage } from './CaseMessage';
-import { ComplaintForms } from './ComplaintForms';
+import { RaiseComplaintForm } from './RaiseComplaintForm';
+import { StopForms } from './StopForms';
 
 const Summary = ({ customerName, businessName, accounts }: Output<'getSupportCase'>) => (
   <header>
@@ -74,7 +76,9 @@ export function CaseView({ userId }: { userId: string }) {
         {beforeSeq && <button onClick={() => setBeforeSeq(undefined)}>Latest messages</button>}
       </section>
       <ReplyForm userId={userId} seenSeq={seenSeq} />
-      <ComplaintForms {...data} />
+      <CaseForms userId={userId} />
+      <RaiseComplaintForm {...data} />
+      <StopForms userId={userId} />
     </>
   );
 }

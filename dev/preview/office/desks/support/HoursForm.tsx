@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { DAY_KINDS, hoursSchema } from '../../../../../domain/support/desk';
+import { ALL_HOURS, DAY_KINDS, hoursSchema } from '../../../../../domain/support/desk';
 import { DAY, MINUTE } from '../../../../../domain/time/clock';
 import { ActionForm, type Entered } from '../../ActionForm';
 import { Input } from '../../inputs';
@@ -20,6 +20,7 @@ function publish({ text }: Entered) {
     hours: v.parse(hoursSchema, Object.fromEntries(days)),
     phone: text('phone'),
     fraudPhone: text('fraudPhone'),
+    ...(text('fraudAllHours') && { fraudHours: ALL_HOURS }),
     reason: text('reason'),
   });
 }
@@ -45,6 +46,12 @@ export function HoursForm() {
       ))}
       <Input label="Phone" name="phone" required defaultValue={data?.phone} />
       <Input label="Fraud line" name="fraudPhone" required defaultValue={data?.fraudPhone} />
+      <Input
+        label="It is answered 24 hours a day"
+        name="fraudAllHours"
+        type="checkbox"
+        defaultChecked={!!data?.fraudHours}
+      />
       <Input label="Reason" name="reason" required />
     </ActionForm>
   );

@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import * as v from 'valibot';
-import { type Queue, queueSchema } from '../../../../../domain/support/agentCalls';
+import { isLate } from '../../../../../domain/cases/model';
+import { openCasesIn, type Queue, queueSchema } from '../../../../../domain/support/agentCalls';
 import { formatDate, formatMoment } from '../../../../../domain/time/format';
+import { ukDate } from '../../../../../domain/time/ukTime';
 import { Select } from '../../inputs';
 import { useAgentRead } from '../../server';
 
 const QUEUES: Record<Queue, string> = {
   waiting: 'Waiting for a reply',
   open: 'Not yet resolved',
-  complaints: 'Open complaints',
+  complaints: 'Open cases and complaints',
 };
 
 export function QueueList({ openId, onOpen }: { openId?: string; onOpen(userId: string): void }) {
@@ -25,15 +27,19 @@ export function QueueList({ openId, onOpen }: { openId?: string; onOpen(userId: 
       />
       {error && <p role="alert">{error.message}</p>}
       {data?.items.length === 0 && <p>Nobody is in this queue.</p>}
-      {data?.items.map(({ userId, customerName, waitingSince, openComplaints }) => (
-        <div key={userId}>
-          <button aria-current={userId === openId} onClick={() => onOpen(userId)}>
-            {customerName}
+      {data?.items.map(thread => (
+        <div key={thread.userId}>
+          <button aria-current={thread.userId === openId} onClick={() => onOpen(thread.userId)}>
+            {thread.customerName}
           </button>
-          {waitingSince !== null && <small>Waiting since {formatMoment(waitingSince)}</small>}
-          {openComplaints.map(({ reference, dueOn }) => (
-            <small key={reference}>
-              {reference} is due by {formatDate(dueOn)}
+          {thread.hasFraud && <mark>Fraud</mark>}
+          {thread.waitingSince !== null && (
+            <small>Waiting since {formatMoment(thread.waitingSince)}</small>
+          )}
+          {openCasesIn(thread).map(each => (
+            <small key={each.id}>
+              {isLate(each, ukDate(data.serverTime)) && <mark>Late</mark>} {each.reference} is due
+              by {formatDate(each.dueOn)}
             </small>
           ))}
         </div>

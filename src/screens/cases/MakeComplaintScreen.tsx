@@ -1,13 +1,10 @@
-import {
-  OTHER_WEEKS,
-  PAYMENT_BUSINESS_DAYS,
-  TOPIC_LABELS,
-  topicSchema,
-} from '../../../domain/support/complaints';
+import { TOPIC_LABELS } from '../../../domain/cases/complaints';
+import { OTHER_COMPLAINT_WEEKS, PAYMENT_COMPLAINT_DAYS } from '../../../domain/cases/deadlines';
+import { topicSchema } from '../../../domain/cases/model';
 import { Screen } from '../../components/common';
 import { SendButton } from '../../components/instructions/SendButton';
 import { RadioCards, Text, TextField } from '../../components/ui';
-import { useComplaintForm } from '../../hooks/useComplaints';
+import { useComplaintForm } from '../../hooks/useCases';
 
 const TOPIC_OPTIONS = topicSchema.options.map(value => ({ value, label: TOPIC_LABELS[value] }));
 
@@ -27,8 +24,8 @@ export function MakeComplaintScreen() {
       }
     >
       <Text color="secondary">
-        You'll get a reference straight away. We must answer within {PAYMENT_BUSINESS_DAYS} business
-        days for payments and fees, and {OTHER_WEEKS} weeks for anything else.
+        You'll get a reference straight away. We must answer within {PAYMENT_COMPLAINT_DAYS}{' '}
+        business days for payments and fees, and {OTHER_COMPLAINT_WEEKS} weeks for anything else.
       </Text>
       <RadioCards {...form.field('topic')} label="What is it about?" options={TOPIC_OPTIONS} />
       <TextField

@@ -1,0 +1,79 @@
+import sumBy from 'lodash-es/sumBy';
+import { decisionText } from '../../../domain/cases/disputes';
+import type { Dispute } from '../../../domain/cases/model';
+import type { Input } from '../../../domain/contract';
+import { Refusal } from '../../../domain/core/refusal';
+import { formatPence } from '../../../domain/money/format';
+import { accountIdOf, type Transaction } from '../../../domain/transactions/model';
+import type { Agent } from '../access/gate';
+import { type Bank, today } from '../core/bank';
+import { readAll, type Tx } from '../core/documents';
+import { postRefund } from '../fees/refund';
+import { bankCreditKey, postBankCredit } from '../ledger/bankCredit';
+import { bookOf } from '../ledger/book';
+import { transactionsOf } from '../ledger/records';
+import type { OpenThread } from '../support/thread';
+import { answerCase, changeCase, ofKind } from './cases';
+import { disputesOver } from './report';
+
+/** Posts one entry. Over all the disputes about one payment, it never pays more than was lost. */
+async function reimburse(
+  tx: Tx,
+  { bank, user }: OpenThread,
+  dispute: Dispute,
+  amountPence: number,
+): Promise<Transaction> {
+  const accountId = accountIdOf(dispute.entry.id);
+  const key = bankCreditKey('reimbursement', dispute.id);
+  const { entry, book } = await readAll(tx, {
+    entry: transactionsOf(bank, accountId).doc(dispute.entry.id),
+    book: bookOf(bank, accountId, [key]),
+  });
+  if (entry?.status === 'pending') {
+    throw new Refusal('against_rules', 'That is still pending, and may yet come back by itself.');
+  }
+  if (entry?.status !== 'posted') {
+    throw new Refusal('against_rules', 'That failed, so no money was lost.');
+  }
+
+  // A fee goes back as its refund, so that Fees shows it and it can't also be refunded directly.
+  if (entry.leg === 'charge') {
+    if (amountPence === entry.amountPence) return postRefund(tx, bank, entry);
+    throw new Refusal(
+      'against_rules',
+      `A fee is refunded in full or not at all. This one was ${formatPence(entry.amountPence)}.`,
+    );
+  }
+
+  const disputes = await disputesOver(tx, bank, user.id, entry.id);
+  const lostPence =
+    entry.amountPence - sumBy(disputes, each => each.decision?.reimbursedPence ?? 0);
+  if (amountPence > lostPence) {
+    throw new Refusal('over_limit', `That's more than the ${formatPence(lostPence)} still lost.`, {
+      lostPence,
+    });
+  }
+  return postBankCredit(tx, book, { ...key, amountPence, reference: dispute.reference });
+}
+
+export const decideDispute = (
+  bank: Bank,
+  { staff }: Agent,
+  { userId, caseId, reimbursePence, reason }: Input<'decideDispute'>,
+) =>
+  changeCase(bank, userId, caseId, async (tx, open, found): Promise<Dispute> => {
+    const dispute = ofKind('dispute', found);
+    const credit = reimbursePence > 0 ? await reimburse(tx, open, dispute, reimbursePence) : null;
+    const decision = {
+      reason,
+      reimbursedPence: reimbursePence,
+      transactionId: credit?.id ?? null,
+      sentOn: today(bank),
+    };
+    return answerCase(
+      tx,
+      open,
+      { ...dispute, decision },
+      { agentName: staff.firstName, body: decisionText(dispute, decision) },
+    );
+  });

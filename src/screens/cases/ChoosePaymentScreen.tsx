@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { problemsWith } from '../../../domain/cases/disputes';
+import { formatDayHeading } from '../../../domain/time/format';
+import { ukDate } from '../../../domain/time/ukTime';
+import { MAX_SEARCH_LENGTH } from '../../../domain/transactions/filter';
+import { Deferred, NotLoaded, PagedList, Placeholder, Screen } from '../../components/common';
+import { MessageUsButton } from '../../components/support/MessageUsButton';
+import { TransactionRow } from '../../components/transactions/TransactionRow';
+import { Row, SearchField } from '../../components/ui';
+import { useToday } from '../../hooks/useBankTime';
+import { useDebounced } from '../../hooks/useDebounced';
+import { useHome } from '../../hooks/useHome';
+import { useTransactions } from '../../hooks/useTransactions';
+import { useAppSelector } from '../../store';
+import { useTheme } from '../../theme';
+
+const NoPayments = () => (
+  <Placeholder
+    icon="search-off"
+    title="No payment or fee here"
+    text="If you can't find it, or the problem is with something else, tell us in a message."
+  >
+    <MessageUsButton />
+  </Placeholder>
+);
+
+function UnfinishedReport() {
+  const navigation = useNavigation();
+  const transactionId = useAppSelector(state => state.support.disputeDraft?.transactionId);
+  if (!transactionId) return null;
+  return (
+    <Row
+      emblem={{ icon: 'edit-note', tone: 'teal' }}
+      title="Carry on with your report"
+      subtitle="It hasn't been sent yet"
+      onPress={() => navigation.navigate('ReportProblem', { transactionId })}
+    />
+  );
+}
+
+function PaymentsOut({ accountId }: { accountId: string }) {
+  const { tw } = useTheme();
+  const today = useToday();
+  const [typed, setTyped] = useState('');
+  const reading = useTransactions(accountId, { search: useDebounced(typed.trim()) });
+  const data = reading.data?.filter(entry => problemsWith(entry).length > 0);
+  return (
+    <>
+      <View style={tw`px-4 py-1`}>
+        <SearchField
+          label="Search payments and fees"
+          placeholder="Name or amount"
+          maxLength={MAX_SEARCH_LENGTH}
+          value={typed}
+          onChange={setTyped}
+        />
+      </View>
+      <Deferred>
+        <PagedList
+          reading={{ ...reading, data }}
+          what="your payments and fees"
+          headingOf={({ postedAt }) => formatDayHeading(ukDate(postedAt), today)}
+          renderItem={entry => (
+            <TransactionRow transaction={entry} aside={entry.reference} opens="ReportProblem" />
+          )}
+          header={<UnfinishedReport />}
+          empty={<NoPayments />}
+        />
+      </Deferred>
+    </>
+  );
+}
+
+/** Where Help leads to report a problem. */
+export function ChoosePaymentScreen() {
+  const home = useHome();
+  const account = (home.data?.current ?? home.data?.savings)?.account;
+  return (
+    <Screen isHelp title="Which payment or fee?" scrolls={!account}>
+      {account && <PaymentsOut accountId={account.id} />}
+      {!account && (home.data ? <NoPayments /> : <NotLoaded reading={home} what="your account" />)}
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { Screen } from '../../components/common';
+import { StopCard } from '../../components/stops/StopCard';
+import { FraudLineRow } from '../../components/support/PhoneRows';
+import { Button, Callout, Card, Row, Rows, Text } from '../../components/ui';
+import { useAppSelector } from '../../store';
+import { selectIsUnlocked, selectUserId } from '../../store/sessionSlice';
+import type { ScreenProps } from '../../types/navigation';
+
+function SignInToStop() {
+  const navigation = useNavigation();
+
+  function signIn() {
+    // Help is closed first. Its routes also exist after sign-in, so they would stay in place of Home.
+    navigation.dispatch(StackActions.popToTop());
+    navigation.navigate('SignIn');
+  }
+
+  return (
+    <Card>
+      <Text role="heading" variant="heading">
+        Stop payments from any phone
+      </Text>
+      <Text color="secondary">
+        You need only your e-mail address and password. When we ask for a code, choose "I've lost my
+        phone".
+      </Text>
+      <Button label="Sign in to stop payments" onPress={signIn} />
+    </Card>
+  );
+}
+
+export function FraudScreen({ navigation }: ScreenProps<'Fraud'>) {
+  const isSignedIn = useAppSelector(selectUserId) !== null;
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  return (
+    <Screen isHelp title="Fraud or a lost phone">
+      {isSignedIn ? <StopCard /> : <SignInToStop />}
+      <Rows>
+        <FraudLineRow />
+        {isUnlocked && (
+          <>
+            <Row
+              emblem={{ icon: 'report-problem', tone: 'orange' }}
+              title="Report a payment"
+              subtitle="You didn't make it, or you were tricked"
+              onPress={() => navigation.navigate('ChoosePayment')}
+            />
+            <Row
+              emblem={{ icon: 'phonelink-erase', tone: 'blue' }}
+              title="Sign out a lost phone"
+              subtitle="See every phone that is signed in"
+              onPress={() => navigation.navigate('Devices')}
+            />
+          </>
+        )}
+      </Rows>
+      <Callout
+        icon="shield"
+        text="We never ask for your password or a code, or tell you to move money to keep it safe."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Refusal } from '../../domain/core/refusal';
+import { NoAnswer } from '../../src/services/noAnswer';
+import { homeWith } from './support/home';
+import { renderApp } from './support/renderApp';
+import { press } from './support/thread';
+
+test('a stop that gets no answer claims neither outcome, and can be tried again', async () => {
+  const paymentStop = { cause: 'customer', since: Date.now() };
+  const stopPayments = jest
+    .fn()
+    .mockRejectedValueOnce(new NoAnswer())
+    .mockResolvedValue({ paymentStop });
+  const getHome = jest.fn().mockResolvedValueOnce(homeWith()).mockRejectedValue(new NoAnswer());
+  await renderApp({ answers: { getHome, stopPayments } });
+  await press(/^Help/, 'tab');
+  await press(/^Fraud or a lost phone/);
+  await press('Stop payments now');
+  expect(screen.getByText('Payments may not have been stopped')).toBeTruthy();
+  expect(screen.getByText('0808 157 0999')).toBeTruthy();
+
+  await press('Stop payments now');
+  expect(screen.getByText('Payments are stopped')).toBeTruthy();
+});
+
+test('a lock-out that withholds the code still lets a lost phone be reported', async () => {
+  const { backend, callsTo } = await renderApp({
+    storage: new Map(),
+    answers: {
+      requestSignInCode: () =>
+        Promise.reject(new Refusal('locked_out', 'Try again in 15 minutes.')),
+      reportLostPhone: () => ({}),
+    },
+  });
+  await press('Sign in');
+  fireEvent.changeText(screen.getByLabelText('E-mail address'), 'nia@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+  await press('Sign in');
+  await press("I've lost my phone");
+  backend.signOut.mockClear();
+  await press('Stop payments and sign out');
+  expect(screen.getByText('Payments are stopped')).toBeTruthy();
+  expect([callsTo('reportLostPhone').length, backend.signOut.mock.calls.length]).toEqual([1, 1]);
+});
