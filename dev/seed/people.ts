@@ -65,6 +65,7 @@ export async function addAccountHolder(
       turnoverPence: 12_000_000,
       industry: 'Other services',
       address: '1 Sample Yard, Ludlow, SY8 1AA',
+      identityCheckedAt: then.clock.now(),
     });
   const account = await transact(bank, tx =>
     openAccount(tx, then, { userId: user.userId, businessId, kind: 'current', internalSwitch }),

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { accountSchema } from '../accounts/model';
 import { defineCalls } from '../core/define';
 import {
   cursor,
@@ -20,11 +21,24 @@ import {
   statusSchema,
 } from './model';
 
+/** Another user who may be the applicant. */
+const nearMatchSchema = v.object({
+  userId: id,
+  fullName: v.string(),
+  sameAs: v.array(v.picklist(['nameAndBirth', 'mobile', 'companyNumber'])),
+  /** That of their current account, or null if they have never had one. */
+  accountStatus: v.nullable(accountSchema.entries.status),
+});
+
+export type NearMatch = v.InferOutput<typeof nearMatchSchema>;
+
 const caseSchema = v.object({
   ...applicationSchema.entries,
   idDocKey: v.nullable(photoKey),
   selfieKey: v.nullable(photoKey),
   checks: checksSchema,
+  hadAccountBefore: v.optional(v.boolean(), false),
+  nearMatches: v.array(nearMatchSchema),
   applicant: v.object({
     ...personSchema.entries,
     mobile: v.string(),
@@ -64,6 +78,10 @@ export const reviewCalls = defineCalls({
     ...action({ question: requiredMultilineText(1000, 'Write the question') }),
     limit: 'agentUpdates',
   },
-  declineApplication: { ...action({ reason }), limit: 'agentUpdates' },
+  declineApplication: {
+    /** With `hadAccountBefore`, their next application says that it has no fee-free period. */
+    ...action({ reason, hadAccountBefore: v.optional(v.boolean(), false) }),
+    limit: 'agentUpdates',
+  },
   approveApplication: { ...action({}), limit: 'agentUpdates' },
 });

@@ -1,13 +1,16 @@
 // An application as it is typed, and the forms that read it into what the calls take.
 import pick from 'lodash-es/pick';
+import pickBy from 'lodash-es/pickBy';
 import * as v from 'valibot';
 import { typedPounds } from '../core/fields';
+import { formatPrice } from '../money/format';
 import { type BusinessType, mobileNumber, type Residence } from '../people/fields';
 import { loanTermsSchema } from '../products/loan';
 import type { IsoDate } from '../time/calendar';
-import type { Submission } from './calls';
+import type { DetailsOnFile, Submission } from './calls';
 import { type Eligibility, eligibilitySchema } from './eligibility';
 import {
+  addressPartsOf,
   businessSchema,
   isAdult,
   personSchema,
@@ -179,11 +182,22 @@ export function submissionOf(draft: Draft, today: IsoDate): Submission {
   };
 }
 
-const ELIGIBILITY_QUESTIONS = ['type', 'isSole', 'turnover', 'residenceCountry'] as const;
+/** The questions that have been answered, so that carrying them over erases nothing. */
+export const answersGivenIn = (answers: Answers = NO_ANSWERS): Partial<Answers> =>
+  pickBy(answers, (value, name) => value !== NO_ANSWERS[name as keyof Answers]);
 
-/** The eligibility questions that have been answered, so that carrying them over erases nothing. */
 export const eligibilityAnswersIn = (answers: Answers): Partial<Answers> =>
-  pick(
-    answers,
-    ELIGIBILITY_QUESTIONS.filter(name => answers[name] !== NO_ANSWERS[name]),
-  );
+  pick(answersGivenIn(answers), 'type', 'isSole', 'turnover', 'residenceCountry');
+
+/** What the bank holds, as if it had just been typed. Photos and consent are always given afresh. */
+export const answersFrom = ({ person, business }: DetailsOnFile): Partial<Answers> => ({
+  ...person,
+  dob: person.dob.split('-').reverse().join('/'),
+  ...(business && {
+    ...pick(business, 'type', 'name', 'industry'),
+    ...addressPartsOf(business.address),
+    isSole: business.soleDirectorShareholder || business.soleOwner,
+    turnover: formatPrice(business.turnoverPence).replace('£', ''),
+    registryNumber: business.registryNumber ?? '',
+  }),
+});

@@ -13,6 +13,8 @@ const requestSchema = v.strictObject({
   applicationId: uuid,
   product: productSchema,
   internalSwitch: v.optional(v.boolean(), false),
+  /** Whether they were promised a fee-free period. If they can't have one, the call is refused. */
+  shownFreePeriod: v.optional(v.boolean()),
   creditConsent: v.boolean(),
   loan: v.optional(loanTermsSchema),
 });
@@ -31,6 +33,26 @@ export type Submission = v.InferOutput<typeof submissionSchema>;
 
 export type ProductRequest = v.InferOutput<typeof requestSchema>;
 
+const onFileSchema = v.object({
+  person: v.object({
+    ...personSchema.entries,
+    residenceCountry: eligibilitySchema.entries.residenceCountry,
+  }),
+  business: v.nullable(
+    v.object({
+      ...v.omit(eligibilitySchema, ['residenceCountry']).entries,
+      name: v.string(),
+      registryNumber: v.nullable(v.string()),
+      industry: v.string(),
+      address: v.string(),
+    }),
+  ),
+  /** If so, a new current account has no fee-free period. */
+  hadAccountBefore: v.boolean(),
+});
+
+export type DetailsOnFile = v.InferOutput<typeof onFileSchema>;
+
 export const applicationCalls = defineCalls({
   ...newcomerCalls,
   ...reviewCalls,
@@ -39,6 +61,15 @@ export const applicationCalls = defineCalls({
     input: eligibilitySchema,
     output: v.object({ eligible: v.boolean(), reasons: v.array(v.string()) }),
   },
+  /** What a new application starts from. */
+  getDetailsOnFile: {
+    access: 'customer',
+    watches: ['applications', 'profile'],
+    input: nothing,
+    output: onFileSchema,
+  },
+  /** For details that the bank has not checked, and is not checking. */
+  correctDetails: { access: 'customer', input: personSchema, output: nothing },
   submitApplication: {
     access: 'customer',
     limit: 'applications',

@@ -90,6 +90,13 @@ export const businessSchema = v.strictObject({
 export const addressOf = (parts: { street: string; town: string; postcode: string }): string =>
   [parts.street, parts.town, parts.postcode].join(', ');
 
+/** The reverse of `addressOf`. A street may hold commas, so it is read from the end. */
+export function addressPartsOf(address: string) {
+  const parts = address.split(', ');
+  const [town = '', postcode = ''] = parts.splice(Math.max(1, parts.length - 2));
+  return { street: parts.join(', '), town, postcode };
+}
+
 export const answerText = requiredMultilineText(2000, 'Write your answer');
 
 export const SHORTEST_PASSWORD = 10;

@@ -92,7 +92,7 @@ export const applicationSchema = v.object({
 });
 export type Application = v.InferOutput<typeof applicationSchema>;
 
-export const checkSchema = v.picklist(['credit', 'registry']);
+export const checkSchema = v.picklist(['identity', 'credit', 'registry']);
 export const checkResultSchema = v.picklist(['passed', 'failed']);
 export const checksSchema = v.record(checkSchema, checkResultSchema);
 export type Check = v.InferOutput<typeof checkSchema>;

@@ -44,6 +44,9 @@ export type Home = v.InferOutput<typeof homeSchema>;
 export type Savings = NonNullable<Home['savings']>;
 export type CurrentAccount = NonNullable<Home['current']>;
 
+export const hasOpenAccount = ({ current }: Home): boolean =>
+  current !== null && current.account.status !== 'closed';
+
 export const homeCalls = defineCalls({
   getHome: {
     access: 'customer',

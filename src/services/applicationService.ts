@@ -1,7 +1,7 @@
 import { requestOf, submissionOf } from '../../domain/applications/answers';
 import type { Input } from '../../domain/contract';
 import type { IsoDate } from '../../domain/time/calendar';
-import { type ApplicationDraft, draftClaimed } from '../store/applicationSlice';
+import { type ApplicationDraft, draftsClaimed } from '../store/applicationSlice';
 import type { Runtime } from './runtime';
 import { enterSession } from './signInService';
 
@@ -14,7 +14,7 @@ export async function confirmMobile(
     deviceName: runtime.device.name,
   });
   // Signing in wipes any draft that is not this user's.
-  runtime.store.dispatch(draftClaimed(grant.userId));
+  runtime.store.dispatch(draftsClaimed(grant.userId));
   await enterSession(runtime, grant);
 }
 
@@ -29,11 +29,16 @@ export async function returnToApplication(
   );
 }
 
-export function submitDraft(
-  { call }: Runtime,
-  { draft, today }: { draft: ApplicationDraft; today: IsoDate },
-) {
+interface Submitting {
+  draft: ApplicationDraft;
+  today: IsoDate;
+  hadAccountBefore: boolean;
+}
+
+export function submitDraft({ call }: Runtime, { draft, today, hadAccountBefore }: Submitting) {
+  const shownFreePeriod =
+    draft.product === 'current' && !hadAccountBefore && !draft.answers.internalSwitch;
   return draft.isEstablished
-    ? call('applyAsCustomer', requestOf(draft))
-    : call('submitApplication', submissionOf(draft, today));
+    ? call('applyAsCustomer', { ...requestOf(draft), shownFreePeriod })
+    : call('submitApplication', { ...submissionOf(draft, today), shownFreePeriod });
 }

@@ -1,5 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { type Answers, NO_ANSWERS, type Upload } from '../../domain/applications/answers';
+import pick from 'lodash-es/pick';
+import {
+  type Answers,
+  answersGivenIn,
+  NO_ANSWERS,
+  type Upload,
+} from '../../domain/applications/answers';
 import type { Product } from '../../domain/applications/model';
 import { signedIn, signedOut } from './sessionSlice';
 
@@ -9,7 +15,7 @@ export interface ApplicationDraft {
   product: Product;
   /** Null until the mobile number is confirmed. */
   ownerId: string | null;
-  /** Set for someone whose details the bank already holds. */
+  /** Whether the bank held their details when it was started. Home has the later word. */
   isEstablished?: boolean;
   step: number;
   /** Where to carry on from, while an earlier step is being changed. */
@@ -23,41 +29,60 @@ export interface ReplyDraft {
 }
 
 interface ApplicationState {
-  draft: ApplicationDraft | null;
+  /** At most one for each product, with the one last opened first. */
+  drafts: ApplicationDraft[];
   /** Unsent answers to the bank's questions, by question. */
   replies: Record<string, Partial<ReplyDraft>>;
 }
 
-const initialState: ApplicationState = { draft: null, replies: {} };
+const initialState: ApplicationState = { drafts: [], replies: {} };
+
+type Opening = Omit<ApplicationDraft, 'step' | 'answers'> & { onFile?: Partial<Answers> };
+
+type ForProduct<More> = PayloadAction<{ product: Product } & More>;
+
+const draftFor = ({ drafts }: ApplicationState, product: Product) =>
+  drafts.find(draft => draft.product === product);
 
 export const applicationSlice = createSlice({
   name: 'application',
   initialState,
   reducers: {
-    draftStarted(state, { payload }: PayloadAction<Omit<ApplicationDraft, 'step' | 'answers'>>) {
-      // Changing product keeps what was typed, but consent is given afresh for each.
-      const answers = {
-        ...NO_ANSWERS,
-        ...state.draft?.answers,
-        creditConsent: false,
-        internalSwitch: null,
+    /** Resumes the product's draft, or else starts one from what is already known. */
+    draftOpened(state, { payload: { onFile, ...opening } }: PayloadAction<Opening>) {
+      const draft = draftFor(state, opening.product) ?? {
+        ...opening,
+        step: 0,
+        answers: {
+          ...NO_ANSWERS,
+          ...onFile,
+          ...answersGivenIn(state.drafts[0]?.answers),
+          // These are asked afresh for each application.
+          creditConsent: false,
+          internalSwitch: null,
+        },
       };
-      state.draft = { ...payload, step: 0, answers };
+      state.drafts = [draft, ...state.drafts.filter(({ product }) => product !== draft.product)];
     },
-    answered({ draft }, { payload }: PayloadAction<Partial<Answers>>) {
-      if (draft) Object.assign(draft.answers, payload);
+    answered({ drafts }, { payload: { product, edit } }: ForProduct<{ edit: Partial<Answers> }>) {
+      // Otherwise, submitting an older draft would undo a correction to who they are.
+      const shared = pick(edit, 'fullName', 'dob', 'email', 'mobile');
+      for (const draft of drafts)
+        Object.assign(draft.answers, draft.product === product ? edit : shared);
     },
-    steppedTo({ draft }, { payload: step }: PayloadAction<number>) {
+    steppedTo(state, { payload: { product, step } }: ForProduct<{ step: number }>) {
+      const draft = draftFor(state, product);
       if (draft) Object.assign(draft, { step, returnTo: undefined });
     },
-    revisited({ draft }, { payload: step }: PayloadAction<number>) {
+    revisited(state, { payload: { product, step } }: ForProduct<{ step: number }>) {
+      const draft = draftFor(state, product);
       if (draft) Object.assign(draft, { step, returnTo: draft.returnTo ?? draft.step });
     },
-    draftClaimed({ draft }, { payload: userId }: PayloadAction<string>) {
-      if (draft) draft.ownerId = userId;
+    draftsClaimed({ drafts }, { payload: userId }: PayloadAction<string>) {
+      for (const draft of drafts) draft.ownerId = userId;
     },
-    draftRemoved(state) {
-      state.draft = null;
+    draftRemoved(state, { payload: product }: PayloadAction<Product>) {
+      state.drafts = state.drafts.filter(draft => draft.product !== product);
     },
     replyEdited(
       { replies },
@@ -72,17 +97,17 @@ export const applicationSlice = createSlice({
   extraReducers: builder =>
     builder
       .addCase(signedIn, (state, { payload }) =>
-        state.draft?.ownerId === payload.userId ? state : initialState,
+        state.drafts[0]?.ownerId === payload.userId ? state : initialState,
       )
       .addCase(signedOut, () => initialState),
 });
 
 export const {
-  draftStarted,
+  draftOpened,
   answered,
   steppedTo,
   revisited,
-  draftClaimed,
+  draftsClaimed,
   draftRemoved,
   replyEdited,
   replySent,

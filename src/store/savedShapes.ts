@@ -82,18 +82,20 @@ const messageDraft = v.object({
 
 const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
   application: {
-    draft: v.object({
-      id: v.string(),
-      product: productSchema,
-      ownerId: v.nullable(v.string()),
-      isEstablished: v.optional(v.boolean()),
-      step: v.fallback(v.number(), 0),
-      returnTo: v.optional(v.number()),
-      answers: v.pipe(
-        savedFields,
-        v.transform((answers): Answers => fieldByField(ANSWERS, NO_ANSWERS, answers)),
-      ),
-    }),
+    drafts: listOf(
+      v.object({
+        id: v.string(),
+        product: productSchema,
+        ownerId: v.nullable(v.string()),
+        isEstablished: v.optional(v.boolean()),
+        step: v.fallback(v.number(), 0),
+        returnTo: v.optional(v.number()),
+        answers: v.pipe(
+          savedFields,
+          v.transform((answers): Answers => fieldByField(ANSWERS, NO_ANSWERS, answers)),
+        ),
+      }),
+    ),
     replies: v.record(
       v.string(),
       v.fallback(v.partial(v.object({ text: words, photo: orNull(upload) })), {}),

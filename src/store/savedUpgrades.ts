@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { upgradeInstructions } from './instructionUpgrade';
 
 /** A saved state by slice. It has not been checked, so any part may be missing or misshapen. */
@@ -6,11 +7,19 @@ export type SavedState = Record<string, unknown>;
 /** Gives the slices that it replaces or adds. It reads what it needs leniently, and never throws. */
 type Upgrade = (old: SavedState) => SavedState;
 
+const withDraft = v.looseObject({ draft: v.unknown() });
+
+/** 1.0.0 kept one application's draft, where there is now one for each product. */
+const upgradeDrafts: Upgrade = ({ application }) =>
+  v.is(withDraft, application)
+    ? { application: { ...application, drafts: [application.draft] } }
+    : {};
+
 /**
  * From format 1 (release 1.0.0) to format 2: a function for each slice in which a field has moved or
  * changed its meaning. A new field needs none, and nor does one that has gone.
  */
-const TO_FORMAT_2: Upgrade[] = [upgradeInstructions];
+const TO_FORMAT_2: Upgrade[] = [upgradeDrafts, upgradeInstructions];
 
 const STEPS = [TO_FORMAT_2];
 

@@ -1,5 +1,6 @@
 import { PASSWORD } from '../../dev/logins';
 import { addApplicant } from '../../dev/seed/applications';
+import { accounts } from '../../functions/src/accounts/records';
 import { applying, submitted } from './support/applying';
 import { callUrl, expect, test } from './support/journey';
 
@@ -86,7 +87,7 @@ test('from Welcome to Home, through "more info needed" @joining', async ({ phone
   await phone.tap('Send answer');
   await phone.shows('In review');
   await expect(office.getByText('Here is last week’s <invoice>.')).toBeVisible();
-  for (const check of ['Credit check', 'Registry check']) {
+  for (const check of ['Identity check', 'Credit check', 'Registry check']) {
     await press(check, 'Passed');
     await expect(office.getByText(`${check}: passed`)).toBeVisible();
   }
@@ -105,15 +106,22 @@ test('from Welcome to Home, through "more info needed" @joining', async ({ phone
   await phone.shows('Harbour Joinery Ltd', 'No transactions yet');
 });
 
-test('an applicant with no session gets back, and sees a decline @joining', async ({
+test('an applicant with no session gets back, sees a decline and applies again @joining', async ({
   phone,
   world,
   office,
 }) => {
   const form = applying(phone);
   await addApplicant(world.bank, form.person);
+  await world.addCustomer();
   await phone.page.goto('/');
-  await phone.tap(/Find your application/);
+  await phone.tap('Sign in');
+  await phone.fill('E-mail address', form.person.email);
+  await phone.fill('Password', PASSWORD);
+  await phone.tap('Sign in');
+  await phone.shows(/If you're still applying/);
+  await phone.check('sign-in-as-applicant');
+  await phone.tap(/^No password yet/);
   await form.details();
   await phone.check('find-application');
   await phone.tap('Text me a code');
@@ -123,6 +131,9 @@ test('an applicant with no session gets back, and sees a decline @joining', asyn
   await phone.tap(/Your current account application/);
 
   const press = await openAtDesk(office, form.person);
+  await expect(office.getByRole('region', { name: 'Near matches' })).toContainText(
+    'Same company number',
+  );
   await office.getByLabel('Reason for declining').fill('The company has a second director.');
   await press('Decide', 'Decline');
   await phone.shows('Declined', 'The company has a second director.');
@@ -130,6 +141,15 @@ test('an applicant with no session gets back, and sees a decline @joining', asyn
   await phone.check('application-declined');
   await phone.tap('Message us');
   await expect(phone.page.getByRole('textbox')).toBeVisible();
+
+  await phone.page.reload();
+  await phone.tap('Apply');
+  await expect(phone.field('Yearly turnover')).toHaveValue('48,000');
+  await phone.tap('Continue');
+  await expect(phone.field('Date of birth')).toHaveValue('03/02/1990');
+  await form.next(2);
+  await expect(phone.field('Town or city')).toHaveValue('Brecon');
+  await form.next(3);
 });
 
 test('a refused camera is explained, and a failed upload outlasts a restart @joining', async ({
@@ -155,7 +175,7 @@ test('a refused camera is explained, and a failed upload outlasts a restart @joi
 
   await phone.set('uploads', 'work');
   await phone.page.reload();
-  await phone.shows('Finish your application');
+  await phone.shows('Finish your current account application');
   await phone.check('home-unfinished');
   await phone.tap('Continue your application');
   await phone.tap('Retry upload');
@@ -204,7 +224,9 @@ test('Back leads through the steps to Home, and signing out wipes the draft @joi
   await phone.shows(/Your mobile number is confirmed/);
   await expect(phone.field('Full name')).toHaveValue(form.person.fullName);
   await phone.tap('Back');
-  await phone.shows('Finish your application');
+  await expect(phone.radio('Limited company')).toBeChecked();
+  await phone.tap('Back');
+  await phone.shows('Finish your current account application');
   await signOut(phone);
   await expect(phone.button('Apply')).toBeVisible();
   await expect
@@ -212,7 +234,7 @@ test('Back leads through the steps to Home, and signing out wipes the draft @joi
     .not.toContain(form.person.fullName);
 });
 
-test('a draft can be deleted, and is never shown to someone who signs in @joining', async ({
+test('a draft can be deleted, and a customer who applies is sent to sign in without it @joining', async ({
   phone,
   world,
 }) => {
@@ -222,9 +244,40 @@ test('a draft can be deleted, and is never shown to someone who signs in @joinin
   await phone.tap('Yes, delete them');
   await expect(phone.button('Apply')).toBeVisible();
 
+  const customer = await world.addCustomer(form.person);
   await form.start();
-  await phone.tap('Finish later');
-  await phone.signIn(await world.addCustomer());
+  await phone.tap('Next');
+  await phone.enterCode(customer);
+  await phone.shows("You're already with us");
+  await phone.check('apply-already-a-customer');
+  await phone.tap('Sign in');
+  await phone.shows('Welcome back');
+  await phone.tap('Back');
+  await phone.signIn(customer);
   await phone.shows('No transactions yet');
   await expect(phone.button('Continue your application')).toBeHidden();
+});
+
+test('someone whose account has closed applies again, and is told of the fee @joining', async ({
+  phone,
+  world,
+}) => {
+  const form = applying(phone, null);
+  const customer = await world.addCustomer();
+  await accounts(world.bank).doc(customer.accountId).update({ status: 'closed', nextFeeOn: null });
+  await phone.signIn(customer);
+  await phone.shows('Open a new current account');
+  await phone.check('home-apply-again');
+  await phone.tap('Apply');
+  await phone.tap('Continue');
+  await form.next(2);
+  await form.next(3);
+  await form.identity();
+  await form.next(4);
+  await phone.shows(/fee-free period is only for new customers/);
+  await phone.check('apply-no-free-period');
+  await form.next(5);
+  await form.consent();
+  await form.next(6);
+  await form.submit();
 });

@@ -1,8 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NO_ANSWERS } from '../../domain/applications/answers';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';
 import { pass, renderApp, signedInStorage } from './support/renderApp';
 import { press } from './support/thread';
+
+const SAMPLE_RATES = { savingsRateBps: 325, bankRateBps: 375, loanAprBps: 990 };
 
 const ANSWERS = {
   ...NO_ANSWERS,
@@ -24,7 +27,27 @@ const ANSWERS = {
   creditConsent: true,
 };
 
-async function openDraft(answers = {}, options = {}) {
+const ON_FILE = {
+  person: {
+    fullName: 'Nia Pritchard',
+    dob: '1990-02-03',
+    email: 'nia@example.com',
+    residenceCountry: 'wales',
+  },
+  business: null,
+  hadAccountBefore: false,
+};
+
+const bankWith = (calls, home) => ({
+  getHome: () => ({ ...homeWith(), current: null, isEstablished: false, ...home }),
+  getDetailsOnFile: () => ON_FILE,
+  getProductRates: () => SAMPLE_RATES,
+  checkEligibility: () => ({ eligible: true, reasons: [] }),
+  correctDetails: () => ({}),
+  ...calls,
+});
+
+async function openDraft(answers = {}, { calls, ...options } = {}) {
   const draft = {
     id: 'draft',
     product: 'current',
@@ -34,10 +57,7 @@ async function openDraft(answers = {}, options = {}) {
   };
   const app = await renderApp({
     storage: signedInStorage({ application: { draft } }),
-    answers: {
-      getHome: () => ({ ...homeWith(), current: null, isEstablished: false }),
-      checkEligibility: () => ({ eligible: true, reasons: [] }),
-    },
+    answers: bankWith(calls),
     ...options,
   });
   await press('Continue your application');
@@ -103,4 +123,55 @@ test("an upload that ends after its step was left can't reach whichever draft is
   await pass(10);
   expect(storage.get('coppice.state')).toContain(idDoc.uri);
   expect(storage.get('coppice.state')).not.toContain('late-key');
+});
+
+test('Back from step 1 reaches the eligibility answers, where the business type can be put right', async () => {
+  await openDraft({ fullName: '' });
+  expectStep(1);
+  fireEvent.press(screen.getAllByRole('button', { name: 'Back' })[0]);
+  await pass(10);
+  expect(screen.getByLabelText(/^Yearly turnover/).props.value).toBe('48,000');
+  await press('Limited company', 'radio');
+  await press('Yes', 'radio');
+  await press('Continue');
+  await type('Full name', 'Nia Pritchard');
+  await press('Next');
+  expect(screen.getByLabelText('Company number')).toBeVisible();
+});
+
+test('starting a loan application keeps the one for a current account', async () => {
+  await openDraft();
+  await press('Finish later');
+  act(() => navigationRef.navigate('Products'));
+  await pass(10);
+  await pass(10);
+  await press('Apply for a loan');
+  await press('Finish later');
+  expect(screen.getByText('Finish your loan application')).toBeVisible();
+  await press('Continue your current account application');
+  expectStep(6);
+});
+
+test.each(['Next', 'Finish later'])(
+  'a corrected address reaches the bank once, on %s',
+  async way => {
+    const correctDetails = jest.fn(() => ({}));
+    await openDraft({}, { calls: { correctDetails } });
+    await press('Change your details');
+    await type('E-mail address', 'Nia@Example.org');
+    await press(way);
+    expect(correctDetails.mock.calls).toEqual([
+      [{ fullName: 'Nia Pritchard', dob: '1990-02-03', email: 'nia@example.org' }],
+    ]);
+  },
+);
+
+test('someone who has had an account is told of the fee, and claims no free period', async () => {
+  const submitApplication = jest.fn(() => new Promise(() => undefined));
+  const getDetailsOnFile = () => ({ ...ON_FILE, hadAccountBefore: true });
+  await openDraft({}, { calls: { getDetailsOnFile, submitApplication } });
+  await pass(10);
+  expect(screen.getByText(/fee-free period is only for new customers/)).toBeVisible();
+  await press('Submit');
+  expect(submitApplication.mock.calls).toMatchObject([[{ shownFreePeriod: false }]]);
 });

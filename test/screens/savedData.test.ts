@@ -34,6 +34,7 @@ describe('the saved state', () => {
     expect(state).toMatchObject(
       omit(
         savedState,
+        'application.draft',
         'payment',
         'savings',
         'cheque.unanswered',
@@ -49,7 +50,8 @@ describe('the saved state', () => {
       expect(JSON.stringify(state)).toContain(key);
 
     const { application } = await stateFrom(releasedStorage(newcomerPhone).get(KEY));
-    expect(application).toMatchObject(newcomerPhone[KEY].state.application);
+    expect(application.drafts).toEqual([newcomerPhone[KEY].state.application.draft]);
+    expect(state.application.drafts).toEqual([savedState.application.draft]);
   });
 
   test('opens the same again once it is saved in the present format', async () => {
@@ -93,7 +95,8 @@ describe('the saved state', () => {
     );
     await fc.assert(
       fc.asyncProperty(path, fc.jsonValue(), async (at, value) => {
-        const rest = state => set(cloneDeep(state), at, null);
+        const rest = state =>
+          set(cloneDeep(state), at.replace('application.draft', 'application.drafts.0'), null);
         expect(rest(await damagedAt(at, value))).toEqual(rest(whole));
       }),
       { numRuns: 60 },

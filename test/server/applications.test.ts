@@ -94,7 +94,7 @@ test('each question is announced once, and a late repeat never answers the next'
   expect(queue.items.map(({ id }) => id)).toContain(applicationId);
 });
 
-test('approval needs consent and both checks, and opens exactly one account', async () => {
+test('approval needs consent and every check, and opens exactly one account', async () => {
   const { applicationId, userId } = await addApplicant(bank, newPerson());
   const tryApproving = () => agent.call('approveApplication', { applicationId });
   const record = (check, result) =>
@@ -108,6 +108,8 @@ test('approval needs consent and both checks, and opens exactly one account', as
   await record('credit', 'passed');
   await expect(tryApproving()).rejects.toThrow(/registry check is not recorded/);
   await record('registry', 'passed');
+  await expect(tryApproving()).rejects.toThrow(/identity check is not recorded/);
+  await record('identity', 'passed');
   await setConsent(null);
   await expect(tryApproving()).rejects.toThrow(/no consent/);
   await setConsent(bank.clock.now());
@@ -124,7 +126,8 @@ test('approval needs consent and both checks, and opens exactly one account', as
 test('a sole trader needs no registry check, and a switch-in gets no free year', async () => {
   const trader = { ...newPerson(), businessName: 'Bowen Bakes' };
   const { applicationId, call } = await addApplicant(bank, trader, { internalSwitch: true });
-  await agent.call('recordApplicationCheck', { applicationId, check: 'credit', result: 'passed' });
+  for (const check of ['identity', 'credit'])
+    await agent.call('recordApplicationCheck', { applicationId, check, result: 'passed' });
   await agent.call('approveApplication', { applicationId });
   expect(await call('getHome', {})).toMatchObject({
     signInToCreate: { email: trader.email },

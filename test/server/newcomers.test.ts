@@ -62,7 +62,8 @@ test("a texted code alone gets an applicant back, until there's a password and n
 
   await createSignIn(applicant);
   expect(await outcomeOf(comeBack(bank, applicant))).toBe('not_found');
-  expect((await addNewcomer(bank, applicant)).userId).not.toBe(applicant.userId);
+  for (const again of [applicant, { ...applicant, email: newPerson().email }])
+    await expect(addNewcomer(bank, again)).rejects.toThrow(/already have a Coppice sign-in/);
   expect(await outcomeOf(serve(bank, 'requestUnlockCode', inSession(earlier), {}))).toBe(
     'session_ended',
   );
@@ -112,6 +113,26 @@ test('starting again with the same details resumes, and alters nothing', async (
   const again = await addNewcomer(bank, { ...applicant, fullName: 'Someone Else' });
   expect(again.userId).toBe(applicant.userId);
   expect(await recordOf(applicant)).toEqual(before);
+});
+
+test('a correction is used at once, until the application is submitted', async () => {
+  const newcomer = await addNewcomer(bank, newPerson());
+  const corrected = { ...newcomer, fullName: 'Nia Bowen', email: newPerson().email };
+  const submission = submissionFor(corrected);
+  await newcomer.call('correctDetails', submission.person);
+  expect(await newcomer.call('getProfile', {})).toMatchObject(submission.person);
+  expect((await comeBack(bank, corrected)).userId).toBe(newcomer.userId);
+
+  await newcomer.call('submitApplication', submission);
+  const late = newcomer.call('correctDetails', submissionFor(newcomer).person);
+  expect(await outcomeOf(late)).toBe('against_rules');
+});
+
+test("someone who shares a customer's mobile can apply, but not correct their details to the customer's", async () => {
+  const { mobile, email } = await addCustomer(bank);
+  const partner = await addNewcomer(bank, { ...newPerson(), mobile });
+  const { person } = submissionFor({ ...partner, email });
+  expect(await outcomeOf(partner.call('correctDetails', person))).toBe('conflict');
 });
 
 test('a code proves only the number that it went to', async () => {

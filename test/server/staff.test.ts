@@ -87,7 +87,9 @@ describe('an agent’s own affairs', () => {
     const agent = await addAgent(bank, newPerson());
     const look = () => agent.call('listCustomerCharges', { accountId: customer.accountId });
     expect(await outcomeOf(look())).toBe('answered');
-    await staff(bank).doc(agent.userId).update({ ownUserIds: [customer.userId] });
+    await staff(bank)
+      .doc(agent.userId)
+      .update({ ownUserIds: [customer.userId] });
     expect(await outcomeOf(look())).toBe('not_allowed');
   });
 });

@@ -3,7 +3,7 @@ import { mobileProof, newVisitor } from '../../dev/seed/applications';
 import { serve } from '../../functions/src/serve';
 
 export async function approve(agent, { applicationId }) {
-  for (const check of ['credit', 'registry'])
+  for (const check of ['identity', 'credit', 'registry'])
     await agent.call('recordApplicationCheck', { applicationId, check, result: 'passed' });
   await agent.call('approveApplication', { applicationId });
 }

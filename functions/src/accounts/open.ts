@@ -17,6 +17,8 @@ interface Opening {
   businessId: string;
   kind: Account['kind'];
   internalSwitch: boolean;
+  /** Like switching in, this means no fee-free period. */
+  hadAccountBefore?: boolean;
 }
 
 async function unusedNumber(tx: Tx, bank: Bank): Promise<string> {
@@ -28,17 +30,19 @@ async function unusedNumber(tx: Tx, bank: Bank): Promise<string> {
 
 /** Opens an account today. It reads before it writes, so call it before any other write. */
 export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise<AccountRecord> {
-  const { userId, businessId, kind, internalSwitch } = opening;
+  const { userId, businessId, kind, internalSwitch, hadAccountBefore = false } = opening;
   const userRef = users(bank).doc(userId);
   const { user, prices } = await readAll(tx, { user: userRef, prices: priceVersions(bank) });
   if (!user) throw notFound('customer');
-  if (user.accountIds[kind]) {
+  const formerId = user.accountIds[kind];
+  const { former } = await readAll(tx, { former: formerId ? accounts(bank).doc(formerId) : null });
+  if (former && former.status !== 'closed') {
     throw new Refusal('conflict', `This customer already has a ${kind} account.`);
   }
 
   const openedAt = today(bank);
   const terms = {
-    ...newFeeAccount(openedAt, internalSwitch),
+    ...newFeeAccount(openedAt, internalSwitch || hadAccountBefore),
     ...(kind === 'savings' && { feeFreeUntil: null, nextFeeOn: null }),
   };
   const { reviewOn, nextFee } = reminderPlan(terms, prices, openedAt);
@@ -65,7 +69,10 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
   };
   tx.create(accounts(bank).doc(account.id), account);
   tx.create(accountNumbers(bank).doc(account.accountNumber), { accountId: account.id });
-  tx.update(userRef, { accountIds: { ...user.accountIds, [kind]: account.id } });
+  tx.update(userRef, {
+    accountIds: { ...user.accountIds, [kind]: account.id },
+    ...(former && { formerAccountIds: [...(user.formerAccountIds ?? []), former.id] }),
+  });
   markChanged(tx, bank, userId, 'account');
   return account;
 }

@@ -49,5 +49,6 @@ export const usageOn = (bank: Bank, accountId: string, date: IsoDate) =>
   documentAt<DayUsage>(bank, `accounts/${accountId}/usage/${date}`);
 
 export function requireOwnAccount(user: UserRecord, accountId: string, what = 'account'): void {
-  if (!Object.values(user.accountIds).includes(accountId)) throw notFound(what);
+  const owned = [...Object.values(user.accountIds), ...(user.formerAccountIds ?? [])];
+  if (!owned.includes(accountId)) throw notFound(what);
 }

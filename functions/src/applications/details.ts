@@ -1,17 +1,22 @@
 import { randomUUID } from 'node:crypto';
+import isMatch from 'lodash-es/isMatch';
 import type { Submission } from '../../../domain/applications/calls';
 import { addressOf } from '../../../domain/applications/fields';
-import type { Product } from '../../../domain/applications/model';
-import { Refusal } from '../../../domain/core/refusal';
+import type { Application, Product } from '../../../domain/applications/model';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
-import type { Tx } from '../core/documents';
+import { markChanged } from '../core/changes';
+import { readAll, type Tx } from '../core/documents';
+import { transact } from '../core/transact';
 import { businesses, type BusinessRecord, type UserRecord, users } from '../people/records';
+import { recognise } from './matches';
 import { requireAdult } from './newcomers';
 import { PRODUCT_RULES } from './products';
+import { isNotDeclined, latestApplications } from './records';
 
-export function checkDetails(bank: Bank, user: UserRecord, submission: Submission): void {
+export function checkDetails(bank: Bank, submission: Submission): void {
   const { product, person, eligibility, business } = submission;
-  const objections = PRODUCT_RULES[product].objections?.(eligibility, user) ?? [];
+  const objections = PRODUCT_RULES[product].objections?.(eligibility) ?? [];
   if (objections.length > 0) throw new Refusal('against_rules', objections.join(' '));
   requireAdult(bank, person.dob);
   if (eligibility.type === 'limited' && !business.registryNumber) {
@@ -22,14 +27,37 @@ export function checkDetails(bank: Bank, user: UserRecord, submission: Submissio
 /** A later application is made with the details on file, so they must qualify, whatever was typed. */
 export function checkOnFile(user: UserRecord, business: BusinessRecord, product: Product): void {
   const held = { ...business, residenceCountry: user.residenceCountry };
-  const objections = PRODUCT_RULES[product].objections?.(held, user) ?? [];
+  const objections = PRODUCT_RULES[product].objections?.(held) ?? [];
   if (objections.length > 0) {
     const why = objections.join(' ');
     throw new Refusal('against_rules', `${why} We've gone by the details that we hold.`);
   }
 }
 
-export function saveDetails(
+/** Once the bank has checked who someone is, or while it is checking, only an agent changes that. */
+export const mayChangePerson = (user: UserRecord, latest: Application[]): boolean =>
+  !user.hasPassword && Object.keys(user.accountIds).length === 0 && !latest.some(isNotDeclined);
+
+export const correctDetails = (bank: Bank, userId: string, person: Submission['person']) =>
+  transact(bank, async tx => {
+    const ref = users(bank).doc(userId);
+    const { user } = await readAll(tx, { user: ref });
+    if (!user) throw notFound('applicant');
+    if (isMatch(user, person)) return {};
+    const { latest } = await readAll(tx, { latest: latestApplications(bank, user) });
+    if (!mayChangePerson(user, latest)) {
+      throw new Refusal(
+        'against_rules',
+        'Only we can change your name, date of birth or e-mail address now. Use those in your profile, or message us.',
+      );
+    }
+    requireAdult(bank, person.dob);
+    tx.update(ref, { ...person, ...(await recognise(tx, bank, { ...user, ...person })) });
+    markChanged(tx, bank, userId, 'profile');
+    return {};
+  });
+
+export function saveBusiness(
   tx: Tx,
   bank: Bank,
   user: UserRecord,
@@ -47,9 +75,6 @@ export function saveDetails(
     address: addressOf(submission.business),
   };
   tx.create(businesses(bank).doc(business.id), business);
-  tx.update(users(bank).doc(user.id), {
-    ...(!user.hasPassword && { ...submission.person, residenceCountry }),
-    businessId: business.id,
-  });
+  tx.update(users(bank).doc(user.id), { residenceCountry, businessId: business.id });
   return business;
 }

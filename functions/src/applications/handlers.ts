@@ -4,6 +4,9 @@ import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Handlers } from '../access/handler';
 import { readAll, readOne } from '../core/documents';
 import { transact } from '../core/transact';
+import { businesses } from '../people/records';
+import { correctDetails } from './details';
+import { hasHadAccount } from './matches';
 import { newcomerHandlers } from './newcomers';
 import { applications } from './records';
 import { saveChange } from './review';
@@ -18,6 +21,15 @@ export const applicationHandlers: Handlers<typeof applicationCalls> = {
     const reasons = reasonsAgainst(answers);
     return { eligible: reasons.length === 0, reasons };
   },
+
+  async getDetailsOnFile(bank, { user }) {
+    const { business = null } = await readAll(bank.db, {
+      business: user.businessId ? businesses(bank).doc(user.businessId) : null,
+    });
+    return { person: user, business, hadAccountBefore: hasHadAccount(user) };
+  },
+
+  correctDetails: (bank, { uid }, person) => correctDetails(bank, uid, person),
 
   submitApplication: (bank, { uid }, submission) => submit(bank, uid, submission, submission),
 

@@ -11,10 +11,12 @@ import { sessionsOf, startSession } from '../access/sessions';
 import { type Bank, today } from '../core/bank';
 import { readMany, readOne } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
+import { transact } from '../core/transact';
 import { type UserRecord, users } from '../people/records';
 import { requireProof } from '../signIn/proof';
 import { sendCodeToStranger } from '../signIn/sendCode';
 import { createSignIn } from './createSignIn';
+import { recognise } from './matches';
 
 const subjectOf = ({ uid }: Identity) => `newcomer_${uid}`;
 const holding = (mobile: string) => `mobile:${mobile}`;
@@ -69,13 +71,17 @@ export const newcomerHandlers: Handlers<typeof newcomerCalls> = {
     // Someone who starts again with the same details is a returning applicant, and keeps their
     // user.
     const returning = await findApplicant(bank, person);
-    if (returning) return readmit(bank, returning, deviceName);
+    if (returning) {
+      // Until they submit, what they typed last is their name.
+      if (!returning.applicationIds) await users(bank).doc(returning.id).update(person);
+      return readmit(bank, returning, deviceName);
+    }
 
     const id = randomUUID();
-    await users(bank)
-      .doc(id)
-      .create({
+    await transact(bank, async tx => {
+      tx.create(users(bank).doc(id), {
         ...person,
+        ...(await recognise(tx, bank, person)),
         id,
         biometricsOn: false,
         hasPassword: false,
@@ -83,6 +89,7 @@ export const newcomerHandlers: Handlers<typeof newcomerCalls> = {
         accountIds: {},
         createdAt: bank.clock.now(),
       });
+    });
     return startSession(bank, id, deviceName);
   },
 

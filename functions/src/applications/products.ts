@@ -3,14 +3,13 @@ import type { Product } from '../../../domain/applications/model';
 import { openAccount } from '../accounts/open';
 import type { Bank } from '../core/bank';
 import type { Tx } from '../core/documents';
-import type { UserRecord } from '../people/records';
 import { openSavings } from '../products/savings';
 import type { ApplicationRecord } from './records';
 
 interface ProductRules {
   needsCreditCheck: boolean;
-  /** Why this user can't have it, in their terms. */
-  objections?(eligibility: Eligibility, user: UserRecord): string[];
+  /** Why these answers rule it out, in the applicant's terms. */
+  objections?(eligibility: Eligibility): string[];
   /** What approval does. It runs before the approval's own writes, so it may read. */
   provide?(tx: Tx, bank: Bank, application: ApplicationRecord): Promise<unknown>;
 }
@@ -18,10 +17,15 @@ interface ProductRules {
 export const PRODUCT_RULES: Record<Product, ProductRules> = {
   current: {
     needsCreditCheck: true,
-    objections: (eligibility, { accountIds }) =>
-      accountIds.current ? ['You already have a current account.'] : reasonsAgainst(eligibility),
-    provide: (tx, bank, { userId, businessId, internalSwitch }) =>
-      openAccount(tx, bank, { userId, businessId, internalSwitch, kind: 'current' }),
+    objections: reasonsAgainst,
+    provide: (tx, bank, { userId, businessId, internalSwitch, hadAccountBefore }) =>
+      openAccount(tx, bank, {
+        userId,
+        businessId,
+        internalSwitch,
+        hadAccountBefore,
+        kind: 'current',
+      }),
   },
   savings: { needsCreditCheck: false, provide: openSavings },
   loan: { needsCreditCheck: true },

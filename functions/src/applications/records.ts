@@ -1,3 +1,4 @@
+import type { Account } from '../../../domain/accounts/model';
 import type { Application, Checks } from '../../../domain/applications/model';
 import type { Bank } from '../core/bank';
 import { allOf, collectionAt, type CombinedRead } from '../core/documents';
@@ -12,6 +13,8 @@ export interface ApplicationRecord extends Application {
   idDocKey: string | null;
   selfieKey: string | null;
   checks: Checks;
+  /** Set if they applied knowing that they would get no fee-free period for this reason. */
+  hadAccountBefore?: true;
 }
 
 export const applications = (bank: Bank) => collectionAt<ApplicationRecord>(bank, 'applications');
@@ -29,6 +32,19 @@ export const anyApproved = (all: Application[]): boolean =>
 
 export const isNotDeclined = ({ status }: Application): boolean => status !== 'declined';
 
-/** Whether the bank has checked this user's details, or is checking them, and so needn't ask again. */
-export const isEstablished = (user: UserRecord, latest: Application[]): boolean =>
-  user.businessId !== null && (user.hasPassword || latest.some(isNotDeclined));
+/** Where a user stands, given their latest applications and the accounts in `accountIds`. */
+export function positionOf<Each extends Application>(
+  latest: Each[],
+  held: Pick<Account, 'kind' | 'status'>[],
+) {
+  const closed = held.filter(({ status }) => status === 'closed');
+  const kept = latest.filter(
+    ({ status, product }) => status !== 'approved' || !closed.some(({ kind }) => kind === product),
+  );
+  return {
+    /** Without any whose account has since closed, so that they can apply for it again. */
+    applications: kept,
+    /** Whether the bank relies on their details, or is checking them, and so needn't ask again. */
+    isEstablished: held.length > closed.length || kept.some(isNotDeclined),
+  };
+}

@@ -2,15 +2,18 @@ import type { reviewCalls } from '../../../domain/applications/agentCalls';
 import type { Check } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Handlers } from '../access/handler';
-import { readAll, readOne } from '../core/documents';
+import type { Bank } from '../core/bank';
+import { readAll, readOne, type Tx } from '../core/documents';
 import { readPage } from '../core/paging';
-import { businesses, type BusinessRecord, users } from '../people/records';
+import { businesses, type BusinessRecord, type UserRecord, users } from '../people/records';
+import { hasHadAccount, nearMatches, samePerson } from './matches';
 import { PRODUCT_RULES } from './products';
 import { type ApplicationRecord, applications } from './records';
 import { review } from './review';
 
+const refusal = (why: string) => new Refusal('against_rules', `That can't be approved: ${why}.`);
+
 function checkCanApprove(application: ApplicationRecord, business: BusinessRecord): void {
-  const refusal = (why: string) => new Refusal('against_rules', `That can't be approved: ${why}.`);
   function requirePassed(check: Check) {
     const result = application.checks[check];
     if (result !== 'passed') throw refusal(`the ${check} check ${result ?? 'is not recorded'}`);
@@ -22,6 +25,21 @@ function checkCanApprove(application: ApplicationRecord, business: BusinessRecor
     requirePassed('credit');
   }
   if (business.type === 'limited') requirePassed('registry');
+  requirePassed('identity');
+}
+
+/** One person can have two applications waiting, each of which promised a fee-free period. */
+async function refuseSecondFreePeriod(
+  tx: Tx,
+  bank: Bank,
+  application: ApplicationRecord,
+  user: UserRecord,
+) {
+  const { product, internalSwitch, hadAccountBefore } = application;
+  if (product !== 'current' || internalSwitch || hadAccountBefore) return;
+  if ((await samePerson(tx, bank, user)).some(hasHadAccount)) {
+    throw refusal('it promised a fee-free period, and this person has had an account');
+  }
 }
 
 export const reviewHandlers: Handlers<typeof reviewCalls> = {
@@ -40,7 +58,12 @@ export const reviewHandlers: Handlers<typeof reviewCalls> = {
       business: businesses(bank).doc(application.businessId),
     });
     if (!applicant || !business) throw notFound('applicant');
-    return { ...application, applicant, business };
+    return {
+      ...application,
+      applicant,
+      business,
+      nearMatches: await nearMatches(bank, applicant, business),
+    };
   },
 
   startApplicationReview: (bank, _agent, { applicationId }) =>
@@ -64,17 +87,24 @@ export const reviewHandlers: Handlers<typeof reviewCalls> = {
       return { status: 'info_needed', requests: [...requests, request] };
     }),
 
-  declineApplication: (bank, _agent, { applicationId, reason }) =>
-    review(bank, { applicationId, decision: 'declined' }, () => ({ declineReason: reason })),
+  declineApplication: (bank, _agent, { applicationId, reason, hadAccountBefore }) =>
+    review(bank, { applicationId, decision: 'declined' }, ({ userId }, tx) => {
+      if (hadAccountBefore) tx.update(users(bank).doc(userId), { hadAccountBefore });
+      return { declineReason: reason };
+    }),
 
   approveApplication: (bank, _agent, { applicationId }) =>
     review(bank, { applicationId, decision: 'approved' }, async (application, tx) => {
-      const { business } = await readAll(tx, {
+      const { user, business } = await readAll(tx, {
+        user: users(bank).doc(application.userId),
         business: businesses(bank).doc(application.businessId),
       });
-      if (!business) throw notFound('business');
+      if (!user || !business) throw notFound('applicant');
       checkCanApprove(application, business);
+      await refuseSecondFreePeriod(tx, bank, application, user);
       await PRODUCT_RULES[application.product].provide?.(tx, bank, application);
+      const { identityCheckedAt = bank.clock.now() } = business;
+      tx.update(businesses(bank).doc(business.id), { identityCheckedAt });
       return {};
     }),
 };

@@ -1,25 +1,28 @@
 import type { ProductRequest, Submission } from '../../../domain/applications/calls';
-import { supersedes } from '../../../domain/applications/model';
+import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { type DatedRates, formatRate, ratesOn } from '../../../domain/products/rates';
+import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { readAll } from '../core/documents';
+import { allOf, readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { businesses, type BusinessRecord, users } from '../people/records';
 import { rateVersions } from '../products/records';
-import { checkDetails, checkOnFile, saveDetails } from './details';
+import { checkDetails, checkOnFile, mayChangePerson, saveBusiness } from './details';
+import { hasHadAccount, recognise } from './matches';
 import { PRODUCT_RULES } from './products';
 import {
-  anyApproved,
   type ApplicationRecord,
   applications,
-  isEstablished,
   isNotDeclined,
   latestApplications,
+  positionOf,
 } from './records';
 
-const DETAILS_FIRST = 'We need your details and ID first. Delete these answers and apply again.';
+const DETAILS_FIRST = 'We need your details and ID first.';
+const NO_FREE_PERIOD =
+  "You've had an account with us before, so there's no fee-free period. Check what you'll pay, and submit again if you're happy.";
 
 function checkRequest(
   bank: Bank,
@@ -64,7 +67,7 @@ function recordOf(
     selfieKey: photos?.selfieKey ?? null,
     internalSwitch,
     creditConsentAt: creditConsent ? now : null,
-    checks: {},
+    checks: business.identityCheckedAt ? { identity: 'passed' } : {},
     requests: [],
     declineReason: null,
     submittedAt: now,
@@ -74,7 +77,8 @@ function recordOf(
 
 /**
  * A repeat gives back the first application, as does a second one for the same product unless the
- * first was declined. Only someone whose details the bank already holds may leave them out.
+ * first was declined or its account has closed. Only someone whose details the bank already holds
+ * may leave them out.
  */
 export const submit = (bank: Bank, userId: string, request: ProductRequest, details?: Submission) =>
   transact(bank, async tx => {
@@ -87,24 +91,42 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
       rates: rateVersions(bank),
     });
     if (!user || (repeated && repeated.userId !== userId)) throw notFound('application');
-    const { latest, onFile } = await readAll(tx, {
+    const { latest, onFile, held } = await readAll(tx, {
       latest: latestApplications(bank, user),
       onFile: user.businessId ? businesses(bank).doc(user.businessId) : null,
+      held: allOf(Object.values(user.accountIds).map(each => accounts(bank).doc(each))),
     });
-    const first = repeated ?? latest.find(earlier => supersedes(earlier, { id, product }));
+    const position = positionOf(latest, held);
+    const first =
+      repeated ?? position.applications.find(earlier => supersedes(earlier, { id, product }));
     if (first) return first;
 
-    if (details) checkDetails(bank, user, details);
+    if (held.some(({ kind, status }) => kind === product && status !== 'closed')) {
+      throw new Refusal('against_rules', `You already have a ${PRODUCT_NAMES[product]}.`);
+    }
+    if (details) checkDetails(bank, details);
     checkRequest(bank, request, rates);
     // An applicant can't change details that the bank has checked, or is checking.
-    const held = isEstablished(user, latest) ? onFile : undefined;
-    if (held) checkOnFile(user, held, product);
-    const business = held ?? (details && saveDetails(tx, bank, user, details));
-    if (!business) throw new Refusal('against_rules', DETAILS_FIRST);
+    const kept = position.isEstablished ? onFile : undefined;
+    if (kept) checkOnFile(user, kept, product);
 
-    const isChecked = user.hasPassword || anyApproved(latest);
-    const photos = details ?? (isChecked ? undefined : latest.find(isNotDeclined));
-    const application = recordOf(bank, business, request, photos);
+    const person = mayChangePerson(user, latest) ? details?.person : undefined;
+    const learnt = user.hasPassword ? {} : await recognise(tx, bank, { ...user, ...person });
+    const hadAccountBefore = product === 'current' && hasHadAccount({ ...user, ...learnt });
+    if (hadAccountBefore && request.shownFreePeriod) {
+      tx.update(userRef, { hadAccountBefore });
+      markChanged(tx, bank, userId, 'profile');
+      return new Refusal('expired', NO_FREE_PERIOD);
+    }
+
+    const business = kept ?? (details && saveBusiness(tx, bank, user, details));
+    if (!business) throw new Refusal('against_rules', DETAILS_FIRST);
+    const isChecked = business.identityCheckedAt !== undefined;
+    const earlierPhotos = latest.find(each => isNotDeclined(each) && each.idDocKey);
+    const application = {
+      ...recordOf(bank, business, request, details ?? (isChecked ? undefined : earlierPhotos)),
+      ...(hadAccountBefore && { hadAccountBefore }),
+    };
     const { needsCreditCheck, provide } = PRODUCT_RULES[product];
     // With no identity or credit to check, there is nothing for an agent to review.
     if (isChecked && !details && !needsCreditCheck) {
@@ -112,7 +134,11 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
       application.status = 'approved';
     }
     tx.create(ref, application);
-    tx.update(userRef, { applicationIds: { ...user.applicationIds, [product]: id } });
+    tx.update(userRef, {
+      ...person,
+      ...learnt,
+      applicationIds: { ...user.applicationIds, [product]: id },
+    });
     markChanged(tx, bank, userId, 'applications', 'profile');
     return application;
   });

@@ -9,7 +9,7 @@ import { firstNameOf } from '../../../domain/text/words';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Handlers } from '../access/handler';
 import { type AccountRecord, accounts, type DayUsage, usageOn } from '../accounts/records';
-import { anyApproved, isEstablished, latestApplications } from '../applications/records';
+import { anyApproved, latestApplications, positionOf } from '../applications/records';
 import { today } from '../core/bank';
 import { readAll, readMany } from '../core/documents';
 import { transactionsOf } from '../ledger/records';
@@ -77,9 +77,11 @@ export const homeHandlers: Handlers<typeof homeCalls> = {
       unread: { notices: 0, replies: 0, ...unread },
       paymentStop: user.paymentStop ?? null,
       fraudPhone: desk?.fraudPhone ?? null,
-      applications,
+      ...positionOf(
+        applications,
+        [account, savings?.account].filter(each => each !== undefined),
+      ),
       savings,
-      isEstablished: isEstablished(user, applications),
       signInToCreate: !user.hasPassword && anyApproved(applications) ? { email: user.email } : null,
       current: account ? { recent, ...currentAccountSummary(account, usage, prices, date) } : null,
     };

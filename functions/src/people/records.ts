@@ -31,6 +31,10 @@ export interface UserRecord extends Stoppable {
   loginChangedAt?: Instant;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };
+  /** Closed accounts that a newer one has replaced in `accountIds`. They can still be read. */
+  formerAccountIds?: string[];
+  /** Set if they have had a current account as another user. */
+  hadAccountBefore?: true;
   /** Their latest application for each product. */
   applicationIds?: Partial<Record<Product, string>>;
   createdAt: Instant;
@@ -47,6 +51,8 @@ export interface BusinessRecord {
   turnoverPence: number;
   industry: string;
   address: string;
+  /** When an application with these details was first approved on a passed identity check. */
+  identityCheckedAt?: Instant;
 }
 
 /** Having one of these is what makes a user an agent. */

@@ -1,12 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import type { Product } from '../../../domain/applications/model';
 import { useAppDispatch } from '../../store';
 import { draftRemoved } from '../../store/applicationSlice';
 import { useTheme } from '../../theme';
 import { Button, Question } from '../ui';
 
-export function DraftExits() {
+export function DraftExits({ product }: { product: Product }) {
   const { tw } = useTheme();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -29,7 +30,7 @@ export function DraftExits() {
           confirmLabel="Yes, delete them"
           onConfirm={() => {
             leave();
-            dispatch(draftRemoved());
+            dispatch(draftRemoved(product));
           }}
           onCancel={() => setIsAsking(false)}
         />

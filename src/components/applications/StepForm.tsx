@@ -22,11 +22,12 @@ export function StepForm({ step, context, onPassed }: StepFormProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isOnline = useOnline();
+  const { product } = context.draft;
   const steps = stepsOf(context.draft);
   const form = useForm({
     schema: step.schema(context),
     initialValues: context.draft.answers,
-    onEdit: edit => dispatch(answered(edit)),
+    onEdit: edit => dispatch(answered({ product, edit })),
     onSubmit: onPassed,
   });
 
@@ -52,9 +53,9 @@ export function StepForm({ step, context, onPassed }: StepFormProps) {
       <step.Fields
         {...context}
         field={form.field}
-        goTo={target => dispatch(revisited(steps.indexOf(target)))}
+        goTo={target => dispatch(revisited({ product, step: steps.indexOf(target) }))}
       />
-      <DraftExits />
+      <DraftExits product={product} />
     </Screen>
   );
 }

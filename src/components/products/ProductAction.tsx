@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
-import { useDraft } from '../../hooks/useApplications';
+import { type Product, PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
+import { useOpenDraft } from '../../hooks/useApplications';
 import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../hooks/useOnline';
-import { useDevice } from '../../hooks/useRuntime';
-import { useAppDispatch, useAppSelector } from '../../store';
-import { draftStarted } from '../../store/applicationSlice';
-import { selectUserId } from '../../store/sessionSlice';
 import { Button } from '../ui';
 
 const APPLY = {
@@ -16,38 +12,34 @@ const APPLY = {
 };
 
 interface ProductActionProps {
-  product: keyof typeof APPLY;
-  /** Called once the draft is this product's, before its first step shows. */
-  onDrafted(): void;
+  product: Product;
+  /** Called once the product has a draft, before its first step shows. */
+  onDrafted?(product: Product): void;
 }
 
 /** Starts an application, or opens what the customer already has. */
 export function ProductAction({ product, onDrafted }: ProductActionProps) {
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const device = useDevice();
   const isOnline = useOnline();
-  const draft = useDraft();
-  const ownerId = useAppSelector(selectUserId);
+  const draft = useOpenDraft(product);
   const home = useHome().data;
   const held = home?.applications.find(each => supersedes(each, { id: '', product }));
 
   function apply() {
-    if (draft?.product !== product) {
-      dispatch(
-        draftStarted({
-          id: device.newUuid(),
-          product,
-          ownerId,
-          isEstablished: home?.isEstablished,
-        }),
-      );
-    }
-    onDrafted();
-    navigation.navigate('Application', undefined, { pop: true });
+    draft.open();
+    onDrafted?.(product);
+    navigation.navigate('Application', { product }, { pop: true });
   }
 
-  if (!held) return <Button label={APPLY[product]} disabled={!isOnline} onPress={apply} />;
+  if (!held)
+    return (
+      <Button
+        label={APPLY[product]}
+        busy={isOnline && draft.isLoading}
+        disabled={!isOnline}
+        onPress={apply}
+      />
+    );
   if (held.status !== 'approved') {
     return (
       <Button

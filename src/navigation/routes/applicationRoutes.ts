@@ -1,3 +1,4 @@
+import type { Product } from '../../../domain/applications/model';
 import type { Input } from '../../../domain/contract';
 import type { CodeSent } from '../../../domain/signIn/calls';
 import { ApplicationScreen } from '../../screens/applications/ApplicationScreen';
@@ -13,9 +14,13 @@ type BeforeCode<Details> = Omit<Details, 'code' | 'deviceName'>;
 
 export type ApplicationParams = {
   Eligibility: undefined;
-  Application: undefined;
-  ConfirmMobile: { sent: CodeSent; person: BeforeCode<Input<'confirmMobile'>>; nextStep: number };
-  FindApplication: undefined;
+  Application: { product: Product };
+  ConfirmMobile: {
+    sent: CodeSent;
+    person: BeforeCode<Input<'confirmMobile'>>;
+    next: { product: Product; step: number };
+  };
+  FindApplication: { email: string } | undefined;
   ReturnCode: { sent: CodeSent; details: BeforeCode<Input<'returnToApplication'>> };
   ApplicationStatus: { applicationId: string };
   CreateSignIn: undefined;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import {
+  answersGivenIn,
   eligibilityAnswersIn,
   eligibilityForm,
   eligibilitySoFar,
@@ -9,28 +10,35 @@ import { reasonsAgainst } from '../../../domain/applications/eligibility';
 import { EligibilityFields } from '../../components/applications/EligibilityFields';
 import { FormProblem } from '../../components/applications/FormProblem';
 import { NotEligible } from '../../components/applications/NotEligible';
-import { Screen } from '../../components/common';
+import { NotLoaded, Screen } from '../../components/common';
 import { Button, Text } from '../../components/ui';
-import { useCheckEligibility, useDraft } from '../../hooks/useApplications';
+import {
+  useCheckEligibility,
+  useDetailsOnFile,
+  useDraft,
+  useOpenDraft,
+} from '../../hooks/useApplications';
 import { useForm } from '../../hooks/useForm';
 import { useOnline } from '../../hooks/useOnline';
-import { useDevice } from '../../hooks/useRuntime';
 import { useAppDispatch, useAppSelector } from '../../store';
-import { answered, draftStarted } from '../../store/applicationSlice';
+import { answered } from '../../store/applicationSlice';
 import { selectUserId } from '../../store/sessionSlice';
 import type { ScreenProps } from '../../types/navigation';
 
-export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
+type Props = ScreenProps<'Eligibility'>;
+
+const product = 'current';
+
+function Questions({ navigation }: Props) {
   const dispatch = useAppDispatch();
-  const device = useDevice();
   const isOnline = useOnline();
-  const draft = useDraft();
-  const ownerId = useAppSelector(selectUserId);
+  const draft = useDraft(product);
+  const { onFile, open } = useOpenDraft(product);
   const check = useCheckEligibility();
   const [reasons, setReasons] = useState<string[]>([]);
   const form = useForm({
     schema: eligibilityForm,
-    initialValues: draft?.answers ?? NO_ANSWERS,
+    initialValues: { ...NO_ANSWERS, ...onFile, ...answersGivenIn(draft?.answers) },
     onSubmit: eligibility =>
       check.mutateAsync(eligibility, {
         onSuccess: verdict => (verdict.eligible ? carryOver() : setReasons(verdict.reasons)),
@@ -38,10 +46,9 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
   });
 
   function carryOver(): void {
-    if (draft?.product !== 'current')
-      dispatch(draftStarted({ id: device.newUuid(), product: 'current', ownerId }));
-    dispatch(answered(eligibilityAnswersIn(form.values)));
-    navigation.popTo('Application');
+    open();
+    dispatch(answered({ product, edit: eligibilityAnswersIn(form.values) }));
+    navigation.popTo('Application', { product });
   }
 
   function seeProducts() {
@@ -78,6 +85,18 @@ export function EligibilityScreen({ navigation }: ScreenProps<'Eligibility'>) {
       {reasons.length > 0 && (
         <NotEligible reasons={reasons} onSeeProducts={seeProducts} onClose={() => setReasons([])} />
       )}
+    </Screen>
+  );
+}
+
+/** A form takes its first values once, so it waits for any details that the bank already has. */
+export function EligibilityScreen(props: Props) {
+  const reading = useDetailsOnFile();
+  const hasSession = useAppSelector(selectUserId) !== null;
+  if (!hasSession || reading.data) return <Questions {...props} />;
+  return (
+    <Screen title="Eligibility">
+      <NotLoaded reading={reading} what="your details" />
     </Screen>
   );
 }

@@ -11,11 +11,11 @@ import type { ScreenProps } from '../../types/navigation';
 
 const detailsSchema = v.object({ email: emailAddress, dob: typedBirthDate, mobile: mobileNumber });
 
-export function FindApplicationScreen({ navigation }: ScreenProps<'FindApplication'>) {
+export function FindApplicationScreen({ navigation, route }: ScreenProps<'FindApplication'>) {
   const requestCode = useRequestMobileCode();
   const form = useForm({
     schema: detailsSchema,
-    initialValues: { email: '', dob: '', mobile: '' },
+    initialValues: { email: route.params?.email ?? '', dob: '', mobile: '' },
     onSubmit: details =>
       requestCode.mutateAsync(
         { mobile: details.mobile },

@@ -1,4 +1,6 @@
 import { eligibilityAnswersIn } from '../../../domain/applications/answers';
+import type { Product } from '../../../domain/applications/model';
+import { hasOpenAccount } from '../../../domain/home/calls';
 import { LOAN_RANGE, TERMS_IN_MONTHS } from '../../../domain/products/loan';
 import { formatRate } from '../../../domain/products/rates';
 import { Loaded, Screen } from '../../components/common';
@@ -20,9 +22,9 @@ export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
 
   // Eligibility answers are copied to the draft only once, so that later edits to the draft are
   // kept.
-  function carryOver() {
+  function carryOver(product: Product) {
     if (!answers) return;
-    dispatch(answered(eligibilityAnswersIn(answers)));
+    dispatch(answered({ product, edit: eligibilityAnswersIn(answers) }));
     navigation.setParams({ answers: undefined });
   }
 
@@ -50,7 +52,7 @@ export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
               />
               <ProductAction product="loan" onDrafted={carryOver} />
             </Card>
-            {home?.isEstablished && !home.current && (
+            {home?.isEstablished && !hasOpenAccount(home) && (
               <ProductAction product="current" onDrafted={carryOver} />
             )}
           </>

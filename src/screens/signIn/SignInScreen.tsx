@@ -6,7 +6,7 @@ import { emailAddress } from '../../../domain/people/fields';
 import { Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
 import { LostPhoneButton } from '../../components/stops/LostPhoneButton';
-import { Button, EmailField, PasswordField } from '../../components/ui';
+import { Button, EmailField, PasswordField, Text } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useBeginSignIn } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
@@ -46,6 +46,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onSubmitEditing={form.submit}
       />
       <Problem error={form.error} />
+      {isRefusal(form.error, 'wrong_password') && (
+        <Text variant="small" color="secondary">
+          If you're still applying, you won't have a password yet. Use Find your application, below.
+        </Text>
+      )}
       <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />
       <Button
         kind="link"
@@ -53,6 +58,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         onPress={() => navigation.navigate('ForgottenPassword', { email: form.values.email })}
       />
       {isCodeWithheld(form.error) && <LostPhoneButton />}
+      <Button
+        kind="link"
+        label="No password yet? Find your application"
+        onPress={() => navigation.navigate('FindApplication', { email: form.values.email })}
+      />
     </Screen>
   );
 }

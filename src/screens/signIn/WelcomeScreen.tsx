@@ -1,9 +1,10 @@
 import { View } from 'react-native';
+import { PRODUCT_NAMES } from '../../../domain/applications/model';
 import { quoteOf } from '../../../domain/fees/quote';
 import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
 import { Mark, OfflineNote, Screen } from '../../components/common';
 import { Button, Row, Text } from '../../components/ui';
-import { useDraft } from '../../hooks/useApplications';
+import { useDrafts } from '../../hooks/useApplications';
 import { useOnline } from '../../hooks/useOnline';
 import { usePriceSteps } from '../../hooks/usePrices';
 import { useDesk } from '../../hooks/useSupport';
@@ -15,7 +16,7 @@ const NO_BREAK_SPACE = '\u00a0';
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { tw, isNarrow } = useTheme();
   const isOnline = useOnline();
-  const draft = useDraft();
+  const [draft, ...otherDrafts] = useDrafts();
   const steps = usePriceSteps();
   const phone = useDesk().data?.phone.replaceAll(' ', NO_BREAK_SPACE);
   const fee = steps ? quoteOf(steps) : 'a monthly fee.';
@@ -28,7 +29,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
           <Button
             label={draft ? 'Continue your application' : 'Apply'}
             disabled={!isOnline}
-            onPress={() => navigation.navigate(draft ? 'Application' : 'Eligibility')}
+            onPress={() =>
+              draft
+                ? navigation.navigate('Application', { product: draft.product })
+                : navigation.navigate('Eligibility')
+            }
           />
           <Button label="Sign in" kind="outline" onPress={() => navigation.navigate('SignIn')} />
           <View style={tw`flex-row flex-wrap justify-evenly -mx-4`}>
@@ -73,6 +78,14 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         title="Apply in minutes"
         subtitle="For sole traders and one-director companies in England and Wales."
       />
+      {otherDrafts.map(({ product }) => (
+        <Button
+          key={product}
+          kind="link"
+          label={`Continue your ${PRODUCT_NAMES[product]} application`}
+          onPress={() => navigation.navigate('Application', { product })}
+        />
+      ))}
       <Button
         kind="link"
         label="Already applied? Find your application"

@@ -16,7 +16,7 @@ import { identityStep } from './identityStep';
 import { loanStep } from './loanStep';
 import { personalStep } from './personalStep';
 import type { Step, StepProps } from './step';
-import { switchStep } from './switchStep';
+import { ReturningTerms, switchStep } from './switchStep';
 
 type PartProps = ComponentProps<typeof DetailCard> & { title: string; onChange(): void };
 
@@ -71,11 +71,12 @@ function Details({ draft, today, goTo }: StepProps) {
 }
 
 function Fields(props: StepProps) {
-  const { draft, goTo } = props;
+  const { draft, goTo, hadAccountBefore } = props;
   const { loan, internalSwitch, creditConsent } = requestOf(draft);
   return (
     <>
-      {draft.product === 'current' && (
+      {draft.product === 'current' && hadAccountBefore && <ReturningTerms />}
+      {draft.product === 'current' && !hadAccountBefore && (
         <>
           <FeeTerms internalSwitch={internalSwitch} />
           <Part

@@ -11,6 +11,7 @@ export interface StepContext {
   draft: ApplicationDraft;
   today: IsoDate;
   hasSession: boolean;
+  hadAccountBefore: boolean;
 }
 
 export interface StepProps extends StepContext {

@@ -1,13 +1,24 @@
+import * as v from 'valibot';
 import { switchForm } from '../../../../domain/applications/answers';
 import { firstYearPence } from '../../../../domain/fees/quote';
 import { formatPrice } from '../../../../domain/money/format';
 import { usePriceList } from '../../../hooks/usePrices';
 import { Loaded } from '../../common';
-import { RadioCards } from '../../ui';
-import { feeTermsOf } from '../FeeTerms';
+import { RadioCards, Text } from '../../ui';
+import { FeeTerms, feeTermsOf } from '../FeeTerms';
 import type { Step, StepProps } from './step';
 
-function Fields({ field }: StepProps) {
+export const ReturningTerms = () => (
+  <>
+    <Text>
+      You've had a current account with us before, and the fee-free period is only for new
+      customers.
+    </Text>
+    <FeeTerms internalSwitch />
+  </>
+);
+
+function SwitchQuestion({ field }: StepProps) {
   return (
     <Loaded reading={usePriceList()} what="our fees">
       {prices => (
@@ -29,4 +40,8 @@ function Fields({ field }: StepProps) {
   );
 }
 
-export const switchStep: Step = { title: 'Switching in', schema: () => switchForm, Fields };
+export const switchStep: Step = {
+  title: 'Switching in',
+  schema: ({ hadAccountBefore }) => (hadAccountBefore ? v.unknown() : switchForm),
+  Fields: props => (props.hadAccountBefore ? <ReturningTerms /> : <SwitchQuestion {...props} />),
+};

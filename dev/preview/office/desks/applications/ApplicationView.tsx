@@ -1,3 +1,4 @@
+import type { NearMatch } from '../../../../../domain/applications/agentCalls';
 import { isDecided, STATUS_LABELS } from '../../../../../domain/applications/model';
 import { formatPrice } from '../../../../../domain/money/format';
 import { loanLine } from '../../../../../domain/products/loan';
@@ -9,6 +10,25 @@ import {
 import { useAgentRead } from '../../server';
 import { StoredPhoto } from '../../StoredPhoto';
 import { ReviewForms } from './ReviewForms';
+
+const LIKENESSES = {
+  nameAndBirth: 'name and date of birth',
+  mobile: 'mobile number',
+  companyNumber: 'company number',
+};
+
+const NearMatches = ({ matches }: { matches: NearMatch[] }) => (
+  <section aria-label="Near matches">
+    <h2>Near matches</h2>
+    {matches.length === 0 && <p>Nobody else has these details.</p>}
+    {matches.map(({ userId, fullName, sameAs, accountStatus }) => (
+      <p key={userId}>
+        {fullName} ({accountStatus ? `account ${accountStatus}` : 'no account'})
+        <small>Same {sameAs.map(likeness => LIKENESSES[likeness]).join('; ')}</small>
+      </p>
+    ))}
+  </section>
+);
 
 export function ApplicationView({ applicationId }: { applicationId: string }) {
   const { data, error } = useAgentRead('getApplicationCase', { applicationId });
@@ -24,7 +44,9 @@ export function ApplicationView({ applicationId }: { applicationId: string }) {
     Address: business.address,
     Turnover: formatPrice(business.turnoverPence),
     'Switching in': data.internalSwitch ? 'yes' : 'no',
+    'Has had an account': data.hadAccountBefore ? 'yes, so there is no fee-free period' : null,
     'Credit consent': creditConsentAt === null ? 'none' : formatMoment(creditConsentAt),
+    'Identity check': checks.identity,
     'Credit check': checks.credit,
     'Registry check': checks.registry,
     'Declined because': data.declineReason,
@@ -47,6 +69,7 @@ export function ApplicationView({ applicationId }: { applicationId: string }) {
           </div>
         ))}
       </section>
+      <NearMatches matches={data.nearMatches} />
       {!isDecided(data.status) && <ReviewForms application={data} />}
     </>
   );

@@ -18,6 +18,7 @@ export function ReviewForms({ application }: { application: ApplicationCase }) {
           actions={{ 'Start review': () => asAgent('startApplicationReview', { applicationId }) }}
         />
       )}
+      <ActionForm title="Identity check" actions={results('identity')} />
       <ActionForm title="Credit check" actions={results('credit')} />
       {business.type === 'limited' && (
         <ActionForm title="Registry check" actions={results('registry')} />
@@ -34,12 +35,21 @@ export function ReviewForms({ application }: { application: ApplicationCase }) {
         title="Decide"
         actions={{
           // First, because Enter in the reason presses a form's first button.
-          Decline: ({ text }) =>
-            asAgent('declineApplication', { applicationId, reason: text('reason') }),
+          Decline: ({ text, data }) =>
+            asAgent('declineApplication', {
+              applicationId,
+              reason: text('reason'),
+              hadAccountBefore: data.has('hadAccountBefore'),
+            }),
           Approve: () => asAgent('approveApplication', { applicationId }),
         }}
       >
         <Input label="Reason for declining" name="reason" />
+        <Input
+          label="Declining because they have had an account"
+          name="hadAccountBefore"
+          type="checkbox"
+        />
       </ActionForm>
     </>
   );
