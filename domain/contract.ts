@@ -12,6 +12,7 @@ import { noticeCalls } from './notices/calls';
 import { paymentCalls } from './payments/calls';
 import { perkCalls } from './perks/calls';
 import { loanCalls, productCalls } from './products/calls';
+import { recoveryCalls } from './recovery/calls';
 import { settingsCalls } from './settings/calls';
 import { signInCalls } from './signIn/calls';
 import { approvalCalls } from './staff/calls';
@@ -39,6 +40,7 @@ export const contract = {
   ...paymentCalls,
   ...perkCalls,
   ...productCalls,
+  ...recoveryCalls,
   ...settingsCalls,
   ...signInCalls,
   ...statementCalls,

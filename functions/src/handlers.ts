@@ -14,6 +14,7 @@ import { noticeCalls } from '../../domain/notices/calls';
 import { paymentCalls } from '../../domain/payments/calls';
 import { perkCalls } from '../../domain/perks/calls';
 import { loanCalls, productCalls } from '../../domain/products/calls';
+import { recoveryCalls } from '../../domain/recovery/calls';
 import { settingsCalls } from '../../domain/settings/calls';
 import { signInCalls } from '../../domain/signIn/calls';
 import { approvalCalls } from '../../domain/staff/calls';
@@ -65,6 +66,7 @@ export const handlers: Handlers<Contract> = {
   ...onFirstUse(paymentCalls, async () => (await import('./payments/handlers')).paymentHandlers),
   ...onFirstUse(perkCalls, async () => (await import('./perks/handlers')).perkHandlers),
   ...onFirstUse(productCalls, async () => (await import('./products/handlers')).productHandlers),
+  ...onFirstUse(recoveryCalls, async () => (await import('./recovery/handlers')).recoveryHandlers),
   ...onFirstUse(settingsCalls, async () => (await import('./settings/handlers')).settingsHandlers),
   ...onFirstUse(signInCalls, async () => (await import('./signIn/handlers')).signInHandlers),
   ...onFirstUse(

@@ -5,7 +5,7 @@ import { type Answer, type CallName, definitionOf } from '../../domain/contract'
 import { Refusal } from '../../domain/core/refusal';
 import { fitLine } from '../../domain/text/clean';
 import { audited } from './access/audit';
-import { admit, type Agent, type Identity } from './access/gate';
+import { admit, type Agent, type Identity, requireRole } from './access/gate';
 import { whileAdmitted } from './access/recheck';
 import type { Bank } from './core/bank';
 import { handle } from './handlers';
@@ -36,6 +36,7 @@ export async function serve<Name extends CallName>(
 
   async function answer(inBank: Bank): Promise<object> {
     const caller = await admit(inBank, definition.access, identity);
+    if (definition.role) requireRole(caller as Agent, definition.role);
     const input = inputOf(parse());
     const run = (under: Bank) => handle(under, name, caller, input);
     if (definition.access !== 'agent') return whileAdmitted(inBank, caller, run);

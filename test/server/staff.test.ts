@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import { addApplicant } from '../../dev/seed/applications';
 import { requestIn, secondAgent, withApproval } from '../../dev/seed/approvals';
 import { sampleDeposit } from '../../dev/seed/cheques';
@@ -69,7 +70,8 @@ describe('an agent’s own affairs', () => {
     await employ(own);
     const names = CALL_NAMES.filter(name => {
       const { access, input } = contract[name];
-      return access === 'agent' && Object.keys(input.entries ?? {}).some(field => field in known);
+      const namesThem = Object.keys(input.entries ?? {}).some(field => field in known);
+      return access === 'agent' && namesThem && v.is(input, exampleOf(input, known));
     });
     expect(names).toEqual(
       expect.arrayContaining(['approveApplication', 'waiveFees', 'clearCheque', 'changeMobile']),

@@ -1,4 +1,4 @@
-import type { Access } from '../../../domain/core/define';
+import type { Access, Role } from '../../../domain/core/define';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -66,6 +66,13 @@ async function admitBySession(bank: Bank, identity: Identity, access: Access) {
   if (access !== 'agent') return { ...identity, user, session };
   if (!member) throw new Refusal('not_allowed', 'Only Coppice staff can do that.');
   return { ...identity, user, session, staff: member };
+}
+
+export const hasRole = ({ roles }: StaffRecord, role: Role): boolean =>
+  role === 'support' || (roles?.includes(role) ?? false);
+
+export function requireRole(agent: Agent, role: Role): void {
+  if (!hasRole(agent.staff, role)) throw new Refusal('not_allowed', `That needs the ${role} role.`);
 }
 
 /** Says who is calling, or refuses someone below the call's level. */

@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-import { Filter } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
+import { isAddressTaken, saveLogin } from '../access/addresses';
 import type { Customer } from '../access/gate';
-import { changedAtOf, loginIdOf } from '../access/logins';
+import { changedAtOf } from '../access/logins';
 import { endSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
@@ -10,11 +9,6 @@ import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { users } from '../people/records';
 import { anyApproved, latestApplications } from './records';
-
-const HOLDS_ADDRESS = Filter.or(
-  Filter.where('hasPassword', '==', true),
-  Filter.where('hasReservedEmail', '==', true),
-);
 
 /** The bank's own records decide whose an address is, so two people can't both take it. */
 const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
@@ -28,10 +22,7 @@ const reserveAddress = (bank: Bank, caller: Customer, email: string) =>
     if (!anyApproved(latest)) {
       throw new Refusal('against_rules', 'You can create a sign-in once you are approved.');
     }
-    const holders = await tx.get(
-      users(bank).where('email', '==', email).where(HOLDS_ADDRESS).limit(2),
-    );
-    if (holders.docs.some(({ id }) => id !== caller.uid)) {
+    if (await isAddressTaken(tx, bank, caller.uid, email)) {
       throw new Refusal(
         'conflict',
         "We can't use that e-mail address. Try another, or message us.",
@@ -50,15 +41,7 @@ export async function createSignIn(
   login: { email: string; password: string },
 ) {
   await reserveAddress(bank, caller, login.email);
-
-  const uid = loginIdOf(caller.uid);
-  const found = (await bank.auth.getUsers([{ uid }, { email: login.email }])).users;
-  // Any other Auth user with this address set it directly through Firebase, so has no claim to it.
-  const holder = found.find(each => each.uid !== uid);
-  if (holder) await bank.auth.updateUser(holder.uid, { email: `${randomUUID()}@unproved.invalid` });
-  const saved = await (found.some(each => each.uid === uid)
-    ? bank.auth.updateUser(uid, login)
-    : bank.auth.createUser({ uid, ...login }));
+  const saved = await saveLogin(bank, caller.uid, login);
 
   return transact(bank, async tx => {
     await endSessions(tx, bank, caller.uid, 'signInCreated', { except: caller.session.id });

@@ -3,7 +3,7 @@ import { isRefusal, notFound, Refusal } from '../../../domain/core/refusal';
 import { APPROVAL_LIFE } from '../../../domain/staff/approvals';
 import type { approvalCalls } from '../../../domain/staff/calls';
 import { audited } from '../access/audit';
-import type { Agent } from '../access/gate';
+import { type Agent, hasRole, requireRole } from '../access/gate';
 import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
 import { readAll, readOne } from '../core/documents';
@@ -13,7 +13,6 @@ import { staff, users } from '../people/records';
 import { withinApproved } from './amounts';
 import { readCustomers, refuseOwnAffairs } from './ownAffairs';
 import { type ApprovalRecord, approvals, named, statusOf } from './records';
-import { hasRole, requireRole } from './supervise';
 
 /** Runs any call's handler. It is handed in, because the handlers are gathered above this folder. */
 type Handle = (bank: Bank, name: CallName, caller: Agent, input: unknown) => Promise<object>;

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import type { CallName } from '../../../domain/contract';
-import type { AgentRules, Role } from '../../../domain/core/define';
+import type { AgentRules } from '../../../domain/core/define';
 import { CALL_LIMITS } from '../../../domain/core/limits';
 import { Refusal } from '../../../domain/core/refusal';
 import type { Agent } from '../access/gate';
@@ -9,17 +9,10 @@ import { derivedId } from '../core/derivedId';
 import { readAll } from '../core/documents';
 import { tallyOf } from '../core/tally';
 import { transact, withGuard } from '../core/transact';
-import type { StaffRecord, UserRecord } from '../people/records';
+import type { UserRecord } from '../people/records';
 import { TooMuchForOneAgent, withinOwnAuthority } from './amounts';
 import { customersNamedIn, readCustomers, refuseOwnAffairs } from './ownAffairs';
 import { approvals, named, statusOf } from './records';
-
-export const hasRole = ({ roles }: StaffRecord, role: Role): boolean =>
-  role === 'support' || (roles?.includes(role) ?? false);
-
-export function requireRole({ staff }: Agent, role: Role): void {
-  if (!hasRole(staff, role)) throw new Refusal('not_allowed', `That needs the ${role} role.`);
-}
 
 interface AgentCall {
   call: CallName;
@@ -67,14 +60,13 @@ const askForApproval = (
     return waitFor(number);
   });
 
-/** Runs an agent's call under the rules for staff: their role, their own affairs and approval. */
+/** Runs an agent's call under the rules for staff: their own affairs, and approval. */
 export async function supervise<Result>(
   bank: Bank,
-  { role, approval }: AgentRules,
+  { approval }: AgentRules,
   made: AgentCall,
   run: (bank: Bank) => Promise<Result>,
 ): Promise<Result> {
-  requireRole(made.agent, role);
   const customers = await customersNamedIn(bank, made.input);
   refuseOwnAffairs(made.agent, customers);
   if (!approval) return run(bank);
