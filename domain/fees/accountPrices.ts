@@ -53,8 +53,12 @@ export function holdIfToldOn(
   const known = Math.max(priceEdition ?? Infinity, openingEdition);
   if (known >= latestEdition(versions)) return priceHold;
 
-  const promised = withHold(versionsAtEdition(versions, known), priceHold);
   const until = earliestRise(today);
+  let promised = withHold(versionsAtEdition(versions, known), priceHold);
+  // The app shows an edition before its notice comes, so a cut in any of them is a promise too.
+  for (let edition = known + 1; edition < latestEdition(versions); edition += 1) {
+    promised = withHold(versionsAtEdition(versions, edition), { until, versions: promised });
+  }
   const isNeeded = [...versions, ...promised].some(
     ({ effectiveFrom: date }) =>
       date < until && isWorse(pricesOn(promised, date), pricesOn(versions, date)),
