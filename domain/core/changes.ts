@@ -5,6 +5,8 @@ import { count } from './fields';
 export const AREAS = [
   'account',
   'applications',
+  /** Changes only along with `account`, and far less often. */
+  'charges',
   'cheques',
   'notices',
   'payments',

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
-import { cursor, id, isoDate, nothing, pageOf, reason } from '../core/fields';
+import { cursor, id, isoDate, nothing, pageOf, reason, text } from '../core/fields';
 import { transactionSchema } from '../transactions/model';
 import { MOST_FEES_WAIVED } from './billing';
+import { feesPaidSchema } from './paid';
 import { pricesSchema, priceVersionSchema } from './prices';
 
 const feeCount = v.pipe(
@@ -13,9 +14,16 @@ const feeCount = v.pipe(
   ),
 );
 
+/** Both dates are included. Without them, it is the account's whole life. */
+export const accountAndDates = v.strictObject({
+  accountId: id,
+  from: v.optional(isoDate),
+  to: v.optional(isoDate),
+});
+
 const chargeList = {
-  watches: ['account'],
-  input: v.strictObject({ accountId: id, cursor }),
+  watches: ['charges'],
+  input: v.strictObject({ ...accountAndDates.entries, cursor }),
   output: pageOf(transactionSchema),
 } as const;
 
@@ -28,6 +36,12 @@ export const feeCalls = defineCalls({
     output: v.object({ versions: v.array(priceVersionSchema) }),
   },
   listCharges: { access: 'customer', ...chargeList },
+  getFeesPaid: {
+    access: 'customer',
+    watches: ['charges'],
+    input: accountAndDates,
+    output: feesPaidSchema,
+  },
   getRefund: {
     access: 'customer',
     watches: ['account'],
@@ -54,7 +68,13 @@ export const feeCalls = defineCalls({
     access: 'agent',
     role: 'money',
     /** `count` starts at the next unsettled fee, waived or not, so a repeat waives no more. */
-    input: v.strictObject({ accountId: id, count: feeCount, reason }),
+    input: v.strictObject({
+      accountId: id,
+      count: feeCount,
+      reason,
+      /** Shown to the customer, which `reason` never is. */
+      explanation: v.optional(text(100)),
+    }),
     output: v.object({ waivedThrough: isoDate }),
   },
 });

@@ -19,11 +19,11 @@ export function* feePeriodsFrom(
 ): Generator<FeePeriod, never> {
   // Starting near `since` keeps an old account as quick to bill as a new one.
   const monthsGone = Math.floor(daysBetween(openedAt, since) / LONGEST_MONTH_DAYS);
+  let previous = plusMonths(openedAt, monthsGone - 1);
   for (let month = monthsGone; ; month += 1) {
     const to = plusMonths(openedAt, month);
-    if (to >= since && to > (feeFreeUntil ?? openedAt)) {
-      yield { from: plusDays(plusMonths(openedAt, month - 1), 1), to };
-    }
+    if (to >= since && to > (feeFreeUntil ?? openedAt)) yield { from: plusDays(previous, 1), to };
+    previous = to;
   }
 }
 

@@ -2,11 +2,14 @@ import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
 import { defineCalls } from '../core/define';
 import { id, isoMonth, nothing } from '../core/fields';
+import { accountAndDates } from '../fees/calls';
 
 const accountMonthsSchema = v.object({
   account: v.pick(accountSchema, ['id', 'kind', 'accountNumber']),
   months: v.array(isoMonth),
 });
+
+const fileSchema = v.object({ fileName: v.string(), base64: v.string() });
 
 export const statementCalls = defineCalls({
   /** Accounts with no finished month are left out. */
@@ -21,6 +24,13 @@ export const statementCalls = defineCalls({
     watches: [],
     makesFile: true,
     input: v.strictObject({ accountId: id, month: isoMonth }),
-    output: v.object({ fileName: v.string(), base64: v.string() }),
+    output: fileSchema,
+  },
+  getFeeStatement: {
+    access: 'customer',
+    watches: ['charges'],
+    makesFile: true,
+    input: accountAndDates,
+    output: fileSchema,
   },
 });

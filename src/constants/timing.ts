@@ -18,3 +18,6 @@ export const FRESH_FOR = MINUTE;
 export const CACHED_FOR = 90 * DAY;
 
 export const LISTEN_AGAIN_AFTER = 30 * SECOND;
+
+/** Reads for screens that may be opened offline wait this long, so that they don't slow Home. */
+export const READ_AHEAD_AFTER = 5 * SECOND;

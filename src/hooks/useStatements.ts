@@ -13,15 +13,18 @@ interface SavedPdf {
 export const useStatements = () => useRead('listStatements', {});
 
 /** Fetches a statement into a file, which the phone deletes at sign-out. */
-export function useStatement(input: Input<'getStatement'>) {
+export function usePdf<Name extends 'getStatement' | 'getFeeStatement'>(
+  name: Name,
+  input: Input<Name>,
+) {
   const [viewerError, setViewerError] = useState<Error | null>(null);
   const { documents } = useDevice();
-  const { call, options, stateOf } = useReadSetUp('getStatement', input, { transient: true });
+  const { call, options, stateOf } = useReadSetUp(name, input, { transient: true });
   const query = useQuery({
     ...options,
     staleTime: Infinity,
     async queryFn({ signal }) {
-      const { fileName, base64 } = await call('getStatement', input);
+      const { fileName, base64 } = await call(name, input);
       // One that arrives after a sign-out must not be left on the phone.
       if (signal.aborted) throw new Error('The statement is no longer wanted');
       return { fileName, uri: await documents.savePdf(fileName, base64) };

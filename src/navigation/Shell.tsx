@@ -7,6 +7,7 @@ import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
 import { useNoteActivity } from '../hooks/useRuntime';
 import { useSupportInBackground } from '../hooks/useSupportInBackground';
 import { useTheme } from '../theme';
+import { OfflineCopies } from './OfflineCopies';
 import { RootNavigator } from './RootNavigator';
 
 /** Work that goes on whichever screen is showing. It draws nothing, so its updates cost little. */
@@ -28,6 +29,7 @@ export function Shell() {
       <RootNavigator />
       <IdleWarning />
       <Background />
+      <OfflineCopies />
     </View>
   );
 }

@@ -41,6 +41,8 @@ export const WHO_MAY_CALL = {
   getComplaint: 'customer',
   getCustomerStops: 'support',
   getDetailsOnFile: 'customer',
+  getFeesPaid: 'customer',
+  getFeeStatement: 'customer',
   getHome: 'customer',
   getInsights: 'customer',
   getPayment: 'customer',

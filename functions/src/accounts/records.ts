@@ -3,6 +3,7 @@ import type { Stoppable } from '../../../domain/accounts/stop';
 import { notFound } from '../../../domain/core/refusal';
 import type { PriceKnowledge } from '../../../domain/fees/accountPrices';
 import type { DatedFee, FeeAccount } from '../../../domain/fees/billing';
+import type { ExplainedWaivers } from '../../../domain/fees/paid';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -15,7 +16,8 @@ export interface AccountRecord
     Omit<Account, 'monthlyFeePence' | 'interestRateBps'>,
     FeeAccount,
     PriceKnowledge,
-    Stoppable {
+    Stoppable,
+    ExplainedWaivers {
   ownerUserId: string;
   /** The ledger keeps these three, as it does the balances. */
   lastPostedAt: Instant;

@@ -11,14 +11,12 @@ import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
 import { transactionsOf } from '../ledger/records';
 import { priceListDoc, priceVersions } from '../prices/records';
+import { chargesOf, readFeesPaid } from './paid';
 import { readCharge, refundFee, refundKeyOf } from './refund';
 import { waiveFees } from './waive';
 
-const readCharges = (bank: Bank, { accountId, cursor }: Input<'listCharges'>) =>
-  readPage(transactionsOf(bank, accountId).where('leg', 'in', ['charge', 'reversal']), {
-    by: 'postedAt',
-    cursor,
-  });
+const readCharges = (bank: Bank, { cursor, ...dates }: Input<'listCharges'>) =>
+  readPage(chargesOf(bank, dates), { by: 'postedAt', cursor });
 
 export const feeHandlers: Handlers<typeof feeCalls> = {
   async getPriceList(bank) {
@@ -29,6 +27,11 @@ export const feeHandlers: Handlers<typeof feeCalls> = {
   async listCharges(bank, { user }, input) {
     requireOwnAccount(user, input.accountId);
     return readCharges(bank, input);
+  },
+
+  async getFeesPaid(bank, { user }, input) {
+    requireOwnAccount(user, input.accountId);
+    return bank.db.runTransaction(tx => readFeesPaid(tx, bank, input), { readOnly: true });
   },
 
   async getRefund(bank, { user }, { transactionId }) {
@@ -50,5 +53,5 @@ export const feeHandlers: Handlers<typeof feeCalls> = {
 
   refundFee: (bank, _agent, { transactionId }) => refundFee(bank, transactionId),
 
-  waiveFees: (bank, _agent, { accountId, count }) => waiveFees(bank, accountId, count),
+  waiveFees: (bank, _agent, input) => waiveFees(bank, input),
 };

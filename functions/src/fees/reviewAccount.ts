@@ -18,10 +18,11 @@ import { saveAndRemind } from './remind';
 
 const TEXT_TRIED_FOR = 7 * DAY;
 
+export const feeKeyOf = (dueOn: IsoDate) =>
+  ({ cause: 'monthlyFee', causeId: dueOn, leg: 'charge' }) as const;
+
 const postingOf = ({ from, to, amountPence }: Fee): Posting => ({
-  cause: 'monthlyFee',
-  causeId: to,
-  leg: 'charge',
+  ...feeKeyOf(to),
   direction: 'out',
   amountPence,
   counterparty: 'Monthly account fee',

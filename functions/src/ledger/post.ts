@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { requireMayLeave } from '../../../domain/accounts/moneyOut';
+import type { Area } from '../../../domain/core/changes';
 import { positivePence } from '../../../domain/core/fields';
 import { Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
@@ -73,6 +74,9 @@ function effectOnAvailable(entry: Transaction | undefined): number {
  */
 const isBankCharge = ({ cause, leg }: PostingKey) => leg === 'charge' && cause !== 'payment';
 
+const areasOf = ({ leg }: PostingKey): Area[] =>
+  leg === 'amount' ? ['account'] : ['account', 'charges'];
+
 /**
  * The only writer of balances. It records an entry as posted (the default) or pending, or takes a
  * pending one on to posted or failed. A repeat changes nothing and gives the entry as it stands.
@@ -105,7 +109,7 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
   tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
   const saved = { ...balances, ...warnIfNewlyShort(tx, bank, account, balances.availablePence) };
   tx.update(accounts(bank).doc(account.id), saved);
-  markChanged(tx, bank, account.ownerUserId, 'account');
+  markChanged(tx, bank, account.ownerUserId, ...areasOf(entry));
   if (!isBankCharge(entry)) {
     const { direction, amountPence } = entry;
     noteMovement(tx, { userId: account.ownerUserId, direction, amountPence });

@@ -17,6 +17,11 @@ export const statementHandlers: Handlers<typeof statementCalls> = {
     };
   },
 
+  async getFeeStatement(bank, { user }, input) {
+    requireOwnAccount(user, input.accountId, 'statement');
+    return (await import('./feeStatement')).feeStatement(bank, input);
+  },
+
   async getStatement(bank, { user }, { accountId, month }) {
     requireOwnAccount(user, accountId, 'statement');
     const statement = await readStatement(bank, accountId, month);

@@ -71,6 +71,9 @@ export function openPaper(title: string) {
       doc.rect(MARGIN, y, WIDTH, 0.5).fill(colors.line);
       y += spaceAfter;
     },
+    skip(space: number) {
+      y += space;
+    },
     turnPage() {
       doc.addPage();
       y = MARGIN;

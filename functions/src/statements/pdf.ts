@@ -1,10 +1,9 @@
-import { formatSortCode } from '../../../domain/accounts/model';
 import { formatPence } from '../../../domain/money/format';
-import { ACCOUNT_NAMES } from '../../../domain/statements/model';
 import { firstDayOf, lastDayOf } from '../../../domain/time/calendar';
 import { formatDayAndMonth, formatMonth, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Transaction } from '../../../domain/transactions/model';
+import { detailsOf, footerFor, writeHead, writeTable } from './layout';
 import { type Cell, openPaper, type Paper, WIDTH } from './paper';
 import type { Statement } from './statement';
 
@@ -33,25 +32,12 @@ const entryRow = (entry: Transaction) =>
   rowOf(
     {
       date: formatDayAndMonth(ukDate(entry.postedAt)),
-      details: [entry.counterparty, entry.reference].filter(Boolean).join(' · '),
+      details: detailsOf(entry),
       [entry.direction]: formatPence(entry.amountPence),
       balance: formatPence(entry.balanceAfterPence ?? 0),
     },
     'body',
   );
-
-const accountLine = ({ account }: Statement) =>
-  `${ACCOUNT_NAMES[account.kind]} · Sort code ${formatSortCode(account.sortCode)} · Account number ${account.accountNumber}`;
-
-function writeHead(paper: Paper, statement: Statement) {
-  const { business, month } = statement;
-  const period = formatPeriod({ from: firstDayOf(month), to: lastDayOf(month) });
-  paper.write([{ text: 'Coppice', style: 'brand' }], 16);
-  paper.write([{ text: `Statement for ${period}`, style: 'title' }], 12);
-  paper.write([{ text: business.name, style: 'figure' }], 3);
-  paper.write([{ text: business.address, style: 'body' }], 3);
-  paper.write([{ text: accountLine(statement), style: 'body' }], 16);
-}
 
 function writeSummary(paper: Paper, statement: Statement) {
   const figures = Object.entries({
@@ -71,36 +57,20 @@ function writeSummary(paper: Paper, statement: Statement) {
   paper.rule(20);
 }
 
-function writeTable(paper: Paper, { entries, openingPence, closingPence }: Statement) {
-  function writeRow(row: Cell[]) {
-    paper.write(row, 4);
-    paper.rule(5);
-  }
-
-  for (const row of [
-    HEADINGS,
-    balanceRow('Opening balance', openingPence),
-    ...(entries.length > 0
-      ? entries.map(entryRow)
-      : [rowOf({ details: 'No transactions this month' }, 'body')]),
-    balanceRow('Closing balance', closingPence),
-  ]) {
-    if (!paper.hasRoomFor(row)) {
-      paper.turnPage();
-      writeRow(HEADINGS);
-    }
-    writeRow(row);
-  }
-}
+const tableRows = ({ entries, openingPence, closingPence }: Statement) => [
+  balanceRow('Opening balance', openingPence),
+  ...(entries.length > 0
+    ? entries.map(entryRow)
+    : [rowOf({ details: 'No transactions this month' }, 'body')]),
+  balanceRow('Closing balance', closingPence),
+];
 
 export function statementPdf(statement: Statement): Promise<Buffer> {
-  const month = formatMonth(statement.month);
-  const paper = openPaper(`Coppice statement, ${month}`);
-  writeHead(paper, statement);
+  const { account, month } = statement;
+  const period = formatPeriod({ from: firstDayOf(month), to: lastDayOf(month) });
+  const paper = openPaper(`Coppice statement, ${formatMonth(month)}`);
+  writeHead(paper, `Statement for ${period}`, statement);
   writeSummary(paper, statement);
-  writeTable(paper, statement);
-  return paper.finish((page, pages) => [
-    { text: `Coppice · ${accountLine(statement)}`, style: 'quiet' },
-    { text: `${month} · Page ${page} of ${pages}`, style: 'quiet', align: 'right' },
-  ]);
+  writeTable(paper, HEADINGS, tableRows(statement));
+  return paper.finish(footerFor(account, formatMonth(month)));
 }

@@ -1,35 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
 import type { CurrentAccount } from '../../../domain/home/calls';
-import { formatDate } from '../../../domain/time/format';
-import { ukDate } from '../../../domain/time/ukTime';
-import { useCharges } from '../../hooks/useFees';
+import { useFeeHistory } from '../../hooks/useFees';
 import { alongWith, type Reading } from '../../hooks/useRead';
 import { PagedList, Placeholder, PriceListRow } from '../common';
-import { TransactionRow } from '../transactions/TransactionRow';
+import { Row, Rows } from '../ui';
 import { AnnouncedPrices } from './AnnouncedPrices';
 import { ComingFees } from './ComingFees';
+import { FeeHistoryRow } from './FeeHistoryRow';
 import { FeeSummary } from './FeeSummary';
 import { Shortfall } from './Shortfall';
 
 /** The fees ahead, from Home's answer, above the charges and refunds so far. */
 export function FeeList({ current, home }: { current: CurrentAccount; home: Reading<unknown> }) {
-  const charges = useCharges(current.account.id);
+  const navigation = useNavigation();
+  const { history } = useFeeHistory(current.account.id);
   return (
     <PagedList
-      reading={alongWith(charges, home)}
+      reading={alongWith(history, home)}
       what="your past charges"
       header={
         <>
           <FeeSummary current={current} />
           <Shortfall current={current} />
           <AnnouncedPrices />
+          <Rows>
+            <Row
+              emblem={{ icon: 'receipt-long', tone: 'blue' }}
+              title="What you have paid"
+              subtitle="Totals for a tax year or any dates"
+              onPress={() => navigation.navigate('FeesPaid')}
+            />
+            <PriceListRow />
+          </Rows>
           <ComingFees current={current} />
-          <PriceListRow />
         </>
       }
       headingOf={() => 'Charges and refunds'}
-      renderItem={item => (
-        <TransactionRow transaction={item} aside={formatDate(ukDate(item.postedAt))} />
-      )}
+      renderItem={item => <FeeHistoryRow item={item} />}
       empty={
         <Placeholder
           icon="savings"

@@ -19,7 +19,7 @@ import {
   Sheet,
   Tappable,
 } from '../ui';
-import { DayField } from '../ui/DayField';
+import { DateRangeFields } from '../ui/DayField';
 
 interface FilterProps {
   filter: TransactionFilter;
@@ -61,19 +61,7 @@ function FilterSheet({ filter, onChange, onClose }: FilterProps & { onClose(): v
         </ButtonPair>
       }
     >
-      <DayField
-        label="From"
-        value={draft.from}
-        latest={draft.to ?? today}
-        onChange={from => setDraft({ ...draft, from })}
-      />
-      <DayField
-        label="To"
-        value={draft.to}
-        earliest={draft.from}
-        latest={today}
-        onChange={to => setDraft({ ...draft, to })}
-      />
+      <DateRangeFields value={draft} latest={today} onChange={setDraft} />
       <Field label="Categories">
         <View role="group" aria-label="Categories" style={tw`flex-row flex-wrap gap-2`}>
           <CategoryPills filter={draft} onChange={setDraft} />

@@ -48,3 +48,39 @@ export function DayField({ label, value, onChange, ...limits }: DayFieldProps) {
     </Field>
   );
 }
+
+export interface DateRange {
+  from?: IsoDate;
+  to?: IsoDate;
+}
+
+interface DateRangeFieldsProps<Value> {
+  value: Value;
+  latest: IsoDate;
+  onChange(value: Value): void;
+}
+
+/** From and To, which can't be put in the wrong order. */
+export function DateRangeFields<Value extends DateRange>({
+  value,
+  latest,
+  onChange,
+}: DateRangeFieldsProps<Value>) {
+  return (
+    <>
+      <DayField
+        label="From"
+        value={value.from}
+        latest={value.to ?? latest}
+        onChange={from => onChange({ ...value, from })}
+      />
+      <DayField
+        label="To"
+        value={value.to}
+        earliest={value.from}
+        latest={latest}
+        onChange={to => onChange({ ...value, to })}
+      />
+    </>
+  );
+}
