@@ -12,7 +12,8 @@ export function openEmulatedFirebase(
   name?: string,
 ): FirebaseServices {
   const services = openFirebase({ projectId: PROJECT_ID, apiKey: 'demo' }, persistence, name);
-  connectAuthEmulator(services.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  for (const auth of [services.auth, services.passwordAuth])
+    connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(services.firestore, host, ports.firestore);
   connectFunctionsEmulator(services.functions, host, ports.functions);
   return services;

@@ -98,12 +98,3 @@ export function addressPartsOf(address: string) {
 }
 
 export const answerText = requiredMultilineText(2000, 'Write your answer');
-
-export const SHORTEST_PASSWORD = 10;
-
-/** Never cleaned or trimmed: a password has to keep working exactly as it was set. */
-export const newPassword = v.pipe(
-  v.string(),
-  v.minLength(SHORTEST_PASSWORD, `Use ${SHORTEST_PASSWORD} characters or more`),
-  v.maxLength(128, 'Use 128 characters or fewer'),
-);

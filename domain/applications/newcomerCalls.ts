@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { isoDate, nothing } from '../core/fields';
-import { emailAddress, mobileNumber, RESIDENCES } from '../people/fields';
+import { emailAddress, mobileNumber, newPassword, RESIDENCES } from '../people/fields';
 import { code, codeSentSchema, deviceName, sessionGrantSchema } from '../signIn/calls';
-import { newPassword, personSchema } from './fields';
+import { personSchema } from './fields';
 
 const mobileProof = { mobile: mobileNumber, code, deviceName };
 

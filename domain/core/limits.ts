@@ -28,6 +28,7 @@ export const CALL_LIMITS = {
   // The window is short because failed texts count too, and an SMS outage must not lock anyone out
   // for long.
   codes: { most: 30, windowMs: 10 * MINUTE, what: 'codes', counts: 'calls' },
+  passwordChanges: { most: 10, windowMs: HOUR, what: 'password changes', counts: 'calls' },
   nameChecks: { most: 60, windowMs: HOUR, what: 'name checks', counts: 'calls' },
   payments: { most: 200, windowMs: HOUR, what: 'payments', counts: 'calls' },
   messages: { most: 30, windowMs: MINUTE, what: 'messages', counts: 'changes' },

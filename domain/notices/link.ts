@@ -3,7 +3,7 @@ import { id } from '../core/fields';
 
 /** What a notice or a notification opens. */
 export const linkSchema = v.variant('to', [
-  v.object({ to: v.picklist(['notices', 'fees', 'prices', 'savings', 'messages']) }),
+  v.object({ to: v.picklist(['notices', 'devices', 'fees', 'prices', 'savings', 'messages']) }),
   v.object({ to: v.picklist(['application', 'cheque', 'loan', 'payment', 'transaction']), id }),
 ]);
 

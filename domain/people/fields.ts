@@ -11,6 +11,17 @@ export const emailAddress = v.pipe(
   v.regex(/@.+\./, 'Enter an e-mail address like name@example.com'),
 );
 
+export const SHORTEST_PASSWORD = 10;
+
+/** Never cleaned or trimmed: a password has to keep working exactly as it was set. */
+export const newPassword = v.pipe(
+  v.string(),
+  v.minLength(SHORTEST_PASSWORD, `Use ${SHORTEST_PASSWORD} characters or more`),
+  v.maxLength(128, 'Use 128 characters or fewer'),
+);
+
+export const currentPassword = v.pipe(v.string(), v.nonEmpty('Enter your password'));
+
 const NOT_A_MOBILE = 'Enter a UK mobile number, like 07700 900123';
 
 /** A UK mobile number as typed, to E.164. */

@@ -1,13 +1,14 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { id, instant, isoDate, nothing, reason } from '../core/fields';
-import { BUSINESS_TYPES, mobileNumber } from '../people/fields';
-import { code, rsaBytes } from '../signIn/calls';
+import { BUSINESS_TYPES, mobileNumber, newPassword } from '../people/fields';
+import { code, passwordToken, rsaBytes } from '../signIn/calls';
 
 const profileSchema = v.object({
   fullName: v.string(),
   dob: isoDate,
   email: v.string(),
+  hasPassword: v.boolean(),
   mobile: v.string(),
   business: v.nullable(
     v.object({
@@ -40,9 +41,16 @@ export const settingsCalls = defineCalls({
     output: v.object({ devices: v.array(deviceSchema) }),
   },
   removeDevice: { access: 'customer', input: v.strictObject({ sessionId: id }), output: nothing },
+  changePassword: {
+    access: 'customer',
+    limit: 'passwordChanges',
+    input: v.strictObject({ passwordToken, newPassword }),
+    output: nothing,
+  },
+  /** The code can be left out straight after signing in. */
   turnOnBiometrics: {
     access: 'customer',
-    input: v.strictObject({ code, publicKey: rsaBytes }),
+    input: v.strictObject({ code: v.optional(code), publicKey: rsaBytes }),
     output: nothing,
   },
   /** The lock screen is where a phone finds that its key is gone. */

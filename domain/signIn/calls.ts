@@ -34,6 +34,9 @@ export const codeSentSchema = v.object({
 
 export type CodeSent = v.InferOutput<typeof codeSentSchema>;
 
+/** The ID token from a sign-in with the password just now. The password goes only to Firebase Auth. */
+export const passwordToken = v.pipe(v.string(), v.maxLength(4096));
+
 export const deviceName = requiredText(60, 'Name the device');
 
 /** `changes` lets the listener tell what has changed since, with no refetch to be sure. */
@@ -41,6 +44,8 @@ export const sessionGrantSchema = v.object({
   token: v.string(),
   userId: id,
   sessionId: id,
+  /** Ends this session once its token has gone, and can do nothing else. */
+  signOutKey: v.optional(id),
   changes: changeCountsSchema,
 });
 
@@ -56,15 +61,21 @@ export const signInCalls = defineCalls({
   requestSignInCode: { access: 'password', limit: 'codes', input: nothing, output: codeSentSchema },
   answerSignInCode: {
     access: 'password',
-    input: v.strictObject({
-      code,
-      deviceName,
-      /** A session that this phone signed out of while offline, which can now be ended. */
-      abandonedSessionId: v.optional(id),
-    }),
+    input: v.strictObject({ code, deviceName }),
     output: sessionGrantSchema,
   },
-  requestUnlockCode: { access: 'locked', limit: 'codes', input: nothing, output: codeSentSchema },
+  /** Gives the address to check the password against, or null for an applicant, who has no password. */
+  beginUnlock: {
+    access: 'locked',
+    input: nothing,
+    output: v.object({ email: v.nullable(v.string()) }),
+  },
+  requestUnlockCode: {
+    access: 'locked',
+    limit: 'codes',
+    input: v.strictObject({ passwordToken: v.optional(passwordToken) }),
+    output: codeSentSchema,
+  },
   requestUnlockChallenge: { access: 'locked', input: nothing, output: challengeSchema },
   unlock: { access: 'locked', input: v.strictObject({ proof: proofSchema }), output: nothing },
   requestProofCode: {
@@ -75,6 +86,12 @@ export const signInCalls = defineCalls({
   },
   requestProofChallenge: { access: 'customer', input: forPurpose, output: challengeSchema },
   signOut: { access: 'locked', input: nothing, output: nothing },
+  /** Finishes a sign-out that was made offline. */
+  endAbandonedSession: {
+    access: 'visitor',
+    input: v.strictObject({ sessionId: id, signOutKey: v.optional(id) }),
+    output: nothing,
+  },
   keepAlive: {
     access: 'customer',
     input: v.strictObject({ idleMs: v.pipe(count, v.maxValue(IDLE_LOCK)) }),

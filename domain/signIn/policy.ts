@@ -25,8 +25,13 @@ export const CODES_PER_NUMBER = {
 
 export type CodeKind = keyof typeof CODES_PER_NUMBER;
 
-/** Codes that someone with no session has had sent, to whichever numbers. */
-export const CODES_PER_STRANGER = codesAnHour(5);
+/** Codes that people with no session have had sent, to whichever numbers. */
+export const CODES_FOR_STRANGERS = {
+  perCaller: codesAnHour(5),
+  /** Several applicants can share a mobile network's address. */
+  perAddress: codesAnHour(20),
+  wholeBank: { ...codesAnHour(500), what: 'people applying', shards: 5 },
+};
 
 export const IDLE_LOCK = 5 * MINUTE;
 export const IDLE_WARNING = 30 * SECOND;
@@ -37,3 +42,9 @@ export const UNUSED_SESSION_LIFE = 90 * DAY;
 
 /** How many devices one customer can be signed in on. */
 export const MOST_DEVICES = 10;
+
+/** How long a typed password stands, which is long enough to ask for a second code. */
+export const PASSWORD_PROOF_LIFE = 10 * MINUTE;
+
+/** Biometrics open the offline cache for this long after the bank last answered the session. */
+export const OFFLINE_UNLOCK_FOR = 7 * DAY;

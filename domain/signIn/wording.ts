@@ -17,7 +17,7 @@ export type ProofPurpose = keyof typeof PROOF_PURPOSES;
 
 /** What a phone is told when it finds that its session has ended. */
 export const SESSION_ENDINGS = {
-  signedOut: "You've been signed out. Sign in again to carry on.",
+  signedOut: 'Sign in again to carry on.',
   removed: 'This phone was removed from your account, on another of your devices.',
   passwordChanged: 'Your password or sign-in has changed since you signed in on this phone.',
   signInCreated: 'You created your sign-in on another phone. Use it to sign in here.',
@@ -29,6 +29,9 @@ export const SESSION_ENDINGS = {
 };
 
 export type SessionEnding = keyof typeof SESSION_ENDINGS;
+
+/** Tells apart two devices of one name. Each phone shows its own in Devices. */
+export const deviceTag = (sessionId: string): string => `#${sessionId.slice(0, 4).toUpperCase()}`;
 
 const LONGEST_QUOTED_NAME = 20;
 

@@ -97,7 +97,7 @@ const answers = {
   lostPhone: {
     question: 'What if my phone is lost or stolen?',
     keywords: 'mobile device theft number changed',
-    text: `Call our fraud line straight away, from any phone. The app locks itself after ${IDLE_LOCK / MINUTE} minutes without use.\n\nOnce you can get texts again, sign in on another phone. Tap More, then "Devices", and remove the lost one. If your mobile number has changed, call us: only we can change it.`,
+    text: `Call our fraud line straight away, from any phone. The app locks itself after ${IDLE_LOCK / MINUTE} minutes without use.\n\nOnce you can get texts again, sign in on another phone. Tap More, then "Security", then "Devices", and remove the lost one. If your mobile number has changed, call us: only we can change it.`,
     leadsTo: 'phones',
   },
   scams: {

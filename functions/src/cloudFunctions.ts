@@ -14,6 +14,7 @@ import { isRefusal, Refusal, type RefusalCode } from '../../domain/core/refusal'
 import { type CallableName, callableOf } from '../../domain/routing';
 import { SECOND } from '../../domain/time/clock';
 import type { Identity } from './access/gate';
+import { networkAddressOf } from './access/networkAddress';
 import type { Bank } from './core/bank';
 import { runJobs, type Schedule } from './core/job';
 import { serve } from './serve';
@@ -53,7 +54,7 @@ const STATUSES: Partial<Record<RefusalCode, FunctionsErrorCode>> = {
   provider_failed: 'unavailable',
 };
 
-function identityOf({ auth }: CallableRequest<unknown>): Identity | null {
+function identityOf({ auth, rawRequest }: CallableRequest<unknown>): Identity | null {
   if (!auth) return null;
   const sessionId: unknown = auth.token.sessionId;
   return {
@@ -61,6 +62,7 @@ function identityOf({ auth }: CallableRequest<unknown>): Identity | null {
     provider: auth.token.firebase.sign_in_provider,
     sessionId: typeof sessionId === 'string' ? sessionId : null,
     signedInAt: auth.token.auth_time * SECOND,
+    address: networkAddressOf(rawRequest),
   };
 }
 

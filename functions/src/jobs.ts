@@ -7,6 +7,7 @@ import { migrationJobs } from './migrations';
 import { paymentJobs } from './payments/jobs';
 import { productJobs } from './products/interest';
 import { productTextChecks } from './products/rateCuts';
+import { sessionJobs } from './signIn/signOut';
 import { supportTextChecks } from './support/reminders';
 import { supportJobs } from './support/waits';
 import { textJobs } from './texts/jobs';
@@ -17,6 +18,7 @@ export const jobs = {
   ...migrationJobs,
   ...paymentJobs,
   ...productJobs,
+  ...sessionJobs,
   ...supportJobs,
   ...textJobs({
     ...applicationTextChecks,

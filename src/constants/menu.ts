@@ -46,8 +46,7 @@ const MORE_MENU: MenuGroup[] = [
     title: 'Settings',
     destinations: [
       { label: 'Profile', route: 'Profile', icon: 'person', tone: 'grey' },
-      { label: 'Devices', route: 'Devices', icon: 'devices', tone: 'grey' },
-      { label: 'Biometrics', route: 'Biometrics', icon: 'fingerprint', tone: 'grey' },
+      { label: 'Security', route: 'Security', icon: 'lock', tone: 'grey' },
       { label: 'Notifications', route: 'Notifications', icon: 'edit-notifications', tone: 'grey' },
       { label: 'Accessibility', route: 'Accessibility', icon: 'accessibility-new', tone: 'grey' },
     ],

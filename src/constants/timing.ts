@@ -11,6 +11,9 @@ export const CALL_TIMEOUT = 20 * SECOND;
 /** How long sign-out waits for the server before it goes ahead on the phone alone. */
 export const SIGN_OUT_WAIT = 3 * SECOND;
 
+/** How soon a sign-out that has not reached the server is sent again. */
+export const SIGN_OUT_AGAIN_AFTER = 10 * SECOND;
+
 /** A read older than this is made again when its screen opens or the app comes forward. */
 export const FRESH_FOR = MINUTE;
 

@@ -1,6 +1,7 @@
 import { answersFrom } from '../../domain/applications/answers';
 import type { Product } from '../../domain/applications/model';
 import { confirmMobile, returnToApplication, submitDraft } from '../services/applicationService';
+import { createSignIn } from '../services/signInService';
 import { useAppDispatch, useAppSelector } from '../store';
 import { draftOpened } from '../store/applicationSlice';
 import { selectUserId } from '../store/sessionSlice';
@@ -42,4 +43,4 @@ export const useConfirmMobile = () => useAction(confirmMobile);
 export const useReturnToApplication = () => useAction(returnToApplication);
 export const useSubmitApplication = () => useAction(submitDraft, ['applications']);
 export const useAnswerRequest = () => useCall('answerApplicationRequest', ['applications']);
-export const useCreateSignIn = () => useCall('createSignIn', ['profile']);
+export const useCreateSignIn = () => useAction(createSignIn, ['profile']);

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { beginEnrolment, finishEnrolment, turnOffBiometrics } from '../services/biometricService';
@@ -27,6 +28,14 @@ export function useSensorLabel(): string | null | undefined {
   return label;
 }
 
-export const useBeginEnrolment = () => useAction(beginEnrolment);
+/** Goes on to the code screen, if the bank needs a code. */
+export function useTurnOnBiometrics() {
+  const navigation = useNavigation();
+  return useAction(async (runtime, label: string) => {
+    const enrolment = await beginEnrolment(runtime, label);
+    if (enrolment) navigation.navigate('BiometricsCode', enrolment);
+  });
+}
+
 export const useFinishEnrolment = () => useAction(finishEnrolment, ['profile']);
 export const useTurnOffBiometrics = () => useAction(turnOffBiometrics, ['profile']);

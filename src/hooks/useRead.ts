@@ -56,13 +56,15 @@ interface ReadOptions {
   enabled?: boolean;
   /** Keeps the answer out of the offline cache, for searches and secrets. */
   transient?: boolean;
+  /** Reads again whenever its screen opens, for an answer that ages with no change announced. */
+  neverFresh?: boolean;
 }
 
 /** What every read shares: its key, when it may run, its error and its retry. */
 export function useReadSetUp(
   name: ReadName,
   input: unknown,
-  { enabled = true, transient }: ReadOptions,
+  { enabled = true, transient, neverFresh }: ReadOptions,
 ) {
   const { call, queries } = useRuntime();
   const isUnlocked = useAppSelector(selectIsUnlocked);
@@ -73,6 +75,7 @@ export function useReadSetUp(
       queryKey,
       enabled: enabled && (isUnlocked || definitionOf(name).access === 'visitor'),
       ...(transient && { meta: { transient }, gcTime: FRESH_FOR }),
+      ...(neverFresh && { staleTime: 0 }),
     },
     stateOf: (query: Pick<UseQueryResult, 'error' | 'isFetching'>) => ({
       error: query.error && !query.isFetching ? query.error : null,

@@ -1,11 +1,13 @@
 import type { Preferences } from '../../domain/people/preferences';
 import { savePreference } from '../services/settingsService';
+import { changePassword } from '../services/signInService';
 import { useAppSelector } from '../store';
 import { useAction, useCall } from './useAction';
 import { useRead } from './useRead';
 
 export const useProfile = () => useRead('getProfile', {}, { transient: true });
-export const useDevices = () => useRead('listDevices', {}, { transient: true });
+export const useDevices = () => useRead('listDevices', {}, { transient: true, neverFresh: true });
+export const useChangePassword = () => useAction(changePassword, ['profile']);
 export const useRemoveDevice = () => useCall('removeDevice', ['profile']);
 
 /** One switch. It moves at once, and moves back if the save fails. */

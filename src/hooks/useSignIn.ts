@@ -1,20 +1,24 @@
+import { useEffect } from 'react';
 import type { Proof } from '../../domain/signIn/calls';
 import type { ProofPurpose } from '../../domain/signIn/wording';
 import { signForPurpose } from '../services/biometricService';
+import { beginSignIn, finishSignIn, sendPasswordReset } from '../services/signInService';
+import { endAbandonedSessions, signOut } from '../services/signOutService';
 import {
-  beginSignIn,
-  finishSignIn,
-  sendPasswordReset,
-  signOut,
+  beginUnlock,
+  requestUnlockCode,
   unlock,
   unlockByBiometrics,
-} from '../services/signInService';
+} from '../services/unlockService';
 import { useAction, useCall } from './useAction';
+import { useRuntime } from './useRuntime';
 
 export const useBeginSignIn = () => useAction(beginSignIn);
 export const useResendSignInCode = () => useCall('requestSignInCode');
 export const useFinishSignIn = () => useAction(finishSignIn);
-export const useRequestUnlockCode = () => useCall('requestUnlockCode');
+export const useBeginUnlock = () => useAction(beginUnlock);
+export const useRequestUnlockCode = () => useAction(requestUnlockCode);
+export const useResendUnlockCode = () => useCall('requestUnlockCode');
 export const useUnlock = () => useAction(unlock);
 export const useUnlockByBiometrics = () => useAction(unlockByBiometrics);
 export const useSendPasswordReset = () => useAction(sendPasswordReset);
@@ -30,3 +34,8 @@ export const useBiometricProof = (
     const proof = await signForPurpose(runtime, purpose);
     if (proof) await onProof(proof);
   });
+
+export function useEndAbandonedSessions(): void {
+  const runtime = useRuntime();
+  useEffect(() => endAbandonedSessions(runtime), [runtime]);
+}

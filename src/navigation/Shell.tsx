@@ -5,6 +5,7 @@ import { useSettleInstructions } from '../hooks/useInstructions';
 import { useLiveData } from '../hooks/useLiveData';
 import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
 import { useNoteActivity } from '../hooks/useRuntime';
+import { useEndAbandonedSessions } from '../hooks/useSignIn';
 import { useSupportInBackground } from '../hooks/useSupportInBackground';
 import { useTheme } from '../theme';
 import { OfflineCopies } from './OfflineCopies';
@@ -17,6 +18,7 @@ function Background() {
   useNoticeAlerts();
   useSupportInBackground();
   useSettleInstructions();
+  useEndAbandonedSessions();
   return null;
 }
 

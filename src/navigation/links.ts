@@ -6,6 +6,7 @@ import { navigationRef } from './navigationRef';
 const TARGETS: Record<Link['to'], (id: string) => Target> = {
   application: applicationId => ['ApplicationStatus', { applicationId }],
   cheque: chequeId => ['Cheque', { chequeId }],
+  devices: () => ['Devices', undefined],
   fees: () => ['Fees', undefined],
   loan: loanId => ['Loan', { loanId }],
   messages: () => ['Messages', undefined],

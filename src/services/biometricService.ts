@@ -1,8 +1,15 @@
 import noop from 'lodash-es/noop';
 import upperFirst from 'lodash-es/upperFirst';
+import { isRefusal } from '../../domain/core/refusal';
 import type { CodeSent, Proof } from '../../domain/signIn/calls';
 import { PROOF_PURPOSES, type ProofPurpose } from '../../domain/signIn/wording';
-import { biometricsTurnedOff, biometricsTurnedOn, keyLost } from '../store/biometricsSlice';
+import {
+  biometricsOffered,
+  biometricsTurnedOff,
+  biometricsTurnedOn,
+  keyLost,
+  offerAnswered,
+} from '../store/biometricsSlice';
 import type { Runtime } from './runtime';
 
 /** A key that the phone has made, and that the bank will take once the texted code is answered. */
@@ -12,23 +19,37 @@ export interface Enrolment {
   sent: CodeSent;
 }
 
-/** Gives null if the customer cancels the phone's prompt. */
-export async function beginEnrolment(
-  { call, device }: Runtime,
-  label: string,
-): Promise<Enrolment | null> {
-  const publicKey = await device.biometrics.enrol(`Use ${label} with Coppice`);
-  return publicKey
-    ? { label, publicKey, sent: await call('requestProofCode', { purpose: 'enrol' }) }
-    : null;
+/** Has Home ask about them, unless they are on already or the phone has none. */
+export async function offerBiometrics({ device, store }: Runtime) {
+  const hasSensor = await device.biometrics.label().catch(noop);
+  if (hasSensor && !store.getState().biometrics.label) store.dispatch(biometricsOffered());
 }
 
 export async function finishEnrolment(
   { call, store }: Runtime,
-  { label, publicKey, code }: Enrolment & { code: string },
+  { label, publicKey, code }: Omit<Enrolment, 'sent'> & { code?: string },
 ) {
   await call('turnOnBiometrics', { publicKey, code });
   store.dispatch(biometricsTurnedOn(label));
+}
+
+/**
+ * Gives null if nothing is left to do: the customer cancelled the phone's prompt, or has only just
+ * signed in, so the bank took the key without another code.
+ */
+export async function beginEnrolment(runtime: Runtime, label: string): Promise<Enrolment | null> {
+  const { call, device, store } = runtime;
+  const publicKey = await device.biometrics.enrol(`Use ${label} with Coppice`);
+  if (!publicKey) return null;
+  try {
+    await finishEnrolment(runtime, { label, publicKey });
+    return null;
+  } catch (error) {
+    if (!isRefusal(error, 'code_expired')) throw error;
+  }
+  const sent = await call('requestProofCode', { purpose: 'enrol' });
+  store.dispatch(offerAnswered());
+  return { label, publicKey, sent };
 }
 
 export async function turnOffBiometrics({ call, device, store }: Runtime) {

@@ -13,13 +13,15 @@ export function drain<Job>(
   store: AppStore,
   nextJob: (state: RootState) => Job | undefined,
   attempt: (job: Job) => Promise<void>,
+  { needsUnlocking = true } = {},
 ): Unsubscribe {
   let isBusy = false;
   let isStopped = false;
 
   async function look() {
     const state = store.getState();
-    if (isBusy || isStopped || !onlineManager.isOnline() || !selectIsUnlocked(state)) return;
+    if (isBusy || isStopped || !onlineManager.isOnline()) return;
+    if (needsUnlocking && !selectIsUnlocked(state)) return;
     const job = nextJob(state);
     if (job === undefined) return;
     isBusy = true;

@@ -20,7 +20,7 @@ import type { FirebaseServices } from './firebaseApp';
 import { withAppErrors } from './firebaseErrors';
 
 export function firebaseBackend(services: FirebaseServices, media: MediaStore | null): Backend {
-  const { auth, firestore, functions } = services;
+  const { auth, passwordAuth, firestore, functions } = services;
   const preferencesOf = (userId: string) => doc(firestore, `users/${userId}/settings/preferences`);
   let becomingVisitor: Promise<UserCredential> | null = null;
   // Firestore logs a lost connection as an error, and on a phone it is routine.
@@ -56,6 +56,13 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
       }),
     signInWithPassword: (email, password) =>
       signingIn(() => signInWithEmailAndPassword(auth, email, password)),
+    provePassword: (email, password) =>
+      withAppErrors(async () => {
+        const signIn = signInWithEmailAndPassword(passwordAuth, email, password);
+        const token = await (await withinTime(CALL_TIMEOUT, signIn)).user.getIdToken();
+        await signOut(passwordAuth);
+        return token;
+      }),
     signInWithToken: token => signingIn(() => signInWithCustomToken(auth, token)),
     async signOut() {
       await auth.authStateReady();

@@ -1,6 +1,7 @@
 import { FirebaseError } from 'firebase/app';
 import * as v from 'valibot';
 import { Refusal, refusalSchema } from '../../domain/core/refusal';
+import { SESSION_ENDINGS } from '../../domain/signIn/wording';
 import { NoAnswer, serverFault } from './noAnswer';
 
 const WRONG_DETAILS = [
@@ -30,7 +31,7 @@ function translated(error: unknown): Error {
     return new Refusal('rate_limited', 'There have been too many tries. Wait a few minutes.');
   }
   if (error.code === 'auth/user-token-expired') {
-    return new Refusal('session_ended', "You've been signed out. Sign in again to carry on.");
+    return new Refusal('session_ended', SESSION_ENDINGS.signedOut);
   }
   return cameFromServer(error) ? serverFault() : new NoAnswer();
 }

@@ -6,7 +6,9 @@ import { type Session, sessionChanged } from '../store/sessionSlice';
 import type { Runtime } from './runtime';
 
 /** Winding the phone's clock back counts as time passing. */
-const since = (instant: number) => Math.abs(Date.now() - instant);
+export const since = (instant: number) => Math.abs(Date.now() - instant);
+
+export const activeNow = () => ({ locked: false, activeAt: Date.now(), reportedAt: Date.now() });
 
 /** Gives the session if it is still open. */
 export function lockIfIdle({ store }: Runtime): Session | null {

@@ -9,7 +9,7 @@ import { type Call, createClient } from './client';
 import { lockIfIdle } from './idleService';
 import { openOfflineCache } from './offlineCache';
 import { createQueryClient } from './queries';
-import { forgetCustomer } from './signInService';
+import { signOutBecause } from './signOutService';
 
 /** One running copy of the app. Services are plain functions over it. */
 export interface Runtime {
@@ -34,7 +34,7 @@ export async function startRuntime(device: Device, backend: Backend): Promise<Ru
     store,
     saved,
     queries,
-    call: createClient(backend, store, () => forgetCustomer(runtime)),
+    call: createClient(backend, store, reason => signOutBecause(runtime, reason)),
     cache: await openOfflineCache(queries, device.storage, userId),
   };
 

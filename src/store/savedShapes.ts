@@ -101,7 +101,7 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
       v.fallback(v.partial(v.object({ text: words, photo: orNull(upload) })), {}),
     ),
   },
-  biometrics: { label: v.string(), hasLostKey: v.boolean() },
+  biometrics: { label: v.string(), hasLostKey: v.boolean(), isOnOffer: v.boolean() },
   branch: { myBranchId: v.string() },
   cheque: {
     amount: words,
@@ -136,12 +136,15 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
     current: v.object({
       userId: v.string(),
       sessionId: v.string(),
+      signOutKey: v.optional(v.string()),
       locked: v.fallback(v.boolean(), true),
       activeAt: v.fallback(v.number(), 0),
       reportedAt: v.fallback(v.number(), 0),
+      answeredAt: v.fallback(v.number(), 0),
       changes: v.fallback(changeCountsSchema, {}),
     }),
-    abandonedSessionId: v.string(),
+    abandoned: listOf(v.object({ sessionId: v.string(), signOutKey: v.optional(v.string()) })),
+    ending: v.object({ reason: v.string(), lost: listOf(v.string()) }),
   },
   support: {
     draft: messageDraft,

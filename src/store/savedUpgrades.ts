@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { upgradeInstructions } from './instructionUpgrade';
+import { upgradeSession } from './sessionUpgrade';
 
 /** A saved state by slice. It has not been checked, so any part may be missing or misshapen. */
 export type SavedState = Record<string, unknown>;
@@ -19,7 +20,7 @@ const upgradeDrafts: Upgrade = ({ application }) =>
  * From format 1 (release 1.0.0) to format 2: a function for each slice in which a field has moved or
  * changed its meaning. A new field needs none, and nor does one that has gone.
  */
-const TO_FORMAT_2: Upgrade[] = [upgradeDrafts, upgradeInstructions];
+const TO_FORMAT_2: Upgrade[] = [upgradeDrafts, upgradeInstructions, upgradeSession];
 
 const STEPS = [TO_FORMAT_2];
 

@@ -5,34 +5,62 @@ import type { Instant } from '../../domain/time/clock';
 export interface Session {
   userId: string;
   sessionId: string;
+  signOutKey?: string;
   locked: boolean;
   /** The last touch or keystroke, and the last that the server was told of, on the phone's clock. */
   activeAt: Instant;
   reportedAt: Instant;
+  /** When the bank last answered this session, on the phone's clock. */
+  answeredAt: Instant;
   changes: ChangeCounts;
+}
+
+/** Why the bank ended a session, and what was lost from the phone with it. */
+interface Ending {
+  reason: string;
+  lost: string[];
+}
+
+export interface SignOut {
+  /** The bank was out of reach, and still holds the session. */
+  isAbandoned?: boolean;
+  ending?: Ending;
 }
 
 interface SessionState {
   current: Session | null;
-  /** A session that the server still holds because it was signed out of offline. */
-  abandonedSessionId?: string;
+  abandoned: Pick<Session, 'sessionId' | 'signOutKey'>[];
+  ending: Ending | null;
 }
 
-const initialState: SessionState = { current: null };
+const initialState: SessionState = { current: null, abandoned: [], ending: null };
 
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    signedIn: (_state, { payload }: PayloadAction<Session>) => ({ current: payload }),
+    signedIn(state, { payload }: PayloadAction<Session>) {
+      state.current = payload;
+      state.ending = null;
+    },
     sessionChanged(state, { payload }: PayloadAction<Partial<Session>>) {
       if (state.current) Object.assign(state.current, payload);
     },
     /** Every slice that holds a customer's data resets on this. */
-    signedOut: (_state, { payload }: PayloadAction<{ abandonedSessionId?: string }>) => ({
-      current: null,
-      ...payload,
-    }),
+    signedOut(state, { payload }: PayloadAction<SignOut>) {
+      if (payload.isAbandoned && state.current) {
+        const { sessionId, signOutKey } = state.current;
+        state.abandoned.push({ sessionId, signOutKey });
+      }
+      state.current = null;
+      state.ending = payload.ending ?? null;
+    },
+    abandonedSessionEnded(state, { payload }: PayloadAction<string>) {
+      state.abandoned = state.abandoned.filter(({ sessionId }) => sessionId !== payload);
+    },
+    endingRead(state) {
+      state.ending = null;
+    },
   },
   selectors: {
     selectUserId: ({ current }) => current?.userId ?? null,
@@ -41,5 +69,6 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { signedIn, sessionChanged, signedOut } = sessionSlice.actions;
+export const { signedIn, sessionChanged, signedOut, abandonedSessionEnded, endingRead } =
+  sessionSlice.actions;
 export const { selectUserId, selectIsLocked, selectIsUnlocked } = sessionSlice.selectors;

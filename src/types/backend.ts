@@ -9,6 +9,8 @@ export interface Backend {
   /** Signs in anonymously first if there is no token yet. */
   call(name: CallName, input: unknown): Promise<unknown>;
   signInWithPassword(email: string, password: string): Promise<void>;
+  /** Gives a token that shows the bank that the password is right. The session stays as it is. */
+  provePassword(email: string, password: string): Promise<string>;
   signInWithToken(token: string): Promise<void>;
   /** Drops any token but an anonymous one. It needs no connection. */
   signOut(): Promise<void>;

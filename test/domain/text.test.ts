@@ -1,10 +1,10 @@
 import * as v from 'valibot';
-import { businessSchema, newPassword, typedBirthDate } from '../../domain/applications/fields';
+import { businessSchema, typedBirthDate } from '../../domain/applications/fields';
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { typedPounds } from '../../domain/core/fields';
 import { parsePounds } from '../../domain/money/parse';
 import { internationalPayeeFields, ukPayeeFields } from '../../domain/payments/fields';
-import { emailAddress, mobileNumber } from '../../domain/people/fields';
+import { emailAddress, mobileNumber, newPassword } from '../../domain/people/fields';
 import { code } from '../../domain/signIn/calls';
 import { cutText, lengthOf } from '../../domain/text/characters';
 import { cleanLine, cleanText, fitLine } from '../../domain/text/clean';

@@ -65,6 +65,7 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
   await phone.shows(/· 2 tries left$/);
   await phone.fillCode(payer);
   await tapTwice('Confirm');
+  await phone.tap('Not now');
 
   await phone.tap('Deposit cheque');
   await phone.fill('Amount', '£6,000');
@@ -163,11 +164,13 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
 
   await phone.signIn(payer);
   await phone.tab('More');
-  await phone.tap('Biometrics');
+  await phone.tap('Security');
+  await phone.tap(/^Biometrics/);
   await tapTwice(/^Use Face ID/, 'switch');
   await phone.fillCode(payer);
   await tapTwice('Turn on Face ID');
   await expect(faceId).toBeChecked();
+  await phone.tap('Back');
   await phone.tap('Back');
 
   await openWhenIdle('Perks');
@@ -178,7 +181,10 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
   await phone.tap('Back');
   await phone.tap('Back');
 
-  await openWhenIdle('Devices');
+  await phone.tap('Security');
+  await openWhenIdle(/^Devices/);
+  await tapTwice('Unlock another way');
+  await phone.fill('Password', PASSWORD);
   await tapTwice('Text me a code');
   await phone.fillCode(payer);
   await tapTwice('Confirm');
@@ -205,13 +211,16 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
   await phone.tap('Done');
 
   await phone.tab('More');
-  await phone.tap('Biometrics');
+  await phone.tap('Security');
+  await phone.tap(/^Biometrics/);
   await tapTwice(/^Use Face ID/, 'switch');
   await expect(faceId).not.toBeChecked();
 
   expect(writesBy(phone)).toEqual({
     unlock: 2,
-    ...onceEach('requestBiometricsCode', 'turnOnBiometrics', 'turnOffBiometrics'),
+    // The first finds that a code is needed.
+    turnOnBiometrics: 2,
+    ...onceEach('requestProofCode', 'turnOffBiometrics', 'beginUnlock'),
     ...onceEach('requestUnlockChallenge', 'requestUnlockCode', 'revealPerkCode', 'removeDevice'),
     ...onceEach('addInternationalPayee', 'quoteInternational'),
     ...onceEach('requestPaymentChallenge', 'confirmPayment'),

@@ -100,6 +100,7 @@ test('from Welcome to Home, through "more info needed" @joining', async ({ phone
   await phone.fill('Password', PASSWORD);
   await phone.check('create-sign-in');
   await phone.tap('Save sign-in');
+  await phone.tap('Not now');
   await phone.shows('Fee-free until 15 Jan 2027');
   await signOut(phone);
   await phone.signIn(form.person);

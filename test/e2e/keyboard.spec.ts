@@ -42,6 +42,7 @@ test('the account can be run by keyboard alone @keyboard', async ({ phone, page,
     await expect(field('6-digit code')).toBeFocused();
     await keys.type(field('6-digit code'), (await world.textsTo(customer.mobile))[0].slice(0, 6));
     await keys.use(button('Confirm'));
+    await keys.use(button('Not now'));
   });
 
   await test.step('fees', async () => {

@@ -12,6 +12,7 @@ async function openAccount(phone, world, answers) {
   await phone.tap('Create sign-in');
   await phone.fill('Password', 'three random words');
   await phone.tap('Save sign-in');
+  await phone.tap('Not now');
 }
 
 test('Acceptance 1: someone in Scotland is told of other options @joining', async ({ phone }) => {

@@ -146,10 +146,12 @@ test.describe('@payments', () => {
   test('biometrics confirm a payment, with no code', async ({ phone, page, world }) => {
     const payer = await signInPayer(phone, world);
     await phone.tap('More');
-    await phone.tap('Biometrics');
+    await phone.tap('Security');
+    await phone.tap(/^Biometrics/);
     await page.getByRole('switch', { name: 'Use Face ID' }).click();
     await phone.enterCode(payer, 'Turn on Face ID');
     await expect(page.getByRole('switch', { name: 'Use Face ID' })).toBeChecked();
+    await phone.tap('Back');
     await phone.tap('Back');
     await phone.tab('Home');
     await review(phone, '86');

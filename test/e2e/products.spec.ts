@@ -35,6 +35,7 @@ test('Acceptance 11: savings need no current account, or its eligibility @produc
   await phone.tap('Create sign-in');
   await phone.fill('Password', PASSWORD);
   await phone.tap('Save sign-in');
+  await phone.tap('Not now');
   const [savings, ...others] = await readMany(accounts(world.bank));
   expect([savings.kind, others]).toEqual(['savings', []]);
   await postSample(world.bank, savings.id, 500_000);

@@ -1,31 +1,26 @@
 import { PROJECT_ID } from '../../dev/emulators/address';
 import { MINUTE } from '../../domain/time/clock';
+import { passwordTokenOf } from '../support/passwords';
 import { callUrl, expect, test } from './support/journey';
 import { phoneOn } from './support/phone';
 
 const toggle = (phone, name) => phone.page.getByRole('switch', { name });
 const stored = async (world, path) => (await world.bank.db.doc(path).get()).data();
 
-async function open(phone, tile) {
+async function open(phone, ...rows) {
   await phone.tab('More');
-  await phone.tap(tile);
+  for (const row of rows) await phone.tap(row);
 }
 
 async function signInWithBiometrics(phone, world) {
   const customer = await world.addCustomer({ pence: 12_345 });
   await phone.page.clock.install();
   await phone.signIn(customer);
-  await open(phone, 'Biometrics');
+  await open(phone, 'Security', /^Biometrics/);
   await toggle(phone, 'Use Face ID').click();
   await phone.enterCode(customer, 'Turn on Face ID');
   await expect(toggle(phone, 'Use Face ID')).toBeChecked();
   return customer;
-}
-
-async function goIdle(phone, world) {
-  await world.passSecurityTime(5 * MINUTE);
-  await phone.page.clock.fastForward(5 * MINUTE);
-  await phone.shows('Coppice is locked');
 }
 
 test.describe('@settings', () => {
@@ -36,7 +31,7 @@ test.describe('@settings', () => {
   }) => {
     await signInWithBiometrics(phone, world);
     await phone.check('biometrics');
-    await goIdle(phone, world);
+    await phone.goIdle();
     await page.reload();
     await phone.shows('Coppice is locked');
     await phone.check('locked-biometrics');
@@ -47,28 +42,28 @@ test.describe('@settings', () => {
     await phone.shows('£123.45');
 
     await phone.setOffline(true);
-    await goIdle(phone, world);
+    await phone.goIdle();
     await phone.tap('Unlock with Face ID');
     await phone.shows('£123.45', /^Last updated/);
     await phone.setOffline(false);
     await phone.shows('Coppice is locked');
     await phone.tap('Unlock with Face ID');
 
-    await open(phone, 'Biometrics');
+    await open(phone, 'Security', /^Biometrics/);
     await toggle(phone, 'Use Face ID').click();
     await expect(toggle(phone, 'Use Face ID')).not.toBeChecked();
-    await goIdle(phone, world);
+    await phone.goIdle();
     await expect(phone.button('Unlock with Face ID')).toBeHidden();
   });
 
-  test('the code is used when biometrics are cancelled, changed or missing', async ({
+  test('the password and a code are used when biometrics are cancelled, changed or missing', async ({
     phone,
     page,
     world,
   }) => {
     const customer = await signInWithBiometrics(phone, world);
     const isOn = async () => (await stored(world, `users/${customer.userId}`)).biometricsOn;
-    await goIdle(phone, world);
+    await phone.goIdle();
     await phone.set('biometrics', 'cancelled');
     const challenged = page.waitForResponse(callUrl('requestUnlockChallenge'));
     await phone.tap('Unlock with Face ID');
@@ -79,18 +74,17 @@ test.describe('@settings', () => {
     await phone.setOffline(true);
     await phone.set('biometrics', 'changed');
     await phone.tap('Unlock with Face ID');
-    await phone.shows("We've turned biometrics off", 'Connect to get a code.');
+    await phone.shows("We've turned biometrics off", 'Connect to unlock.');
     await phone.check('locked-biometrics-changed');
     expect(await isOn()).toBe(true);
     await phone.setOffline(false);
-    await phone.tap('Text me a code');
-    await phone.enterCode(customer);
+    await phone.unlock(customer);
     await expect(toggle(phone, 'Use Face ID')).not.toBeChecked();
     await expect.poll(isOn).toBe(false);
 
     await phone.set('biometrics', 'missing');
     await phone.tap('Back');
-    await phone.tap('Biometrics');
+    await phone.tap(/^Biometrics/);
     await phone.shows('Not set up on this phone');
     await phone.check('biometrics-missing');
   });
@@ -115,7 +109,9 @@ test.describe('@settings', () => {
     await phone.tap('Send the link');
     await phone.tap('Back to sign in');
 
-    await customer.call('requestUnlockCode', {});
+    await customer.call('requestUnlockCode', {
+      passwordToken: passwordTokenOf(world.bank, customer),
+    });
     const [text] = await world.textsTo(customer.mobile);
     const proof = { by: 'code', code: text.startsWith('0') ? '111111' : '000000' };
     for (const refusal of [/2 tries/, /1 try/, /locked/])
@@ -136,7 +132,7 @@ test.describe('@settings', () => {
     await phone.shows(/Sign-in is locked/);
     await world.passSecurityTime(30 * MINUTE);
     await phone.tap('Sign in');
-    await phone.enterCode(customer);
+    await phone.finishSignIn(customer);
     await phone.shows('Harbour Joinery Ltd');
   });
 
@@ -146,14 +142,14 @@ test.describe('@settings', () => {
     const other = phoneOn(await browser.newPage(), world);
     await other.signIn(customer);
     await phone.signIn(customer);
-    await open(phone, 'Devices');
+    await open(phone, 'Security', /^Devices/);
     await phone.shows('Last used');
     await phone.check('devices');
-    await phone.tap('Remove Browser preview');
+    await phone.tap(/^Remove Browser preview #\w{4}$/);
     await phone.check('devices-remove');
     await phone.tap('Yes, remove it');
     await phone.shows("You aren't signed in anywhere else.");
-    await expect(other.button('Sign in')).toBeVisible();
+    await other.shows(/^This phone was removed/);
     await other.page.close();
   });
 

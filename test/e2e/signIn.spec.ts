@@ -36,7 +36,7 @@ test.describe('@sign-in', () => {
     await phone.shows(/Sign-in is locked/);
     await world.passSecurityTime(30 * MINUTE);
     await phone.enterPassword(customer);
-    await phone.enterCode(customer);
+    await phone.finishSignIn(customer);
     await phone.shows('Harbour Joinery Ltd');
   });
 
@@ -62,8 +62,7 @@ test.describe('@sign-in', () => {
     await phone.shows('Coppice is locked');
     await expect(phone.text(/123\.45/)).toBeHidden();
     await phone.check('locked');
-    await phone.tap('Text me a code');
-    await phone.enterCode(customer);
+    await phone.unlock(customer);
     await phone.shows('Balance after', '+£123.45');
   });
 
@@ -94,7 +93,7 @@ test.describe('@sign-in', () => {
 
     await page.unroute(callUrl());
     await phone.tap('Sign in');
-    await phone.enterCode(customer);
+    await phone.finishSignIn(customer);
     await phone.shows('Harbour Joinery Ltd');
   });
 
@@ -115,5 +114,10 @@ test.describe('@sign-in', () => {
     await expect
       .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
       .not.toMatch(new RegExp(`Harbour|${customer.userId}`));
+
+    const devices = async () => (await customer.call('listDevices', {})).devices;
+    expect(await devices()).toHaveLength(2);
+    await phone.setOffline(false);
+    await expect.poll(devices).toHaveLength(1);
   });
 });

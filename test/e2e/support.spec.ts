@@ -194,8 +194,7 @@ test.describe('@support', () => {
     await world.passSecurityTime(5 * MINUTE);
     await page.evaluate(() => document.querySelector('.banner')?.remove());
     await phone.tap('Unlock to message us');
-    await phone.tap('Text me a code');
-    await phone.enterCode(customer);
+    await phone.unlock(customer);
     await expect(phone.field(BOX)).toHaveValue('About that invoice');
     await phone.shows('Your refund is on its way.');
     await expect.poll(() => unreadOf(customer)).toEqual([]);
@@ -242,7 +241,7 @@ test.describe('@support', () => {
     const customer = await world.addCustomer();
     await phone.tap('Sign in to message us');
     await phone.enterPassword(customer);
-    await phone.enterCode(customer);
+    await phone.finishSignIn(customer);
     await phone.shows('Harbour Joinery Ltd');
   });
 

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../domain/core/refusal';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
+import { DAY } from '../../domain/time/clock';
 import { pass, renderApp, signedInStorage } from './support/renderApp';
 
 const SIGNED = { signature: 'AAAA' };
@@ -36,4 +37,26 @@ test.each([
   fireEvent.press(screen.getByLabelText('Unlock with Touch ID'));
   await pass(10);
   expect(screen.queryByText('Coppice is locked') === null).toBe(opens);
+});
+
+test('offline, they open the cache for 7 days since the bank last answered, whatever the clock says later', async () => {
+  const storage = signedInStorage({ biometrics: { label: 'Touch ID', hasLostKey: false } });
+  const answeredAt = Date.now();
+  const { device } = await renderApp({ storage, online: false });
+  device.biometrics.sign.mockResolvedValue(SIGNED);
+
+  async function opensAfter(days) {
+    await pass(IDLE_LOCK);
+    jest.setSystemTime(answeredAt + days * DAY);
+    fireEvent.press(screen.getByLabelText('Unlock with Touch ID'));
+    await pass(10);
+    return screen.queryByText('Coppice is locked') === null;
+  }
+
+  expect([await opensAfter(6.9), await opensAfter(7), await opensAfter(1)]).toEqual([
+    true,
+    false,
+    false,
+  ]);
+  expect(screen.getByText(/hasn't reached us for 7 days/)).toBeVisible();
 });

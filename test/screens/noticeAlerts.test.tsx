@@ -102,12 +102,16 @@ test('while locked, any change raises one notification, with no details and no c
 
 test('a notification tapped while locked opens after unlocking', async () => {
   const { emit } = await renderWithInbox({
-    answers: { requestUnlockCode: () => CODE_SENT, unlock: () => ({}) },
+    answers: {
+      beginUnlock: () => ({ email: null }),
+      requestUnlockCode: () => CODE_SENT,
+      unlock: () => ({}),
+    },
   });
   await pass(5 * MINUTE);
   await emit('open', { to: 'fees' });
   expect(screen.queryByText('45 days left')).toBeNull();
-  fireEvent.press(screen.getByRole('button', { name: /code/ }));
+  fireEvent.press(screen.getByRole('button', { name: 'Unlock' }));
   await pass(10);
   fireEvent.changeText(screen.getByLabelText('6-digit code'), '123456');
   await pass(10);

@@ -3,7 +3,11 @@ import { emulatedServices } from '../../dev/functions/emulatedServices';
 import { OTHER_BANKS, PAYEE_ABROAD } from '../../dev/otherBanks';
 import { SCRIPT_SESSION } from '../../dev/seed/actor';
 import { addApplicant } from '../../dev/seed/applications';
-import { startSession } from '../../functions/src/access/sessions';
+import { CODES_FOR_STRANGERS } from '../../domain/signIn/policy';
+import { HOUR } from '../../domain/time/clock';
+import { networkAddressOf } from '../../functions/src/access/networkAddress';
+import { tallyOf } from '../../functions/src/core/tally';
+import { jobs } from '../../functions/src/jobs';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { changeMobile } from '../../functions/src/settings/changeMobile';
@@ -12,10 +16,11 @@ import { addPayer } from '../support/payments';
 import {
   accountOf,
   byPassword,
-  inSession,
   lastCode,
+  newPhone,
   openTestBank,
   outcomeOf,
+  VISITOR,
 } from '../support/testBank';
 import { stalledFor } from './simulation/faults';
 
@@ -31,18 +36,10 @@ beforeAll(async () => {
 
 afterAll(() => second.close());
 
-async function newPhone({ userId }) {
-  const grant = await startSession(bank, userId, 'iPhone');
-  return {
-    ...grant,
-    call: (name, input = {}, on = bank) => serve(on, name, inSession(grant), input),
-  };
-}
-
 describe('a device that is removed on another instance', () => {
   async function setUp() {
     const payer = await addPayer(bank, { pence: 10_000 });
-    const owner = await newPhone(payer);
+    const owner = await newPhone(bank, payer);
     const signed = await payer.signed(await payer.review(400));
     const remove = () => owner.call('removeDevice', { sessionId: SCRIPT_SESSION }, second);
     return { payer, signed, remove };
@@ -63,7 +60,7 @@ describe('a device that is removed on another instance', () => {
     const { payer, remove } = await setUp();
     const adding = payer.call('addInternationalPayee', PAYEE_ABROAD, stalledFor(bank, remove));
     expect(await outcomeOf(adding)).toBe('session_ended');
-    const { call } = await newPhone(payer);
+    const { call } = await newPhone(bank, payer);
     expect((await call('listPayees', { kind: 'international' })).items).toEqual([]);
   });
 
@@ -105,6 +102,14 @@ describe('a code asked for while another instance changes the mobile number', ()
   });
 });
 
+test('a changed mobile number is texted to the old number too', async () => {
+  const customer = await addCustomer(bank);
+  await changeMobile(bank, customer.userId, '+447700900078');
+  await jobs.sendTexts.run(bank);
+  const told = bank.texts.filter(({ body }) => body.includes('ending 078')).map(({ to }) => to);
+  expect(told.sort()).toEqual(['+447700900078', customer.mobile]);
+});
+
 test('no payment is reviewed or confirmed without a password on the account', async () => {
   const payer = await addPayer(bank);
   const signed = await payer.signed(await payer.review(40_000));
@@ -118,4 +123,47 @@ test("someone with no account can't check a customer's name", async () => {
   const { call } = await addApplicant(bank, newPerson());
   const probe = { ...OTHER_BANKS.timber, sortCode, accountNumber, name: 'Harbour Joinery' };
   expect(await outcomeOf(call('addPayee', probe))).toBe('not_allowed');
+});
+
+describe('texts to unconfirmed numbers', () => {
+  const ask = (n, address) =>
+    outcomeOf(
+      serve(
+        bank,
+        'requestMobileCode',
+        { ...VISITOR, uid: `id${n}`, address },
+        { mobile: newPerson().mobile },
+      ),
+    );
+
+  afterEach(() => bank.securityClock.advance(HOUR));
+
+  test('are limited for each network address, however many ids it makes', async () => {
+    for (let n = 0; n < 20; n += 1) expect(await ask(n, '192.0.2.1')).toBe('answered');
+    expect([await ask(20, '192.0.2.1'), await ask(20, '192.0.2.2')]).toEqual([
+      'rate_limited',
+      'answered',
+    ]);
+  });
+
+  test("are limited for the whole bank, which stops no customer's code", async () => {
+    const { wholeBank } = CODES_FOR_STRANGERS;
+    const shards = new Set();
+    while (shards.size < wholeBank.shards)
+      shards.add(tallyOf(bank, wholeBank, ['codesForStrangers']).refs[0].path);
+    const times = Array(500 / shards.size).fill(bank.securityClock.now());
+    await Promise.all([...shards].map(path => bank.db.doc(path).set({ times })));
+    expect(await ask(0, '192.0.2.3')).toBe('rate_limited');
+    expect(
+      await outcomeOf(serve(bank, 'requestSignInCode', byPassword(await addCustomer(bank)), {})),
+    ).toBe('answered');
+  });
+
+  test("count by an address that the sender can't choose", () => {
+    const from = forwarded => networkAddressOf({ headers: { 'x-forwarded-for': forwarded } });
+    expect(from('198.51.100.7, 192.0.2.1')).toBe(from('::ffff:192.0.2.1'));
+    expect(from('192.0.2.1')).not.toBe(from('192.0.2.2'));
+    expect(from('2001:db8:0:1::5')).toBe(from('2001:db8:0:1:ffff::6'));
+    expect(from('2001:db8:0:1::5')).not.toBe(from('2001:db8:0:2::5'));
+  });
 });

@@ -19,6 +19,7 @@ const MUST_BE_LIMITED = {
   requestSignInCode: [30, 10 * MINUTE],
   requestUnlockCode: [30, 10 * MINUTE],
   requestProofCode: [30, 10 * MINUTE],
+  changePassword: [10, HOUR],
   requestPaymentCode: [30, 10 * MINUTE],
   replyToSupportCase: [600, HOUR],
   raiseComplaint: [600, HOUR],

@@ -30,7 +30,7 @@ test('failures log no code, password or message text', async () => {
   const fail = (...call) =>
     customer.call(...call).catch(error => thrown.push(inspect(error, { depth: null })));
 
-  await fail('requestUnlockCode', {}, failing);
+  await fail('requestProofCode', { purpose: 'enrol' }, failing);
   await jobs.sendTexts.run(failing);
   await fail('createSignIn', { email: customer.email, password: PASSWORD.repeat(20) });
   await customer.call('createSignIn', { email: customer.email, password: PASSWORD });

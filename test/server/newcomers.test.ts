@@ -7,7 +7,7 @@ import {
   submissionFor,
 } from '../../dev/seed/applications';
 import { CALL_NAMES, contract } from '../../domain/contract';
-import { CODES_PER_NUMBER, CODES_PER_STRANGER } from '../../domain/signIn/policy';
+import { CODES_FOR_STRANGERS, CODES_PER_NUMBER } from '../../domain/signIn/policy';
 import { readOne } from '../../functions/src/core/documents';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
@@ -43,7 +43,7 @@ test("a password alone can't change the mobile number, or get a session, by any 
 
   const granted = [];
   for (const name of CALL_NAMES) {
-    bank.securityClock.advance(CODES_PER_NUMBER.windowMs);
+    bank.securityClock.advance(CODES_PER_NUMBER.stranger.windowMs);
     const proof = contract[name].access === 'visitor' && (await mobileProof(bank, caller, mobile));
     const input = exampleOf(contract[name].input, { ...before, ...customer, mobile, ...proof });
     await outcomeOf(
@@ -150,7 +150,7 @@ test('a code proves only the number that it went to', async () => {
 
 test("strangers' texts are limited for each number, and leave its owner their own", async () => {
   const customer = await addCustomer(bank);
-  for (let n = 0; n < CODES_PER_NUMBER.most; n += 1)
+  for (let n = 0; n < CODES_PER_NUMBER.stranger.most; n += 1)
     expect(await askForCode(customer.mobile)).toBe('answered');
   expect(await askForCode(customer.mobile)).toBe('rate_limited');
   expect(await outcomeOf(serve(bank, 'requestSignInCode', byPassword(customer), {}))).toBe(
@@ -160,7 +160,7 @@ test("strangers' texts are limited for each number, and leave its owner their ow
 
 test('texts are limited for each caller, across numbers', async () => {
   const caller = newVisitor();
-  for (let n = 0; n < CODES_PER_STRANGER.most; n += 1)
+  for (let n = 0; n < CODES_FOR_STRANGERS.perCaller.most; n += 1)
     expect(await askForCode(newPerson().mobile, caller)).toBe('answered');
   expect(await askForCode(newPerson().mobile, caller)).toBe('rate_limited');
 });

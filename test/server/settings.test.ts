@@ -9,7 +9,15 @@ import { serve } from '../../functions/src/serve';
 import { newBiometricKey } from '../support/biometricKey';
 import { addCustomer } from '../support/customers';
 import { exampleOf } from '../support/schemaExamples';
-import { byPassword, inSession, lastCode, openTestBank, outcomeOf } from '../support/testBank';
+import {
+  byPassword,
+  inSession,
+  lastCode,
+  newPhone as newSession,
+  openTestBank,
+  outcomeOf,
+  VISITOR,
+} from '../support/testBank';
 
 const [KEY, OTHER_KEY] = [newBiometricKey(), newBiometricKey()];
 const NEW_MOBILE = '+447700900077';
@@ -27,12 +35,12 @@ beforeEach(async () => {
 const wait = ms => bank.securityClock.advance(ms);
 const storedUser = () => readOne(users(bank).doc(customer.userId));
 
-async function newPhone(name = 'Phone') {
-  const grant = await startSession(bank, customer.userId, name);
-  const call = (callName, input = {}) => serve(bank, callName, inSession(grant), input);
+async function newPhone(name) {
+  const { call, sessionId, signOutKey } = await newSession(bank, customer, name);
   const outcome = (...args) => outcomeOf(call(...args));
   return {
-    sessionId: grant.sessionId,
+    sessionId,
+    signOutKey,
     call,
     outcome,
     challenge: async () => (await call('requestUnlockChallenge')).challenge,
@@ -51,7 +59,7 @@ describe('enrolling a key', () => {
   test('takes a right code, sent for that purpose to that session', async () => {
     const [phone, tablet] = [await newPhone(), await newPhone()];
     expect(await turnOn(phone, '123456')).toBe('code_expired');
-    await phone.call('requestUnlockCode');
+    await phone.call('requestProofCode', { purpose: 'liftStop' });
     expect(await turnOn(phone)).toBe('code_expired');
     await tablet.call('requestProofCode', { purpose: 'enrol' });
     expect(await turnOn(phone)).toBe('code_expired');
@@ -63,6 +71,28 @@ describe('enrolling a key', () => {
 
     expect(await turnOn(phone)).toBe('answered');
     expect(await phone.outcome('requestUnlockChallenge')).toBe('answered');
+  });
+
+  test('takes no second code straight after signing in, once', async () => {
+    async function signIn() {
+      await serve(bank, 'requestSignInCode', byPassword(customer), {});
+      return serve(bank, 'answerSignInCode', byPassword(customer), {
+        code: lastCode(bank),
+        deviceName: 'Phone',
+      });
+    }
+    const withNoCode = (grant, { publicKey } = KEY) =>
+      outcomeOf(serve(bank, 'turnOnBiometrics', inSession(grant), { publicKey }));
+    const [prompt, slow] = [await signIn(), await signIn()];
+    expect(await withNoCode(await newSession(bank, customer))).toBe('code_expired');
+    expect([await withNoCode(prompt), await withNoCode(prompt, OTHER_KEY)]).toEqual([
+      'answered',
+      'code_expired',
+    ]);
+    wait(4 * MINUTE);
+    await serve(bank, 'keepAlive', inSession(slow), { idleMs: 0 });
+    wait(MINUTE);
+    expect(await withNoCode(slow)).toBe('code_expired');
   });
 
   test('can be retried, but its code enrols no second key', async () => {
@@ -111,7 +141,7 @@ describe('a signature', () => {
       await phone.unlock(KEY.prove('offline')),
       await phone.unlock({ by: 'biometrics', signature: '' }),
       await phone.unlock(KEY.prove(challenge)),
-      await phone.outcome('requestUnlockCode'),
+      await phone.outcome('beginUnlock'),
     ]).toEqual(['wrong_code', 'wrong_code', 'locked_out', 'locked_out', 'locked_out']);
   });
 });
@@ -121,11 +151,8 @@ test.each(
     'turning them off': phone => phone.call('turnOffBiometrics'),
     'signing out': phone => phone.call('signOut'),
     'removing the device': ({ sessionId }) => customer.call('removeDevice', { sessionId }),
-    async 'signing out offline'({ sessionId }) {
-      await serve(bank, 'requestSignInCode', byPassword(customer), {});
-      const input = { code: lastCode(bank), deviceName: 'Phone', abandonedSessionId: sessionId };
-      await serve(bank, 'answerSignInCode', byPassword(customer), input);
-    },
+    'signing out offline': ({ sessionId, signOutKey }) =>
+      serve(bank, 'endAbandonedSession', VISITOR, { sessionId, signOutKey }),
   }),
 )('biometricsOn holds until the last key goes by %s', async (_way, dropKey) => {
   const [phone, tablet] = [await newPhone(), await newPhone()];
@@ -183,7 +210,7 @@ describe('the mobile number', () => {
 
   test('survives every call that a password or a session can make, with every code texted', async () => {
     await bank.auth.updateUser(byPassword(customer).uid, { phoneNumber: NEW_MOBILE });
-    await customer.call('requestUnlockCode', {});
+    await customer.call('requestProofCode', { purpose: 'enrol' });
     const inNewSession = async () => inSession(await startSession(bank, customer.userId, 'Phone'));
     for (const caller of [() => byPassword(customer), inNewSession]) {
       for (const name of CALL_NAMES) {

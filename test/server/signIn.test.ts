@@ -1,6 +1,10 @@
-import { MINUTE, SECOND } from '../../domain/time/clock';
+import { DAY, MINUTE, SECOND } from '../../domain/time/clock';
+import { sessionsOf } from '../../functions/src/access/sessions';
+import { jobs } from '../../functions/src/jobs';
 import { serve } from '../../functions/src/serve';
 import { addCustomer } from '../support/customers';
+import { passwordTokenOf } from '../support/passwords';
+import { addPayer } from '../support/payments';
 import {
   byPassword,
   everyDocument,
@@ -8,6 +12,7 @@ import {
   lastCode,
   openTestBank,
   outcomeOf,
+  VISITOR,
 } from '../support/testBank';
 
 let bank, customer;
@@ -23,13 +28,13 @@ beforeEach(async () => {
 
 const wait = ms => bank.securityClock.advance(ms);
 const request = (inBank = bank) => serve(inBank, 'requestSignInCode', byPassword(customer), {});
-const answer = (code, more) =>
-  serve(bank, 'answerSignInCode', byPassword(customer), { code, deviceName: 'Phone', ...more });
+const answer = code =>
+  serve(bank, 'answerSignInCode', byPassword(customer), { code, deviceName: 'Phone' });
 const wrongCode = (by = 1) => String((Number(lastCode(bank)) + by) % 1e6).padStart(6, '0');
 
-async function signIn(more) {
+async function signIn() {
   await request();
-  const grant = await answer(lastCode(bank), more);
+  const grant = await answer(lastCode(bank));
   return {
     ...grant,
     call: (name, input = {}) => outcomeOf(serve(bank, name, inSession(grant), input)),
@@ -132,19 +137,46 @@ describe('a session', () => {
     wait(5 * MINUTE);
     await request();
     expect(await unlock()).toBe('code_expired');
-    await call('requestUnlockCode');
+    await call('requestUnlockCode', { passwordToken: passwordTokenOf(bank, customer) });
     expect(await unlock()).toBe('answered');
     expect(await call('getHome')).toBe('answered');
   });
 
-  test('ends at sign-out, or at the next sign-in if that was offline', async () => {
+  test('ends at sign-out, or by its own key if that was offline', async () => {
     const [first, second] = [await signIn(), await signIn()];
     await first.call('signOut');
     expect([await first.call('getHome'), await second.call('getHome')]).toEqual([
       'session_ended',
       'answered',
     ]);
-    await signIn({ abandonedSessionId: second.sessionId });
+    const abandon = signOutKey =>
+      serve(bank, 'endAbandonedSession', VISITOR, { sessionId: second.sessionId, signOutKey });
+    await abandon(undefined);
+    await abandon(first.signOutKey);
+    expect(await second.call('getHome')).toBe('answered');
+    await abandon(second.signOutKey);
     expect(await second.call('getHome')).toBe('session_ended');
   });
+
+  test('ends after 90 unused days, and is then deleted', async () => {
+    const phone = await signIn();
+    const beginUnlock = () => serve(bank, 'beginUnlock', inSession(phone), {});
+    wait(90 * DAY - 1);
+    expect(await beginUnlock()).toMatchObject({ email: customer.email });
+    wait(1);
+    await expect(beginUnlock()).rejects.toThrow('for 90 days');
+    expect((await customer.call('listDevices', {})).devices).toHaveLength(1);
+    await jobs.endUnusedSessions.run(bank);
+    expect((await sessionsOf(bank, customer.userId).get()).size).toBe(1);
+    await expect(beginUnlock()).rejects.toThrow('for 90 days');
+  });
+});
+
+test('backing out of payment codes is allowed 20 times an hour, and never blocks signing in', async () => {
+  customer = await addPayer(bank);
+  const ids = [(await customer.review(100)).id, (await customer.review(200)).id];
+  const ask = n => outcomeOf(customer.call('requestPaymentCode', { paymentId: ids[n % 2] }));
+  for (let n = 0; n < 20; n += 1) expect(await ask(n)).toBe('answered');
+  expect(await ask(20)).toBe('rate_limited');
+  expect(await (await signIn()).call('getHome')).toBe('answered');
 });

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { emulatedServices } from '../../dev/functions/emulatedServices';
 import { openForBusiness } from '../../dev/seed/areas';
 import { loginIdOf } from '../../functions/src/access/logins';
+import { startSession } from '../../functions/src/access/sessions';
 import { accounts } from '../../functions/src/accounts/records';
 import { readMany, readOne } from '../../functions/src/core/documents';
 import { transactionsOf } from '../../functions/src/ledger/records';
+import { serve } from '../../functions/src/serve';
 import { takeExemptIndexesNeeded } from './exemptions';
 import { DECLARED_INDEXES, indexesUsedBy } from './indexes';
 
@@ -58,6 +60,15 @@ export const inSession = ({ userId, sessionId }) => ({
   provider: 'custom',
   sessionId,
 });
+
+/** Another session for the customer. `on` is for a call to another instance of the bank. */
+export async function newPhone(bank, { userId }, name = 'Phone') {
+  const grant = await startSession(bank, userId, name);
+  return {
+    ...grant,
+    call: (call, input = {}, on = bank) => serve(on, call, inSession(grant), input),
+  };
+}
 
 export const lastCode = bank => bank.texts.at(-1).body.slice(0, 6);
 

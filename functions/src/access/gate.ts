@@ -5,15 +5,24 @@ import type { Bank } from '../core/bank';
 import { readAll, readOne } from '../core/documents';
 import { staff, type StaffRecord, type UserRecord, users } from '../people/records';
 import { changedAtOf, type Login, readLogin, refuseIfOldPassword, userIdOfLogin } from './logins';
-import { isIdle, type SessionRecord, sessionsOf, whySessionEnded } from './sessions';
+import {
+  isIdle,
+  isUnused,
+  sessionEnded,
+  type SessionRecord,
+  sessionsOf,
+  whySessionEnded,
+} from './sessions';
 
-/** What a verified Firebase ID token says. */
+/** What a verified Firebase ID token says, and where it came from. */
 export interface Identity {
   uid: string;
   provider: string;
   sessionId: string | null;
   /** When the token's holder signed in, on Firebase Auth's clock. A call made in-process has none. */
   signedInAt?: Instant;
+  /** The network address that the call came from. A call made in-process has none. */
+  address?: string;
 }
 
 export interface Customer extends Identity {
@@ -60,6 +69,7 @@ async function admitBySession(bank: Bank, identity: Identity, access: Access) {
     member: access === 'agent' ? staff(bank).doc(identity.uid) : null,
   });
   if (!session || !user) throw await whySessionEnded(bank, identity.uid, identity.sessionId);
+  if (isUnused(bank, session)) throw sessionEnded('unused');
   if (access !== 'locked' && isIdle(bank, session)) {
     throw new Refusal('session_locked', 'Coppice is locked. Unlock it to carry on.');
   }

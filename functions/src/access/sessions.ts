@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import type { CollectionGroup } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
 import type { SessionGrant } from '../../../domain/signIn/calls';
-import { IDLE_LOCK, MOST_DEVICES } from '../../../domain/signIn/policy';
+import { IDLE_LOCK, MOST_DEVICES, UNUSED_SESSION_LIFE } from '../../../domain/signIn/policy';
 import { SESSION_ENDINGS, type SessionEnding } from '../../../domain/signIn/wording';
 import { DAY, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -19,10 +20,19 @@ export interface SessionRecord {
   lastActiveAt: Instant;
   /** The public half of the device's biometric key, as base64 SPKI. */
   publicKey: string | null;
+  /** It began with the password and a code, and has had no key yet. */
+  mayEnrol?: boolean;
+  /** Only its own phone is told this, unlike its id. */
+  signOutKey?: string;
 }
 
 export const sessionsOf = (bank: Bank, userId: string) =>
   collectionAt<SessionRecord>(bank, `users/${userId}/sessions`);
+
+export const allSessions = (bank: Bank) =>
+  bank.db.collectionGroup('sessions') as CollectionGroup<SessionRecord>;
+
+export const ownerOfSession = ({ path }: { path: string }): string => path.split('/')[1] ?? '';
 
 /** Why each session ended, by its id, for when its phone next reaches the bank. */
 const endingsOf = (bank: Bank, userId: string) =>
@@ -36,8 +46,12 @@ const SESSIONS_READ = 20 * MOST_DEVICES;
 const byLatestUse = (bank: Bank, userId: string) =>
   sessionsOf(bank, userId).orderBy('lastActiveAt', 'desc').limit(SESSIONS_READ);
 
-/** The most recently used come first. */
-export const latestSessions = (bank: Bank, userId: string) => readMany(byLatestUse(bank, userId));
+export const isUnused = (bank: Bank, session: SessionRecord): boolean =>
+  bank.securityClock.now() - session.lastActiveAt >= UNUSED_SESSION_LIFE;
+
+/** Those that still work, the most recently used first. */
+export const latestSessions = async (bank: Bank, userId: string) =>
+  (await readMany(byLatestUse(bank, userId))).filter(session => !isUnused(bank, session));
 
 export const sessionEnded = (ending: SessionEnding = 'signedOut') =>
   new Refusal('session_ended', SESSION_ENDINGS[ending]);
@@ -80,7 +94,7 @@ export async function editSessions(tx: Tx, bank: Bank, userId: string) {
     end,
 
     /** Past the limit of devices, it ends those that have gone unused for longest. */
-    start(deviceName: string): SessionRecord {
+    start(deviceName: string, { mayEnrol = false } = {}): SessionRecord {
       end('tooManyDevices', (_session, place) => place >= MOST_DEVICES - 1);
       const now = bank.securityClock.now();
       const session = {
@@ -89,6 +103,8 @@ export async function editSessions(tx: Tx, bank: Bank, userId: string) {
         createdAt: now,
         lastActiveAt: now,
         publicKey: null,
+        mayEnrol,
+        signOutKey: randomUUID(),
       };
       tx.create(refOf(session.id), session);
       become([session, ...sessions]);
@@ -96,7 +112,7 @@ export async function editSessions(tx: Tx, bank: Bank, userId: string) {
     },
 
     setKey(sessionId: string, publicKey: string | null) {
-      tx.update(refOf(sessionId), { publicKey });
+      tx.update(refOf(sessionId), { publicKey, mayEnrol: false });
       become(sessions.map(each => (each.id === sessionId ? { ...each, publicKey } : each)));
     },
   };
@@ -126,13 +142,13 @@ export const endSession = (bank: Bank, userId: string, sessionId: string, ending
 export async function grantOf(
   bank: Bank,
   userId: string,
-  { id: sessionId }: SessionRecord,
+  { id: sessionId, signOutKey }: SessionRecord,
 ): Promise<SessionGrant> {
   const [token, changes = {}] = await Promise.all([
     bank.auth.createCustomToken(userId, { sessionId }),
     readOne(changesOf(bank, userId)),
   ]);
-  return { token, userId, sessionId, changes };
+  return { token, userId, sessionId, signOutKey, changes };
 }
 
 /** Call it only once the user has proved who they are. */

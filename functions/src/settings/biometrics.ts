@@ -2,12 +2,14 @@ import { createPublicKey } from 'node:crypto';
 import attempt from 'lodash-es/attempt';
 import isError from 'lodash-es/isError';
 import { Refusal } from '../../../domain/core/refusal';
+import { CODE_LIFE } from '../../../domain/signIn/policy';
 import type { Customer } from '../access/gate';
 import { editSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import type { Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { transactWithProof } from '../signIn/freshProof';
+import { transactUnlessPasswordChanged } from '../signIn/passwordChanges';
 import { spki } from '../signIn/proof';
 
 const SHORTEST_KEY_BITS = 2048;
@@ -23,15 +25,23 @@ function isStrongKey(publicKey: string): boolean {
   return (key.asymmetricKeyDetails?.modulusLength ?? 0) >= SHORTEST_KEY_BITS;
 }
 
-/** A key can confirm payments, so an open session is not enough to enrol one: it takes a code. */
-export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, code: string) {
+/**
+ * A key can confirm payments, so an open session is not enough to enrol one: it takes a code. The one
+ * that began the session stands for that once, for as long as a code lasts.
+ */
+export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, code?: string) {
   if (!isStrongKey(publicKey))
     throw new Refusal('invalid_input', "We can't use the key that this phone made.");
   // A retry after a lost answer, whose code is already spent.
   if (caller.session.publicKey === publicKey) return {};
-  return transactWithProof(bank, caller, 'enrol', { by: 'code', code }, tx =>
-    setKey(tx, bank, caller, publicKey),
-  );
+  const enrol = (tx: Tx) => setKey(tx, bank, caller, publicKey);
+  if (code) return transactWithProof(bank, caller, 'enrol', { by: 'code', code }, enrol);
+
+  const { mayEnrol, createdAt } = caller.session;
+  if (!mayEnrol || bank.securityClock.now() - createdAt >= CODE_LIFE) {
+    throw new Refusal('code_expired', 'Turning on biometrics needs a new code.');
+  }
+  return transactUnlessPasswordChanged(bank, caller.user, enrol);
 }
 
 export const withdrawKey = (bank: Bank, caller: Customer) =>

@@ -5,6 +5,7 @@ import { readOne } from '../core/documents';
 import { businesses } from '../people/records';
 import { enrolKey, withdrawKey } from './biometrics';
 import { changeMobile } from './changeMobile';
+import { changePassword } from './changePassword';
 
 export const settingsHandlers: Handlers<typeof settingsCalls> = {
   async getProfile(bank, { user }) {
@@ -27,6 +28,7 @@ export const settingsHandlers: Handlers<typeof settingsCalls> = {
   },
 
   removeDevice: (bank, { uid }, { sessionId }) => endSession(bank, uid, sessionId, 'removed'),
+  changePassword,
   turnOnBiometrics: (bank, caller, { publicKey, code }) => enrolKey(bank, caller, publicKey, code),
   turnOffBiometrics: withdrawKey,
   changeMobile: (bank, _agent, { userId, mobile }) => changeMobile(bank, userId, mobile),

@@ -1,56 +1,48 @@
 import type { signInCalls } from '../../../domain/signIn/calls';
-import type { Instant } from '../../../domain/time/clock';
-import type { Customer } from '../access/gate';
+import { deviceTag, quotedName } from '../../../domain/signIn/wording';
 import type { Handlers } from '../access/handler';
-import { endSession, sessionsOf, startSession } from '../access/sessions';
-import type { Bank } from '../core/bank';
-import { readAll } from '../core/documents';
+import { changedAtOf } from '../access/logins';
+import { editSessions, grantOf } from '../access/sessions';
 import { transact } from '../core/transact';
+import { raiseSecurityAlert } from '../notices/securityAlert';
+import { users } from '../people/records';
 import { freshProofHandlers } from './freshProof';
-import { issueChallenge, requireProof } from './proof';
+import { noticePasswordChange } from './passwordChanges';
+import { onceProved } from './proof';
 import { sendCodeTo } from './sendCode';
+import { signOutHandlers } from './signOut';
+import { unlockHandlers } from './unlock';
 
 const SIGN_IN = 'signIn';
-const unlocking = ({ session }: Customer) => `unlock:${session.id}`;
-
-async function markActive(bank: Bank, { uid, session }: Customer, at: Instant) {
-  const ref = sessionsOf(bank, uid).doc(session.id);
-  await transact(bank, async tx => {
-    const { stored } = await readAll(tx, { stored: ref });
-    if (stored && stored.lastActiveAt < at) tx.update(ref, { lastActiveAt: at });
-  });
-  return {};
-}
 
 export const signInHandlers: Handlers<typeof signInCalls> = {
   ...freshProofHandlers,
+  ...signOutHandlers,
+  ...unlockHandlers,
 
-  requestSignInCode: (bank, { user }) =>
-    sendCodeTo(bank, user, { kind: 'signIn', purpose: SIGN_IN, action: 'sign in' }),
-
-  async answerSignInCode(bank, { uid }, { code, deviceName, abandonedSessionId }) {
-    await requireProof(bank, uid, { purpose: SIGN_IN, proof: { by: 'code', code } });
-    if (abandonedSessionId) await endSession(bank, uid, abandonedSessionId, 'signedOut');
-    return startSession(bank, uid, deviceName);
+  async requestSignInCode(bank, { user, login }) {
+    await noticePasswordChange(bank, user, login);
+    return sendCodeTo(bank, user, { kind: 'signIn', purpose: SIGN_IN, action: 'sign in' });
   },
 
-  requestUnlockCode: (bank, caller) =>
-    sendCodeTo(bank, caller.user, {
-      kind: 'unlock',
-      purpose: unlocking(caller),
-      action: 'unlock the app',
-    }),
-
-  requestUnlockChallenge: (bank, caller) => issueChallenge(bank, caller, unlocking(caller)),
-
-  async unlock(bank, caller, { proof }) {
-    const { publicKey } = caller.session;
-    await requireProof(bank, caller.uid, { purpose: unlocking(caller), proof, publicKey });
-    return markActive(bank, caller, bank.securityClock.now());
+  async answerSignInCode(bank, { uid, user, login }, { code, deviceName }) {
+    await noticePasswordChange(bank, user, login);
+    const attempt = { purpose: SIGN_IN, proof: { by: 'code', code } } as const;
+    const session = await transact(
+      bank,
+      onceProved(bank, uid, attempt, async tx => {
+        const started = (await editSessions(tx, bank, uid)).start(deviceName, { mayEnrol: true });
+        if (!user.loginChangedAt)
+          tx.update(users(bank).doc(uid), { loginChangedAt: changedAtOf(login) });
+        raiseSecurityAlert(tx, bank, uid, {
+          id: `signIn_${started.id}`,
+          title: 'A new phone has signed in',
+          body: `It's listed in Devices as ${quotedName(deviceName) ?? 'a phone'} ${deviceTag(started.id)}.`,
+          link: { to: 'devices' },
+        });
+        return started;
+      }),
+    );
+    return grantOf(bank, uid, session);
   },
-
-  signOut: (bank, { uid, session }) => endSession(bank, uid, session.id, 'signedOut'),
-
-  keepAlive: (bank, caller, { idleMs }) =>
-    markActive(bank, caller, bank.securityClock.now() - idleMs),
 };

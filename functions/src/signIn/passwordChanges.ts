@@ -1,7 +1,15 @@
 // Firebase Auth tells the bank nothing when a password is reset. So the bank keeps the moment at which
 // it last knew the login to have changed, and compares the two whenever that matters.
+import { Refusal } from '../../../domain/core/refusal';
+import { PASSWORD_PROOF_LIFE } from '../../../domain/signIn/policy';
 import { type Instant, SECOND } from '../../../domain/time/clock';
-import { changedAtOf, type Login, readLogin } from '../access/logins';
+import {
+  changedAtOf,
+  type Login,
+  loginIdOf,
+  readLogin,
+  refuseIfOldPassword,
+} from '../access/logins';
 import { editSessions, type SessionRecord } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
@@ -55,6 +63,23 @@ const loginOf = async (bank: Bank, user: UserRecord) =>
 export async function noticePasswordChange(bank: Bank, user: UserRecord, login: Login | undefined) {
   const changedAt = unnoticedChange(user, login);
   if (changedAt) await recordPasswordChange(bank, user.id, changedAt);
+}
+
+/** Throws unless the token shows that this user's present password was typed a moment ago. */
+export async function requirePassword(bank: Bank, user: UserRecord, passwordToken = '') {
+  const [token, login] = await Promise.all([
+    bank.auth.verifyIdToken(passwordToken).catch(() => null),
+    loginOf(bank, user),
+  ]);
+  await noticePasswordChange(bank, user, login);
+  const isTheirs =
+    token?.uid === loginIdOf(user.id) && token.firebase.sign_in_provider === 'password';
+  const signedInAt = isTheirs ? token.auth_time * SECOND : 0;
+  // Firebase Auth dates its tokens by real time, so neither of the bank's clocks can age one.
+  if (!login || Date.now() - signedInAt >= PASSWORD_PROOF_LIFE) {
+    throw new Refusal('wrong_password', 'We need your password first. Go back and enter it.');
+  }
+  refuseIfOldPassword({ signedInAt }, changedAtOf(login));
 }
 
 class PasswordChanged extends Error {}

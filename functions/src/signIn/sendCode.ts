@@ -7,8 +7,8 @@ import {
   CODE_LIFE,
   CODE_TRIES,
   type CodeKind,
+  CODES_FOR_STRANGERS,
   CODES_PER_NUMBER,
-  CODES_PER_STRANGER,
   RESEND_AFTER,
 } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
@@ -154,12 +154,16 @@ export const sendCodeTo = (
   request: Pick<CodeRequest, 'kind' | 'purpose' | 'action'>,
 ) => sendCode(bank, { ...request, subject: id, mobile });
 
-/** Texts a code to whatever number someone with no session has typed. */
-export const sendCodeToStranger = (
+/** Texts a code to whatever number someone with no session has typed. Anyone can make new ids. */
+export function sendCodeToStranger(
   bank: Bank,
-  caller: Identity,
+  { uid, address }: Identity,
   request: Omit<CodeRequest, 'kind'>,
-) =>
-  sendCode(bank, { ...request, kind: 'stranger' }, [
-    tallyOf(bank, CODES_PER_STRANGER, ['codesAskedBy', caller.uid]),
+) {
+  const { perCaller, perAddress, wholeBank } = CODES_FOR_STRANGERS;
+  return sendCode(bank, { ...request, kind: 'stranger' }, [
+    tallyOf(bank, perCaller, ['codesAskedBy', uid]),
+    ...(address ? [tallyOf(bank, perAddress, ['codesAskedFrom', address])] : []),
+    tallyOf(bank, wholeBank, ['codesForStrangers']),
   ]);
+}

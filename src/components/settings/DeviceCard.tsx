@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import type { SignedInDevice } from '../../../domain/settings/calls';
+import { OFFLINE_UNLOCK_FOR } from '../../../domain/signIn/policy';
+import { deviceTag } from '../../../domain/signIn/wording';
+import { DAY } from '../../../domain/time/clock';
 import { formatMoment } from '../../../domain/time/format';
 import { useOnline } from '../../hooks/useOnline';
 import { useRemoveDevice } from '../../hooks/useSettings';
 import { Problem } from '../common';
 import { Button, Card, Detail, Question, Row } from '../ui';
 
-function RemoveButton({ device: { name, sessionId } }: { device: SignedInDevice }) {
+function RemoveButton({ name, sessionId }: { name: string; sessionId: string }) {
   const isOnline = useOnline();
   const remove = useRemoveDevice();
   const [isAsking, setIsAsking] = useState(false);
@@ -24,7 +27,7 @@ function RemoveButton({ device: { name, sessionId } }: { device: SignedInDevice 
         <Question
           destructive
           title={`Remove ${name}?`}
-          text="It will be signed out, and its biometrics will stop working. If you don't recognise it, call our fraud line too."
+          text={`It can no longer pay or see anything new. What's saved on it is wiped when it next connects; until then, its biometrics can open that for up to ${OFFLINE_UNLOCK_FOR / DAY} days. If you don't recognise it, change your password and call our fraud line.`}
           confirmLabel="Yes, remove it"
           busy={remove.isPending}
           onConfirm={() => remove.mutate({ sessionId }, { onSettled: stopAsking })}
@@ -36,7 +39,8 @@ function RemoveButton({ device: { name, sessionId } }: { device: SignedInDevice 
 }
 
 export function DeviceCard({ device }: { device: SignedInDevice }) {
-  const { name, isThisDevice, signedInAt, lastUsedAt, biometricsOn } = device;
+  const { sessionId, isThisDevice, signedInAt, lastUsedAt, biometricsOn } = device;
+  const name = `${device.name} ${deviceTag(sessionId)}`;
   return (
     <Card classes="gap-3">
       <Row
@@ -47,7 +51,7 @@ export function DeviceCard({ device }: { device: SignedInDevice }) {
       <Detail label="Signed in" value={formatMoment(signedInAt)} />
       {!isThisDevice && <Detail label="Last used" value={formatMoment(lastUsedAt)} />}
       <Detail label="Biometrics" value={biometricsOn ? 'On' : 'Off'} />
-      {!isThisDevice && <RemoveButton device={device} />}
+      {!isThisDevice && <RemoveButton name={name} sessionId={sessionId} />}
     </Card>
   );
 }

@@ -4,8 +4,10 @@ import { ForgottenPasswordScreen } from '../../screens/signIn/ForgottenPasswordS
 import { LockedScreen } from '../../screens/signIn/LockedScreen';
 import { SignInScreen } from '../../screens/signIn/SignInScreen';
 import { UnlockCodeScreen } from '../../screens/signIn/UnlockCodeScreen';
+import { UnlockPasswordScreen } from '../../screens/signIn/UnlockPasswordScreen';
 import { WelcomeScreen } from '../../screens/signIn/WelcomeScreen';
-import type { RouteTable } from '../routeTable';
+import type { UnlockCode } from '../../services/unlockService';
+import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type SignInParams = {
   Welcome: undefined;
@@ -13,14 +15,16 @@ export type SignInParams = {
   ForgottenPassword: { email: string };
   Code: CodeSent;
   Locked: undefined;
-  UnlockCode: CodeSent;
+  UnlockPassword: { email: string };
+  UnlockCode: UnlockCode;
 };
 
 export const signInRoutes: RouteTable<SignInParams> = {
   Welcome: { screen: WelcomeScreen, when: ['signedOut'] },
   SignIn: { screen: SignInScreen, when: ['signedOut'] },
-  ForgottenPassword: { screen: ForgottenPasswordScreen, when: ['signedOut'] },
+  ForgottenPassword: { screen: ForgottenPasswordScreen, when: EVERYONE },
   Code: { screen: CodeScreen, when: ['signedOut'] },
   Locked: { screen: LockedScreen, when: ['locked'] },
+  UnlockPassword: { screen: UnlockPasswordScreen, when: ['locked'] },
   UnlockCode: { screen: UnlockCodeScreen, when: ['locked'] },
 };

@@ -9,6 +9,7 @@ import { HomeHeader } from '../../components/home/HomeHeader';
 import { RecentTransactions } from '../../components/home/RecentTransactions';
 import { InstructionCards } from '../../components/instructions/InstructionCards';
 import { Holdings } from '../../components/products/Holdings';
+import { BiometricsOffer } from '../../components/signIn/BiometricsOffer';
 import { PaymentsStopped } from '../../components/stops/PaymentsStopped';
 import { useHome } from '../../hooks/useHome';
 
@@ -42,6 +43,7 @@ export function HomeScreen() {
           </>
         )}
       </Loaded>
+      <BiometricsOffer />
     </Screen>
   );
 }

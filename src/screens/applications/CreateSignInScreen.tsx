@@ -1,5 +1,5 @@
-import { SHORTEST_PASSWORD } from '../../../domain/applications/fields';
 import { newcomerCalls } from '../../../domain/applications/newcomerCalls';
+import { SHORTEST_PASSWORD } from '../../../domain/people/fields';
 import { Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
 import { Button, EmailField, PasswordField } from '../../components/ui';

@@ -2,27 +2,21 @@ import { OfflineNote, Placeholder, Problem, Screen } from '../../components/comm
 import { LostKeyNote } from '../../components/signIn/LostKeyNote';
 import { Callout, Choice, Spinner } from '../../components/ui';
 import {
-  useBeginEnrolment,
   useBiometricsLabel,
   useSensorLabel,
   useTurnOffBiometrics,
+  useTurnOnBiometrics,
 } from '../../hooks/useBiometrics';
 import { useOnline } from '../../hooks/useOnline';
-import type { ScreenProps } from '../../types/navigation';
 
-export function BiometricsScreen({ navigation }: ScreenProps<'Biometrics'>) {
+export function BiometricsScreen() {
   const isOnline = useOnline();
   const inUse = useBiometricsLabel();
   const onOffer = useSensorLabel();
-  const begin = useBeginEnrolment();
+  const turnOn = useTurnOnBiometrics();
   const turnOff = useTurnOffBiometrics();
   const label = inUse ?? onOffer;
-  const action = inUse ? turnOff : begin;
-
-  const turnOn = (name: string) =>
-    begin.mutate(name, {
-      onSuccess: enrolment => enrolment && navigation.navigate('BiometricsCode', enrolment),
-    });
+  const action = inUse ? turnOff : turnOn;
 
   return (
     <Screen title="Biometrics">
@@ -30,7 +24,7 @@ export function BiometricsScreen({ navigation }: ScreenProps<'Biometrics'>) {
         <Placeholder
           icon="fingerprint"
           title="Not set up on this phone"
-          text="Add a face or fingerprint in your phone's settings, and allow Coppice to use it. Until then, we'll text you a code."
+          text="Add a face or fingerprint in your phone's settings, and allow Coppice to use it. Until then, unlocking takes your password and a texted code."
         />
       )}
       {!!label && (
@@ -40,10 +34,10 @@ export function BiometricsScreen({ navigation }: ScreenProps<'Biometrics'>) {
           <Choice
             role="switch"
             label={`Use ${label}`}
-            description="Unlock Coppice and confirm payments without a code."
+            description="Unlock Coppice, offline too, and confirm payments without a code."
             checked={inUse !== null}
             disabled={!isOnline || action.isPending}
-            onPress={() => (inUse ? turnOff.mutate() : turnOn(label))}
+            onPress={() => (inUse ? turnOff.mutate() : turnOn.mutate(label))}
           />
           <Problem error={action.error} />
           <Callout

@@ -6,11 +6,14 @@ import { Button, EmailField } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useForm } from '../../hooks/useForm';
 import { useSendPasswordReset } from '../../hooks/useSignIn';
+import { useAppSelector } from '../../store';
+import { selectUserId } from '../../store/sessionSlice';
 import type { ScreenProps } from '../../types/navigation';
 
 const SENT = 'Check your inbox';
 
 export function ForgottenPasswordScreen({ navigation, route }: ScreenProps<'ForgottenPassword'>) {
+  const isSignedIn = useAppSelector(selectUserId) !== null;
   const reset = useSendPasswordReset();
   const form = useForm({
     schema: v.object({ email: emailAddress }),
@@ -27,9 +30,9 @@ export function ForgottenPasswordScreen({ navigation, route }: ScreenProps<'Forg
             icon="mark-email-read"
             tone="green"
             title={SENT}
-            text={`If ${reset.variables} has a Coppice sign-in, we've sent it a link to choose a new password. You'll still need the code that we text you.`}
+            text={`If ${reset.variables} has a Coppice sign-in, we've sent it a link to choose a new password. That signs out all your devices, and you'll still need the code that we text you.`}
           />
-          <Button label="Back to sign in" onPress={navigation.goBack} />
+          <Button label={isSignedIn ? 'Done' : 'Back to sign in'} onPress={navigation.goBack} />
           <Button kind="link" label="Nothing arrived? Try again" onPress={reset.reset} />
         </>
       ) : (

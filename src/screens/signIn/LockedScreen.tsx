@@ -1,3 +1,4 @@
+import { isRefusal } from '../../../domain/core/refusal';
 import { IDLE_LOCK } from '../../../domain/signIn/policy';
 import { MINUTE } from '../../../domain/time/clock';
 import { OfflineNote, Problem, Screen } from '../../components/common';
@@ -7,23 +8,28 @@ import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Button } from '../../components/ui';
 import { useBiometricsLabel } from '../../hooks/useBiometrics';
 import { useOnline } from '../../hooks/useOnline';
-import { useRequestUnlockCode, useUnlockByBiometrics } from '../../hooks/useSignIn';
+import { useBeginUnlock, useUnlockByBiometrics } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 
 export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
   const isOnline = useOnline();
   const biometrics = useBiometricsLabel();
   const unlock = useUnlockByBiometrics();
-  const requestCode = useRequestUnlockCode();
+  const byPassword = useBeginUnlock();
 
   function tryBiometrics() {
-    requestCode.reset();
+    byPassword.reset();
     unlock.mutate();
   }
 
-  function textCode() {
+  function tryPassword() {
     unlock.reset();
-    requestCode.mutate({}, { onSuccess: sent => navigation.navigate('UnlockCode', sent) });
+    byPassword.mutate(undefined, {
+      onSuccess: next =>
+        'email' in next
+          ? navigation.navigate('UnlockPassword', next)
+          : navigation.navigate('UnlockCode', next),
+    });
   }
 
   return (
@@ -52,11 +58,13 @@ export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
         title="Coppice is locked"
         text={`It locks after ${IDLE_LOCK / MINUTE} minutes without use. Unlock it to carry on where you were.`}
       />
-      <LostKeyNote next="Use a code, then turn them on again in Settings." />
+      <LostKeyNote next="Unlock without them, then turn them on again in Security." />
       <OfflineNote
-        text={biometrics ? "Unlock to see what's saved on this phone." : 'Connect to get a code.'}
+        text={biometrics ? "Unlock to see what's saved on this phone." : 'Connect to unlock.'}
       />
-      {isOnline && <Problem error={unlock.error ?? requestCode.error} />}
+      {(isOnline || isRefusal(unlock.error)) && (
+        <Problem error={unlock.error ?? byPassword.error} />
+      )}
       {!!biometrics && (
         <Button
           label={`Unlock with ${biometrics}`}
@@ -67,11 +75,11 @@ export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
       )}
       <Button
         kind={biometrics ? 'outline' : 'primary'}
-        label="Text me a code"
-        icon="sms"
-        busy={requestCode.isPending}
+        label={biometrics ? 'Unlock another way' : 'Unlock'}
+        icon={biometrics ? 'password' : 'lock-open'}
+        busy={byPassword.isPending}
         disabled={!isOnline}
-        onPress={textCode}
+        onPress={tryPassword}
       />
     </Screen>
   );

@@ -2,7 +2,7 @@ import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 import * as v from 'valibot';
 import { isRefusal } from '../../../domain/core/refusal';
-import { emailAddress } from '../../../domain/people/fields';
+import { currentPassword, emailAddress } from '../../../domain/people/fields';
 import { Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
 import { LostPhoneButton } from '../../components/stops/LostPhoneButton';
@@ -13,7 +13,7 @@ import type { ScreenProps } from '../../types/navigation';
 
 const loginSchema = v.object({
   email: emailAddress,
-  password: v.pipe(v.string(), v.nonEmpty('Enter your password')),
+  password: currentPassword,
 });
 
 /** A thief can cause a lock-out, which must not keep the owner from reporting the phone lost. */

@@ -1,17 +1,18 @@
 import { Screen } from '../../components/common';
 import { CodeForm } from '../../components/signIn/CodeForm';
-import { useRequestUnlockCode, useUnlock } from '../../hooks/useSignIn';
+import { useResendUnlockCode, useUnlock } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
 
 export function UnlockCodeScreen({ route }: ScreenProps<'UnlockCode'>) {
+  const { sent, passwordToken } = route.params;
   const unlock = useUnlock();
-  const resend = useRequestUnlockCode();
+  const resend = useResendUnlockCode();
   return (
     <Screen white title="">
       <CodeForm
-        sent={route.params}
+        sent={sent}
         onSubmit={code => unlock.mutateAsync({ by: 'code', code })}
-        onResend={() => resend.mutateAsync({})}
+        onResend={() => resend.mutateAsync({ passwordToken })}
       />
     </Screen>
   );

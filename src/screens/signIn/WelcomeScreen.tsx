@@ -3,6 +3,7 @@ import { PRODUCT_NAMES } from '../../../domain/applications/model';
 import { quoteOf } from '../../../domain/fees/quote';
 import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
 import { Mark, OfflineNote, Screen } from '../../components/common';
+import { SignedOutNote } from '../../components/signIn/SignedOutNote';
 import { Button, Row, Text } from '../../components/ui';
 import { useDrafts } from '../../hooks/useApplications';
 import { useOnline } from '../../hooks/useOnline';
@@ -51,6 +52,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
+      <SignedOutNote />
       <View style={tw`flex-row items-center gap-3 ${isNarrow ? 'pt-3' : 'pt-12 pb-4'}`}>
         <Mark />
         <Text variant="title" color="title">

@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import { PASSWORD } from '../../../dev/logins';
 import { conditionKey } from '../../../dev/preview/phone/conditions';
 import { REGION } from '../../../domain/core/define';
+import { IDLE_LOCK } from '../../../domain/signIn/policy';
 
 /** A URL pattern for `page.route` that matches one call, or all of them. */
 export const callUrl = (name = '*') => `**/${REGION}/*/${name}`;
@@ -52,7 +53,8 @@ export function phoneOn(page, world) {
 
     async fillCode({ mobile }) {
       await phone.field('6-digit code').waitFor();
-      await phone.fill('6-digit code', (await world.textsTo(mobile))[0].slice(0, 6));
+      const text = (await world.textsTo(mobile)).find(body => /^\d{6} /.test(body));
+      await phone.fill('6-digit code', text.slice(0, 6));
     },
 
     async enterCode(customer, confirmLabel = 'Confirm') {
@@ -60,11 +62,31 @@ export function phoneOn(page, world) {
       await phone.tap(confirmLabel);
     },
 
+    /** Enters the sign-in code, and turns down the offer of biometrics that follows. */
+    async finishSignIn(customer) {
+      await phone.enterCode(customer);
+      await phone.tap('Not now');
+    },
+
+    /** Needs `page.clock.install()`. */
+    async goIdle() {
+      await world.passSecurityTime(IDLE_LOCK);
+      await page.clock.fastForward(IDLE_LOCK);
+      await phone.shows('Coppice is locked');
+    },
+
+    async unlock(customer) {
+      await phone.tap(/^Unlock( another way)?$/);
+      await phone.fill('Password', PASSWORD);
+      await phone.tap('Text me a code');
+      await phone.enterCode(customer);
+    },
+
     async signIn(customer) {
       if (page.url() === 'about:blank') await page.goto('/');
       await phone.tap('Sign in');
       await phone.enterPassword(customer);
-      await phone.enterCode(customer);
+      await phone.finishSignIn(customer);
       await phone.text(/^Good (morning|afternoon|evening)/).waitFor();
     },
   };

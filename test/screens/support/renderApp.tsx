@@ -71,6 +71,7 @@ export async function renderApp({
   const backend = {
     ...asyncMocks(
       'signInWithPassword',
+      'provePassword',
       'signInWithToken',
       'signOut',
       'sendPasswordReset',

@@ -1,0 +1,21 @@
+import type { Input } from '../../../domain/contract';
+import type { Customer } from '../access/gate';
+import { changedAtOf, loginIdOf } from '../access/logins';
+import { endSessions } from '../access/sessions';
+import type { Bank } from '../core/bank';
+import { transact } from '../core/transact';
+import { recordPasswordChange, requirePassword } from '../signIn/passwordChanges';
+
+/** If it stops once Firebase Auth has the new password, that is noticed later as a reset would be. */
+export async function changePassword(
+  bank: Bank,
+  { uid, user, session }: Customer,
+  { passwordToken, newPassword }: Input<'changePassword'>,
+) {
+  await requirePassword(bank, user, passwordToken);
+  // This commit comes first so that, of two phones changing the password at once, only one goes on.
+  await transact(bank, tx => endSessions(tx, bank, uid, 'passwordChanged', { except: session.id }));
+  const login = await bank.auth.updateUser(loginIdOf(uid), { password: newPassword });
+  await recordPasswordChange(bank, uid, changedAtOf(login), session.id);
+  return {};
+}

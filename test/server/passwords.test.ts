@@ -1,0 +1,157 @@
+import { FieldValue } from 'firebase-admin/firestore';
+import { MINUTE, SECOND } from '../../domain/time/clock';
+import { loginIdOf } from '../../functions/src/access/logins';
+import { sessionsOf } from '../../functions/src/access/sessions';
+import { jobs } from '../../functions/src/jobs';
+import { users } from '../../functions/src/people/records';
+import { serve } from '../../functions/src/serve';
+import { addCustomer } from '../support/customers';
+import { letPasswordAge, passwordTokenOf, resetPassword } from '../support/passwords';
+import { addPayer, noticeTitles } from '../support/payments';
+import {
+  accountOf,
+  byPassword,
+  lastCode,
+  newPhone,
+  openTestBank,
+  outcomeOf,
+} from '../support/testBank';
+import { stalledFor } from './simulation/faults';
+
+const THROWN_OUT = { code: 'session_ended', message: expect.stringMatching(/^Your password/) };
+
+let bank;
+
+beforeAll(async () => {
+  bank = await openTestBank('2026-01-15T02:00Z');
+});
+
+/** A sign-in whose password has just been accepted. */
+function signingIn(customer) {
+  const identity = {
+    ...byPassword(customer),
+    signedInAt: Math.floor(Date.now() / SECOND) * SECOND,
+  };
+  return {
+    request: () => serve(bank, 'requestSignInCode', identity, {}),
+    answer: (code, on = bank) =>
+      serve(on, 'answerSignInCode', identity, { code, deviceName: 'iPhone' }),
+  };
+}
+
+async function alertsTextedTo({ mobile }) {
+  await jobs.sendTexts.run(bank);
+  return bank.texts
+    .filter(({ to, body }) => to === mobile && body.startsWith('Coppice:'))
+    .map(({ body }) => body);
+}
+
+test("a locked phone gets no code, and so no tries, without its owner's password", async () => {
+  const [customer, other] = [await addCustomer(bank), await addCustomer(bank)];
+  const { call } = await newPhone(bank, customer);
+  bank.securityClock.advance(5 * MINUTE);
+  for (const passwordToken of [
+    undefined,
+    'not a token',
+    passwordTokenOf(bank, other),
+    passwordTokenOf(bank, customer, { provider: 'custom' }),
+    passwordTokenOf(bank, customer, { at: Date.now() - 10 * MINUTE }),
+  ]) {
+    expect(await outcomeOf(call('requestUnlockCode', { passwordToken }))).toBe('wrong_password');
+    expect(await outcomeOf(call('unlock', { proof: { by: 'code', code: '123456' } }))).toBe(
+      'code_expired',
+    );
+  }
+  expect(bank.texts.filter(({ to }) => to === customer.mobile)).toEqual([]);
+  expect(await signingIn(customer).request()).toMatchObject({ triesLeft: 3 });
+});
+
+describe('a password reset by e-mail', () => {
+  test('stops a payment that is already signed, and the owner is texted at 2am', async () => {
+    const payer = await addPayer(bank, { pence: 10_000 });
+    const signed = await payer.signed(await payer.review(400));
+    const other = await newPhone(bank, payer);
+    await resetPassword(bank, payer);
+    await expect(payer.call('confirmPayment', signed)).rejects.toMatchObject(THROWN_OUT);
+    await expect(other.call('getHome')).rejects.toMatchObject(THROWN_OUT);
+    expect((await accountOf(bank, payer)).availablePence).toBe(10_000);
+    expect(await alertsTextedTo(payer)).toEqual([
+      expect.stringContaining('Your password has changed'),
+    ]);
+  });
+
+  test('stops an unlock whose code has been sent, and a session being kept open', async () => {
+    const [locked, open] = [await addCustomer(bank), await addCustomer(bank)];
+    await locked.call('requestUnlockCode', { passwordToken: passwordTokenOf(bank, locked) });
+    await Promise.all([resetPassword(bank, locked), resetPassword(bank, open)]);
+    const proof = { by: 'code', code: lastCode(bank) };
+    await expect(locked.call('unlock', { proof })).rejects.toMatchObject(THROWN_OUT);
+    await expect(open.call('keepAlive', { idleMs: 0 })).rejects.toMatchObject(THROWN_OUT);
+  });
+
+  test('stops a sign-in begun with the old one, even past the gate', async () => {
+    const customer = await addCustomer(bank);
+    const signedInAt = (await users(bank).doc(customer.userId).get()).data().loginChangedAt;
+    const asIntruder = (name, input, on = bank) =>
+      outcomeOf(serve(on, name, { ...byPassword(customer), signedInAt }, input));
+    await asIntruder('requestSignInCode', {});
+    const answer = { code: lastCode(bank), deviceName: 'iPhone' };
+    const ownerResets = () =>
+      resetPassword(bank, customer).then(() => signingIn(customer).request());
+    expect(await asIntruder('answerSignInCode', answer, stalledFor(bank, ownerResets))).toBe(
+      'wrong_password',
+    );
+    expect(await asIntruder('requestSignInCode', {})).toBe('wrong_password');
+    await expect(customer.call('getHome', {})).rejects.toMatchObject(THROWN_OUT);
+    expect(await outcomeOf(signingIn(customer).answer(lastCode(bank)))).toBe('answered');
+  });
+
+  test('under release 1.0.0 ends only the sessions that began before it', async () => {
+    const customer = await addCustomer(bank);
+    const later = await newPhone(bank, customer);
+    await users(bank).doc(customer.userId).update({ loginChangedAt: FieldValue.delete() });
+    await customer.call('keepAlive', { idleMs: 0 });
+    await resetPassword(bank, customer);
+    await resetPassword(bank, customer);
+    await sessionsOf(bank, customer.userId)
+      .doc(later.sessionId)
+      .update({ createdAt: Date.now() + MINUTE });
+    await later.call('keepAlive', { idleMs: 0 });
+    await expect(customer.call('getHome', {})).rejects.toMatchObject(THROWN_OUT);
+  });
+});
+
+test('changing the password takes the old one, and keeps only the phone that changed it', async () => {
+  const customer = await addCustomer(bank);
+  const phone = await newPhone(bank, customer);
+  const change = passwordToken =>
+    outcomeOf(phone.call('changePassword', { passwordToken, newPassword: 'a brand new password' }));
+  expect(await change('not a token')).toBe('wrong_password');
+  await letPasswordAge(bank, customer);
+  expect(await change(passwordTokenOf(bank, customer))).toBe('answered');
+
+  expect((await bank.auth.getUser(loginIdOf(customer.userId))).passwordHash).toContain(
+    'a brand new password',
+  );
+  await expect(customer.call('getHome', {})).rejects.toMatchObject(THROWN_OUT);
+  await phone.call('keepAlive', { idleMs: 0 });
+  expect(await noticeTitles(phone)).toEqual(['Your password has changed']);
+});
+
+test('a deleted login ends no session, so its owner can still message us', async () => {
+  const customer = await addCustomer(bank);
+  await bank.auth.deleteUser(loginIdOf(customer.userId));
+  expect(await outcomeOf(customer.call('keepAlive', { idleMs: 0 }))).toBe('answered');
+  expect(await outcomeOf(signingIn(customer).request())).toBe('not_allowed');
+});
+
+test('a new phone raises a notice and a text', async () => {
+  const customer = await addCustomer(bank);
+  const signIn = signingIn(customer);
+  await signIn.request();
+  await signIn.answer(lastCode(bank));
+  expect(await noticeTitles(customer)).toEqual(['A new phone has signed in']);
+  expect(await alertsTextedTo(customer)).toEqual([
+    expect.stringMatching(/new phone.*"iPhone" #\w{4}\./),
+  ]);
+});
