@@ -11,7 +11,10 @@ import { formatState } from '../../domain/branches/wording';
 import { countOf } from '../../domain/text/words';
 import { formatMoment } from '../../domain/time/format';
 import { ukDate, ukInstant } from '../../domain/time/ukTime';
-import { regularHolidays } from '../../functions/src/calendar/regularHolidays';
+import {
+  regularHolidays,
+  regularNationalHolidays,
+} from '../../functions/src/calendar/regularHolidays';
 import { utf8Text } from '../utf8Text';
 
 const USAGE =
@@ -46,7 +49,11 @@ async function check(): Promise<string> {
   const queries = values.searches === undefined ? [] : readQueries(values.searches);
 
   const { branches, skipped } = readDirectory(readText(path));
-  const calendar = { closures: [], holidays: await regularHolidays(ukDate(now)) };
+  const calendar = {
+    closures: [],
+    holidays: await regularHolidays(ukDate(now)),
+    nationalHolidays: await regularNationalHolidays(ukDate(now)),
+  };
   const states = branches.map(branch => ({ ...branch, state: branchState(branch, calendar, now) }));
   const search = createSearch(branches);
   const searches = queries.map(query => ({

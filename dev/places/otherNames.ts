@@ -1,38 +1,42 @@
+import { JOINING_WORDS } from '../../domain/branches/places/spelling';
+
 /**
- * Welsh and everyday names that GeoNames lacks, or files among other languages. The list is
- * model-written. A name here belongs to the largest place that fits, and to no other.
+ * What Ordnance Survey doesn't give: everyday names, the Welsh for cities outside Wales, and the
+ * metropolitan counties, each under its main city. The list is model-written.
  */
-export const OTHER_NAMES: Record<string, string[]> = {
+const NICKNAMES: Record<string, string[]> = {
   Bath: ['Caerfaddon'],
   Birkenhead: ['Penbedw'],
-  Birmingham: ['Brum', 'Bham'],
-  Blackwood: ['Coed Duon', 'Y Coed Duon'],
+  Birmingham: ['Brum', 'Bham', 'West Midlands'],
   Bristol: ['Bryste'],
-  Caldicot: ['Cil-y-coed'],
   Cambridge: ['Caergrawnt'],
   Chester: ['Caer'],
-  'Connahs Quay': ['Cei Connah'],
   Edinburgh: ['Caeredin'],
   Gloucester: ['Caerloyw'],
-  'Glyn-neath': ['Glyn-nedd'],
-  Hay: ['Y Gelli', 'Y Gelli Gandryll'],
   Hereford: ['Henffordd'],
-  'Knighton, Powys': ['Tref-y-clawdd'],
+  'Kingston upon Hull': ['Hull'],
+  Leeds: ['West Yorkshire'],
   Leominster: ['Llanllieni'],
-  Liverpool: ['Lerpwl'],
+  Liverpool: ['Lerpwl', 'Merseyside'],
   London: ['Llundain'],
   Ludlow: ['Llwydlo'],
-  Manchester: ['Manceinion'],
+  Manchester: ['Manceinion', 'Greater Manchester'],
   'Milton Keynes': ['MK'],
-  'New Quay': ['Ceinewydd'],
-  'Newbridge, Caerphilly': ['Trecelyn'],
-  'Newport, Pembrokeshire': ['Trefdraeth'],
+  'Newcastle upon Tyne': ['Newcastle', 'Tyne and Wear'],
   Oswestry: ['Croesoswallt'],
   Oxford: ['Rhydychen'],
   Portsmouth: ['Pompey'],
-  Rhymney: ['Rhymni'],
-  Risca: ['Rhisga'],
+  Sheffield: ['South Yorkshire'],
   Shrewsbury: ['Amwythig'],
   Worcester: ['Caerwrangon'],
   York: ['Efrog'],
 };
+
+/** What else people call a well-known place: Hull, Tunbridge Wells, Stoke, Leamington. */
+export function otherNamesOf(name: string, isLarge: boolean): string[] {
+  const untitled = name.replace(/^(Royal|City of) /, '');
+  const words = untitled.split(/[ -]/);
+  const ends = words.findIndex((word, n) => n > 0 && (JOINING_WORDS.has(word) || word === 'Spa'));
+  const short = isLarge && ends > 0 ? words.slice(0, ends).join(' ') : untitled;
+  return NICKNAMES[name] ?? [untitled, short];
+}

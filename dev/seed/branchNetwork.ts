@@ -1,5 +1,6 @@
 // A fictional network. The towns and postcode districts are real, and everything else is made up.
-import { placeNamed } from '../../domain/branches/places/gazetteer';
+import { townNamed } from '../../domain/branches/places/gazetteer';
+import { pointOfAddress } from '../../domain/branches/places/postcodes';
 
 const SITES = `
   Rhyl LL18, Colwyn Bay LL29, Denbigh LL16, Llandudno LL30, Bangor LL57, Caernarfon LL55,
@@ -59,9 +60,10 @@ const hoursOf = (day: string) =>
   day.split(' ').map(span => ({ OpeningTime: span.slice(0, 5), ClosingTime: span.slice(6) }));
 
 function branchAt(site: string, n: number) {
-  const [, town = '', district] = /^\s*(.+) (\S+)$/.exec(site) ?? [];
-  // The Isle of Wight's Newport is the one town here that is not the largest of its name.
-  const point = placeNamed(town, district === 'PO30' ? [50.7, -1.3] : null, Infinity)?.point;
+  const [, town = '', district = ''] = /^\s*(.+) (\S+)$/.exec(site) ?? [];
+  const inDistrict = pointOfAddress(district);
+  const isOneOfSeveral = SITES.split(` ${town} `).length > 2;
+  const point = (!isOneOfSeveral && townNamed(town, inDistrict)?.point) || inDistrict;
   return {
     Identification: `CPC-${district}`,
     Name: `Coppice ${town}`,

@@ -2,10 +2,7 @@ import type { Instant } from '../time/clock';
 import { matchesFilters } from './filters';
 import { branchState, isOutOfAction } from './hours';
 import type { Branch, Directory } from './model';
-import { type Hit, nearestTo } from './search/nearest';
-import { pointOf } from './search/network';
-
-const CANDIDATES = 20;
+import { type Hit, nearestTo, pointOf } from './search/nearest';
 
 /** How much further someone would go for a branch that is open now, rather than wait. */
 const DETOUR_MILES = 15;
@@ -19,10 +16,12 @@ export function alternativeTo(
   const point = isOutOfAction(branchState(branch, calendar, now)) && pointOf(branch);
   if (!point) return null;
 
-  const trading = nearestTo(point, branches, matchesFilters([], calendar, now), CANDIDATES)
+  const trading = nearestTo(point, branches, matchesFilters([], calendar, now))
     .map(hit => ({ hit, other: branchState(hit.branch, calendar, now) }))
     .filter(({ other }) => other.is !== 'unknown' && !isOutOfAction(other));
   const furthest = (trading[0]?.hit.miles ?? 0) + DETOUR_MILES;
-  const openNow = trading.find(({ hit, other }) => other.is === 'open' && hit.miles <= furthest);
+  const openNow = trading.find(
+    ({ hit, other }) => other.is === 'open' && (hit.miles ?? 0) <= furthest,
+  );
   return (openNow ?? trading[0])?.hit ?? null;
 }

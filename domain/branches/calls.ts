@@ -1,6 +1,17 @@
 import * as v from 'valibot';
+import { nationSchema } from '../calendar/holidays';
 import { defineCalls } from '../core/define';
-import { count, isoDate, nothing, requiredText, text } from '../core/fields';
+import {
+  count,
+  id,
+  isoDate,
+  nothing,
+  positivePence,
+  requiredText,
+  text,
+  uuid,
+} from '../core/fields';
+import { transactionSchema } from '../transactions/model';
 import { branchSchema, calendarSchema } from './model';
 
 const MAX_FILE_MB = 20;
@@ -10,12 +21,17 @@ export const directoryFile = v.pipe(
   v.maxBytes(MAX_FILE_MB * 2 ** 20, `That file is over ${MAX_FILE_MB} MB.`),
 );
 
+const branchId = requiredText(400, 'Choose a branch');
+
 /** `to` is null for a branch that closes for good. `from` is always the first day that it is shut. */
 const closedDays = {
-  branchId: requiredText(400, 'Choose a branch'),
+  branchId,
   from: isoDate,
   to: v.nullable(isoDate),
 };
+
+/** With no `nation`, a holiday is kept everywhere. */
+const holiday = { date: isoDate, nation: v.optional(nationSchema) };
 
 export const branchCalls = defineCalls({
   /** Given the `version` that the app holds, each part that has not changed comes back null. */
@@ -58,13 +74,27 @@ export const branchCalls = defineCalls({
   addHoliday: {
     access: 'agent',
     role: 'publishing',
-    input: v.strictObject({ date: isoDate, name: requiredText(60, 'Name the holiday') }),
+    input: v.strictObject({ ...holiday, name: requiredText(60, 'Name the holiday') }),
     output: nothing,
   },
   removeHoliday: {
     access: 'agent',
     role: 'publishing',
-    input: v.strictObject({ date: isoDate }),
+    input: v.strictObject(holiday),
     output: nothing,
+  },
+  /** Cash posts at once. A cheque is pending until `clearCheque`. A repeat gives the same entry. */
+  creditCounterDeposit: {
+    access: 'agent',
+    role: 'money',
+    approval: 'byAmount',
+    input: v.strictObject({
+      accountId: id,
+      branchId,
+      idempotencyKey: uuid,
+      kind: v.picklist(['cash', 'cheque']),
+      amountPence: positivePence,
+    }),
+    output: transactionSchema,
   },
 });

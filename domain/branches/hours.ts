@@ -4,6 +4,7 @@ import { type IsoDate, weekdayOf } from '../time/calendar';
 import type { Instant } from '../time/clock';
 import { ukDate } from '../time/ukTime';
 import type { Branch, BranchCalendar, Closure, Variation } from './model';
+import { nationOf } from './nations';
 
 export interface BranchDay {
   /** Null when the hours are not known. */
@@ -13,12 +14,13 @@ export interface BranchDay {
   reason?: string | null;
 }
 
+/** `holiday` names the bank holiday that keeps the branch shut today. */
 export type BranchState =
   | { is: 'open'; closesAt: Instant }
   /** `inClosure` tells a closure from an ordinary evening, weekend or holiday. */
-  | { is: 'shut'; opensAt: Instant | null; inClosure: boolean }
+  | { is: 'shut'; opensAt: Instant | null; inClosure: boolean; holiday?: string }
   | { is: 'gone' }
-  | { is: 'unknown' };
+  | { is: 'unknown'; holiday?: string };
 
 const covers = ({ from, to }: Closure | Variation, date: IsoDate) =>
   (from ?? date) <= date && date <= (to ?? date);
@@ -35,6 +37,11 @@ export const closuresOf = (branch: Branch, { closures }: BranchCalendar): Closur
 export const hasClosedForGood = (branch: Branch, calendar: BranchCalendar, date: IsoDate) =>
   closuresOf(branch, calendar).some(({ from, to }) => to === null && from <= date);
 
+export function holidayOn(branch: Branch, calendar: BranchCalendar, date: IsoDate) {
+  const nation = nationOf(branch);
+  return ((nation && calendar.nationalHolidays?.[nation]) ?? calendar.holidays)[date];
+}
+
 /** One date as it really is: the usual week, less closures, holidays and breaks. */
 export function branchDay(branch: Branch, calendar: BranchCalendar, date: IsoDate): BranchDay {
   const closure = closuresOf(branch, calendar).find(each => covers(each, date));
@@ -49,7 +56,7 @@ export function branchDay(branch: Branch, calendar: BranchCalendar, date: IsoDat
     return { spans, shutBy: 'closure', reason: special.note };
   }
 
-  const holiday = calendar.holidays[date];
+  const holiday = holidayOn(branch, calendar, date);
   if (holiday) return { spans: [], shutBy: 'holiday', reason: holiday };
   const breaks = inForce.flatMap(each => each.breaks[weekday] ?? []);
   return { spans: spans && withoutBreaks(spans, breaks) };
@@ -59,7 +66,8 @@ export function branchState(branch: Branch, calendar: BranchCalendar, now: Insta
   const today = ukDate(now);
   if (hasClosedForGood(branch, calendar, today)) return { is: 'gone' };
   const { spans, shutBy } = branchDay(branch, calendar, today);
-  if (!spans || (shutBy === 'holiday' && !branch.week.some(Boolean))) return { is: 'unknown' };
+  const holiday = shutBy === 'holiday' ? holidayOn(branch, calendar, today) : undefined;
+  if (!spans || (holiday && !branch.week.some(Boolean))) return { is: 'unknown', holiday };
 
   let inClosure = false;
   const opening = openingAt(date => {
@@ -69,5 +77,5 @@ export function branchState(branch: Branch, calendar: BranchCalendar, now: Insta
   }, now);
   return opening.open
     ? { is: 'open', closesAt: opening.closesAt }
-    : { is: 'shut', opensAt: opening.opensAt, inClosure };
+    : { is: 'shut', opensAt: opening.opensAt, inClosure, holiday };
 }

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { holidaysSchema } from '../calendar/holidays';
+import { holidaysSchema, nationalHolidaysSchema } from '../calendar/holidays';
 import { count, isoDate } from '../core/fields';
 
 export const SERVICES = [
@@ -77,6 +77,8 @@ export type Closure = v.InferOutput<typeof closureSchema>;
 export const calendarSchema = v.object({
   closures: v.array(closureSchema),
   holidays: holidaysSchema,
+  /** Missing from a copy that release 1.0.0 saved, until the phone is next online. */
+  nationalHolidays: v.optional(nationalHolidaysSchema),
 });
 
 export type BranchCalendar = v.InferOutput<typeof calendarSchema>;

@@ -11,6 +11,10 @@ const CLOSING_SOON = 30 * MINUTE;
 export const isClosingSoon = (state: BranchState, now: Instant): boolean =>
   state.is === 'open' && state.closesAt - now <= CLOSING_SOON;
 
+/** "Closed for Good Friday", "Closed for the Spring bank holiday" */
+export const closedFor = (holiday: string): string =>
+  `Closed for ${/ holiday$/.test(holiday) ? 'the ' : ''}${holiday}`;
+
 export function formatState(state: BranchState, now: Instant): string {
   switch (state.is) {
     case 'open':
@@ -19,13 +23,13 @@ export function formatState(state: BranchState, now: Instant): string {
         : `Open until ${formatTime(state.closesAt)}`;
     case 'shut':
       if (state.opensAt === null) return 'Closed';
-      return state.inClosure
-        ? `Closed until ${formatDayAndMonth(ukDate(state.opensAt))}`
-        : `Opens ${formatOpensAt(state.opensAt, now)}`;
+      if (state.inClosure) return `Closed until ${formatDayAndMonth(ukDate(state.opensAt))}`;
+      if (state.holiday) return closedFor(state.holiday);
+      return `Opens ${formatOpensAt(state.opensAt, now)}`;
     case 'gone':
       return 'Closed for good';
     case 'unknown':
-      return 'Hours not known';
+      return state.holiday ? closedFor(state.holiday) : 'Hours not known';
   }
 }
 

@@ -1,7 +1,18 @@
 import * as v from 'valibot';
 import { isoDate } from '../core/fields';
 
-/** Bank holidays in England and Wales: each one's name, by its date. */
+/** Bank holidays: each one's name, by its date. With no nation named, England and Wales's. */
 export const holidaysSchema = v.record(isoDate, v.string());
 
 export type Holidays = v.InferOutput<typeof holidaysSchema>;
+
+/** The nations whose holidays are not those of England and Wales. */
+export const nationalHolidaysSchema = v.object({
+  scotland: holidaysSchema,
+  northernIreland: holidaysSchema,
+});
+
+export const nationSchema = v.keyof(nationalHolidaysSchema);
+
+export type NationalHolidays = v.InferOutput<typeof nationalHolidaysSchema>;
+export type Nation = keyof NationalHolidays;

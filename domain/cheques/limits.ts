@@ -27,6 +27,11 @@ export function chequeRefusal(
       { limitPence: dailyChequeLimitPence, remainingPence },
     );
   }
+  return belowChargeRefusal(amountPence, chequeChargePence);
+}
+
+/** A cheque may not cost more to pay in than it is worth, in the app or at a counter. */
+export function belowChargeRefusal(amountPence: number, chequeChargePence: number): Refusal | null {
   if (amountPence >= chequeChargePence) return null;
   return new Refusal(
     'against_rules',

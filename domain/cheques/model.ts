@@ -8,8 +8,10 @@ export const chequeSchema = v.object({
   id,
   accountId: id,
   amountPence: positivePence,
-  frontKey: v.string(),
-  backKey: v.string(),
+  /** A cheque that was paid in at a counter has a `branchName`, and no photos. */
+  frontKey: v.nullable(v.string()),
+  backKey: v.nullable(v.string()),
+  branchName: v.optional(v.string()),
   /** As shown at the deposit. It is taken only if the cheque clears. */
   chargePence: pence,
   status: v.picklist(['uploaded', 'in_review', 'cleared', 'rejected']),
@@ -34,8 +36,9 @@ export const chequeCard = ({ amountPence, createdAt }: ChequeDeposit) => ({
   subtitle: `${formatPence(amountPence)} · ${formatDate(ukDate(createdAt))}`,
 });
 
-export const chequeDetails = ({ status, chargePence, createdAt }: ChequeDeposit) => ({
+export const chequeDetails = ({ status, chargePence, createdAt, branchName }: ChequeDeposit) => ({
   'Paid in': formatMoment(createdAt),
+  ...(branchName && { Branch: branchName }),
   [UNDECIDED.includes(status) ? 'Charge when it clears' : 'Charge']:
     status === 'rejected' ? 'None' : formatPrice(chargePence),
 });

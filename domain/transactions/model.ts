@@ -13,6 +13,7 @@ const CAUSES = [
   'payment',
   'external',
   'cheque',
+  'cash',
   'ownTransfer',
   'interest',
   ...BANK_CREDITS,

@@ -20,6 +20,9 @@ export const FRESH_FOR = MINUTE;
 /** A read that has not been made again for this long leaves the offline cache. */
 export const CACHED_FOR = 90 * DAY;
 
+/** How long "Near me" waits for the phone to find itself. */
+export const LOCATION_WAIT = 8 * SECOND;
+
 export const LISTEN_AGAIN_AFTER = 30 * SECOND;
 
 /** Reads for screens that may be opened offline wait this long, so that they don't slow Home. */

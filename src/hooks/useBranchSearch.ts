@@ -1,47 +1,60 @@
-import sortBy from 'lodash-es/sortBy';
-import { useEffect, useMemo, useState } from 'react';
+import once from 'lodash-es/once';
+import { useMemo, useState } from 'react';
 import { type Filter, matchesFilters } from '../../domain/branches/filters';
-import type { Branch, Directory } from '../../domain/branches/model';
-import type { Place } from '../../domain/branches/places/names';
-import type { Found, Search } from '../../domain/branches/search';
-import { searchOf } from '../services/branchService';
-import { useAppSelector } from '../store';
-import { selectMyBranchId } from '../store/branchSlice';
+import type { Directory } from '../../domain/branches/model';
+import type { Point } from '../../domain/branches/places/distance';
+import { type Place, spotAt } from '../../domain/branches/places/names';
+import { createSearch, type Found } from '../../domain/branches/search';
+import { nearestTo } from '../../domain/branches/search/nearest';
+import { LOCATION_WAIT } from '../constants/timing';
+import { useAction } from './useAction';
 import { useNow } from './useBankTime';
+import { useTradingPlace } from './useBranches';
 
-function useSearchOf(branches: Branch[]): Search | undefined {
-  const [ready, setReady] = useState<{ branches: Branch[]; search: Search }>();
-  useEffect(() => {
-    let isWanted = true;
-    void searchOf(branches).then(search => isWanted && setReady({ branches, search }));
-    return () => {
-      isWanted = false;
-    };
-  }, [branches]);
-  return ready?.branches === branches ? ready.search : undefined;
+/** The phone's position is held only here, so it is gone once the finder closes. */
+export function useNearMe() {
+  const { data, isPending, mutate, reset } = useAction(({ device }) =>
+    device.locate(LOCATION_WAIT),
+  );
+  return {
+    position: data && 'point' in data ? data.point : null,
+    failure: data && 'failure' in data ? data.failure : null,
+    isLocating: isPending,
+    locate: () => mutate(),
+    forget: reset,
+  };
+}
+
+interface Wanted {
+  query: string;
+  position: Point | null;
+  filters: Filter[];
 }
 
 /**
- * What a search finds, once the directory is indexed. With nothing typed that is every branch, the
- * customer's own first.
+ * The branches nearest to what is typed, or else to the phone, or else to the trading address. With
+ * none of those it is every branch, by name.
  */
 export function useBranchSearch(
   { branches, calendar }: Directory,
-  query: string,
-  filters: Filter[],
+  { query, position, filters }: Wanted,
 ) {
   const now = useNow();
-  const myBranchId = useAppSelector(selectMyBranchId);
+  const tradingPlace = useTradingPlace();
   const [choice, setChoice] = useState<{ query: string; place: Place }>();
   const chosen = choice?.query === query ? choice.place : null;
-  const search = useSearchOf(branches);
+  // Nothing is indexed, and no place name is unpacked, until something is typed.
+  const openSearch = useMemo(() => once(() => createSearch(branches)), [branches]);
 
-  const found = useMemo((): Found | undefined => {
+  const found = useMemo((): Found => {
     const keep = matchesFilters(filters, calendar, now);
-    if (query.trim()) return search?.(query, { keep, chosen });
-    const all = sortBy(branches.filter(keep), ({ id }) => id !== myBranchId);
-    return { by: 'words', hits: all.map(branch => ({ branch })) };
-  }, [branches, calendar, chosen, filters, myBranchId, now, query, search]);
+    if (query.trim()) return openSearch()(query, { keep, chosen });
+    const place = position ? spotAt(position, 'you') : tradingPlace;
+    const hits = place?.point
+      ? nearestTo(place.point, branches, keep)
+      : branches.filter(keep).map(branch => ({ branch }));
+    return { place, choices: [], hits };
+  }, [branches, calendar, chosen, filters, now, openSearch, position, query, tradingPlace]);
 
   return { found, choose: (place: Place) => setChoice({ query, place }) };
 }

@@ -4,6 +4,7 @@ import { useIdleLock } from '../hooks/useIdleLock';
 import { useSettleInstructions } from '../hooks/useInstructions';
 import { useLiveData } from '../hooks/useLiveData';
 import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
+import { useOfflineHelp } from '../hooks/useOfflineHelp';
 import { useNoteActivity } from '../hooks/useRuntime';
 import { useEndAbandonedSessions } from '../hooks/useSignIn';
 import { useSupportInBackground } from '../hooks/useSupportInBackground';
@@ -16,6 +17,7 @@ function Background() {
   useIdleLock();
   useLiveData();
   useNoticeAlerts();
+  useOfflineHelp();
   useSupportInBackground();
   useSettleInstructions();
   useEndAbandonedSessions();

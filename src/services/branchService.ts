@@ -1,7 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
-import type { Branch, Directory } from '../../domain/branches/model';
-import { prepareSearch, type Search } from '../../domain/branches/search';
-import { runGradually } from '../../domain/branches/steps';
+import type { Directory } from '../../domain/branches/model';
 import type { Instant } from '../../domain/time/clock';
 import type { Call } from './client';
 
@@ -22,13 +20,4 @@ export async function updateDirectory(
     branches: lean ? sortBy(lean, 'name') : held.branches,
     calendar: calendar ?? held.calendar,
   };
-}
-
-const searches = new WeakMap<Branch[], Promise<Search>>();
-
-/** A directory is indexed once, a little at a time, so that taps and keys are not held up. */
-export function searchOf(branches: Branch[]): Promise<Search> {
-  const search = searches.get(branches) ?? runGradually(prepareSearch(branches));
-  searches.set(branches, search);
-  return search;
 }

@@ -5,13 +5,17 @@ import { readDirectory } from '../../domain/branches/reader';
 import { formatState } from '../../domain/branches/wording';
 import { weekdayOf } from '../../domain/time/calendar';
 import { MINUTE } from '../../domain/time/clock';
-import { regularHolidays } from '../../functions/src/calendar/regularHolidays';
+import {
+  regularHolidays,
+  regularNationalHolidays,
+} from '../../functions/src/calendar/regularHolidays';
 import { at, daysOf, entryWith, fileOf, WORKDAYS } from '../support/branchFiles';
 import { fc } from '../support/seeded';
 
-let holidays;
+let holidays, nationalHolidays;
 beforeAll(async () => {
   holidays = await regularHolidays('2026-01-01');
+  nationalHolidays = await regularNationalHolidays('2026-01-01');
 });
 
 const branchWith = fields => readDirectory(fileOf([entryWith(fields)])).branches[0];
@@ -24,7 +28,10 @@ const LUNCH = {
 
 function says(iso, fields, ...closures) {
   const now = Date.parse(iso);
-  return formatState(branchState(branchWith(fields), { holidays, closures }, now), now);
+  return formatState(
+    branchState(branchWith(fields), { holidays, nationalHolidays, closures }, now),
+    now,
+  );
 }
 
 test('the weekday holidays are those that GOV.UK lists for England and Wales', () => {
@@ -42,14 +49,34 @@ test.each([
   ['2026-01-16T16:30Z', 'Opens Mon 9:30am'],
   ['2026-07-13T08:30Z', 'Open until 4:30pm'],
   ['2026-07-13T15:30Z', 'Opens Tue 9:30am'],
-  ['2026-12-28T11:00Z', 'Opens Tue 9:30am'],
+  ['2026-04-03T11:00Z', 'Closed for Good Friday'],
+  ['2026-05-25T11:00Z', 'Closed for the Spring bank holiday'],
   ['2027-12-24T17:00Z', 'Opens Wed 9:30am'],
 ])('at %s a weekday branch says "%s"', (iso, words) => expect(says(iso)).toBe(words));
 
 test('a Saturday branch is shut on a Saturday Christmas Day', () => {
   const days = daysOf([...WORKDAYS, 'Saturday'], ['09:30', '16:30']);
   expect(says('2027-12-18T11:00Z', { days })).toBe('Open until 4:30pm');
-  expect(says('2027-12-25T11:00Z', { days })).toBe('Opens Wed 9:30am');
+  expect(says('2027-12-25T11:00Z', { days })).toBe('Closed for Christmas Day');
+});
+
+test.each([
+  ['Glasgow', 'G2 1AA', [55.86, -4.25], ['01-02', '08-03']],
+  ['Dumfries', 'DG1 1AA', [55.07, -3.61], ['01-02', '08-03']],
+  ['Stranraer', 'DG9 7AA', [54.9, -5.03], ['01-02', '08-03']],
+  ['Kelso', 'TD5 7AA', [55.6, -2.43], ['01-02', '08-03']],
+  ['Belfast', 'BT1 1AA', [54.6, -5.93], ['03-17', '04-06', '07-13', '08-31']],
+  ['Berwick', 'TD15 1AA', [55.77, -2.0], ['04-06', '08-31']],
+  ['Workington', 'CA14 2AA', [54.64, -3.55], ['04-06', '08-31']],
+  ['Gloucester', 'GL1 1AA', [51.86, -2.24], ['04-06', '08-31']],
+])('%s keeps its nation’s holidays, by postcode or by coordinates', (_, code, point, kept) => {
+  for (const PostCode of [code, undefined]) {
+    const postal = { PostCode, GeoLocation: at(...point) };
+    const shut = ['01-02', '03-17', '04-06', '07-13', '08-03', '08-31'].filter(day =>
+      says(`2026-${day}T11:00Z`, { postal }).startsWith('Closed for'),
+    );
+    expect(shut).toEqual(kept);
+  }
 });
 
 const THAT_WEEK = { StartDate: '2026-01-12', EndDate: '2026-01-16T00:00:00Z' };

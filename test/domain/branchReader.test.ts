@@ -8,6 +8,8 @@ import { fc } from '../support/seeded';
 const readAll = (entries, brand) => readDirectory(fileOf(entries.map(entryWith), brand)).branches;
 const read = (fields, brand) => readAll([fields], brand)[0];
 const monday = (...times) => read({ days: daysOf(['Monday'], ...times) }).week[0];
+const wordyEntry = (_, n) =>
+  entryWith({ Identification: `${n}`, Note: Array(50).fill('ŵ'.repeat(290)) });
 const NO_STREET = { BuildingNumber: undefined, StreetName: undefined };
 
 test('the envelope, the case of field names and a Windows save make no difference', () => {
@@ -22,7 +24,13 @@ test('the envelope, the case of field names and a Windows save make no differenc
 
 test.each(
   [
-    [fileOf(Array(50_001).fill({})), /more than 50000/],
+    [fileOf(Array(5001).fill({})), /more than 5000 entries/],
+    [`[${'{},'.repeat(6e6)}{}]`, /more than 750000 values/],
+    [`[${'{},'.repeat(3e5)}{}]`, /more than 5000 entries/],
+    ['['.repeat(1e5) + ']'.repeat(1e5), /nested too deeply/],
+    [fileOf([entryWith({ Note: Array(500_000).fill('Shut') })]), /"rhyl" is over 20000 characters/],
+    [fileOf([entryWith({ Note: Array(51).fill('Shut') })]), /"rhyl" has more than 50 notes/],
+    [fileOf(Array.from({ length: 60 }, wordyEntry)), /branches need more than the 1.5 MB/],
     ['\r\n', /is empty/],
     ['{"data": [],}', /not JSON.*position 12/],
     [fileOf([entryWith()]).slice(0, -9), /cut short/],
@@ -92,6 +100,19 @@ test.each([
   [{ StreetName: '<b>Hare&nbsp;&amp; Hounds Lane</b>' }, { address: '14 Hare & Hounds Lane' }],
   [{ TownName: undefined }, { town: 'Rhyl' }],
   [{ PostCode: ' ll1 81aa' }, { postcode: 'LL18 1AA' }],
+  [
+    { GeoLocation: at(51.5, -0.1) },
+    { point: [expect.closeTo(53.32, 1), expect.closeTo(-3.49, 1)] },
+  ],
+  [
+    {
+      TownName: 'County Down',
+      AddressLine: ['Newry'],
+      PostCode: 'BT34 1AR',
+      GeoLocation: at(54.18, -6.34),
+    },
+    { town: 'Newry', county: 'County Down' },
+  ],
   [{ GeoLocation: at('0', '0') }, { point: null }],
   [{ GeoLocation: at('-003.492', '053.319') }, { point: [53.319, -3.492] }],
   [{ ...NO_STREET, AddressLine: 'ALDER BRANCH 28A THE PARADE' }, { address: '28A The Parade' }],

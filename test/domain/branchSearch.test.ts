@@ -1,105 +1,138 @@
 import { sampleDirectory } from '../../dev/seed/branchNetwork';
 import { matchesFilters } from '../../domain/branches/filters';
 import { milesBetween } from '../../domain/branches/places/distance';
-import { gazetteer } from '../../domain/branches/places/gazetteer';
-import { AREA_TOWNS, townOfArea } from '../../domain/branches/places/postcodeAreas';
+import { counties, mainPlaces } from '../../domain/branches/places/gazetteer';
+import { TOWN_SIZE } from '../../domain/branches/places/names';
+import { packPlaces, unpackPlaces } from '../../domain/branches/places/packing';
 import { keyOf } from '../../domain/branches/places/spelling';
 import { readDirectory } from '../../domain/branches/reader';
 import { createSearch } from '../../domain/branches/search';
-import { explain, withCounty } from '../../domain/branches/search/explain';
-import { isWithinOneSlip } from '../../domain/text/words';
-import { allPlaces, entryWith, fileOf, largeFile } from '../support/branchFiles';
+import { choiceLabel, explain, withCounty } from '../../domain/branches/search/explain';
+import { allPlaces, allSectors, at, entryWith, fileOf, largeFile } from '../support/branchFiles';
 import { fc } from '../support/seeded';
 
 const { branches } = readDirectory(sampleDirectory());
 const search = createSearch(branches);
 const first = (query, options) => search(query, options).hits[0]?.branch;
-const districts = query => search(query).hits.map(({ branch }) => branch.postcode.split(' ')[0]);
+const labels = ({ choices }) => choices.map(place => choiceLabel(place, choices));
+
+/** Searches a directory with a branch for each address, and gives the ids found. */
+function idsAmong(addresses) {
+  const entries = Object.entries(addresses).map(([Identification, postal]) =>
+    entryWith({ Identification, Name: undefined, postal }),
+  );
+  const searchThese = createSearch(readDirectory(fileOf(entries)).branches);
+  return query => searchThese(query).hits.map(({ branch }) => branch.id);
+}
 
 test.each(
   Object.entries({
     "King's Lynn": ['kings lynn', 'King’s  Lynn ', 'KINGSLYNN'],
     'St Albans': ['saint albans', 'St. Alban’s', 'saint alb'],
     'Stoke-on-Trent': ['stoke upon trent', 'Stoke', 'stoke up', 'Stoke upn Trent'],
-    Cardiff: ['Caerdydd', 'caerdy', 'Cardif', 'cardiff city centre'],
+    Cardiff: ['Caerdydd', 'caerdy', 'Cardif', 'cardiff city centre', 'CF64 2AA'],
+    Liverpool: ['CH41 1AA', 'ch41', 'Merseyside'],
+    Mold: ['Yr Wyddgrug', 'Wyddgrug'],
     Pontypool: ['pont y pwl', 'Pont-y-pŵl'],
     Hull: ['Hull', 'Kingston-upon-Hull'],
     'Tunbridge Wells': ['Royal Tunbridge Wells', 'tunbr'],
-    Bristol: ['Brsitol', 'Bristtol', 'Vristol', 'brsit'],
-    Rhyl: ['ll181aa', 'LL1 81AA', 'll18 1', '14 Market Street, Rhyl LL18 1AA', 'market st rhyl'],
+    Bristol: ['Brsitol', 'Bristtol', 'Vristol', 'brsit', 'Bristol, Corn Street'],
+    Rhyl: ['ll181aa', 'LL1 81AA', 'll18 1', '14 Market St, Rhyl LL18 1AA, UK', 'market st rhyl'],
+    Chichester: ['P019', 'PO19 1ZZ'],
+    Swansea: ['Pontardawe'],
+    York: ['Gate Helmsley', 'Gate Helmsly'],
   }).flatMap(([town, queries]) => queries.map(query => [query, town])),
 )('"%s" finds %s', (query, town) => expect(first(query).town).toBe(town));
 
+test.each(
+  Object.entries({
+    Shrewsberry: 'Shrewsbury',
+    Aberistwith: 'Aberystwyth',
+    Glouster: 'Gloucester',
+    Wooster: 'Worcester',
+    Luffbra: 'Loughborough',
+    Sirensester: 'Cirencester',
+    Carnarvon: 'Caernarfon',
+  }),
+)('"%s" is heard as %s', (query, name) => expect(search(query).place.name).toBe(name));
+
 test.each([
-  ['bristol', null],
-  ['Brsitol', 'Showing results for Bristol.'],
-  ['Caerdydd', 'Showing results for Cardiff.'],
-  ['abergele', 'No branch in Abergele, Conwy. These are the nearest.'],
-  ['Abergele LL22 7AA', 'No branch in Abergele, Conwy. These are the nearest.'],
-  ['polegate', 'No branch in Polegate, East Sussex. These are the nearest.'],
+  ['Brsitol', 'These are the nearest to Bristol, England.'],
+  ['Slaidburn', 'No branch in Slaidburn, Lancashire. These are the nearest.'],
   ['Northam', 'No branch in Northam, Devon. These are the nearest.'],
-  ['LL22 7AA', 'No branch in LL22. These are in the LL postcode area.'],
-  ['ZE1 0AA', 'No branch in the ZE postcode area. These are the nearest to Lerwick.'],
-  ['Bristol, Corn Street', 'Showing results for Bristol.'],
+  ['Abergele ll227aa', 'These are the nearest to LL22 7AA.'],
+  ['LL22 1AA', 'These are the nearest to the LL22 district.'],
+  ['EC2', 'These are the nearest to the EC2 district.'],
+  ['LL99', 'These are the nearest to the middle of the LL postcode area.'],
+  ['Anglesey', 'These are the nearest to Isle of Anglesey, Wales.'],
 ])('"%s" is explained as %j', (query, words) => expect(explain(search(query), false)).toBe(words));
 
 test.each(
-  ['(', "'", '’ - ’', '', 'zzzzqq', '.*', 'ZZ1', 'constructor', 'x'.repeat(100_000)].map(query => ({
-    query,
-    shown: query.slice(0, 12),
-  })),
+  ['(', "'", '’ - ’', '', 'zzzzqq', '.*', 'ZZ1', 'constructor', '北京', 'x'.repeat(100_000)].map(
+    query => ({ query, shown: query.slice(0, 12) }),
+  ),
 )('$shown matches nothing', ({ query }) => expect(search(query).hits).toEqual([]));
 
-test('towns that share a name are offered by county', () => {
-  const { choices } = search('newport');
-  const shropshire = choices.find(({ county }) => county === 'Telford and Wrekin');
-  expect(choices.slice(0, 2).map(withCounty)).toEqual(['Newport, Wales', 'Newport, Isle of Wight']);
-  expect(first('newport').postcode).toMatch(/^NP20/);
-  expect(first('newport', { chosen: shropshire }).town).toBe('Telford');
-  expect(first('Newport, Isle of Wight').postcode).toMatch(/^PO30/);
+test('namesakes are offered, towns first, by county or else by the nearest town', () => {
+  const found = search('newport');
+  expect(labels(found).slice(0, 5)).toEqual([
+    'Newport, Wales',
+    'Newport, Isle of Wight',
+    'Newport, Telford and Wrekin',
+    'Newport, Pembrokeshire',
+    'Newport-on-Tay, Fife',
+  ]);
+  expect(found.choices.slice(5).every(({ size }) => size < TOWN_SIZE)).toBe(true);
+  expect(first('newport', { chosen: found.choices[2] }).town).toBe('Telford');
+  expect(labels(search('Sutton, Shropshire'))).toContain('Sutton, near Market Drayton');
+});
+
+test('an exact name wins over a guess at a slip, and the guess is offered', () => {
+  expect(labels(search('Bighton'))).toEqual(['Bighton, Hampshire', 'Brighton and Hove, England']);
+  expect(first('Bighton').town).toBe('Winchester');
 });
 
 test.each([
   ['gt yarmouth', 'Great Yarmouth, Norfolk'],
   ['W. Bromwich', 'West Bromwich, Sandwell'],
   ['newport iow', 'Newport, Isle of Wight'],
-  ['St Ives, Cambs', 'Saint Ives, Cambridgeshire'],
+  ['St Ives, Cambs', 'St Ives, Cambridgeshire'],
   ['Newport, Shropshire', 'Newport, Telford and Wrekin'],
-  ['tooting broadway', 'Tooting, Greater London'],
+  ['Richmond, Surrey', 'Richmond upon Thames, Greater London'],
+  ['tooting broadway', 'Tooting Graveney, Greater London'],
   ['Pride Hill, Shrewsbury', 'Shrewsbury, Shropshire'],
-  ['Shirley, Southampton', 'Southampton, England'],
+  ['12 Church Street, Slaidburn, Clitheroe', 'Slaidburn, Lancashire'],
+  ['Shirley, Southampton', 'Shirley, Southampton'],
   ['Hessle, Hull', 'Hessle, East Riding of Yorkshire'],
+  ['New Quay', 'New Quay, Ceredigion'],
+  ['Newquay', 'Newquay, Cornwall'],
 ])('"%s" is taken to mean %s', (query, place) =>
   expect(withCounty(search(query).place)).toBe(place),
 );
 
 test('Oxford Street goes before a street in Oxford', () => {
-  const file = fileOf([
-    entryWith({ Identification: 'town', postal: { TownName: 'Oxford' } }),
-    entryWith({ Identification: 'street', postal: { StreetName: 'Oxford Street' } }),
-  ]);
-  const { hits } = createSearch(readDirectory(file).branches)('oxford street');
-  expect(hits.map(({ branch }) => branch.id)).toEqual(['street', 'town']);
+  const ids = idsAmong({ town: { TownName: 'Oxford' }, street: { StreetName: 'Oxford Street' } });
+  expect(ids('oxford street')).toEqual(['street', 'town']);
 });
 
-test('every postcode area leads to a branch, measured from a town in that area', () => {
-  const searchOne = createSearch(branches.slice(0, 1));
-  const lost = Object.keys(AREA_TOWNS).filter(area => searchOne(`${area}1`).hits.length === 0);
-  expect(lost).toEqual([]);
-  const misplaced = branches.filter(
-    ({ postcode, point }) => milesBetween(townOfArea(postcode.match(/^\D+/)[0]).point, point) > 70,
-  );
-  expect(misplaced).toEqual([]);
-  expect(townOfArea('JE').county).toBe('Jersey');
+test('a branch’s own postcode, district or town puts it first, and any other postcode goes by miles', () => {
+  const ids = idsAmong({
+    outskirts: { TownName: 'Gateshead', PostCode: 'NE8 1AA', GeoLocation: at(54.958, -1.668) },
+    across: { TownName: 'Newcastle', PostCode: 'NE1 3AF', GeoLocation: at(54.969, -1.609) },
+  });
+  for (const query of ['NE8 1AA', 'NE8', 'Gateshead'])
+    expect(ids(query)).toEqual(['outskirts', 'across']);
+  expect(ids('NE8 1AB')).toEqual(['across', 'outskirts']);
 });
 
-test('a postcode finds its district, then its area, and no other', () => {
-  expect(districts('po1')).toEqual(['PO1', 'PO30', 'PO19']);
-  expect(districts('PO19 1ZZ')).toEqual(['PO19', 'PO1', 'PO30']);
-  expect(districts('P019')[0]).toBe('PO19');
-  expect(districts('P01 1ZZ')[0]).toBe('PO1');
-  expect(districts('b1')).toEqual(['B2', 'B18']);
-  expect(search('EC2')).toMatchObject({ isInDistrict: true });
+test('branches beyond the tables are found by town and postcode, even with no coordinates', () => {
+  const ids = idsAmong({
+    belfast: { TownName: 'Belfast', PostCode: 'BT1 1EL', GeoLocation: at(54.6, -5.93) },
+    omagh: { TownName: 'Omagh', PostCode: 'BT78 1EH', GeoLocation: null },
+    rhyl: {},
+  });
+  const firsts = ['Belfst', 'BT9 5AA', 'omagh', 'BT78'].map(query => ids(query)[0]);
+  expect(firsts).toEqual(['belfast', 'belfast', 'omagh', 'omagh']);
 });
 
 test('when filters or a closing rule out a town’s branch, the nearest that pass are given', () => {
@@ -115,51 +148,82 @@ test('when filters or a closing rule out a town’s branch, the nearest that pas
   expect(explain(found, true)).toMatch(/^No branch in Colwyn Bay, Conwy matches your filters/);
 });
 
-test('a directory with no coordinates is still searched by Welsh name and by nearness', () => {
-  const blind = createSearch(branches.map(branch => ({ ...branch, point: null })));
-  expect(blind('Abertawe').hits[0].branch.town).toBe('Swansea');
-  expect(blind('Abergele').hits[0].branch.town).toBe('Rhyl');
+test.each([{ point: null }, { point: null, postcode: null }])(
+  'a directory with %j is still searched by Welsh name and by nearness',
+  missing => {
+    const blind = createSearch(branches.map(branch => ({ ...branch, ...missing })));
+    expect(blind('Abertawe').hits[0].branch.town).toBe('Swansea');
+    expect(blind('Abergele').hits[0].branch.town).toBe('Rhyl');
+  },
+);
+
+test('places come out of the table as they went in', () => {
+  const degrees = (min, max) => fc.integer({ min, max }).map(steps => steps / 1000);
+  const row = fc.record({
+    names: fc.array(fc.string({ unit: fc.constantFrom(..."ab ŵô-';%") }), { minLength: 1 }),
+    point: fc.tuple(degrees(49_000, 61_000), degrees(-9000, 2000)),
+    county: fc.nat(300),
+    size: fc.nat(35),
+  });
+  fc.assert(
+    fc.property(fc.array(row, { minLength: 1 }), rows => {
+      expect(packPlaces(rows)).toMatch(/^[ -~]+$/);
+      expect(unpackPlaces(packPlaces(rows))).toEqual(rows);
+    }),
+  );
 });
 
 describe('in a large directory', () => {
   const large = readDirectory(largeFile(1200)).branches;
   const searchLarge = createSearch(large);
   const pick = list => fc.nat(list.length - 1).map(n => list[n]);
-  const isOffered = (found, name) =>
-    [found.place, ...found.choices].some(place => place?.name === name);
+  const offered = ({ place, choices }) => [place, ...choices];
+  const leastMiles = (point, keep = () => true) =>
+    large
+      .filter(keep)
+      .map(branch => milesBetween(point, branch.point))
+      .sort((a, b) => a - b)
+      .slice(0, 20);
 
-  test('any one slip still leads to the town, unless it starts a real name', () => {
+  test('any postcode lists the nearest branches that pass the filters, in order', () => {
     fc.assert(
-      fc.property(
-        pick(large),
-        fc.nat(),
-        fc.nat(3),
-        pick([...'aeilnrst']),
-        ({ town }, n, kind, letter) => {
-          const key = keyOf(town);
-          const at = n % (key.length - 1);
-          const [one, next] = key.slice(at);
-          const typed =
-            key.slice(0, at) +
-            [next, next + one, letter + next, letter + one + next][kind] +
-            key.slice(at + 2);
-          expect(isWithinOneSlip(typed, key)).toBe(true);
-          expect(isWithinOneSlip(`q${key.slice(1, -1)}q`, key)).toBe(key[0] === 'q');
-          fc.pre(typed.length > 2 && gazetteer().startingWith(typed).length === 0);
-          expect(isOffered(searchLarge(typed), town)).toBe(true);
-        },
-      ),
+      fc.property(pick(allSectors()), fc.integer({ min: 1, max: 90 }), (sector, every) => {
+        const keep = ({ id }) => id.slice(1) % every === 0;
+        const { hits } = searchLarge(`${sector.postcode}ZZ`, { keep });
+        expect(hits.map(({ miles }) => miles)).toEqual(leastMiles(sector.point, keep));
+      }),
     );
   });
 
-  test('every place can be reached by its name, and then gives its nearest branch', () => {
+  test('any place can be reached by its name and county, and then gives its nearest branch', () => {
     fc.assert(
       fc.property(pick(allPlaces()), place => {
-        expect(isOffered(searchLarge(place.name), place.name)).toBe(true);
-        const [{ branch }] = searchLarge(place.name, { chosen: place }).hits;
-        const least = Math.min(...large.map(({ point }) => milesBetween(place.point, point)));
-        expect(milesBetween(place.point, branch.point)).toBeLessThan(least + 0.5);
+        const found = searchLarge(withCounty(place), { chosen: place });
+        // Two places of one name that are this close are offered as one.
+        expect(milesBetween(found.place.point, place.point)).toBeLessThanOrEqual(3);
+        expect(found.hits[0].miles).toBeLessThan(leastMiles(found.place.point)[0] + 0.5);
       }),
+    );
+  });
+
+  test('any one slip still leads to the town, unless it starts another’s name', () => {
+    const oneWordTowns = large.map(({ town }) => town).filter(town => /^\w{5,}$/.test(town));
+    fc.assert(
+      fc.property(
+        pick(oneWordTowns),
+        fc.nat(),
+        fc.nat(3),
+        pick([...'aeilnrst']),
+        (town, n, kind, letter) => {
+          const key = keyOf(town);
+          const position = n % (key.length - 1);
+          const [one, next] = key.slice(position);
+          const slip = [next, next + one, letter + next, letter + one + next][kind];
+          const typed = key.slice(0, position) + slip + key.slice(position + 2);
+          fc.pre([mainPlaces(), counties()].every(names => names.startingWith(typed).length === 0));
+          expect(offered(searchLarge(typed)).map(({ name }) => name)).toContain(town);
+        },
+      ),
     );
   });
 });

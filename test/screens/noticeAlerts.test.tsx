@@ -40,7 +40,12 @@ async function renderWithInbox({ answers, ...options } = {}) {
 
 test('Home alone is enough to ask permission once and schedule the reminders', async () => {
   const { backend, notifications, storage } = await renderWithInbox();
-  expect(backend.call.mock.calls.map(([name]) => name)).toEqual(['getHome']);
+  expect(backend.call.mock.calls.map(([name]) => name)).toEqual([
+    'getHome',
+    'listBranches',
+    'getSupportDesk',
+    'getPriceList',
+  ]);
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
   expect(notifications.scheduleOnly).toHaveBeenLastCalledWith([
     expect.objectContaining({ id: REMINDER.id, at: Date.parse('2026-01-30T08:00Z') }),

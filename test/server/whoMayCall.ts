@@ -28,6 +28,7 @@ export const WHO_MAY_CALL = {
   correctComplaintTopic: 'support',
   correctDetails: 'customer',
   createSignIn: 'customer',
+  creditCounterDeposit: 'money',
   decideDispute: 'money',
   declineApplication: 'applications',
   declineCall: 'support',

@@ -1,4 +1,8 @@
-import { everyPlace } from '../../domain/branches/places/gazetteer';
+import once from 'lodash-es/once';
+import { mainPlaces, villagesLike } from '../../domain/branches/places/gazetteer';
+import { unpackCentres } from '../../domain/branches/places/packing';
+import postcodes from '../../domain/branches/places/postcodes.json';
+import { nearestTo } from '../../domain/branches/search/nearest';
 
 export const WORKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday'];
 
@@ -37,28 +41,38 @@ export const fileOf = (entries, BrandName = 'Alder Bank') =>
   JSON.stringify({ data: [{ Brand: [{ BrandName, Branch: entries }] }] });
 
 /** Largest first. */
-export const allPlaces = () => [...everyPlace()].sort((a, b) => b.weight - a.weight);
+export const allPlaces = () =>
+  [mainPlaces(), ...[...'abcdefghijklmnopqrstuvwxyz'].map(villagesLike)]
+    .flatMap(({ all }) => all.flatMap(({ place, isOwn }) => (isOwn ? place : [])))
+    .sort((a, b) => b.size - a.size);
 
-/** A file of `count` branches in the largest towns, some of which have several. */
-export function largeFile(count) {
+/** Every postcode sector, as `{ postcode, point }`. */
+export const allSectors = once(() =>
+  Object.entries(postcodes).flatMap(([area, packed]) =>
+    [...unpackCentres(packed)].flatMap(([code, point]) =>
+      code.includes(' ') ? { postcode: area + code, point } : [],
+    ),
+  ),
+);
+
+const sectorAt = point => nearestTo(point, allSectors(), () => true, 1)[0].branch.postcode;
+
+/** `count` entries in the largest towns, some of which have several. */
+export function manyEntries(count) {
   const towns = allPlaces().slice(0, count * 0.6);
-  return fileOf(
-    Array.from({ length: count }, (_, n) => {
-      const { name, county, point } = towns[n % towns.length];
-      const area = county
-        .replace(/[^a-z]/gi, '')
-        .slice(0, 2)
-        .toUpperCase();
-      return entryWith({
-        Identification: `b${n}`,
-        Name: 'Alder Bank',
-        postal: {
-          BuildingNumber: String(n + 1),
-          TownName: name,
-          PostCode: `${area}${(n % 40) + 1} ${n % 9}AB`,
-          GeoLocation: at(point[0] + (n % 7) / 1000, point[1]),
-        },
-      });
-    }),
-  );
+  return Array.from({ length: count }, (_, n) => {
+    const { name, point } = towns[n % towns.length];
+    return entryWith({
+      Identification: `b${n}`,
+      Name: 'Alder Bank',
+      postal: {
+        BuildingNumber: String(n + 1),
+        TownName: name,
+        PostCode: `${sectorAt(point)}AB`,
+        GeoLocation: at(point[0] + (n % 7) / 1000, point[1]),
+      },
+    });
+  });
 }
+
+export const largeFile = count => fileOf(manyEntries(count));

@@ -1,41 +1,59 @@
-import sortedIndexBy from 'lodash-es/sortedIndexBy';
+import sortedIndex from 'lodash-es/sortedIndex';
 import { plainWords } from '../../text/words';
-import type { Point } from './distance';
-import { keysOf, shortForm } from './spelling';
+import { milesBetween, type Point } from './distance';
+import { placeKey } from './spelling';
 
+/** Anywhere that the finder can measure from. */
 export interface Place {
+  /** A `spot` is a postcode, a branch or the phone's position. */
+  kind: 'settlement' | 'county' | 'spot';
   name: string;
   /** Tells it from other places with the same name. */
   county: string | null;
+  /** Null only for somewhere that the directory names, and that nothing puts on the map. */
   point: Point | null;
-  /** How likely it is to be the one meant: its population, marked down where no customer lives. */
-  weight: number;
+  /** From 0 to 35, rising with its extent. Only towns and cities reach `TOWN_SIZE`. */
+  size: number;
 }
+
+export const TOWN_SIZE = 18;
+
+export const spotAt = (point: Point | null, name: string): Place => ({
+  kind: 'spot',
+  name,
+  county: null,
+  point,
+  size: 0,
+});
+
+export const milesFrom = ({ point }: Pick<Place, 'point'>, other: Point | null): number =>
+  point && other ? milesBetween(point, other) : Infinity;
 
 /** One way to type a place. */
 export interface Name {
   key: string;
-  /** The key of its first word. */
-  firstWord: string;
+  /** Its plain words, which tell New Quay from Newquay. */
+  spelling: string;
   place: Place;
   /** False for a short, Welsh or everyday name. */
   isOwn: boolean;
 }
 
-export function namesFor(place: Place, written: string, isOwn: boolean): Name[] {
+export function nameFor(place: Place, written: string, isOwn: boolean): Name {
   const words = plainWords(written);
-  const short = shortForm(words);
-  const spell = (these: string[], own: boolean) =>
-    keysOf(these).map(key => ({ key, firstWord: these[0] ?? '', place, isOwn: own }));
-  return [...spell(words, isOwn), ...(short.length < words.length ? spell(short, false) : [])];
+  return { key: placeKey(words), spelling: words.join(' '), place, isOwn };
 }
 
-export function indexNames<Entry extends Name>(names: Entry[]) {
+export function indexNames(names: Name[]) {
   const all = [...names].sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
-  const before = (key: string) => sortedIndexBy<{ key: string }>(all, { key }, name => name.key);
+  const keys = all.map(({ key }) => key);
+  const between = (from: string, to: string) =>
+    all.slice(sortedIndex(keys, from), sortedIndex(keys, to));
   return {
     all,
-    exactly: (key: string) => all.slice(before(key), before(`${key} `)),
-    startingWith: (key: string) => all.slice(before(key), before(`${key}\uffff`)),
+    exactly: (key: string) => between(key, `${key} `),
+    startingWith: (key: string) => between(key, `${key}\uffff`),
   };
 }
+
+export type NameIndex = ReturnType<typeof indexNames>;

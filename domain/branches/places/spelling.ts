@@ -5,33 +5,20 @@ export const JOINING_WORDS = new Set(
   'on upon under in le la en by next super and the of de cum with ar y yr'.split(' '),
 );
 
-const SAME_WORDS = [
-  ['st', 'saint'],
-  ['on', 'upon'],
-  ['and', ''],
-  ['the', ''],
-];
+/** Words with two spellings, and words that people leave out. "Y" and "yr" are Welsh for "the". */
+const IN_A_KEY = new Map(
+  Object.entries({ saint: 'st', upon: 'on', and: '', the: '', y: '', yr: '' }),
+);
 
-/** Each word with two spellings doubles the combinations, so their number is capped. */
-const MOST_SPELLINGS = 16;
+const STREET_OR_BUILDING =
+  /\d|\b(road|rd|street|lane|avenue|way|drive|place|square|sq|parade|walk|row|terrace|crescent|court|broadway|arcade|precinct|mall|centre|house|buildings?|chambers|floor|level|unit|estate|campus|library|university|retail|shopping|market)\b|\bst$|^the /i;
 
-const SPELLINGS = new Map(SAME_WORDS.flatMap(group => group.map(word => [word, group] as const)));
-
-/** What is left of a name without case, spaces, accents or punctuation. */
+/** What is left of some text without case, spaces, accents or punctuation. */
 export const keyOf = (text: string): string => plainWords(text).join('');
 
-/** The key of each way to spell these words. */
-export const keysOf = (words: string[]): string[] =>
-  words.reduce(
-    (keys, word) =>
-      (SPELLINGS.get(word) ?? [word])
-        .flatMap(next => keys.map(key => key + next))
-        .slice(0, MOST_SPELLINGS),
-    [''],
-  );
+/** The same for every way to write a place's name, given its plain words. */
+export const placeKey = (words: string[]): string =>
+  words.map(word => IN_A_KEY.get(word) ?? word).join('') || words.join('');
 
-/** What people call a town for short: Stoke, Weston, Leamington. */
-export function shortForm(words: string[]): string[] {
-  const ends = words.findIndex((word, n) => n > 0 && (JOINING_WORDS.has(word) || word === 'spa'));
-  return words.slice(words[0] === 'royal' ? 1 : 0, ends < 0 ? undefined : ends);
-}
+/** Whether a line of an address reads as something smaller than a suburb or a village. */
+export const isStreetOrBuilding = (line: string): boolean => STREET_OR_BUILDING.test(line);

@@ -2,16 +2,18 @@ import inRange from 'lodash-es/inRange';
 import round from 'lodash-es/round';
 import uniqBy from 'lodash-es/uniqBy';
 import { fix, match, replace, toNormalised } from 'postcode';
+import { plainWords } from '../../text/words';
 import type { Branch } from '../model';
-import type { Point } from '../places/distance';
+import { milesBetween, type Point } from '../places/distance';
 import {
-  isCounty,
+  counties,
+  isLocality,
   LOCALITY_MILES,
-  placeAt,
-  placeNamed,
-  POST_TOWN_MILES,
+  mainPlaceNearest,
+  townNamed,
 } from '../places/gazetteer';
-import { keyOf } from '../places/spelling';
+import { pointOfAddress } from '../places/postcodes';
+import { isStreetOrBuilding, keyOf, placeKey } from '../places/spelling';
 import type { Brand } from './brand';
 import { properCase } from './capitals';
 import { textAt, textsAt, valuesAt } from './loose';
@@ -19,6 +21,13 @@ import { textAt, textsAt, valuesAt } from './loose';
 export type Address = Pick<Branch, 'address' | 'town' | 'county' | 'postcode' | 'point'>;
 
 const TRAILING_DISTRICT = /(^| )[A-Z]{1,2}\d[A-Z\d]?$/i;
+
+/** Postal and old counties, which addresses still use and the list of councils lacks. */
+const POSTAL_COUNTY =
+  /(shire|glamorgan|sussex|midlands|humberside)$|^(middlesex|middx|merseyside|avon|cleveland|gwent|dyfed|clwyd|tyne(and)?wear|greatermanchester|(co|county)(durham|antrim|armagh|down|fermanagh|londonderry|tyrone)|hants|herts|lancs|berks|bucks|notts|oxon|staffs|wilts|england|wales|scotland|northernireland|channelislands|isleofman)$/;
+
+export const isCounty = (name: string): boolean =>
+  counties().exactly(placeKey(plainWords(name))).length > 0 || POSTAL_COUNTY.test(keyOf(name));
 
 /** A point outside the British Isles is a placeholder, unless its halves were swapped. */
 function readPoint(postal: unknown): Point | null {
@@ -38,26 +47,45 @@ function readPostcode(written: string, lines: string[]): string | null {
   return compact ? (toNormalised(fix(compact)) ?? compact) : null;
 }
 
+/** Coordinates this far from their own postcode are a mistake, and the postcode is believed. */
+const ASTRAY_MILES = 30;
+
+function checkedPoint(point: Point | null, postcode: string | null): Point | null {
+  const byPostcode = pointOfAddress(postcode);
+  return point && byPostcode && milesBetween(point, byPostcode) > ASTRAY_MILES ? byPostcode : point;
+}
+
+/** The standard allows an address seven lines. */
+const MOST_PARTS = 20;
+
 const partsOf = (lines: string[]) =>
   lines
     .flatMap(line => replace(line).result.split(','))
+    .slice(0, MOST_PARTS)
     .map(part => properCase(part.trim()))
     .filter(keyOf);
 
 /** The town field is trusted unless it is empty or holds a county. Then the other lines are tried. */
 function findTown(written: string[], others: string[], point: Point | null): string | null {
-  const isPlace = (name: string) => placeNamed(name, point, POST_TOWN_MILES);
+  const isTown = (name: string) => townNamed(name, point);
+  const isSmallerPlace = (name: string) => !isCounty(name) && isLocality(name, point);
+  const lastFirst = [...written].reverse();
   return (
-    [...written].reverse().find(isPlace) ??
-    written.filter(name => !isCounty(name)).at(-1) ??
-    others.find(isPlace) ??
-    (point && placeAt(point, LOCALITY_MILES)?.name) ??
+    lastFirst.find(isTown) ??
+    lastFirst.find(isSmallerPlace) ??
+    lastFirst.find(name => !isCounty(name)) ??
+    others.find(isTown) ??
+    others.find(isSmallerPlace) ??
+    mainPlaceNearest(point, LOCALITY_MILES)?.name ??
+    // Ordnance Survey's places stop short of Northern Ireland and the islands.
+    (point && others.find(line => line && !isStreetOrBuilding(line) && !isCounty(line))) ??
     null
   );
 }
 
 function streetLines(postal: unknown, brand: Brand): string[] {
-  const read = (name: string) => textsAt(postal, name).map(brand.offAddress).map(properCase);
+  const read = (name: string) =>
+    textsAt(postal, name).slice(0, MOST_PARTS).map(brand.offAddress).map(properCase);
   const lines = read('AddressLine');
   const [building = ''] = read('BuildingNumber');
   const [street = ''] = read('StreetName');
@@ -67,8 +95,12 @@ function streetLines(postal: unknown, brand: Brand): string[] {
 
 export function readAddress(entry: unknown, brand: Brand, branchName: string): Address {
   const postal = valuesAt(entry, 'PostalAddress');
-  const point = readPoint(postal);
   const townField = textsAt(postal, 'TownName');
+  const postcode = readPostcode(textAt(postal, 'PostCode'), [
+    ...textsAt(postal, 'AddressLine'),
+    ...townField,
+  ]);
+  const point = checkedPoint(readPoint(postal), postcode);
   const withoutDistrict = (part: string) => properCase(part.replace(TRAILING_DISTRICT, ''));
   const townParts = partsOf(townField).map(withoutDistrict).filter(Boolean);
   const parts = [...partsOf(streetLines(postal, brand)), ...townParts];
@@ -85,10 +117,7 @@ export function readAddress(entry: unknown, brand: Brand, branchName: string): A
     address: lines.join(', ').replace(/^(\d[\w/-]*), /, '$1 ') || null,
     town,
     county,
-    postcode: readPostcode(textAt(postal, 'PostCode'), [
-      ...textsAt(postal, 'AddressLine'),
-      ...townField,
-    ]),
+    postcode,
     point,
   };
 }

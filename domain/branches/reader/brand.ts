@@ -10,6 +10,7 @@ export interface Brand {
 
 const MOST = 0.7;
 const FEWEST_TO_SHOW_A_HABIT = 3;
+const MOST_WORDS_IN_A_BRAND = 8;
 const TITLES = '( (bank|branch|building society|plc|uk|ltd|limited))';
 const GAP = '([ ,:–-]+|$)';
 
@@ -32,7 +33,7 @@ function wordsBeforePlace(entry: unknown, brandWords: string[]): string[] {
   const postal = valuesAt(entry, 'PostalAddress');
   const address = ['AddressLine', 'StreetName', 'TownName'].flatMap(name => textsAt(postal, name));
   const local = wordsOf(address.join(' '));
-  const words = wordsOf(textAt(entry, 'Name'));
+  const words = wordsOf(textAt(entry, 'Name')).slice(0, MOST_WORDS_IN_A_BRAND);
   const ends = words.findIndex(word => local.includes(word) && !brandWords.includes(word));
   return ends < 0 ? words : words.slice(0, ends);
 }

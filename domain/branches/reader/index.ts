@@ -1,7 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
-import { Refusal } from '../../core/refusal';
 import { cleanLine } from '../../text/clean';
 import { directoryFile } from '../calls';
 import type { Branch } from '../model';
@@ -9,6 +8,16 @@ import { readAddress } from './address';
 import { readAvailability } from './availability';
 import { type Brand, learnBrand } from './brand';
 import { readFeatures, readPhone } from './facilities';
+import {
+  checkCount,
+  checkEntry,
+  checkFitsPhone,
+  checkNotes,
+  checkShape,
+  notADirectory,
+  refuse,
+  runningSizeCheck,
+} from './limits';
 import { textAt, valuesAt } from './loose';
 import { nameFromAddress, readName, withDistinctNames } from './naming';
 
@@ -20,30 +29,31 @@ export interface Skipped {
 /** `id` is the file's `identification`, unless two branches there share one. */
 export type FiledBranch = Branch & { identification: string; sequence: number };
 
-const MOST_ENTRIES = 50_000;
-
-const refuse = (message: string) => new Refusal('invalid_input', message);
-
 function parse(file: string): unknown {
   const { issues } = v.safeParse(directoryFile, file);
   if (issues) throw refuse(issues[0].message);
   // `trim` also drops a byte-order mark.
   const text = file.trim();
   if (!text) throw refuse('That file is empty.');
+  checkShape(text);
   try {
     return JSON.parse(text);
   } catch (error) {
     // The parser's message quotes a piece of the file.
     const cause = cleanLine(String(error));
-    throw refuse(`That file is not a branch directory: it is not JSON, or is cut short. ${cause}`);
+    throw notADirectory(`it is not JSON, or is cut short. ${cause}`);
   }
 }
 
 /** The branches of each brand, whether or not the file has the standard's outer wrapping. */
 function brandsIn(json: unknown) {
-  const data = [...valuesAt(json), ...valuesAt(json, 'data')];
+  const bounded = (values: unknown[]) => {
+    checkCount(values.length);
+    return values;
+  };
+  const data = bounded([...bounded(valuesAt(json)), ...valuesAt(json, 'data')]);
   const bare = data.filter(each => valuesAt(each, 'PostalAddress').length > 0);
-  return [...data, ...valuesAt(data, 'Brand'), { Branch: bare }]
+  return [...data, ...bounded(valuesAt(data, 'Brand')), { Branch: bare }]
     .map(brand => ({ name: textAt(brand, 'BrandName'), entries: valuesAt(brand, 'Branch') }))
     .filter(({ entries }) => entries.length > 0);
 }
@@ -57,7 +67,7 @@ function readEntry(entry: unknown, brand: Brand): FiledBranch | Skipped {
   const address = readAddress(entry, brand, written);
   const name = written || nameFromAddress(address);
   if (!name) return { id: identification, reason: 'No name and no address' };
-  return {
+  const branch = {
     id: identification || (address.postcode ?? name),
     identification,
     sequence: Number(textAt(entry, 'SequenceNumber')) || 0,
@@ -67,6 +77,8 @@ function readEntry(entry: unknown, brand: Brand): FiledBranch | Skipped {
     ...readAvailability(entry),
     features: readFeatures(entry),
   };
+  checkNotes(branch);
+  return branch;
 }
 
 /**
@@ -98,15 +110,15 @@ const isBranch = (read: FiledBranch | Skipped) => 'name' in read;
 /** Reads an Open Banking Branch Locator (v2) file, or refuses it with the cause. */
 export function readDirectory(file: string): { branches: FiledBranch[]; skipped: Skipped[] } {
   const brands = brandsIn(parse(file));
-  if (sumBy(brands, ({ entries }) => entries.length) > MOST_ENTRIES) {
-    throw refuse(`That file lists more than ${MOST_ENTRIES} branches.`);
-  }
+  checkCount(sumBy(brands, ({ entries }) => entries.length));
+  for (const { entries } of brands) entries.forEach(checkEntry);
+  const withinSize = runningSizeCheck();
   const entries = brands.flatMap(({ name, entries }) => {
     const brand = learnBrand(name, entries);
-    return entries.map(entry => readEntry(entry, brand));
+    return entries.map(entry => withinSize(readEntry(entry, brand)));
   });
   if (entries.length === 0) {
-    throw refuse('That file is not a branch directory: it lists nothing under Brand and Branch.');
+    throw notADirectory('it lists nothing under Brand and Branch.');
   }
 
   const identified = withOwnIds(entries.filter(isBranch));
@@ -115,5 +127,7 @@ export function readDirectory(file: string): { branches: FiledBranch[]; skipped:
     const reasons = new Set(skipped.map(({ reason }) => reason.toLowerCase()));
     throw refuse(`That file has no usable branch (${[...reasons].join('; ')}).`);
   }
-  return { branches: withDistinctNames(identified.filter(isBranch)), skipped };
+  const branches = withDistinctNames(identified.filter(isBranch));
+  checkFitsPhone(branches.map(({ identification, sequence, ...kept }) => kept));
+  return { branches, skipped };
 }

@@ -34,4 +34,5 @@ export const textsAt = (root: unknown, ...path: string[]): string[] =>
     .map(tidy)
     .filter(text => !isBlank(text));
 
-export const textAt = (root: unknown, ...path: string[]): string => textsAt(root, ...path)[0] ?? '';
+export const textAt = (root: unknown, ...path: string[]): string =>
+  tidy(valuesAt(root, ...path).find(value => !isBlank(tidy(value))));

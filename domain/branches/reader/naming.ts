@@ -1,10 +1,9 @@
 import groupBy from 'lodash-es/groupBy';
 import mapValues from 'lodash-es/mapValues';
 import type { Branch } from '../model';
-import { isCounty, LOCALITY_MILES, placeNamed } from '../places/gazetteer';
-import { keyOf } from '../places/spelling';
-import { isStreetOrBuilding } from '../places/streets';
-import type { Address } from './address';
+import { isLocality } from '../places/gazetteer';
+import { isStreetOrBuilding, keyOf } from '../places/spelling';
+import { type Address, isCounty } from './address';
 import type { Brand } from './brand';
 import { properCase } from './capitals';
 import { textAt } from './loose';
@@ -27,7 +26,7 @@ export function readName(entry: unknown, brand: Brand): string {
 export function nameFromAddress({ address, town, postcode, point }: Address): string | null {
   const lines = address?.split(', ') ?? [];
   const locality =
-    lines.slice(1).find(line => placeNamed(line, point, LOCALITY_MILES)) ??
+    lines.slice(1).find(line => point && isLocality(line, point)) ??
     lines.slice(1).find(line => !isStreetOrBuilding(line) && !isCounty(line));
   return locality ?? town ?? lines[0] ?? postcode;
 }

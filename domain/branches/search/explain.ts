@@ -1,4 +1,6 @@
+import { mainPlaceNearest, POST_TOWN_MILES } from '../places/gazetteer';
 import type { Place } from '../places/names';
+import { keyOf } from '../places/spelling';
 import type { Found } from '.';
 
 /** Nearer than this, a branch may well be in the place, whatever its address says. */
@@ -7,24 +9,27 @@ const ON_THE_DOORSTEP_MILES = 1;
 export const withCounty = ({ name, county }: Place): string =>
   county ? `${name}, ${county}` : name;
 
-/** What the search was taken to mean, where the list alone would not say. */
-export function explain(found: Found, isFiltered: boolean): string | null {
-  const [first] = found.hits;
-  if (!first) return null;
-  const noneIn = (where: string) =>
-    `No branch in ${where}${isFiltered ? ' matches your filters' : ''}.`;
+/** Names one of `choices` by its county or, where two share that, by the nearest town. */
+export function choiceLabel(place: Place, choices: Place[]): string {
+  const isAmbiguous = choices.some(
+    each => each !== place && withCounty(each) === withCounty(place),
+  );
+  const town = isAmbiguous && mainPlaceNearest(place.point, POST_TOWN_MILES);
+  return town && town !== place ? `${place.name}, near ${town.name}` : withCounty(place);
+}
 
-  if (found.by === 'postcode' && !found.isInDistrict) {
-    return `${noneIn(found.district)} These are in the ${found.area} postcode area.`;
-  }
-  if (found.by === 'area') {
-    return `${noneIn(`the ${found.area} postcode area`)} These are the nearest to ${found.town.name}.`;
-  }
-  if (found.by !== 'place') return null;
-
-  const { place, isAsTyped } = found;
-  if (first.miles === undefined) return isAsTyped ? null : `Showing results for ${place.name}.`;
-  return first.miles < ON_THE_DOORSTEP_MILES
-    ? `These are the nearest to ${withCounty(place)}.`
-    : `${noneIn(withCounty(place))} These are the nearest.`;
+/** Says which place was understood. */
+export function explain({ place, choices, hits }: Found, isFiltered: boolean): string | null {
+  const [first] = hits;
+  if (!place || !first) return null;
+  const where = choiceLabel(place, choices);
+  const isInOrder = hits.every(({ miles = 0 }, n) => miles >= (hits[n - 1]?.miles ?? 0));
+  if (!isInOrder) return `Branches with an address in ${where} come first, then the nearest.`;
+  const isElsewhere =
+    place.kind === 'settlement' &&
+    (first.miles ?? 0) >= ON_THE_DOORSTEP_MILES &&
+    !hits.some(({ branch }) => keyOf(place.name).includes(keyOf(branch.town ?? branch.name)));
+  return isElsewhere
+    ? `No branch in ${where}${isFiltered ? ' matches your filters' : ''}. These are the nearest.`
+    : `These are the nearest to ${where}.`;
 }

@@ -1,136 +1,165 @@
+import min from 'lodash-es/min';
+import partition from 'lodash-es/partition';
+import sortBy from 'lodash-es/sortBy';
 import uniq from 'lodash-es/uniq';
-import { isWithinOneSlip, plainWords } from '../../text/words';
-import {
-  closestOf,
-  gazetteer,
-  isCounty,
-  placesInCounty,
-  POST_TOWN_MILES,
-} from '../places/gazetteer';
-import type { Name, Place } from '../places/names';
-import { JOINING_WORDS } from '../places/spelling';
-import { isStreetOrBuilding } from '../places/streets';
-import type { DirectoryName, Network } from './network';
+import { POST_TOWN_MILES, villagesLike } from '../places/gazetteer';
+import { milesFrom, type Name, type Place, TOWN_SIZE } from '../places/names';
+import { isStreetOrBuilding, JOINING_WORDS, keyOf, placeKey } from '../places/spelling';
+import { inFull } from './abbreviations';
+import { isSlipFor, isSlipForStartOf, misspellingOf } from './guesses';
+import type { Network } from './network';
 
-/** How much of a place's weight it keeps, by how much of its name was typed. */
-const FIT = { otherName: 0.3, firstWord: 0.01, partOfWord: 0.002 };
-const HAS_A_BRANCH = 4;
+/** A town with a council of its own is still said to be in a county whose middle is this near. */
+const COUNTY_MILES = 40;
 
-/** Above any population: a town that the directory names, typed in full, always comes first. */
-const CERTAIN = 1e9;
-
-const SHORTEST_SLIP = 3;
-const SHORTEST_UNFINISHED_SLIP = 5;
+const MOST_ADDRESSES = 20;
 
 const FILLER = new Set(
-  'royal spa city town centre central north south east west of the y yr in near branch branches bank uk england wales'.split(
+  'royal spa city town village centre central north south east west of in near nr branch branches bank uk england wales'.split(
     ' ',
   ),
 );
 
-const gist = (words: string[]) => words.filter(word => !FILLER.has(word)).join('');
+/** Whether a search stops part of the way through a word that keys change or leave out. */
+const isMidWord = (words: string[]) => / (up|upo|an|th)$/.test(words.join(' '));
 
-function likelihood(name: Name | DirectoryName, typed: string): number {
-  const isWhole = name.key === typed;
-  const inDirectory = 'isPostTown' in name;
-  if (inDirectory && name.isPostTown && name.isOwn && isWhole) return CERTAIN + name.place.weight;
-  const extent = isWhole ? 1 : typed.startsWith(name.firstWord) ? FIT.firstWord : FIT.partOfWord;
-  const fit = extent * (name.isOwn ? 1 : FIT.otherName);
-  return name.place.weight * fit * (inDirectory ? HAS_A_BRANCH : 1);
+/** The first of these ways to take a search that gives any places. */
+function firstOf(...ways: (() => Place[])[]): Place[] {
+  for (const way of ways) {
+    const places = way();
+    if (places.length > 0) return uniq(places);
+  }
+  return [];
 }
 
-/** The places that `names` stand for, likeliest first. With nothing `typed`, each counts as whole. */
-const ranked = (names: Name[], typed?: string): Place[] =>
-  uniq(
+/** Gives the function that lists the places that some plain words may mean, likeliest first. */
+export function meaningsIn({ towns, branchesIn, addresses }: Network) {
+  const hasBranch = (place: Place) => branchesIn.has(place);
+  const isTown = (place: Place) => place.size >= TOWN_SIZE || hasBranch(place);
+
+  /** Under 1 in all, so that it chooses between spellings only if they are nearly as good. */
+  const fame = (place: Place) =>
+    Number(isTown(place)) * 0.4 + Number(hasBranch(place)) * 0.3 + place.size / 125;
+
+  const ranked = (names: Name[], fit: (name: Name) => number = () => 0) =>
     names
-      .map(name => ({ place: name.place, score: likelihood(name, typed ?? name.key) }))
+      .map(name => ({ place: name.place, score: fit(name) + fame(name.place) }))
       .sort((a, b) => b.score - a.score)
-      .map(({ place }) => place),
-  );
+      .map(({ place }) => place);
 
-/** A town that has a council of its own is still said to be in the county beside it. */
-function besideCounty(places: Place[], county: string): Place[] {
-  const inCounty = placesInCounty(county);
-  if (inCounty.length === 0) return places;
-  return places.filter(({ point }) => closestOf(inCounty, point, POST_TOWN_MILES));
-}
+  /**
+   * Towns first, then those whose own name it is, then those spelt just so. Spelling counts most
+   * when it has a word that keys leave out, so that The Hyde is not taken for Hyde.
+   */
+  function named(words: string[]): Place[] {
+    const [key, typed] = [placeKey(words), words.join(' ')];
+    const forSpelling = words.some(word => word === 'the' || word === 'y') ? 8 : 1;
+    return ranked(
+      [...towns.exactly(key), ...villagesLike(key).exactly(key)],
+      ({ place, isOwn, spelling }) =>
+        Number(isTown(place)) * 4 + Number(isOwn) * 2 + Number(spelling === typed) * forSpelling,
+    );
+  }
 
-/** Each way to take a search as a place. All give places, likeliest first. */
-export function meaningsOf(words: string[], { names, branchesIn }: Network) {
-  const key = words.join('');
-  const named = (text: string) => [...names.exactly(text), ...gazetteer().exactly(text)];
-  const started = [...names.startingWith(key), ...gazetteer().startingWith(key)];
-  const slipsAmong = (all: Name[]) =>
-    key.length < SHORTEST_SLIP ? [] : ranked(all.filter(name => isWithinOneSlip(key, name.key)));
+  /** "Tooting" for Tooting Graveney */
+  function withFirstWords(words: string[]): Place[] {
+    const [key, start] = [placeKey(words), `${words.join(' ')} `];
+    const names = [...towns.startingWith(key), ...villagesLike(key).startingWith(key)];
+    return ranked(names.filter(({ spelling }) => spelling.startsWith(start)));
+  }
 
-  /** "Newport, Shropshire", "Abingdon-on-Thames", "Leeds city centre" */
-  function qualified(): Place[] {
+  /** Those of `places` that are in the county, or near the town, that `words` start with. */
+  function within(places: Place[], words: string[]): Place[] {
+    const key = words.join('');
+    const inCounty = places.filter(({ county }) => keyOf(county ?? '').includes(key));
+    if (inCounty.length > 0) return inCounty;
+    const around = towns.exactly(placeKey(words)).map(({ place }) => place);
+    const reachOf = ({ kind }: Place) => (kind === 'county' ? COUNTY_MILES : POST_TOWN_MILES);
+    const remoteness = (place: Place) =>
+      min(around.map(other => milesFrom(other, place.point) / reachOf(other))) ?? Infinity;
+    const near = sortBy(
+      places.filter(place => remoteness(place) <= 1),
+      place => !isTown(place),
+      remoteness,
+    );
+    return near.length > 0 || words.length === 1 ? near : within(places, words.slice(0, -1));
+  }
+
+  /** "Newport, Shropshire", "Hessle, Hull", "Abingdon-on-Thames", "central Leeds" */
+  function qualified(words: string[]): Place[] {
     const lead = words.findIndex(word => !FILLER.has(word));
     for (let ends = words.length; ends > lead; ends -= 1) {
       const rest = words.slice(ends);
-      const county = gist(rest);
+      const telling = rest.filter(word => !FILLER.has(word));
       for (let starts = 0; starts <= lead; starts += 1) {
-        const found = named(words.slice(starts, ends).join(''));
-        const inCounty = found.filter(({ place }) =>
-          [place, ...(branchesIn.get(place) ?? [])].some(each =>
-            gist(plainWords(each.county ?? '')).includes(county),
-          ),
+        const places = named(words.slice(starts, ends));
+        if (places.length === 0) continue;
+        const fitting = firstOf(
+          () => (rest.length > 0 ? within(places, rest) : []),
+          () => (telling.length > 0 ? within(places, telling) : places),
+          () => (JOINING_WORDS.has(rest[0] ?? '') ? places.filter(isTown) : []),
         );
-        if (inCounty.length > 0) return uniq([...ranked(inCounty), ...ranked(found)]);
-        const own = ranked(found.filter(({ isOwn }) => isOwn));
-        if (own.length === 0) continue;
-        if (JOINING_WORDS.has(rest[0] ?? '')) return own;
-        const beside = isCounty(rest.join('')) ? besideCounty(own, county) : [];
-        if (beside.length > 0) return uniq([...beside, ...own]);
+        if (fitting.length > 0) return [...fitting, ...places];
       }
     }
     return [];
   }
 
-  /** "Pride Hill, Shrewsbury", "Hessle, Hull", "Tooting Broadway" */
-  function inAddress(): Place[] {
-    const cuts = words
-      .slice(1)
-      .map((_, n) => ({ start: words.slice(0, n + 1), end: words.slice(n + 1) }));
-    for (const { start, end } of cuts) {
-      const isAfterStreet = isStreetOrBuilding(start.join(' '));
-      const towns = ranked(
-        named(end.join('')).filter(
-          ({ place, isOwn }) => isAfterStreet || (isOwn && branchesIn.has(place)),
-        ),
-      );
-      if (!towns[0] || isStreetOrBuilding(end.at(-1) ?? '')) continue;
-      const suburb = closestOf(ranked(named(start.join(''))), towns[0].point, POST_TOWN_MILES);
-      return suburb ? [suburb] : towns;
-    }
-    const beforeStreet = cuts
-      .filter(({ end }) => isStreetOrBuilding(end.join(' ')))
-      .map(({ start }) => ranked(named(start.join('')).filter(({ isOwn }) => isOwn)));
-    return beforeStreet.filter(towns => towns.length > 0).at(-1) ?? [];
+  /** "12 Church Street, Slaidburn", "Pride Hill, Shrewsbury", "Tooting Broadway" */
+  function inAddress(words: string[]): Place[] {
+    const cuts = words.slice(1).map((_, n) => [words.slice(0, n + 1), words.slice(n + 1)] as const);
+    const endsAsStreet = (some: string[]) => isStreetOrBuilding(some.at(-1) ?? '');
+    const beside = (name: string[], other: string[]) => () =>
+      endsAsStreet(name)
+        ? []
+        : firstOf(
+            () => qualified(name),
+            () => withFirstWords(name),
+          ).filter(place => endsAsStreet(other) || isTown(place));
+    return firstOf(
+      ...cuts.map(([start, end]) => beside(end, start)),
+      ...cuts.map(([start, end]) => beside(start, end)).reverse(),
+    );
   }
 
-  return {
-    exact: new Set(named(key).map(({ place }) => place)),
-    /** Places of just that name, and places with a branch whose name starts that way. */
-    plain: () =>
-      ranked(
-        started.filter(name => name.key === key || branchesIn.has(name.place)),
-        key,
-      ),
-    slipForBranch: () => slipsAmong(names.all),
-    unfinished: () => ranked(started, key),
-    qualified,
-    inAddress,
-    slip: () => slipsAmong(gazetteer().all),
-    unfinishedSlip: () =>
-      key.length < SHORTEST_UNFINISHED_SLIP
-        ? []
-        : ranked(
-            names
-              .startingWith(key.charAt(0))
-              .filter(name =>
-                [-1, 0, 1].some(n => isWithinOneSlip(key, name.key.slice(0, key.length + n))),
-              ),
-          ),
+  function branchesWith(words: string[]): Place[] {
+    const starts = words.map(word => ` ${word}`);
+    const found = addresses().filter(each => starts.every(start => each.words.includes(start)));
+    // For "Oxford Street", branches on a street of that name come before branches in Oxford.
+    const phrase = starts.join('');
+    const [together, apart] = partition(found, each => each.words.includes(phrase));
+    return [...together, ...apart].slice(0, MOST_ADDRESSES).map(({ place }) => place);
+  }
+
+  function misspelt(key: string): Place[] {
+    const misspelling = misspellingOf(key);
+    const isClose = (name: Name) => misspelling(name.key) < Infinity;
+    const close = [towns, villagesLike(key)].flatMap(({ all }) => all.filter(isClose));
+    return ranked(close, name => -misspelling(name.key));
+  }
+
+  return function meaningsOf(typed: string[]): Place[] {
+    const words = inFull(typed);
+    const key = placeKey(words);
+    const townsStarted = () => ranked(towns.startingWith(key), ({ isOwn }) => Number(isOwn) / 8);
+    const townsSlipped = () =>
+      ranked(towns.all.filter(name => isSlipFor(key, name.key) && isTown(name.place)));
+
+    // An exact name wins. If it is only a village's, the towns that may have been meant are offered.
+    const exact = named(words);
+    if (exact.some(isTown)) return uniq(exact);
+    if (exact[0]) return uniq([exact[0], ...townsSlipped(), ...townsStarted(), ...exact]);
+
+    return firstOf(
+      townsStarted,
+      () => (isMidWord(words) ? withFirstWords(words.slice(0, -1)) : []),
+      () => [...townsSlipped().filter(hasBranch), ...ranked(villagesLike(key).startingWith(key))],
+      () => qualified(words),
+      () => branchesWith(typed),
+      () => misspelt(key),
+      () =>
+        ranked(towns.startingWith(key.charAt(0)).filter(name => isSlipForStartOf(key, name.key))),
+      () => inAddress(words),
+    );
   };
 }

@@ -1,33 +1,51 @@
-import sortedLastIndexBy from 'lodash-es/sortedLastIndexBy';
+import { around } from 'geokdbush';
+import KDBush from 'kdbush';
 import type { Branch } from '../model';
-import { milesBetween, milesNorthOrSouth, type Point } from '../places/distance';
-import { pointOf } from './network';
+import { milesBetween, type Point } from '../places/distance';
+import { townNamed } from '../places/gazetteer';
+import { pointOfAddress } from '../places/postcodes';
 
 export interface Hit {
   branch: Branch;
-  /** Given for a branch that is near the place searched for, rather than in it. */
+  /** Missing when there is no point to measure from, or to. */
   miles?: number;
 }
 
 export type BranchTest = (branch: Branch) => boolean;
 
-/** The closest `count` branches that `keep` passes, closest first. */
-export function nearestTo(point: Point, branches: Branch[], keep: BranchTest, count: number) {
-  const closest: Required<Hit>[] = [];
-  let furthest = Infinity;
-  for (const branch of branches) {
-    const there = pointOf(branch);
-    if (!there || milesNorthOrSouth(point, there) >= furthest) continue;
-    const miles = milesBetween(point, there);
-    if (miles >= furthest || !keep(branch)) continue;
-    const hit = { branch, miles };
-    closest.splice(
-      sortedLastIndexBy(closest, hit, each => each.miles),
-      0,
-      hit,
-    );
-    closest.splice(count);
-    furthest = closest[count - 1]?.miles ?? Infinity;
-  }
-  return closest;
+/** How many branches a search lists. */
+const MOST_HITS = 20;
+
+/**
+ * Where a branch is. Its postcode stands in for missing coordinates. Its town does only if it has no
+ * postcode, because one outside the table, such as Bangor's in County Down, rules out our Bangor.
+ */
+export const pointOf = ({ point, postcode, town }: Branch): Point | null =>
+  point ?? (postcode ? pointOfAddress(postcode) : (townNamed(town ?? '', null)?.point ?? null));
+
+export function hitFrom(point: Point | null, branch: Branch): Hit {
+  const there = pointOf(branch);
+  return point && there ? { branch, miles: milesBetween(point, there) } : { branch };
+}
+
+function indexByPoint(branches: Branch[]) {
+  const located = branches.flatMap(branch => {
+    const point = pointOf(branch);
+    return point ? { branch, point } : [];
+  });
+  const tree = new KDBush(located.length, 16);
+  for (const { point } of located) tree.add(point[1], point[0]);
+  return { tree: tree.finish(), branches: located.map(({ branch }) => branch) };
+}
+
+const indexes = new WeakMap<Branch[], ReturnType<typeof indexByPoint>>();
+
+/** The closest branches that `keep` passes, closest first. */
+export function nearestTo(point: Point, all: Branch[], keep: BranchTest, count = MOST_HITS): Hit[] {
+  const index = indexes.get(all) ?? indexByPoint(all);
+  indexes.set(all, index);
+  const branchAt = (position: number) => index.branches[position] as Branch;
+  return around(index.tree, point[1], point[0], count, Infinity, at => keep(branchAt(at))).map(at =>
+    hitFrom(point, branchAt(at)),
+  );
 }

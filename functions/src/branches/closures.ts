@@ -7,8 +7,13 @@ import { type CombinedRead, documentAt, readAll, readOne } from '../core/documen
 import { transact } from '../core/transact';
 import { loadBranches, pointerDoc } from './directory';
 
-/** They share one document, and every phone holds them all. */
+/** They share one document, and on every phone they share a 2 MB entry with the directory. */
 const MOST_CLOSURES = 2000;
+export const MOST_CLOSURE_BYTES = 350_000;
+
+const fits = (closures: Closure[]) =>
+  closures.length <= MOST_CLOSURES &&
+  Buffer.byteLength(JSON.stringify(closures)) <= MOST_CLOSURE_BYTES;
 
 type ClosedDays = Omit<Closure, 'reason'>;
 
@@ -49,12 +54,13 @@ export async function addClosure(bank: Bank, closure: Closure) {
     .map(({ id }) => ({ ...closure, branchId: id }));
 
   return changeClosures(bank, closures => {
-    const others = closures.filter(other => !added.some(each => isSame(other, each)));
-    if (others.length + added.length <= MOST_CLOSURES) return [...others, ...added];
-    throw new Refusal(
-      'over_limit',
-      `There are already ${MOST_CLOSURES} closures. Cancel one first.`,
-    );
+    const all = [...closures.filter(other => !added.some(each => isSame(other, each))), ...added];
+    // The closures of a branch that has left the file are kept while there is room, in case the
+    // next file brings it back.
+    const listed = new Set(branches.map(({ id }) => id));
+    const kept = [all, all.filter(each => listed.has(each.branchId))].find(fits);
+    if (kept) return kept;
+    throw new Refusal('over_limit', 'There is no room for another closure. Cancel one first.');
   });
 }
 

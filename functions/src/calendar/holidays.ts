@@ -1,13 +1,14 @@
-import type { Holidays } from '../../../domain/calendar/holidays';
+import type { Holidays, Nation } from '../../../domain/calendar/holidays';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { IsoDate } from '../../../domain/time/calendar';
 import { type Bank, today } from '../core/bank';
 import { documentAt, readAll, readOne } from '../core/documents';
 import { transact } from '../core/transact';
-import { regularHolidays } from './regularHolidays';
+import { regularHolidays, regularNationalHolidays } from './regularHolidays';
 
-/** Holidays proclaimed too late for the library, which an agent adds. */
-export const extraHolidaysDoc = (bank: Bank) => documentAt<Holidays>(bank, 'reference/holidays');
+/** Holidays proclaimed too late for the library, which an agent adds for one nation or for all. */
+const extraHolidaysDoc = (bank: Bank, nation?: Nation) =>
+  documentAt<Holidays>(bank, nation ? `reference/${nation}Holidays` : 'reference/holidays');
 
 /** The regular holidays of `from`'s year and the next, and every one-off. */
 export async function readHolidays(bank: Bank, from: IsoDate): Promise<Holidays> {
@@ -18,19 +19,41 @@ export async function readHolidays(bank: Bank, from: IsoDate): Promise<Holidays>
   return { ...regular, ...extra };
 }
 
-export async function addHoliday(bank: Bank, date: IsoDate, name: string) {
+/** The same for England and Wales, and for each other nation. */
+export async function readAllHolidays(bank: Bank, from: IsoDate) {
+  const [regular, national, extra] = await Promise.all([
+    regularHolidays(from),
+    regularNationalHolidays(from),
+    readAll(bank.db, {
+      everywhere: extraHolidaysDoc(bank),
+      scotland: extraHolidaysDoc(bank, 'scotland'),
+      northernIreland: extraHolidaysDoc(bank, 'northernIreland'),
+    }),
+  ]);
+  const keptIn = (nation: Nation) => ({
+    ...national[nation],
+    ...extra.everywhere,
+    ...extra[nation],
+  });
+  return {
+    holidays: { ...regular, ...extra.everywhere },
+    nationalHolidays: { scotland: keptIn('scotland'), northernIreland: keptIn('northernIreland') },
+  };
+}
+
+export async function addHoliday(bank: Bank, date: IsoDate, name: string, nation?: Nation) {
   if (date < today(bank)) throw new Refusal('invalid_input', 'That day has already passed.');
   return transact(bank, async tx => {
-    tx.set(extraHolidaysDoc(bank), { [date]: name }, { merge: true });
+    tx.set(extraHolidaysDoc(bank, nation), { [date]: name }, { merge: true });
     return {};
   });
 }
 
-export const removeHoliday = (bank: Bank, date: IsoDate) =>
+export const removeHoliday = (bank: Bank, date: IsoDate, nation?: Nation) =>
   transact(bank, async tx => {
-    const { extra = {} } = await readAll(tx, { extra: extraHolidaysDoc(bank) });
+    const { extra = {} } = await readAll(tx, { extra: extraHolidaysDoc(bank, nation) });
     const { [date]: removed, ...others } = extra;
     if (!removed) throw notFound('one-off holiday');
-    tx.set(extraHolidaysDoc(bank), others);
+    tx.set(extraHolidaysDoc(bank, nation), others);
     return {};
   });

@@ -43,9 +43,12 @@ const STEPS = {
   rejected(tx, book, cheque) {
     const { accountId, amountPence, createdAt } = cheque;
     post(tx, book, creditFor(cheque, 'failed'));
-    tx.update(usageOn(book.bank, accountId, ukDate(createdAt)), {
-      chequesPence: FieldValue.increment(-amountPence),
-    });
+    // Only cheques from the app count towards the daily limit.
+    if (!cheque.branchName) {
+      tx.update(usageOn(book.bank, accountId, ukDate(createdAt)), {
+        chequesPence: FieldValue.increment(-amountPence),
+      });
+    }
     return {
       title: 'Cheque rejected',
       body: `We couldn't accept your cheque for ${formatPence(amountPence)}. There's no charge.`,

@@ -27,7 +27,7 @@ export async function readCheque(
 }
 
 export const creditFor = (
-  { id, amountPence }: ChequeDeposit,
+  { id, amountPence, branchName }: ChequeDeposit,
   status: Posting['status'],
 ): Posting => ({
   cause: 'cheque',
@@ -36,6 +36,6 @@ export const creditFor = (
   direction: 'in',
   amountPence,
   counterparty: 'Cheque deposit',
-  reference: '',
+  reference: branchName ? `${branchName} branch` : '',
   status,
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Branch } from '../../../domain/branches/model';
 import { formatAddress } from '../../../domain/branches/wording';
+import { withoutExtension } from '../../../domain/people/phoneNumbers';
 import { useDevice } from '../../hooks/useRuntime';
 import { Button, ButtonPair, Callout } from '../ui';
 
@@ -13,7 +14,7 @@ const destinationOf = (branch: Branch) =>
 export function BranchActions({ branch }: { branch: Branch }) {
   const { links } = useDevice();
   const [problem, setProblem] = useState<string | null>(null);
-  const number = branch.phone?.replaceAll(' ', '') ?? '';
+  const number = withoutExtension(branch.phone ?? '').replaceAll(' ', '');
   const destination = destinationOf(branch);
 
   function handOver(opening: Promise<void>, ifItFails: string) {

@@ -1,48 +1,68 @@
 import xor from 'lodash-es/xor';
-import { useEffect, useRef, useState } from 'react';
+import { type PropsWithChildren, useEffect, useRef, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 import { type Filter, FILTERS } from '../../../domain/branches/filters';
 import type { Directory } from '../../../domain/branches/model';
+import type { Point } from '../../../domain/branches/places/distance';
 import type { Hit } from '../../../domain/branches/search/nearest';
+import { closedFor } from '../../../domain/branches/wording';
+import { useToday } from '../../hooks/useBankTime';
+import { useMyBranch } from '../../hooks/useBranches';
 import { useBranchSearch } from '../../hooks/useBranchSearch';
 import type { Reading } from '../../hooks/useRead';
 import { useTheme } from '../../theme';
 import { Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
-import { Pill, PillRow, Rows, Spinner, Text } from '../ui';
+import { Callout, Pill, PillRow, Rows, Section, Text } from '../ui';
 import { FILTER_LABELS } from './branchLook';
 import { BranchRow } from './BranchRow';
+import { CounterRow } from './CounterRow';
 import { DirectoryAge } from './DirectoryAge';
 import { NoBranches } from './NoBranches';
 import { SearchMeaning } from './SearchMeaning';
+
+const CREDIT =
+  'Miles are in a straight line. Contains OS data and National Statistics data © Crown copyright and database right 2017 and 2025, and Royal Mail data © Royal Mail copyright and database right 2017 and 2025, under the Open Government Licence v3.';
 
 interface BranchResultsProps {
   reading: Reading<Directory>;
   directory: Directory;
   query: string;
+  /** Where the phone is, once the customer has tapped "Near me". */
+  position: Point | null;
 }
 
-export function BranchResults({ reading, directory, query }: BranchResultsProps) {
+/** `children` go at the head of the list, and scroll with it. */
+export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
+  const { reading, directory, query, position, children } = props;
   const { tw } = useTheme();
   const [filters, setFilters] = useState<Filter[]>([]);
-  const { found, choose } = useBranchSearch(directory, query, filters);
+  const { found, choose } = useBranchSearch(directory, { query, position, filters });
+  const { mine } = useMyBranch(directory);
+  const today = useToday();
   const refreshControl = usePullToRefresh(reading.retry);
   const list = useRef<FlatList<Hit>>(null);
   const isFiltered = filters.length > 0;
-  const isPublished = directory.branches.length > 0;
+  const holiday = filters.includes('openNow') ? directory.calendar.holidays[today] : undefined;
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
+  }, [query, position]);
+
+  function causeOfNone() {
+    if (directory.branches.length === 0) return 'unpublished';
+    if (!isFiltered || (query.trim() && !found.place)) return 'search';
+    return filters.every(filter => filter === 'openNow') ? 'allShut' : 'filters';
+  }
 
   return (
     <FlatList
       ref={list}
       tabIndex={0}
-      data={found?.hits}
+      data={found.hits}
       keyExtractor={({ branch }) => branch.id}
       renderItem={({ item: { branch, miles }, index }) => (
-        <Rows isFirst={index === 0} isLast={index + 1 === found?.hits.length}>
+        <Rows isFirst={index === 0} isLast={index + 1 === found.hits.length}>
           <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
         </Rows>
       )}
@@ -66,21 +86,32 @@ export function BranchResults({ reading, directory, query }: BranchResultsProps)
             ))}
           </PillRow>
           <Freshness reading={reading} />
-          {found && <SearchMeaning found={found} isFiltered={isFiltered} onChoose={choose} />}
+          {children}
+          {mine && !query.trim() && !position && (
+            <Section title="Your branch">
+              <BranchRow branch={mine} calendar={directory.calendar} />
+            </Section>
+          )}
+          {!!holiday && found.hits.length > 0 && (
+            <Callout
+              tone="amber"
+              icon="event-busy"
+              title={closedFor(holiday)}
+              text="Our branches in England and Wales are shut today."
+            />
+          )}
+          <SearchMeaning found={found} isFiltered={isFiltered} onChoose={choose} />
         </View>
       }
       ListEmptyComponent={
-        found ? (
-          <NoBranches cause={isPublished ? (isFiltered ? 'filters' : 'search') : 'unpublished'} />
-        ) : (
-          <Spinner large />
-        )
+        <NoBranches cause={causeOfNone()} holiday={holiday} onClearFilters={() => setFilters([])} />
       }
       ListFooterComponent={
-        <View style={tw`pt-4`}>
+        <View style={tw`gap-3 pt-3`}>
+          {found.hits.length > 0 && <CounterRow />}
           <DirectoryAge reading={reading} />
           <Text variant="caption" color="secondary" centred>
-            {'Miles are in a straight line.\nPlaces: GeoNames and SimpleMaps, CC BY 4.0.'}
+            {CREDIT}
           </Text>
         </View>
       }

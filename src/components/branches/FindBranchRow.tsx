@@ -1,30 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
+import { matchesFilters } from '../../../domain/branches/filters';
+import { formatMiles } from '../../../domain/branches/places/distance';
+import { nearestTo } from '../../../domain/branches/search/nearest';
 import { useNow } from '../../hooks/useBankTime';
-import { useDirectory } from '../../hooks/useBranches';
+import { useDirectory, useMyBranch, useTradingPlace } from '../../hooks/useBranches';
 import { useLastUpdated } from '../../hooks/useLastUpdated';
-import { useAppSelector } from '../../store';
-import { selectMyBranchId } from '../../store/branchSlice';
 import { Row } from '../ui';
 import { branchStatus } from './branchLook';
 
-/**
- * Help's link to the branch finder. It fetches the directory, so the finder works offline from then
- * on.
- */
+/** Help's link to the finder. It names the customer's own branch, or else their nearest. */
 export function FindBranchRow() {
   const navigation = useNavigation();
   const directory = useDirectory();
   const { data } = directory;
-  const myBranchId = useAppSelector(selectMyBranchId);
+  const { mine, hasLeft } = useMyBranch(data);
+  const from = useTradingPlace()?.point;
   const lastUpdated = useLastUpdated(directory);
   const now = useNow();
-  const mine = data?.branches.find(({ id }) => id === myBranchId);
+  const [nearest] =
+    data && from ? nearestTo(from, data.branches, matchesFilters([], data.calendar, now), 1) : [];
+  const shown = mine ?? nearest?.branch;
 
   function subtitle() {
-    if (!data || !myBranchId) return 'Opening hours, access and directions';
-    if (!mine) return 'Your branch is no longer listed';
     const age = lastUpdated ? `, last checked ${lastUpdated}` : '';
-    return `Your branch is ${mine.name}${age}`;
+    if (mine) return `Your branch is ${mine.name}${age}`;
+    const lines = [
+      hasLeft && 'Your branch is no longer listed',
+      nearest && `Your nearest is ${nearest.branch.name}, ${formatMiles(nearest.miles ?? 0)}${age}`,
+    ];
+    return lines.filter(Boolean).join('. ') || 'Opening hours, access and directions';
   }
 
   return (
@@ -32,7 +36,7 @@ export function FindBranchRow() {
       emblem={{ icon: 'place', tone: 'orange' }}
       title="Find a branch"
       subtitle={subtitle()}
-      pill={data && mine && branchStatus(mine, data.calendar, now)}
+      pill={data && shown && branchStatus(shown, data.calendar, now)}
       onPress={() => navigation.navigate('BranchFinder')}
     />
   );

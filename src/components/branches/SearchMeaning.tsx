@@ -1,6 +1,6 @@
 import type { Place } from '../../../domain/branches/places/names';
 import type { Found } from '../../../domain/branches/search';
-import { explain, withCounty } from '../../../domain/branches/search/explain';
+import { choiceLabel, explain } from '../../../domain/branches/search/explain';
 import { Callout, Pill, PillRow, Section } from '../ui';
 
 interface SearchMeaningProps {
@@ -11,19 +11,19 @@ interface SearchMeaningProps {
 
 /** Says how the search was understood, and offers the other places that it could mean. */
 export function SearchMeaning({ found, isFiltered, onChoose }: SearchMeaningProps) {
-  const choices = 'choices' in found ? found.choices : [];
+  const { choices } = found;
   const explanation = explain(found, isFiltered);
   return (
     <>
       {choices.length > 0 && (
         <Section title="Did you mean">
           <PillRow role="radiogroup" label="Did you mean">
-            {choices.map(place => (
+            {choices.map((place, position) => (
               <Pill
-                key={`${withCounty(place)} ${place.point}`}
+                key={position}
                 role="radio"
-                label={withCounty(place)}
-                checked={found.by === 'place' && found.place === place}
+                label={choiceLabel(place, choices)}
+                checked={found.place === place}
                 onPress={() => onChoose(place)}
               />
             ))}

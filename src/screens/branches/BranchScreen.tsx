@@ -2,6 +2,7 @@ import { ACCESS, SERVICES } from '../../../domain/branches/model';
 import { BranchActions } from '../../components/branches/BranchActions';
 import { BranchCard } from '../../components/branches/BranchCard';
 import { BranchNotices } from '../../components/branches/BranchNotices';
+import { CounterRow } from '../../components/branches/CounterRow';
 import { DirectoryAge } from '../../components/branches/DirectoryAge';
 import { FeatureList } from '../../components/branches/FeatureList';
 import { NextDays } from '../../components/branches/NextDays';
@@ -25,6 +26,7 @@ export function BranchScreen({ navigation, route }: ScreenProps<'Branch'>) {
             <>
               <BranchCard branch={branch} calendar={directory.calendar} />
               <BranchNotices branch={branch} directory={directory} />
+              <CounterRow branch={branch} />
               <NextDays branch={branch} calendar={directory.calendar} />
               <FeatureList title="Services" among={SERVICES} branch={branch} />
               <FeatureList title="Access" among={ACCESS} branch={branch} />

@@ -2,6 +2,7 @@ import { replay } from './faults';
 import * as accounts from './steps/accounts';
 import * as cases from './steps/cases';
 import * as cheques from './steps/cheques';
+import * as counter from './steps/counter';
 import * as feeActions from './steps/feeActions';
 import * as feeRuns from './steps/feeRuns';
 import * as network from './steps/network';
@@ -22,6 +23,7 @@ const EVERYDAY = [
   [1, network.resendPayments],
   [3, cheques.depositCheque],
   [4, cheques.decideCheque],
+  [1, counter.payIn],
   [3, savings.moveSavings],
   [1, savings.payInterest],
   [1, feeActions.waiveFees],

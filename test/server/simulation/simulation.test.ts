@@ -15,7 +15,7 @@ const MUST_HAPPEN = [
   ...['UK payment', 'internal payment', 'international payment', 'two payments reviewed together'],
   ...['payment completed', 'payment rejected', 'settled as paid', 'settled as not sent'],
   ...['incoming domestic', 'incoming international', 'incoming to a closed account'],
-  ...['cheque cleared', 'cheque rejected', 'savings move', 'interest run'],
+  ...['cheque cleared', 'cheque rejected', 'paid in at a counter', 'savings move', 'interest run'],
   ...['over_limit', 'insufficient_funds', 'account_inactive'],
   ...['account opened', 'account frozen', 'account active', 'account closed'],
   ...['price change', 'same-day cut', 'waiver', 'refund'],

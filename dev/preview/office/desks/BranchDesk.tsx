@@ -1,11 +1,13 @@
 import groupBy from 'lodash-es/groupBy';
 import type { Closure } from '../../../../domain/branches/model';
 import { formatClosure } from '../../../../domain/branches/wording';
+import type { Nation } from '../../../../domain/calendar/holidays';
 import { countOf } from '../../../../domain/text/words';
 import { utf8Text } from '../../../utf8Text';
 import { ActionForm, type Entered } from '../ActionForm';
 import { Input, Select } from '../inputs';
 import { asAgent, useAgentRead } from '../server';
+import { CounterForm } from './CounterForm';
 
 async function publish({ data }: Entered) {
   const file = utf8Text(await new Response(data.get('file')).arrayBuffer());
@@ -24,6 +26,13 @@ const close = ({ text }: Entered, to: string | null) =>
     to,
     reason: text('reason'),
   });
+
+const NATIONS = { '': 'Everywhere', scotland: 'Scotland', northernIreland: 'Northern Ireland' };
+
+const holidayIn = ({ text }: Entered) => ({
+  date: text('date'),
+  nation: (text('nation') || undefined) as Nation | undefined,
+});
 
 function Closures({ closures, names }: { closures: Closure[]; names: Record<string, string> }) {
   const labels = closures.map(
@@ -54,6 +63,7 @@ export function BranchDesk() {
         <p>{countOf(branches.length, 'branch is', 'branches are')} listed now.</p>
         <Input label="Open Banking file" name="file" type="file" accept=".json" required />
       </ActionForm>
+      <CounterForm branchNames={names} />
       <ActionForm
         title="Close a branch"
         actions={{
@@ -71,13 +81,14 @@ export function BranchDesk() {
       <ActionForm
         title="One-off holiday"
         actions={{
-          'Add the holiday': ({ text }) =>
-            asAgent('addHoliday', { date: text('date'), name: text('name') }),
-          'Remove it': ({ text }) => asAgent('removeHoliday', { date: text('date') }),
+          'Add the holiday': entered =>
+            asAgent('addHoliday', { ...holidayIn(entered), name: entered.text('name') }),
+          'Remove it': entered => asAgent('removeHoliday', holidayIn(entered)),
         }}
       >
         <Input label="Holiday date" name="date" type="date" required />
         <Input label="Holiday name" name="name" />
+        <Select label="Kept in" name="nation" options={NATIONS} />
       </ActionForm>
     </>
   );

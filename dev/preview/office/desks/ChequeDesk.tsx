@@ -25,8 +25,9 @@ export function ChequeDesk() {
       <p>
         {CHEQUE_STATUS_LABELS[cheque.status]}. Paid in {formatMoment(cheque.createdAt)}.
       </p>
-      <StoredPhoto mediaKey={cheque.frontKey} label="Front of the cheque" />
-      <StoredPhoto mediaKey={cheque.backKey} label="Back of the cheque" />
+      {cheque.branchName && <p>The {cheque.branchName} branch has the paper cheque.</p>}
+      {cheque.frontKey && <StoredPhoto mediaKey={cheque.frontKey} label="Front of the cheque" />}
+      {cheque.backKey && <StoredPhoto mediaKey={cheque.backKey} label="Back of the cheque" />}
       <Input label="Reason, if rejected" name="reason" />
     </ActionForm>
   ));

@@ -34,6 +34,12 @@ function* expectedEntries(diary) {
     yield entry(accountId, 'cheque', id, 'amount', amountPence, statusOf(id));
     yield entry(accountId, 'cheque', id, 'charge', -charge);
   }
+  for (const { id, at, accountId, kind, amountPence, status } of diary.once('paidIn')) {
+    const charge =
+      kind === 'cheque' && status === 'posted' ? diary.prices(at).chequeChargePence : 0;
+    yield entry(accountId, kind, id, 'amount', amountPence, status);
+    yield entry(accountId, kind, id, 'charge', -charge);
+  }
   for (const { id, from, to, amountPence } of diary.once('moved')) {
     yield entry(from, 'ownTransfer', id, 'amount', -amountPence);
     yield entry(to, 'ownTransfer', id, 'amount', amountPence);

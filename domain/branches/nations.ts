@@ -1,0 +1,20 @@
+import type { Nation } from '../calendar/holidays';
+import type { Branch } from './model';
+import type { Point } from './places/distance';
+
+/** TD15 is Berwick-upon-Tweed, the one English town in a Scottish postcode area. */
+const SCOTTISH_POSTCODE = /^(?!TD15 )(AB|DD|DG|EH|FK|G|HS|IV|KA|KW|KY|ML|PA|PH|TD|ZE)\d/;
+
+/** The border is taken as the Solway Firth, and then a straight line from Gretna to the Tweed. */
+function nationAt([latitude, longitude]: Point): Nation | null {
+  if (longitude < -5.4 && latitude > 54 && latitude < 55.3) return 'northernIreland';
+  const solway = longitude < -3.7 ? 54.6 : 54.93;
+  return latitude > Math.max(solway, 55 + (longitude + 3.04) * 0.8) ? 'scotland' : null;
+}
+
+/** Whose holidays a branch keeps. Null stands for England and Wales. */
+export function nationOf({ postcode, point }: Branch): Nation | null {
+  if (!postcode) return point && nationAt(point);
+  if (postcode.startsWith('BT')) return 'northernIreland';
+  return SCOTTISH_POSTCODE.test(postcode) ? 'scotland' : null;
+}
