@@ -1,10 +1,17 @@
 // The firms are fictional, and the numbers are test cases from Vocalink's modulus specification.
 
-/** Accounts whose names the pretend network can check. It answers "unavailable" for any other. */
+/** Business accounts whose names the pretend network can check. */
 export const OTHER_BANKS = {
   timber: { name: 'Fenland Timber Ltd', sortCode: '089999', accountNumber: '66374958' },
   lettings: { name: 'Quayside Lettings', sortCode: '107999', accountNumber: '88837491' },
   fixings: { name: 'Brasswick Fixings Ltd', sortCode: '202959', accountNumber: '63748472' },
+};
+
+/** Accounts that give the name check's other outcomes. Any that is not listed is "unavailable". */
+export const UNUSUAL_ACCOUNTS = {
+  personal: { name: 'Dan Stock', sortCode: '871427', accountNumber: '46238510' },
+  switched: { name: 'Teme Valley Tools', sortCode: '872427', accountNumber: '46238510' },
+  closed: { name: 'Corve Signs', sortCode: '871427', accountNumber: '09123496' },
 };
 
 /** The IBAN is the registry's example for France. */

@@ -1,17 +1,18 @@
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
-import { compareNames } from '../../domain/payments/nameCheck';
+import { checkAgainst } from '../../domain/payments/nameCheck';
 import { MINUTE } from '../../domain/time/clock';
 import type { Bank } from '../../functions/src/core/bank';
 import { derivedId } from '../../functions/src/core/derivedId';
 import { readMany, readOne } from '../../functions/src/core/documents';
 import type {
+  NamedAccount,
   NetworkEvent,
   OutgoingPayment,
   PaymentNetwork,
 } from '../../functions/src/core/paymentNetwork';
 import { receiveFromNetwork } from '../../functions/src/payments/events';
 import { payments } from '../../functions/src/payments/records';
-import { OTHER_BANKS } from '../otherBanks';
+import { OTHER_BANKS, UNUSUAL_ACCOUNTS } from '../otherBanks';
 
 /** Long enough for someone at the back-office panel to reject a payment first. */
 const COMPLETES_AFTER = MINUTE;
@@ -26,11 +27,16 @@ export const sentBack = (db: Firestore, id: string) =>
 
 /** Moves no money: it keeps each payment until it is told, or left, to report an outcome. */
 export const pretendNetwork = (db: Firestore): PaymentNetwork => ({
-  async checkName({ name, sortCode, accountNumber }) {
-    const known = Object.values(OTHER_BANKS).find(
-      account => account.sortCode === sortCode && account.accountNumber === accountNumber,
-    );
-    return known ? compareNames(name, [known.name]) : { nameCheck: 'unavailable' };
+  async checkName(asked) {
+    const isAsked = ({ sortCode, accountNumber }: NamedAccount) =>
+      sortCode === asked.sortCode && accountNumber === asked.accountNumber;
+    const { personal, switched, closed } = UNUSUAL_ACCOUNTS;
+    if (isAsked(switched)) return { nameCheck: 'switched' };
+    if (isAsked(closed)) return { nameCheck: 'no_account' };
+    const known = [...Object.values(OTHER_BANKS), personal].find(isAsked);
+    if (!known) return { nameCheck: 'unavailable' };
+    const accountType = known === personal ? 'personal' : 'business';
+    return checkAgainst({ names: [known.name], accountType }, asked);
   },
   async send(payment) {
     await taken(db).doc(payment.id).set(payment);

@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 import { count, id, isoDate, pence, signedPence } from '../core/fields';
 
-export const SORT_CODE = '990412';
-
 export const accountSchema = v.object({
   id,
   businessId: id,

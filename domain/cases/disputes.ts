@@ -1,5 +1,5 @@
 import { formatPence, formatPrice } from '../money/format';
-import type { Transaction } from '../transactions/model';
+import { isOfPayment, type Transaction } from '../transactions/model';
 import type { Dispute, Problem } from './model';
 
 export const PROBLEM_LABELS: Record<Problem, string> = {
@@ -40,7 +40,7 @@ export const NEXT_STEPS: Record<Problem, string> = {
 
 /** Only a payment that was made to a payee has bank details to block. */
 export const blocksPayee = (problem: Problem, { cause }: Pick<Transaction, 'cause'>): boolean =>
-  problem === 'tricked' && cause === 'payment';
+  problem === 'tricked' && isOfPayment(cause);
 
 export const HOW_TO_COMPLAIN =
   'If you disagree, choose "Make a complaint" in Help, or reply to tell us. If our answer to that does not settle it, you may be able to go to the Financial Ombudsman Service, free of charge.';

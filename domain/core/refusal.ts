@@ -36,18 +36,27 @@ export const refusalSchema = v.object({
   code: v.picklist(REFUSAL_CODES),
   message: v.string(),
   figures: v.record(v.string(), v.number()),
+  field: v.nullish(v.string()),
 });
 
 /** The bank's "no", with wording fit for the customer and the figures behind it. */
 export class Refusal extends Error {
   readonly code: RefusalCode;
   readonly figures: Record<string, number>;
+  /** The input that is wrong, so that a form can show the message beside it. */
+  readonly field: string | null;
 
-  constructor(code: RefusalCode, message: string, figures: Record<string, number> = {}) {
+  constructor(
+    code: RefusalCode,
+    message: string,
+    figures: Record<string, number> = {},
+    field: string | null = null,
+  ) {
     super(message);
     this.name = 'Refusal';
     this.code = code;
     this.figures = figures;
+    this.field = field;
   }
 }
 
@@ -57,3 +66,6 @@ export const isRefusal = (error: unknown, ...codes: RefusalCode[]): error is Ref
 /** Also the answer for something that is another customer's, so that ids reveal nothing. */
 export const notFound = (what: string): Refusal =>
   new Refusal('not_found', `We can't find that ${what}.`);
+
+export const wrongField = (field: string, message: string): Refusal =>
+  new Refusal('invalid_input', message, {}, field);

@@ -10,22 +10,44 @@ const LONGEST_TYPED = 100;
 
 const AMOUNT = /^(\d*|[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+)(?:\.(\d*))?$/;
 
-/** Reads pounds as people type them. The digits are read as text, never through a float. */
-export function parsePounds(typed: string): ParsedAmount {
+type Figure = { whole: string; fraction: string } | { problem: string };
+
+/** The digits are read as text, never through a float. `marks` are the currency's sign and code. */
+function readFigure(typed: string, marks: RegExp, units: string, smallUnits: string): Figure {
   if (typed.length > LONGEST_TYPED) return { problem: 'That is too long to be an amount' };
-  const text = cleanFigures(typed).replace(/^(£|GBP) ?| ?GBP$/i, '');
-  if (!/\d/.test(text)) return { problem: 'Enter an amount in pounds, like 25.50' };
+  const text = cleanFigures(typed).replace(marks, '');
+  if (!/\d/.test(text)) return { problem: `Enter an amount in ${units}, like 25.50` };
   if (text.startsWith('-')) return { problem: 'Enter the amount without a minus sign' };
 
   const match = AMOUNT.exec(text);
   if (!match) {
     return /^[\d.]*,[\d,.]*$/.test(text)
-      ? { problem: 'Use a full stop before the pence and commas only for thousands, like 1,500.80' }
+      ? {
+          problem: `Use a full stop before the ${smallUnits} and commas only for thousands, like 1,500.80`,
+        }
       : { problem: 'Use only digits and a full stop, like 25.50' };
   }
+  const [, whole = '', fraction = ''] = match;
+  return { whole: whole.replace(/\D/g, '') || '0', fraction };
+}
 
-  const [, pounds = '', fraction = ''] = match;
+/** Reads pounds as people type them. */
+export function parsePounds(typed: string): ParsedAmount {
+  const figure = readFigure(typed, /^(£|GBP) ?| ?GBP$/i, 'pounds', 'pence');
+  if ('problem' in figure) return figure;
+  const { whole, fraction } = figure;
   if (fraction.length > 2) return { problem: 'Use no more than two digits after the full stop' };
-  const pence = Number(pounds.replace(/\D/g, '') + fraction.padEnd(2, '0'));
+  const pence = Number(whole + fraction.padEnd(2, '0'));
   return pence > MAX_PENCE ? { problem: 'That amount is too large' } : { pence };
+}
+
+/** Reads an amount of another currency, to decimal text. A pound sign is refused, not dropped. */
+export function parseForeign(
+  typed: string,
+  code: string,
+): { amount: string } | { problem: string } {
+  const mark = `([€$¥₹]|${code})`;
+  const figure = readFigure(typed, new RegExp(`^${mark} ?| ?${mark}$`, 'i'), code, 'decimals');
+  if ('problem' in figure) return figure;
+  return { amount: figure.fraction ? `${figure.whole}.${figure.fraction}` : figure.whole };
 }

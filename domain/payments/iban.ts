@@ -1,10 +1,17 @@
 import { countrySpecs, isValidIBAN } from 'ibantools';
+import { ibanRemainder } from '../accounts/bankDetails';
 
-/** Territories whose banks use another country's prefix. */
+/** Territories whose banks may have another country's letters in their IBANs and BICs. */
 const BANKS_WITH: Record<string, string[]> = {
+  AU: ['CC', 'CX', 'NF'],
   FI: ['AX'],
   FR: ['BL', 'GF', 'GP', 'MF', 'MQ', 'NC', 'PF', 'PM', 'RE', 'WF', 'YT'],
   GB: ['GG', 'IM', 'JE'],
+  MA: ['EH'],
+  NO: ['SJ'],
+  NZ: ['CK', 'NU', 'PN', 'TK'],
+  SH: ['AC', 'TA'],
+  US: ['AS', 'FM', 'GU', 'MH', 'MP', 'PR', 'PW', 'VI'],
 };
 
 // The IBAN registry has these countries, and this format for Brazil, but ibantools does not yet.
@@ -17,11 +24,6 @@ export const bankingCountryOf = (country: string): string =>
 export const usesIban = (country: string): boolean =>
   NEWLY_REGISTERED.includes(country) || !!countrySpecs[bankingCountryOf(country)]?.IBANRegistry;
 
-function hasRightCheckDigits(iban: string): boolean {
-  const digits = [...(iban.slice(4) + iban.slice(0, 4))].map(character => parseInt(character, 36));
-  return BigInt(digits.join('')) % 97n === 1n;
-}
-
 /** Takes capitals with no spaces. */
 export const isIban = (iban: string): boolean =>
-  isValidIBAN(iban) || (BRAZIL.test(iban) && hasRightCheckDigits(iban));
+  isValidIBAN(iban) || (BRAZIL.test(iban) && ibanRemainder(iban) === 1);

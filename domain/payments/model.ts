@@ -1,18 +1,34 @@
 import * as v from 'valibot';
 import { id, instant, pence, positivePence } from '../core/fields';
 import { HOUR, MINUTE } from '../time/clock';
-import { purpose } from './fields';
+import { type accountType, actualName, purpose } from './fields';
 
 const optionalText = v.nullable(v.string());
 
 export const kindSchema = v.picklist(['domestic', 'international']);
 export const nameCheckSchema = v.picklist(['match', 'close', 'no_match', 'unavailable']);
 
+/** A payee is never saved with one of the last three, so those don't appear on a `Payee`. */
+export const nameOutcomeSchema = v.picklist([
+  ...nameCheckSchema.options,
+  'wrong_type',
+  'no_account',
+  'switched',
+]);
+
+/** The account's real name is revealed only for a close match. */
+export const nameVerdictSchema = v.variant('nameCheck', [
+  v.object({ nameCheck: v.literal('close'), actualName }),
+  v.object({ nameCheck: v.picklist(nameOutcomeSchema.options.filter(each => each !== 'close')) }),
+]);
+
 export const payeeSchema = v.object({
   id,
   businessId: v.nullable(id),
   kind: kindSchema,
+  /** The name that was checked, and that payments carry. */
   name: v.string(),
+  nickname: v.nullish(v.string()),
   sortCode: optionalText,
   accountNumber: optionalText,
   iban: optionalText,
@@ -38,8 +54,11 @@ export const paymentSchema = v.object({
   fxRate: optionalText,
   /** Decimal text, with as many places as the currency has. */
   amountReceived: optionalText,
+  /** The customer entered `amountReceived`, and the pounds were worked out from it. */
+  isReceivedFixed: v.optional(v.boolean()),
   reference: v.string(),
   purpose: v.nullable(purpose),
+  isFirstToPayee: v.optional(v.boolean()),
   idempotencyKey: optionalText,
   rejectReason: optionalText,
   createdAt: instant,
@@ -50,6 +69,7 @@ export const paymentSchema = v.object({
 export const destinationSchema = v.object({
   country: v.string(),
   name: v.string(),
+  otherNames: v.array(v.string()),
   usesIban: v.boolean(),
   currencies: v.array(v.string()),
 });
@@ -58,6 +78,9 @@ export type Payee = v.InferOutput<typeof payeeSchema>;
 export type Payment = v.InferOutput<typeof paymentSchema>;
 export type PaymentKind = Payment['kind'];
 export type NameCheck = Payee['nameCheck'];
+export type NameOutcome = v.InferOutput<typeof nameOutcomeSchema>;
+export type NameVerdict = v.InferOutput<typeof nameVerdictSchema>;
+export type AccountType = v.InferOutput<typeof accountType>;
 export type Destination = v.InferOutput<typeof destinationSchema>;
 
 /** How long a reviewed payment, with its rate and fee, can be confirmed for. */

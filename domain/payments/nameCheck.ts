@@ -1,10 +1,6 @@
 import partition from 'lodash-es/partition';
 import { isWithinOneSlip, nameWords } from '../text/words';
-import type { NameCheck } from './model';
-
-/** The account's real name is revealed only for a close match. */
-export type NameVerdict =
-  { nameCheck: 'close'; actualName: string } | { nameCheck: Exclude<NameCheck, 'close'> };
+import type { AccountType, NameVerdict } from './model';
 
 const TITLES = ['mr', 'mrs', 'ms', 'miss', 'mx', 'dr'];
 const LEGAL_FORMS = ['ltd', 'plc', 'llp', 'cyf'];
@@ -90,4 +86,14 @@ export function compareNames(typedName: string, actualNames: string[]): NameVerd
   if (actualNames.some(name => isSame(typed, readName(name)))) return { nameCheck: 'match' };
   const actualName = actualNames.find(name => isClose(typed, readName(name)));
   return actualName ? { nameCheck: 'close', actualName } : { nameCheck: 'no_match' };
+}
+
+/** An account's type is revealed only to someone who knows its name. With no type asked, any will do. */
+export function checkAgainst(
+  held: { names: string[]; accountType: AccountType },
+  asked: { name: string; accountType?: AccountType },
+): NameVerdict {
+  const verdict = compareNames(asked.name, held.names);
+  const isOtherType = (asked.accountType ?? held.accountType) !== held.accountType;
+  return verdict.nameCheck === 'match' && isOtherType ? { nameCheck: 'wrong_type' } : verdict;
 }

@@ -1,7 +1,10 @@
+import { formatIban } from '../accounts/bankDetails';
 import { formatSortCode } from '../accounts/model';
 import { formatPence, withCommas } from '../money/format';
+import { labelledLines } from '../text/words';
 import { formatDate, formatMoment } from '../time/format';
 import { ukDate } from '../time/ukTime';
+import type { FromAbroad } from '../transactions/model';
 import type { Payee, Payment } from './model';
 
 export const PURPOSE_LABELS: Record<NonNullable<Payment['purpose']>, string> = {
@@ -25,7 +28,11 @@ export const PAYMENT_STATUS_LABELS: Record<Payment['status'], string> = {
 export const formatForeign = (amount: string, currency: string): string =>
   `${amount.replace(/^\d+/, withCommas)} ${currency}`;
 
-const formatIban = (iban: string) => iban.replace(/(.{4})(?=.)/g, '$1 ');
+export const formatRate = (rate: string, currency: string): string =>
+  `£1 = ${formatForeign(rate, currency)}`;
+
+/** What the customer calls a payee. */
+export const payeeTitle = ({ nickname, name }: Payee): string => nickname ?? name;
 
 export const payeeLine = ({
   sortCode,
@@ -44,6 +51,15 @@ export const paymentCard = ({ payee, amountPence, confirmedAt, createdAt }: Paym
   subtitle: `${formatPence(amountPence)} · ${formatDate(ukDate(confirmedAt ?? createdAt))}`,
 });
 
+export const payeeDetails = (payee: Payee): Record<string, string> => ({
+  ...(payee.sortCode
+    ? { 'Sort code': formatSortCode(payee.sortCode) }
+    : { Country: payee.countryName }),
+  ...(payee.accountNumber && { 'Account number': payee.accountNumber }),
+  ...(payee.iban && { IBAN: formatIban(payee.iban) }),
+  ...(payee.bic && { 'SWIFT/BIC': payee.bic }),
+});
+
 /** By label, as the review, the receipt and an agent all see them. */
 export function paymentDetails(payment: Payment): Record<string, string> {
   const { payee, amountPence, feePence, currency, fxRate, amountReceived } = payment;
@@ -53,17 +69,37 @@ export function paymentDetails(payment: Payment): Record<string, string> {
       payment.status !== 'rejected' && {
         'Amount received': formatForeign(amountReceived, currency),
       }),
-    ...(fxRate && { Rate: `£1 = ${formatForeign(fxRate, currency)}` }),
+    ...(fxRate && { Rate: formatRate(fxRate, currency) }),
     Fee: hasFee ? formatPence(feePence) : 'None',
     ...(hasFee && { 'Total cost': formatPence(amountPence + feePence) }),
-    ...(payee.sortCode
-      ? { 'Sort code': formatSortCode(payee.sortCode) }
-      : { Country: payee.countryName }),
-    ...(payee.accountNumber && { 'Account number': payee.accountNumber }),
-    ...(payee.iban && { IBAN: formatIban(payee.iban) }),
-    ...(payee.bic && { 'SWIFT/BIC': payee.bic }),
+    ...payeeDetails(payee),
     ...(payment.purpose && { Purpose: PURPOSE_LABELS[payment.purpose] }),
     ...(payment.reference && { Reference: payment.reference }),
-    ...(payment.confirmedAt !== null && { Confirmed: formatMoment(payment.confirmedAt) }),
+    ...(payment.confirmedAt !== null && {
+      Confirmed: formatMoment(payment.confirmedAt),
+      'Payment ID': payment.id,
+    }),
   };
 }
+
+/** A receipt to send to the payee, so without what the payment cost the customer. */
+export const receiptText = (payment: Payment, payerName: string | null): string =>
+  labelledLines({
+    'Coppice payment': PAYMENT_STATUS_LABELS[payment.status],
+    Amount: formatPence(payment.amountPence),
+    ...(payerName && { From: payerName }),
+    To: payment.payee.name,
+    ...Object.fromEntries(
+      Object.entries(paymentDetails(payment)).filter(
+        ([label]) => label !== 'Fee' && label !== 'Total cost',
+      ),
+    ),
+  });
+
+export const fromAbroadDetails = ({ original, feePence }: FromAbroad): Record<string, string> => ({
+  ...(original && {
+    'They sent': formatForeign(original.amount, original.currency),
+    Rate: formatRate(original.rate, original.currency),
+  }),
+  'Our fee': feePence > 0 ? formatPence(feePence) : 'None',
+});

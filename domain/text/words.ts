@@ -52,3 +52,9 @@ export const countOf = (count: number, one: string, many = `${one}s`): string =>
   `${count} ${count === 1 ? one : many}`;
 
 export const firstNameOf = (fullName: string): string => fullName.trim().split(/\s+/)[0] ?? '';
+
+/** A line such as "Sort code: 99-04-12" for each detail. */
+export const labelledLines = (details: Record<string, string>): string =>
+  Object.entries(details)
+    .map(([label, value]) => `${label}: ${value}`)
+    .join('\n');

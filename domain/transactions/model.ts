@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { id, instant, isoDate, multilineText, positivePence, signedPence } from '../core/fields';
+import {
+  id,
+  instant,
+  isoDate,
+  multilineText,
+  pence,
+  positivePence,
+  signedPence,
+} from '../core/fields';
 import { CATEGORIES } from './categories';
 
 /** Money that an agent pays to put something right. It is never a sale. */
@@ -11,6 +19,9 @@ export type BankCredit = (typeof BANK_CREDITS)[number];
 const CAUSES = [
   'monthlyFee',
   'payment',
+  // These two correct a payment whose outcome the network reversed.
+  'latePayment',
+  'returnedPayment',
   'external',
   'cheque',
   'cash',
@@ -25,6 +36,14 @@ const LEGS = ['amount', 'charge', 'reversal'] as const;
 export const categorySchema = v.picklist(CATEGORIES, 'Choose a category');
 
 export const noteSchema = multilineText(200);
+
+const fromAbroadSchema = v.object({
+  /** What the payer sent, and how much of it made £1, if the network said. */
+  original: v.nullable(v.object({ amount: v.string(), currency: v.string(), rate: v.string() })),
+  feePence: pence,
+});
+
+export type FromAbroad = v.InferOutput<typeof fromAbroadSchema>;
 
 export const transactionSchema = v.object({
   id,
@@ -47,6 +66,7 @@ export const transactionSchema = v.object({
   balanceAfterPence: v.nullable(signedPence),
   /** The days that a monthly fee or interest covers. */
   period: v.nullable(v.object({ from: isoDate, to: isoDate })),
+  fromAbroad: v.optional(fromAbroadSchema),
 });
 
 export type Transaction = v.InferOutput<typeof transactionSchema>;
@@ -67,8 +87,16 @@ export const isBankCredit = (cause: Transaction['cause']): cause is BankCredit =
   BANK_CREDITS.some(each => each === cause);
 
 /**
- * The category of a fee, of money from the bank and of a move between a customer's own accounts
+ * The category of a fee, of money from the bank, of a returned payment and of a move between a customer's own accounts
  * can't be changed.
  */
 export const hasFixedCategory = ({ leg, cause }: PostingKey): boolean =>
-  leg !== 'amount' || cause === 'ownTransfer' || cause === 'interest' || isBankCredit(cause);
+  leg !== 'amount' ||
+  cause === 'ownTransfer' ||
+  cause === 'interest' ||
+  cause === 'returnedPayment' ||
+  isBankCredit(cause);
+
+/** Whether an entry's `causeId` is the id of a payment that the customer made. */
+export const isOfPayment = (cause: Transaction['cause']): boolean =>
+  cause === 'payment' || cause === 'latePayment' || cause === 'returnedPayment';

@@ -76,11 +76,12 @@ export const callable = (
       return await answer(request);
     } catch (error) {
       if (!isRefusal(error)) throw error;
-      const { code, message, figures } = error;
+      const { code, message, figures, field } = error;
       throw new HttpsError(STATUSES[code] ?? 'failed-precondition', message, {
         code,
         message,
         figures,
+        ...(field && { field }),
       });
     }
   });
@@ -132,8 +133,9 @@ export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
       { ...DEFAULTS, maxInstances: 10, concurrency: 80, secrets },
       async (request, response) => {
         const { receiveFromNetwork } = await import('./payments/events');
-        const isGenuine = await receiveFromNetwork(await openBank(), request);
-        response.sendStatus(isGenuine ? 204 : 401);
+        const { status, verdict } = await receiveFromNetwork(await openBank(), request);
+        if (verdict) response.status(status).json(verdict);
+        else response.sendStatus(status);
       },
     ),
   };

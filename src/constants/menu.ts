@@ -28,7 +28,7 @@ const MORE_MENU: MenuGroup[] = [
       { label: 'Fees', route: 'Fees', icon: 'event-repeat', tone: 'green' },
       { label: 'Statements', route: 'Statements', icon: 'description', tone: 'blue' },
       { label: 'Price list', route: 'PriceList', icon: 'list-alt', tone: 'teal' },
-      { label: 'Pay in the UK', route: 'Pay', icon: 'send', tone: 'orange' },
+      { label: 'Payees', route: 'Payees', icon: 'people', tone: 'orange' },
       { label: 'Pay abroad', route: 'PayAbroad', icon: 'public', tone: 'violet' },
       { label: 'Cheques', route: 'Cheques', icon: 'photo-camera', tone: 'blue' },
     ],
@@ -61,7 +61,7 @@ const MORE_MENU: MenuGroup[] = [
 ];
 
 const NEED_CURRENT_ACCOUNT: PlainRoute[] = [
-  'Pay',
+  'Payees',
   'PayAbroad',
   'Cheques',
   'Insights',

@@ -2,6 +2,7 @@ import { type FormikValues, useFormik } from 'formik';
 import inRange from 'lodash-es/inRange';
 import { useRef, useState } from 'react';
 import * as v from 'valibot';
+import { isRefusal } from '../../domain/core/refusal';
 import { DOUBLE_TAP } from './useSingleTap';
 
 interface FormOptions<Values, Parsed> {
@@ -42,12 +43,14 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
       }
       return errors;
     },
-    async onSubmit(values) {
+    async onSubmit(values, { setFieldError }) {
       setError(null);
       try {
         await onSubmit(v.parse(schema, values));
       } catch (failure) {
-        setError(failure);
+        const isAboutField = isRefusal(failure) && failure.field && failure.field in values;
+        if (isAboutField) setFieldError(failure.field, failure.message);
+        else setError(failure);
       }
     },
   });
@@ -57,8 +60,10 @@ export function useForm<Values extends FormikValues, Parsed>(options: FormOption
     isSubmitting: formik.isSubmitting,
     /** Whether any field is showing a message. */
     hasFaults: !formik.isValid,
-    /** What the last submit threw. */
+    /** What the last submit threw. A refusal that names one of the fields shows there instead. */
     error,
+    /** Sets a value that the customer didn't type. It never changes, so an effect can use it. */
+    fill: formik.setFieldValue,
     submit() {
       const { isRunning, startedAt } = lastSubmit.current;
       if (isRunning || inRange(Date.now() - startedAt, DOUBLE_TAP)) return;

@@ -3,13 +3,21 @@ import type { Payment, PaymentKind } from '../../domain/payments/model';
 import type { Proof } from '../../domain/signIn/calls';
 import { openScreens, replaceScreens } from '../navigation/replaceScreens';
 import { sendInstruction } from '../services/instructionService';
-import { signPayment } from '../services/paymentService';
+import { removePayee, signPayment } from '../services/paymentService';
 import { instructionDismissed, isInDoubt } from '../store/instructionSlice';
 import { useAction, useCall } from './useAction';
 import { useDismissWhenSeen, useInstructions } from './useInstructions';
 import { usePagedRead, useRead } from './useRead';
 
-export const usePayees = (kind: PaymentKind) => usePagedRead('listPayees', { kind });
+export const usePayees = (kind: PaymentKind | undefined, search: string) =>
+  usePagedRead(
+    'listPayees',
+    { ...(kind && { kind }), ...(search && { search }) },
+    { transient: search !== '' },
+  );
+export const usePayee = (payeeId: string) => useRead('getPayee', { payeeId }, { transient: true });
+export const useRenamePayee = () => useCall('renamePayee', ['payments']);
+export const useRemovePayee = () => useAction(removePayee, ['payments']);
 export const useDestinations = () => useRead('listDestinations', {}, { transient: true });
 export const useAddPayee = () => useCall('addPayee', ['payments']);
 export const useAddInternationalPayee = () => useCall('addInternationalPayee', ['payments']);

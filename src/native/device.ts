@@ -11,6 +11,7 @@ import { links } from './links';
 import { locate } from './location';
 import { watchNetwork } from './network';
 import { notifications } from './notifications';
+import { copyText, shareText } from './text';
 import { newUuid } from './uuid';
 
 function modelName(): string {
@@ -26,6 +27,8 @@ export const phoneDevice: Device = {
   watchNetwork,
   newUuid,
   locate,
+  copyText,
+  shareText,
   biometrics,
   camera,
   documents,

@@ -19,7 +19,8 @@ const cameFromServer = ({ code, message }: FirebaseError) =>
 function translated(error: unknown): Error {
   if (!(error instanceof FirebaseError)) return new NoAnswer();
   if ('details' in error && v.is(refusalSchema, error.details)) {
-    return new Refusal(error.details.code, error.details.message, error.details.figures);
+    const { code, message, figures, field } = error.details;
+    return new Refusal(code, message, figures, field);
   }
   if (WRONG_DETAILS.includes(error.code)) {
     return new Refusal(

@@ -1,4 +1,4 @@
-import type { Answer } from '../../domain/contract';
+import type { Answer, Input } from '../../domain/contract';
 import { isRefusal } from '../../domain/core/refusal';
 import {
   type InstructionOutcome,
@@ -54,4 +54,11 @@ export async function settlePayment(
     if (isRefusal(error, 'not_found')) return NOT_SENT;
     throw error;
   }
+}
+
+/** A payee that has already gone, as after a lost answer, counts as removed. */
+export async function removePayee({ call }: Runtime, input: Input<'removePayee'>): Promise<void> {
+  await call('removePayee', input).catch((error: unknown) => {
+    if (!isRefusal(error, 'not_found')) throw error;
+  });
 }

@@ -91,6 +91,9 @@ export interface Device {
   newUuid(): string;
   /** Where the phone is now. It asks for permission if need be, and waits `timeoutMs` for a fix. */
   locate(timeoutMs: number): Promise<{ point: Point } | { failure: LocationFailure }>;
+  copyText(text: string): Promise<void>;
+  /** Resolves when the share sheet closes, shared or not. */
+  shareText(text: string, title: string): Promise<void>;
   biometrics: Biometrics;
   camera: Camera;
   documents: Documents;

@@ -1,12 +1,20 @@
 import * as v from 'valibot';
 import { SAMPLE_RATES } from '../../dev/seed/rates';
+import { accountInIban, ibanOf } from '../../domain/accounts/bankDetails';
 import { requireMayLeave } from '../../domain/accounts/moneyOut';
 import { bankDetailsIn, destinationsFor } from '../../domain/payments/destinations';
-import { internationalPayeeFields, reference } from '../../domain/payments/fields';
+import {
+  internationalPayeeFields,
+  referenceFor,
+  typedForeign,
+  ukPayeeFields,
+} from '../../domain/payments/fields';
 import { isIban } from '../../domain/payments/iban';
 import { passesModulusCheck } from '../../domain/payments/modulus';
 import { compareNames } from '../../domain/payments/nameCheck';
-import { convert } from '../../domain/payments/rates';
+import { convert, costOf } from '../../domain/payments/rates';
+import modulusTable from '../../functions/src/accounts/shippedModulusTable.json';
+import { awkwardText } from '../support/awkwardText';
 import { fc } from '../support/seeded';
 
 const TABLE = { publishedAt: 0, rates: SAMPLE_RATES };
@@ -23,8 +31,10 @@ test.each([
   ['134020', '63849212', false],
   ['871427', '99123402', true],
   ['871427', '99123400', false],
+  // Valid in version 9.00, though not in the table of 2020.
+  ['040006', '12369427', true],
 ])('the modulus check of %s %s is %s', (sortCode, accountNumber, isValid) => {
-  expect(passesModulusCheck(sortCode, accountNumber)).toBe(isValid);
+  expect(passesModulusCheck(modulusTable, { sortCode, accountNumber })).toBe(isValid);
 });
 
 // From the examples in SWIFT's IBAN registry.
@@ -53,6 +63,10 @@ test('over 200 places can be paid, each with the kind of number that it needs', 
   expect(() => bankDetailsIn(destination('FR'), '000123456', 'PSSTFRPP')).toThrow(
     "IBAN isn't valid",
   );
+  expect(() => bankDetailsIn(destination('US'), '000123456', 'PSSTFRPP')).toThrow(
+    'not United States',
+  );
+  expect(bankDetailsIn(destination('PR'), '000123456', 'ABCDUS33').bic).toBe('ABCDUS33');
   expect(() => bankDetailsIn(destination('DE'), FRENCH, 'ABCDDEFF')).toThrow('IBAN is for another');
   expect(() => bankDetailsIn(destination('FR'), FRENCH, 'ABCDDEFF')).toThrow('BIC is for another');
 });
@@ -138,6 +152,67 @@ test.each([
 });
 
 test('a long reference is refused, never shortened', () => {
+  const reference = referenceFor('domestic');
+  expect(() => v.parse(reference, `£${'1'.repeat(17)}`)).toThrow('write this as “GBP111');
   expect(v.parse(reference, ` ${'x'.repeat(18)} `)).toHaveLength(18);
   expect(v.is(reference, 'x'.repeat(19))).toBe(false);
+});
+
+test.each([
+  ['domestic', 'Jo’s van – May', "Jo's van - May"],
+  ['domestic', 'Tŷ Łódź & Straße', 'Ty Lodz & Strasse'],
+  ['domestic', 'Nguyễn “№ 5”…', 'Nguyen "No 5"...'],
+  ['international', 'A&B #12_€5', 'A+B No.12-EUR5'],
+])('a %s reference "%s" is sent as "%s"', (network, typed, sent) => {
+  expect(v.parse(referenceFor(network), typed)).toBe(sent);
+});
+
+test("a reference is either refused or in SWIFT's characters, and then stays as it is", () => {
+  const reference = referenceFor('international');
+  fc.assert(
+    fc.property(fc.oneof(awkwardText(3), fc.string()), typed => {
+      const { success, output } = v.safeParse(reference, typed);
+      if (!success) return;
+      expect(output).toMatch(/^[A-Za-z0-9 /?:().,'+-]{0,18}$/);
+      expect(v.parse(reference, output)).toBe(output);
+    }),
+  );
+  expect(() => v.parse(ukPayeeFields.name, 'Café 金龍')).toThrow("can't send “金”");
+});
+
+test('each of our IBANs is valid, and names its account only while its check digits are right', () => {
+  fc.assert(
+    fc.property(fc.integer({ min: 10_000_000, max: 99_999_999 }), number => {
+      const account = { sortCode: '990412', accountNumber: String(number) };
+      const iban = ibanOf(account);
+      expect([isIban(iban), accountInIban(iban)]).toEqual([true, account]);
+      expect(accountInIban(iban.slice(0, -1) + ((number + 1) % 10))).toBeNull();
+    }),
+  );
+});
+
+test('an exact amount abroad costs the fewest pence that cover it', () => {
+  const table = { publishedAt: 0, rates: [{ currency: 'EUR', rate: '1.1642' }] };
+  fc.assert(
+    fc.property(fc.integer({ min: 1, max: 3_000_000 }), cents => {
+      const amount = (cents / 100).toFixed(2);
+      expect(costOf(table, amount, 'EUR', 0)).toMatchObject({
+        amountReceived: amount,
+        amountPence: Math.ceil((cents * 10_000) / 11_642),
+      });
+    }),
+  );
+  expect(() => costOf(TABLE, '1.5', 'JPY', 0)).toThrow('whole number');
+  expect(() => costOf(TABLE, '1.500', 'EUR', 0)).toThrow('no more than 2 digits');
+});
+
+test.each([
+  ['€1,500.5', '1500.5'],
+  [' 500 eur', '500'],
+  ['£500', null],
+  ['3,80', null],
+  ['0', null],
+])('"%s" typed in euros is %s', (typed, amount) => {
+  const { success, output } = v.safeParse(typedForeign('EUR'), typed);
+  expect(success ? output : null).toBe(amount);
 });

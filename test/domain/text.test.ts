@@ -149,8 +149,8 @@ describe('time stays linear', () => {
 
 // These walk the contract, so a new field is covered as soon as it is declared.
 describe('every text field of every call', () => {
-  // A password must not change, and a branch file is cleaned value by value once it is parsed.
-  const KEPT_AS_SENT = ['password', 'file'];
+  // A password must not change, and a file is checked value by value once it is parsed.
+  const KEPT_AS_SENT = ['password', 'file', 'weights', 'substitutions'];
   const fields = CALL_NAMES.flatMap(name =>
     fieldsOf(contract[name].input)
       .filter(({ path, schema }) => schema.type === 'string' && !KEPT_AS_SENT.includes(path))

@@ -83,6 +83,7 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
 
   await phone.tab('Pay');
   await phone.tap(/^New UK payee/);
+  await phone.radio('Business').click();
   await phone.fill('Payee name', 'Brasswick Fixings Ltd');
   await phone.fill('Sort code', '202959');
   await phone.fill('Account number', '63748472');

@@ -44,6 +44,7 @@ test.describe('@payments', () => {
     await phone.shows('Fenland Timber Ltd');
     await phone.check('pay');
     await phone.tap(/^New UK payee/);
+    await phone.radio('Business').click();
     await phone.fill('Payee name', 'Someone Else');
     await phone.fill('Sort code', '20 29 59');
     await phone.fill('Account number', '63748473');
@@ -89,8 +90,9 @@ test.describe('@payments', () => {
     await phone.tap('Pay');
     await phone.tap(/^New UK payee/);
     await phone.fill('Payee name', 'Copper Beech Fuels');
-    await phone.fill('Sort code', '871427');
-    await phone.fill('Account number', '46238510');
+    await phone.fill('Sort code', '040006');
+    await phone.fill('Account number', '12369427');
+    await phone.radio('Business').click();
     await phone.tap('Check the name');
     await phone.shows('Name not checked');
     await phone.tap('Continue anyway');
@@ -114,6 +116,13 @@ test.describe('@payments', () => {
     await phone.check('pay-abroad');
     await phone.tap(/^New payee abroad/);
     await phone.tap('Country');
+    for (const [typed, country] of [
+      ['USA', 'United States'],
+      ['holland', 'Netherlands'],
+    ]) {
+      await phone.fill('Search', typed);
+      await expect(phone.page.getByRole('radio').first()).toHaveAccessibleName(country);
+    }
     await phone.fill('Search', 'fran');
     await choose(phone, 'France');
     await phone.fill('Payee name', 'Atelier Marchand');
@@ -133,14 +142,18 @@ test.describe('@payments', () => {
 
     await world.moveClock('2026-01-17T10:00Z');
     await phone.tap('Go back for a new quote');
+    await phone.radio('They receive').click();
+    await phone.fill('Amount in EUR', '€500');
+    await phone.check('pay-abroad-amount');
     await phone.tap('Get a quote');
+    await phone.shows('500.00 EUR', '£429.48');
     await confirmByCode(phone, payer);
     await phone.shows('On its way');
     await world.moveClock('2026-01-17T11:00Z');
     await phone.shows('Paid');
     await phone.check('payment-paid');
     await phone.tap('Done');
-    await phone.shows('£48,992.00', 'International payment fee', '£24,000.00');
+    await phone.shows('£49,562.52', 'International payment fee', '£24,570.52');
   });
 
   test('biometrics confirm a payment, with no code', async ({ phone, page, world }) => {

@@ -43,6 +43,7 @@ test('Acceptance 11: savings need no current account, or its eligibility @produc
   await phone.check('home-savings-only');
 
   await phone.tap('Withdraw');
+  await phone.radio('Business').click();
   await phone.fill('Payee name', 'Brasswick Fixings Ltd');
   await phone.fill('Sort code', '20-29-59');
   await phone.fill('Account number', '63748472');

@@ -128,6 +128,7 @@ test('a slow name check replaces its own form, and not a screen opened over it',
   fireEvent.changeText(screen.getByLabelText('Payee name'), payee.name);
   fireEvent.changeText(screen.getByLabelText('Sort code'), payee.sortCode);
   fireEvent.changeText(screen.getByLabelText('Account number'), payee.accountNumber);
+  fireEvent.press(screen.getByRole('radio', { name: 'Business' }));
   await press('Check the name');
   await open('MakeComplaint');
   await pass(SLOW);

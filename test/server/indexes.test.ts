@@ -22,6 +22,8 @@ test('firestore.indexes.json holds the indexes that the lists need, and no other
   await call('listCharges', { accountId });
   await call('getStatement', { accountId, month: '2025-11' });
   await call('listPayees', { kind: 'domestic' });
+  await expect(call('getPayee', { payeeId: 'none' })).rejects.toThrow("can't find");
+  await bank.agent.call('listNetworkExceptions', {});
   await call('listCheques', {});
   await bank.agent.call('listApplications', { status: 'submitted' });
   for (const name of ['listApprovals', 'listOpenLoans', 'listSubmittedPayments', 'listChequeQueue'])

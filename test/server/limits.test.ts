@@ -43,6 +43,7 @@ const MUST_BE_LIMITED = {
   publishPrices: [600, HOUR],
   // They ask the payment network, or allow one confirmation that does.
   addPayee: [60, HOUR],
+  settleNetworkException: [600, HOUR],
   reviewPayment: [200, HOUR],
   quoteInternational: [200, HOUR],
   // They add to an agent's queue.

@@ -13,6 +13,8 @@ export const browserDevice: Device = {
   safeArea: null,
   newUuid: () => crypto.randomUUID(),
   locate: browserLocate,
+  copyText: text => navigator.clipboard.writeText(text),
+  shareText: async text => showBanner('Share', text),
   biometrics: browserBiometrics,
   camera: browserCamera,
   documents: browserDocuments,

@@ -1,10 +1,12 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { type Account, SORT_CODE } from '../../../domain/accounts/model';
+import { BANK } from '../../../domain/accounts/bankDetails';
+import type { Account } from '../../../domain/accounts/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { newFeeAccount } from '../../../domain/fees/billing';
 import { pricesOn } from '../../../domain/fees/prices';
 import { latestEdition } from '../../../domain/fees/publishing';
 import { reminderPlan } from '../../../domain/fees/reminders';
+import { passesModulusCheck } from '../../../domain/payments/modulus';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
@@ -21,11 +23,17 @@ interface Opening {
   hadAccountBefore?: boolean;
 }
 
+/** With two checks, about one number in 110 passes. */
+const MOST_NUMBERS_TRIED = 5000;
+
 async function unusedNumber(tx: Tx, bank: Bank): Promise<string> {
-  for (;;) {
+  const table = await (await import('./modulusTable')).readModulusTable(bank);
+  for (let tries = 0; tries < MOST_NUMBERS_TRIED; tries += 1) {
     const number = String(randomInt(10_000_000, 100_000_000));
+    if (!passesModulusCheck(table, { sortCode: BANK.sortCode, accountNumber: number })) continue;
     if (!(await tx.get(accountNumbers(bank).doc(number))).exists) return number;
   }
+  throw new Refusal('not_set_up', 'No unused account number passes the modulus table.');
 }
 
 /** Opens an account today. It reads before it writes, so call it before any other write. */
@@ -51,7 +59,7 @@ export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise
     ownerUserId: userId,
     businessId,
     kind,
-    sortCode: SORT_CODE,
+    sortCode: BANK.sortCode,
     accountNumber: await unusedNumber(tx, bank),
     paymentStop: user.paymentStop ?? null,
     balancePence: 0,

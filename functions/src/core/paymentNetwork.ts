@@ -1,6 +1,5 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { Payment } from '../../../domain/payments/model';
-import type { NameVerdict } from '../../../domain/payments/nameCheck';
+import type { AccountType, NameVerdict, Payment } from '../../../domain/payments/model';
 
 export interface NamedAccount {
   name: string;
@@ -8,6 +7,11 @@ export interface NamedAccount {
   accountNumber: string;
 }
 
+export interface NameQuestion extends NamedAccount {
+  accountType?: AccountType;
+}
+
+/** Its names and reference are already in the network's character set. */
 export type OutgoingPayment = { payer: NamedAccount } & Pick<
   Payment,
   'id' | 'payee' | 'amountPence' | 'currency' | 'amountReceived' | 'reference' | 'purpose'
@@ -23,12 +27,16 @@ export interface IncomingPayment {
   /** The network's own id, which is the same on every repeat. */
   id: string;
   kind: Payment['kind'];
-  sortCode: string;
-  accountNumber: string;
+  /** Give either this, or the sort code and account number. */
+  iban?: string;
+  sortCode?: string;
+  accountNumber?: string;
   /** In sterling. The network converts other currencies. */
   amountPence: number;
-  payerName: string;
-  reference: string;
+  /** What the payer sent, and how much of it made £1. Both are decimal text. */
+  original?: { amount: string; currency: string; rate: string };
+  payerName?: string;
+  reference?: string;
 }
 
 export interface ReturnedPayment {
@@ -36,7 +44,7 @@ export interface ReturnedPayment {
   reason: 'account_closed' | 'no_such_account';
 }
 
-export type NetworkEvent = Outcome | IncomingPayment;
+export type NetworkEvent = Outcome | IncomingPayment | ({ type: 'nameCheck' } & NameQuestion);
 
 export interface NetworkRequest {
   headers: IncomingHttpHeaders;
@@ -45,7 +53,7 @@ export interface NetworkRequest {
 
 /** The way to other banks. docs/payments.md says how to connect one. */
 export interface PaymentNetwork {
-  checkName(account: NamedAccount): Promise<NameVerdict>;
+  checkName(question: NameQuestion): Promise<NameVerdict>;
   /** A repeated `id` must not be paid again. If it has an outcome, that is reported again. */
   send(payment: OutgoingPayment): Promise<void>;
   /** Returns an incoming payment to its sender, once however often it is asked. */

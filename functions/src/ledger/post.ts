@@ -25,7 +25,7 @@ import { addToTotals } from './totals';
 
 export type Posting = PostingKey &
   Pick<Transaction, 'direction' | 'amountPence' | 'counterparty' | 'reference'> &
-  Partial<Pick<Transaction, 'status' | 'period'>>;
+  Partial<Pick<Transaction, 'status' | 'period' | 'fromAbroad'>>;
 
 function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' | 'userCategory'> {
   if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
@@ -50,6 +50,7 @@ function newEntry(book: Book, posting: Posting, postedAt: number): TransactionRe
     counterparty,
     reference,
     period,
+    ...(posting.fromAbroad && { fromAbroad: posting.fromAbroad }),
     category,
     userCategory,
     carbonKg: carbonOf({ direction, amountPence, category }),

@@ -8,9 +8,11 @@ import { transact } from '../core/transact';
 import { settlePayment } from './attempts';
 import { authoriseHandlers } from './authorise';
 import { confirmPayment } from './confirm';
+import { networkExceptions } from './exceptions';
 import { payeeHandlers } from './payees';
 import { payments, ratesDoc, readPayment, readRates } from './records';
 import { review } from './review';
+import { settleException } from './settleException';
 
 export const paymentHandlers: Handlers<typeof paymentCalls> = {
   ...payeeHandlers,
@@ -37,6 +39,18 @@ export const paymentHandlers: Handlers<typeof paymentCalls> = {
       order: 'asc',
       cursor,
     }),
+
+  listNetworkExceptions: (bank, _agent, { cursor }) =>
+    readPage(networkExceptions(bank).where('settlement', '==', null), {
+      by: 'raisedAt',
+      order: 'asc',
+      cursor,
+    }),
+
+  settleNetworkException: (bank, _agent, decision) => settleException(bank, decision),
+
+  publishModulusTable: async (bank, _agent, files) =>
+    (await import('../accounts/modulusTable')).publishModulusTable(bank, files),
 
   getRates: readRates,
 

@@ -6,22 +6,23 @@ import { type Job, sweep } from '../core/job';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { type PaymentRecord, payments } from './records';
+import { speltFor } from './spelling';
 
 /** Each wait is as long as all those before it, from two minutes up to an hour. */
 export const nextResend = (confirmedAt: Instant, now: Instant): Instant =>
   now + clamp(now - confirmedAt, 2 * MINUTE, HOUR);
 
 export async function handToNetwork(bank: Bank, payment: PaymentRecord): Promise<void> {
-  const { id, payer, amountPence, currency, amountReceived, reference, purpose } = payment;
-  const { addedAt, coppiceAccountId, ...payee } = payment.payee;
+  const { id, kind, payer, amountPence, currency, amountReceived, reference, purpose } = payment;
+  const { addedAt, coppiceAccountId, nickname, ...payee } = payment.payee;
   await connected(bank, 'network').send({
     id,
-    payer,
-    payee,
+    payer: { ...payer, name: await speltFor(kind, payer.name) },
+    payee: { ...payee, name: await speltFor(kind, payee.name) },
     amountPence,
     currency,
     amountReceived,
-    reference,
+    reference: await speltFor(kind, reference),
     purpose,
   });
 }

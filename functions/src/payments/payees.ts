@@ -1,21 +1,17 @@
-import * as logger from 'firebase-functions/logger';
-import { SORT_CODE } from '../../../domain/accounts/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import { bankDetailsIn, destinationsFor } from '../../../domain/payments/destinations';
-import { compareNames, type NameVerdict } from '../../../domain/payments/nameCheck';
+import { kindSchema } from '../../../domain/payments/model';
+import { payeeSearch } from '../../../domain/payments/payeeSearch';
 import type { Handlers } from '../access/handler';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
-import { markChanged } from '../core/changes';
-import { derivedId } from '../core/derivedId';
 import { allOf, readAll, readOne } from '../core/documents';
-import { readPage } from '../core/paging';
-import type { NamedAccount } from '../core/paymentNetwork';
-import { connected } from '../core/providers';
-import { transact } from '../core/transact';
-import { businesses, type UserRecord, users } from '../people/records';
-import { coppiceAccountIdOf, type PayeeRecord, payeesOf, readRates } from './records';
+import { readMatches } from '../core/paging';
+import type { UserRecord } from '../people/records';
+import { checkName } from './nameCheck';
+import { lastPaymentTo, payeesOf, readRates } from './records';
+import { removePayee, renamePayee, savePayee } from './savedPayees';
 
 const IN_THE_UK = {
   kind: 'domestic',
@@ -26,12 +22,6 @@ const IN_THE_UK = {
   bic: null,
 } as const;
 
-const noSuchAccount = () =>
-  new Refusal(
-    'invalid_input',
-    "That sort code and account number don't go together. Check both with the payee.",
-  );
-
 /** A name check can reveal a customer's full name, so it is only for those whom the bank has approved. */
 async function requireOpenAccount(bank: Bank, { accountIds }: UserRecord) {
   const refs = Object.values(accountIds).map(id => accounts(bank).doc(id));
@@ -41,71 +31,41 @@ async function requireOpenAccount(bank: Bank, { accountIds }: UserRecord) {
   }
 }
 
-async function checkNameHere(bank: Bank, accountId: string | null, name: string) {
-  const account = accountId && (await readOne(accounts(bank).doc(accountId)));
-  if (!account || account.status === 'closed') throw noSuchAccount();
-  const { business, owner } = await readAll(bank.db, {
-    business: businesses(bank).doc(account.businessId),
-    owner: users(bank).doc(account.ownerUserId),
-  });
-  if (!business || !owner) throw noSuchAccount();
-  return compareNames(
-    name,
-    business.type === 'soleTrader' ? [business.name, owner.fullName] : [business.name],
-  );
-}
-
-const checkNameElsewhere = (bank: Bank, account: NamedAccount) =>
-  connected(bank, 'network')
-    .checkName(account)
-    .catch((error: unknown): NameVerdict => {
-      logger.warn('A name was not checked', error);
-      return { nameCheck: 'unavailable' };
-    });
-
-/** The same bank details are the same payee, so adding them again makes no second one. */
-function savePayee(
-  bank: Bank,
-  user: UserRecord,
-  details: Omit<PayeeRecord, 'id' | 'businessId' | 'addedAt'>,
-) {
-  const { sortCode, accountNumber, iban, bic, currency } = details;
-  const id = derivedId(sortCode, accountNumber, iban, bic, currency);
-  const payee = { ...details, id, businessId: user.businessId, addedAt: bank.clock.now() };
-  return transact(bank, async tx => {
-    tx.set(payeesOf(bank, user.id).doc(id), payee);
-    markChanged(tx, bank, user.id, 'payments');
-    return payee;
-  });
-}
-
 export const payeeHandlers = {
-  listPayees: (bank, { uid }, { kind, cursor }) =>
-    readPage(payeesOf(bank, uid).where('kind', '==', kind), { by: 'addedAt', cursor }),
+  listPayees: (bank, { uid }, { kind, search = '', cursor }) =>
+    readMatches(
+      [payeesOf(bank, uid).where('kind', 'in', kind ? [kind] : kindSchema.options)],
+      payeeSearch(search),
+      { by: 'addedAt', cursor },
+    ),
 
-  async addPayee(bank, { user }, { despite, ...account }) {
+  async getPayee(bank, { uid }, { payeeId }) {
+    const [payee, lastPayment] = await Promise.all([
+      readOne(payeesOf(bank, uid).doc(payeeId)),
+      lastPaymentTo(bank, uid, payeeId),
+    ]);
+    if (!payee) throw notFound('payee');
+    return { payee, lastPayment };
+  },
+
+  renamePayee: (bank, { uid }, { payeeId, nickname }) => renamePayee(bank, uid, payeeId, nickname),
+
+  removePayee: (bank, { uid }, { payeeId }) => removePayee(bank, uid, payeeId),
+
+  async addPayee(bank, { user }, { despite, ...asked }) {
     await requireOpenAccount(bank, user);
-    // Loaded here, so that its table of sort codes doesn't slow every cold start.
-    const { passesModulusCheck } = await import('../../../domain/payments/modulus');
-    if (!passesModulusCheck(account.sortCode, account.accountNumber)) throw noSuchAccount();
-    const coppiceAccountId = await coppiceAccountIdOf(bank, account);
+    const { nameCheck, actualName, coppiceAccountId } = await checkName(bank, asked);
     if (coppiceAccountId && Object.values(user.accountIds).includes(coppiceAccountId)) {
       throw new Refusal(
         'against_rules',
         "That's your own Coppice account, so it can't be a payee.",
       );
     }
-    const verdict = await (account.sortCode === SORT_CODE
-      ? checkNameHere(bank, coppiceAccountId, account.name)
-      : checkNameElsewhere(bank, account));
-    const { nameCheck } = verdict;
-    const isAccepted = nameCheck === 'match' || nameCheck === despite;
+    if (nameCheck !== 'match' && nameCheck !== despite)
+      return { nameCheck, actualName, payee: null };
+    const { accountType, ...account } = asked;
     const details = { ...IN_THE_UK, ...account, nameCheck, coppiceAccountId };
-    return {
-      nameCheck,
-      actualName: verdict.nameCheck === 'close' ? verdict.actualName : null,
-      payee: isAccepted ? await savePayee(bank, user, details) : null,
-    };
+    return { nameCheck, actualName, payee: await savePayee(bank, user, details) };
   },
 
   async addInternationalPayee(bank, { user }, { country, currency, name, account, bic }) {

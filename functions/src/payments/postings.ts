@@ -1,6 +1,6 @@
 import { formatPence } from '../../../domain/money/format';
 import type { Payment } from '../../../domain/payments/model';
-import type { Transaction } from '../../../domain/transactions/model';
+import type { FromAbroad, Transaction } from '../../../domain/transactions/model';
 import type { Tx } from '../core/documents';
 import type { Book } from '../ledger/book';
 import { post } from '../ledger/post';
@@ -21,15 +21,17 @@ export function debit(tx: Tx, book: Book, payment: Payment, status: Transaction[
   });
 }
 
-interface Credit extends Pick<Payment, 'id' | 'amountPence' | 'feePence' | 'reference'> {
+export interface Credit extends Pick<Payment, 'id' | 'amountPence' | 'feePence' | 'reference'> {
   payerName: string;
+  isFromAbroad?: boolean;
+  original?: FromAbroad['original'];
 }
 
 /** Posts money from someone else, with any fee for receiving it, and tells the customer. */
 export function credit(
   tx: Tx,
   book: Book,
-  { id, amountPence, feePence, payerName, reference }: Credit,
+  { id, amountPence, feePence, payerName, reference, isFromAbroad, original = null }: Credit,
 ): void {
   const key = { cause: 'external', causeId: id } as const;
   const entry = post(tx, book, {
@@ -39,6 +41,7 @@ export function credit(
     amountPence,
     counterparty: payerName,
     reference,
+    ...(isFromAbroad && { fromAbroad: { original, feePence } }),
   });
   if (feePence > 0) {
     post(tx, book, {

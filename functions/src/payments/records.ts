@@ -1,11 +1,11 @@
-import { SORT_CODE } from '../../../domain/accounts/model';
+import { BANK, type UkAccount } from '../../../domain/accounts/bankDetails';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Payee, Payment } from '../../../domain/payments/model';
 import type { RateTable } from '../../../domain/payments/rates';
 import { DAY, type Instant } from '../../../domain/time/clock';
 import { accountNumbers } from '../accounts/records';
 import type { Bank } from '../core/bank';
-import { collectionAt, documentAt, readOne } from '../core/documents';
+import { collectionAt, documentAt, readMany, readOne } from '../core/documents';
 import { deletedAfter, type Expiring } from '../core/expiry';
 import type { NamedAccount, ReturnedPayment } from '../core/paymentNetwork';
 import type { ProofState } from '../signIn/proofState';
@@ -24,6 +24,8 @@ export interface PaymentRecord extends Payment, Expiring {
   challenge: ProofState['challenge'];
   /** When to hand it to the network again, for as long as it has no outcome. */
   resendAt: Instant | null;
+  /** An agent has replaced its first outcome with the opposite one. */
+  isCorrected?: true;
 }
 
 export const payeesOf = (bank: Bank, userId: string) =>
@@ -58,10 +60,23 @@ export function ownPayment(payment: PaymentRecord | undefined, userId: string): 
 export const readPayment = async (bank: Bank, userId: string, paymentId: string) =>
   ownPayment(await readOne(payments(bank).doc(paymentId)), userId);
 
+/** The latest payment to a payee that was confirmed and has not been rejected. */
+export async function lastPaymentTo(bank: Bank, userId: string, payeeId: string) {
+  const [last = null] = await readMany(
+    payments(bank)
+      .where('ownerUserId', '==', userId)
+      .where('payeeId', '==', payeeId)
+      .where('status', 'in', ['submitted', 'completed'])
+      .orderBy('confirmedAt', 'desc')
+      .limit(1),
+  );
+  return last;
+}
+
 export async function coppiceAccountIdOf(
   bank: Bank,
-  { sortCode, accountNumber }: Omit<NamedAccount, 'name'>,
+  { sortCode, accountNumber }: UkAccount,
 ): Promise<string | null> {
-  if (sortCode !== SORT_CODE || !/^\d{8}$/.test(accountNumber)) return null;
+  if (sortCode !== BANK.sortCode || !/^\d{8}$/.test(accountNumber)) return null;
   return (await readOne(accountNumbers(bank).doc(accountNumber)))?.accountId ?? null;
 }

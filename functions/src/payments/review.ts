@@ -4,7 +4,8 @@ import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { HELD_FOR, type Payment } from '../../../domain/payments/model';
-import { convert } from '../../../domain/payments/rates';
+import { convert, costOf } from '../../../domain/payments/rates';
+import type { Instant } from '../../../domain/time/clock';
 import { ukDate } from '../../../domain/time/ukTime';
 import { requireTwoFactors } from '../access/logins';
 import { accounts, requireOwnAccount, usageOn } from '../accounts/records';
@@ -15,9 +16,34 @@ import { businesses, type UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
 import { blockedPayeesOf } from './blockedPayees';
 import { requireAllowedPayee } from './nominated';
-import { payeesOf, type PaymentRecord, payments, readRates, reviewExpiry } from './records';
+import {
+  lastPaymentTo,
+  payeesOf,
+  type PaymentRecord,
+  payments,
+  readRates,
+  reviewExpiry,
+} from './records';
+import { speltFor } from './spelling';
 
-type Instruction = Input<'reviewPayment'> & Pick<Payment, 'kind' | 'purpose'>;
+type Instruction = Omit<Input<'quoteInternational'>, 'purpose'> & Pick<Payment, 'kind' | 'purpose'>;
+
+/** The pounds, rate and foreign amount, from whichever amount the customer gave. */
+async function amountsOf(bank: Bank, instruction: Instruction, currency: string, now: Instant) {
+  const { kind, amountPence, amountReceived } = instruction;
+  if (amountReceived && !amountPence) {
+    return {
+      ...costOf(await readRates(bank), amountReceived, currency, now),
+      isReceivedFixed: true,
+    };
+  }
+  if (!amountPence || amountReceived) {
+    throw new Refusal('invalid_input', 'Enter either what you send or what they receive.');
+  }
+  return kind === 'international'
+    ? convert(await readRates(bank), amountPence, currency, now)
+    : { amountPence, fxRate: null, amountReceived: null };
+}
 
 /** Fixes a payment's payee, amount, rate and fee. It holds no money and uses no allowance. */
 export async function review(
@@ -25,7 +51,7 @@ export async function review(
   user: UserRecord,
   instruction: Instruction,
 ): Promise<Payment> {
-  const { accountId, payeeId, amountPence, kind } = instruction;
+  const { accountId, payeeId, kind } = instruction;
   requireOwnAccount(user, accountId);
   requireTwoFactors(user);
   const now = bank.clock.now();
@@ -39,7 +65,9 @@ export async function review(
     versions: priceVersions(bank),
   });
   if (!account || !business) throw notFound('account');
-  if (payee?.kind !== kind) throw notFound('payee');
+  if (!payee)
+    throw new Refusal('not_found', "They aren't among your payees. Add them again to pay them.");
+  if (payee.kind !== kind) throw notFound('payee');
   if (account.kind === 'savings' && current && current.status !== 'closed') {
     throw new Refusal('against_rules', 'Payments are made from your current account.');
   }
@@ -48,16 +76,11 @@ export async function review(
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
   const prices = accountPricesOn(account, versions, ukDate(now));
-  const quote =
-    kind === 'international'
-      ? {
-          ...convert(await readRates(bank), amountPence, payee.currency, now),
-          feePence: prices.internationalFeePence,
-        }
-      : { fxRate: null, amountReceived: null, feePence: 0 };
+  const name = payee.coppiceAccountId ? payee.name : await speltFor(kind, payee.name);
   const payment: PaymentRecord = {
     ...instruction,
-    ...quote,
+    ...(await amountsOf(bank, instruction, payee.currency, now)),
+    feePence: kind === 'international' ? prices.internationalFeePence : 0,
     id: randomUUID(),
     ownerUserId: user.id,
     status: 'awaiting_confirmation',
@@ -66,7 +89,8 @@ export async function review(
       sortCode: account.sortCode,
       accountNumber: account.accountNumber,
     },
-    payee,
+    payee: { ...payee, name },
+    isFirstToPayee: !(await lastPaymentTo(bank, user.id, payeeId)),
     currency: payee.currency,
     createdAt: now,
     expiresAt: now + HELD_FOR[kind],

@@ -7,6 +7,7 @@ import { applications } from '../applications/records';
 import { cheques } from '../cheques/records';
 import type { Bank } from '../core/bank';
 import { allOf, readAll, readOne } from '../core/documents';
+import { networkExceptions } from '../payments/exceptions';
 import { payments } from '../payments/records';
 import { type UserRecord, users } from '../people/records';
 
@@ -40,6 +41,8 @@ const OWNERS: Record<IdField, FindOwner | null> & Record<string, FindOwner | nul
   transactionId: (bank, id) => accountOwner(bank, accountIdOf(id)),
   paymentId: async (bank, id) => (await readOne(payments(bank).doc(id)))?.ownerUserId,
   chequeId: async (bank, id) => (await readOne(cheques(bank).doc(id)))?.ownerUserId,
+  exceptionId: async (bank, id) =>
+    (await readOne(networkExceptions(bank).doc(id)))?.userId ?? undefined,
   applicationId: applicant,
   loanId: applicant,
   blockId: WITH_USER_ID,

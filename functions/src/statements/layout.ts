@@ -1,4 +1,5 @@
 // The parts that every kind of statement shares.
+import { BANK, formatIban, ibanOf } from '../../../domain/accounts/bankDetails';
 import { formatSortCode } from '../../../domain/accounts/model';
 import { ACCOUNT_NAMES } from '../../../domain/statements/model';
 import type { Transaction } from '../../../domain/transactions/model';
@@ -17,11 +18,16 @@ export function writeHead(
   title: string,
   { account, business }: { account: AccountRecord; business: BusinessRecord },
 ): void {
-  paper.write([{ text: 'Coppice', style: 'brand' }], 16);
+  paper.write([{ text: 'Coppice', style: 'brand' }], 2);
+  paper.write([{ text: BANK.address, style: 'quiet' }], 16);
   paper.write([{ text: title, style: 'title' }], 12);
   paper.write([{ text: business.name, style: 'figure' }], 3);
   paper.write([{ text: business.address, style: 'body' }], 3);
-  paper.write([{ text: accountLine(account), style: 'body' }], 16);
+  paper.write([{ text: accountLine(account), style: 'body' }], 3);
+  paper.write(
+    [{ text: `IBAN ${formatIban(ibanOf(account))} · BIC ${BANK.bic}`, style: 'body' }],
+    16,
+  );
 }
 
 /** The headings are repeated on each new page. */

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { formatSortCode } from '../../../domain/accounts/model';
 import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
@@ -5,6 +6,7 @@ import { FeeStatusRow } from '../fees/FeeStatusRow';
 import { Detail, FigureCard, Row, Rows } from '../ui';
 
 export function BalanceCard({ current }: { current: CurrentAccount }) {
+  const navigation = useNavigation();
   const { account } = current;
   return (
     <Rows>
@@ -23,8 +25,9 @@ export function BalanceCard({ current }: { current: CurrentAccount }) {
       <Row
         crowded
         emblem={{ icon: 'south-west', tone: 'blue' }}
-        title="Sort code and account number"
+        title="Get paid"
         subtitle={`${formatSortCode(account.sortCode)} · ${account.accountNumber}`}
+        onPress={() => navigation.navigate('GetPaid')}
       />
     </Rows>
   );

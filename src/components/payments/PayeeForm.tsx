@@ -2,17 +2,20 @@ import noop from 'lodash-es/noop';
 import { type PropsWithChildren, useState } from 'react';
 import * as v from 'valibot';
 import type { Input, Output } from '../../../domain/contract';
-import { ukPayeeFields } from '../../../domain/payments/fields';
+import { accountType, ukPayeeFields } from '../../../domain/payments/fields';
 import type { Payee } from '../../../domain/payments/model';
 import { useForm } from '../../hooks/useForm';
 import { useAddPayee } from '../../hooks/usePayments';
 import { Screen } from '../common';
-import { Text } from '../ui';
+import { RadioCards, Text } from '../ui';
 import { NameWarning } from './NameWarning';
 import { OnlineAction } from './OnlineAction';
 import { BankCodeField, PayeeNameField } from './PayeeFields';
+import { ACCOUNT_TYPES } from './paymentLook';
 
-const schema = v.object(ukPayeeFields);
+const schema = v.object({ ...ukPayeeFields, accountType });
+
+const TYPE_OPTIONS = accountType.options.map(value => ({ value, label: ACCOUNT_TYPES[value] }));
 
 interface PayeeFormProps {
   title: string;
@@ -22,18 +25,21 @@ interface PayeeFormProps {
 /** A screen that takes a UK account and checks its name. */
 export function PayeeForm({ title, onSaved, children }: PropsWithChildren<PayeeFormProps>) {
   const add = useAddPayee();
-  const [warning, setWarning] = useState<Output<'addPayee'> & { entered: Input<'addPayee'> }>();
+  const [warning, setWarning] = useState<{
+    entered: Input<'addPayee'>;
+    verdict: Output<'addPayee'>;
+  }>();
 
   const save = (entered: Input<'addPayee'>) =>
     add.mutateAsync(entered, {
       onSuccess(verdict) {
-        setWarning(verdict.payee ? undefined : { ...verdict, entered });
+        setWarning(verdict.payee ? undefined : { entered, verdict });
         if (verdict.payee) onSaved(verdict.payee);
       },
     });
   const form = useForm({
     schema,
-    initialValues: { name: '', sortCode: '', accountNumber: '' },
+    initialValues: { name: '', sortCode: '', accountNumber: '', accountType: '' },
     onSubmit: save,
   });
 
@@ -59,15 +65,17 @@ export function PayeeForm({ title, onSaved, children }: PropsWithChildren<PayeeF
         placeholder="00-00-00"
       />
       <BankCodeField {...form.field('accountNumber')} label="Account number" inputMode="numeric" />
+      <RadioCards<string>
+        {...form.field('accountType')}
+        label="Type of account"
+        options={TYPE_OPTIONS}
+      />
       {warning && (
         <NameWarning
-          nameCheck={warning.nameCheck}
-          actualName={warning.actualName}
-          typedName={warning.entered.name}
+          {...warning}
           busy={add.isPending}
           error={add.error}
-          onUseName={name => save({ ...warning.entered, name }).catch(noop)}
-          onCarryOn={() => save({ ...warning.entered, despite: warning.nameCheck }).catch(noop)}
+          onRetry={change => save({ ...warning.entered, ...change }).catch(noop)}
           onEdit={() => setWarning(undefined)}
         />
       )}

@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 import type { PaymentKind } from '../../../domain/payments/model';
-import { payeeLine } from '../../../domain/payments/wording';
 import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../hooks/useOnline';
-import { usePayees } from '../../hooks/usePayments';
-import { Freshness, PagedList, Placeholder, Screen } from '../common';
+import { Freshness, Placeholder, Screen } from '../common';
 import { InstructionCards } from '../instructions/InstructionCards';
-import { Row } from '../ui';
 import { Funds } from './Funds';
-import { nameWarningFor, PAYEE_EMBLEMS } from './paymentLook';
+import { SavedPayees } from './SavedPayees';
 import { WithActiveAccount } from './WithActiveAccount';
 
 type PayeeListProps = PropsWithChildren<{ title: string; kind: PaymentKind }>;
@@ -18,7 +15,6 @@ function Payees({ title, kind, accountId, children }: PayeeListProps & { account
   const navigation = useNavigation();
   const isOnline = useOnline();
   const home = useHome();
-  const reading = usePayees(kind);
 
   if (!isOnline) {
     return (
@@ -36,32 +32,15 @@ function Payees({ title, kind, accountId, children }: PayeeListProps & { account
   }
   return (
     <Screen title={title} scrolls={false}>
-      <PagedList
-        reading={reading}
-        what="your payees"
+      <SavedPayees
+        kind={kind}
         header={
           <>
             <InstructionCards only="payment" />
             {children}
           </>
         }
-        headingOf={() => 'Your payees'}
-        renderItem={payee => (
-          <Row
-            emblem={PAYEE_EMBLEMS[kind]}
-            title={payee.name}
-            subtitle={payeeLine(payee)}
-            status={nameWarningFor(payee)}
-            onPress={() => navigation.navigate('PayAmount', { accountId, payee })}
-          />
-        )}
-        empty={
-          <Placeholder
-            icon="people-outline"
-            title="No payees yet"
-            text="Add one, and we'll keep them here for next time."
-          />
-        }
+        onPress={payee => navigation.navigate('PayAmount', { accountId, payee })}
       />
     </Screen>
   );

@@ -1,4 +1,10 @@
-import type { NameCheck, Payee, Payment, PaymentKind } from '../../../domain/payments/model';
+import type {
+  AccountType,
+  NameOutcome,
+  Payee,
+  Payment,
+  PaymentKind,
+} from '../../../domain/payments/model';
 import type { Emblem, Status } from '../ui';
 
 export const PAYEE_EMBLEMS: Record<PaymentKind, Emblem> = {
@@ -13,7 +19,12 @@ export const STATUS_EMBLEMS: Record<Payment['status'], Emblem> = {
   rejected: { icon: 'close', tone: 'red' },
 };
 
-export const NAME_CHECKS: Record<NameCheck, Status & { text: string }> = {
+export const ACCOUNT_TYPES: Record<AccountType, string> = {
+  business: 'Business',
+  personal: 'Personal',
+};
+
+export const NAME_CHECKS: Record<NameOutcome, Status & { text: string }> = {
   match: {
     label: 'Name matches',
     tone: 'green',
@@ -33,6 +44,21 @@ export const NAME_CHECKS: Record<NameCheck, Status & { text: string }> = {
     label: 'Name not checked',
     tone: 'amber',
     text: "Their bank couldn't tell us whose account this is. Check the details with the payee before you pay.",
+  },
+  wrong_type: {
+    label: 'Another type of account',
+    tone: 'amber',
+    text: "The name is right, but the account isn't the type that you chose. If you didn't expect that, call the payee on a number that you already know.",
+  },
+  no_account: {
+    label: 'No such account',
+    tone: 'red',
+    text: 'Their bank has no open account with this number. Check the sort code and account number with the payee.',
+  },
+  switched: {
+    label: 'This account has moved',
+    tone: 'amber',
+    text: 'It has been switched to another bank. Call the payee on a number that you already know, and ask for their new details.',
   },
 };
 

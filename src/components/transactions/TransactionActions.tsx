@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { problemsWith } from '../../../domain/cases/disputes';
-import { hasFixedCategory, type Transaction } from '../../../domain/transactions/model';
+import {
+  hasFixedCategory,
+  isOfPayment,
+  type Transaction,
+} from '../../../domain/transactions/model';
 import { CASE_EMBLEM } from '../cases/CaseRow';
 import { DisputeRows } from '../cases/DisputeRows';
 import { Row, Rows } from '../ui';
@@ -30,7 +34,7 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
           subtitle={note ?? 'For your own records'}
           onPress={() => setEditing('note')}
         />
-        {cause === 'payment' && (
+        {isOfPayment(cause) && (
           <Row
             emblem={{ icon: 'send', tone: 'green' }}
             title="See the payment"

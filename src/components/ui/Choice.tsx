@@ -44,6 +44,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   description?: string;
+  /** A dropdown's search finds it by these too. */
+  otherNames?: string[];
 }
 
 export interface PickerProps<Value> extends Labelled {

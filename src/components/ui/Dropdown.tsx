@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import noop from 'lodash-es/noop';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { plainWords } from '../../../domain/text/words';
 import { useIsCovered } from '../../hooks/useIsCovered';
 import { useTheme } from '../../theme';
 import { Rows } from './Card';
-import { Choice, type PickerProps } from './Choice';
+import { Choice, type Option, type PickerProps } from './Choice';
 import { Field, inputBox } from './Field';
 import { Icon } from './Icon';
 import { SheetTitle } from './Sheet';
@@ -18,7 +19,21 @@ const Arrow = () => <Icon name="expand-more" color="secondary" />;
 
 const NoMatch = () => <Text color="secondary">Nothing matches. Check the spelling.</Text>;
 
-const squashed = (text: string) => plainWords(text).join('');
+const squashed = memoize((text: string) => plainWords(text).join(''));
+
+/** A whole name comes first, so that "US" puts the United States above Australia. */
+function matching<Value>(options: Option<Value>[], sought: string): Option<Value>[] {
+  if (!sought) return options;
+  const whole: Option<Value>[] = [];
+  const partly: Option<Value>[] = [];
+  for (const option of options) {
+    const { label, description = '', otherNames = [] } = option;
+    const names = [label + description, ...otherNames].map(squashed);
+    if (names.includes(sought)) whole.push(option);
+    else if (names.some(name => name.includes(sought))) partly.push(option);
+  }
+  return [...whole, ...partly];
+}
 
 /** One choice from a long list, which opens full screen with a search. */
 export function Dropdown<Value extends string>(props: PickerProps<Value>) {
@@ -30,13 +45,7 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
   const [search, setSearch] = useState('');
   const chosen = options.find(option => option.value === value)?.label;
   const sought = squashed(useDeferredValue(search));
-  const matches = useMemo(
-    () =>
-      options.filter(
-        ({ label, description = '' }) => !sought || squashed(label + description).includes(sought),
-      ),
-    [options, sought],
-  );
+  const matches = useMemo(() => matching(options, sought), [options, sought]);
 
   // The library's own header shows no title beside a search, and its close button has no role.
   const header = (

@@ -1,4 +1,3 @@
-import { formatSortCode } from '../../../domain/accounts/model';
 import { Deferred, Screen } from '../../components/common';
 import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
@@ -10,6 +9,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const home = useHome().data;
   const account = home?.current?.account;
+  const hasAccount = !!(account ?? home?.savings);
   const [first, ...later] = moreMenu(account !== undefined).map(group => (
     <MenuSection key={group.title} {...group} />
   ));
@@ -19,8 +19,8 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
         <Row
           emblem={{ icon: 'store', tone: 'green' }}
           title={home.businessName}
-          subtitle={account && `${formatSortCode(account.sortCode)} · ${account.accountNumber}`}
-          onPress={() => navigation.navigate('Profile')}
+          subtitle={hasAccount ? 'Account details and IBAN' : undefined}
+          onPress={() => navigation.navigate(hasAccount ? 'GetPaid' : 'Profile')}
         />
       )}
       {first}

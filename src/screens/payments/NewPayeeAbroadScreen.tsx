@@ -25,7 +25,12 @@ function PayeeForm({ onSaved }: { onSaved(payee: Payee): void }) {
   });
   const { destinations, currencyNames } = reading.data ?? {};
   const countries = useMemo(
-    () => destinations?.map(({ country, name }) => ({ value: country, label: name })),
+    () =>
+      destinations?.map(({ country, name, otherNames }) => ({
+        value: country,
+        label: name,
+        otherNames,
+      })),
     [destinations],
   );
   const destinationIn = (country: string) => destinations?.find(each => each.country === country);

@@ -1,55 +1,38 @@
-import * as v from 'valibot';
-import { positivePence, typedPounds } from '../../../domain/core/fields';
-import { formatPence } from '../../../domain/money/format';
-import { LONGEST_REFERENCE, purpose, PURPOSES, reference } from '../../../domain/payments/fields';
-import type { Payment } from '../../../domain/payments/model';
-import { payeeLine, PURPOSE_LABELS } from '../../../domain/payments/wording';
+import { LONGEST_REFERENCE, PURPOSES } from '../../../domain/payments/fields';
+import { payeeLine, payeeTitle, PURPOSE_LABELS } from '../../../domain/payments/wording';
 import { Screen } from '../../components/common';
 import { Funds } from '../../components/payments/Funds';
 import { OnlineAction } from '../../components/payments/OnlineAction';
 import { NAME_CHECKS, PAYEE_EMBLEMS } from '../../components/payments/paymentLook';
-import { AmountField, Dropdown, Row, TextField } from '../../components/ui';
-import { useForm } from '../../hooks/useForm';
 import {
-  useIsSendingPayment,
-  useQuoteInternational,
-  useReviewPayment,
-} from '../../hooks/usePayments';
+  AmountField,
+  Dropdown,
+  type Option,
+  Pill,
+  PillRow,
+  Row,
+  TextField,
+} from '../../components/ui';
+import { type Side, usePayForm } from '../../hooks/usePayForm';
+import { useIsSendingPayment } from '../../hooks/usePayments';
 import type { ScreenProps } from '../../types/navigation';
 
 const PURPOSE_OPTIONS = PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
 
-const valuesOf = (again?: Payment) => ({
-  amountPence: again ? formatPence(again.amountPence).replace('£', '') : '',
-  reference: again?.reference ?? '',
-  purpose: again?.purpose ?? '',
-});
-
-const schemaFor = (isAbroad: boolean) =>
-  v.object({
-    amountPence: v.pipe(typedPounds, positivePence),
-    reference,
-    purpose: isAbroad ? purpose : v.literal(''),
-  });
+const SIDES: Option<Side>[] = [
+  { value: 'sent', label: 'You send' },
+  { value: 'received', label: 'They receive' },
+];
 
 export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>) {
-  const { accountId, payee, again } = route.params;
+  const { accountId, payee } = route.params;
   const isAbroad = payee.kind === 'international';
-  const review = useReviewPayment();
-  const quote = useQuoteInternational();
   // Someone who comes back here from a slow confirmation waits for its receipt, so can't pay twice.
   const isSending = useIsSendingPayment();
-  const form = useForm({
-    schema: schemaFor(isAbroad),
-    initialValues: valuesOf(again),
-    onSubmit({ purpose, ...entered }) {
-      const instruction = { ...entered, accountId, payeeId: payee.id };
-      const onSuccess = (payment: Payment) => navigation.navigate('ReviewPayment', { payment });
-      return purpose
-        ? quote.mutateAsync({ ...instruction, purpose }, { onSuccess })
-        : review.mutateAsync(instruction, { onSuccess });
-    },
-  });
+  const form = usePayForm(route.params, payment =>
+    navigation.navigate('ReviewPayment', { payment }),
+  );
+  const side = form.field('side');
 
   return (
     <Screen
@@ -65,22 +48,46 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
     >
       <Row
         emblem={PAYEE_EMBLEMS[payee.kind]}
-        title={payee.name}
+        title={payeeTitle(payee)}
         subtitle={payeeLine(payee)}
         status={isAbroad ? undefined : NAME_CHECKS[payee.nameCheck]}
       />
-      <AmountField
-        {...form.field('amountPence')}
-        label="Amount"
-        hint={isAbroad ? 'In pounds, before our fee' : undefined}
-      />
+      {payee.currency !== 'GBP' && (
+        <PillRow role="radiogroup" label="Which amount to enter">
+          {SIDES.map(({ value, label }) => (
+            <Pill
+              key={value}
+              role="radio"
+              label={label}
+              checked={value === side.value}
+              onPress={() => side.onChange(value)}
+            />
+          ))}
+        </PillRow>
+      )}
+      {side.value === 'sent' ? (
+        <AmountField
+          {...form.field('amountPence')}
+          label="Amount"
+          hint={isAbroad ? 'In pounds, before our fee' : undefined}
+        />
+      ) : (
+        <TextField
+          {...form.field('amountReceived')}
+          label={`Amount in ${payee.currency}`}
+          hint="We send exactly this, and show you its cost first"
+          unit={payee.currency}
+          inputMode="decimal"
+          autoComplete="off"
+        />
+      )}
       {isAbroad && (
         <Dropdown {...form.field('purpose')} label="Purpose" options={PURPOSE_OPTIONS} />
       )}
       <TextField
-        {...form.field('reference')}
+        {...form.referenceField}
         label="Reference"
-        hint={`Optional. The payee sees it. Up to ${LONGEST_REFERENCE} characters.`}
+        hint={`${form.isLastReference ? 'The same as last time' : 'Optional'}. The payee sees it. Up to ${LONGEST_REFERENCE} characters.`}
         autoComplete="off"
         autoCorrect={false}
       />

@@ -9,6 +9,7 @@ import { postingId } from '../../../domain/transactions/model';
 import { DisputeRows } from '../../components/cases/DisputeRows';
 import { Loaded, OfflineNote, Placeholder, Receipt, Screen } from '../../components/common';
 import { STATUS_EMBLEMS } from '../../components/payments/paymentLook';
+import { ReceiptActions } from '../../components/payments/ReceiptActions';
 import { AskAbout } from '../../components/support/AskAbout';
 import { Button, Callout, DetailCard, Rows, Spinner } from '../../components/ui';
 import { useReceipt } from '../../hooks/usePayments';
@@ -43,6 +44,7 @@ function Particulars({ payment }: { payment: Payment }) {
         />
       )}
       <DetailCard details={paymentDetails(payment)} />
+      {status !== 'awaiting_confirmation' && <ReceiptActions payment={payment} />}
       {status !== 'awaiting_confirmation' && (
         <Rows>
           <DisputeRows

@@ -42,6 +42,14 @@ export function ReviewPaymentScreen({ navigation, route }: ScreenProps<'ReviewPa
         amount={formatPence(payment.amountPence)}
         title={payment.payee.name}
       />
+      {payment.isFirstToPayee && (
+        <Callout
+          tone="amber"
+          icon="shield"
+          title="Could this be a scam?"
+          text="It's your first payment to them. If you're being rushed, or their details came in a message, call them on a number that you trust. We never ask you to move money."
+        />
+      )}
       <DetailCard details={paymentDetails(payment)} />
       {isQuote && (
         <Text variant="small" color="secondary">

@@ -1,4 +1,5 @@
 import { formatPence } from '../../../domain/money/format';
+import { fromAbroadDetails } from '../../../domain/payments/wording';
 import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { formatKg } from '../../../domain/transactions/carbon';
@@ -22,6 +23,7 @@ function Particulars({ transaction }: { transaction: Transaction }) {
         details={{
           Covers: period && formatPeriod(period),
           Reference: !period && transaction.reference,
+          ...(transaction.fromAbroad && fromAbroadDetails(transaction.fromAbroad)),
           When: formatMoment(transaction.postedAt),
           Category: category.label,
           'Carbon estimate': !!carbonKg && status !== 'failed' && `${formatKg(carbonKg)} CO₂e`,

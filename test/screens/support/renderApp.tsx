@@ -58,6 +58,7 @@ export async function renderApp({
     newUuid: randomUUID,
     locate: jest.fn(async () => ({ failure: 'refused' })),
     keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
+    ...asyncMocks('copyText', 'shareText'),
     biometrics: asyncMocks('label', 'enrol', 'sign', 'forget'),
     camera: asyncMocks('requestPermission', 'readGrey', 'clear'),
     documents: asyncMocks('savePdf', 'share', 'clear'),

@@ -16,6 +16,7 @@ const MUST_HAPPEN = [
   ...['payment completed', 'payment rejected', 'settled as paid', 'settled as not sent'],
   ...['incoming domestic', 'incoming international', 'incoming to a closed account'],
   ...['cheque cleared', 'cheque rejected', 'paid in at a counter', 'savings move', 'interest run'],
+  ...['id repeated to another account', 'rejected, then completed', 'completed, then rejected'],
   ...['over_limit', 'insufficient_funds', 'account_inactive'],
   ...['account opened', 'account frozen', 'account active', 'account closed'],
   ...['price change', 'same-day cut', 'waiver', 'refund'],

@@ -1,12 +1,18 @@
+import { ibanOf } from '../../../../domain/accounts/bankDetails';
 import { formatSortCode } from '../../../../domain/accounts/model';
 import { formatPence } from '../../../../domain/money/format';
 import type { Payment } from '../../../../domain/payments/model';
+import { convert } from '../../../../domain/payments/rates';
 import { payeeLine } from '../../../../domain/payments/wording';
 import { formatMoment } from '../../../../domain/time/format';
-import { OTHER_BANKS } from '../../../otherBanks';
+import type { NamedAccount, Outcome } from '../../../../functions/src/core/paymentNetwork';
+import { OTHER_BANKS, UNUSUAL_ACCOUNTS } from '../../../otherBanks';
+import { SAMPLE_RATES } from '../../../seed/rates';
 import { ActionForm, type Entered } from '../ActionForm';
 import { AccountSelect, Input, Select } from '../inputs';
 import { asAgent, control, useAgentRead, useOverview } from '../server';
+import { ModulusForm } from './payments/ModulusForm';
+import { NetworkQueue } from './payments/NetworkQueue';
 
 const OutcomeForm = ({ payment: { id: paymentId, amountPence, payee } }: { payment: Payment }) => (
   <ActionForm
@@ -27,17 +33,47 @@ const OutcomeForm = ({ payment: { id: paymentId, amountPence, payee } }: { payme
   </ActionForm>
 );
 
+function inEuros(amountPence: number) {
+  const quote = convert({ rates: SAMPLE_RATES, publishedAt: 0 }, amountPence, 'EUR', 0);
+  return { amount: quote.amountReceived, currency: 'EUR', rate: quote.fxRate };
+}
+
+const reportLate =
+  (type: Outcome['type']) =>
+  ({ text }: Entered) =>
+    control('reportOutcome', {
+      type,
+      paymentId: text('paymentId').trim(),
+      reason: 'Their bank sent it back.',
+    });
+
+const LateOutcomeForm = () => (
+  <ActionForm
+    title="A second outcome"
+    actions={{
+      'Report as paid': reportLate('completed'),
+      'Report as unpaid': reportLate('rejected'),
+    }}
+  >
+    <Input label="Payment ID, from its receipt" name="paymentId" required />
+  </ActionForm>
+);
+
+const accountLine = ({ name, sortCode, accountNumber }: NamedAccount) =>
+  `${name}, ${formatSortCode(sortCode)}, ${accountNumber}`;
+
 function IncomingForm() {
   const accounts = useOverview()?.accounts ?? [];
 
   async function send({ text, pence }: Entered) {
     const account = accounts.find(({ id }) => id === text('accountId'));
     if (!account) throw new Error('Choose an account.');
+    const amountPence = pence('amount');
     const { wasSentBack } = await control('sendIncoming', {
-      kind: text('kind') === 'international' ? 'international' : 'domestic',
-      sortCode: account.sortCode,
-      accountNumber: account.accountNumber,
-      amountPence: pence('amount'),
+      ...(text('kind') === 'international'
+        ? { kind: 'international', iban: ibanOf(account), original: inEuros(amountPence) }
+        : { kind: 'domestic', sortCode: account.sortCode, accountNumber: account.accountNumber }),
+      amountPence,
       payerName: text('payer'),
       reference: text('reference'),
     });
@@ -83,6 +119,7 @@ export function PaymentDesk() {
   const submitted = useAgentRead('listSubmittedPayments', {}).data?.items;
   return (
     <>
+      <NetworkQueue />
       {submitted?.map(payment => (
         <OutcomeForm key={payment.id} payment={payment} />
       ))}
@@ -92,14 +129,19 @@ export function PaymentDesk() {
           A payment waits here for a minute or two, then completes by itself. These names can be
           checked:
         </p>
-        {Object.values(OTHER_BANKS).map(({ name, sortCode, accountNumber }) => (
-          <p key={name}>
-            {name}, {formatSortCode(sortCode)}, {accountNumber}
+        {Object.values(OTHER_BANKS).map(account => (
+          <p key={account.name}>{accountLine(account)}</p>
+        ))}
+        {Object.entries(UNUSUAL_ACCOUNTS).map(([kind, account]) => (
+          <p key={kind}>
+            {accountLine(account)} ({kind})
           </p>
         ))}
       </section>
       <IncomingForm />
+      <LateOutcomeForm />
       <RateForm />
+      <ModulusForm />
     </>
   );
 }

@@ -22,6 +22,11 @@ function* expectedEntries(diary) {
     yield entry(accountId, 'payment', id, 'charge', -fee, status);
     if (toAccountId) yield entry(toAccountId, 'external', id, 'amount', amountPence);
   }
+  for (const { id, accountId, amountPence, to } of diary.once('corrected')) {
+    yield to === 'completed'
+      ? entry(accountId, 'latePayment', id, 'amount', -amountPence)
+      : entry(accountId, 'returnedPayment', id, 'amount', amountPence);
+  }
   for (const { id, at, accountId, amountPence, kind } of diary
     .all('incoming')
     .filter(line => statusAt(diary, line) !== 'closed')) {

@@ -16,6 +16,8 @@ export function* auditLimits({ diary }) {
   for (const line of diary.lines) {
     const { type, id, at, limit, amountPence } = line;
     if (type === 'rejected') used[dayKey(taken.get(id))] -= taken.get(id).amountPence;
+    if (type === 'corrected')
+      used[dayKey(taken.get(id))] += line.to === 'completed' ? amountPence : -amountPence;
     const isNew = (type === 'paid' || type === 'deposited') && !taken.has(id);
     if (!isNew && type !== 'overLimit') continue;
 

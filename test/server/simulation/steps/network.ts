@@ -1,14 +1,17 @@
 import { report } from '../../../../dev/functions/pretendNetwork';
+import { withApproval } from '../../../../dev/seed/approvals';
 import { jobs } from '../../../../functions/src/jobs';
 import { incomingTo } from '../../../support/payments';
 import { perhapsSlow, persistently } from '../faults';
 import { inFull } from '../world';
+import { prepare } from './payments';
 
 export async function receive(world, customer, amountPence, kind = 'domestic') {
   const event = incomingTo(customer, { amountPence, kind });
   world.note('incoming', { ...event, accountId: customer.accountId });
   await persistently(world, bank => report(bank, event));
   world.saw(customer.status === 'closed' ? 'incoming to a closed account' : `incoming ${kind}`);
+  return event;
 }
 
 export const receiveMoney = (world, customer) =>
@@ -18,6 +21,18 @@ export const receiveMoney = (world, customer) =>
 export function receiveFromAbroad(world) {
   const { customers, dice } = world;
   return receive(world, dice.pick(customers), dice.pence(10_000), 'international');
+}
+
+/** The diary has only the first, so the auditor finds any second credit. */
+export async function repeatToAnotherAccount(world, customer) {
+  const { customers, dice } = world;
+  const { id, amountPence } = await receive(world, customer, dice.pence(100_000));
+  const repeat = incomingTo(dice.pick(customers.filter(each => each !== customer)), {
+    id,
+    amountPence,
+  });
+  await persistently(world, bank => report(bank, repeat));
+  world.saw('id repeated to another account');
 }
 
 const unreported = ({ network }) =>
@@ -39,6 +54,26 @@ export async function concludePayment(world) {
   await reportOutcome(world, paymentId, type);
   if (dice.chance(10)) echoes.push(bank => report(bank, { type: opposite, paymentId, reason: '' }));
 }
+
+const reverseOutcome = (first, later) => async (world, payer) => {
+  const { bank, dice } = world;
+  const amountPence = dice.pence(50_000);
+  await receive(world, payer, amountPence);
+  const prepared = await prepare(world, payer, amountPence);
+  if (!(await prepared?.confirm(bank))) return;
+  const { id } = prepared;
+  await reportOutcome(world, id, first);
+  await persistently(world, inBank => report(inBank, { type: later, paymentId: id }));
+
+  const { docs } = await bank.db.collection('networkExceptions').where('paymentId', '==', id).get();
+  const decision = { exceptionId: docs[0].id, settlement: 'apply', reason: 'Simulated' };
+  await withApproval(bank, 'settleNetworkException', decision);
+  world.note('corrected', { id, accountId: payer.accountId, amountPence, to: later });
+  world.saw(`${first}, then ${later}`);
+};
+
+export const payAfterRejecting = reverseOutcome('rejected', 'completed');
+export const rejectAfterPaying = reverseOutcome('completed', 'rejected');
 
 export async function resendPayments({ bank, network, saw }) {
   const before = network.taken.size;
