@@ -18,6 +18,7 @@ export const colors = {
   'green-pressed': '#155724',
   'green-tint': '#d4edda',
   red: '#cf2434',
+  'red-pressed': '#a51d2a',
   'red-tint': '#fde8ea',
   amber: '#92400e',
   'amber-tint': '#fef3c7',

@@ -44,6 +44,14 @@ export const CUSTOMERS = {
   },
 } satisfies Record<string, Trader & { story: string }>;
 
+/** Has never paid in, so the account is abandoned. */
+export const ABSENT_CUSTOMER: Trader = {
+  fullName: 'Gethin Lloyd',
+  businessName: 'Lloyd Van Hire',
+  email: 'gethin@example.com',
+  mobile: '+447700900107',
+};
+
 export const APPLICANT_DOB = '1990-02-03';
 
 /** They have no password yet, and get in by "Find your application". */

@@ -14,6 +14,14 @@ export const UNUSUAL_ACCOUNTS = {
   closed: { name: 'Corve Signs', sortCode: '871427', accountNumber: '09123496' },
 };
 
+/** The sample customers' own accounts elsewhere, to which a closing balance can go. */
+export const OWN_ACCOUNTS = {
+  nia: { name: 'Harbour Joinery Ltd', sortCode: '820000', accountNumber: '73688637' },
+  tom: { name: 'Lantern Design Ltd', sortCode: '827999', accountNumber: '73988638' },
+  priya: { name: 'Nair Garden Care', sortCode: '827101', accountNumber: '28748352' },
+  owen: { name: 'Owen Rees', sortCode: '134020', accountNumber: '63849203' },
+};
+
 /** The IBAN is the registry's example for France. */
 export const PAYEE_ABROAD = {
   name: 'Atelier Marchand',

@@ -3,6 +3,7 @@ import { accountStatusCalls } from './accounts/calls';
 import { applicationCalls } from './applications/calls';
 import { branchCalls } from './branches/calls';
 import { chequeCalls } from './cheques/calls';
+import { closingCalls } from './closing/calls';
 import type { CallDefinition } from './core/define';
 import { feeCalls } from './fees/calls';
 import { homeCalls } from './home/calls';
@@ -31,6 +32,7 @@ export const contract = {
   ...branchCalls,
   ...caseCalls,
   ...chequeCalls,
+  ...closingCalls,
   ...feeCalls,
   ...homeCalls,
   ...insightCalls,

@@ -12,7 +12,7 @@ import type {
 } from '../../functions/src/core/paymentNetwork';
 import { receiveFromNetwork } from '../../functions/src/payments/events';
 import { payments } from '../../functions/src/payments/records';
-import { OTHER_BANKS, UNUSUAL_ACCOUNTS } from '../otherBanks';
+import { OTHER_BANKS, OWN_ACCOUNTS, UNUSUAL_ACCOUNTS } from '../otherBanks';
 
 /** Long enough for someone at the back-office panel to reject a payment first. */
 const COMPLETES_AFTER = MINUTE;
@@ -33,7 +33,7 @@ export const pretendNetwork = (db: Firestore): PaymentNetwork => ({
     const { personal, switched, closed } = UNUSUAL_ACCOUNTS;
     if (isAsked(switched)) return { nameCheck: 'switched' };
     if (isAsked(closed)) return { nameCheck: 'no_account' };
-    const known = [...Object.values(OTHER_BANKS), personal].find(isAsked);
+    const known = [...Object.values({ ...OTHER_BANKS, ...OWN_ACCOUNTS }), personal].find(isAsked);
     if (!known) return { nameCheck: 'unavailable' };
     const accountType = known === personal ? 'personal' : 'business';
     return checkAgainst({ names: [known.name], accountType }, asked);

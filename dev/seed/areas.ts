@@ -5,6 +5,7 @@ import { applicationSeed } from './applications';
 import type { AreaSeed } from './areaSeed';
 import { branchSeed } from './branches';
 import { chequeSeed } from './cheques';
+import { closingSeed } from './closing';
 import { feeSeed } from './fees';
 import { paymentSeed } from './payments';
 import { addAgent } from './people';
@@ -21,6 +22,7 @@ export const AREA_SEEDS: AreaSeed[] = [
   chequeSeed,
   perkSeed,
   productSeed,
+  closingSeed,
 ];
 
 /** Publishes the reference data that the bank lacks, and leaves what it has as it is. */

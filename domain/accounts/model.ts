@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { count, id, isoDate, pence, signedPence } from '../core/fields';
+import { closingNoticeSchema, closingSchema } from './closing';
 
 export const accountSchema = v.object({
   id,
@@ -14,6 +15,9 @@ export const accountSchema = v.object({
   monthlyFeePence: pence,
   interestRateBps: v.nullable(count),
   status: v.picklist(['active', 'frozen', 'closed']),
+  /** Set from when closing begins, and kept on the closed account. */
+  closing: v.nullish(closingSchema),
+  closingNotice: v.nullish(closingNoticeSchema),
 });
 
 export type Account = v.InferOutput<typeof accountSchema>;

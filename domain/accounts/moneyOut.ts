@@ -4,12 +4,15 @@ import type { Account } from './model';
 import { requireActive } from './status';
 import { requireNotStopped, type Stoppable } from './stop';
 
-interface DailyAllowance {
+export interface DailyAllowance {
   limitPence: number;
   paidTodayPence: number;
 }
 
 interface Outgoing {
+  /** These two are known once it is being posted. */
+  cause?: string;
+  causeId?: string;
   amountPence: number;
   /** Counts against the balance, but not against the daily limit. */
   feePence?: number;
@@ -36,10 +39,12 @@ function requireWithin(allowance: DailyAllowance, amountPence: number): void {
  * charges, so no caller can get round it. A payment also asks early, to refuse before a code is sent.
  */
 export function requireMayLeave(
-  account: Pick<Account, 'status' | 'availablePence'> & Stoppable,
-  { amountPence, feePence = 0, allowance }: Outgoing,
+  account: Pick<Account, 'status' | 'closing' | 'availablePence'> & Stoppable,
+  { cause, causeId, amountPence, feePence = 0, allowance }: Outgoing,
 ): void {
-  requireActive(account);
+  // A closing account starts nothing new, but it pays out, and repays a payment that went after all.
+  const isPayOut = !!causeId && causeId === account.closing?.paymentId;
+  requireActive(isPayOut || cause === 'latePayment' ? { status: account.status } : account);
   requireNotStopped(account);
   if (allowance) requireWithin(allowance, amountPence);
   const { availablePence } = account;

@@ -24,12 +24,26 @@ export const STATUS_WORDS: Record<AccountStatus, { state: string; meaning: strin
   },
   closed: {
     state: 'closed',
-    meaning: "There's nothing more to pay, and you can still see its transactions.",
+    meaning: "There's nothing more to pay, and you can still see its statements and message us.",
   },
 };
 
-export function requireActive({ status }: Pick<Account, 'status'>): void {
-  if (status === 'active') return;
-  const { state, meaning } = STATUS_WORDS[status];
+export const CLOSING_MEANS = "You can't make payments or deposits.";
+
+type AccountState = Pick<Account, 'status' | 'closing'>;
+
+export const isStayingOpen = ({ status, closing }: AccountState): boolean =>
+  status !== 'closed' && !closing;
+
+/** Whether a payment or a deposit can start. */
+export const isActive = ({ status, closing }: AccountState): boolean =>
+  status === 'active' && !closing;
+
+export function requireActive(account: AccountState): void {
+  if (isActive(account)) return;
+  const { state, meaning } =
+    account.status === 'active'
+      ? { state: 'closing', meaning: CLOSING_MEANS }
+      : STATUS_WORDS[account.status];
   throw new Refusal('account_inactive', `Your account is ${state}. ${meaning}`);
 }

@@ -35,6 +35,7 @@ export const CALL_LIMITS = {
   complaints: { most: 30, windowMs: HOUR, what: 'complaints', counts: 'changes' },
   reports: { most: 200, windowMs: HOUR, what: 'reports', counts: 'changes' },
   lostPhones: { most: 10, windowMs: HOUR, what: 'reports', counts: 'changes' },
+  closings: { most: 20, windowMs: DAY, what: 'requests to close', counts: 'changes' },
   cheques: { most: 60, windowMs: HOUR, what: 'cheques', counts: 'changes' },
   applications: { most: 20, windowMs: DAY, what: 'applications', counts: 'changes' },
   answers: { most: 30, windowMs: HOUR, what: 'answers', counts: 'changes' },

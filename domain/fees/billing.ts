@@ -1,8 +1,9 @@
+import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
 import type { Account } from '../accounts/model';
 import { statusAtStartOf, type StatusChange } from '../accounts/status';
 import { isoDate, pence } from '../core/fields';
-import type { IsoDate } from '../time/calendar';
+import { type IsoDate, plusDays } from '../time/calendar';
 import { type FeePeriod, feePeriodAfter, feePeriods, feePeriodsFrom } from './periods';
 import { pricesOn, type PriceVersion } from './prices';
 import { feeFreeUntil, type FeeTerms } from './schedule';
@@ -10,7 +11,8 @@ import { feeFreeUntil, type FeeTerms } from './schedule';
 export const MOST_FEES_WAIVED = 12;
 
 /** What the fee rules need to know of an account. */
-export interface FeeAccount extends FeeTerms, Pick<Account, 'status' | 'availablePence'> {
+export interface FeeAccount
+  extends FeeTerms, Pick<Account, 'status' | 'availablePence' | 'closing' | 'closingNotice'> {
   statusChanges: StatusChange[];
   /** When the earliest unsettled period falls due, or null if no fee ever will. */
   nextFeeOn: IsoDate | null;
@@ -43,6 +45,13 @@ export interface Fee extends FeePeriod {
   exemption: 'waived' | 'frozen' | null;
 }
 
+/**
+ * No fee falls due after the day that closing begins. Such periods stay unsettled, so that they
+ * become due if the closing is called off.
+ */
+export const isAfterClosing = ({ closing, closingNotice }: FeeAccount, dueOn: IsoDate): boolean =>
+  dueOn > (closing?.startedOn ?? closingNotice?.closesOn ?? dueOn);
+
 function exemptionFor(
   { waivedThrough, statusChanges }: FeeAccount,
   dueOn: IsoDate,
@@ -65,15 +74,31 @@ export const unsettledFees = (
   through: IsoDate,
 ): Fee[] =>
   account.nextFeeOn
-    ? feePeriods(account, through, account.nextFeeOn).map(period => feeFor(account, prices, period))
+    ? feePeriods(account, through, account.nextFeeOn)
+        .filter(({ to }) => !isAfterClosing(account, to))
+        .map(period => feeFor(account, prices, period))
     : [];
 
 export const isPayable = (fee: Fee): boolean => fee.exemption === null && fee.amountPence > 0;
+
+export const feesOwedBy = (account: FeeAccount, prices: PriceVersion[], date: IsoDate): number =>
+  sumBy(unsettledFees(account, prices, date).filter(isPayable), 'amountPence');
+
+const UNPAID_FEES_TO_ABANDON = 3;
+
+/** Whether the debt is more than the last two fees, so that at least three have gone unpaid. */
+export function isAbandoned(account: FeeAccount, prices: PriceVersion[]): boolean {
+  const { availablePence, nextFeeOn } = account;
+  if (availablePence >= 0 || !nextFeeOn) return false;
+  const latest = feePeriods(account, plusDays(nextFeeOn, -1)).slice(1 - UNPAID_FEES_TO_ABANDON);
+  return -availablePence > sumBy(latest, period => feeFor(account, prices, period).amountPence);
+}
 
 /** Every unsettled period, with no end while the account stays open. */
 export function* feesAhead(account: FeeAccount, prices: PriceVersion[]): Generator<Fee, void> {
   if (!account.nextFeeOn) return;
   for (const period of feePeriodsFrom(account, account.nextFeeOn)) {
+    if (isAfterClosing(account, period.to)) return;
     yield feeFor(account, prices, period);
   }
 }

@@ -6,7 +6,7 @@ import {
   comingFees,
   datedFeeSchema,
   type FeeAccount,
-  isPayable,
+  feesOwedBy,
   nextFeeOf,
   unsettledFees,
 } from './billing';
@@ -59,7 +59,6 @@ export function feeOutlook(
     FEES_SHOWN,
     unsettledFees(account, prices, nextFee?.dueOn ?? today).length,
   );
-  const nextYear = unsettledFees(account, prices, plusMonths(today, 12)).filter(isPayable);
   return {
     nextFee,
     priceSteps: priceSteps(account, prices, today),
@@ -68,7 +67,7 @@ export function feeOutlook(
       ...fee,
       excuse: exemption,
     })),
-    nextYearPence: sumBy(nextYear, fee => fee.amountPence),
+    nextYearPence: feesOwedBy(account, prices, plusMonths(today, 12)),
     savedPence: savedBy(account, prices, today),
   };
 }

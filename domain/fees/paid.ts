@@ -5,7 +5,7 @@ import { count, isoDate, signedPence } from '../core/fields';
 import { countOf } from '../text/words';
 import type { IsoDate } from '../time/calendar';
 import type { Transaction } from '../transactions/model';
-import type { FeeAccount } from './billing';
+import { type FeeAccount, isAfterClosing } from './billing';
 import { type FeePeriod, feePeriods } from './periods';
 import { pricesOn, type PriceVersion } from './prices';
 
@@ -30,7 +30,7 @@ const CHARGES = {
   cheque: charge('cheque', 'cheque'),
 };
 
-type KindName = keyof typeof CHARGES | 'refund';
+type KindName = keyof typeof CHARGES | 'refund' | 'writeOff';
 
 /** Which ledger entries each line of the totals adds up. */
 export const CHARGE_KINDS: Record<KindName, ChargeKind> = {
@@ -41,6 +41,7 @@ export const CHARGE_KINDS: Record<KindName, ChargeKind> = {
     direction: 'in',
     one: 'refund',
   },
+  writeOff: { causes: ['writeOff'], leg: 'amount', direction: 'in', one: 'write-off' },
 };
 
 export const KIND_NAMES = Object.keys(CHARGE_KINDS) as KindName[];
@@ -48,7 +49,7 @@ export const KIND_NAMES = Object.keys(CHARGE_KINDS) as KindName[];
 const unchargedMonthSchema = v.object({
   from: isoDate,
   to: isoDate,
-  cause: v.picklist(['waived', 'frozen']),
+  cause: v.picklist(['waived', 'frozen', 'closing']),
   /** What the agent told the customer about a waiver. */
   explanation: v.nullable(v.string()),
 });
@@ -74,6 +75,7 @@ export const lineLabel = (line: FeesPaid['lines'][number]): string =>
 const CAUSES: Record<UnchargedMonth['cause'], string> = {
   waived: 'We waived this fee',
   frozen: 'No fee, as the account was frozen',
+  closing: 'No fee, as the account was closing',
 };
 
 export const whyUncharged = ({ cause, explanation }: UnchargedMonth): string =>
@@ -84,10 +86,12 @@ export interface ExplainedWaivers {
   explainedWaivers?: (FeePeriod & { explanation: string })[];
 }
 
-function causeOf({ statusChanges, waivedThrough }: FeeAccount, dueOn: IsoDate) {
+function causeOf(account: FeeAccount, dueOn: IsoDate) {
+  const { statusChanges, waivedThrough } = account;
   const status = statusAtStartOf(statusChanges, dueOn);
   if (status === 'closed') return null;
   if (status === 'frozen') return 'frozen';
+  if (isAfterClosing(account, dueOn)) return 'closing';
   return waivedThrough && dueOn <= waivedThrough ? 'waived' : null;
 }
 

@@ -7,6 +7,7 @@ import {
   type DatedFee,
   type Fee,
   type FeeAccount,
+  isAfterClosing,
   isPayable,
   nextFeeOf,
   unsettledFees,
@@ -105,6 +106,9 @@ export function lowBalanceWarning(
   };
 }
 
+const hasFeesAhead = (account: FeeAccount) =>
+  account.nextFeeOn !== null && !isAfterClosing(account, account.nextFeeOn);
+
 /** The warnings that depend only on dates, and so can be scheduled on a phone. */
 export function datedReminders(
   account: FeeAccount,
@@ -112,7 +116,7 @@ export function datedReminders(
   today: IsoDate,
   feeCount = FEES_SCHEDULED,
 ): Reminder[] {
-  if (!account.nextFeeOn) return [];
+  if (!hasFeesAhead(account)) return [];
   const next = nextFeeOf(account, prices);
   const through = next && plusMonths(next.dueOn, feeCount);
   const fees = through ? unsettledFees(account, prices, through).filter(isPayable) : [];
@@ -134,6 +138,6 @@ export function reminderPlan(account: FeeAccount, prices: PriceVersion[], today:
   return {
     standing: low ? [...standing, low] : standing,
     nextFee,
-    reviewOn: account.nextFeeOn && (min([account.nextFeeOn, ...ahead]) ?? null),
+    reviewOn: (hasFeesAhead(account) && min([account.nextFeeOn, ...ahead])) || null,
   };
 }

@@ -11,7 +11,7 @@ export const instructionCalls = defineCalls({
   settleInstruction: {
     access: 'customer',
     input: v.strictObject({
-      kind: v.picklist(['cheque', 'savingsMove', 'complaint', 'dispute']),
+      kind: v.picklist(['cheque', 'savingsMove', 'complaint', 'closing', 'dispute']),
       key: uuid,
     }),
     output: instructionOutcomeSchema,

@@ -1,11 +1,13 @@
 // An instruction is something that a customer tells the bank to do, and that must happen at most once.
 import * as v from 'valibot';
+import type { Account } from '../accounts/model';
 import type { Case } from '../cases/model';
 import { caseTopic } from '../cases/wording';
 import type { ChequeDeposit, ChequeStatus } from '../cheques/model';
 import { id } from '../core/fields';
 import { formatPence } from '../money/format';
 import type { Payment } from '../payments/model';
+import { ACCOUNT_NAMES } from '../statements/model';
 import type { Transaction } from '../transactions/model';
 
 export const instructionOutcomeSchema = v.object({
@@ -80,5 +82,15 @@ export const caseOutcome = (opened: Case): InstructionOutcome => ({
   status: 'done',
   id: opened.id,
   summary: `${opened.reference} · ${caseTopic(opened)}`,
+  reason: null,
+});
+
+export const closingOutcome = (asked: {
+  accountId: string;
+  kind: Account['kind'];
+}): InstructionOutcome => ({
+  status: 'done',
+  id: asked.accountId,
+  summary: ACCOUNT_NAMES[asked.kind],
   reason: null,
 });

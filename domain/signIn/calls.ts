@@ -55,6 +55,8 @@ const challengeSchema = v.object({ challenge: v.string() });
 
 const forPurpose = v.strictObject({
   purpose: v.picklist(Object.keys(PROOF_PURPOSES) as ProofPurpose[]),
+  /** Binds the proof to one thing, as a payment's is bound to its payee. */
+  subject: v.optional(id),
 });
 
 export const signInCalls = defineCalls({

@@ -1,12 +1,14 @@
 import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
 import { defineCalls } from '../core/define';
-import { id, isoMonth, nothing } from '../core/fields';
+import { id, isoDate, isoMonth, nothing } from '../core/fields';
 import { accountAndDates } from '../fees/calls';
 
 const accountMonthsSchema = v.object({
   account: v.pick(accountSchema, ['id', 'kind', 'accountNumber']),
   months: v.array(isoMonth),
+  /** Its month's statement is the closing statement. */
+  closedOn: v.nullish(isoDate),
 });
 
 const fileSchema = v.object({ fileName: v.string(), base64: v.string() });

@@ -1,19 +1,23 @@
 import type { Account } from '../accounts/model';
-import { statusAtStartOf, type StatusChange } from '../accounts/status';
-import { firstDayOf, type IsoDate, type IsoMonth, monthAfter, monthOf } from '../time/calendar';
+import type { StatusChange } from '../accounts/status';
+import { type IsoDate, type IsoMonth, monthAfter, monthOf } from '../time/calendar';
 
 export const ACCOUNT_NAMES: Record<Account['kind'], string> = {
   current: 'Current account',
   savings: 'Savings account',
 };
 
-/** Every finished month in which the account was open for a day or more, newest first. */
+export const closedOn = (statusChanges: StatusChange[]): IsoDate | null =>
+  statusChanges.find(({ status }) => status === 'closed')?.on ?? null;
+
+/** Every finished month of the account's life, newest first. Closing finishes its month at once. */
 export function statementMonths(
   { openedAt, statusChanges }: { openedAt: IsoDate; statusChanges: StatusChange[] },
   today: IsoDate,
 ): IsoMonth[] {
   const months: IsoMonth[] = [];
-  for (let month = monthOf(openedAt); month < monthOf(today); month = monthAfter(month))
-    if (statusAtStartOf(statusChanges, firstDayOf(month)) !== 'closed') months.unshift(month);
+  const lastDay = closedOn(statusChanges);
+  const end = lastDay ? monthAfter(monthOf(lastDay)) : monthOf(today);
+  for (let month = monthOf(openedAt); month < end; month = monthAfter(month)) months.unshift(month);
   return months;
 }

@@ -11,7 +11,7 @@ import {
 import { CATEGORIES } from './categories';
 
 /** Money that an agent pays to put something right. It is never a sale. */
-const BANK_CREDITS = ['reimbursement', 'goodwill', 'redress'] as const;
+const BANK_CREDITS = ['reimbursement', 'goodwill', 'redress', 'writeOff'] as const;
 
 export type BankCredit = (typeof BANK_CREDITS)[number];
 

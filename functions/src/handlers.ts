@@ -3,6 +3,7 @@ import { accountStatusCalls } from '../../domain/accounts/calls';
 import { applicationCalls } from '../../domain/applications/calls';
 import { branchCalls } from '../../domain/branches/calls';
 import { chequeCalls } from '../../domain/cheques/calls';
+import { closingCalls } from '../../domain/closing/calls';
 import { type CallName, type Contract, definitionOf } from '../../domain/contract';
 import type { CallDefinition } from '../../domain/core/define';
 import { CALL_LIMITS } from '../../domain/core/limits';
@@ -54,6 +55,7 @@ export const handlers: Handlers<Contract> = {
   ...onFirstUse(branchCalls, async () => (await import('./branches/handlers')).branchHandlers),
   ...onFirstUse(caseCalls, async () => (await import('./cases/handlers')).caseHandlers),
   ...onFirstUse(chequeCalls, async () => (await import('./cheques/handlers')).chequeHandlers),
+  ...onFirstUse(closingCalls, async () => (await import('./closing/handlers')).closingHandlers),
   ...onFirstUse(feeCalls, async () => (await import('./fees/handlers')).feeHandlers),
   ...onFirstUse(homeCalls, async () => (await import('./home/handlers')).homeHandlers),
   ...onFirstUse(insightCalls, async () => (await import('./insights/handlers')).insightHandlers),

@@ -1,5 +1,7 @@
 import { applicationTextChecks } from './applications/review';
 import { caseJobs } from './cases/lateCases';
+import { closingJobs } from './closing/job';
+import { closingTextChecks } from './closing/notices';
 import type { Job } from './core/job';
 import { feeJobs } from './fees/chargeFees';
 import { feeTextChecks } from './fees/textChecks';
@@ -15,6 +17,7 @@ import { textJobs } from './texts/jobs';
 export const jobs = {
   ...caseJobs,
   ...feeJobs,
+  ...closingJobs,
   ...migrationJobs,
   ...paymentJobs,
   ...productJobs,
@@ -22,6 +25,7 @@ export const jobs = {
   ...supportJobs,
   ...textJobs({
     ...applicationTextChecks,
+    ...closingTextChecks,
     ...feeTextChecks,
     ...productTextChecks,
     ...supportTextChecks,

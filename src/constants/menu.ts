@@ -1,3 +1,4 @@
+import { hasOpenAccount, type Home } from '../../domain/home/calls';
 import type { Emblem } from '../components/ui';
 import type { PlainRoute } from '../types/navigation';
 
@@ -49,6 +50,7 @@ const MORE_MENU: MenuGroup[] = [
       { label: 'Security', route: 'Security', icon: 'lock', tone: 'grey' },
       { label: 'Notifications', route: 'Notifications', icon: 'edit-notifications', tone: 'grey' },
       { label: 'Accessibility', route: 'Accessibility', icon: 'accessibility-new', tone: 'grey' },
+      { label: 'Close your account', route: 'CloseAccount', icon: 'logout', tone: 'grey' },
     ],
   },
   {
@@ -70,10 +72,17 @@ const NEED_CURRENT_ACCOUNT: PlainRoute[] = [
   'Fees',
 ];
 
-export const moreMenu = (hasCurrentAccount: boolean) =>
+const NEED_OPEN_ACCOUNT: PlainRoute[] = ['Payees', 'PayAbroad', 'Cheques', 'Perks'];
+
+function isOffered(route: PlainRoute, home: Home | undefined): boolean {
+  const own = [home?.current, home?.savings].flatMap(each => each?.account ?? []);
+  if (route === 'CloseAccount') return own.some(({ status }) => status !== 'closed');
+  if (!home?.current) return !NEED_CURRENT_ACCOUNT.includes(route);
+  return hasOpenAccount(home) || !NEED_OPEN_ACCOUNT.includes(route);
+}
+
+export const moreMenu = (home: Home | undefined) =>
   MORE_MENU.map(group => ({
     ...group,
-    destinations: group.destinations.filter(
-      ({ route }) => hasCurrentAccount || !NEED_CURRENT_ACCOUNT.includes(route),
-    ),
+    destinations: group.destinations.filter(({ route }) => isOffered(route, home)),
   })).filter(({ destinations }) => destinations.length > 0);

@@ -66,16 +66,20 @@ export function useInstructionForm<Kind extends InstructionKind>(
     if (hasArrived) replaceScreen(route, next?.(latest.id ?? ''));
   }, [hasArrived, latest, next, route]);
 
+  async function sendOrReject(details: InstructionDetails[Kind]) {
+    if (hasArrived || selectInDoubt(runtime.store.getState(), kind)) return;
+    const newKey = runtime.device.newUuid();
+    setKey(newKey);
+    await sendInstruction(runtime, kind, details, newKey);
+  }
+
   return {
     latest,
     /** While it is, the form must not be edited: the bank may already have what it shows. */
     isBusy: !!inDoubt || hasArrived,
     /** A failure shows in `latest`, so this never rejects. */
-    async send(details: InstructionDetails[Kind]) {
-      if (hasArrived || selectInDoubt(runtime.store.getState(), kind)) return;
-      const newKey = runtime.device.newUuid();
-      setKey(newKey);
-      await sendInstruction(runtime, kind, details, newKey).catch(noop);
-    },
+    send: (details: InstructionDetails[Kind]) => sendOrReject(details).catch(noop),
+    /** For a sheet that shows a refusal itself, such as a wrong code. */
+    sendOrReject,
   };
 }

@@ -29,9 +29,10 @@ export const useRequestProofCode = () => useCall('requestProofCode');
 export const useBiometricProof = (
   purpose: ProofPurpose,
   onProof: (proof: Proof) => Promise<unknown>,
+  subject?: string,
 ) =>
   useAction(async runtime => {
-    const proof = await signForPurpose(runtime, purpose);
+    const proof = await signForPurpose(runtime, purpose, subject);
     if (proof) await onProof(proof);
   });
 

@@ -7,6 +7,7 @@ const TARGETS: Record<Link['to'], (id: string) => Target> = {
   application: applicationId => ['ApplicationStatus', { applicationId }],
   cheque: chequeId => ['Cheque', { chequeId }],
   devices: () => ['Devices', undefined],
+  closing: accountId => ['CloseAccount', { accountId }],
   fees: () => ['Fees', undefined],
   loan: loanId => ['Loan', { loanId }],
   messages: () => ['Messages', undefined],
@@ -14,6 +15,7 @@ const TARGETS: Record<Link['to'], (id: string) => Target> = {
   payment: paymentId => ['Payment', { paymentId }],
   prices: () => ['PriceList', undefined],
   savings: () => ['Savings', undefined],
+  statements: () => ['Statements', undefined],
   transaction: transactionId => ['Transaction', { transactionId }],
 };
 

@@ -85,7 +85,8 @@ export async function proveByBiometrics(
 export async function signForPurpose(
   runtime: Runtime,
   purpose: ProofPurpose,
+  subject?: string,
 ): Promise<Proof | null> {
-  const { challenge } = await runtime.call('requestProofChallenge', { purpose });
+  const { challenge } = await runtime.call('requestProofChallenge', { purpose, subject });
   return proveByBiometrics(runtime, challenge, upperFirst(PROOF_PURPOSES[purpose]));
 }

@@ -1,4 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
+import type { Account } from '../../domain/accounts/model';
 import { TOPIC_LABELS } from '../../domain/cases/complaints';
 import { PROBLEM_LABELS } from '../../domain/cases/disputes';
 import type { Input } from '../../domain/contract';
@@ -7,11 +8,13 @@ import {
   caseOutcome,
   chequeOutcome,
   chequeSummary,
+  closingOutcome,
   type InstructionOutcome,
   moveOutcome,
   moveSummary,
   paymentSummary,
 } from '../../domain/instructions/outcome';
+import { ACCOUNT_NAMES } from '../../domain/statements/model';
 import { chequeDraftCleared } from '../store/chequeSlice';
 import type { InstructionKind } from '../store/instructionSlice';
 import { complaintDrafted, disputeDrafted } from '../store/supportSlice';
@@ -24,6 +27,7 @@ import type { Runtime } from './runtime';
 export interface InstructionDetails {
   payment: Confirmation;
   cheque: DraftDeposit;
+  closing: Omit<Input<'requestClosing'>, 'idempotencyKey'> & Pick<Account, 'kind'>;
   savingsMove: Omit<Input<'moveSavings'>, 'moveId'>;
   complaint: Omit<Input<'makeComplaint'>, 'id'>;
   dispute: Omit<Input<'reportProblem'>, 'id'>;
@@ -67,6 +71,17 @@ export const KINDS: { [Name in InstructionKind]: Kind<InstructionDetails[Name]> 
     clearDraft: chequeDraftCleared(),
     receipt: chequeId => ['Cheque', { chequeId }],
     form: 'DepositCheque',
+  },
+  closing: {
+    noun: 'request to close',
+    areas: ['account'],
+    describe: ({ kind }) => ({ summary: ACCOUNT_NAMES[kind] }),
+    send: ({ call }, { kind, ...request }, idempotencyKey) =>
+      call('requestClosing', { ...request, idempotencyKey }).then(() =>
+        closingOutcome({ ...request, kind }),
+      ),
+    receipt: accountId => ['CloseAccount', { accountId }],
+    form: 'CloseAccount',
   },
   savingsMove: {
     noun: 'savings move',

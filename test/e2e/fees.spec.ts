@@ -218,7 +218,7 @@ test('a switch-in is told why they pay, and sees a freeze and a closure @fees', 
   );
   await postSample(world.bank, customer.accountId, -500);
   await atDesk(office, 'Change the status', 'Close');
-  await phone.shows('Your account is closed', 'No more fees');
+  await phone.shows('Your account is closed', 'What you have paid');
 
   await phone.tap('Notices, 3 unread');
   await phone.shows('Notifications are off', 'Your current account is closed');

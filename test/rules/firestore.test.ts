@@ -70,6 +70,7 @@ test('the places under test are all that the server uses, roles, balances and pr
       'accounts/nia',
       'accounts/nia/transactions/nia',
       'reference/prices',
+      'users/nia/closingRequests/nia',
       CHANGES,
     ]),
   );

@@ -123,7 +123,7 @@ test('a month that is priced at nothing is settled with no posting', async () =>
   const customer = await fees.open();
   await fees.publish('2026-03-01', { monthlyFeePence: 0 });
   await fees.publish('2026-04-01', { monthlyFeePence: 650 });
-  await fees.runOn('2026-04-01', '2026-05-01');
+  await fees.runOn('2026-01-15', '2026-04-01', '2026-05-01');
   expect(await fees.feesOf(customer)).toEqual({ '2026-05-01': 650 });
 });
 

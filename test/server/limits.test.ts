@@ -41,6 +41,10 @@ const MUST_BE_LIMITED = {
   approveApplication: [600, HOUR],
   declineApplication: [600, HOUR],
   publishPrices: [600, HOUR],
+  giveClosingNotice: [600, HOUR],
+  withdrawClosingNotice: [600, HOUR],
+  writeOffAccount: [600, HOUR],
+  requestClosing: [20, DAY],
   // They ask the payment network, or allow one confirmation that does.
   addPayee: [60, HOUR],
   settleNetworkException: [600, HOUR],

@@ -60,7 +60,7 @@ test('an account that closes while its text waits hears nothing of prices', asyn
   await reviewAt('2025-12-01T11:00Z');
   expect(await waiting()).toBe(1);
   await fees.act('closeAccount', customer);
-  expect(await textsAt('2025-12-01T12:00Z')).toEqual([]);
+  expect(await textsAt('2025-12-01T12:00Z')).toEqual([expect.stringContaining('is closed')]);
   expect(await waiting()).toBe(0);
 });
 

@@ -7,6 +7,7 @@ import { ApplicationDesk } from './desks/ApplicationDesk';
 import { BankDesk } from './desks/BankDesk';
 import { BranchDesk } from './desks/BranchDesk';
 import { ChequeDesk } from './desks/ChequeDesk';
+import { ClosingDesk } from './desks/ClosingDesk';
 import { FeeDesk } from './desks/FeeDesk';
 import { PaymentDesk } from './desks/PaymentDesk';
 import { ProductDesk } from './desks/ProductDesk';
@@ -16,6 +17,7 @@ import { useOverview } from './server';
 const DESKS = {
   Bank: BankDesk,
   Fees: FeeDesk,
+  Closing: ClosingDesk,
   Support: SupportDesk,
   Branches: BranchDesk,
   Applications: ApplicationDesk,

@@ -1,7 +1,7 @@
 import type { accountStatusCalls } from '../../../domain/accounts/calls';
-import { type AccountStatus, STATUS_WORDS } from '../../../domain/accounts/status';
+import type { AccountStatus } from '../../../domain/accounts/status';
 import { notFound, Refusal } from '../../../domain/core/refusal';
-import { isPayable, unsettledFees } from '../../../domain/fees/billing';
+import { feesOwedBy } from '../../../domain/fees/billing';
 import type { PriceVersion } from '../../../domain/fees/prices';
 import { formatPence } from '../../../domain/money/format';
 import type { IsoDate } from '../../../domain/time/calendar';
@@ -10,10 +10,9 @@ import { type AccountRecord, accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
-import { saveAndRemind } from '../fees/remind';
-import { raiseNotice } from '../notices/raise';
 import { priceVersions } from '../prices/records';
 import { interestOwed } from '../products/interest';
+import { requireNotClosed, saveStatus } from './saveStatus';
 
 async function checkCanClose(
   tx: Tx,
@@ -27,7 +26,7 @@ async function checkCanClose(
   if (account.balancePence !== 0)
     throw refusal(`its balance is ${formatPence(account.balancePence)}`);
   if (account.pendingCount > 0) throw refusal('a transaction is pending');
-  if (unsettledFees(account, prices, date).some(isPayable)) {
+  if (feesOwedBy(account, prices, date) > 0) {
     throw refusal('a fee is due and has not been taken or waived');
   }
   const interest = await interestOwed(tx, bank, account.id, date);
@@ -43,26 +42,12 @@ const changeStatus = (bank: Bank, accountId: string, status: AccountStatus) =>
       prices: priceVersions(bank),
     });
     if (!account) throw notFound('account');
-    if (account.status === 'closed')
-      throw new Refusal('account_inactive', 'That account is closed.');
+    requireNotClosed(account);
     if (account.status === status)
       throw new Refusal('conflict', `That account is already ${status}.`);
     if (status === 'closed') await checkCanClose(tx, bank, account, prices, date);
 
-    const change = {
-      status,
-      statusChanges: [...account.statusChanges, { status, on: date }],
-      ...(status === 'closed' && { nextFeeOn: null, priceEdition: null }),
-    };
-    const { state, meaning } = STATUS_WORDS[status];
-    raiseNotice(tx, bank, account.ownerUserId, {
-      id: `status_${account.id}_${change.statusChanges.length}`,
-      topic: 'account',
-      title: `Your ${account.kind} account is ${state}`,
-      body: meaning,
-      link: status === 'frozen' ? { to: 'messages' } : undefined,
-    });
-    saveAndRemind(tx, bank, { account, prices, date, change });
+    saveStatus(tx, bank, account, prices, status);
     return {};
   });
 

@@ -29,6 +29,12 @@ export interface AccountRecord
   reminded: string[];
   /** As of the last review, so that the ledger can warn without reading the price list. */
   nextFee?: DatedFee | null;
+  /** When its third unpaid fee posted. Cleared once it is back to zero. */
+  abandonedSince?: Instant | null;
+  /** Orders the agents' list of accounts that are closing. */
+  closingSince?: Instant | null;
+  /** When the closing job next looks at it, or null if it has no reason to. */
+  closingReviewAt?: Instant | null;
   /** The one payee that a savings account may pay. */
   nominatedPayeeId: string | null;
   /** The format of search words when it was opened. Missing on an account that 1.0.0 opened. */

@@ -98,9 +98,11 @@ export async function creditCounterDeposit(bank: Bank, input: Input<'creditCount
     if (earlier) throw new Refusal('conflict', 'That key was used for a different deposit.');
     if (!branch) throw notFound('branch');
     if (!business) throw notFound('business');
-    const { status } = book.account;
-    if (status !== 'active') {
-      throw new Refusal('account_inactive', `That account is ${status}, so hand the ${kind} back.`);
+    const { status, closing, availablePence } = book.account;
+    const isRepayment = kind === 'cash' && availablePence < 0;
+    if (status !== 'active' || (closing && !isRepayment)) {
+      const state = status === 'active' ? 'closing' : status;
+      throw new Refusal('account_inactive', `That account is ${state}, so hand the ${kind} back.`);
     }
 
     const deposit = { id, amountPence, branchName: branch.name };

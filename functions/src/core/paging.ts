@@ -4,7 +4,7 @@ import type { Page } from '../../../domain/core/fields';
 export const PAGE_SIZE = 25;
 
 type NumberField<Stored> = {
-  [Field in keyof Stored & string]: Stored[Field] extends number | null ? Field : never;
+  [Field in keyof Stored & string]: Stored[Field] extends number | null | undefined ? Field : never;
 }[keyof Stored & string];
 
 interface PageRequest<Stored> {

@@ -10,7 +10,7 @@ import type { UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
 import type { TextCheck, TextChecks } from '../texts/queue';
 
-/** The price list, and the customer's open current account or else their savings. */
+/** The account is their open current one, or else their savings. */
 async function readTerms(tx: Tx, bank: Bank, { accountIds: { current, savings } }: UserRecord) {
   const { own, prices } = await readAll(tx, {
     own: allOf([current, savings].flatMap(id => (id ? accounts(bank).doc(id) : []))),
@@ -22,13 +22,14 @@ async function readTerms(tx: Tx, bank: Bank, { accountIds: { current, savings } 
 const checkPrices: TextCheck = async (tx, bank, { user, cause }) => {
   const { account, prices, date } = await readTerms(tx, bank, user);
   const version = prices.find(({ edition }) => priceNoticeId(edition) === cause);
+  if (account?.abandonedSince) return null;
   const notice = account && version && priceNotice(account, prices, version.edition, date);
   return notice ? fromCoppice(`${notice.title}. ${notice.body}`) : null;
 };
 
 const checkReminder: TextCheck = async (tx, bank, { user, cause }) => {
   const { account, prices, date } = await readTerms(tx, bank, user);
-  if (!account) return null;
+  if (!account || account.abandonedSince) return null;
   const { standing } = reminderPlan(account, accountPrices(account, prices, date), date);
   const words = standing.find(({ id }) => cause.startsWith(id))?.text;
   return words ? fromCoppice(words) : null;

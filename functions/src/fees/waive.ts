@@ -20,7 +20,7 @@ export const waiveFees = (bank: Bank, { accountId, count, explanation }: Input<'
     if (!account) throw notFound('account');
     if (!account.nextFeeOn) throw new Refusal('against_rules', 'That account has no fees to come.');
 
-    const fees = comingFees(account, prices, count).filter(
+    const fees = comingFees({ ...account, closing: null }, prices, count).filter(
       ({ exemption }) => exemption !== 'waived',
     );
     const from = fees[0]?.from;

@@ -3,12 +3,14 @@ import type { instructionCalls } from '../../../domain/instructions/calls';
 import {
   caseOutcome,
   chequeOutcome,
+  closingOutcome,
   type InstructionOutcome,
   moveOutcome,
   NOT_SENT,
 } from '../../../domain/instructions/outcome';
 import type { Handlers } from '../access/handler';
 import { chequeUnderKey } from '../cheques/records';
+import { closingRequestsOf } from '../closing/records';
 import type { Bank } from '../core/bank';
 import type { Tx } from '../core/documents';
 import { transact } from '../core/transact';
@@ -34,6 +36,10 @@ const FINDERS: Record<Input<'settleInstruction'>['kind'], Finder> = {
   async cheque(tx, bank, user, key) {
     const cheque = (await tx.get(chequeUnderKey(bank, user.id, key))).data();
     return cheque && chequeOutcome(cheque);
+  },
+  async closing(tx, bank, user, key) {
+    const request = (await tx.get(closingRequestsOf(bank, user.id).doc(key))).data();
+    return request && closingOutcome(request);
   },
   async savingsMove(tx, bank, { accountIds }, key) {
     if (!accountIds.savings) return undefined;

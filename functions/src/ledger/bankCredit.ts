@@ -7,6 +7,7 @@ const COUNTERPARTIES: Record<BankCredit, string> = {
   reimbursement: 'Reimbursement from Coppice',
   goodwill: 'Goodwill from Coppice',
   redress: 'Redress from Coppice',
+  writeOff: 'Fees written off',
 };
 
 interface CreditKey extends PostingKey {

@@ -75,8 +75,8 @@ function effectOnAvailable(entry: Transaction | undefined): number {
  */
 const isBankCharge = ({ cause, leg }: PostingKey) => leg === 'charge' && cause !== 'payment';
 
-const areasOf = ({ leg }: PostingKey): Area[] =>
-  leg === 'amount' ? ['account'] : ['account', 'charges'];
+const areasOf = ({ cause, leg }: PostingKey): Area[] =>
+  leg === 'amount' && cause !== 'writeOff' ? ['account'] : ['account', 'charges'];
 
 /**
  * The only writer of balances. It records an entry as posted (the default) or pending, or takes a
@@ -108,7 +108,12 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
     addToTotals(tx, bank, entry, balances.balancePence);
   }
   tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
-  const saved = { ...balances, ...warnIfNewlyShort(tx, bank, account, balances.availablePence) };
+  const saved = {
+    ...balances,
+    ...warnIfNewlyShort(tx, bank, account, balances.availablePence),
+    ...(account.abandonedSince && balances.availablePence >= 0 && { abandonedSince: null }),
+    ...(account.closing && { closingReviewAt: bank.clock.now() }),
+  };
   tx.update(accounts(bank).doc(account.id), saved);
   markChanged(tx, bank, account.ownerUserId, ...areasOf(entry));
   if (!isBankCharge(entry)) {

@@ -1,11 +1,17 @@
 import type { Job } from '../core/job';
 import { expiryMigrations } from './expiry';
+import { feeMigrations } from './feeRecords';
 import type { Migration } from './migration';
 import { refoldCategoryKeys, refoldSearchWords } from './refoldNames';
 import { runMigrations } from './run';
 
 /** In the order that they apply. A new one goes at the end: see docs/stored-data.md. */
-export const MIGRATIONS: Migration[] = [...expiryMigrations, refoldCategoryKeys, refoldSearchWords];
+export const MIGRATIONS: Migration[] = [
+  ...expiryMigrations,
+  refoldCategoryKeys,
+  refoldSearchWords,
+  ...feeMigrations,
+];
 
 export const migrationJobs = {
   migrate: { schedule: 'everyMinute', run: bank => runMigrations(bank, MIGRATIONS) },

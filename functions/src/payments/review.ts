@@ -3,7 +3,7 @@ import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { accountPricesOn } from '../../../domain/fees/accountPrices';
-import { HELD_FOR, type Payment } from '../../../domain/payments/model';
+import type { Payment } from '../../../domain/payments/model';
 import { convert, costOf } from '../../../domain/payments/rates';
 import type { Instant } from '../../../domain/time/clock';
 import { ukDate } from '../../../domain/time/ukTime';
@@ -16,15 +16,9 @@ import { businesses, type UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
 import { blockedPayeesOf } from './blockedPayees';
 import { requireAllowedPayee } from './nominated';
-import {
-  lastPaymentTo,
-  payeesOf,
-  type PaymentRecord,
-  payments,
-  readRates,
-  reviewExpiry,
-} from './records';
+import { lastPaymentTo, payeesOf, payments, readRates, reviewExpiry } from './records';
 import { speltFor } from './spelling';
+import { newPayment } from './submit';
 
 type Instruction = Omit<Input<'quoteInternational'>, 'purpose'> & Pick<Payment, 'kind' | 'purpose'>;
 
@@ -77,29 +71,15 @@ export async function review(
 
   const prices = accountPricesOn(account, versions, ukDate(now));
   const name = payee.coppiceAccountId ? payee.name : await speltFor(kind, payee.name);
-  const payment: PaymentRecord = {
+  const parties = { account, business, payee: { ...payee, name } };
+  const payment = newPayment(parties, {
     ...instruction,
     ...(await amountsOf(bank, instruction, payee.currency, now)),
     feePence: kind === 'international' ? prices.internationalFeePence : 0,
     id: randomUUID(),
-    ownerUserId: user.id,
-    status: 'awaiting_confirmation',
-    payer: {
-      name: business.name,
-      sortCode: account.sortCode,
-      accountNumber: account.accountNumber,
-    },
-    payee: { ...payee, name },
     isFirstToPayee: !(await lastPaymentTo(bank, user.id, payeeId)),
-    currency: payee.currency,
     createdAt: now,
-    expiresAt: now + HELD_FOR[kind],
-    challenge: null,
-    confirmedAt: null,
-    idempotencyKey: null,
-    rejectReason: null,
-    resendAt: null,
-  };
+  });
   requireMayLeave(account, {
     ...payment,
     allowance: {

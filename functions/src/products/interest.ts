@@ -7,11 +7,12 @@ import {
   monthOf,
 } from '../../../domain/time/calendar';
 import { formatPeriod } from '../../../domain/time/format';
+import type { PostingKey } from '../../../domain/transactions/model';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { type Job, sweep } from '../core/job';
 import { transact } from '../core/transact';
-import { bookOf } from '../ledger/book';
+import { type Book, bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
 import { monthsOf } from '../ledger/records';
 import { announceRates } from './rateCuts';
@@ -37,31 +38,42 @@ export async function interestOwed(tx: Tx, bank: Bank, accountId: string, to: Is
   };
 }
 
+/** Only a closing account is paid for part of a month. */
+export const interestKeyOf = (to: IsoDate): PostingKey => ({
+  cause: 'interest',
+  causeId: to === lastDayOf(monthOf(to)) ? monthOf(to) : to,
+  leg: 'amount',
+});
+
+type Owed = NonNullable<Awaited<ReturnType<typeof interestOwed>>>;
+
+export function postInterest(tx: Tx, book: Book, { amountPence, period, next }: Owed): void {
+  if (amountPence > 0) {
+    post(tx, book, {
+      ...interestKeyOf(period.to),
+      direction: 'in',
+      amountPence,
+      period,
+      counterparty: 'Interest',
+      reference: formatPeriod(period),
+    });
+  }
+  tx.set(accruals(book.bank).doc(book.account.id), next);
+}
+
 /** Pays the month that ends on `to`, unless another run has, and gives what is then unpaid. */
 const payMonth = (bank: Bank, accountId: string, to: IsoDate) =>
   transact(bank, async tx => {
-    const key = { cause: 'interest', causeId: monthOf(to), leg: 'amount' } as const;
     const ref = accruals(bank).doc(accountId);
-    const { book } = await readAll(tx, { book: bookOf(bank, accountId, [key]) });
+    const { book } = await readAll(tx, { book: bookOf(bank, accountId, [interestKeyOf(to)]) });
     const owed = await interestOwed(tx, bank, accountId, to);
     if (!owed) return null;
     if (book.account.status === 'closed') {
       tx.delete(ref);
       return null;
     }
-    const { amountPence, period, next } = owed;
-    if (amountPence > 0) {
-      post(tx, book, {
-        ...key,
-        direction: 'in',
-        amountPence,
-        period,
-        counterparty: 'Interest',
-        reference: formatPeriod(period),
-      });
-    }
-    tx.set(ref, next);
-    return next;
+    postInterest(tx, book, owed);
+    return owed.next;
   });
 
 /** Pays each finished month's interest, a commit for each month. */

@@ -10,7 +10,7 @@ import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { refuseVoidKey } from '../core/voidKeys';
-import { bookOf, entryIn } from '../ledger/book';
+import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post } from '../ledger/post';
 import { transactionsOf } from '../ledger/records';
 import { payeesOf } from '../payments/records';
@@ -56,14 +56,26 @@ export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings |
   };
 }
 
-const postingKeyOf = (moveId: string): PostingKey => ({
+export const moveKeyOf = (moveId: string): PostingKey => ({
   cause: 'ownTransfer',
   causeId: moveId,
   leg: 'amount',
 });
 
 export const moveEntry = (bank: Bank, accountId: string, moveId: string) =>
-  transactionsOf(bank, accountId).doc(postingId(accountId, postingKeyOf(moveId)));
+  transactionsOf(bank, accountId).doc(postingId(accountId, moveKeyOf(moveId)));
+
+export function postMove(
+  tx: Tx,
+  { from, to }: { from: Book; to: Book },
+  moveId: string,
+  amountPence: number,
+): void {
+  const leg = { ...moveKeyOf(moveId), amountPence, reference: '' };
+  requireActive(to.account);
+  post(tx, from, { ...leg, direction: 'out', counterparty: `Your ${to.account.kind} account` });
+  post(tx, to, { ...leg, direction: 'in', counterparty: `Your ${from.account.kind} account` });
+}
 
 /** Between a customer's own two accounts, so it uses none of the daily limit. */
 export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'moveSavings'>) {
@@ -73,7 +85,7 @@ export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'mov
   }
   const { amountPence } = move;
   const [fromId, toId] = move.direction === 'in' ? [current, savings] : [savings, current];
-  const leg = { ...postingKeyOf(move.moveId), amountPence, reference: '' };
+  const leg = moveKeyOf(move.moveId);
 
   return transact(bank, async tx => {
     const { from, to } = await readAll(tx, {
@@ -86,9 +98,7 @@ export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'mov
       if (earlier.direction === 'out' && earlier.amountPence === amountPence) return {};
       throw new Refusal('conflict', 'That move was already made with other details.');
     }
-    requireActive(to.account);
-    post(tx, from, { ...leg, direction: 'out', counterparty: `Your ${to.account.kind} account` });
-    post(tx, to, { ...leg, direction: 'in', counterparty: `Your ${from.account.kind} account` });
+    postMove(tx, { from, to }, move.moveId, amountPence);
     return {};
   });
 }

@@ -35,7 +35,8 @@ export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, 
   // A retry after a lost answer, whose code is already spent.
   if (caller.session.publicKey === publicKey) return {};
   const enrol = (tx: Tx) => setKey(tx, bank, caller, publicKey);
-  if (code) return transactWithProof(bank, caller, 'enrol', { by: 'code', code }, enrol);
+  if (code)
+    return transactWithProof(bank, caller, { purpose: 'enrol' }, { by: 'code', code }, enrol);
 
   const { mayEnrol, createdAt } = caller.session;
   if (!mayEnrol || bank.securityClock.now() - createdAt >= CODE_LIFE) {

@@ -10,19 +10,25 @@ import { transactUnlessPasswordChanged } from './passwordChanges';
 import { issueChallenge, onceProved } from './proof';
 import { sendCodeTo } from './sendCode';
 
-/** A proof is good for one purpose, in the session that asked for it. */
-const inSession = (purpose: ProofPurpose, { session }: Customer) => `${purpose}:${session.id}`;
+interface Asked {
+  purpose: ProofPurpose;
+  subject?: string;
+}
+
+/** A proof is good for one purpose and subject, in the session that asked for it. */
+const inSession = ({ purpose, subject = '' }: Asked, { session }: Customer) =>
+  `${purpose}:${session.id}:${subject}`;
 
 export const freshProofHandlers = {
-  requestProofCode: (bank, caller, { purpose }) =>
+  requestProofCode: (bank, caller, asked) =>
     sendCodeTo(bank, caller.user, {
       kind: 'confirm',
-      purpose: inSession(purpose, caller),
-      action: PROOF_PURPOSES[purpose],
+      purpose: inSession(asked, caller),
+      action: PROOF_PURPOSES[asked.purpose],
     }),
 
-  requestProofChallenge: (bank, caller, { purpose }) =>
-    issueChallenge(bank, caller, inSession(purpose, caller)),
+  requestProofChallenge: (bank, caller, asked) =>
+    issueChallenge(bank, caller, inSession(asked, caller)),
 } satisfies Partial<Handlers<typeof signInCalls>>;
 
 /**
@@ -32,16 +38,16 @@ export const freshProofHandlers = {
 export async function transactWithProof<Result>(
   bank: Bank,
   caller: Customer,
-  purpose: ProofPurpose,
+  asked: Asked,
   proof: Proof,
   work: (tx: Tx) => Promise<Result>,
 ) {
   const attempt = {
-    purpose: inSession(purpose, caller),
+    purpose: inSession(asked, caller),
     proof,
     publicKey: caller.session.publicKey,
   };
-  if (purpose !== 'enrol') requireTwoFactors(caller.user);
+  if (asked.purpose !== 'enrol') requireTwoFactors(caller.user);
   return transactUnlessPasswordChanged(
     bank,
     caller.user,

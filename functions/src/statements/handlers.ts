@@ -1,6 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import type { statementCalls } from '../../../domain/statements/calls';
-import { statementMonths } from '../../../domain/statements/model';
+import { closedOn, statementMonths } from '../../../domain/statements/model';
 import type { Handlers } from '../access/handler';
 import { accounts, requireOwnAccount } from '../accounts/records';
 import { today } from '../core/bank';
@@ -12,7 +12,11 @@ export const statementHandlers: Handlers<typeof statementCalls> = {
     const owned = await readMany(accounts(bank).where('ownerUserId', '==', uid));
     return {
       accounts: sortBy(owned, 'kind')
-        .map(account => ({ account, months: statementMonths(account, today(bank)) }))
+        .map(account => ({
+          account,
+          months: statementMonths(account, today(bank)),
+          closedOn: closedOn(account.statusChanges),
+        }))
         .filter(({ months }) => months.length > 0),
     };
   },

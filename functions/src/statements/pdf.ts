@@ -1,6 +1,12 @@
 import { formatPence } from '../../../domain/money/format';
-import { firstDayOf, lastDayOf } from '../../../domain/time/calendar';
-import { formatDayAndMonth, formatMonth, formatPeriod } from '../../../domain/time/format';
+import { closedOn } from '../../../domain/statements/model';
+import { firstDayOf, lastDayOf, monthOf } from '../../../domain/time/calendar';
+import {
+  formatDate,
+  formatDayAndMonth,
+  formatMonth,
+  formatPeriod,
+} from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import type { Transaction } from '../../../domain/transactions/model';
 import { detailsOf, footerFor, writeHead, writeTable } from './layout';
@@ -67,9 +73,18 @@ const tableRows = ({ entries, openingPence, closingPence }: Statement) => [
 
 export function statementPdf(statement: Statement): Promise<Buffer> {
   const { account, month } = statement;
-  const period = formatPeriod({ from: firstDayOf(month), to: lastDayOf(month) });
+  const lastDay = closedOn(account.statusChanges);
+  const isClosing = lastDay !== null && monthOf(lastDay) === month;
+  const period = formatPeriod({
+    from: firstDayOf(month),
+    to: isClosing ? lastDay : lastDayOf(month),
+  });
   const paper = openPaper(`Coppice statement, ${formatMonth(month)}`);
-  writeHead(paper, `Statement for ${period}`, statement);
+  writeHead(paper, `${isClosing ? 'Closing statement' : 'Statement'} for ${period}`, statement);
+  if (isClosing) {
+    const text = `This account was open from ${formatDate(account.openedAt)} and closed on ${formatDate(lastDay)}. Nothing is owed on it.`;
+    paper.write([{ text, style: 'strong' }], 16);
+  }
   writeSummary(paper, statement);
   writeTable(paper, HEADINGS, tableRows(statement));
   return paper.finish(footerFor(account, formatMonth(month)));

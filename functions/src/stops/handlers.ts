@@ -58,7 +58,7 @@ export const stopHandlers: Handlers<typeof stopCalls> = {
   async liftStop(bank, caller, { proof }) {
     // A repeat after a lost answer has no proof left to spend.
     if (!caller.user.paymentStop) return {};
-    return transactWithProof(bank, caller, 'liftStop', proof, async tx => {
+    return transactWithProof(bank, caller, { purpose: 'liftStop' }, proof, async tx => {
       const open = await openThread(tx, bank, caller.uid);
       const stop = open.user.paymentStop;
       if (!stop) return {};

@@ -1,5 +1,6 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Text, View } from 'react-native';
+import { isStayingOpen } from '../../../domain/accounts/status';
 import { useRead } from '../../hooks/useRead';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
@@ -32,7 +33,8 @@ export function TabBar() {
   const navigation = useNavigation();
   const current = useRoute().name;
   const replies = useUnreadReplies();
-  const canPay = !!useRead('getHome', {}, { enabled: false }).data?.current;
+  const account = useRead('getHome', {}, { enabled: false }).data?.current?.account;
+  const canPay = account && isStayingOpen(account);
   const tabs = TABS.filter(({ route }) => route !== 'Pay' || canPay);
   return (
     <View role="tablist" style={tw`flex-row`}>

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { CurrentAccount } from '../../../domain/home/calls';
 import { useFeeHistory } from '../../hooks/useFees';
 import { alongWith, type Reading } from '../../hooks/useRead';
+import { CloseAccountRow } from '../closing/CloseAccountRow';
 import { PagedList, Placeholder, PriceListRow } from '../common';
 import { Row, Rows } from '../ui';
 import { AnnouncedPrices } from './AnnouncedPrices';
@@ -31,6 +32,7 @@ export function FeeList({ current, home }: { current: CurrentAccount; home: Read
               onPress={() => navigation.navigate('FeesPaid')}
             />
             <PriceListRow />
+            <CloseAccountRow />
           </Rows>
           <ComingFees current={current} />
         </>

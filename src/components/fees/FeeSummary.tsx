@@ -45,13 +45,13 @@ function FreePeriod({ current, lastDay }: { current: CurrentAccount; lastDay: Is
 export function FeeSummary({ current }: { current: CurrentAccount }) {
   const { account, savedPence } = current;
   const freeUntil = freeUntilOn(account, useToday());
-  if (account.status === 'closed') {
+  if (current.comingFees.length === 0) {
     return (
       <Card lead>
         <Headline
-          status={{ label: 'Closed', tone: 'grey' }}
+          status={{ label: account.status === 'closed' ? 'Closed' : 'Closing', tone: 'grey' }}
           figure="No more fees"
-          text="A closed account pays nothing for its unfinished month, or after."
+          text="No fee falls due once closing has begun, and the unfinished month is free."
         />
       </Card>
     );

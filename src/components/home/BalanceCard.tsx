@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatSortCode } from '../../../domain/accounts/model';
+import { isActive } from '../../../domain/accounts/status';
 import type { CurrentAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { FeeStatusRow } from '../fees/FeeStatusRow';
@@ -17,7 +18,7 @@ export function BalanceCard({ current }: { current: CurrentAccount }) {
         testID="balance"
       >
         <Detail label="Available" value={formatPence(account.availablePence)} />
-        {account.status === 'active' && (
+        {isActive(account) && (
           <Detail label="Daily limit left" value={formatPence(current.allowanceLeftPence)} />
         )}
       </FigureCard>

@@ -8,6 +8,7 @@ interface SendButtonProps {
   /** From `useInstructionForm`. */
   instruction: { latest?: Instruction; isBusy: boolean };
   label: string;
+  kind?: 'destructive';
   whenOffline?: string;
   onPress(): void;
 }

@@ -1,3 +1,4 @@
+import type { FieldProps } from '../../hooks/useForm';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
 export const PayeeNameField = (props: Omit<TextFieldProps, 'label'>) => (
@@ -13,4 +14,20 @@ export const PayeeNameField = (props: Omit<TextFieldProps, 'label'>) => (
 
 export const BankCodeField = (props: TextFieldProps) => (
   <TextField autoCapitalize="characters" autoComplete="off" autoCorrect={false} {...props} />
+);
+
+export const UkAccountFields = ({
+  field,
+}: {
+  field(name: 'sortCode' | 'accountNumber'): FieldProps<string>;
+}) => (
+  <>
+    <BankCodeField
+      {...field('sortCode')}
+      label="Sort code"
+      inputMode="numeric"
+      placeholder="00-00-00"
+    />
+    <BankCodeField {...field('accountNumber')} label="Account number" inputMode="numeric" />
+  </>
 );

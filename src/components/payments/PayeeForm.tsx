@@ -10,7 +10,7 @@ import { Screen } from '../common';
 import { RadioCards, Text } from '../ui';
 import { NameWarning } from './NameWarning';
 import { OnlineAction } from './OnlineAction';
-import { BankCodeField, PayeeNameField } from './PayeeFields';
+import { PayeeNameField, UkAccountFields } from './PayeeFields';
 import { ACCOUNT_TYPES } from './paymentLook';
 
 const schema = v.object({ ...ukPayeeFields, accountType });
@@ -58,13 +58,7 @@ export function PayeeForm({ title, onSaved, children }: PropsWithChildren<PayeeF
       {children}
       <Text color="secondary">We'll check the name with their bank before you pay.</Text>
       <PayeeNameField {...form.field('name')} />
-      <BankCodeField
-        {...form.field('sortCode')}
-        label="Sort code"
-        inputMode="numeric"
-        placeholder="00-00-00"
-      />
-      <BankCodeField {...form.field('accountNumber')} label="Account number" inputMode="numeric" />
+      <UkAccountFields field={form.field} />
       <RadioCards<string>
         {...form.field('accountType')}
         label="Type of account"

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { isActive } from '../../../domain/accounts/status';
 import type { CurrentAccount } from '../../../domain/home/calls';
 import { useHome } from '../../hooks/useHome';
 import { Loaded, Placeholder, Screen } from '../common';
@@ -13,7 +14,7 @@ interface WithActiveAccountProps {
 export function WithActiveAccount({ title, children }: WithActiveAccountProps) {
   const reading = useHome();
   const current = reading.data?.current;
-  if (current?.account.status === 'active') return children(current);
+  if (current && isActive(current.account)) return children(current);
   return (
     <Screen title={title}>
       <Loaded reading={reading} what="your account">

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isActive } from '../../../domain/accounts/status';
 import type { Home, Savings } from '../../../domain/home/calls';
 import { AccountStatus } from '../home/AccountStatus';
 import { Button, Callout } from '../ui';
@@ -12,7 +13,7 @@ export function SavingsActions({
   savings: Savings;
 }) {
   const navigation = useNavigation();
-  if (account.status !== 'active') return <AccountStatus account={account} />;
+  if (!isActive(account)) return <AccountStatus account={account} />;
 
   if (current && current.account.status !== 'closed') {
     return (

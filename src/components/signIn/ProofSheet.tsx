@@ -8,6 +8,8 @@ import { ProofButtons } from './ProofButtons';
 
 interface ProofSheetProps {
   purpose: ProofPurpose;
+  /** What the proof is bound to, if the call binds it to anything. */
+  subject?: string;
   /** The button under the code, such as "Close my account". */
   confirmLabel: string;
   /** Makes the call that needs the proof. If it rejects, the sheet shows why and stays open. */
@@ -17,10 +19,10 @@ interface ProofSheetProps {
 }
 
 /** Takes a fresh proof, by biometrics or a texted code. It is open for as long as it is rendered. */
-export function ProofSheet({ purpose, confirmLabel, onProof, onClose }: ProofSheetProps) {
+export function ProofSheet({ purpose, subject, confirmLabel, onProof, onClose }: ProofSheetProps) {
   const [sent, setSent] = useState<CodeSent>();
   const finish = (proof: Proof) => onProof(proof).then(onClose);
-  const sign = useBiometricProof(purpose, finish);
+  const sign = useBiometricProof(purpose, finish, subject);
   const requestCode = useRequestProofCode();
   return (
     <Sheet title="Confirm it's you" onClose={onClose}>
@@ -29,7 +31,7 @@ export function ProofSheet({ purpose, confirmLabel, onProof, onClose }: ProofShe
           sent={sent}
           confirmLabel={confirmLabel}
           onSubmit={code => finish({ by: 'code', code })}
-          onResend={() => requestCode.mutateAsync({ purpose })}
+          onResend={() => requestCode.mutateAsync({ purpose, subject })}
         />
       ) : (
         <>
@@ -38,7 +40,7 @@ export function ProofSheet({ purpose, confirmLabel, onProof, onClose }: ProofShe
             signing={sign}
             requestingCode={requestCode}
             onBiometrics={() => sign.mutate()}
-            onCode={() => requestCode.mutate({ purpose }, { onSuccess: setSent })}
+            onCode={() => requestCode.mutate({ purpose, subject }, { onSuccess: setSent })}
           />
         </>
       )}

@@ -1,20 +1,29 @@
 import type { ReactElement, ReactNode } from 'react';
+import { isStayingOpen } from '../../../domain/accounts/status';
 import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { isFiltering, type TransactionFilter } from '../../../domain/transactions/filter';
 import { useToday } from '../../hooks/useBankTime';
+import { useOwnAccount } from '../../hooks/useHome';
 import { alongWith, type Reading } from '../../hooks/useRead';
 import { useTransactions } from '../../hooks/useTransactions';
 import { PagedList, Placeholder } from '../common';
 import { TransactionRow } from './TransactionRow';
 
-export const NoTransactions = () => (
-  <Placeholder
-    icon="receipt-long"
-    title="No transactions yet"
-    text="Give your customers your sort code and account number, and their payments will show here."
-  />
-);
+export function NoTransactions() {
+  const account = useOwnAccount()?.account;
+  return (
+    <Placeholder
+      icon="receipt-long"
+      {...(account && !isStayingOpen(account)
+        ? { title: 'No transactions', text: 'Nothing went into or out of this account.' }
+        : {
+            title: 'No transactions yet',
+            text: 'Give your customers your sort code and account number, and their payments will show here.',
+          })}
+    />
+  );
+}
 
 interface TransactionListProps {
   accountId: string;

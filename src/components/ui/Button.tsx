@@ -12,6 +12,8 @@ const KINDS = {
   primary: { box: `${BOX} bg-green border-green`, pressed: 'bg-green-pressed', color: 'card' },
   outline: { box: `${BOX} bg-card border-green`, pressed: 'bg-selected', color: 'green' },
   danger: { box: `${BOX} bg-card border-red`, pressed: 'bg-red-tint', color: 'red' },
+  /** A screen's main action, when it can't be undone. */
+  destructive: { box: `${BOX} bg-red border-red`, pressed: 'bg-red-pressed', color: 'card' },
   link: { box: 'px-3', pressed: 'bg-selected', color: 'green' },
 } as const;
 

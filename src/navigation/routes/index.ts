@@ -4,6 +4,7 @@ import { type ApplicationParams, applicationRoutes } from './applicationRoutes';
 import { type BranchParams, branchRoutes } from './branchRoutes';
 import { type CaseParams, caseRoutes } from './caseRoutes';
 import { type ChequeParams, chequeRoutes } from './chequeRoutes';
+import { type ClosingParams, closingRoutes } from './closingRoutes';
 import { type FeeParams, feeRoutes } from './feeRoutes';
 import { type InsightParams, insightRoutes } from './insightRoutes';
 import { type PaymentParams, paymentRoutes } from './paymentRoutes';
@@ -20,6 +21,7 @@ export type RouteParams = AccountParams &
   BranchParams &
   CaseParams &
   ChequeParams &
+  ClosingParams &
   FeeParams &
   InsightParams &
   PaymentParams &
@@ -37,6 +39,7 @@ export const routes: RouteTable<RouteParams> = {
   ...branchRoutes,
   ...caseRoutes,
   ...chequeRoutes,
+  ...closingRoutes,
   ...feeRoutes,
   ...insightRoutes,
   ...paymentRoutes,

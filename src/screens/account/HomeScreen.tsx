@@ -1,5 +1,7 @@
+import { isStayingOpen } from '../../../domain/accounts/status';
 import type { CurrentAccount, Home } from '../../../domain/home/calls';
 import { HomeApplications } from '../../components/applications/HomeApplications';
+import { AfterClosing } from '../../components/closing/AfterClosing';
 import { Loaded, Screen } from '../../components/common';
 import { Shortfall } from '../../components/fees/Shortfall';
 import { AccountStatus } from '../../components/home/AccountStatus';
@@ -16,9 +18,9 @@ import { useHome } from '../../hooks/useHome';
 const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount }) => (
   <>
     <AccountStatus account={current.account} />
-    <BalanceCard current={current} />
+    {current.account.status === 'closed' ? <AfterClosing /> : <BalanceCard current={current} />}
     <Shortfall current={current} />
-    <HomeButtons />
+    {isStayingOpen(current.account) && <HomeButtons />}
     <RecentTransactions transactions={current.recent} />
     <Holdings home={home} />
   </>

@@ -8,9 +8,10 @@ import type { ScreenProps } from '../../types/navigation';
 
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const home = useHome().data;
-  const account = home?.current?.account;
-  const hasAccount = !!(account ?? home?.savings);
-  const [first, ...later] = moreMenu(account !== undefined).map(group => (
+  const hasAccount = [home?.current, home?.savings].some(
+    each => each && each.account.status !== 'closed',
+  );
+  const [first, ...later] = moreMenu(home).map(group => (
     <MenuSection key={group.title} {...group} />
   ));
   return (

@@ -3,10 +3,11 @@ import { RISE_NOTICE_MONTHS } from '../../../domain/fees/publishing';
 import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
 import { formatPrice } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
+import { CloseAccountRow } from '../../components/closing/CloseAccountRow';
 import { Loaded, Screen } from '../../components/common';
 import { AnnouncedPrices } from '../../components/fees/AnnouncedPrices';
 import { Callout, Card, Row, Rows, Section, Text } from '../../components/ui';
-import { usePrices } from '../../hooks/usePrices';
+import { usePriceList, usePrices } from '../../hooks/usePrices';
 
 const SECTIONS = { charge: 'Charges', limit: 'Limits' };
 
@@ -33,6 +34,8 @@ const EXCHANGE_RATE =
 
 export function PriceListScreen() {
   const reading = usePrices();
+  const list = usePriceList().data;
+  const isChanging = list?.versions.some(({ effectiveFrom }) => effectiveFrom > list.today);
   return (
     <Screen title="Price list" onRefresh={reading.retry}>
       <Loaded reading={reading} what="our prices">
@@ -42,6 +45,7 @@ export function PriceListScreen() {
               In force since {formatDate(prices.effectiveFrom)}
             </Text>
             <AnnouncedPrices />
+            {isChanging && <CloseAccountRow />}
             {Object.entries(SECTIONS).map(([kind, title]) => (
               <Section key={kind} title={title}>
                 <Rows>
@@ -72,6 +76,7 @@ export function PriceListScreen() {
               title="No surprises"
               text={`We tell you at least ${RISE_NOTICE_MONTHS} months before a charge goes up or a limit comes down. If the monthly fee takes you below zero, there's no interest or penalty.`}
             />
+            {!isChanging && <CloseAccountRow />}
           </>
         )}
       </Loaded>

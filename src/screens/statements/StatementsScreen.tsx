@@ -18,14 +18,23 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
               text="Each month's statement is ready on the 1st of the next month."
             />
           ) : (
-            accounts.map(({ account: { id, kind, accountNumber }, months }) => (
+            accounts.map(({ account: { id, kind, accountNumber }, months, closedOn }) => (
               <Section key={id} title={`${ACCOUNT_NAMES[kind]} ${accountNumber}`}>
                 <Rows>
+                  {!!closedOn && kind === 'current' && (
+                    <Row
+                      emblem={{ icon: 'receipt-long', tone: 'green' }}
+                      title="Statement of fees"
+                      subtitle="From opening to closing"
+                      onPress={() => navigation.navigate('FeeStatement', { accountId: id })}
+                    />
+                  )}
                   {months.map(month => (
                     <Row
                       key={month}
                       emblem={{ icon: 'description', tone: 'blue' }}
                       title={formatMonth(month)}
+                      subtitle={closedOn?.startsWith(month) ? 'Closing statement' : undefined}
                       onPress={() => navigation.navigate('Statement', { accountId: id, month })}
                     />
                   ))}

@@ -18,6 +18,11 @@ export const PLANTED_FAULTS = [
     /payment .* expected 1, found 2/,
     ({ books }) => postAgain(books, ({ cause }) => cause === 'payment'),
   ],
+  [
+    /started while closing/,
+    ({ diary }) => (diary.find(({ isPayOut }) => isPayOut).isPayOut = false),
+  ],
+  [/not written off once/, ({ books }) => postAgain(books, ({ cause }) => cause === 'writeOff')],
   [/in interest/, ({ books }) => postAgain(books, ({ cause }) => cause === 'interest')],
   [
     /left while payments were stopped/,

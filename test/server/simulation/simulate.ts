@@ -6,6 +6,7 @@ import { diceFor } from './dice';
 import { planSteps } from './plan';
 import { activeTrader, openAccount } from './steps/accounts';
 import { CLOCK_CHANGES, pressTheLimits } from './steps/clockChanges';
+import { CLOSING_SITTINGS } from './steps/closing';
 import { runFees } from './steps/feeRuns';
 import { resendPayments } from './steps/network';
 import { payInterest } from './steps/savings';
@@ -39,7 +40,7 @@ function planSittings(dice, length) {
     steps: [(world, customer) => pressTheLimits(world, customer, midnights)],
     at: midnights[0] - HOUR,
   }));
-  return sortBy([...ordinary, ...clockChanges], 'at');
+  return sortBy([...ordinary, ...clockChanges, ...CLOSING_SITTINGS], 'at');
 }
 
 /** Lives through three years in `length` steps, and then lets the jobs catch up. */

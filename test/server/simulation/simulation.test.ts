@@ -19,6 +19,7 @@ const MUST_HAPPEN = [
   ...['id repeated to another account', 'rejected, then completed', 'completed, then rejected'],
   ...['over_limit', 'insufficient_funds', 'account_inactive'],
   ...['account opened', 'account frozen', 'account active', 'account closed'],
+  ...['closed by its customer', 'mind changed', 'pay-out rejected', 'debt written off'],
   ...['price change', 'same-day cut', 'waiver', 'refund'],
   ...['payments_stopped', 'reimbursement'],
   ...['simultaneous runs', 'overtaken run', 'cut-off run', 'two months of missed runs'],

@@ -29,7 +29,11 @@ function AccountActions({ accountId }: { accountId: string }) {
 
   async function waive(entered: Entered) {
     const count = Number(entered.text('count'));
-    const { waivedThrough } = await asAgent('waiveFees', { ...about(entered), count });
+    const { waivedThrough } = await asAgent('waiveFees', {
+      ...about(entered),
+      count,
+      explanation: entered.text('explanation'),
+    });
     return `Waived up to ${formatDate(waivedThrough)}.`;
   }
 
@@ -45,6 +49,7 @@ function AccountActions({ accountId }: { accountId: string }) {
           max={MOST_FEES_WAIVED}
           defaultValue={1}
         />
+        <Input label="What the customer is told" name="explanation" />
         <Reason />
       </ActionForm>
       <ActionForm
@@ -55,6 +60,7 @@ function AccountActions({ accountId }: { accountId: string }) {
           Close: entered => asAgent('closeAccount', about(entered)),
         }}
       >
+        <small>Close only at the customer's request. Otherwise give notice, under Closing.</small>
         <Reason />
       </ActionForm>
     </>

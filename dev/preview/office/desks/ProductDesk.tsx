@@ -28,7 +28,7 @@ export function ProductDesk() {
           <Input
             label="Savings rate (%)"
             name="savings"
-            defaultValue={rates.savingsRateBps / 100}
+            defaultValue={(rates.comingCut ?? rates).savingsRateBps / 100}
           />
           <Input label="Bank Rate (%)" name="bank" defaultValue={rates.bankRateBps / 100} />
           <Input label="Loan APR (%)" name="loan" defaultValue={rates.loanAprBps / 100} />

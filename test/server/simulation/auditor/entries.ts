@@ -3,11 +3,18 @@ import { mismatches } from './mismatches';
 
 const STATUS_AFTER = { completed: 'posted', cleared: 'posted', rejected: 'failed' };
 
-/** The id of an external entry is the bank's own, so those are known by their amounts. */
+/** The id of an external entry or a write-off is the bank's own, so those are known by their amounts. */
 const entry = (accountId, cause, id, leg, pence, status = 'posted') =>
   pence === 0
     ? []
-    : [accountId, cause, cause === 'external' ? '' : id, leg, pence, status].join(' ');
+    : [
+        accountId,
+        cause,
+        ['external', 'writeOff'].includes(cause) ? '' : id,
+        leg,
+        pence,
+        status,
+      ].join(' ');
 
 function* expectedEntries(diary) {
   const outcomes = new Map(
@@ -44,6 +51,9 @@ function* expectedEntries(diary) {
       kind === 'cheque' && status === 'posted' ? diary.prices(at).chequeChargePence : 0;
     yield entry(accountId, kind, id, 'amount', amountPence, status);
     yield entry(accountId, kind, id, 'charge', -charge);
+  }
+  for (const { accountId, amountPence } of diary.all('writtenOff')) {
+    yield entry(accountId, 'writeOff', '', 'amount', amountPence);
   }
   for (const { id, from, to, amountPence } of diary.once('moved')) {
     yield entry(from, 'ownTransfer', id, 'amount', -amountPence);

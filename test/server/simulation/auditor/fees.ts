@@ -1,4 +1,5 @@
 import { dayAfter, dayOf, monthsAfter } from './calendar';
+import { requestStanding } from './closing';
 import { mismatches } from './mismatches';
 
 function* periodsOf({ openedAt, internalSwitch }, through) {
@@ -8,7 +9,7 @@ function* periodsOf({ openedAt, internalSwitch }, through) {
   }
 }
 
-/** Each period was waived, fell due while frozen, or was charged once at its first day's price. */
+/** Each period until closing began was waived, fell due while frozen, or was charged once at its first day's price. */
 export function* auditFees({ books, diary, now }) {
   for (const opening of diary.all('opened')) {
     const { accountId } = opening;
@@ -22,9 +23,13 @@ export function* auditFees({ books, diary, now }) {
     const takenBy = (at, to) => fees.some(fee => fee.period.to === to && fee.postedAt < at);
     const wasWaived = ({ to }) =>
       waivers.some(({ at, waivedThrough }) => to <= waivedThrough && !takenBy(at, to));
-    const lastDay = dayOf(changes.find(({ status }) => status === 'closed')?.at ?? now);
+    const end =
+      requestStanding(diary, { accountId }) ?? changes.find(({ status }) => status === 'closed');
+    const lastDay = dayOf(end?.at ?? now);
+    const wasForgiven = ({ to }) =>
+      diary.about(accountId, 'writtenOff').some(({ at }) => to > dayOf(at));
     const owed = [...periodsOf(opening, lastDay)].filter(
-      each => !wasFrozen(each) && !wasWaived(each),
+      each => !wasFrozen(each) && !wasWaived(each) && !wasForgiven(each),
     );
 
     const fee = ({ from, to }, pence) => `${accountId} fee of ${pence} for ${from} to ${to}`;

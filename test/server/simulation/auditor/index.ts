@@ -1,6 +1,7 @@
 // Nothing in this folder imports from the bank, so that a mistake there can't be repeated here.
 import { auditBalances } from './balances';
 import { auditCases } from './cases';
+import { auditClosing } from './closing';
 import { auditEntries } from './entries';
 import { indexDiary } from './evidence';
 import { auditFees } from './fees';
@@ -10,6 +11,7 @@ import { auditLimits } from './limits';
 
 const CHECKS = [
   auditBalances,
+  auditClosing,
   auditCases,
   auditEntries,
   auditFees,

@@ -23,7 +23,10 @@ export function* auditLimits({ diary }) {
 
     const day = dayKey(line);
     used[day] ??= 0;
-    if (isOver[limit](amountPence, used[day], diary.prices(at)) === isNew) {
+    const isReleased =
+      line.isPayOut &&
+      diary.about(line.accountId, 'released').some(each => each.amountPence === amountPence);
+    if (!isReleased && isOver[limit](amountPence, used[day], diary.prices(at)) === isNew) {
       yield `${day}: ${amountPence} after ${used[day]} was wrongly ${isNew ? 'taken' : 'refused'}`;
     }
     if (!isNew) continue;

@@ -1,0 +1,155 @@
+import sumBy from 'lodash-es/sumBy';
+import { requireActive } from '../../../domain/accounts/status';
+import type { closingCalls } from '../../../domain/closing/calls';
+import {
+  closingSubject,
+  isOwnAccount,
+  newClosing,
+  whyTooLate,
+} from '../../../domain/closing/rules';
+import type { Input } from '../../../domain/contract';
+import { notFound, Refusal } from '../../../domain/core/refusal';
+import { ukInstant } from '../../../domain/time/ukTime';
+import { signedAmount } from '../../../domain/transactions/model';
+import type { Handlers } from '../access/handler';
+import { requireOwnAccount } from '../accounts/records';
+import { requireNotClosed } from '../accountStatus/saveStatus';
+import type { Bank } from '../core/bank';
+import { readAll, readMany, readOne, type Tx } from '../core/documents';
+import { connected } from '../core/providers';
+import { transact } from '../core/transact';
+import { refuseVoidKey } from '../core/voidKeys';
+import { saveAndRemind } from '../fees/remind';
+import { takeDueFees } from '../fees/reviewAccount';
+import { transactionsOf } from '../ledger/records';
+import { raiseNotice } from '../notices/raise';
+import { raiseSecurityAlert } from '../notices/securityAlert';
+import { blockedPayeesOf } from '../payments/blockedPayees';
+import { payeesOf } from '../payments/records';
+import { transactWithProof } from '../signIn/freshProof';
+import { agentHandlers } from './agentHandlers';
+import { closingRequestsOf } from './records';
+import { type ClosingState, readClosing } from './state';
+
+const MOST_PENDING_COUNTED = 200;
+
+async function readPending(bank: Bank, accountId: string) {
+  const entries = await readMany(
+    transactionsOf(bank, accountId)
+      .where('status', '==', 'pending')
+      .orderBy('postedAt', 'desc')
+      .limit(MOST_PENDING_COUNTED),
+  );
+  const sums = entries.filter(({ leg }) => leg === 'amount');
+  const cheques = sums.filter(({ cause }) => cause === 'cheque').length;
+  return { cheques, payments: sums.length - cheques, netPence: sumBy(entries, signedAmount) };
+}
+
+/** With no payee, the customer is asked for one if there turns out to be money to send. */
+async function readDestination(tx: Tx, bank: Bank, state: ClosingState, payeeId: string | null) {
+  const { account, currentBook, ownNames } = state;
+  if (!payeeId) return null;
+  if (currentBook) throw new Refusal('against_rules', 'Your savings go to your current account.');
+  const { payee, blocked } = await readAll(tx, {
+    payee: payeesOf(bank, account.ownerUserId).doc(payeeId),
+    blocked: blockedPayeesOf(bank, account.ownerUserId),
+  });
+  if (!payee) throw notFound('payee');
+  if (!isOwnAccount(payee, ownNames)) {
+    throw new Refusal(
+      'against_rules',
+      `The balance can go only to a UK account that its bank confirms is in the name of ${ownNames.join(' or ')}.`,
+    );
+  }
+  blocked.refuse(payee);
+  if (!payee.coppiceAccountId) connected(bank, 'network');
+  return payee;
+}
+
+async function startClosing(tx: Tx, bank: Bank, input: Input<'requestClosing'>) {
+  const { accountId, idempotencyKey: requestId } = input;
+  const state = await readClosing(tx, bank, accountId);
+  const { account, versions, date } = state;
+  const { ownerUserId, kind, status } = account;
+  await readAll(tx, { key: refuseVoidKey(bank, ownerUserId, requestId) });
+  requireActive({ status });
+  if (account.closing?.paymentId)
+    throw new Refusal('conflict', 'Your money is already on its way.');
+  const payee = await readDestination(tx, bank, state, input.payeeId);
+
+  const now = bank.clock.now();
+  const { startedOn = date, hasPaidOut = false } = account.closing ?? {};
+  const change = {
+    closing: { ...newClosing(startedOn), hasPaidOut, requestId },
+    closingSince: account.closingSince ?? now,
+    closingReviewAt: now,
+  };
+  tx.create(closingRequestsOf(bank, ownerUserId).doc(requestId), { accountId, kind, payee });
+  saveAndRemind(tx, bank, { account, prices: versions, date, change });
+  raiseSecurityAlert(tx, bank, ownerUserId, {
+    id: `closingAsked_${requestId}`,
+    title: `You asked us to close your ${kind} account`,
+    body: payee
+      ? `Its balance will go to the account ending ${payee.accountNumber?.slice(-4)}.`
+      : "We'll tell you when it has closed.",
+    link: { to: 'closing', id: accountId },
+  });
+  return {};
+}
+
+async function keepOpen(tx: Tx, bank: Bank, accountId: string) {
+  const { account, versions, date } = await readClosing(tx, bank, accountId);
+  requireNotClosed(account);
+  if (!account.closing) return;
+  const tooLate = whyTooLate(account, date);
+  if (tooLate) throw new Refusal('conflict', tooLate);
+
+  const { closingNotice, ownerUserId, kind } = account;
+  const closingReviewAt = closingNotice ? ukInstant(closingNotice.closesOn) : null;
+  const change = { closing: null, closingSince: null, closingReviewAt };
+  saveAndRemind(tx, bank, { account, prices: versions, date, change });
+  raiseNotice(tx, bank, ownerUserId, {
+    id: `closingCancelled_${accountId}_${account.closingSince}`,
+    topic: 'account',
+    title: "You've withdrawn your request to close",
+    body: `You can use your ${kind} account as usual, on the same terms as before.`,
+  });
+}
+
+export const closingHandlers: Handlers<typeof closingCalls> = {
+  ...agentHandlers,
+
+  async getClosing(bank, { user }, { accountId }) {
+    requireOwnAccount(user, accountId);
+    const [state, pending] = await Promise.all([
+      bank.db.runTransaction(tx => readClosing(tx, bank, accountId), { readOnly: true }),
+      readPending(bank, accountId),
+    ]);
+    return {
+      ...state,
+      pending,
+      interestPence: state.interest?.amountPence ?? 0,
+      limitPence: state.allowance.limitPence,
+      goesToCurrentAccount: state.currentBook !== null,
+    };
+  },
+
+  async requestClosing(bank, caller, input) {
+    const { accountId, payeeId, idempotencyKey, proof } = input;
+    requireOwnAccount(caller.user, accountId);
+    const asked = { purpose: 'closeAccount', subject: closingSubject(accountId, payeeId) } as const;
+    // A repeat is answered first, because the first call used up the proof.
+    const earlier = await readOne(closingRequestsOf(bank, caller.uid).doc(idempotencyKey));
+    if (!earlier)
+      return transactWithProof(bank, caller, asked, proof, tx => startClosing(tx, bank, input));
+    if (closingSubject(earlier.accountId, earlier.payee?.id ?? null) === asked.subject) return {};
+    throw new Refusal('conflict', 'That request was already made with other details.');
+  },
+
+  async cancelClosing(bank, { user }, { accountId }) {
+    requireOwnAccount(user, accountId);
+    await transact(bank, tx => keepOpen(tx, bank, accountId));
+    await takeDueFees(bank, accountId);
+    return {};
+  },
+};
