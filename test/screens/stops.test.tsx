@@ -40,5 +40,6 @@ test('a lock-out that withholds the code still lets a lost phone be reported', a
   backend.signOut.mockClear();
   await press('Stop payments and sign out');
   expect(screen.getByText('Payments are stopped')).toBeTruthy();
+  expect(screen.queryByLabelText('Password', { includeHiddenElements: true })).toBeNull();
   expect([callsTo('reportLostPhone').length, backend.signOut.mock.calls.length]).toEqual([1, 1]);
 });

@@ -3,6 +3,7 @@ import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS } from '../../dev/otherBanks';
 import { withApproval } from '../../dev/seed/approvals';
 import { startSession } from '../../functions/src/access/sessions';
+import { accounts } from '../../functions/src/accounts/records';
 import { jobs } from '../../functions/src/jobs';
 import { serve } from '../../functions/src/serve';
 import { entryIdOf, liftAsAgent, paidEntry, reportProblem } from '../support/cases';
@@ -194,6 +195,18 @@ test('two cases about one payment never pay back more than was lost', async () =
     /aren't paying any.*checked with their bank.*Make a complaint.*Ombudsman/s,
   );
   expect(await credits()).toHaveLength(1);
+});
+
+test('if the account that paid has closed, the money goes to another', async () => {
+  const dispute = await open('mistake');
+  await payer.call('applyAsCustomer', {
+    applicationId: randomUUID(),
+    product: 'savings',
+    creditConsent: false,
+  });
+  await accounts(bank).doc(payer.accountId).update({ status: 'closed' });
+  await decide(dispute, 5000);
+  expect((await payer.call('getHome', {})).savings.account.balancePence).toBe(5000);
 });
 
 test('nothing is paid back for a payment that is pending or has failed', async () => {

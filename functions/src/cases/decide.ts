@@ -4,7 +4,7 @@ import type { Dispute } from '../../../domain/cases/model';
 import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
-import { accountIdOf, type Transaction } from '../../../domain/transactions/model';
+import { accountIdOf, type PostingKey, type Transaction } from '../../../domain/transactions/model';
 import type { Agent } from '../access/gate';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
@@ -16,19 +16,26 @@ import type { OpenThread } from '../support/thread';
 import { answerCase, changeCase, ofKind } from './cases';
 import { disputesOver } from './report';
 
-/** Posts one entry. Over all the disputes about one payment, it never pays more than was lost. */
+async function firstOpenBook(tx: Tx, bank: Bank, accountIds: string[], key: PostingKey) {
+  for (const accountId of new Set(accountIds)) {
+    const { book } = await readAll(tx, { book: bookOf(bank, accountId, [key]) });
+    if (book.account.status !== 'closed') return book;
+  }
+  throw new Refusal('account_inactive', 'This customer has no open account to pay it into.');
+}
+
+/**
+ * Posts one entry, to the account that paid or, if that has closed, to another of the customer's.
+ * Over all the disputes about one payment, it never pays more than was lost.
+ */
 async function reimburse(
   tx: Tx,
   { bank, user }: OpenThread,
   dispute: Dispute,
   amountPence: number,
 ): Promise<Transaction> {
-  const accountId = accountIdOf(dispute.entry.id);
-  const key = bankCreditKey('reimbursement', dispute.id);
-  const { entry, book } = await readAll(tx, {
-    entry: transactionsOf(bank, accountId).doc(dispute.entry.id),
-    book: bookOf(bank, accountId, [key]),
-  });
+  const { id } = dispute.entry;
+  const { entry } = await readAll(tx, { entry: transactionsOf(bank, accountIdOf(id)).doc(id) });
   if (entry?.status === 'pending') {
     throw new Refusal('against_rules', 'That is still pending, and may yet come back by itself.');
   }
@@ -53,6 +60,13 @@ async function reimburse(
       lostPence,
     });
   }
+  const key = bankCreditKey('reimbursement', dispute.id);
+  const book = await firstOpenBook(
+    tx,
+    bank,
+    [entry.accountId, ...Object.values(user.accountIds)],
+    key,
+  );
   return postBankCredit(tx, book, { ...key, amountPence, reference: dispute.reference });
 }
 

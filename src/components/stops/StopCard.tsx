@@ -1,10 +1,12 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 import { howToLift, STOP_EFFECT } from '../../../domain/accounts/stop';
 import { isRefusal } from '../../../domain/core/refusal';
+import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../hooks/useOnline';
 import { usePaymentStop, useStopPayments } from '../../hooks/useStops';
 import { useAppSelector } from '../../store';
 import { selectIsLocked } from '../../store/sessionSlice';
+import { Freshness } from '../common';
 import { Button, Callout, Card, Text } from '../ui';
 import { PaymentsStopped, STOPPED } from './PaymentsStopped';
 
@@ -48,7 +50,15 @@ export function StopCard() {
   const stop = useStopPayments();
   const isStopped = usePaymentStop() !== null;
   const isLocked = useAppSelector(selectIsLocked);
-  if (isStopped) return <PaymentsStopped alert={stop.isSuccess} />;
+  const home = useHome();
+  if (isStopped) {
+    return (
+      <>
+        <PaymentsStopped alert={stop.isSuccess} />
+        <Freshness reading={home} />
+      </>
+    );
+  }
   if (isLocked && stop.data) {
     return <Callout alert {...STOPPED} text={`${STOP_EFFECT} ${howToLift(stop.data)}`} />;
   }

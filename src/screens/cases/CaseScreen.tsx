@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { OUTCOME_LABELS } from '../../../domain/cases/complaints';
-import { answeredOn, type Case, isFraud, isOpen } from '../../../domain/cases/model';
+import { answeredOn, type Case, isFraud, isLate, isOpen } from '../../../domain/cases/model';
 import { caseCard, caseName, caseTopic } from '../../../domain/cases/wording';
 import { formatSignedPence } from '../../../domain/money/format';
 import { formatDate, formatMoment, formatWeekday } from '../../../domain/time/format';
@@ -9,7 +9,7 @@ import { CASE_EMBLEM, caseStatus } from '../../components/cases/CaseRow';
 import { Loaded, Problem, Receipt, Screen } from '../../components/common';
 import { PaymentsStopped } from '../../components/stops/PaymentsStopped';
 import { AskAbout } from '../../components/support/AskAbout';
-import { Button, DetailCard, Question, Row } from '../../components/ui';
+import { Button, DetailCard, Question, Row, Section } from '../../components/ui';
 import { useToday } from '../../hooks/useBankTime';
 import { useCase, useWithdrawCase } from '../../hooks/useCases';
 import type { ScreenProps } from '../../types/navigation';
@@ -59,7 +59,8 @@ function Particulars({ shown }: { shown: Case }) {
       <DetailCard
         details={{
           Opened: formatMoment(receivedAt),
-          'We will answer by': isOpen(shown) && `${formatWeekday(dueOn)} ${formatDate(dueOn)}`,
+          [isLate(shown, today) ? 'Our answer was due by' : 'We will answer by']:
+            isOpen(shown) && `${formatWeekday(dueOn)} ${formatDate(dueOn)}`,
           'We answered on': answered && formatDate(answered),
           Outcome: outcome && OUTCOME_LABELS[outcome],
         }}
@@ -67,11 +68,13 @@ function Particulars({ shown }: { shown: Case }) {
       <CaseAnswer shown={shown} />
       {dispute?.problem === 'notMade' && <PaymentsStopped />}
       {dispute && (
-        <Row
-          title={dispute.entry.counterparty}
-          subtitle={formatMoment(dispute.entry.postedAt)}
-          figure={formatSignedPence(-dispute.entry.amountPence)}
-        />
+        <Section title="What it is about">
+          <Row
+            title={dispute.entry.counterparty}
+            subtitle={formatMoment(dispute.entry.postedAt)}
+            figure={formatSignedPence(-dispute.entry.amountPence)}
+          />
+        </Section>
       )}
       {!!body && <Words title="What you told us" body={body} />}
       {isOpen(shown) && <Withdraw shown={shown} />}

@@ -52,12 +52,18 @@ export function FraudScreen({ navigation }: ScreenProps<'Fraud'>) {
               subtitle="See every phone that is signed in"
               onPress={() => navigation.navigate('Devices')}
             />
+            <Row
+              emblem={{ icon: 'password', tone: 'violet' }}
+              title="Change your password"
+              subtitle="If anyone else may know it"
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
           </>
         )}
       </Rows>
       <Callout
         icon="shield"
-        text="We never ask for your password or a code, or tell you to move money to keep it safe."
+        text="We never ask you to tell us your password or a code, or to move money to keep it safe."
       />
     </Screen>
   );

@@ -1,14 +1,22 @@
+import { useEffect } from 'react';
 import { STOP_EFFECT } from '../../../domain/accounts/stop';
 import { Placeholder, Screen } from '../../components/common';
 import { StopButton } from '../../components/stops/StopCard';
 import { FraudLineRow } from '../../components/support/PhoneRows';
 import { Button, Card, Text } from '../../components/ui';
 import { useReportLostPhone } from '../../hooks/useStops';
+import { replaceScreens } from '../../navigation/replaceScreens';
 import type { ScreenProps } from '../../types/navigation';
 
 /** Opens from the code screen, for someone who has given only their password. */
 export function LostPhoneScreen({ navigation }: ScreenProps<'LostPhone'>) {
   const report = useReportLostPhone();
+
+  // The phone may be borrowed, and the sign-in form beneath still holds the password.
+  useEffect(() => {
+    if (report.isSuccess) replaceScreens(({ name }) => name === 'SignIn' || name === 'Code');
+  }, [report.isSuccess]);
+
   return (
     <Screen
       isHelp
