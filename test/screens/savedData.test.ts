@@ -1,6 +1,7 @@
 import cloneDeep from 'lodash-es/cloneDeep';
 import omit from 'lodash-es/omit';
 import set from 'lodash-es/set';
+import { upgradeKey } from '../../src/services/cacheUpgrades';
 import { openOfflineCache } from '../../src/services/offlineCache';
 import { createQueryClient } from '../../src/services/queries';
 import { createStore } from '../../src/store';
@@ -141,18 +142,23 @@ describe('the offline cache of 1.0.0', () => {
   const { userId } = savedState.session.current;
   const missingFrom = queries =>
     cachedQueries
-      .filter(({ queryKey }) => !queries.getQueryData(queryKey))
+      .filter(({ queryKey }) => !queries.getQueryData(upgradeKey(queryKey)))
       .map(({ queryKey }) => queryKey[0]);
 
   test('opens whole (a read that is missing needs an upgrade in cacheUpgrades.ts)', async () => {
     const queries = await openedFor(userId);
     expect(missingFrom(queries)).toEqual([]);
     for (const { queryKey, state } of cachedQueries)
-      expect(queries.getQueryState(queryKey)).toMatchObject({
+      expect(queries.getQueryState(upgradeKey(queryKey))).toMatchObject({
         data: state.data,
         dataUpdatedAt: state.dataUpdatedAt,
         isInvalidated: true,
       });
+  });
+
+  test('shows its complaints in the list of cases', async () => {
+    const { pages } = (await openedFor(userId)).getQueryData(['listCases', {}]);
+    expect(pages[0].items[0]).toMatchObject({ kind: 'complaint', extendedBecause: null });
   });
 
   test('loses only an answer that no longer fits its call', async () => {

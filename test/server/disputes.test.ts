@@ -217,6 +217,18 @@ test('nothing is paid back for a payment that is pending or has failed', async (
   await expect(decide(dispute, 1000)).rejects.toThrow(/no money was lost/);
 });
 
+test('a payment that comes back is not also reimbursed, whichever happens first', async () => {
+  const [early, late] = [await open('mistake'), await open('notArrived')];
+  await decide(early, 5000);
+  const paymentId = (await ledgerOf(bank, payer)).find(({ id }) => id === entryId).causeId;
+  await report(bank, { type: 'rejected', paymentId, reason: 'Account closed' });
+  const [{ id: exceptionId }] = (await bank.agent.call('listNetworkExceptions', {})).items;
+  await withApproval(bank, 'settleNetworkException', { exceptionId, settlement: 'apply', reason });
+
+  await expect(decide(late, 1)).rejects.toThrow(/no money was lost/);
+  expect((await payer.balancesAndAllowance())[0]).toBe(5_000_000);
+});
+
 test('a wrong fee goes back as its refund, in full and once', async () => {
   const payment = await payer.confirm(await payer.quote(10_000));
   await report(bank, { type: 'completed', paymentId: payment.id });

@@ -1,10 +1,16 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import sumBy from 'lodash-es/sumBy';
 import { decisionText } from '../../../domain/cases/disputes';
 import type { Dispute } from '../../../domain/cases/model';
 import type { Input } from '../../../domain/contract';
-import { Refusal } from '../../../domain/core/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
-import { accountIdOf, type PostingKey, type Transaction } from '../../../domain/transactions/model';
+import {
+  accountIdOf,
+  isOfPayment,
+  type PostingKey,
+  type Transaction,
+} from '../../../domain/transactions/model';
 import type { Agent } from '../access/gate';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
@@ -12,6 +18,7 @@ import { postRefund } from '../fees/refund';
 import { bankCreditKey, postBankCredit } from '../ledger/bankCredit';
 import { bookOf } from '../ledger/book';
 import { transactionsOf } from '../ledger/records';
+import { type PaymentRecord, payments } from '../payments/records';
 import type { OpenThread } from '../support/thread';
 import { answerCase, changeCase, ofKind } from './cases';
 import { disputesOver } from './report';
@@ -24,49 +31,67 @@ async function firstOpenBook(tx: Tx, bank: Bank, accountIds: string[], key: Post
   throw new Refusal('account_inactive', 'This customer has no open account to pay it into.');
 }
 
+const stillPending = () =>
+  new Refusal('against_rules', 'That is still pending, and may yet come back by itself.');
+
+const nothingLost = () =>
+  new Refusal('against_rules', 'That failed or came back, so no money was lost.');
+
+/**
+ * What the customer is still out of pocket by. A payment's own record decides, because the network
+ * can reverse its outcome and leave the first entry as it was.
+ */
+async function lossOn(
+  tx: Tx,
+  { bank, user }: OpenThread,
+  entry: Transaction,
+  payment?: PaymentRecord,
+) {
+  if (payment ? payment.status !== 'completed' : entry.status !== 'posted') throw nothingLost();
+  if (payment) return payment.amountPence - (payment.reimbursedPence ?? 0);
+  const disputes = await disputesOver(tx, bank, user.id, entry.id);
+  return entry.amountPence - sumBy(disputes, each => each.decision?.reimbursedPence ?? 0);
+}
+
+/** A fee goes back as its refund, so that Fees shows it and it can't also be refunded directly. */
+function refundInFull(tx: Tx, bank: Bank, fee: Transaction, amountPence: number) {
+  if (fee.status !== 'posted') throw nothingLost();
+  if (amountPence === fee.amountPence) return postRefund(tx, bank, fee);
+  throw new Refusal(
+    'against_rules',
+    `A fee is refunded in full or not at all. This one was ${formatPence(fee.amountPence)}.`,
+  );
+}
+
 /**
  * Posts one entry, to the account that paid or, if that has closed, to another of the customer's.
  * Over all the disputes about one payment, it never pays more than was lost.
  */
 async function reimburse(
   tx: Tx,
-  { bank, user }: OpenThread,
+  open: OpenThread,
   dispute: Dispute,
   amountPence: number,
 ): Promise<Transaction> {
+  const { bank, user } = open;
   const { id } = dispute.entry;
   const { entry } = await readAll(tx, { entry: transactionsOf(bank, accountIdOf(id)).doc(id) });
-  if (entry?.status === 'pending') {
-    throw new Refusal('against_rules', 'That is still pending, and may yet come back by itself.');
-  }
-  if (entry?.status !== 'posted') {
-    throw new Refusal('against_rules', 'That failed, so no money was lost.');
-  }
+  if (!entry) throw notFound('transaction');
+  if (entry.status === 'pending') throw stillPending();
+  if (entry.leg === 'charge') return refundInFull(tx, bank, entry, amountPence);
 
-  // A fee goes back as its refund, so that Fees shows it and it can't also be refunded directly.
-  if (entry.leg === 'charge') {
-    if (amountPence === entry.amountPence) return postRefund(tx, bank, entry);
-    throw new Refusal(
-      'against_rules',
-      `A fee is refunded in full or not at all. This one was ${formatPence(entry.amountPence)}.`,
-    );
-  }
-
-  const disputes = await disputesOver(tx, bank, user.id, entry.id);
-  const lostPence =
-    entry.amountPence - sumBy(disputes, each => each.decision?.reimbursedPence ?? 0);
+  const paymentRef = payments(bank).doc(entry.causeId);
+  const { payment } = await readAll(tx, { payment: isOfPayment(entry.cause) ? paymentRef : null });
+  const lostPence = await lossOn(tx, open, entry, payment);
   if (amountPence > lostPence) {
     throw new Refusal('over_limit', `That's more than the ${formatPence(lostPence)} still lost.`, {
       lostPence,
     });
   }
   const key = bankCreditKey('reimbursement', dispute.id);
-  const book = await firstOpenBook(
-    tx,
-    bank,
-    [entry.accountId, ...Object.values(user.accountIds)],
-    key,
-  );
+  const accountIds = [entry.accountId, ...Object.values(user.accountIds)];
+  const book = await firstOpenBook(tx, bank, accountIds, key);
+  if (payment) tx.update(paymentRef, { reimbursedPence: FieldValue.increment(amountPence) });
   return postBankCredit(tx, book, { ...key, amountPence, reference: dispute.reference });
 }
 

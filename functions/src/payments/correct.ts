@@ -32,10 +32,19 @@ function takeAgain(tx: Tx, book: Book, { id, amountPence, payee, reference }: Pa
 }
 
 function giveBack(tx: Tx, book: Book, payment: PaymentRecord) {
-  const { id, amountPence, feePence, payee, reference } = payment;
+  const { id, amountPence, feePence, payee, reference, reimbursedPence = 0 } = payment;
   const { givenBack, feeRefund } = keysOf(id);
   const counterparty = `Returned: ${payee.name}`;
-  post(tx, book, { ...givenBack, direction: 'in', amountPence, counterparty, reference });
+  const owedPence = amountPence - reimbursedPence;
+  if (owedPence > 0) {
+    post(tx, book, {
+      ...givenBack,
+      direction: 'in',
+      amountPence: owedPence,
+      counterparty,
+      reference,
+    });
+  }
   if (feePence > 0 && !entryIn(book, feeRefund)) {
     post(tx, book, {
       ...feeRefund,
@@ -45,9 +54,13 @@ function giveBack(tx: Tx, book: Book, payment: PaymentRecord) {
       reference: payee.name,
     });
   }
+  const counting =
+    reimbursedPence > 0
+      ? `, counting the ${formatPence(reimbursedPence)} that we had reimbursed`
+      : '';
   return {
     title: 'A payment came back',
-    body: `We told you that your ${formatPence(amountPence)} to ${payee.name} was paid, but their bank has now rejected it. The money and any fee are back in your account.`,
+    body: `We told you that your ${formatPence(amountPence)} to ${payee.name} was paid, but their bank has now rejected it. The money and any fee are back in your account${counting}.`,
   };
 }
 

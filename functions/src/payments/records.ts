@@ -26,6 +26,8 @@ export interface PaymentRecord extends Payment, Expiring {
   resendAt: Instant | null;
   /** An agent has replaced its first outcome with the opposite one. */
   isCorrected?: true;
+  /** How much of it the bank has paid back to settle disputes. */
+  reimbursedPence?: number;
 }
 
 export const payeesOf = (bank: Bank, userId: string) =>
