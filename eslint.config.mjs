@@ -14,7 +14,8 @@ const NATIVE_ONLY = [
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
   '@react-native-community/netinfo',
-  'react-native-(biometrics|blob-util|keyboard-controller|keychain|nitro-.*|pdf|quick-.*|share|vision-camera)',
+  '@react-native-documents/picker',
+  'react-native-(biometrics|blob-util|image-picker|keyboard-controller|keychain|nitro-.*|pdf|quick-.*|share|vision-camera)',
 ].join('|');
 
 const tooling = wall(folder('dev|test'), 'Nothing shipped imports dev/ or test/.');
@@ -58,6 +59,7 @@ const LAYERS = {
     'cases',
     'closing',
     'support',
+    'customers',
     'instructions',
     'home',
     'staff',
@@ -91,6 +93,7 @@ const LAYERS = {
     'stops',
     'cases',
     'closing',
+    'customers',
     'instructions',
     'home',
     'staff',

@@ -5,6 +5,7 @@ import { branchCalls } from './branches/calls';
 import { chequeCalls } from './cheques/calls';
 import { closingCalls } from './closing/calls';
 import type { CallDefinition } from './core/define';
+import { customerCalls } from './customers/calls';
 import { feeCalls } from './fees/calls';
 import { homeCalls } from './home/calls';
 import { insightCalls } from './insights/calls';
@@ -33,6 +34,7 @@ export const contract = {
   ...caseCalls,
   ...chequeCalls,
   ...closingCalls,
+  ...customerCalls,
   ...feeCalls,
   ...homeCalls,
   ...insightCalls,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type Role, ROLES } from '../../domain/core/define';
+import { nameKeysOf } from '../../domain/people/nameKeys';
 import { firstNameOf } from '../../domain/text/words';
 import type { Instant } from '../../domain/time/clock';
 import { changedAtOf, loginIdOf } from '../../functions/src/access/logins';
@@ -19,6 +20,7 @@ async function addUser(bank: Bank, { fullName, email, mobile }: Person, business
     .create({
       id: uid,
       fullName,
+      nameKeys: nameKeysOf(fullName),
       email,
       mobile,
       businessId,
@@ -58,6 +60,7 @@ export async function addAccountHolder(
       id: businessId,
       ownerUserId: user.userId,
       name: trader.businessName,
+      nameKeys: nameKeysOf(trader.businessName),
       type: isCompany ? 'limited' : 'soleTrader',
       registryNumber: isCompany ? '00000000' : null,
       soleDirectorShareholder: isCompany,

@@ -12,7 +12,7 @@ export const AREAS = [
   'payments',
   'profile',
   'support',
-  /** The support thread has been read or resolved. Unlike a new message, that raises no notification. */
+  /** The support thread has been read. Unlike a new message, that raises no notification. */
   'threadStatus',
 ] as const;
 

@@ -39,5 +39,6 @@ export const CALL_LIMITS = {
   cheques: { most: 60, windowMs: HOUR, what: 'cheques', counts: 'changes' },
   applications: { most: 20, windowMs: DAY, what: 'applications', counts: 'changes' },
   answers: { most: 30, windowMs: HOUR, what: 'answers', counts: 'changes' },
+  detailChanges: { most: 10, windowMs: DAY, what: 'changes to your details', counts: 'changes' },
   agentUpdates: { most: 600, windowMs: HOUR, what: 'updates to customers', counts: 'changes' },
 } as const satisfies Record<string, CallLimit>;

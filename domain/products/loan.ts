@@ -33,11 +33,23 @@ export const loanSchema = v.object({
 
 export type Loan = v.InferOutput<typeof loanSchema>;
 
-/** Equal monthly repayments. An APR compounds over the year, so a month's rate is its twelfth root. */
+/** An APR compounds over the year, so a month's rate is its twelfth root. */
+const monthlyRate = (aprBps: number) => (1 + aprBps / 10_000) ** (1 / 12) - 1;
+
+/** Equal monthly repayments. */
 export function repaymentsOf({ principalPence, termMonths, aprBps }: LoanTerms) {
-  const monthly = (1 + aprBps / 10_000) ** (1 / 12) - 1;
+  const monthly = monthlyRate(aprBps);
   const monthlyPence = Math.round((principalPence * monthly) / (1 - (1 + monthly) ** -termMonths));
   return { monthlyPence, totalPence: monthlyPence * termMonths };
+}
+
+/** What settles the loan on the day that `repaymentsMade` have been paid, with no interest to come. */
+export function stillOwed(terms: LoanTerms, repaymentsMade: number): number {
+  const growth = 1 + monthlyRate(terms.aprBps);
+  const overTerm = growth ** terms.termMonths;
+  return Math.round(
+    (terms.principalPence * (overTerm - growth ** repaymentsMade)) / (overTerm - 1),
+  );
 }
 
 /** "£10,000 over 36 months" */

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
-import { id, instant, isoDate, nothing, reason } from '../core/fields';
+import { id, instant, isoDate, nothing, pence, reason } from '../core/fields';
 import { BUSINESS_TYPES, mobileNumber, newPassword } from '../people/fields';
 import { code, passwordToken, rsaBytes } from '../signIn/calls';
 
-const profileSchema = v.object({
+export const profileSchema = v.object({
   fullName: v.string(),
   dob: isoDate,
   email: v.string(),
@@ -17,11 +17,12 @@ const profileSchema = v.object({
       registryNumber: v.nullable(v.string()),
       industry: v.string(),
       address: v.string(),
+      turnoverPence: pence,
     }),
   ),
 });
 
-const deviceSchema = v.object({
+export const deviceSchema = v.object({
   sessionId: id,
   name: v.string(),
   isThisDevice: v.boolean(),

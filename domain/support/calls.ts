@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { count, nothing, photoKey, uuid } from '../core/fields';
 import { supportAgentCalls } from './agentCalls';
+import { documentSchema } from './attachments';
 import { deskSchema } from './desk';
 import {
   EMPTY_MESSAGE,
@@ -31,10 +32,22 @@ export const supportCalls = defineCalls({
         body: messageBody,
         about: v.nullish(subjectSchema, null),
         photoKey: v.nullish(photoKey, null),
+        document: v.optional(documentSchema),
       }),
-      v.check(message => hasWords(message.body) || message.photoKey !== null, EMPTY_MESSAGE),
+      v.check(
+        message => hasWords(message.body) || !!(message.photoKey ?? message.document),
+        EMPTY_MESSAGE,
+      ),
     ),
     output: messageSchema,
+  },
+  /** The thread as a PDF. A long one comes in parts: `earlierSeq` is the `beforeSeq` of the next. */
+  getConversation: {
+    access: 'customer',
+    watches: [],
+    makesFile: true,
+    input: v.strictObject({ beforeSeq: v.optional(count) }),
+    output: v.object({ fileName: v.string(), base64: v.string(), earlierSeq: v.nullable(count) }),
   },
   markSupportRead: {
     access: 'customer',

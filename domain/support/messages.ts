@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { cleaned, count, id, instant, photoKey } from '../core/fields';
 import { cleanLine, cleanText } from '../text/clean';
 import { MINUTE } from '../time/clock';
+import { documentSchema } from './attachments';
 
 export const LONGEST_MESSAGE = 4000;
 export const READ_MARKS_A_CALL = 100;
@@ -40,10 +41,15 @@ export const messageSchema = v.object({
   body: v.string(),
   about: v.nullable(cardSchema),
   photoKey: v.nullable(photoKey),
+  document: v.optional(documentSchema),
   sentAt: instant,
 });
 
 export type SupportMessage = v.InferOutput<typeof messageSchema>;
+
+/** Who wrote one of the bank's messages. */
+export const senderOf = ({ agentName }: SupportMessage): string =>
+  agentName ? `${agentName} at Coppice` : 'Automatic message';
 
 export const threadSchema = v.object({
   /** An unbroken run, oldest first. */

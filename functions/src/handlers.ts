@@ -7,6 +7,7 @@ import { closingCalls } from '../../domain/closing/calls';
 import { type CallName, type Contract, definitionOf } from '../../domain/contract';
 import type { CallDefinition } from '../../domain/core/define';
 import { CALL_LIMITS } from '../../domain/core/limits';
+import { customerCalls } from '../../domain/customers/calls';
 import { feeCalls } from '../../domain/fees/calls';
 import { homeCalls } from '../../domain/home/calls';
 import { insightCalls } from '../../domain/insights/calls';
@@ -24,7 +25,7 @@ import { stopCalls } from '../../domain/stops/calls';
 import { supportCalls } from '../../domain/support/calls';
 import { caseCalls } from '../../domain/support/caseCalls';
 import { transactionCalls } from '../../domain/transactions/calls';
-import type { Identity } from './access/gate';
+import type { Agent, Identity } from './access/gate';
 import type { Handlers } from './access/handler';
 import type { Bank } from './core/bank';
 import { withinLimit } from './core/tally';
@@ -56,6 +57,7 @@ export const handlers: Handlers<Contract> = {
   ...onFirstUse(caseCalls, async () => (await import('./cases/handlers')).caseHandlers),
   ...onFirstUse(chequeCalls, async () => (await import('./cheques/handlers')).chequeHandlers),
   ...onFirstUse(closingCalls, async () => (await import('./closing/handlers')).closingHandlers),
+  ...onFirstUse(customerCalls, async () => (await import('./customers/handlers')).customerHandlers),
   ...onFirstUse(feeCalls, async () => (await import('./fees/handlers')).feeHandlers),
   ...onFirstUse(homeCalls, async () => (await import('./home/handlers')).homeHandlers),
   ...onFirstUse(insightCalls, async () => (await import('./insights/handlers')).insightHandlers),
@@ -90,7 +92,7 @@ export async function handle(
   caller: Identity,
   input: unknown,
 ): Promise<object> {
-  const { limit, output } = definitionOf(name);
+  const { access, limit, output } = definitionOf(name);
   // `handlers` is checked against the contract call by call; a name in a variable loses that link.
   const handler = handlers[name] as (
     bank: Bank,
@@ -98,9 +100,16 @@ export async function handle(
     input: unknown,
   ) => Promise<unknown>;
   const run = (inBank: Bank) => handler(inBank, caller, input);
-  const result = await (limit
-    ? withinLimit(bank, CALL_LIMITS[limit], [name, caller.uid], run)
-    : run(bank));
+  const runWithinLimit = (inBank: Bank) =>
+    limit ? withinLimit(inBank, CALL_LIMITS[limit], [name, caller.uid], run) : run(inBank);
+
+  async function runForAgent() {
+    const { withThreadLine } = await import('./staff/threadLines');
+    const made = { call: name, agent: caller as Agent, input: input as object };
+    return withThreadLine(bank, made, runWithinLimit);
+  }
+
+  const result = await (access === 'agent' ? runForAgent() : runWithinLimit(bank));
   const answer = v.safeParse(output, result, { abortEarly: true });
   // Only the path is named: this is logged, and Valibot's own error holds the whole answer.
   if (!answer.success)

@@ -43,3 +43,16 @@ export function useStoredPhoto(key: string) {
     meta: { transient: true },
   });
 }
+
+/** Where a file on this phone can be loaded from, or undefined until that is known. */
+export function useKeptFile(fileName: string): string | undefined {
+  const { files } = useDevice();
+  return useQuery({
+    queryKey: ['keptFile', fileName],
+    queryFn: () => files.uriOf(fileName),
+    networkMode: 'always',
+    staleTime: Infinity,
+    gcTime: FRESH_FOR,
+    meta: { transient: true },
+  }).data;
+}

@@ -9,6 +9,7 @@ export const useProfile = () => useRead('getProfile', {}, { transient: true });
 export const useDevices = () => useRead('listDevices', {}, { transient: true, neverFresh: true });
 export const useChangePassword = () => useAction(changePassword, ['profile']);
 export const useRemoveDevice = () => useCall('removeDevice', ['profile']);
+export const useChangeBusinessDetails = () => useCall('changeBusinessDetails', ['profile']);
 
 /** One switch. It moves at once, and moves back if the save fails. */
 export function usePreference(name: keyof Preferences) {

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { Input } from '../../domain/contract';
+import type { Input, Output } from '../../domain/contract';
 import { useAction } from './useAction';
 import { type Reading, useRead, useReadSetUp } from './useRead';
 import { useDevice } from './useRuntime';
@@ -8,26 +8,32 @@ import { useDevice } from './useRuntime';
 interface SavedPdf {
   uri: string;
   fileName: string;
+  /** For a conversation that comes in parts, where the part before this one ends. */
+  earlierSeq?: number | null;
 }
+
+type PdfCall = 'getStatement' | 'getFeeStatement' | 'getConversation';
 
 export const useStatements = () => useRead('listStatements', {});
 
-/** Fetches a statement into a file, which the phone deletes at sign-out. */
-export function usePdf<Name extends 'getStatement' | 'getFeeStatement'>(
+/** Fetches a PDF into a file, which the phone deletes at sign-out. */
+export function usePdf<Name extends PdfCall>(
   name: Name,
   input: Input<Name>,
+  keeping: { gcTime?: number } = {},
 ) {
   const [viewerError, setViewerError] = useState<Error | null>(null);
   const { documents } = useDevice();
   const { call, options, stateOf } = useReadSetUp(name, input, { transient: true });
   const query = useQuery({
     ...options,
+    ...keeping,
     staleTime: Infinity,
     async queryFn({ signal }) {
-      const { fileName, base64 } = await call(name, input);
+      const { base64, ...details }: Output<PdfCall> = await call(name, input);
       // One that arrives after a sign-out must not be left on the phone.
-      if (signal.aborted) throw new Error('The statement is no longer wanted');
-      return { fileName, uri: await documents.savePdf(fileName, base64) };
+      if (signal.aborted) throw new Error('The PDF is no longer wanted');
+      return { ...details, uri: await documents.savePdf(details.fileName, base64) };
     },
   });
   const { retry, ...state } = stateOf({

@@ -1,10 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
+import type { Input } from '../../domain/contract';
 import type { Thread } from '../../domain/support/messages';
 import { readLatest, THREAD_KEY } from '../services/threadService';
 import { useAppSelector } from '../store';
 import { selectIsUnlocked } from '../store/sessionSlice';
 import { type Reading, useRead, useReadSetUp } from './useRead';
 import { useRuntime } from './useRuntime';
+import { usePdf } from './useStatements';
 
 /** Support's hours, phone numbers and recent reply time. */
 export const useDesk = () => useRead('getSupportDesk', {});
@@ -22,3 +24,7 @@ export function useThread(): Reading<Thread> {
   const query = useQuery({ ...options, queryFn: () => readLatest(runtime) });
   return { ...stateOf(query), data: query.data, updatedAt: query.data?.serverTime };
 }
+
+/** The thread as a PDF. It is made afresh each time that it is opened. */
+export const useConversation = (input: Input<'getConversation'>) =>
+  usePdf('getConversation', input, { gcTime: 0 });

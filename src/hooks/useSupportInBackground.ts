@@ -3,12 +3,14 @@ import noop from 'lodash-es/noop';
 import { useEffect, useRef } from 'react';
 import { countOf } from '../../domain/text/words';
 import { navigationRef } from '../navigation/navigationRef';
+import { deleteUnusedFiles } from '../services/attachmentService';
 import { runOutbox } from '../services/outboxService';
 import type { Runtime } from '../services/runtime';
 import { runReadMarks } from '../services/threadService';
+import { alertWhileUnsent } from '../services/unsentAlertService';
 import { useAppSelector } from '../store';
 import { selectUserId } from '../store/sessionSlice';
-import { selectHasFailed } from '../store/supportSlice';
+import { draftLeft, selectHasFailed } from '../store/supportSlice';
 import type { LocalNotification } from '../types/device';
 import { useHome } from './useHome';
 import { useRuntime } from './useRuntime';
@@ -45,8 +47,15 @@ export function useSupportInBackground(): void {
   const unread = userId ? home?.unread.replies : undefined;
   const unreadBefore = useRef(unread);
 
-  useEffect(() => (userId ? runOutbox(runtime) : undefined), [runtime, userId]);
-  useEffect(() => (userId ? runReadMarks(runtime) : undefined), [runtime, userId]);
+  useEffect(() => {
+    if (!userId) return undefined;
+    // The app may have been closed with the thread open.
+    runtime.store.dispatch(draftLeft());
+    const stops = [runOutbox, runReadMarks, alertWhileUnsent, deleteUnusedFiles].map(start =>
+      start(runtime),
+    );
+    return () => stops.forEach(stop => stop());
+  }, [runtime, userId]);
 
   useEffect(() => {
     if (unread && unread > (unreadBefore.current ?? unread))

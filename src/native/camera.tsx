@@ -1,4 +1,3 @@
-import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { useImperativeHandle } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Image, Images } from 'react-native-nitro-image';
@@ -10,17 +9,16 @@ import {
 } from 'react-native-vision-camera';
 import { useIsCovered } from '../hooks/useIsCovered';
 import type { Camera, Photo, ViewfinderProps } from '../types/camera';
-import { folderAt, pathOf, uriOf } from './files';
+import { pathOf, uriOf } from './files';
 import { greyImageOf } from './greyImage';
+import { keptFolder } from './keptFiles';
 import { newUuid } from './uuid';
 
 const JPEG_QUALITY = 85;
 
-const photos = folderAt(`${DocumentDirectoryPath}/photos`);
-
 async function keep(image: Image): Promise<Photo> {
   const { width, height } = image;
-  const path = await photos.pathFor(`${newUuid()}.jpg`);
+  const path = await keptFolder.pathFor(`${newUuid()}.jpg`);
   // iOS holds a photo's rotation as a flag. Drawing it afresh turns the pixels themselves upright.
   const upright = await image.resizeAsync(width, height);
   await upright.saveToFileAsync(path, 'jpg', JPEG_QUALITY);
@@ -66,5 +64,4 @@ export const camera: Camera = {
     const scaled = await image.resizeAsync(width, Math.round((photo.height * width) / photo.width));
     return greyImageOf(await scaled.toRawPixelDataAsync());
   },
-  clear: photos.remove,
 };

@@ -6,6 +6,7 @@ import type { Device } from '../types/device';
 import { biometrics } from './biometrics';
 import { camera } from './camera';
 import { documents } from './documents';
+import { files } from './keptFiles';
 import { keyboard } from './keyboard';
 import { links } from './links';
 import { locate } from './location';
@@ -32,6 +33,7 @@ export const phoneDevice: Device = {
   biometrics,
   camera,
   documents,
+  files,
   keyboard,
   links,
   notifications,

@@ -63,6 +63,7 @@ export const notifications: Notifications = {
       });
     }
   },
+  dismiss: id => notifee.cancelDisplayedNotification(id),
   clear: () => notifee.cancelAllNotifications(),
   onOpen: watchPresses(),
 };

@@ -6,6 +6,7 @@ import { MINUTE, SECOND } from '../../domain/time/clock';
 import type { RootState } from '../store';
 import {
   draftQueued,
+  messageQueued,
   outboxRetried,
   type Outgoing,
   outgoingChanged,
@@ -14,9 +15,9 @@ import {
 } from '../store/supportSlice';
 import type { Unsubscribe } from '../types/device';
 import { problemText } from '../utils/problem';
+import { uploadAttachment } from './attachmentService';
 import { drain, sleep } from './drain';
 import { NoAnswer } from './noAnswer';
-import { uploadPhoto } from './photoService';
 import type { Runtime } from './runtime';
 
 /** The waits between tries that get no answer. After the last, the message shows as failed. */
@@ -24,8 +25,8 @@ const RETRY_DELAYS = [SECOND, 2 * SECOND, 4 * SECOND];
 
 /** Moves the draft to the outbox. If it can't be sent, it stays put and this says why. */
 export function queueDraft({ store, device }: Runtime): string | undefined {
-  const { body, photoUri } = store.getState().support.draft;
-  const { issues } = v.safeParse(photoUri ? messageBody : requiredBody(), body, {
+  const { body, attachment } = store.getState().support.draft;
+  const { issues } = v.safeParse(attachment ? messageBody : requiredBody(), body, {
     abortEarly: true,
   });
   if (issues) return issues[0].message;
@@ -34,17 +35,33 @@ export function queueDraft({ store, device }: Runtime): string | undefined {
   return undefined;
 }
 
+/** Adds a message that a form has worded, and leaves the draft as it is. */
+export function queueMessage({ store, device }: Runtime, body: string): void {
+  store.dispatch(messageQueued({ id: device.newUuid(), body }));
+  store.dispatch(outboxRetried());
+}
+
 const nextToSend = (state: RootState) =>
   selectHasFailed(state) ? undefined : selectNextUnsent(state);
 
-/** A photo's upload is a step of its own, so that its key is kept if the send then fails. */
+function fileOf({ attachment, mediaKey: key }: Outgoing) {
+  if (attachment?.kind !== 'pdf' || !key) return { photoKey: key };
+  return { document: { key, name: attachment.name, sizeBytes: attachment.sizeBytes } };
+}
+
+/** A file's upload is a step of its own, so that its key is kept if the send then fails. */
 async function takeStep(runtime: Runtime, outgoing: Outgoing): Promise<Partial<Outgoing>> {
-  const { id, body, about, photoUri, photoKey } = outgoing;
-  if (photoUri && !photoKey) return { photoKey: await uploadPhoto(runtime, 'support', photoUri) };
+  const { id, body, about, attachment, mediaKey } = outgoing;
+  if (attachment && !mediaKey) return { mediaKey: await uploadAttachment(runtime, attachment) };
   // If the id were not saved first, a restart could send the same words under another.
   await runtime.saved();
   const subject = about && { kind: about.kind, id: about.id };
-  const { seq } = await runtime.call('sendSupportMessage', { id, body, photoKey, about: subject });
+  const { seq } = await runtime.call('sendSupportMessage', {
+    id,
+    body,
+    about: subject,
+    ...fileOf(outgoing),
+  });
   return { seq };
 }
 

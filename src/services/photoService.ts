@@ -13,10 +13,11 @@ function mediaOf({ backend }: Runtime): MediaStore {
   return backend.media;
 }
 
-/** Gives the photo's key. The file stays on the phone, so a failed upload can be tried again. */
+/** Gives the upload's key. The file stays on the phone, so a failed upload can be tried again. */
 export async function uploadPhoto(runtime: Runtime, kind: MediaKind, uri: string): Promise<string> {
   return withinTime(UPLOAD_TIMEOUT, mediaOf(runtime).put(kind, uri)).catch(() => {
-    throw new Refusal('provider_failed', "The photo didn't upload. It's still on your phone.");
+    const what = kind === 'document' ? 'PDF' : 'photo';
+    throw new Refusal('provider_failed', `The ${what} didn't upload. It's still on your phone.`);
   });
 }
 

@@ -19,7 +19,7 @@ async function forgetCustomer(runtime: Runtime, how: SignOut) {
     backend.signOut(),
     cache.wipeCustomerPart(),
     device.biometrics.forget(),
-    device.camera.clear(),
+    device.files.clear(),
     device.documents.clear(),
     device.notifications.clear(),
   ]);

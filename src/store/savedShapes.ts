@@ -77,7 +77,17 @@ const chequePhoto = v.object({ uri: v.string(), key: v.optional(v.string()) });
 const messageDraft = v.object({
   body: words,
   about: orNull(v.object({ ...subjectSchema.entries, title: words, subtitle: words })),
-  photoUri: orNull(v.string()),
+  attachment: orNull(
+    v.variant('kind', [
+      v.object({ kind: v.literal('photo'), fileName: v.string() }),
+      v.object({
+        kind: v.literal('pdf'),
+        fileName: v.string(),
+        name: v.string(),
+        sizeBytes: v.number(),
+      }),
+    ]),
+  ),
 });
 
 const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
@@ -158,7 +168,7 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
       v.object({
         ...messageDraft.entries,
         id: v.string(),
-        photoKey: orNull(v.string()),
+        mediaKey: orNull(v.string()),
         seq: orNull(v.number()),
         trouble: orNull(v.object({ failed: v.boolean(), text: v.string() })),
       }),

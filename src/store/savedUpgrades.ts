@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { upgradeAttachments } from './attachmentUpgrade';
 import { upgradeInstructions } from './instructionUpgrade';
 import { upgradeSession } from './sessionUpgrade';
 
@@ -20,7 +21,12 @@ const upgradeDrafts: Upgrade = ({ application }) =>
  * From format 1 (release 1.0.0) to format 2: a function for each slice in which a field has moved or
  * changed its meaning. A new field needs none, and nor does one that has gone.
  */
-const TO_FORMAT_2: Upgrade[] = [upgradeDrafts, upgradeInstructions, upgradeSession];
+const TO_FORMAT_2: Upgrade[] = [
+  upgradeAttachments,
+  upgradeDrafts,
+  upgradeInstructions,
+  upgradeSession,
+];
 
 const STEPS = [TO_FORMAT_2];
 

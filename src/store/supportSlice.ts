@@ -2,18 +2,25 @@ import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import difference from 'lodash-es/difference';
 import union from 'lodash-es/union';
 import type { Problem, Topic } from '../../domain/cases/model';
-import type { SubjectCard } from '../../domain/support/messages';
+import type { SentDocument } from '../../domain/support/attachments';
+import { hasWords, type SubjectCard } from '../../domain/support/messages';
 import { signedIn, signedOut } from './sessionSlice';
+
+/** `fileName` is what `device.files` keeps it under. */
+export type Attachment = { fileName: string } & (
+  { kind: 'photo' } | ({ kind: 'pdf' } & Omit<SentDocument, 'key'>)
+);
 
 export interface Draft {
   body: string;
   about: SubjectCard | null;
-  photoUri: string | null;
+  attachment: Attachment | null;
 }
 
 export interface Outgoing extends Draft {
   id: string;
-  photoKey: string | null;
+  /** Set once its attachment has been uploaded. */
+  mediaKey: string | null;
   /** Set once the bank has it. It then waits here only until the thread is next read. */
   seq: number | null;
   /** Why it has not been sent. A failed message holds back later ones, to keep their order. */
@@ -41,12 +48,14 @@ interface SupportState {
 }
 
 const initialState: SupportState = {
-  draft: { body: '', about: null, photoUri: null },
+  draft: { body: '', about: null, attachment: null },
   complaintDraft: null,
   disputeDraft: null,
   outbox: [],
   seenSeqs: [],
 };
+
+const NOT_YET_TRIED = { mediaKey: null, seq: null, trouble: null };
 
 const isUnsent = ({ seq }: Outgoing) => seq === null;
 
@@ -57,9 +66,16 @@ export const supportSlice = createSlice({
     draftChanged(state, { payload }: PayloadAction<Partial<Draft>>) {
       Object.assign(state.draft, payload);
     },
+    /** A card with nothing written about it would otherwise go with the next message, weeks later. */
+    draftLeft({ draft }) {
+      if (!hasWords(draft.body) && !draft.attachment) draft.about = null;
+    },
+    messageQueued(state, { payload }: PayloadAction<{ id: string; body: string }>) {
+      state.outbox.push({ ...initialState.draft, ...payload, ...NOT_YET_TRIED });
+    },
     /** One step, so that a crash leaves the words in the draft or the outbox, and never both. */
     draftQueued(state, { payload: id }: PayloadAction<string>) {
-      state.outbox.push({ ...state.draft, id, photoKey: null, seq: null, trouble: null });
+      state.outbox.push({ ...state.draft, id, ...NOT_YET_TRIED });
       state.draft = initialState.draft;
     },
     outgoingChanged(state, { payload }: PayloadAction<Partial<Outgoing> & { id: string }>) {
@@ -95,7 +111,9 @@ export const supportSlice = createSlice({
 
 export const {
   draftChanged,
+  draftLeft,
   draftQueued,
+  messageQueued,
   outgoingChanged,
   outgoingRemoved,
   outboxRetried,

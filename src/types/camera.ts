@@ -32,6 +32,4 @@ export interface Camera {
   Viewfinder: ComponentType<ViewfinderProps>;
   /** The photo's brightness, scaled to `width` pixels across. */
   readGrey(photo: Photo, width: number): Promise<GreyImage>;
-  /** Deletes every photo taken. */
-  clear(): Promise<void>;
 }

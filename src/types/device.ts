@@ -6,6 +6,7 @@ import type { Point } from '../../domain/branches/places/distance';
 import type { Link } from '../../domain/notices/link';
 import type { Instant } from '../../domain/time/clock';
 import type { Camera } from './camera';
+import type { Files } from './files';
 
 export type Unsubscribe = () => void;
 
@@ -42,6 +43,8 @@ export interface Notifications {
   show(notification: LocalNotification): Promise<void>;
   /** Replaces every reminder scheduled before. `at` is on the phone's clock. */
   scheduleOnly(reminders: (LocalNotification & { at: Instant })[]): Promise<void>;
+  /** Removes one that is on show, if it is. */
+  dismiss(id: string): Promise<void>;
   /** Removes those on show and those scheduled. */
   clear(): Promise<void>;
   /** Also reports the notification that launched the app. */
@@ -97,6 +100,7 @@ export interface Device {
   biometrics: Biometrics;
   camera: Camera;
   documents: Documents;
+  files: Files;
   keyboard: Keyboard;
   links: Links;
   notifications: Notifications;

@@ -1,6 +1,7 @@
-export type MediaKind = 'cheque' | 'identity' | 'selfie' | 'support';
+/** A `document` is a PDF that is sent to support. The rest are photos. */
+export type MediaKind = 'cheque' | 'identity' | 'selfie' | 'support' | 'document';
 
-/** Where photos go. The bank connects a vendor; without one, adding a photo is refused. */
+/** Where photos and PDFs go. The bank connects a vendor; without one, adding either is refused. */
 export interface MediaStore {
   /** Gives a key of up to 200 letters, digits, hyphens and underscores. */
   put(kind: MediaKind, localUri: string): Promise<string>;

@@ -2,6 +2,7 @@ import { PROJECT_ID } from '../../dev/emulators/address';
 import { MINUTE } from '../../domain/time/clock';
 import { passwordTokenOf } from '../support/passwords';
 import { callUrl, expect, test } from './support/journey';
+import { openCustomer } from './support/office';
 import { phoneOn } from './support/phone';
 
 const toggle = (phone, name) => phone.page.getByRole('switch', { name });
@@ -163,8 +164,8 @@ test.describe('@settings', () => {
     await phone.shows('Nia Pritchard', '14 May 1987', customer.email, 'Limited company');
     await phone.check('profile');
 
+    await openCustomer(office, customer.email, 'Change their details');
     const form = office.getByRole('form', { name: 'Change a mobile number' });
-    await form.getByLabel('Customer').selectOption(customer.userId);
     await form.getByLabel('New number').fill('+44 7700 900077');
     await form.getByLabel('Reason').fill('Seen in a branch, with a passport');
     await form.getByRole('button').click();

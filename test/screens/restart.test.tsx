@@ -55,9 +55,9 @@ test('a phone that 1.0.0 saved opens offline, then sends its message and asks ab
   expect(screen.getByLabelText('Write a message').props.value).toBe('And another thing');
 
   await emit('network', true);
-  const [{ id, body, photoUri }] = savedState.support.outbox;
+  const [{ id, body }] = savedState.support.outbox;
   const [{ paymentId, idempotencyKey }] = savedState.payment.attempts;
-  expect(media.put).toHaveBeenCalledWith('support', photoUri);
+  expect(media.put).toHaveBeenCalledWith('support', 'file:///kept/invoice.jpg');
   expect(callsTo('sendSupportMessage')[0]).toMatchObject({ id, body, photoKey: 'photo-key' });
   expect(callsTo('settlePayment')[0]).toEqual({ paymentId, idempotencyKey });
   for (const name of ['confirmPayment', 'depositCheque', 'moveSavings', 'makeComplaint'])

@@ -40,9 +40,13 @@ describe('the saved state', () => {
         'savings',
         'cheque.unanswered',
         'support.complaintDraft.id',
+        'support.draft.photoUri',
+        'support.outbox[0].photoUri',
+        'support.outbox[0].photoKey',
         'session.current.changes.receipts',
       ),
     );
+    expect(state.support.outbox[0].attachment).toEqual({ kind: 'photo', fileName: 'invoice.jpg' });
     for (const key of [
       savedState.payment.attempts[0].idempotencyKey,
       savedState.cheque.unanswered.idempotencyKey,

@@ -1,10 +1,25 @@
 import { useQuery } from '@tanstack/react-query';
 import { browserMedia } from '../phone/media';
 
-export function StoredPhoto({ mediaKey, label }: { mediaKey: string; label: string }) {
-  const { data, error } = useQuery({
-    queryKey: ['photo', mediaKey],
-    queryFn: () => browserMedia.get(mediaKey),
-  });
+interface StoredProps {
+  mediaKey: string;
+  label: string;
+}
+
+const useStored = (mediaKey: string) =>
+  useQuery({ queryKey: ['photo', mediaKey], queryFn: () => browserMedia.get(mediaKey) });
+
+export function StoredPhoto({ mediaKey, label }: StoredProps) {
+  const { data, error } = useStored(mediaKey);
   return data ? <img alt={label} src={data} /> : <small>{error?.message ?? label}</small>;
+}
+
+export function StoredPdf({ mediaKey, label }: StoredProps) {
+  const { data, error } = useStored(mediaKey);
+  if (!data) return <small>{error?.message ?? label}</small>;
+  return (
+    <a href={data} target="_blank" rel="noreferrer">
+      {label}
+    </a>
+  );
 }

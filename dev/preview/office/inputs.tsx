@@ -27,9 +27,10 @@ export const Select = ({ label, options, ...select }: SelectProps) => (
   </label>
 );
 
-/** Picks any account, under the name `accountId`. */
-export function AccountSelect(select: ComponentProps<'select'>) {
+/** Picks any account, under the name `accountId`. With `only`, there is nothing to pick. */
+export function AccountSelect({ only, ...select }: ComponentProps<'select'> & { only?: string }) {
   const accounts = useOverview()?.accounts ?? [];
   const options = Object.fromEntries(accounts.map(({ id, name }) => [id, name]));
+  if (only) return <input type="hidden" name="accountId" value={only} />;
   return <Select label="Account" name="accountId" options={options} {...select} />;
 }

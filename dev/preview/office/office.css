@@ -56,7 +56,7 @@
     display: grid;
     gap: 2px;
   }
-  label:has([type='checkbox']) {
+  label:has([type='checkbox'], [type='radio']) {
     display: flex;
     align-items: center;
     gap: 8px;
@@ -100,6 +100,38 @@
     display: grid;
     grid-template-columns: repeat(auto-fill, minmax(300px, 1fr));
     gap: 12px;
+  }
+  .columns {
+    display: grid;
+    grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
+    align-items: start;
+    gap: 12px;
+  }
+  .columns > div,
+  .tool > div {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 12px;
+  }
+  summary {
+    cursor: pointer;
+  }
+  .tool > summary {
+    padding: 8px 0;
+    font: 16px Figtree-Bold;
+    color: var(--title);
+  }
+  dl,
+  dd {
+    margin: 0;
+    overflow-wrap: anywhere;
+  }
+  dl > div {
+    display: grid;
+    grid-template-columns: 80px 1fr;
+  }
+  dt {
+    color: var(--secondary);
   }
   .inbox {
     height: 96px;

@@ -63,7 +63,4 @@ export const browserCamera: Camera = {
     // Each pixel's low byte is its red, which in a grey image is its brightness.
     return { width, height, pixels: new Uint8Array(new Uint32Array(rgba.buffer)) };
   },
-
-  // A photo here lives in its own uri, so there is no file to delete.
-  clear: () => Promise.resolve(),
 };

@@ -4,6 +4,7 @@ import { showBanner } from './banner';
 import { browserBiometrics } from './biometrics';
 import { browserCamera } from './camera';
 import { browserDocuments } from './documents';
+import { browserFiles } from './files';
 import { keyboard } from './keyboard';
 import { browserLocate } from './location';
 import { browserNotifications } from './notifications';
@@ -18,6 +19,7 @@ export const browserDevice: Device = {
   biometrics: browserBiometrics,
   camera: browserCamera,
   documents: browserDocuments,
+  files: browserFiles,
   notifications: browserNotifications,
   keyboard,
   storage: {

@@ -3,7 +3,7 @@ import { condition } from './conditions';
 
 const shelf = () => caches.open('preview.media');
 
-/** Keeps photos in the browser, where the back-office panel can open them too. */
+/** Keeps files in the browser, where the back-office panel can open them too. */
 export const browserMedia: MediaStore = {
   async put(kind, localUri) {
     if (condition('uploads') === 'fail' || !navigator.onLine) throw new Error('The upload failed');
@@ -13,7 +13,7 @@ export const browserMedia: MediaStore = {
   },
   async get(key) {
     const stored = await (await shelf()).match(`/${key}`);
-    if (!stored) throw new Error(`This browser holds no photo ${key}`);
+    if (!stored) throw new Error(`This browser holds no file ${key}`);
     return URL.createObjectURL(await stored.blob());
   },
 };

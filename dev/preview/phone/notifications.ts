@@ -8,14 +8,21 @@ const SCHEDULED = 'preview.scheduled';
 
 const listeners = new Set<(link: Link) => void>();
 
+/** Only one banner shows at a time. */
+let shownId: string | undefined;
+
 const isAllowed = async () => condition('notifications') === 'allowed';
 
 export const browserNotifications: Notifications = {
   isAllowed,
   requestPermission: isAllowed,
-  async show({ title, body, link }) {
-    if (await isAllowed())
-      showBanner(title, body, () => link && listeners.forEach(open => open(link)));
+  async show({ id, title, body, link }) {
+    if (!(await isAllowed())) return;
+    shownId = id;
+    showBanner(title, body, () => link && listeners.forEach(open => open(link)));
+  },
+  async dismiss(id) {
+    if (id === shownId) clearBanner();
   },
   scheduleOnly: async reminders => localStorage.setItem(SCHEDULED, JSON.stringify(reminders)),
   async clear() {

@@ -53,6 +53,21 @@ export const isUnused = (bank: Bank, session: SessionRecord): boolean =>
 export const latestSessions = async (bank: Bank, userId: string) =>
   (await readMany(byLatestUse(bank, userId))).filter(session => !isUnused(bank, session));
 
+/** A session as its owner or an agent sees it. */
+export const deviceOf = ({
+  id,
+  deviceName,
+  publicKey,
+  createdAt,
+  lastActiveAt,
+}: SessionRecord) => ({
+  sessionId: id,
+  name: deviceName,
+  biometricsOn: publicKey !== null,
+  signedInAt: createdAt,
+  lastUsedAt: lastActiveAt,
+});
+
 export const sessionEnded = (ending: SessionEnding = 'signedOut') =>
   new Refusal('session_ended', SESSION_ENDINGS[ending]);
 

@@ -4,6 +4,7 @@ import type { Submission } from '../../../domain/applications/calls';
 import { addressOf } from '../../../domain/applications/fields';
 import type { Application, Product } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
+import { nameKeysOf, withNameKeys } from '../../../domain/people/nameKeys';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
@@ -52,7 +53,10 @@ export const correctDetails = (bank: Bank, userId: string, person: Submission['p
       );
     }
     requireAdult(bank, person.dob);
-    tx.update(ref, { ...person, ...(await recognise(tx, bank, { ...user, ...person })) });
+    tx.update(ref, {
+      ...withNameKeys(person),
+      ...(await recognise(tx, bank, { ...user, ...person })),
+    });
     markChanged(tx, bank, userId, 'profile');
     return {};
   });
@@ -70,6 +74,7 @@ export function saveBusiness(
     id: randomUUID(),
     ownerUserId: user.id,
     name,
+    nameKeys: nameKeysOf(name),
     industry,
     registryNumber: ownership.type === 'limited' ? registryNumber : null,
     address: addressOf(submission.business),

@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { isAdult, TOO_YOUNG } from '../../../domain/applications/fields';
 import type { newcomerCalls } from '../../../domain/applications/newcomerCalls';
 import { Refusal } from '../../../domain/core/refusal';
+import { withNameKeys } from '../../../domain/people/nameKeys';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Identity } from '../access/gate';
 import type { Handlers } from '../access/handler';
@@ -73,14 +74,15 @@ export const newcomerHandlers: Handlers<typeof newcomerCalls> = {
     const returning = await findApplicant(bank, person);
     if (returning) {
       // Until they submit, what they typed last is their name.
-      if (!returning.applicationIds) await users(bank).doc(returning.id).update(person);
+      if (!returning.applicationIds)
+        await users(bank).doc(returning.id).update(withNameKeys(person));
       return readmit(bank, returning, deviceName);
     }
 
     const id = randomUUID();
     await transact(bank, async tx => {
       tx.create(users(bank).doc(id), {
-        ...person,
+        ...withNameKeys(person),
         ...(await recognise(tx, bank, person)),
         id,
         biometricsOn: false,

@@ -1,6 +1,7 @@
 import type { ProductRequest, Submission } from '../../../domain/applications/calls';
 import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
+import { withNameKeys } from '../../../domain/people/nameKeys';
 import { type DatedRates, formatRate, ratesOn } from '../../../domain/products/rates';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
@@ -135,7 +136,7 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
     }
     tx.create(ref, application);
     tx.update(userRef, {
-      ...person,
+      ...(person && withNameKeys(person)),
       ...learnt,
       applicationIds: { ...user.applicationIds, [product]: id },
     });

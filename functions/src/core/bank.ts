@@ -35,6 +35,8 @@ export interface Bank extends Providers {
   recheck?: CombinedRead<void>;
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */
   inEveryCommit?: (tx: Transaction) => void;
+  /** Called after each commit in which the work wrote something. */
+  afterChange?: () => void;
   /** Reads the tally that a transaction counts against if it writes. A call's limit sets this. */
   tallyOfChanges?: (tx: Transaction) => Promise<{ count(tx: Transaction): unknown }>;
 }

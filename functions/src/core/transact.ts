@@ -68,8 +68,10 @@ export async function transact<Result>(
   bank: Bank,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Exclude<Result, Refusal>> {
+  let hasWritten = false;
   const attempt = () =>
     bank.db.runTransaction(async tx => {
+      hasWritten = false;
       const lastChecks = await Promise.all((bank.guards ?? []).map(guard => guard(tx)));
       const pending: Pending = { steps: new Map(), moved: [] };
       const watched: Tx = beforeFirstWrite(tx, () => {
@@ -78,6 +80,7 @@ export async function transact<Result>(
         rechecked.catch(noop);
         pending.steps.set('recheck', () => rechecked);
         tally?.count(tx);
+        hasWritten = true;
       });
       pendingByTx.set(watched, pending);
       if (bank.recheck) checkWithNextRead(watched, bank.recheck);
@@ -93,5 +96,6 @@ export async function transact<Result>(
     throw error;
   });
   if (result instanceof Refusal) throw result;
+  if (hasWritten) bank.afterChange?.();
   return result as Exclude<Result, Refusal>;
 }

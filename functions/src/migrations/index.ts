@@ -2,6 +2,7 @@ import type { Job } from '../core/job';
 import { expiryMigrations } from './expiry';
 import { feeMigrations } from './feeRecords';
 import type { Migration } from './migration';
+import { addBusinessNameKeys, addUserNameKeys } from './nameKeys';
 import { refoldCategoryKeys, refoldSearchWords } from './refoldNames';
 import { runMigrations } from './run';
 
@@ -11,6 +12,8 @@ export const MIGRATIONS: Migration[] = [
   refoldCategoryKeys,
   refoldSearchWords,
   ...feeMigrations,
+  addUserNameKeys,
+  addBusinessNameKeys,
 ];
 
 export const migrationJobs = {

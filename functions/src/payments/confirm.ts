@@ -59,10 +59,16 @@ async function confirm(
 
   attempt.spendKey(tx);
   nominate(tx, bank, book.account, payment.payee);
+  const confirmedOn = {
+    sessionId: session.id,
+    deviceName: session.deviceName,
+    signedInAt: session.createdAt,
+    proofBy: proof.by,
+  };
   const submitted = submitPayment(
     tx,
     { book, payeeBook, paidTodayPence, now },
-    { ...payment, idempotencyKey },
+    { ...payment, idempotencyKey, confirmedOn },
   );
   return { payment: submitted, isNew: true };
 }

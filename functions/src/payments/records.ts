@@ -2,6 +2,7 @@ import { BANK, type UkAccount } from '../../../domain/accounts/bankDetails';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { Payee, Payment } from '../../../domain/payments/model';
 import type { RateTable } from '../../../domain/payments/rates';
+import type { Proof } from '../../../domain/signIn/calls';
 import { DAY, type Instant } from '../../../domain/time/clock';
 import { accountNumbers } from '../accounts/records';
 import type { Bank } from '../core/bank';
@@ -22,6 +23,13 @@ export interface PaymentRecord extends Payment, Expiring {
   payee: PayeeRecord;
   /** Kept here so that confirming one payment doesn't spoil the challenge for another. */
   challenge: ProofState['challenge'];
+  /** A copy, because the session is deleted when it ends. Release 1.0.0 did not record this. */
+  confirmedOn?: {
+    sessionId: string;
+    deviceName: string;
+    signedInAt: Instant;
+    proofBy: Proof['by'];
+  };
   /** When to hand it to the network again, for as long as it has no outcome. */
   resendAt: Instant | null;
   /** An agent has replaced its first outcome with the opposite one. */

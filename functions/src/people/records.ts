@@ -14,6 +14,8 @@ export interface UserRecord extends Stoppable {
   /** Confirmed by a code, in E.164 form. */
   mobile: string;
   fullName: string;
+  /** From `nameKeysOf`, for agents' searches. Whatever writes the name writes these too. */
+  nameKeys?: string[];
   dob: IsoDate;
   residenceCountry: Residence;
   biometricsOn: boolean;
@@ -45,6 +47,8 @@ export interface BusinessRecord {
   ownerUserId: string;
   type: BusinessType;
   name: string;
+  /** As on a user. */
+  nameKeys?: string[];
   registryNumber: string | null;
   soleDirectorShareholder: boolean;
   soleOwner: boolean;

@@ -1,6 +1,6 @@
 import type { settingsCalls } from '../../../domain/settings/calls';
 import type { Handlers } from '../access/handler';
-import { endSession, latestSessions } from '../access/sessions';
+import { deviceOf, endSession, latestSessions } from '../access/sessions';
 import { readOne } from '../core/documents';
 import { businesses } from '../people/records';
 import { enrolKey, withdrawKey } from './biometrics';
@@ -16,13 +16,9 @@ export const settingsHandlers: Handlers<typeof settingsCalls> = {
   async listDevices(bank, caller) {
     const sessions = await latestSessions(bank, caller.uid);
     return {
-      devices: sessions.map(({ id, deviceName, publicKey, createdAt, lastActiveAt }) => ({
-        sessionId: id,
-        name: deviceName,
-        isThisDevice: id === caller.session.id,
-        biometricsOn: publicKey !== null,
-        signedInAt: createdAt,
-        lastUsedAt: lastActiveAt,
+      devices: sessions.map(session => ({
+        ...deviceOf(session),
+        isThisDevice: session.id === caller.session.id,
       })),
     };
   },

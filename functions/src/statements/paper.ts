@@ -1,4 +1,5 @@
 import { buffer } from 'node:stream/consumers';
+import sumBy from 'lodash-es/sumBy';
 import PDFDocument from 'pdfkit';
 import { colors } from '../../../tailwind.config';
 import { FONT_FILES, printable } from './fonts';
@@ -62,7 +63,7 @@ export function openPaper(title: string) {
   }
 
   return {
-    hasRoomFor: (cells: Cell[]) => y + heightOf(cells) <= BODY_BOTTOM,
+    hasRoomFor: (...rows: Cell[][]) => y + sumBy(rows, heightOf) <= BODY_BOTTOM,
     write(cells: Cell[], spaceAfter: number) {
       draw(cells, y);
       y += heightOf(cells) + spaceAfter;

@@ -8,12 +8,15 @@ import { readAll, readMany, readOne } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
 import { businesses } from '../people/records';
-import { addBankMessage, repeatOf } from './messages';
+import { addBankMessage, repeatOf, tellCustomer } from './messages';
 import { readQueue } from './queue';
 import { messagesOf, type ThreadRecord } from './records';
 import { describeSubject } from './subjects';
 import { changeThread, readThread, saveThread, threadOf } from './thread';
 import { recordWait } from './waits';
+
+const RESOLVED =
+  "We've marked this as resolved. If it isn't, write here and we'll pick it up again.";
 
 function noteSeen(thread: ThreadRecord, seenSeq: number) {
   thread.agentReadSeq = Math.max(thread.agentReadSeq, Math.min(seenSeq, thread.lastCustomerSeq));
@@ -73,8 +76,10 @@ export const caseHandlers = {
       return reply;
     }),
 
-  resolveSupportCase: (bank, _agent, { userId, seenSeq }) =>
-    changeThread(bank, userId, thread => {
+  resolveSupportCase: (bank, { staff }, { userId, seenSeq }) =>
+    transact(bank, async tx => {
+      const { open } = await readAll(tx, { open: threadOf(bank, userId) });
+      const { thread } = open;
       if (thread.lastCustomerSeq > seenSeq) {
         throw new Refusal('conflict', 'The customer has written again. Read that first.');
       }
@@ -84,5 +89,8 @@ export const caseHandlers = {
       noteSeen(thread, seenSeq);
       thread.waitingSince = null;
       thread.openSince = null;
+      if (open.before.openSince === null) saveThread(tx, open);
+      else tellCustomer(tx, open, RESOLVED, { agentName: staff.firstName, quiet: true });
+      return {};
     }),
 } satisfies Partial<Handlers<typeof supportCalls>>;

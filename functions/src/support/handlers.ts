@@ -3,6 +3,7 @@ import type { Handlers } from '../access/handler';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { caseHandlers } from './caseHandlers';
+import { getConversation } from './conversation';
 import { deskHandlers } from './deskHandlers';
 import { addCustomerMessage, repeatOf } from './messages';
 import { messagesOf } from './records';
@@ -14,8 +15,9 @@ export const supportHandlers: Handlers<typeof supportCalls> = {
   ...deskHandlers,
 
   getSupportThread: (bank, { user }, { beforeSeq }) => readThread(bank, user.id, beforeSeq),
+  getConversation: (bank, { user }, { beforeSeq }) => getConversation(bank, user, beforeSeq),
 
-  sendSupportMessage: (bank, { user }, { id, body, about, photoKey }) =>
+  sendSupportMessage: (bank, { user }, { id, body, about, ...files }) =>
     transact(bank, async tx => {
       const { open, sent } = await readAll(tx, {
         open: threadOf(bank, user.id),
@@ -23,7 +25,7 @@ export const supportHandlers: Handlers<typeof supportCalls> = {
       });
       if (sent) return repeatOf(sent, { body, fromAgent: false });
       const card = about && (await cardFor(bank, user, about));
-      const message = addCustomerMessage(tx, open, { id, body, about: card, photoKey });
+      const message = addCustomerMessage(tx, open, { id, body, about: card, ...files });
       saveThread(tx, open);
       return message;
     }),

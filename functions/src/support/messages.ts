@@ -7,14 +7,25 @@ import { messagesOf } from './records';
 import { type OpenThread, saveThread } from './thread';
 
 type Content = Pick<SupportMessage, 'id' | 'body'> &
-  Partial<Pick<SupportMessage, 'about' | 'photoKey' | 'agentName'>>;
+  Partial<Pick<SupportMessage, 'about' | 'photoKey' | 'document' | 'agentName'>>;
 
 function append(tx: Tx, { bank, thread }: OpenThread, content: Content, fromAgent: boolean) {
-  const { id, body, about = null, photoKey = null, agentName = null } = content;
+  const { id, body, about = null, photoKey = null, agentName = null, document } = content;
   const { userId } = thread;
   const seq = thread.lastSeq + 1;
   const sentAt = bank.clock.now();
-  const message = { id, userId, seq, fromAgent, agentName, body, about, photoKey, sentAt };
+  const message = {
+    id,
+    userId,
+    seq,
+    fromAgent,
+    agentName,
+    body,
+    about,
+    photoKey,
+    sentAt,
+    ...(document && { document }),
+  };
   tx.create(messagesOf(bank, userId).doc(id), message);
   thread.lastSeq = seq;
   thread.openSince ??= sentAt;

@@ -11,13 +11,13 @@ import {
 import type { Subject, SubjectCard } from '../../../domain/support/messages';
 import { formatDate, formatMoment, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
-import { accountIdOf, signedAmount } from '../../../domain/transactions/model';
+import { accountIdOf, signedAmount, type Transaction } from '../../../domain/transactions/model';
 import { requireOwnAccount } from '../accounts/records';
 import { readCheque } from '../cheques/records';
 import type { Bank } from '../core/bank';
 import { readOne } from '../core/documents';
 import { transactionsOf } from '../ledger/records';
-import { readPayment } from '../payments/records';
+import { type PaymentRecord, payments, readPayment } from '../payments/records';
 import type { UserRecord } from '../people/records';
 import { readCase } from './records';
 
@@ -46,22 +46,43 @@ const describeCase: Describe = async (bank, owner, id) => {
   };
 };
 
+export const transactionCard = (entry: Transaction): SubjectCard => ({
+  kind: 'transaction',
+  id: entry.id,
+  title: entry.counterparty,
+  subtitle: `${formatSignedPence(signedAmount(entry))} · ${formatDate(ukDate(entry.postedAt))}`,
+});
+
+/** Where a payment went, and which device confirmed it. */
+function paymentFacts(payment: PaymentRecord): Record<string, string> {
+  const { payee, confirmedOn: device } = payment;
+  return {
+    Payee: `${payee.name}, added ${formatMoment(payee.addedAt)}`,
+    'Name check': payee.nameCheck.replace('_', ' '),
+    ...paymentDetails(payment),
+    'Confirmed on': device
+      ? `${device.deviceName}, signed in ${formatMoment(device.signedInAt)}`
+      : 'Not recorded',
+    ...(device && { 'Confirmed by': device.proofBy === 'code' ? 'A texted code' : 'Biometrics' }),
+  };
+}
+
 /** Each must refuse, as not found, an id that is not the owner's. */
 const SUBJECTS: Record<Subject['kind'], Describe> = {
   async transaction(bank, owner, id) {
     requireOwnAccount(owner, accountIdOf(id), 'transaction');
     const entry = await readOne(transactionsOf(bank, accountIdOf(id)).doc(id));
     if (!entry) throw notFound('transaction');
-    const amount = formatSignedPence(signedAmount(entry));
+    const payment = entry.cause === 'payment' && (await readOne(payments(bank).doc(entry.causeId)));
     return {
-      title: entry.counterparty,
-      subtitle: `${amount} · ${formatDate(ukDate(entry.postedAt))}`,
+      ...transactionCard(entry),
       details: {
-        Amount: amount,
+        Amount: formatSignedPence(signedAmount(entry)),
         When: formatMoment(entry.postedAt),
         Status: entry.status,
         Category: entry.category,
         ...(entry.period ? { Covers: formatPeriod(entry.period) } : { Reference: entry.reference }),
+        ...(payment && paymentFacts(payment)),
       },
     };
   },
@@ -69,7 +90,7 @@ const SUBJECTS: Record<Subject['kind'], Describe> = {
   async payment(bank, owner, id) {
     const payment = await readPayment(bank, owner.id, id);
     const status = standing(PAYMENT_STATUS_LABELS[payment.status], payment.rejectReason);
-    return { ...paymentCard(payment), details: { ...status, ...paymentDetails(payment) } };
+    return { ...paymentCard(payment), details: { ...status, ...paymentFacts(payment) } };
   },
 
   async cheque(bank, owner, id) {

@@ -15,6 +15,8 @@ interface ScreenProps {
   isTab?: boolean;
   /** Part of Help, and so without the Help button that every other title bar has. */
   isHelp?: boolean;
+  /** An `IconButton` for the end of the title bar. */
+  action?: ReactNode;
   white?: boolean;
   /** False when the child is a list that scrolls by itself. */
   scrolls?: boolean;
@@ -28,6 +30,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
     footer,
     isTab = false,
     isHelp,
+    action,
     white,
     scrolls = true,
     onRefresh,
@@ -44,7 +47,9 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
     <keyboard.AvoidingView
       style={[tw`flex-1 ${white ? 'bg-card' : 'bg-page'}`, { paddingTop: insets.top }]}
     >
-      {title !== undefined && <TitleBar title={title} isTab={isTab} hasHelp={!isHelp} />}
+      {title !== undefined && (
+        <TitleBar title={title} isTab={isTab} hasHelp={!isHelp} action={action} />
+      )}
       {scrolls ? (
         <keyboard.ScrollView
           tabIndex={0}

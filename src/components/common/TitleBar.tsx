@@ -1,5 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
@@ -9,9 +9,10 @@ interface TitleBarProps {
   title: string;
   isTab: boolean;
   hasHelp: boolean;
+  action?: ReactNode;
 }
 
-export const TitleBar = memo(function TitleBar({ title, isTab, hasHelp }: TitleBarProps) {
+export const TitleBar = memo(function TitleBar({ title, isTab, hasHelp, action }: TitleBarProps) {
   const { tw, isLargeText } = useTheme();
   const navigation = useNavigation();
   const unread = useUnreadReplies();
@@ -33,6 +34,7 @@ export const TitleBar = memo(function TitleBar({ title, isTab, hasHelp }: TitleB
           </Text>
         )}
       </View>
+      {action}
       {hasHelp && (
         <IconButton
           icon="help-outline"

@@ -1,26 +1,27 @@
+import upperFirst from 'lodash-es/upperFirst';
 import { useState } from 'react';
-import { countOf } from '../../../domain/text/words';
+import { shallowEqual } from 'react-redux';
 import { useSignOut } from '../../hooks/useSignIn';
 import { useAppSelector } from '../../store';
-import { selectUnsentCount } from '../../store/supportSlice';
+import { unsentWork } from '../../store/unsentWork';
 import { Button, Question } from '../ui';
 
 const USUAL = {
   title: 'Sign out?',
-  text: "Your details, and any unfinished application, are removed from this phone. We'll text you a code when you come back.",
+  text: "Your details are removed from this phone. We'll text you a code when you come back.",
   confirmLabel: 'Yes, sign out',
 };
 
-const withUnsent = (unsent: number) => ({
-  title: `Sign out with ${countOf(unsent, 'message')} unsent?`,
-  text: "Signing out deletes anything that hasn't reached us. Stay signed in, and we'll send it when we can.",
+const losing = (work: string[]) => ({
+  title: "Sign out and lose what you haven't sent?",
+  text: ['Signing out deletes:', ...work.map(name => `• ${upperFirst(name)}`)].join('\n'),
   confirmLabel: 'Delete and sign out',
   cancelLabel: 'Stay signed in',
 });
 
 export function SignOutButton({ kind }: { kind: 'danger' | 'link' }) {
   const signOut = useSignOut();
-  const unsent = useAppSelector(selectUnsentCount);
+  const work = useAppSelector(unsentWork, shallowEqual);
   const [isAsking, setIsAsking] = useState(false);
   return (
     <>
@@ -28,7 +29,7 @@ export function SignOutButton({ kind }: { kind: 'danger' | 'link' }) {
       {isAsking && (
         <Question
           destructive
-          {...(unsent > 0 ? withUnsent(unsent) : USUAL)}
+          {...(work.length > 0 ? losing(work) : USUAL)}
           busy={signOut.isPending}
           onConfirm={signOut.mutate}
           onCancel={() => setIsAsking(false)}

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useDevice } from '../../hooks/useRuntime';
 import { type usePdf, useSharePdf } from '../../hooks/useStatements';
 import { NotLoaded, Problem, Screen } from '../common';
@@ -7,10 +8,13 @@ interface PdfViewerProps extends ReturnType<typeof usePdf> {
   title: string;
   /** Names the document for a screen reader. */
   label: string;
+  /** Names it while it loads, or if it can't be loaded. */
+  what?: string;
 }
 
-/** A whole screen that shows a statement and shares it. */
-export function PdfViewer({ reading, onUnreadable, title, label }: PdfViewerProps) {
+/** A whole screen that shows a PDF and shares it. Its children go under the Share button. */
+export function PdfViewer(props: PropsWithChildren<PdfViewerProps>) {
+  const { reading, onUnreadable, title, label, what = 'this statement', children } = props;
   const { documents } = useDevice();
   const share = useSharePdf();
   const pdf = reading.data;
@@ -18,7 +22,7 @@ export function PdfViewer({ reading, onUnreadable, title, label }: PdfViewerProp
   if (!pdf) {
     return (
       <Screen title={title}>
-        <NotLoaded reading={reading} what="this statement" />
+        <NotLoaded reading={reading} what={what} />
       </Screen>
     );
   }
@@ -35,6 +39,7 @@ export function PdfViewer({ reading, onUnreadable, title, label }: PdfViewerProp
             busy={share.isPending}
             onPress={() => share.mutate(pdf)}
           />
+          {children}
         </>
       }
     >

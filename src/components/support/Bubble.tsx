@@ -15,19 +15,25 @@ interface BubbleProps {
   voice: keyof typeof VOICES;
   body: string;
   about: SubjectCard | null;
-  photo: ReactNode;
+  attachment: ReactNode;
 }
 
 /** One message. Its children are the line beneath it. */
-export function Bubble({ voice, body, about, photo, children }: PropsWithChildren<BubbleProps>) {
+export function Bubble({
+  voice,
+  body,
+  about,
+  attachment,
+  children,
+}: PropsWithChildren<BubbleProps>) {
   const { tw, isLargeText } = useTheme();
   const { side, box, color } = VOICES[voice];
-  const width = `${about || photo ? 'w' : 'max-w'}-${isLargeText ? 'full' : '[90%]'}`;
+  const width = `${about || attachment ? 'w' : 'max-w'}-${isLargeText ? 'full' : '[90%]'}`;
   return (
     <View testID="message" style={tw`${side} gap-1 py-1.5`}>
       <View style={tw`${width} gap-2 p-3 rounded-card ${box}`}>
         {about && <SubjectRow card={about} />}
-        {photo}
+        {attachment}
         {hasWords(body) && (
           <Text color={color} selectable>
             {body}

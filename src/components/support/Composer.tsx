@@ -1,13 +1,15 @@
 import { type PropsWithChildren, useState } from 'react';
 import { View } from 'react-native';
+import { formatSize } from '../../../domain/support/attachments';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useSingleTap } from '../../hooks/useSingleTap';
 import { queueDraft } from '../../services/outboxService';
 import { useAppSelector } from '../../store';
 import { type Draft, draftChanged } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
-import { Picture } from '../photos/Picture';
 import { Field, Icon, IconButton, Tappable, Text, TextField } from '../ui';
+import { KeptPhoto } from './Attachments';
+import { AttachSheet } from './AttachSheet';
 
 interface AttachedProps {
   label: string;
@@ -29,14 +31,15 @@ function Attached({ label, removeLabel, onRemove, children }: PropsWithChildren<
 }
 
 /** The message box. The draft is in the store, so it outlasts this screen and a restart. */
-export function Composer({ onAddPhoto }: { onAddPhoto(): void }) {
+export function Composer() {
   const { tw, isLargeText } = useTheme();
   const runtime = useRuntime();
   const draft = useAppSelector(state => state.support.draft);
   const [refused, setRefused] = useState<{ draft: Draft; why?: string }>();
+  const [isAttaching, setIsAttaching] = useState(false);
   const change = (changed: Partial<Draft>) => runtime.store.dispatch(draftChanged(changed));
   const send = useSingleTap(() => setRefused({ draft, why: queueDraft(runtime) }));
-  const { body, about, photoUri } = draft;
+  const { body, about, attachment } = draft;
   const mostLines = isLargeText ? 2 : 3;
 
   return (
@@ -47,25 +50,38 @@ export function Composer({ onAddPhoto }: { onAddPhoto(): void }) {
           removeLabel={`Remove ${about.title}`}
           onRemove={() => change({ about: null })}
         >
-          <Icon name="attach-file" color="secondary" size={20} />
+          <Icon name="link" color="secondary" size={20} />
         </Attached>
       )}
-      {photoUri !== null && (
+      {attachment?.kind === 'photo' && (
         <Attached
           label="Photo"
           removeLabel="Remove the photo"
-          onRemove={() => change({ photoUri: null })}
+          onRemove={() => change({ attachment: null })}
         >
-          <Picture uri={photoUri} label="The photo to send" frame="size-10 rounded-small" />
+          <KeptPhoto
+            fileName={attachment.fileName}
+            label="The photo to send"
+            frame="size-10 rounded-small"
+          />
+        </Attached>
+      )}
+      {attachment?.kind === 'pdf' && (
+        <Attached
+          label={`${attachment.name}\nPDF · ${formatSize(attachment.sizeBytes)}`}
+          removeLabel="Remove the PDF"
+          onRemove={() => change({ attachment: null })}
+        >
+          <Icon name="picture-as-pdf" color="secondary" size={20} />
         </Attached>
       )}
       <Field error={refused?.draft === draft ? refused.why : undefined}>
         <View style={tw`flex-row items-end gap-2`}>
           <IconButton
             outlined
-            icon="photo-camera"
-            label={photoUri ? 'Replace the photo' : 'Add a photo'}
-            onPress={onAddPhoto}
+            icon="attach-file"
+            label="Attach a file"
+            onPress={() => setIsAttaching(true)}
           />
           <View style={tw`flex-1`}>
             <TextField
@@ -89,6 +105,7 @@ export function Composer({ onAddPhoto }: { onAddPhoto(): void }) {
           </Tappable>
         </View>
       </Field>
+      {isAttaching && <AttachSheet onClose={() => setIsAttaching(false)} />}
     </>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import type { SupportMessage } from '../../../domain/support/messages';
+import { senderOf, type SupportMessage } from '../../../domain/support/messages';
 import { formatTime } from '../../../domain/time/format';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import { Text } from '../ui';
+import { DocumentRow } from './Attachments';
 import { Bubble } from './Bubble';
 
 interface MessageBubbleProps {
@@ -14,14 +15,12 @@ interface MessageBubbleProps {
 
 export const MessageBubble = memo(function MessageBubble({ message, isRead }: MessageBubbleProps) {
   const navigation = useNavigation();
-  const { fromAgent, agentName, body, about, photoKey } = message;
+  const { fromAgent, agentName, body, about, photoKey, document } = message;
   const voice = fromAgent ? (agentName ? 'agent' : 'automatic') : 'customer';
   const time = formatTime(message.sentAt);
-  const captions = {
-    customer: `${time} · ${isRead ? 'Read' : 'Sent'}`,
-    agent: `${agentName} at Coppice · ${time}`,
-    automatic: `Automatic message · ${time}`,
-  };
+  const caption = fromAgent
+    ? `${senderOf(message)} · ${time}`
+    : `${time} · ${isRead ? 'Read' : 'Sent'}`;
   const photo = photoKey !== null && (
     <StoredPhoto
       mediaKey={photoKey}
@@ -29,10 +28,19 @@ export const MessageBubble = memo(function MessageBubble({ message, isRead }: Me
       onPress={() => navigation.navigate('SentPhoto', { photoKey })}
     />
   );
+  const pdf = document && (
+    <DocumentRow
+      name={document.name}
+      sizeBytes={document.sizeBytes}
+      onPress={() =>
+        navigation.navigate('SentDocument', { mediaKey: document.key, name: document.name })
+      }
+    />
+  );
   return (
-    <Bubble voice={voice} body={body} about={about} photo={photo}>
+    <Bubble voice={voice} body={body} about={about} attachment={photo || pdf}>
       <Text variant="caption" color="secondary">
-        {captions[voice]}
+        {caption}
       </Text>
     </Bubble>
   );

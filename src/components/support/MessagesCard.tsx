@@ -2,17 +2,15 @@ import { deskStatus, formatReplyTime } from '../../../domain/support/desk';
 import { countOf } from '../../../domain/text/words';
 import { useNow } from '../../hooks/useBankTime';
 import { useDesk, useThread, useUnreadReplies } from '../../hooks/useSupport';
-import { useAppSelector } from '../../store';
-import { selectHasFailed } from '../../store/supportSlice';
-import { Callout, Card, StatusPill, Text } from '../ui';
+import { Card, StatusPill, Text } from '../ui';
 import { MessageUsButton } from './MessageUsButton';
+import { UnsentMessages } from './UnsentMessages';
 
 /** The top of Help: whether support is open, any reply that is waiting, and the way to the thread. */
 export function MessagesCard() {
   const desk = useDesk().data;
   const thread = useThread().data;
   const unread = useUnreadReplies();
-  const hasFailed = useAppSelector(selectHasFailed);
   const now = useNow();
   const status = desk && deskStatus(desk, now);
   const reply =
@@ -31,13 +29,7 @@ export function MessagesCard() {
       <Text variant="small" color="secondary" numberOfLines={reply && 2}>
         {reply?.body ?? pace}
       </Text>
-      {hasFailed && (
-        <Callout
-          tone="red"
-          icon="error-outline"
-          text="A message of yours wasn't sent. Open your messages to try again."
-        />
-      )}
+      <UnsentMessages />
       <MessageUsButton label={unread > 0 ? `Read ${countOf(unread, 'new message')}` : undefined} />
     </Card>
   );

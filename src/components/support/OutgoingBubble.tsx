@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import type { Outgoing } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
-import { Picture } from '../photos/Picture';
 import { Icon, Text } from '../ui';
+import { DocumentRow, KeptPhoto } from './Attachments';
 import { Bubble } from './Bubble';
 import { NotSent } from './NotSent';
 
@@ -36,10 +36,15 @@ function Progress(props: OutgoingProps) {
 }
 
 export const OutgoingBubble = memo(function OutgoingBubble(props: OutgoingProps) {
-  const { body, about, photoUri } = props.outgoing;
-  const photo = photoUri !== null && <Picture uri={photoUri} label="Your photo" />;
+  const { body, about, attachment } = props.outgoing;
+  const file =
+    attachment?.kind === 'pdf' ? (
+      <DocumentRow {...attachment} />
+    ) : (
+      attachment && <KeptPhoto fileName={attachment.fileName} label="Your photo" />
+    );
   return (
-    <Bubble voice="customer" body={body} about={about} photo={photo}>
+    <Bubble voice="customer" body={body} about={about} attachment={file}>
       <Progress {...props} />
     </Bubble>
   );

@@ -1,10 +1,11 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { FlatList, View } from 'react-native';
 import { earlierThan } from '../../../domain/support/messages';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { useReadMarks } from '../../hooks/useReadMarks';
 import { useThread } from '../../hooks/useSupport';
-import { readEarlier } from '../../services/threadService';
+import { readEarlier, THREAD_KEY } from '../../services/threadService';
 import { useTheme } from '../../theme';
 import { Freshness, NotLoaded, Placeholder, Problem } from '../common';
 import { Button, IconButton } from '../ui';
@@ -37,7 +38,8 @@ export function ThreadList() {
   const thread = reading.data;
   const rows = useThreadRows(thread);
   const readMarks = useReadMarks(thread);
-  const { listProps, isScrolledBack, goToLatest } = useThreadScroll(rows);
+  const isUpdating = useIsFetching({ queryKey: THREAD_KEY }) > 0;
+  const { listProps, isScrolledBack, goToLatest } = useThreadScroll(rows, isUpdating);
   const unread = thread?.unreadSeqs.length ?? 0;
   const earlier = useAction(readEarlier);
   const hasEarlier = earlierThan(thread?.messages ?? []) !== undefined;

@@ -12,33 +12,53 @@ const maintainVisibleContentPosition = {
   autoscrollToTopThreshold: NEAR_THE_END,
 };
 
-/** Opens an inverted thread at its new messages, and follows each one that the customer sends. */
-export function useThreadScroll(rows: ThreadRow[]) {
+/**
+ * Scrolls an inverted thread. It opens at its new messages, shows a reply that is taller than the
+ * screen from its start, and follows each message that the customer sends.
+ */
+export function useThreadScroll(rows: ThreadRow[], isUpdating: boolean) {
   const ref = useRef<FlatList<ThreadRow>>(null);
-  const newLine = rows.findIndex(({ kind }) => kind === 'new');
-  const lineShown = useRef(false);
-  const justSent = rows[0]?.kind === 'outgoing' ? rows[0].key : null;
   const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const [last] = rows;
+  const justSent = last?.kind === 'outgoing' ? last.key : null;
+  const lastReply = last?.kind === 'message' && last.message.fromAgent ? last.key : null;
+  const newLine = rows.findIndex(({ kind }) => kind === 'new');
   const goToLatest = useCallback(
     () => ref.current?.scrollToOffset({ offset: 0, animated: false }),
     [],
   );
+
+  // Where to scroll is decided as the rows arrive, because adding them moves the list by itself.
+  const [held, setHeld] = useState({ hasNewLine: false, lastReply: null as string | null });
+  const [targetKey, setTargetKey] = useState<string | null>(null);
+  const hasNewLine = newLine >= 0;
+  // A cached thread is left at its end until it is up to date, so that new replies can move it.
+  const isStillOpening = isUpdating && !hasNewLine && held.lastReply === null;
+  if (!isStillOpening && (held.hasNewLine !== hasNewLine || held.lastReply !== lastReply)) {
+    setHeld({ hasNewLine, lastReply });
+    if (!isScrolledBack && !targetKey)
+      setTargetKey(hasNewLine && !held.hasNewLine ? 'new' : lastReply);
+  }
+  const target = rows.findIndex(({ key }) => key === targetKey);
+  if (targetKey && target < 0) setTargetKey(null);
+  const wasMeasured = useRef(false);
 
   useEffect(() => {
     if (justSent) goToLatest();
   }, [justSent, goToLatest]);
 
   useEffect(() => {
-    lineShown.current ||= isScrolledBack;
-    if (newLine < 0 || lineShown.current) return undefined;
+    if (target < 0) return undefined;
     // A row can't be scrolled to until it is measured, and a failed try clears the flag.
     const timer = setInterval(() => {
-      lineShown.current = true;
-      ref.current?.scrollToIndex({ index: newLine, viewPosition: 1, animated: false });
-      if (lineShown.current) clearInterval(timer);
+      wasMeasured.current = true;
+      ref.current?.scrollToIndex({ index: target, viewPosition: 1, animated: false });
+      if (!wasMeasured.current) return;
+      clearInterval(timer);
+      setTargetKey(null);
     }, MEASURE_WAIT_MS);
     return () => clearInterval(timer);
-  }, [newLine, isScrolledBack]);
+  }, [target]);
 
   const listProps = {
     ref,
@@ -48,7 +68,7 @@ export function useThreadScroll(rows: ThreadRow[]) {
       setIsScrolledBack(nativeEvent.contentOffset.y > NEAR_THE_END);
     },
     onScrollToIndexFailed() {
-      lineShown.current = false;
+      wasMeasured.current = false;
     },
   };
   return { listProps, isScrolledBack, goToLatest };

@@ -1,7 +1,11 @@
+import type { RequestedDetail } from '../../../domain/customers/details';
 import { AccessibilityScreen } from '../../screens/settings/AccessibilityScreen';
+import { AskForChangeScreen } from '../../screens/settings/AskForChangeScreen';
 import { BiometricsCodeScreen } from '../../screens/settings/BiometricsCodeScreen';
 import { BiometricsScreen } from '../../screens/settings/BiometricsScreen';
+import { ChangeAddressScreen } from '../../screens/settings/ChangeAddressScreen';
 import { ChangePasswordScreen } from '../../screens/settings/ChangePasswordScreen';
+import { ChangeTurnoverScreen } from '../../screens/settings/ChangeTurnoverScreen';
 import { DevicesScreen } from '../../screens/settings/DevicesScreen';
 import { NotificationsScreen } from '../../screens/settings/NotificationsScreen';
 import { ProfileScreen } from '../../screens/settings/ProfileScreen';
@@ -18,6 +22,9 @@ export type SettingsParams = {
   Notifications: undefined;
   Profile: undefined;
   Security: undefined;
+  AskForChange: { detail: RequestedDetail; current: string };
+  ChangeAddress: { current: string };
+  ChangeTurnover: { current: string };
 };
 
 export const settingsRoutes: RouteTable<SettingsParams> = {
@@ -29,4 +36,7 @@ export const settingsRoutes: RouteTable<SettingsParams> = {
   Notifications: { screen: NotificationsScreen, when: ['signedIn'] },
   Profile: { screen: ProfileScreen, when: ['signedIn'] },
   Security: { screen: SecurityScreen, when: ['signedIn'] },
+  AskForChange: { screen: AskForChangeScreen, when: ['signedIn'] },
+  ChangeAddress: { screen: ChangeAddressScreen, when: ['signedIn'] },
+  ChangeTurnover: { screen: ChangeTurnoverScreen, when: ['signedIn'] },
 };

@@ -1,8 +1,10 @@
 import type { AnswerId } from '../../../domain/support/answers';
 import { AddPhotoScreen } from '../../screens/support/AddPhotoScreen';
 import { AnswerScreen } from '../../screens/support/AnswerScreen';
+import { ConversationScreen } from '../../screens/support/ConversationScreen';
 import { HelpScreen } from '../../screens/support/HelpScreen';
 import { MessagesScreen } from '../../screens/support/MessagesScreen';
+import { SentDocumentScreen } from '../../screens/support/SentDocumentScreen';
 import { SentPhotoScreen } from '../../screens/support/SentPhotoScreen';
 import { EVERYONE, type RouteTable } from '../routeTable';
 
@@ -12,6 +14,8 @@ export type SupportParams = {
   Messages: undefined;
   AddPhoto: undefined;
   SentPhoto: { photoKey: string };
+  SentDocument: { mediaKey: string; name: string };
+  Conversation: { beforeSeq?: number };
 };
 
 export const supportRoutes: RouteTable<SupportParams> = {
@@ -20,4 +24,6 @@ export const supportRoutes: RouteTable<SupportParams> = {
   Messages: { screen: MessagesScreen, when: ['signedIn'] },
   AddPhoto: { screen: AddPhotoScreen, when: ['signedIn'] },
   SentPhoto: { screen: SentPhotoScreen, when: ['signedIn'] },
+  SentDocument: { screen: SentDocumentScreen, when: ['signedIn'] },
+  Conversation: { screen: ConversationScreen, when: ['signedIn'] },
 };

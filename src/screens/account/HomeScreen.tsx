@@ -13,6 +13,7 @@ import { InstructionCards } from '../../components/instructions/InstructionCards
 import { Holdings } from '../../components/products/Holdings';
 import { BiometricsOffer } from '../../components/signIn/BiometricsOffer';
 import { PaymentsStopped } from '../../components/stops/PaymentsStopped';
+import { UnsentMessages } from '../../components/support/UnsentMessages';
 import { useHome } from '../../hooks/useHome';
 
 const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount }) => (
@@ -31,6 +32,7 @@ export function HomeScreen() {
   return (
     <Screen isTab onRefresh={reading.retry}>
       {reading.data && <HomeHeader home={reading.data} />}
+      <UnsentMessages hasLink />
       <Loaded reading={reading} what="your account">
         {home => (
           <>

@@ -5,6 +5,7 @@ import { OfflineNote, Problem, Screen } from '../../components/common';
 import { Greeting } from '../../components/signIn/Greeting';
 import { LostKeyNote } from '../../components/signIn/LostKeyNote';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
+import { UnsentMessages } from '../../components/support/UnsentMessages';
 import { Button } from '../../components/ui';
 import { useBiometricsLabel } from '../../hooks/useBiometrics';
 import { useOnline } from '../../hooks/useOnline';
@@ -58,6 +59,7 @@ export function LockedScreen({ navigation }: ScreenProps<'Locked'>) {
         title="Coppice is locked"
         text={`It locks after ${IDLE_LOCK / MINUTE} minutes without use. Unlock it to carry on where you were.`}
       />
+      <UnsentMessages />
       <LostKeyNote next="Unlock without them, then turn them on again in Security." />
       <OfflineNote
         text={biometrics ? "Unlock to see what's saved on this phone." : 'Connect to unlock.'}

@@ -1,19 +1,17 @@
-import { Screen } from '../../components/common';
+import { Problem, Screen } from '../../components/common';
 import { PhotoCapture } from '../../components/photos/PhotoCapture';
-import { useAppDispatch } from '../../store';
-import { draftChanged } from '../../store/supportSlice';
+import { useAction } from '../../hooks/useAction';
+import { attachPhoto } from '../../services/attachmentService';
 import type { ScreenProps } from '../../types/navigation';
 
 export function AddPhotoScreen({ navigation }: ScreenProps<'AddPhoto'>) {
-  const dispatch = useAppDispatch();
+  const attach = useAction(attachPhoto);
   return (
-    <Screen isHelp title="Add a photo">
+    <Screen isHelp title="Take a photo">
+      <Problem error={attach.error} />
       <PhotoCapture
         guidance="Show us a letter, invoice or receipt. Keep passwords and codes out of the picture."
-        onUse={({ uri }) => {
-          dispatch(draftChanged({ photoUri: uri }));
-          navigation.goBack();
-        }}
+        onUse={photo => attach.mutate(photo, { onSuccess: () => navigation.goBack() })}
       />
     </Screen>
   );

@@ -41,6 +41,13 @@ export function phoneOn(page, world) {
       for (const text of texts) await expect(phone.text(text)).toBeVisible();
     },
 
+    /** Taps a button that opens the file picker, and picks `{ name, mimeType, buffer }`. */
+    async choose(name, file) {
+      const choosing = page.waitForEvent('filechooser');
+      await phone.tap(name);
+      await (await choosing).setFiles(file);
+    },
+
     /** Sets how the pretend camera, uploads, biometrics or notifications behave. */
     set: (condition, value) =>
       page.evaluate(([key, to]) => localStorage.setItem(key, to), [conditionKey(condition), value]),

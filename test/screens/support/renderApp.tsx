@@ -60,11 +60,16 @@ export async function renderApp({
     keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
     ...asyncMocks('copyText', 'shareText'),
     biometrics: asyncMocks('label', 'enrol', 'sign', 'forget'),
-    camera: asyncMocks('requestPermission', 'readGrey', 'clear'),
+    camera: asyncMocks('requestPermission', 'readGrey'),
+    files: {
+      ...asyncMocks('pick', 'remove', 'clear'),
+      keep: jest.fn(async uri => uri.split('/').at(-1)),
+      uriOf: jest.fn(async fileName => `file:///kept/${fileName}`),
+    },
     documents: asyncMocks('savePdf', 'share', 'clear'),
     links: asyncMocks('call', 'directions', 'website', 'settings'),
     notifications: {
-      ...asyncMocks('isAllowed', 'requestPermission', 'show', 'scheduleOnly', 'clear'),
+      ...asyncMocks('isAllowed', 'requestPermission', 'show', 'dismiss', 'scheduleOnly', 'clear'),
       onOpen: listener => listen('open', listener),
     },
     ...overrides.device,

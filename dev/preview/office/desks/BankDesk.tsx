@@ -6,7 +6,6 @@ import { ActionForm, type Entered } from '../ActionForm';
 import { AccountSelect, Input, Select } from '../inputs';
 import { control, useOverview } from '../server';
 import { Logins } from './bank/Logins';
-import { MobileForm } from './bank/MobileForm';
 import { PerkForm } from './bank/PerkForm';
 
 const described = (reports: Record<string, SweepReport>) =>
@@ -71,7 +70,6 @@ export function BankDesk() {
         <Input label="From" name="from" required defaultValue="Marsh Lane Café" />
       </ActionForm>
       <PhoneConditions />
-      <MobileForm />
       <PerkForm />
     </>
   );

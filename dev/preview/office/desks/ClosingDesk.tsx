@@ -64,26 +64,31 @@ function Queue({ queue, title }: { queue: 'closing' | 'abandoned'; title: string
   });
 }
 
+/** Without an `accountId`, the agent picks the account. */
+export const NoticeForm = ({ accountId }: { accountId?: string }) => (
+  <ActionForm
+    title="The bank closes an account"
+    actions={{
+      'Give notice': giveNotice,
+      'Withdraw notice': entered => asAgent('withdrawClosingNotice', about(entered)),
+    }}
+  >
+    <AccountSelect only={accountId} />
+    <Input label="What the customer is told" name="explanation" />
+    <Select
+      label="Exception"
+      name="exception"
+      options={{ '': `None: give ${CLOSING_NOTICE_DAYS} days' notice`, ...NOTICE_EXCEPTIONS }}
+    />
+    <Reason />
+  </ActionForm>
+);
+
 export const ClosingDesk = () => (
   <>
     <Queue queue="closing" title="Closing" />
     <Queue queue="abandoned" title="Abandoned" />
-    <ActionForm
-      title="The bank closes an account"
-      actions={{
-        'Give notice': giveNotice,
-        'Withdraw notice': entered => asAgent('withdrawClosingNotice', about(entered)),
-      }}
-    >
-      <AccountSelect />
-      <Input label="What the customer is told" name="explanation" />
-      <Select
-        label="Exception"
-        name="exception"
-        options={{ '': `None: give ${CLOSING_NOTICE_DAYS} days' notice`, ...NOTICE_EXCEPTIONS }}
-      />
-      <Reason />
-    </ActionForm>
+    <NoticeForm />
     <section>
       <h2>Customers' accounts at other banks</h2>
       {Object.values(OWN_ACCOUNTS).map(({ name, sortCode, accountNumber }) => (

@@ -24,7 +24,7 @@ function RefundForm({ accountId }: { accountId: string }) {
   );
 }
 
-function AccountActions({ accountId }: { accountId: string }) {
+export function AccountActions({ accountId }: { accountId: string }) {
   const about = ({ text }: Entered) => ({ accountId, reason: text('reason') });
 
   async function waive(entered: Entered) {

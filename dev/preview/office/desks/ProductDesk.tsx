@@ -15,6 +15,17 @@ const publish = ({ pence }: Entered) =>
 const clear = ({ text }: Entered) =>
   asAgent('clearNominatedAccount', { accountId: text('accountId'), reason: text('reason') });
 
+/** Without an `accountId`, the agent picks the account. */
+export const NominatedForm = ({ accountId }: { accountId?: string }) => (
+  <ActionForm
+    title="Let a saver nominate another account"
+    actions={{ 'Clear the nominated account': clear }}
+  >
+    <AccountSelect only={accountId} />
+    <Input label="Reason" name="reason" required />
+  </ActionForm>
+);
+
 export function ProductDesk() {
   const rates = useAgentRead('getProductRates', {}).data;
   const open = useAgentRead('listOpenLoans', {}).data?.items ?? [];
@@ -34,13 +45,7 @@ export function ProductDesk() {
           <Input label="Loan APR (%)" name="loan" defaultValue={rates.loanAprBps / 100} />
         </ActionForm>
       )}
-      <ActionForm
-        title="Let a saver nominate another account"
-        actions={{ 'Clear the nominated account': clear }}
-      >
-        <AccountSelect />
-        <Input label="Reason" name="reason" required />
-      </ActionForm>
+      <NominatedForm />
       {open.map(({ businessName, loan }) => {
         if (!loan) return null;
         const status = loan.status === 'approved' ? 'active' : 'repaid';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
-import { CaseView } from './support/CaseView';
+import { CustomerPage } from './customer/CustomerPage';
+import { FindCustomer } from './customer/FindCustomer';
 import { HoursForm } from './support/HoursForm';
 import { QueueList } from './support/QueueList';
 
@@ -7,8 +8,11 @@ export function SupportDesk() {
   const [userId, setUserId] = useState<string>();
   return (
     <>
-      <QueueList openId={userId} onOpen={setUserId} />
-      {userId && <CaseView key={userId} userId={userId} />}
+      <div className="columns">
+        <QueueList openId={userId} onOpen={setUserId} />
+        <FindCustomer openId={userId} onOpen={setUserId} />
+      </div>
+      {userId && <CustomerPage key={userId} userId={userId} />}
       <HoursForm />
     </>
   );

@@ -1,6 +1,7 @@
 import { businessForm } from '../../../../domain/applications/answers';
 import { INDUSTRIES } from '../../../../domain/applications/fields';
 import { Dropdown, Section, TextField } from '../../ui';
+import { AddressFields } from '../AddressFields';
 import type { Step } from './step';
 
 const INDUSTRY_OPTIONS = INDUSTRIES.map(label => ({ label, value: label }));
@@ -27,20 +28,7 @@ export const businessStep: Step = {
       )}
       <Dropdown<string> {...field('industry')} label="Industry" options={INDUSTRY_OPTIONS} />
       <Section title="Trading address">
-        <TextField
-          {...field('street')}
-          label="Building and street"
-          autoComplete="street-address"
-          autoCapitalize="words"
-        />
-        <TextField {...field('town')} label="Town or city" autoCapitalize="words" />
-        <TextField
-          {...field('postcode')}
-          label="Postcode"
-          autoComplete="postal-code"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
+        <AddressFields field={field} />
       </Section>
     </>
   ),

@@ -1,10 +1,17 @@
-import { useState } from 'react';
+import { formatSize } from '../../../../../domain/support/attachments';
 import type { Subject, SupportMessage } from '../../../../../domain/support/messages';
 import { formatMoment } from '../../../../../domain/time/format';
+import { Fold } from '../../Fold';
 import { useAgentRead } from '../../server';
-import { StoredPhoto } from '../../StoredPhoto';
+import { StoredPdf, StoredPhoto } from '../../StoredPhoto';
 
-function SubjectDetails({ userId, about: { kind, id } }: { userId: string; about: Subject }) {
+export function SubjectDetails({
+  userId,
+  about: { kind, id },
+}: {
+  userId: string;
+  about: Subject;
+}) {
   const { data, error } = useAgentRead('getSupportSubject', { userId, about: { kind, id } });
   if (error) return <p role="alert">{error.message}</p>;
   return Object.entries(data?.details ?? {}).map(([label, value]) => (
@@ -15,8 +22,7 @@ function SubjectDetails({ userId, about: { kind, id } }: { userId: string; about
 }
 
 export function CaseMessage({ message, isUnread }: { message: SupportMessage; isUnread: boolean }) {
-  const { userId, seq, fromAgent, agentName, body, about, photoKey, sentAt } = message;
-  const [isCardOpen, setIsCardOpen] = useState(false);
+  const { userId, seq, fromAgent, agentName, body, about, photoKey, document, sentAt } = message;
   return (
     <div style={{ marginLeft: fromAgent ? 24 : 0 }}>
       <small>
@@ -24,14 +30,17 @@ export function CaseMessage({ message, isUnread }: { message: SupportMessage; is
         {isUnread && ', unread'}
       </small>
       {about && (
-        <details onToggle={event => setIsCardOpen(event.currentTarget.open)}>
-          <summary>
-            {about.title}, {about.subtitle}
-          </summary>
-          {isCardOpen && <SubjectDetails userId={userId} about={about} />}
-        </details>
+        <Fold title={`${about.title}, ${about.subtitle}`}>
+          <SubjectDetails userId={userId} about={about} />
+        </Fold>
       )}
       {photoKey && <StoredPhoto mediaKey={photoKey} label="The customer's photo" />}
+      {document && (
+        <StoredPdf
+          mediaKey={document.key}
+          label={`${document.name} (${formatSize(document.sizeBytes)})`}
+        />
+      )}
       <p dir="auto">{body}</p>
     </div>
   );

@@ -1,29 +1,12 @@
 import noop from 'lodash-es/noop';
 import { useEffect, useState } from 'react';
-import { formatSortCode } from '../../../../../domain/accounts/model';
-import type { Output } from '../../../../../domain/contract';
-import { formatPence } from '../../../../../domain/money/format';
 import { earlierThan } from '../../../../../domain/support/messages';
-import { formatDate } from '../../../../../domain/time/format';
 import { ActionForm } from '../../ActionForm';
 import { asAgent, useAgentRead } from '../../server';
 import { CaseForms } from './CaseForms';
 import { CaseMessage } from './CaseMessage';
 import { RaiseComplaintForm } from './RaiseComplaintForm';
 import { StopForms } from './StopForms';
-
-const Summary = ({ customerName, businessName, accounts }: Output<'getSupportCase'>) => (
-  <header>
-    <h2>{[customerName, businessName].filter(Boolean).join(', ')}</h2>
-    {accounts.length === 0 && <small>No account yet.</small>}
-    {accounts.map(({ id, kind, sortCode, accountNumber, balancePence, status, feeFreeUntil }) => (
-      <small key={id}>
-        {formatSortCode(sortCode)} {accountNumber}, {kind}, {status}: {formatPence(balancePence)}
-        {feeFreeUntil && `. Fee-free until ${formatDate(feeFreeUntil)}`}
-      </small>
-    ))}
-  </header>
-);
 
 const newReply = (body = '') => ({ id: crypto.randomUUID(), body });
 
@@ -64,7 +47,7 @@ export function CaseView({ userId }: { userId: string }) {
   return (
     <>
       <section aria-label="Thread">
-        <Summary {...data} />
+        <h2>Thread</h2>
         {earlier && <button onClick={() => setBeforeSeq(earlier)}>Earlier messages</button>}
         {data.messages.map(message => (
           <CaseMessage
