@@ -4,6 +4,8 @@ import { branchState, isOutOfAction } from './hours';
 import type { Branch, Directory } from './model';
 import { type Hit, nearestTo, pointOf } from './search/nearest';
 
+const CANDIDATES = 20;
+
 /** How much further someone would go for a branch that is open now, rather than wait. */
 const DETOUR_MILES = 15;
 
@@ -16,7 +18,7 @@ export function alternativeTo(
   const point = isOutOfAction(branchState(branch, calendar, now)) && pointOf(branch);
   if (!point) return null;
 
-  const trading = nearestTo(point, branches, matchesFilters([], calendar, now))
+  const trading = nearestTo(point, branches, matchesFilters([], calendar, now), CANDIDATES)
     .map(hit => ({ hit, other: branchState(hit.branch, calendar, now) }))
     .filter(({ other }) => other.is !== 'unknown' && !isOutOfAction(other));
   const furthest = (trading[0]?.hit.miles ?? 0) + DETOUR_MILES;

@@ -72,9 +72,9 @@ test('a refused file or a publish that is cut off leaves the old directory', asy
 });
 
 test('a directory too big for one document comes back whole, and one of two racing files wins', async () => {
-  await publish(largeFile(3000));
+  await publish(largeFile(3500));
   expect(await partCount()).toBe(2);
-  expect((await list()).branches).toHaveLength(3000);
+  expect((await list()).branches).toHaveLength(3500);
 
   await Promise.all([publish(largeFile(10)), publish(largeFile(20))]);
   expect([10, 20]).toContain((await list()).branches.length);

@@ -44,15 +44,45 @@ export function nameFor(place: Place, written: string, isOwn: boolean): Name {
   return { key: placeKey(words), spelling: words.join(' '), place, isOwn };
 }
 
+/** A bit for each letter that a key uses. A shift counts in 32s, so a to z each get their own. */
+function lettersOf(key: string): number {
+  let letters = 0;
+  for (let at = 0; at < key.length; at += 1) letters |= 1 << key.charCodeAt(at);
+  return letters;
+}
+
+function hasAtMost(most: number, letters: number): boolean {
+  let left = letters;
+  // Each turn clears the lowest bit that is set.
+  for (let cleared = 0; cleared < most; cleared += 1) left &= left - 1;
+  return left === 0;
+}
+
 export function indexNames(names: Name[]) {
   const all = [...names].sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
   const keys = all.map(({ key }) => key);
+  const letters = Int32Array.from(keys, lettersOf);
   const between = (from: string, to: string) =>
     all.slice(sortedIndex(keys, from), sortedIndex(keys, to));
   return {
     all,
     exactly: (key: string) => between(key, `${key} `),
     startingWith: (key: string) => between(key, `${key}\uffff`),
+    /**
+     * The names that lack at most `lacking` of a key's letters, and use at most `adding` others. It
+     * rules out nearly all of them far more quickly than comparing spellings does.
+     */
+    withLettersOf(key: string, lacking: number, adding: number): Name[] {
+      const wanted = lettersOf(key);
+      const alike: Name[] = [];
+      for (let n = 0; n < letters.length; n += 1) {
+        const used = letters[n] ?? 0;
+        if (hasAtMost(adding, used & ~wanted) && hasAtMost(lacking, wanted & ~used)) {
+          alike.push(all[n] as Name);
+        }
+      }
+      return alike;
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
 import { isWithinOneSlip } from '../../text/words';
+import type { Name, NameIndex } from '../places/names';
 
 const SHORTEST_SLIP = 3;
 const SHORTEST_BY_EAR = 5;
@@ -26,28 +27,51 @@ const NOT_SAID_SO = new RegExp(Object.keys(AS_SAID).join('|'), 'g');
 
 const asSaid = (key: string) => key.replace(NOT_SAID_SO, part => AS_SAID[part] ?? part);
 
-export const isSlipFor = (typed: string, key: string): boolean =>
-  typed.length >= SHORTEST_SLIP && isWithinOneSlip(typed, key);
+/** The names that `typed` is one wrong, missing, extra or swapped letter away from. */
+export const slipsFor = (typed: string, names: NameIndex): Name[] =>
+  typed.length < SHORTEST_SLIP
+    ? []
+    : names.withLettersOf(typed, 1, 1).filter(({ key }) => isWithinOneSlip(typed, key));
 
-export const isSlipForStartOf = (typed: string, key: string): boolean =>
-  typed.length >= SHORTEST_BY_EAR &&
-  [-1, 0, 1].some(extra => isWithinOneSlip(typed, key.slice(0, typed.length + extra)));
+/** The same for a name that is not yet finished. Its first letter must be right. */
+export const slipsForStart = (typed: string, names: NameIndex): Name[] =>
+  typed.length < SHORTEST_BY_EAR
+    ? []
+    : names
+        .startingWith(typed.charAt(0))
+        .filter(({ key }) =>
+          [-1, 0, 1].some(extra => isWithinOneSlip(typed, key.slice(0, typed.length + extra))),
+        );
 
 /**
  * Gives a measure of how badly `typed` would be spelt if it meant a key: 1 for a slip of the finger,
  * more for spelling by ear or two slips, and Infinity if it can't have meant it.
  */
-export function misspellingOf(typed: string): (key: string) => number {
+function misspellingOf(typed: string): (key: string) => number {
   const said = asSaid(typed);
   const sounds = doubleMetaphone(said);
   return key => {
-    if (isSlipFor(typed, key)) return 1;
+    if (isWithinOneSlip(typed, key)) return 1;
     const longerBy = key.length - typed.length;
-    if (typed.length < SHORTEST_BY_EAR || longerBy < -2 || longerBy > 5) return Infinity;
+    if (longerBy < -2 || longerBy > 5) return Infinity;
     const keySaid = asSaid(key);
     const edits = distance(said, keySaid);
     if (edits > Math.max(said.length, keySaid.length) * MOST_WRONG) return Infinity;
     if (doubleMetaphone(keySaid).some(sound => sounds.includes(sound))) return 1 + edits / 4;
     return edits <= 2 && typed.length >= SHORTEST_WITH_TWO_SLIPS ? 2.5 : Infinity;
   };
+}
+
+/** The names that `typed` could be a misspelling of, each with how bad a misspelling it would be. */
+export function guessesAt(typed: string, indexes: NameIndex[]): Map<Name, number> {
+  const misspelling = misspellingOf(typed);
+  const guesses = new Map<Name, number>();
+  for (const names of indexes) {
+    const isByEar = typed.length >= SHORTEST_BY_EAR;
+    for (const name of isByEar ? names.withLettersOf(typed, 2, 3) : slipsFor(typed, names)) {
+      const badness = misspelling(name.key);
+      if (badness < Infinity) guesses.set(name, badness);
+    }
+  }
+  return guesses;
 }

@@ -6,7 +6,7 @@ import { POST_TOWN_MILES, villagesLike } from '../places/gazetteer';
 import { milesFrom, type Name, type Place, TOWN_SIZE } from '../places/names';
 import { isStreetOrBuilding, JOINING_WORDS, keyOf, placeKey } from '../places/spelling';
 import { inFull } from './abbreviations';
-import { isSlipFor, isSlipForStartOf, misspellingOf } from './guesses';
+import { guessesAt, slipsFor, slipsForStart } from './guesses';
 import type { Network } from './network';
 
 /** A town with a council of its own is still said to be in a county whose middle is this near. */
@@ -132,18 +132,15 @@ export function meaningsIn({ towns, branchesIn, addresses }: Network) {
   }
 
   function misspelt(key: string): Place[] {
-    const misspelling = misspellingOf(key);
-    const isClose = (name: Name) => misspelling(name.key) < Infinity;
-    const close = [towns, villagesLike(key)].flatMap(({ all }) => all.filter(isClose));
-    return ranked(close, name => -misspelling(name.key));
+    const guesses = guessesAt(key, [towns, villagesLike(key)]);
+    return ranked([...guesses.keys()], name => -(guesses.get(name) ?? 0));
   }
 
   return function meaningsOf(typed: string[]): Place[] {
     const words = inFull(typed);
     const key = placeKey(words);
     const townsStarted = () => ranked(towns.startingWith(key), ({ isOwn }) => Number(isOwn) / 8);
-    const townsSlipped = () =>
-      ranked(towns.all.filter(name => isSlipFor(key, name.key) && isTown(name.place)));
+    const townsSlipped = () => ranked(slipsFor(key, towns)).filter(isTown);
 
     // An exact name wins. If it is only a village's, the towns that may have been meant are offered.
     const exact = named(words);
@@ -152,13 +149,12 @@ export function meaningsIn({ towns, branchesIn, addresses }: Network) {
 
     return firstOf(
       townsStarted,
-      () => (isMidWord(words) ? withFirstWords(words.slice(0, -1)) : []),
       () => [...townsSlipped().filter(hasBranch), ...ranked(villagesLike(key).startingWith(key))],
+      () => (isMidWord(words) ? withFirstWords(words.slice(0, -1)) : []),
       () => qualified(words),
       () => branchesWith(typed),
       () => misspelt(key),
-      () =>
-        ranked(towns.startingWith(key.charAt(0)).filter(name => isSlipForStartOf(key, name.key))),
+      () => ranked(slipsForStart(key, towns)),
       () => inAddress(words),
     );
   };

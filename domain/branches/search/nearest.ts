@@ -14,7 +14,7 @@ export interface Hit {
 export type BranchTest = (branch: Branch) => boolean;
 
 /** How many branches a search lists. */
-const MOST_HITS = 20;
+const MOST_HITS = 10;
 
 /**
  * Where a branch is. Its postcode stands in for missing coordinates. Its town does only if it has no
