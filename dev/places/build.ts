@@ -85,8 +85,8 @@ const countyOf = ({ area }: SourcePlace) =>
 function settlementOf(place: SourcePlace) {
   const { country, extentKm2 } = place;
   // Ordnance Survey files Cirencester, Castleford and a few others under their Roman names.
-  const [name = '', otherName = ''] = [place.name, place.otherName].filter(
-    each => !(place.otherName && each.endsWith(' Roman Town')),
+  const [name = '', otherName = ''] = sortBy([place.name, place.otherName].filter(Boolean), each =>
+    each.endsWith(' Roman Town'),
   );
   const isLarge = extentKm2 >= LARGE_KM2;
   const isWellKnown = isLarge || isTown(place);

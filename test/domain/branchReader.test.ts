@@ -96,6 +96,7 @@ test.each([
   [{ TownName: "KING'S LYNN" }, { town: "King's Lynn" }],
   [{ TownName: 'DENBIGHSHIRE' }, { town: 'Rhyl', county: 'Denbighshire' }],
   [{ TownName: 'Kent', AddressLine: ['Margate'], GeoLocation: null }, { town: 'Margate' }],
+  [{ TownName: 'Merseyside', AddressLine: ['Bootle'], GeoLocation: null }, { town: 'Bootle' }],
   [{ TownName: 'West End, Rhyl' }, { town: 'Rhyl', address: '14 Market Street, West End' }],
   [{ StreetName: '<b>Hare&nbsp;&amp; Hounds Lane</b>' }, { address: '14 Hare & Hounds Lane' }],
   [{ TownName: undefined }, { town: 'Rhyl' }],

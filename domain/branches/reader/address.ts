@@ -67,7 +67,8 @@ const partsOf = (lines: string[]) =>
 
 /** The town field is trusted unless it is empty or holds a county. Then the other lines are tried. */
 function findTown(written: string[], others: string[], point: Point | null): string | null {
-  const isTown = (name: string) => townNamed(name, point);
+  // A search takes Merseyside for Liverpool, but in an address it is only a county.
+  const isTown = (name: string) => !POSTAL_COUNTY.test(keyOf(name)) && townNamed(name, point);
   const isSmallerPlace = (name: string) => !isCounty(name) && isLocality(name, point);
   const lastFirst = [...written].reverse();
   return (

@@ -114,7 +114,7 @@ export function meaningsIn({ towns, branchesIn, addresses }: Network) {
         ? []
         : firstOf(
             () => qualified(name),
-            () => withFirstWords(name),
+            () => (endsAsStreet(other) ? withFirstWords(name) : []),
           ).filter(place => endsAsStreet(other) || isTown(place));
     return firstOf(
       ...cuts.map(([start, end]) => beside(end, start)),
