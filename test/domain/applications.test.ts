@@ -1,8 +1,18 @@
 import { format } from 'date-fns/format';
 import * as v from 'valibot';
-import { eligibilityForm } from '../../domain/applications/answers';
+import {
+  answersFrom,
+  businessForm,
+  eligibilityForm,
+  personForm,
+} from '../../domain/applications/answers';
 import { reasonsAgainst } from '../../domain/applications/eligibility';
-import { isAdult, registryNumber, typedBirthDate } from '../../domain/applications/fields';
+import {
+  addressOf,
+  isAdult,
+  registryNumber,
+  typedBirthDate,
+} from '../../domain/applications/fields';
 import { BUSINESS_TYPES, mobileNumber, RESIDENCES } from '../../domain/people/fields';
 import { fc } from '../support/seeded';
 
@@ -89,3 +99,29 @@ test.each(['020 7946 0000', '07700 90012', '070 1234 5678', '+33612345678'])(
   '"%s" is not a UK mobile number',
   typed => expect(read(mobileNumber, typed)).toBeNull(),
 );
+
+test('details on file, submitted again untouched, are the same details', () => {
+  const person = { fullName: 'Siân Evans', dob: '1990-02-03', email: 'sian@example.com' };
+  const held = fc.record({
+    turnoverPence: fc.nat(900_000_000),
+    soleDirectorShareholder: fc.boolean(),
+    address: fc.constantFrom('1 Yard, Clun, SY7 8JA', 'Unit 2, Mill Lane, Hay-on-Wye, HR3 5AA'),
+  });
+  fc.assert(
+    fc.property(held, ({ address, ...figures }) => {
+      const ownership = { type: 'limited', soleOwner: false, ...figures };
+      const firm = { name: 'Quay Ltd', registryNumber: 'SC012345', industry: 'Property' };
+      const answers = answersFrom({
+        person: { ...person, residenceCountry: 'wales' },
+        business: { ...ownership, ...firm, address },
+      });
+      expect(v.parse(eligibilityForm, answers)).toEqual({
+        ...ownership,
+        residenceCountry: 'wales',
+      });
+      expect(v.parse(personForm('2026-01-15'), answers)).toEqual(person);
+      const business = v.parse(businessForm('limited'), answers);
+      expect([business, addressOf(business)]).toMatchObject([firm, address]);
+    }),
+  );
+});

@@ -112,7 +112,7 @@ test('an applicant with no session gets back, sees a decline and applies again @
   world,
   office,
 }) => {
-  const form = applying(phone);
+  const form = applying(phone, null);
   await addApplicant(world.bank, form.person);
   await world.addCustomer();
   await phone.page.goto('/');

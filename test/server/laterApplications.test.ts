@@ -62,7 +62,8 @@ describe('while the first is undecided, a second application', () => {
 });
 
 test('savings wait for an identity check, unless one is on record', async () => {
-  const [checked, unchecked] = [await addCustomer(bank), await addCustomer(bank)];
+  const checked = await addCustomer(bank);
+  const unchecked = await addCustomer(bank, { businessName: 'Bowen Bakes' });
   await businesses(bank)
     .doc(unchecked.businessId)
     .update({ identityCheckedAt: FieldValue.delete() });

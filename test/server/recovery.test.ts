@@ -6,6 +6,7 @@ import { jobs } from '../../functions/src/jobs';
 import { serve } from '../../functions/src/serve';
 import { comeBack } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
+import { loginOpenedBy } from '../support/passwords';
 import { byPassword, lastCode, openTestBank, outcomeOf } from '../support/testBank';
 
 let bank, customer, about;
@@ -18,19 +19,6 @@ beforeEach(async () => {
   customer = await addCustomer(bank);
   about = { userId: customer.userId, reason: 'Checked by phone' };
 });
-
-/** The Auth user that these details open, if any. */
-async function loginOpenedBy(email, password) {
-  const response = await fetch(
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword`,
-    {
-      method: 'POST',
-      headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
-      body: JSON.stringify({ email, password, targetProjectId: bank.projectId }),
-    },
-  );
-  return (await response.json()).localId;
-}
 
 async function textsToCustomer() {
   await jobs.sendTexts.run(bank);
@@ -58,7 +46,7 @@ test.each([
   await withApproval(bank, 'restoreSignIn', about);
 
   expect((await bank.auth.getUserByEmail(customer.email)).uid).toBe(uid);
-  expect(await loginOpenedBy(customer.email, PASSWORD)).toBeUndefined();
+  expect(await loginOpenedBy(bank, customer.email, PASSWORD)).toBeUndefined();
   expect(await session()).toBe('session_ended');
   expect(await textsToCustomer()).toEqual([expect.stringContaining('restored your sign-in')]);
 });
@@ -73,8 +61,8 @@ test("a new address signs in with the same password, unless it is another custom
   await expect(withApproval(bank, 'changeEmail', change)).rejects.toThrow('Cut off');
   await withApproval(bank, 'changeEmail', change);
 
-  expect(await loginOpenedBy(change.email, PASSWORD)).toBe(loginIdOf(customer.userId));
-  expect(await loginOpenedBy(customer.email, PASSWORD)).toBeUndefined();
+  expect(await loginOpenedBy(bank, change.email, PASSWORD)).toBe(loginIdOf(customer.userId));
+  expect(await loginOpenedBy(bank, customer.email, PASSWORD)).toBeUndefined();
   expect(await session()).toBe('session_ended');
   expect(await textsToCustomer()).toEqual([expect.stringContaining('e-mail address has changed')]);
 });

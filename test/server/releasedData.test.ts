@@ -6,6 +6,7 @@ import { MINUTE } from '../../domain/time/clock';
 import { jobs } from '../../functions/src/jobs';
 import { MIGRATIONS } from '../../functions/src/migrations';
 import { serve } from '../../functions/src/serve';
+import { loginOpenedBy } from '../support/passwords';
 import { incomingTo } from '../support/payments';
 import { migrate, openReleasedBank } from '../support/releasedBank';
 import { cachedQueries, savedState, storedIn } from '../support/releasedData';
@@ -23,17 +24,11 @@ function inputFor(name, known) {
   return Object.fromEntries(required.map(([key, schema]) => [key, exampleOf(schema, known, key)]));
 }
 
-async function signInWithPassword({ projectId }, email) {
-  const response = await fetch(
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword`,
-    {
-      method: 'POST',
-      headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
-      body: JSON.stringify({ email, password: PASSWORD, targetProjectId: projectId }),
-    },
-  );
-  return { uid: (await response.json()).localId, provider: 'password', sessionId: null };
-}
+const signInWithPassword = async (bank, email) => ({
+  uid: await loginOpenedBy(bank, email, PASSWORD),
+  provider: 'password',
+  sessionId: null,
+});
 
 describe.each([
   ['before', async () => undefined],

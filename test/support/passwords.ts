@@ -33,3 +33,16 @@ export async function resetPassword(bank, customer, password = 'a brand new pass
   await letPasswordAge(bank, customer);
   await bank.auth.updateUser(loginIdOf(customer.userId), { password });
 }
+
+/** The id of the Auth user that these details open, if any. */
+export async function loginOpenedBy({ projectId }, email, password) {
+  const response = await fetch(
+    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword`,
+    {
+      method: 'POST',
+      headers: { authorization: 'Bearer owner', 'content-type': 'application/json' },
+      body: JSON.stringify({ email, password, targetProjectId: projectId }),
+    },
+  );
+  return (await response.json()).localId;
+}

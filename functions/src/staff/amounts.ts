@@ -3,8 +3,10 @@ import sumBy from 'lodash-es/sumBy';
 import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import { MOST_UNAPPROVED_PENCE, UNAPPROVED_WINDOW } from '../../../domain/staff/approvals';
+import type { Agent } from '../access/gate';
 import type { Bank, Guard, Movement } from '../core/bank';
 import { readAll } from '../core/documents';
+import { refuseOwnAffairs } from './ownAffairs';
 import { unapprovedOf } from './records';
 
 /** A transfer leaves one account and enters another, and counts once. */
@@ -28,9 +30,9 @@ export class TooMuchForOneAgent extends Error {
 
 /** Keeps a running total, so that a large sum can't be moved as several small ones. */
 export const withinOwnAuthority =
-  (bank: Bank, agentId: string): Guard =>
+  (bank: Bank, agent: Agent): Guard =>
   async tx => {
-    const ref = unapprovedOf(bank, agentId);
+    const ref = unapprovedOf(bank, agent.uid);
     const { stored } = await readAll(tx, { stored: ref });
     const at = bank.clock.now();
     const recent = stored?.amounts.filter(each => at - each.at < UNAPPROVED_WINDOW) ?? [];
@@ -38,6 +40,11 @@ export const withinOwnAuthority =
     return moved => {
       const userId = moved[0]?.userId;
       if (!userId) return;
+      // A handler may find the account for itself, where the input names no customer.
+      refuseOwnAffairs(
+        agent,
+        moved.map(each => ({ id: each.userId })),
+      );
       const amounts = [...recent, { userId, amountPence: amountOf(moved), at }];
       const total = sumBy(amounts, each => (each.userId === userId ? each.amountPence : 0));
       if (total > MOST_UNAPPROVED_PENCE) throw new TooMuchForOneAgent(moved);

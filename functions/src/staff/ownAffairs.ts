@@ -18,16 +18,20 @@ type IdField = {
     : never;
 }[CallName];
 
-type FindOwner = (bank: Bank, id: string) => Promise<string | undefined>;
+type FindOwner = (bank: Bank, id: string, input: object) => Promise<string | undefined>;
 
-const accountOwner: FindOwner = async (bank, id) =>
+const accountOwner = async (bank: Bank, id: string) =>
   (await readOne(accounts(bank).doc(id)))?.ownerUserId;
 
 const applicant: FindOwner = async (bank, id) =>
   (await readOne(applications(bank).doc(id)))?.userId;
 
 /** For what is stored under its customer, and so can only be named along with `userId`. */
-const WITH_USER_ID = null;
+const WITH_USER_ID: FindOwner = async (_bank, _id, input) => {
+  if ('userId' in input) return String(input.userId);
+  throw new Error("An agent's call names something of a customer's without saying whose it is");
+};
+
 const NOBODYS = null;
 
 /** Whose each id is. The type check fails for a call with an id that is not listed here. */
@@ -64,7 +68,7 @@ export async function readCustomers(bank: Bank, ids: string[]): Promise<UserReco
 export async function customersNamedIn(bank: Bank, input: object): Promise<UserRecord[]> {
   const owners = await Promise.all(
     Object.entries(input).map(([field, value]) =>
-      typeof value === 'string' ? OWNERS[field]?.(bank, value) : undefined,
+      typeof value === 'string' ? OWNERS[field]?.(bank, value, input) : undefined,
     ),
   );
   return readCustomers(
@@ -73,14 +77,14 @@ export async function customersNamedIn(bank: Bank, input: object): Promise<UserR
   );
 }
 
-/** An agent who banks here may do so under another e-mail address, and so as another user. */
-const isOwn = ({ user, staff }: Agent, customer: UserRecord) =>
-  customer.id === user.id ||
-  customer.mobile === user.mobile ||
-  staff.ownUserIds?.includes(customer.id);
+type Owner = Pick<UserRecord, 'id'> & Partial<Pick<UserRecord, 'mobile'>>;
 
-export function refuseOwnAffairs(agent: Agent, customers: UserRecord[]): void {
-  if (customers.some(customer => isOwn(agent, customer))) {
+/** An agent who banks here may do so under another e-mail address, and so as another user. */
+const isOwn = ({ user, staff }: Agent, { id, mobile }: Owner) =>
+  id === user.id || mobile === user.mobile || staff.ownUserIds?.includes(id);
+
+export function refuseOwnAffairs(agent: Agent, owners: Owner[]): void {
+  if (owners.some(owner => isOwn(agent, owner))) {
     throw new Refusal('not_allowed', "You can't act on your own affairs. Ask another agent.");
   }
 }

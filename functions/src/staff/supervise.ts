@@ -73,7 +73,7 @@ export async function supervise<Result>(
   if (approval === 'always') return askForApproval(bank, made, customers, null);
 
   try {
-    return await run(withGuard(bank, withinOwnAuthority(bank, made.agent.uid)));
+    return await run(withGuard(bank, withinOwnAuthority(bank, made.agent)));
   } catch (error) {
     if (!(error instanceof TooMuchForOneAgent)) throw error;
     const affected = await readCustomers(bank, [

@@ -31,6 +31,16 @@ export async function freshWorld(services, start = Date.now()) {
       await writeOffsets(bank.db, { securityMs: offsets.securityMs });
     },
 
+    /** Chooses a password through the latest reset e-mail to this customer. */
+    async followResetLink(customer, password) {
+      const auth = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
+      const sent = await fetch(`${auth}/emulator/v1/projects/${bank.projectId}/oobCodes`);
+      const { oobCodes } = await sent.json();
+      const link = new URL(oobCodes.findLast(({ email }) => email === customer.email).oobLink);
+      link.searchParams.set('newPassword', password);
+      if (!(await fetch(link)).ok) throw new Error('The reset link was refused');
+    },
+
     /** The bodies of the texts to a number, newest first. */
     async textsTo(mobile) {
       return (await latestTexts(bank.db, 100))
