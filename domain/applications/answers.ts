@@ -3,7 +3,7 @@ import pick from 'lodash-es/pick';
 import pickBy from 'lodash-es/pickBy';
 import * as v from 'valibot';
 import { typedPounds } from '../core/fields';
-import { formatPrice } from '../money/format';
+import { formatPence } from '../money/format';
 import { type BusinessType, mobileNumber, type Residence } from '../people/fields';
 import { loanTermsSchema } from '../products/loan';
 import type { IsoDate } from '../time/calendar';
@@ -197,7 +197,7 @@ export const answersFrom = ({ person, business }: DetailsOnFile): Partial<Answer
     ...pick(business, 'type', 'name', 'industry'),
     ...addressPartsOf(business.address),
     isSole: business.soleDirectorShareholder || business.soleOwner,
-    turnover: formatPrice(business.turnoverPence).replace('£', ''),
+    turnover: formatPence(business.turnoverPence).replace(/^£|\.00$/g, ''),
     registryNumber: business.registryNumber ?? '',
   }),
 });
