@@ -52,7 +52,8 @@ test("a password alone can't change the mobile number, or get a session, by any 
   }
   expect(granted.length).toBeGreaterThan(0);
   expect(granted).not.toContain(customer.userId);
-  expect(await recordOf(customer)).toEqual(before);
+  // Reporting a lost phone, which stops payments, is the one change that a password may make.
+  expect(await recordOf(customer)).toEqual({ ...before, paymentStop: expect.anything() });
 });
 
 test("a texted code alone gets an applicant back, until there's a password and never after", async () => {

@@ -16,17 +16,19 @@ const MOST_SHOWN = 10;
 
 type Person = Pick<UserRecord, 'mobile' | 'dob' | 'email'> & { id?: string };
 
+const usersOn = (bank: Bank, mobile: string) =>
+  readMany(users(bank).where('mobile', '==', mobile).limit(PAGE_SIZE));
+
 /**
  * The other users who are this same person. They must share the mobile number, which both have proved,
  * since an applicant is told of these and anyone can type another's name and date of birth.
  */
 export async function samePerson(tx: Tx, bank: Bank, person: Person): Promise<UserRecord[]> {
-  const { docs } = await tx.get(users(bank).where('mobile', '==', person.mobile).limit(PAGE_SIZE));
-  return docs
-    .map(doc => doc.data())
-    .filter(
-      ({ id, dob, email }) => id !== person.id && (dob === person.dob || email === person.email),
-    );
+  const found = (await usersOn(bank, person.mobile)).filter(
+    ({ id, dob, email }) => id !== person.id && (dob === person.dob || email === person.email),
+  );
+  // They are read again in the transaction, so that none can gain an account before it commits.
+  return (await readAll(tx, { same: allOf(found.map(({ id }) => users(bank).doc(id))) })).same;
 }
 
 export const hasHadAccount = (user: UserRecord): boolean =>
@@ -52,7 +54,7 @@ export async function nearMatches(
 ): Promise<NearMatch[]> {
   const [bornThatDay, onThatMobile, companies] = await Promise.all([
     readMany(users(bank).where('dob', '==', applicant.dob).limit(MOST_BORN_THAT_DAY)),
-    readMany(users(bank).where('mobile', '==', applicant.mobile).limit(PAGE_SIZE)),
+    usersOn(bank, applicant.mobile),
     registryNumber
       ? readMany(businesses(bank).where('registryNumber', '==', registryNumber).limit(PAGE_SIZE))
       : [],

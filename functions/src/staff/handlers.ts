@@ -43,7 +43,7 @@ const decide = (
     const status = statusOf(bank, request);
     if (status === 'expired') throw new Refusal('expired', 'That request has expired.');
     if (status !== 'waiting') throw new Refusal('conflict', 'That request is already decided.');
-    tx.update(ref, { ...decision, decidedBy: named(agent.user), waitingKey: null });
+    tx.update(ref, { ...decision, decidedBy: named(agent.user) });
   });
 
 /** The agent who asked, if they may still make the call. */

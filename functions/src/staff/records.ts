@@ -7,13 +7,15 @@ import type { UserRecord } from '../people/records';
 
 export interface ApprovalRecord extends Approval {
   call: CallName;
-  /** What a repeat of the call finds it by. Null once it is decided. */
-  waitingKey: string | null;
   /** The call's answer as JSON, once it is done. */
   answer: string | null;
 }
 
 export const approvals = (bank: Bank) => collectionAt<ApprovalRecord>(bank, 'approvals');
+
+/** An agent's latest request for each call and input, so that a repeat finds it. */
+export const approvalKeysOf = (bank: Bank, agentId: string) =>
+  collectionAt<{ number: number }>(bank, `staff/${agentId}/approvalKeys`);
 
 /** A request expires by the clock alone, so no job has to mark it. */
 export const statusOf = (

@@ -12,7 +12,7 @@ import { transact, withGuard } from '../core/transact';
 import type { UserRecord } from '../people/records';
 import { TooMuchForOneAgent, withinOwnAuthority } from './amounts';
 import { customersNamedIn, readCustomers, refuseOwnAffairs } from './ownAffairs';
-import { approvals, named, statusOf } from './records';
+import { approvalKeysOf, approvals, named, statusOf } from './records';
 
 interface AgentCall {
   call: CallName;
@@ -29,22 +29,23 @@ const askForApproval = (
 ) =>
   transact(bank, async tx => {
     const request = { call, input: JSON.stringify(input), amountPence };
-    const key = derivedId(agent.uid, JSON.stringify(request));
-    const { tally } = await readAll(tx, {
+    const keyRef = approvalKeysOf(bank, agent.uid).doc(derivedId(JSON.stringify(request)));
+    const { key, tally } = await readAll(tx, {
+      key: keyRef,
       tally: tallyOf(bank, CALL_LIMITS.agentUpdates, ['approvals', agent.uid]),
     });
-    const { docs } = await tx.get(approvals(bank).where('waitingKey', '==', key).limit(1));
+    const { earlier } = await readAll(tx, {
+      earlier: key ? approvals(bank).doc(String(key.number)) : null,
+    });
     const waitFor = (approvalNumber: number) =>
       new Refusal('needs_approval', 'Nothing has changed yet: a second agent must approve this.', {
         approvalNumber,
       });
 
-    for (const earlier of docs) {
-      if (statusOf(bank, earlier.data()) === 'waiting') return waitFor(earlier.data().number);
-      tx.update(earlier.ref, { status: 'expired', waitingKey: null });
-    }
+    if (earlier && statusOf(bank, earlier) === 'waiting') return waitFor(earlier.number);
     tally.count(tx);
     const number = randomInt(1e9, 1e10);
+    tx.set(keyRef, { number });
     tx.create(approvals(bank).doc(String(number)), {
       ...request,
       number,
@@ -52,7 +53,6 @@ const askForApproval = (
       requestedBy: named(agent.user),
       requestedAt: bank.clock.now(),
       status: 'waiting',
-      waitingKey: key,
       decidedBy: null,
       reason: null,
       answer: null,
