@@ -1,5 +1,6 @@
 import { loginIdOf } from '../../functions/src/access/logins';
 import { expect, test } from './support/journey';
+import { openCustomer } from './support/office';
 
 const NEW_PASSWORD = 'a brand new password';
 
@@ -11,12 +12,7 @@ test('a pair of agents restores a deleted sign-in @recovery', async ({ phone, wo
   await phone.enterPassword(customer);
   await phone.shows(/don't match/);
 
-  await office.getByRole('button', { name: 'Support' }).click();
-  const finder = office.getByRole('form', { name: 'Find a customer' });
-  await finder.getByRole('searchbox').fill(customer.email);
-  await finder.getByRole('button', { name: 'Find' }).click();
-  await finder.getByRole('button', { name: customer.fullName }).click();
-  await office.getByText('Devices and sign-in').click();
+  await openCustomer(office, customer.email, 'Devices and sign-in');
   const form = office.getByRole('form', { name: 'Their sign-in' });
   await form.getByLabel('Reason').fill('Answered the security questions');
   await form.getByRole('button', { name: 'Restore the sign-in' }).click();
@@ -25,7 +21,6 @@ test('a pair of agents restores a deleted sign-in @recovery', async ({ phone, wo
 
   const approvals = office.getByRole('region', { name: 'Approvals' });
   await expect(approvals).toContainText('Reason: Answered the security questions');
-  await office.screenshot({ path: '.local/office.png', fullPage: true }); // TEMP
   await approvals.getByRole('button', { name: 'Approve as Jo' }).click();
   await expect(approvals).toContainText(`${customer.fullName}: done`);
   await world.runJobs();

@@ -1,4 +1,3 @@
-import { PROJECT_ID } from '../../dev/emulators/address';
 import { MINUTE } from '../../domain/time/clock';
 import { passwordTokenOf } from '../support/passwords';
 import { callUrl, expect, test } from './support/journey';
@@ -94,7 +93,6 @@ test.describe('@settings', () => {
     phone,
     page,
     world,
-    request,
   }) => {
     const customer = await world.addCustomer();
     await page.goto('/');
@@ -118,14 +116,7 @@ test.describe('@settings', () => {
     for (const refusal of [/2 tries/, /1 try/, /locked/])
       await expect(customer.call('unlock', { proof })).rejects.toThrow(refusal);
 
-    const auth = `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}`;
-    const sent = await request.get(`${auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
-    const { oobLink } = (await sent.json()).oobCodes.findLast(
-      ({ email }) => email === customer.email,
-    );
-    const link = new URL(oobLink);
-    link.searchParams.set('newPassword', 'a brand new password');
-    await expect(await request.get(link.href)).toBeOK();
+    await world.followResetLink(customer, 'a brand new password');
 
     await phone.enterPassword(customer);
     await phone.shows(/don't match/);
