@@ -9,7 +9,7 @@ export const WAIT_WORDS: Record<Wait, string> = {
   pending: "We'll close it once nothing is pending.",
   debt: "It's below zero. We'll close it once you've paid in what you owe.",
   stop: "Payments are stopped. We'll close it once the stop is lifted.",
-  destination: 'Tell us in the app where to send your money.',
+  destination: 'Tell us where to send your money.',
   release: 'The balance is over your daily limit, so two of our team must release it.',
   allowance: "The balance is more than is left of today's limit, so it goes after midnight.",
   dispute: "We'll close it once we've answered the problem that you reported.",

@@ -12,7 +12,9 @@ function withFeeQuote(old: CurrentAccount): CurrentAccount {
   const isPaying = old.comingFees[0]?.to !== feePeriodAfter(account, account.openedAt).to;
   return {
     ...old,
-    priceSteps: nextFee ? [nextFee] : [],
+    priceSteps: nextFee
+      ? [nextFee]
+      : old.comingFees.slice(-1).map(({ to, amountPence }) => ({ dueOn: to, amountPence })),
     leaving: { closeBy: nextFee && plusDays(nextFee.dueOn, -1), isPaying },
     priceHold: null,
   };

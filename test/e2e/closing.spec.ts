@@ -57,7 +57,7 @@ test('a customer leaves before their first fee, through a rejected pay-out @clos
   await phone.shows('82-00-00 · 73688637 · name matches');
   await phone.check('close-account');
   await phone.tap('Review closing');
-  await phone.shows('Charge for closing');
+  await phone.shows('Charge for closing', '£1,250.00');
   await phone.check('closing-review');
 
   // The request arrives, and its answer is lost.
@@ -112,6 +112,6 @@ test('a change of mind says what it costs, and an abandoned account is written o
 
   await atDesk(office, 'Abandoned', 'Write off');
   await expect(balance).toHaveText('£0.00');
-  await phone.shows(/^We'll close this account on 8 Sep 2026.*Financial Ombudsman/);
+  await phone.shows(/^We'll close this account on 8 Sep 2026.*Financial Ombudsman/, 'No more fees');
   await phone.check('home-notice-to-close');
 });

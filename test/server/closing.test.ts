@@ -92,7 +92,10 @@ test('nothing new starts once asked, and a change of mind makes the skipped fees
     await expect(start()).rejects.toThrow('Your account is closing');
 
   await fees.runOn('2026-05-02');
-  expect(await planOf(customer)).toMatchObject({ skippedFeesPence: 1300, pending: { cheques: 1 } });
+  expect(await planOf(customer)).toMatchObject({
+    skippedFeesPence: 1300,
+    pending: { cheques: 1, netPence: 4950 },
+  });
   await Promise.all([cancel(customer), cancel(customer)]);
   expect(await fees.feesOf(customer)).toEqual({ '2026-04-01': 650, '2026-05-01': 650 });
   await customer.call('requestClosing', request);

@@ -14,8 +14,9 @@ import { signedAmount } from '../../../domain/transactions/model';
 import type { Handlers } from '../access/handler';
 import { requireOwnAccount } from '../accounts/records';
 import { requireNotClosed } from '../accountStatus/saveStatus';
+import { cheques } from '../cheques/records';
 import type { Bank } from '../core/bank';
-import { readAll, readMany, readOne, type Tx } from '../core/documents';
+import { allOf, readAll, readMany, readOne, type Tx } from '../core/documents';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { refuseVoidKey } from '../core/voidKeys';
@@ -41,8 +42,18 @@ async function readPending(bank: Bank, accountId: string) {
       .limit(MOST_PENDING_COUNTED),
   );
   const sums = entries.filter(({ leg }) => leg === 'amount');
-  const cheques = sums.filter(({ cause }) => cause === 'cheque').length;
-  return { cheques, payments: sums.length - cheques, netPence: sumBy(entries, signedAmount) };
+  const { clearing } = await readAll(bank.db, {
+    clearing: allOf(
+      sums.flatMap(({ cause, causeId }) => (cause === 'cheque' ? cheques(bank).doc(causeId) : [])),
+    ),
+  });
+  // A cheque's charge is not in the ledger until the cheque clears.
+  const chargesPence = sumBy(clearing, 'chargePence');
+  return {
+    cheques: clearing.length,
+    payments: sums.length - clearing.length,
+    netPence: sumBy(entries, signedAmount) - chargesPence,
+  };
 }
 
 /** With no payee, the customer is asked for one if there turns out to be money to send. */

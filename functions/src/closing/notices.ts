@@ -49,7 +49,7 @@ export function tellOfWait(tx: Tx, bank: Bank, before: AccountRecord, closing: C
     title: rejection
       ? "We couldn't send your closing balance"
       : `Your ${before.kind} account can't close yet`,
-    body: `${rejection ? 'It is still in your account. ' : ''}${WAIT_WORDS[waitingFor]}`,
+    body: `${rejection ? 'It is still in your account. ' : ''}${WAIT_WORDS[waitingFor]} The app shows how.`,
   });
 }
 

@@ -28,7 +28,7 @@ function stepsOf(plan: ClosingPlan) {
       (pending.cheques > 0
         ? waiting(
             `${countOf(pending.cheques, 'cheque is', 'cheques are')} still clearing`,
-            "We'll wait, and then send that money too",
+            "We'll wait, and send that too, less its charge",
           )
         : done('No cheques clearing')),
     feeDuePence > 0 &&

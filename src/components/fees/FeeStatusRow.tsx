@@ -13,7 +13,7 @@ export function FeeStatusRow({ current }: { current: CurrentAccount }) {
   const freeUntil = freeUntilOn(account, useToday());
   const row = { crowded: true, onPress: () => navigation.navigate('Fees') };
 
-  if (current.comingFees.length === 0) {
+  if (current.priceSteps.length === 0) {
     return <Row {...row} emblem={{ icon: 'event-busy', tone: 'grey' }} title="No more fees" />;
   }
   return freeUntil ? (

@@ -45,13 +45,13 @@ function FreePeriod({ current, lastDay }: { current: CurrentAccount; lastDay: Is
 export function FeeSummary({ current }: { current: CurrentAccount }) {
   const { account, savedPence } = current;
   const freeUntil = freeUntilOn(account, useToday());
-  if (current.comingFees.length === 0) {
+  if (current.priceSteps.length === 0) {
     return (
       <Card lead>
         <Headline
           status={{ label: account.status === 'closed' ? 'Closed' : 'Closing', tone: 'grey' }}
           figure="No more fees"
-          text="No fee falls due once closing has begun, and the unfinished month is free."
+          text="No monthly fee is to come, and an unfinished month is free."
         />
       </Card>
     );

@@ -18,7 +18,6 @@ import { useHome } from '../../hooks/useHome';
 
 const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount }) => (
   <>
-    <AccountStatus account={current.account} />
     {current.account.status === 'closed' ? <AfterClosing /> : <BalanceCard current={current} />}
     <Shortfall current={current} />
     {isStayingOpen(current.account) && <HomeButtons />}
@@ -38,6 +37,7 @@ export function HomeScreen() {
           <>
             <PaymentsStopped />
             <InstructionCards />
+            {home.current && <AccountStatus account={home.current.account} />}
             <HomeApplications home={home} />
             {home.current ? (
               <AccountSummary home={home} current={home.current} />

@@ -38,7 +38,7 @@ function Summary({ plan, payee }: { plan: ClosingPlan; payee: Payee | null }) {
           Account: payee && `${formatSortCode(payee.sortCode ?? '')} · ${payee.accountNumber}`,
           'Includes interest of': interestPence > 0 && formatPence(interestPence),
           'After a fee already due of': feeDuePence > 0 && formatPence(feeDuePence),
-          'Still pending': pending.netPence !== 0 && formatPence(pending.netPence),
+          'Still pending, after charges': pending.netPence !== 0 && formatPence(pending.netPence),
           'Charge for closing': 'None',
         }}
       />

@@ -14,6 +14,9 @@ import { useToday } from '../../hooks/useBankTime';
 import { useFeeHistory } from '../../hooks/useFees';
 import { useHome } from '../../hooks/useHome';
 
+/** Older years come after the Dates pill, so that it is in view without scrolling. */
+const YEARS_BEFORE_DATES = 2;
+
 interface DatesSheetProps {
   dates: DateRange;
   onChoose(dates: DateRange): void;
@@ -69,6 +72,15 @@ function History({ account }: { account: Account }) {
   const { paid, history } = useFeeHistory(account.id, dates);
   const years = taxYearsBetween(account.openedAt, today);
   const chosen = years.find(({ from, to }) => from === dates.from && to === dates.to);
+  const pills = years.map((year, n) => (
+    <Pill
+      key={year.name}
+      role="radio"
+      label={n === 0 ? `Tax year ${year.name}` : year.name}
+      checked={year === chosen}
+      onPress={() => setDates(year)}
+    />
+  ));
   return (
     <>
       <PagedList
@@ -77,21 +89,14 @@ function History({ account }: { account: Account }) {
         header={
           <>
             <PillRow role="radiogroup" label="Period">
-              {years.map((year, n) => (
-                <Pill
-                  key={year.name}
-                  role="radio"
-                  label={n === 0 ? `Tax year ${year.name}` : year.name}
-                  checked={year === chosen}
-                  onPress={() => setDates(year)}
-                />
-              ))}
+              {pills.slice(0, YEARS_BEFORE_DATES)}
               <Pill
                 role="radio"
                 label="Dates"
                 checked={!chosen}
                 onPress={() => setIsChoosing(true)}
               />
+              {pills.slice(YEARS_BEFORE_DATES)}
             </PillRow>
             {paid && <Totals accountId={account.id} paid={paid} />}
           </>
