@@ -145,6 +145,14 @@ test('a deleted login ends no session, so its owner can still message us', async
   expect(await outcomeOf(signingIn(customer).request())).toBe('not_allowed');
 });
 
+test('a login that is given another address is reported as that', async () => {
+  const customer = await addCustomer(bank);
+  await letPasswordAge(bank, customer);
+  await bank.auth.updateUser(loginIdOf(customer.userId), { email: 'intruder@example.com' });
+  await expect(customer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
+  expect(await alertsTextedTo(customer)).toEqual([expect.stringContaining('e-mail address has changed')]);
+});
+
 test('a new phone raises a notice and a text', async () => {
   const customer = await addCustomer(bank);
   const signIn = signingIn(customer);

@@ -1,6 +1,6 @@
 import type { Input } from '../../../domain/contract';
 import type { Customer } from '../access/gate';
-import { changedAtOf, loginIdOf } from '../access/logins';
+import { loginIdOf } from '../access/logins';
 import { endSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { transact } from '../core/transact';
@@ -16,6 +16,6 @@ export async function changePassword(
   // This commit comes first so that, of two phones changing the password at once, only one goes on.
   await transact(bank, tx => endSessions(tx, bank, uid, 'passwordChanged', { except: session.id }));
   const login = await bank.auth.updateUser(loginIdOf(uid), { password: newPassword });
-  await recordPasswordChange(bank, uid, changedAtOf(login), session.id);
+  await recordPasswordChange(bank, uid, login, session.id);
   return {};
 }

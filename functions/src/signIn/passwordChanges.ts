@@ -18,13 +18,17 @@ import { raiseSecurityAlert } from '../notices/securityAlert';
 import { type UserRecord, users } from '../people/records';
 import { proofStateOf, saveProofState } from './proofState';
 
-/** Ends the sessions and any sign-in that the old password began, and tells the customer. */
+/**
+ * Ends the sessions and any sign-in that the old password began, and tells the customer. `changedIn` is
+ * the session that made the change, which is kept.
+ */
 export function recordPasswordChange(
   bank: Bank,
   userId: string,
-  changedAt: Instant,
+  login: Login,
   changedIn?: string,
 ) {
+  const changedAt = changedAtOf(login);
   return transact(bank, async tx => {
     const ref = users(bank).doc(userId);
     const { user, proofState } = await readAll(tx, {
@@ -40,20 +44,21 @@ export function recordPasswordChange(
     (await editSessions(tx, bank, userId)).end('passwordChanged', session => !isKept(session));
     tx.update(ref, { loginChangedAt: changedAt });
     saveProofState(tx, bank, { ...proofState, code: null, challenge: null });
+    // A password alone can give the login another address, which Firebase dates in the same way.
+    const what = login.email === user?.email ? 'password' : 'sign-in e-mail address';
     raiseSecurityAlert(tx, bank, userId, {
       id: `password_${changedAt}`,
-      title: 'Your password has changed',
+      title: `Your ${what} has changed`,
       body: "We've signed out the devices that used the old one.",
     });
   });
 }
 
-/** When the login changed, if the bank has yet to act on that. */
-function unnoticedChange({ loginChangedAt }: UserRecord, login: Login | undefined): Instant | null {
-  if (!login) return null;
+function hasUnnoticedChange({ loginChangedAt }: UserRecord, login: Login | undefined): boolean {
+  if (!login) return false;
   // Creating a login sets both of its times, but not always within the same second.
   const known = loginChangedAt ?? Date.parse(login.metadata.creationTime) + SECOND;
-  return changedAtOf(login) > known ? changedAtOf(login) : null;
+  return changedAtOf(login) > known;
 }
 
 const loginOf = async (bank: Bank, user: UserRecord) =>
@@ -61,8 +66,7 @@ const loginOf = async (bank: Bank, user: UserRecord) =>
 
 /** Acts on a change that the bank did not make itself, such as a reset by e-mail. */
 export async function noticePasswordChange(bank: Bank, user: UserRecord, login: Login | undefined) {
-  const changedAt = unnoticedChange(user, login);
-  if (changedAt) await recordPasswordChange(bank, user.id, changedAt);
+  if (login && hasUnnoticedChange(user, login)) await recordPasswordChange(bank, user.id, login);
 }
 
 /** Throws unless the token shows that this user's present password was typed a moment ago. */
@@ -96,11 +100,11 @@ export async function transactUnlessPasswordChanged<Result>(
   const login = loginOf(bank, user);
   const unlessChanged = transact(bank, async tx => {
     const result = await work(tx);
-    if (unnoticedChange(user, await login)) throw new PasswordChanged();
+    if (hasUnnoticedChange(user, await login)) throw new PasswordChanged();
     return result;
   });
   await Promise.allSettled([unlessChanged, login]);
-  if (!unnoticedChange(user, await login)) return unlessChanged;
+  if (!hasUnnoticedChange(user, await login)) return unlessChanged;
 
   await noticePasswordChange(bank, user, await login);
   // Every commit checks its caller's session, so this is refused if that has just been ended.
