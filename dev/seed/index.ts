@@ -99,7 +99,10 @@ export async function seededAgentId(bank: Bank): Promise<string> {
 async function acceptLoadedLogins(bank: Bank) {
   for (const login of (await bank.auth.listUsers()).users) {
     const userId = userIdOfLogin(login.uid);
-    if (userId) await users(bank).doc(userId).update({ loginChangedAt: changedAtOf(login) });
+    if (userId)
+      await users(bank)
+        .doc(userId)
+        .update({ loginChangedAt: changedAtOf(login) });
   }
 }
 

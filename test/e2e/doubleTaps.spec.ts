@@ -193,6 +193,7 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
   await tapTwice('Yes, remove it');
   await phone.shows("You aren't signed in anywhere else.");
   await phone.tap('Back');
+  await phone.tap('Back');
 
   await phone.tap('Pay abroad');
   await phone.tap(/^New payee abroad/);

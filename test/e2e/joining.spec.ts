@@ -95,6 +95,10 @@ test('from Welcome to Home, through "more info needed" @joining', async ({ phone
   await phone.shows('Approved', 'Create sign-in');
   await phone.check('application-approved');
 
+  await phone.tap('Back');
+  await phone.tap('Pay');
+  await phone.shows('Create your sign-in first');
+  await phone.check('pay-before-sign-in');
   await phone.tap('Create sign-in');
   await expect(phone.field('E-mail address')).toHaveValue(form.person.email);
   await phone.fill('Password', PASSWORD);

@@ -150,7 +150,9 @@ test('a login that is given another address is reported as that', async () => {
   await letPasswordAge(bank, customer);
   await bank.auth.updateUser(loginIdOf(customer.userId), { email: 'intruder@example.com' });
   await expect(customer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
-  expect(await alertsTextedTo(customer)).toEqual([expect.stringContaining('e-mail address has changed')]);
+  expect(await alertsTextedTo(customer)).toEqual([
+    expect.stringContaining('e-mail address has changed'),
+  ]);
 });
 
 test('a new phone raises a notice and a text', async () => {

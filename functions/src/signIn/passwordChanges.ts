@@ -2,7 +2,7 @@
 // it last knew the login to have changed, and compares the two whenever that matters.
 import { Refusal } from '../../../domain/core/refusal';
 import { PASSWORD_PROOF_LIFE } from '../../../domain/signIn/policy';
-import { type Instant, SECOND } from '../../../domain/time/clock';
+import { SECOND } from '../../../domain/time/clock';
 import {
   changedAtOf,
   type Login,
@@ -22,12 +22,7 @@ import { proofStateOf, saveProofState } from './proofState';
  * Ends the sessions and any sign-in that the old password began, and tells the customer. `changedIn` is
  * the session that made the change, which is kept.
  */
-export function recordPasswordChange(
-  bank: Bank,
-  userId: string,
-  login: Login,
-  changedIn?: string,
-) {
+export function recordPasswordChange(bank: Bank, userId: string, login: Login, changedIn?: string) {
   const changedAt = changedAtOf(login);
   return transact(bank, async tx => {
     const ref = users(bank).doc(userId);

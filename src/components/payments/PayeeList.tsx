@@ -5,6 +5,7 @@ import { useHome } from '../../hooks/useHome';
 import { useOnline } from '../../hooks/useOnline';
 import { Freshness, Placeholder, Screen } from '../common';
 import { InstructionCards } from '../instructions/InstructionCards';
+import { Button } from '../ui';
 import { Funds } from './Funds';
 import { SavedPayees } from './SavedPayees';
 import { WithActiveAccount } from './WithActiveAccount';
@@ -16,6 +17,19 @@ function Payees({ title, kind, accountId, children }: PayeeListProps & { account
   const isOnline = useOnline();
   const home = useHome();
 
+  if (home.data?.signInToCreate) {
+    return (
+      <Screen title={title}>
+        <Placeholder
+          icon="password"
+          title="Create your sign-in first"
+          text="Money can leave your account only once it has a password, so that only you can spend it."
+        >
+          <Button label="Create sign-in" onPress={() => navigation.navigate('CreateSignIn')} />
+        </Placeholder>
+      </Screen>
+    );
+  }
   if (!isOnline) {
     return (
       <Screen title={title}>

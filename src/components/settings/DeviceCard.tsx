@@ -27,7 +27,7 @@ function RemoveButton({ name, sessionId }: { name: string; sessionId: string }) 
         <Question
           destructive
           title={`Remove ${name}?`}
-          text={`It can no longer pay or see anything new. What's saved on it is wiped when it next connects; until then, its biometrics can open that for up to ${OFFLINE_UNLOCK_FOR / DAY} days. If you don't recognise it, change your password and call our fraud line.`}
+          text={`It won't be able to pay or see anything new. What's saved on it is wiped when it next connects; until then, its biometrics can open that for up to ${OFFLINE_UNLOCK_FOR / DAY} days. If you don't recognise it, change your password and call our fraud line.`}
           confirmLabel="Yes, remove it"
           busy={remove.isPending}
           onConfirm={() => remove.mutate({ sessionId }, { onSettled: stopAsking })}

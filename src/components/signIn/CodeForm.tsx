@@ -99,7 +99,7 @@ export function CodeForm({ sent, confirmLabel = 'Confirm', onSubmit, onResend }:
         kind="link"
         label={`Send a new code${secondsToResend > 0 ? ` in ${asClock(secondsToResend)}` : ''}`}
         busy={resend.isPending}
-        disabled={secondsToResend > 0}
+        disabled={secondsToResend > 0 || answer.isPending}
         onPress={sendAgain}
       />
     </View>

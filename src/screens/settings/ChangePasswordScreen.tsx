@@ -72,6 +72,7 @@ function ChangeForm({ email }: { email: string }) {
       <Button
         kind="link"
         label="Forgotten your password?"
+        disabled={form.isSubmitting}
         onPress={() => navigation.navigate('ForgottenPassword', { email })}
       />
     </>

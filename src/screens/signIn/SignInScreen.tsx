@@ -55,6 +55,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <Button
         kind="link"
         label="Forgotten your password?"
+        disabled={form.isSubmitting}
         onPress={() => navigation.navigate('ForgottenPassword', { email: form.values.email })}
       />
       {isCodeWithheld(form.error) && <LostPhoneButton />}

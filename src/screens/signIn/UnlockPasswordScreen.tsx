@@ -40,6 +40,7 @@ export function UnlockPasswordScreen({ navigation, route }: ScreenProps<'UnlockP
       <Button
         kind="link"
         label="Forgotten your password?"
+        disabled={form.isSubmitting}
         onPress={() => navigation.navigate('ForgottenPassword', { email: '' })}
       />
     </Screen>

@@ -52,13 +52,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </>
       }
     >
-      <SignedOutNote />
       <View style={tw`flex-row items-center gap-3 ${isNarrow ? 'pt-3' : 'pt-12 pb-4'}`}>
         <Mark />
         <Text variant="title" color="title">
           Coppice
         </Text>
       </View>
+      <SignedOutNote />
       <Text role="heading" variant="display" color="title" style={tw`pb-2`}>
         The business account for a business of one
       </Text>
