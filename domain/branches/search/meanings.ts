@@ -1,6 +1,8 @@
 import min from 'lodash-es/min';
+import once from 'lodash-es/once';
 import partition from 'lodash-es/partition';
 import sortBy from 'lodash-es/sortBy';
+import sortedIndex from 'lodash-es/sortedIndex';
 import uniq from 'lodash-es/uniq';
 import { POST_TOWN_MILES, villagesLike } from '../places/gazetteer';
 import { milesFrom, type Name, type Place, TOWN_SIZE } from '../places/names';
@@ -122,7 +124,12 @@ export function meaningsIn({ towns, branchesIn, addresses }: Network) {
     );
   }
 
+  const addressWords = once(() => uniq(addresses().flatMap(each => each.words.split(' '))).sort());
+  const startsAddressWord = (word: string) =>
+    addressWords()[sortedIndex(addressWords(), word)]?.startsWith(word);
+
   function branchesWith(words: string[]): Place[] {
+    if (!words.every(startsAddressWord)) return [];
     const starts = words.map(word => ` ${word}`);
     const found = addresses().filter(each => starts.every(start => each.words.includes(start)));
     // For "Oxford Street", branches on a street of that name come before branches in Oxford.
