@@ -22,6 +22,7 @@ import { statementCalls } from './statements/calls';
 import { stopCalls } from './stops/calls';
 import { supportCalls } from './support/calls';
 import { caseCalls } from './support/caseCalls';
+import { termsCalls } from './terms/calls';
 import type { Instant } from './time/clock';
 import { transactionCalls } from './transactions/calls';
 
@@ -50,6 +51,7 @@ export const contract = {
   ...statementCalls,
   ...stopCalls,
   ...supportCalls,
+  ...termsCalls,
   ...transactionCalls,
 };
 

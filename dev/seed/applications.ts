@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from './terms';
 import { randomUUID } from 'node:crypto';
 import type { Submission } from '../../domain/applications/calls';
 import { CODE_LENGTH } from '../../domain/signIn/policy';
@@ -53,6 +54,7 @@ export function submissionFor({ fullName, email, businessName }: Trader): Submis
     selfieKey: 'sample-selfie',
     internalSwitch: false,
     creditConsent: true,
+    terms: SAMPLE_TERMS,
   };
 }
 

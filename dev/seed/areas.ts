@@ -12,10 +12,12 @@ import { addAgent } from './people';
 import { perkSeed } from './perks';
 import { productSeed } from './products';
 import { supportSeed } from './support';
+import { termsSeed } from './terms';
 
 export const AREA_SEEDS: AreaSeed[] = [
   feeSeed,
   supportSeed,
+  termsSeed,
   branchSeed,
   applicationSeed,
   paymentSeed,

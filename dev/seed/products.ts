@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from './terms';
 import { randomUUID } from 'node:crypto';
 import type { AreaSeed } from './areaSeed';
 
@@ -14,6 +15,7 @@ export const productSeed: AreaSeed = {
       applicationId: randomUUID(),
       product: 'savings',
       creditConsent: false,
+    terms: SAMPLE_TERMS,
     });
     await tom.call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 150_000 });
   },

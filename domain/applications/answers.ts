@@ -1,4 +1,5 @@
 // An application as it is typed, and the forms that read it into what the calls take.
+import { type TermsVersions, termsVersionsSchema } from '../terms/model';
 import pick from 'lodash-es/pick';
 import pickBy from 'lodash-es/pickBy';
 import * as v from 'valibot';
@@ -47,6 +48,7 @@ export interface Answers {
   principalPence: string;
   termMonths: number | null;
   aprBps: number | null;
+  terms: TermsVersions | null;
 }
 
 export const NO_ANSWERS: Answers = {
@@ -71,6 +73,7 @@ export const NO_ANSWERS: Answers = {
   principalPence: '',
   termMonths: null,
   aprBps: null,
+  terms: null,
 };
 
 const ownershipOf = (type: BusinessType, isSole: boolean) => ({
@@ -153,6 +156,8 @@ export const loanForm = v.object({
   aprBps: v.number(),
 });
 
+export const termsForm = v.object({ terms: termsVersionsSchema });
+
 interface Draft {
   id: string;
   product: Submission['product'];
@@ -168,8 +173,8 @@ export const requestOf = ({ id, product, answers }: Draft) => ({
   loan: product === 'loan' ? v.parse(loanForm, answers) : undefined,
 });
 
-/** Throws unless every step has been passed. */
-export function submissionOf(draft: Draft, today: IsoDate): Submission {
+/** Throws unless every step before the last has been passed. */
+export function submissionOf(draft: Draft, today: IsoDate): Omit<Submission, 'terms'> {
   const { answers } = draft;
   const { idDoc, selfie } = v.parse(identityForm, answers);
   return {

@@ -1,3 +1,4 @@
+import { termsVersionsSchema } from '../terms/model';
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { count, id, nothing, photoKey, uuid } from '../core/fields';
@@ -17,6 +18,8 @@ const requestSchema = v.strictObject({
   shownFreePeriod: v.optional(v.boolean()),
   creditConsent: v.boolean(),
   loan: v.optional(loanTermsSchema),
+  /** The versions that they accepted. The call is refused unless these are the latest. */
+  terms: termsVersionsSchema,
 });
 
 const submissionSchema = v.strictObject({

@@ -1,3 +1,4 @@
+import { termsVersionsSchema } from '../terms/model';
 import * as v from 'valibot';
 import { id, instant, photoKey } from '../core/fields';
 import { loanSchema } from '../products/loan';
@@ -84,6 +85,8 @@ export const applicationSchema = v.object({
   ...summarySchema.entries,
   internalSwitch: v.boolean(),
   creditConsentAt: v.nullable(instant),
+  /** The versions accepted at submission. Missing on an application that 1.0.0 took. */
+  terms: v.optional(termsVersionsSchema),
   /** Oldest first. */
   requests: v.array(requestSchema),
   declineReason: v.nullable(v.string()),

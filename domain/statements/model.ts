@@ -7,6 +7,12 @@ export const ACCOUNT_NAMES: Record<Account['kind'], string> = {
   savings: 'Savings account',
 };
 
+export const accountTitle = (listed: {
+  account: Pick<Account, 'kind' | 'accountNumber'>;
+  closedOn?: IsoDate | null;
+}): string =>
+  `${ACCOUNT_NAMES[listed.account.kind]} ${listed.account.accountNumber}${listed.closedOn ? ' (closed)' : ''}`;
+
 export const closedOn = (statusChanges: StatusChange[]): IsoDate | null =>
   statusChanges.find(({ status }) => status === 'closed')?.on ?? null;
 

@@ -24,6 +24,7 @@ import { statementCalls } from '../../domain/statements/calls';
 import { stopCalls } from '../../domain/stops/calls';
 import { supportCalls } from '../../domain/support/calls';
 import { caseCalls } from '../../domain/support/caseCalls';
+import { termsCalls } from '../../domain/terms/calls';
 import { transactionCalls } from '../../domain/transactions/calls';
 import type { Agent, Identity } from './access/gate';
 import type { Handlers } from './access/handler';
@@ -79,6 +80,7 @@ export const handlers: Handlers<Contract> = {
   ),
   ...onFirstUse(stopCalls, async () => (await import('./stops/handlers')).stopHandlers),
   ...onFirstUse(supportCalls, async () => (await import('./support/handlers')).supportHandlers),
+  ...onFirstUse(termsCalls, async () => (await import('./terms/handlers')).termsHandlers),
   ...onFirstUse(
     transactionCalls,
     async () => (await import('./transactions/handlers')).transactionHandlers,

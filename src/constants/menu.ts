@@ -28,7 +28,7 @@ const MORE_MENU: MenuGroup[] = [
     destinations: [
       { label: 'Fees', route: 'Fees', icon: 'event-repeat', tone: 'green' },
       { label: 'Statements', route: 'Statements', icon: 'description', tone: 'blue' },
-      { label: 'Price list', route: 'PriceList', icon: 'list-alt', tone: 'teal' },
+      { label: 'Export', route: 'Export', icon: 'file-download', tone: 'teal' },
       { label: 'Payees', route: 'Payees', icon: 'people', tone: 'orange' },
       { label: 'Pay abroad', route: 'PayAbroad', icon: 'public', tone: 'violet' },
       { label: 'Cheques', route: 'Cheques', icon: 'photo-camera', tone: 'blue' },
@@ -50,6 +50,7 @@ const MORE_MENU: MenuGroup[] = [
       { label: 'Security', route: 'Security', icon: 'lock', tone: 'grey' },
       { label: 'Notifications', route: 'Notifications', icon: 'edit-notifications', tone: 'grey' },
       { label: 'Accessibility', route: 'Accessibility', icon: 'accessibility-new', tone: 'grey' },
+      { label: 'Terms and privacy', route: 'Terms', icon: 'policy', tone: 'grey' },
       { label: 'Close your account', route: 'CloseAccount', icon: 'logout', tone: 'grey' },
     ],
   },

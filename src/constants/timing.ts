@@ -8,6 +8,9 @@ export const SHOW_AGE_AFTER = 2.5 * SECOND;
 
 export const CALL_TIMEOUT = 20 * SECOND;
 
+/** A long statement or export may take as long as its function is allowed to run. */
+export const FILE_TIMEOUT = 60 * SECOND;
+
 /** How long sign-out waits for the server before it goes ahead on the phone alone. */
 export const SIGN_OUT_WAIT = 3 * SECOND;
 

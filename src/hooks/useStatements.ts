@@ -1,3 +1,4 @@
+import { shareExport } from '../services/exportService';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Input, Output } from '../../domain/contract';
@@ -33,7 +34,7 @@ export function usePdf<Name extends PdfCall>(
       const { base64, ...details }: Output<PdfCall> = await call(name, input);
       // One that arrives after a sign-out must not be left on the phone.
       if (signal.aborted) throw new Error('The PDF is no longer wanted');
-      return { ...details, uri: await documents.savePdf(details.fileName, base64) };
+      return { ...details, uri: await documents.save(details.fileName, base64) };
     },
   });
   const { retry, ...state } = stateOf({
@@ -51,3 +52,5 @@ export function usePdf<Name extends PdfCall>(
 
 export const useSharePdf = () =>
   useAction(({ device }, { uri, fileName }: SavedPdf) => device.documents.share(uri, fileName));
+
+export const useShareExport = () => useAction(shareExport);

@@ -1,3 +1,4 @@
+import { mediaTypeOf } from '../utils/mediaType';
 import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import { View } from 'react-native';
 import Pdf from 'react-native-pdf';
@@ -10,13 +11,13 @@ import { folderAt, uriOf } from './files';
 const saved = folderAt(`${CachesDirectoryPath}/documents`);
 
 export const documents: Documents = {
-  async savePdf(fileName, base64) {
+  async save(fileName, base64) {
     const path = await saved.pathFor(fileName);
     await writeFile(path, base64, 'base64');
     return uriOf(path);
   },
   async share(url, title) {
-    await Share.open({ url, title, type: 'application/pdf', failOnCancel: false });
+    await Share.open({ url, title, type: mediaTypeOf(title), failOnCancel: false });
   },
   clear: saved.remove,
   Viewer: ({ uri, label, onError }) => (

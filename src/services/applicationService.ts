@@ -1,4 +1,6 @@
-import { requestOf, submissionOf } from '../../domain/applications/answers';
+import { isRefusal } from '../../domain/core/refusal';
+import * as v from 'valibot';
+import { termsForm, requestOf, submissionOf } from '../../domain/applications/answers';
 import type { Input } from '../../domain/contract';
 import type { IsoDate } from '../../domain/time/calendar';
 import { type ApplicationDraft, draftsClaimed } from '../store/applicationSlice';
@@ -35,10 +37,25 @@ interface Submitting {
   hadAccountBefore: boolean;
 }
 
-export function submitDraft({ call }: Runtime, { draft, today, hadAccountBefore }: Submitting) {
-  const shownFreePeriod =
-    draft.product === 'current' && !hadAccountBefore && !draft.answers.internalSwitch;
-  return draft.isEstablished
-    ? call('applyAsCustomer', { ...requestOf(draft), shownFreePeriod })
-    : call('submitApplication', { ...submissionOf(draft, today), shownFreePeriod });
+/** What the last step shows that the bank can change while it is on screen. */
+const OFFER_READS = ['getProductRates', 'listTerms'] as const;
+
+export async function submitDraft(
+  { call, queries }: Runtime,
+  { draft, today, hadAccountBefore }: Submitting,
+) {
+  const shown = {
+    ...v.parse(termsForm, draft.answers),
+    shownFreePeriod:
+      draft.product === 'current' && !hadAccountBefore && !draft.answers.internalSwitch,
+  };
+  try {
+    return await (draft.isEstablished
+      ? call('applyAsCustomer', { ...requestOf(draft), ...shown })
+      : call('submitApplication', { ...submissionOf(draft, today), ...shown }));
+  } catch (error) {
+    if (isRefusal(error, 'expired'))
+      await Promise.all(OFFER_READS.map(name => queries.invalidateQueries({ queryKey: [name] })));
+    throw error;
+  }
 }

@@ -36,6 +36,14 @@ const UPGRADES: { [Name in ReadName]?: (old: Output<Name>) => Output<Name> } = {
     tradingAddress: null,
   }),
   listCases: old => ({ ...old, items: old.items.map(upgradeCase) }),
+  listStatements: old => ({
+    ...old,
+    accounts: old.accounts.map(({ account, months }) => ({
+      account: { ...account, openedAt: `${months.at(-1)}-01` },
+      months,
+      closingBalances: {},
+    })),
+  }),
 };
 
 /** Where the app now asks another call for what it cached in format 1, the answer moves to that key. */

@@ -1,3 +1,4 @@
+import { definitionOf } from '../../domain/contract';
 import {
   sendPasswordResetEmail,
   signInAnonymously,
@@ -13,7 +14,7 @@ import * as v from 'valibot';
 import { preferencesSchema } from '../../domain/people/preferences';
 import { pathOf } from '../../domain/routing';
 import { withinTime } from '../../domain/time/withinTime';
-import { CALL_TIMEOUT } from '../constants/timing';
+import { FILE_TIMEOUT, CALL_TIMEOUT } from '../constants/timing';
 import type { Backend } from '../types/backend';
 import type { MediaStore } from '../types/media';
 import type { FirebaseServices } from './firebaseApp';
@@ -51,7 +52,8 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
         await withinTime(CALL_TIMEOUT, ensureToken());
         // The SDK would send an undefined field as null, where JSON leaves it out.
         const data: unknown = JSON.parse(JSON.stringify(input));
-        const send = httpsCallable(functions, pathOf(name), { timeout: CALL_TIMEOUT });
+        const timeout = definitionOf(name).makesFile ? FILE_TIMEOUT : CALL_TIMEOUT;
+        const send = httpsCallable(functions, pathOf(name), { timeout });
         return (await send(data)).data;
       }),
     signInWithPassword: (email, password) =>

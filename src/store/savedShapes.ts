@@ -1,5 +1,6 @@
 // What each slice looks like in storage. These check types only, never a form's rules, because a
 // draft may be half typed.
+import { termsVersionsSchema } from '../../domain/terms/model';
 import mapValues from 'lodash-es/mapValues';
 import * as v from 'valibot';
 import { type Answers, NO_ANSWERS } from '../../domain/applications/answers';
@@ -70,6 +71,7 @@ const ANSWERS: Shapes<Answers> = {
   principalPence: words,
   termMonths: v.number(),
   aprBps: v.number(),
+  terms: termsVersionsSchema,
 };
 
 const chequePhoto = v.object({ uri: v.string(), key: v.optional(v.string()) });

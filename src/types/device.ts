@@ -52,11 +52,11 @@ export interface Notifications {
 }
 
 export interface Documents {
-  /** Keeps a PDF in the app's private cache and gives its uri. */
-  savePdf(fileName: string, base64: string): Promise<string>;
+  /** Keeps a PDF or an export in the app's private cache and gives its uri. */
+  save(fileName: string, base64: string): Promise<string>;
   /** Resolves when the share sheet closes, shared or not. */
   share(uri: string, fileName: string): Promise<void>;
-  /** Deletes every saved PDF. */
+  /** Deletes every saved file. */
   clear(): Promise<void>;
   Viewer: ComponentType<{ uri: string; label: string; onError(): void }>;
 }

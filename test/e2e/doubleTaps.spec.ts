@@ -110,6 +110,7 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
   await phone.tab('More');
   await phone.tap(/^Savings and loan/);
   await tapTwice('Apply for savings');
+  await applying(phone).acceptTerms();
   await tapTwice('Submit');
   await phone.shows('Your application is approved');
   await phone.tap('Back');

@@ -1,3 +1,4 @@
+import { SAMPLE_RATES } from '../../dev/seed/products';
 import { PASSWORD } from '../../dev/logins';
 import { postSample } from '../../dev/seed/postings';
 import { accounts } from '../../functions/src/accounts/records';
@@ -49,6 +50,7 @@ test('Acceptance 11: savings need no current account, or its eligibility @produc
   await phone.fill('Account number', '63748472');
   await phone.check('savings-nominate');
   await phone.tap('Check the name');
+  await phone.shows('Daily limit left', '£25,000.00');
   await phone.fill('Amount', '200');
   await phone.tap('Review payment');
   await phone.tap('Confirm with a code');
@@ -74,6 +76,7 @@ test('a move whose answer is lost is made once, and earns interest @products', a
   await phone.tab('More');
   await phone.tap('Savings and loan');
   await phone.tap('Apply for savings');
+  await applying(phone).acceptTerms();
   await phone.tap('Submit');
   await phone.shows('Your application is approved');
   await phone.tap('Back');
@@ -119,6 +122,17 @@ test('a loan shows its cost before consent, then the decision @products', async 
   await form.next(2);
   await form.consent();
   await form.next(3);
+  await phone.tap(/^Account terms/);
+  await phone.shows(/^This is a sample/, 'What it costs');
+  await phone.check('terms-text');
+  await phone.tap('Back');
+  await form.acceptTerms();
+
+  await world.agent.call('publishProductRates', { ...SAMPLE_RATES, loanAprBps: 1090 });
+  await world.agent.call('publishTerms', { kind: 'privacyNotice', text: 'A new sample.' });
+  await phone.tap('Submit');
+  await phone.shows('The APR has changed from 9.90%', '10.90%, fixed', '£324.51', /^Version 2/);
+  await phone.check('loan-changed');
   await form.submit();
 
   await approve(world.agent, (await submitted(world))[0]);
@@ -127,6 +141,11 @@ test('a loan shows its cost before consent, then the decision @products', async 
   await phone.tap('See your loan');
   await office.getByRole('button', { name: 'Products' }).click();
   await office.getByRole('button', { name: 'Mark as active' }).click();
-  await phone.shows('Active', '£320.22');
+  await phone.shows('Active', '£324.51');
   await phone.check('loan');
+
+  await phone.tap('Back');
+  await phone.tap('Terms and privacy');
+  await phone.shows('When you applied', /^Version 2 · accepted/);
+  await phone.check('terms');
 });

@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { NO_ANSWERS } from '../../domain/applications/answers';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -25,6 +26,7 @@ const ANSWERS = {
   selfie: { uri: 'file:///selfie.jpg', key: 'selfie' },
   internalSwitch: false,
   creditConsent: true,
+  terms: SAMPLE_TERMS,
 };
 
 const ON_FILE = {

@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS, OWN_ACCOUNTS } from '../../dev/otherBanks';
@@ -180,6 +181,7 @@ test.each([
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
+    terms: SAMPLE_TERMS,
   });
   await call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 365_000 });
   const saver = { call, accountId: (await call('getHome', {})).savings.account.id };

@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS } from '../../dev/otherBanks';
@@ -203,6 +204,7 @@ test('if the account that paid has closed, the money goes to another', async () 
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
+    terms: SAMPLE_TERMS,
   });
   await accounts(bank).doc(payer.accountId).update({ status: 'closed' });
   await decide(dispute, 5000);

@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { sampleDeposit } from '../../dev/seed/cheques';
 import { contract } from '../../domain/contract';
@@ -13,6 +14,7 @@ beforeAll(async () => {
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
+    terms: SAMPLE_TERMS,
   });
 });
 

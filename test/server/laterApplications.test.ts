@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { addApplicant, addNewcomer, submissionFor } from '../../dev/seed/applications';
@@ -18,6 +19,7 @@ const applyForSavings = ({ call }) =>
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
+    terms: SAMPLE_TERMS,
   });
 
 const accountAtHome = async ({ call }) => (await call('getHome', {})).current.account;

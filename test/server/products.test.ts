@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { OTHER_BANKS } from '../../dev/otherBanks';
 import { addApplicant, addNewcomer, submissionFor } from '../../dev/seed/applications';
@@ -22,6 +23,7 @@ const apply = (customer, product, more) =>
     applicationId: randomUUID(),
     product,
     creditConsent: product === 'loan',
+    terms: SAMPLE_TERMS,
     ...more,
   });
 

@@ -1,3 +1,4 @@
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { emulatedServices } from '../../dev/functions/emulatedServices';
 import { report } from '../../dev/functions/pretendNetwork';
@@ -53,6 +54,7 @@ test('a stop holds all money in, savings too, and lets money arrive', async () =
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
+    terms: SAMPLE_TERMS,
   });
 
   expect([

@@ -1,11 +1,12 @@
+import { mediaTypeOf } from '../../../src/utils/mediaType';
 import type { Documents } from '../../../src/types/device';
 
 const saved: string[] = [];
 
 export const browserDocuments: Documents = {
-  async savePdf(_fileName, base64) {
-    const pdf = await fetch(`data:application/pdf;base64,${base64}`);
-    const uri = URL.createObjectURL(await pdf.blob());
+  async save(fileName, base64) {
+    const file = await fetch(`data:${mediaTypeOf(fileName)};base64,${base64}`);
+    const uri = URL.createObjectURL(await file.blob());
     saved.push(uri);
     return uri;
   },

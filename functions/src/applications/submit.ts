@@ -1,3 +1,4 @@
+import { latestEditions, requireLatestTerms, withAccepted } from '../terms/records';
 import type { ProductRequest, Submission } from '../../../domain/applications/calls';
 import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
@@ -43,7 +44,7 @@ function checkRequest(
   if (aprBps && loan.aprBps !== aprBps) {
     throw new Refusal(
       'expired',
-      `Our APR is now ${formatRate(aprBps)}. Go back to the first step to see your new repayments.`,
+      `Our APR is now ${formatRate(aprBps)}. Check your new repayments, and submit again if you're happy.`,
     );
   }
 }
@@ -54,7 +55,7 @@ function recordOf(
   request: ProductRequest,
   photos?: Pick<ApplicationRecord, 'idDocKey' | 'selfieKey'>,
 ): ApplicationRecord {
-  const { applicationId: id, product, internalSwitch, creditConsent, loan } = request;
+  const { applicationId: id, product, internalSwitch, creditConsent, loan, terms } = request;
   const now = bank.clock.now();
   return {
     id,
@@ -68,6 +69,7 @@ function recordOf(
     selfieKey: photos?.selfieKey ?? null,
     internalSwitch,
     creditConsentAt: creditConsent ? now : null,
+    terms,
     checks: business.identityCheckedAt ? { identity: 'passed' } : {},
     requests: [],
     declineReason: null,
@@ -86,10 +88,11 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
     const { applicationId: id, product } = request;
     const userRef = users(bank).doc(userId);
     const ref = applications(bank).doc(id);
-    const { user, repeated, rates } = await readAll(tx, {
+    const { user, repeated, rates, editions } = await readAll(tx, {
       user: userRef,
       repeated: ref,
       rates: rateVersions(bank),
+      editions: latestEditions(bank),
     });
     if (!user || (repeated && repeated.userId !== userId)) throw notFound('application');
     const { latest, onFile, held } = await readAll(tx, {
@@ -107,6 +110,7 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
     }
     if (details) checkDetails(bank, details);
     checkRequest(bank, request, rates);
+    requireLatestTerms(request.terms, editions);
     // An applicant can't change details that the bank has checked, or is checking.
     const kept = position.isEstablished ? onFile : undefined;
     if (kept) checkOnFile(user, kept, product);
@@ -138,6 +142,7 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
     tx.update(userRef, {
       ...(person && withNameKeys(person)),
       ...learnt,
+      acceptedTerms: withAccepted(user, request.terms, application.submittedAt),
       applicationIds: { ...user.applicationIds, [product]: id },
     });
     markChanged(tx, bank, userId, 'applications', 'profile');

@@ -1,3 +1,4 @@
+import type { Acceptance } from '../../../domain/terms/model';
 import type { Stoppable } from '../../../domain/accounts/stop';
 import type { Product } from '../../../domain/applications/model';
 import type { Role } from '../../../domain/core/define';
@@ -35,6 +36,8 @@ export interface UserRecord extends Stoppable {
   accountIds: { current?: string; savings?: string };
   /** Closed accounts that a newer one has replaced in `accountIds`. They can still be read. */
   formerAccountIds?: string[];
+  /** Each version of the terms that they have applied under. */
+  acceptedTerms?: Acceptance[];
   /** Set if they have had a current account as another user. */
   hadAccountBefore?: true;
   /** Their latest application for each product. */

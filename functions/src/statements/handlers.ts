@@ -5,20 +5,22 @@ import type { Handlers } from '../access/handler';
 import { accounts, requireOwnAccount } from '../accounts/records';
 import { today } from '../core/bank';
 import { readMany } from '../core/documents';
-import { readStatement } from './statement';
+import { readClosingBalances, readStatement } from './statement';
 
 export const statementHandlers: Handlers<typeof statementCalls> = {
   async listStatements(bank, { uid }) {
     const owned = await readMany(accounts(bank).where('ownerUserId', '==', uid));
-    return {
-      accounts: sortBy(owned, 'kind')
-        .map(account => ({
-          account,
-          months: statementMonths(account, today(bank)),
-          closedOn: closedOn(account.statusChanges),
-        }))
-        .filter(({ months }) => months.length > 0),
-    };
+    const listed = sortBy(owned, ({ status }) => status === 'closed', 'kind').map(async account => {
+      const months = statementMonths(account, today(bank));
+      const closingBalances = await readClosingBalances(bank, account.id, months);
+      return { account, months, closingBalances, closedOn: closedOn(account.statusChanges) };
+    });
+    return { accounts: await Promise.all(listed) };
+  },
+
+  async exportTransactions(bank, { user }, input) {
+    requireOwnAccount(user, input.accountId);
+    return (await import('./export')).exportTransactions(bank, input);
   },
 
   async getFeeStatement(bank, { user }, input) {

@@ -31,13 +31,15 @@ export function writeHead(
 }
 
 /** The headings are repeated on each new page. */
-export function writeTable(paper: Paper, headings: Cell[], rows: Cell[][]): void {
+export function writeTable(paper: Paper, headings: Cell[], rows: Iterable<Cell[]>): void {
   function writeRow(row: Cell[]) {
     paper.write(row, 4);
     paper.rule(5);
   }
 
-  for (const row of [headings, ...rows]) {
+  if (!paper.hasRoomFor(headings)) paper.turnPage();
+  writeRow(headings);
+  for (const row of rows) {
     if (!paper.hasRoomFor(row)) {
       paper.turnPage();
       writeRow(headings);

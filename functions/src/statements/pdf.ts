@@ -8,8 +8,8 @@ import {
   formatPeriod,
 } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
-import type { Transaction } from '../../../domain/transactions/model';
 import { detailsOf, footerFor, writeHead, writeTable } from './layout';
+import type { Line } from './lines';
 import { type Cell, openPaper, type Paper, WIDTH } from './paper';
 import type { Statement } from './statement';
 
@@ -21,10 +21,10 @@ const COLUMNS = [
   { name: 'balance', x: 431, width: 80, align: 'right' },
 ] as const;
 
-type Line = Partial<Record<(typeof COLUMNS)[number]['name'], string>>;
+type Texts = Partial<Record<(typeof COLUMNS)[number]['name'], string>>;
 
-const rowOf = (line: Line, style: Cell['style']): Cell[] =>
-  COLUMNS.map(({ name, ...place }) => ({ ...place, style, text: line[name] ?? '' }));
+const rowOf = (texts: Texts, style: Cell['style']): Cell[] =>
+  COLUMNS.map(({ name, ...place }) => ({ ...place, style, text: texts[name] ?? '' }));
 
 const HEADINGS = rowOf(
   { date: 'Date', details: 'Details', in: 'Money in', out: 'Money out', balance: 'Balance' },
@@ -34,7 +34,7 @@ const HEADINGS = rowOf(
 const balanceRow = (details: string, pence: number) =>
   rowOf({ details, balance: formatPence(pence) }, 'strong');
 
-const entryRow = (entry: Transaction) =>
+const entryRow = (entry: Line) =>
   rowOf(
     {
       date: formatDayAndMonth(ukDate(entry.postedAt)),
@@ -63,13 +63,12 @@ function writeSummary(paper: Paper, statement: Statement) {
   paper.rule(20);
 }
 
-const tableRows = ({ entries, openingPence, closingPence }: Statement) => [
-  balanceRow('Opening balance', openingPence),
-  ...(entries.length > 0
-    ? entries.map(entryRow)
-    : [rowOf({ details: 'No transactions this month' }, 'body')]),
-  balanceRow('Closing balance', closingPence),
-];
+function* tableRows({ entries, openingPence, closingPence }: Statement) {
+  yield balanceRow('Opening balance', openingPence);
+  for (const entry of entries) yield entryRow(entry);
+  if (entries.length === 0) yield rowOf({ details: 'No transactions this month' }, 'body');
+  yield balanceRow('Closing balance', closingPence);
+}
 
 export function statementPdf(statement: Statement): Promise<Buffer> {
   const { account, month } = statement;

@@ -1,28 +1,21 @@
-import sumBy from 'lodash-es/sumBy';
-import { notFound } from '../../../domain/core/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
+import { withCommas } from '../../../domain/money/format';
 import { statementMonths } from '../../../domain/statements/model';
-import { firstDayOf, type IsoMonth, monthAfter } from '../../../domain/time/calendar';
-import { ukInstant } from '../../../domain/time/ukTime';
-import type { Transaction } from '../../../domain/transactions/model';
+import { firstDayOf, type IsoMonth, lastDayOf } from '../../../domain/time/calendar';
 import { type AccountRecord, accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
-import { readMany, readOne } from '../core/documents';
-import { transactionsOf } from '../ledger/records';
+import { allOf, readAll, readOne } from '../core/documents';
+import { monthsOf } from '../ledger/records';
 import { businesses, type BusinessRecord } from '../people/records';
+import { type PeriodLines, readLines } from './lines';
 
-export interface Statement {
+export const MOST_STATEMENT_LINES = 25_000;
+
+export interface Statement extends PeriodLines {
   account: AccountRecord;
   business: BusinessRecord;
   month: IsoMonth;
-  /** What posted in the month, oldest first. */
-  entries: Transaction[];
-  openingPence: number;
-  inPence: number;
-  outPence: number;
-  closingPence: number;
 }
-
-const startOf = (month: IsoMonth) => ukInstant(firstDayOf(month));
 
 export async function readStatement(
   bank: Bank,
@@ -33,23 +26,30 @@ export async function readStatement(
   if (!account || !statementMonths(account, today(bank)).includes(month))
     throw notFound('statement');
 
-  const posted = transactionsOf(bank, accountId)
-    .where('status', '==', 'posted')
-    .orderBy('postedAt', 'desc');
-  const [business, [lastBefore], newestFirst] = await Promise.all([
+  const period = { from: firstDayOf(month), to: lastDayOf(month) };
+  const [business, lines] = await Promise.all([
     readOne(businesses(bank).doc(account.businessId)),
-    readMany(posted.startAfter(startOf(month)).limit(1)),
-    readMany(posted.startAfter(startOf(monthAfter(month))).endAt(startOf(month))),
+    readLines(bank, accountId, period, MOST_STATEMENT_LINES),
   ]);
   if (!business) throw notFound('business');
+  if (!lines) {
+    throw new Refusal(
+      'over_limit',
+      `A statement holds up to ${withCommas(MOST_STATEMENT_LINES)} transactions, and this month has more. Export it instead.`,
+    );
+  }
+  return { account, business, month, ...lines };
+}
 
-  const entries = newestFirst.toReversed();
-  const total = (direction: Transaction['direction']) =>
-    sumBy(entries, entry => (entry.direction === direction ? entry.amountPence : 0));
-  const [inPence, outPence] = [total('in'), total('out')];
-  const openingPence = lastBefore?.balanceAfterPence ?? 0;
-  const closingPence = entries.at(-1)?.balanceAfterPence ?? openingPence;
-  if (openingPence + inPence - outPence !== closingPence)
-    throw new Error(`The ledger of ${accountId} does not reconcile in ${month}`);
-  return { account, business, month, entries, openingPence, inPence, outPence, closingPence };
+/** From the ledger's monthly totals. `months` run back to the account's first, newest first. */
+export async function readClosingBalances(bank: Bank, accountId: string, months: IsoMonth[]) {
+  const { totals } = await readAll(bank.db, {
+    totals: allOf(months.map(month => monthsOf(bank, accountId).doc(month))),
+  });
+  function closingOf(month: IsoMonth) {
+    // A month in which nothing posted has no totals, and closes where an earlier one did.
+    const days = totals.find(each => each.month <= month)?.days ?? {};
+    return days[Object.keys(days).sort().at(-1) ?? '']?.closingPence ?? 0;
+  }
+  return Object.fromEntries(months.map(month => [month, closingOf(month)]));
 }

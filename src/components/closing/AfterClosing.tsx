@@ -13,6 +13,11 @@ export function AfterClosing() {
         onPress={() => navigation.navigate('Statements')}
       />
       <Row
+        emblem={{ icon: 'file-download', tone: 'teal' }}
+        title="Export your transactions"
+        onPress={() => navigation.navigate('Export')}
+      />
+      <Row
         emblem={{ icon: 'receipt-long', tone: 'green' }}
         title="What you have paid"
         onPress={() => navigation.navigate('FeesPaid')}

@@ -1,3 +1,5 @@
+import { TermsTextScreen } from '../../screens/terms/TermsTextScreen';
+import { TermsScreen } from '../../screens/terms/TermsScreen';
 import type { Product } from '../../../domain/applications/model';
 import type { Input } from '../../../domain/contract';
 import type { CodeSent } from '../../../domain/signIn/calls';
@@ -8,7 +10,7 @@ import { CreateSignInScreen } from '../../screens/applications/CreateSignInScree
 import { EligibilityScreen } from '../../screens/applications/EligibilityScreen';
 import { FindApplicationScreen } from '../../screens/applications/FindApplicationScreen';
 import { ReturnCodeScreen } from '../../screens/applications/ReturnCodeScreen';
-import type { RouteTable } from '../routeTable';
+import { EVERYONE, type RouteTable } from '../routeTable';
 
 type BeforeCode<Details> = Omit<Details, 'code' | 'deviceName'>;
 
@@ -24,6 +26,8 @@ export type ApplicationParams = {
   ReturnCode: { sent: CodeSent; details: BeforeCode<Input<'returnToApplication'>> };
   ApplicationStatus: { applicationId: string };
   CreateSignIn: undefined;
+  Terms: undefined;
+  TermsText: Input<'getTermsText'>;
 };
 
 export const applicationRoutes: RouteTable<ApplicationParams> = {
@@ -34,4 +38,6 @@ export const applicationRoutes: RouteTable<ApplicationParams> = {
   ReturnCode: { screen: ReturnCodeScreen, when: ['signedOut'] },
   ApplicationStatus: { screen: ApplicationStatusScreen, when: ['signedIn'] },
   CreateSignIn: { screen: CreateSignInScreen, when: ['signedIn'] },
+  Terms: { screen: TermsScreen, when: EVERYONE },
+  TermsText: { screen: TermsTextScreen, when: EVERYONE },
 };

@@ -1,3 +1,4 @@
+import { TermsLink } from '../../components/terms/TermsLink';
 import { useState } from 'react';
 import {
   answersGivenIn,
@@ -82,6 +83,7 @@ function Questions({ navigation }: Props) {
       </Text>
       <EligibilityFields field={form.field} />
       <Button kind="link" label="I only want savings or a loan" onPress={seeProducts} />
+      <TermsLink />
       {reasons.length > 0 && (
         <NotEligible reasons={reasons} onSeeProducts={seeProducts} onClose={() => setReasons([])} />
       )}

@@ -1,3 +1,4 @@
+import { TermsLink } from '../../components/terms/TermsLink';
 import { eligibilityAnswersIn } from '../../../domain/applications/answers';
 import type { Product } from '../../../domain/applications/model';
 import { hasOpenAccount } from '../../../domain/home/calls';
@@ -55,6 +56,7 @@ export function ProductsScreen({ navigation, route }: ScreenProps<'Products'>) {
             {home?.isEstablished && !hasOpenAccount(home) && (
               <ProductAction product="current" onDrafted={carryOver} />
             )}
+            <TermsLink />
           </>
         )}
       </Loaded>

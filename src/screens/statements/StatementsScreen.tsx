@@ -1,46 +1,56 @@
-import { ACCOUNT_NAMES } from '../../../domain/statements/model';
+import { useNavigation } from '@react-navigation/native';
+import uniq from 'lodash-es/uniq';
+import { formatPence } from '../../../domain/money/format';
+import type { ListedAccount } from '../../../domain/statements/calls';
+import { accountTitle } from '../../../domain/statements/model';
+import type { IsoMonth } from '../../../domain/time/calendar';
 import { formatMonth } from '../../../domain/time/format';
 import { Loaded, Placeholder, Screen } from '../../components/common';
 import { Row, Rows, Section } from '../../components/ui';
 import { useStatements } from '../../hooks/useStatements';
-import type { ScreenProps } from '../../types/navigation';
 
-export function StatementsScreen({ navigation }: ScreenProps<'Statements'>) {
+function StatementRow({ listed, month }: { listed: ListedAccount; month: IsoMonth }) {
+  const navigation = useNavigation();
+  const pence = listed.closingBalances[month];
+  const balance = pence === undefined ? undefined : `Closing balance ${formatPence(pence)}`;
+  return (
+    <Row
+      emblem={{ icon: 'description', tone: 'blue' }}
+      title={formatMonth(month)}
+      subtitle={listed.closedOn?.startsWith(month) ? 'Closing statement' : balance}
+      onPress={() => navigation.navigate('Statement', { accountId: listed.account.id, month })}
+    />
+  );
+}
+
+function Years({ listed }: { listed: ListedAccount }) {
+  return uniq(listed.months.map(month => month.slice(0, 4))).map(year => (
+    <Section key={year} title={`${year} · ${accountTitle(listed)}`}>
+      <Rows>
+        {listed.months
+          .filter(month => month.startsWith(year))
+          .map(month => (
+            <StatementRow key={month} listed={listed} month={month} />
+          ))}
+      </Rows>
+    </Section>
+  ));
+}
+
+export function StatementsScreen() {
   const reading = useStatements();
   return (
     <Screen title="Statements" onRefresh={reading.retry}>
       <Loaded reading={reading} what="your statements">
         {({ accounts }) =>
-          accounts.length === 0 ? (
+          accounts.every(({ months }) => months.length === 0) ? (
             <Placeholder
               icon="description"
               title="No statements yet"
               text="Each month's statement is ready on the 1st of the next month."
             />
           ) : (
-            accounts.map(({ account: { id, kind, accountNumber }, months, closedOn }) => (
-              <Section key={id} title={`${ACCOUNT_NAMES[kind]} ${accountNumber}`}>
-                <Rows>
-                  {!!closedOn && kind === 'current' && (
-                    <Row
-                      emblem={{ icon: 'receipt-long', tone: 'green' }}
-                      title="Statement of fees"
-                      subtitle="From opening to closing"
-                      onPress={() => navigation.navigate('FeeStatement', { accountId: id })}
-                    />
-                  )}
-                  {months.map(month => (
-                    <Row
-                      key={month}
-                      emblem={{ icon: 'description', tone: 'blue' }}
-                      title={formatMonth(month)}
-                      subtitle={closedOn?.startsWith(month) ? 'Closing statement' : undefined}
-                      onPress={() => navigation.navigate('Statement', { accountId: id, month })}
-                    />
-                  ))}
-                </Rows>
-              </Section>
-            ))
+            accounts.map(listed => <Years key={listed.account.id} listed={listed} />)
           )
         }
       </Loaded>

@@ -94,7 +94,10 @@ export function applying(phone, codeBeforeStep = 2) {
       await next(6);
     },
 
+    acceptTerms: () => phone.page.getByRole('checkbox', { name: /accept the terms$/ }).check(),
+
     async submit() {
+      await form.acceptTerms();
       await phone.tap('Submit');
       await phone.shows("We've got your application");
     },

@@ -66,7 +66,7 @@ export async function renderApp({
       keep: jest.fn(async uri => uri.split('/').at(-1)),
       uriOf: jest.fn(async fileName => `file:///kept/${fileName}`),
     },
-    documents: asyncMocks('savePdf', 'share', 'clear'),
+    documents: asyncMocks('save', 'share', 'clear'),
     links: asyncMocks('call', 'directions', 'website', 'settings'),
     notifications: {
       ...asyncMocks('isAllowed', 'requestPermission', 'show', 'dismiss', 'scheduleOnly', 'clear'),

@@ -1,3 +1,4 @@
+import { TermsForm } from './applications/TermsForm';
 import { useState } from 'react';
 import { ApplicationQueue } from './applications/ApplicationQueue';
 import { ApplicationView } from './applications/ApplicationView';
@@ -8,6 +9,7 @@ export function ApplicationDesk() {
     <>
       <ApplicationQueue openId={openId} onOpen={setOpenId} />
       {openId && <ApplicationView key={openId} applicationId={openId} />}
+      <TermsForm />
     </>
   );
 }

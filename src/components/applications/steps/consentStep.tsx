@@ -1,14 +1,13 @@
-import { consentForm, requestOf } from '../../../../domain/applications/answers';
-import { LoanCost } from '../../products/LoanCost';
+import { consentForm } from '../../../../domain/applications/answers';
+import { LoanOffer } from '../LoanOffer';
 import { Choice, Field, Text } from '../../ui';
 import type { Step, StepProps } from './step';
 
 function Fields({ field, draft }: StepProps) {
-  const { loan } = requestOf(draft);
   const { value, onChange, error } = field('creditConsent');
   return (
     <>
-      {loan && <LoanCost terms={loan} />}
+      {draft.product === 'loan' && <LoanOffer field={field} draft={draft} />}
       <Text>
         Before we decide, we check your credit history and your business's with a credit reference
         agency. The check may show on your credit file.

@@ -1,10 +1,8 @@
-import { useEffect } from 'react';
-import * as v from 'valibot';
 import { loanForm } from '../../../../domain/applications/answers';
 import { LOAN_RANGE, TERMS_IN_MONTHS } from '../../../../domain/products/loan';
 import { useProductRates } from '../../../hooks/useProducts';
 import { Loaded } from '../../common';
-import { LoanCost } from '../../products/LoanCost';
+import { LoanOffer } from '../LoanOffer';
 import { AmountField, RadioCards } from '../../ui';
 import type { Step, StepProps } from './step';
 
@@ -12,14 +10,6 @@ const TERMS = TERMS_IN_MONTHS.map(value => ({ value, label: `${value} months` })
 
 function Fields({ field, draft }: StepProps) {
   const rates = useProductRates();
-  const published = rates.data?.loanAprBps;
-  const apr = field('aprBps');
-  const terms = v.safeParse(loanForm, draft.answers);
-
-  useEffect(() => {
-    if (published !== undefined && apr.value !== published) apr.onChange(published);
-  }, [apr, published]);
-
   return (
     <Loaded reading={rates} what="our rates">
       {() => (
@@ -31,7 +21,7 @@ function Fields({ field, draft }: StepProps) {
             placeholder="0"
           />
           <RadioCards<number> {...field('termMonths')} label="Repay over" options={TERMS} />
-          {terms.success && <LoanCost terms={terms.output} />}
+          <LoanOffer field={field} draft={draft} />
         </>
       )}
     </Loaded>

@@ -1,11 +1,11 @@
+import { AcceptTerms } from '../../terms/AcceptTerms';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import * as v from 'valibot';
-import { requestOf, submissionOf } from '../../../../domain/applications/answers';
+import { termsForm, requestOf, submissionOf } from '../../../../domain/applications/answers';
 import { addressOf } from '../../../../domain/applications/fields';
 import { formatPrice } from '../../../../domain/money/format';
 import { formatDate } from '../../../../domain/time/format';
-import { LoanCost } from '../../products/LoanCost';
+import { LoanOffer } from '../LoanOffer';
 import { SavingsTerms } from '../../products/SavingsTerms';
 import { Button, DetailCard, Section, Text } from '../../ui';
 import { RESIDENCE_LABELS, TYPE_LABELS } from '../applicationWords';
@@ -71,7 +71,7 @@ function Details({ draft, today, goTo }: StepProps) {
 }
 
 function Fields(props: StepProps) {
-  const { draft, goTo, hadAccountBefore } = props;
+  const { draft, field, goTo, hadAccountBefore } = props;
   const { loan, internalSwitch, creditConsent } = requestOf(draft);
   return (
     <>
@@ -88,7 +88,7 @@ function Fields(props: StepProps) {
       )}
       {loan && (
         <>
-          <LoanCost terms={loan} />
+          <LoanOffer field={field} draft={draft} />
           <Button kind="link" label="Change your loan" onPress={() => goTo(loanStep)} />
         </>
       )}
@@ -99,8 +99,9 @@ function Fields(props: StepProps) {
         <Details {...props} />
       )}
       {creditConsent && <Text color="secondary">You've agreed to a credit check.</Text>}
+      <AcceptTerms {...field('terms')} />
     </>
   );
 }
 
-export const reviewStep: Step = { title: 'Check and submit', schema: () => v.unknown(), Fields };
+export const reviewStep: Step = { title: 'Check and submit', schema: () => termsForm, Fields };

@@ -1,3 +1,4 @@
+import { TERMS_KINDS, TERMS_TITLES } from '../../../../../domain/terms/model';
 import type { NearMatch } from '../../../../../domain/applications/agentCalls';
 import { isDecided, STATUS_LABELS } from '../../../../../domain/applications/model';
 import { formatPrice } from '../../../../../domain/money/format';
@@ -33,7 +34,7 @@ const NearMatches = ({ matches }: { matches: NearMatch[] }) => (
 export function ApplicationView({ applicationId }: { applicationId: string }) {
   const { data, error } = useAgentRead('getApplicationCase', { applicationId });
   if (!data) return <p role={error ? 'alert' : 'status'}>{error?.message ?? 'Loading…'}</p>;
-  const { applicant, business, checks, creditConsentAt } = data;
+  const { applicant, business, checks, creditConsentAt, terms } = data;
   const facts = {
     Status: STATUS_LABELS[data.status],
     Applicant: `${applicant.fullName}, born ${formatDate(applicant.dob)}`,
@@ -46,6 +47,7 @@ export function ApplicationView({ applicationId }: { applicationId: string }) {
     'Switching in': data.internalSwitch ? 'yes' : 'no',
     'Has had an account': data.hadAccountBefore ? 'yes, so there is no fee-free period' : null,
     'Credit consent': creditConsentAt === null ? 'none' : formatMoment(creditConsentAt),
+    'Versions accepted': terms && TERMS_KINDS.map(kind => `${TERMS_TITLES[kind]} ${terms[kind]}`).join(', '),
     'Identity check': checks.identity,
     'Credit check': checks.credit,
     'Registry check': checks.registry,
