@@ -1,4 +1,3 @@
-import { SAMPLE_TERMS } from './terms';
 import { randomUUID } from 'node:crypto';
 import type { Submission } from '../../domain/applications/calls';
 import { CODE_LENGTH } from '../../domain/signIn/policy';
@@ -10,6 +9,7 @@ import { serve } from '../../functions/src/serve';
 import { APPLICANT_DOB, APPLICANTS, type Trader } from '../logins';
 import { actAs } from './actor';
 import type { AreaSeed } from './areaSeed';
+import { SAMPLE_TERMS } from './terms';
 
 export const newVisitor = (): Identity => ({
   uid: randomUUID(),

@@ -8,8 +8,9 @@ export const sampleDeposit = ({ accountId }: AccountHolder, amountPence: number)
   accountId,
   amountPence,
   idempotencyKey: randomUUID(),
-  frontKey: 'sample-front',
-  backKey: 'sample-back',
+  payerName: 'J Hale',
+  frontKey: `sample-${randomUUID()}`,
+  backKey: `sample-${randomUUID()}`,
   shownChargePence: LAUNCH_PRICES.chequeChargePence,
 });
 

@@ -1,6 +1,6 @@
-import { SAMPLE_TERMS } from './terms';
 import { randomUUID } from 'node:crypto';
 import type { AreaSeed } from './areaSeed';
+import { SAMPLE_TERMS } from './terms';
 
 /** Samples, Bank Rate included. */
 export const SAMPLE_RATES = { savingsRateBps: 325, bankRateBps: 375, loanAprBps: 990 };
@@ -15,7 +15,7 @@ export const productSeed: AreaSeed = {
       applicationId: randomUUID(),
       product: 'savings',
       creditConsent: false,
-    terms: SAMPLE_TERMS,
+      terms: SAMPLE_TERMS,
     });
     await tom.call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 150_000 });
   },

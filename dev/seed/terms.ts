@@ -27,13 +27,18 @@ The sample bank holds no real money, so no scheme protects it.`,
 };
 
 /** What an applicant to the sample bank accepts. */
-export const SAMPLE_TERMS: TermsVersions = { accountTerms: 1, privacyNotice: 1, depositProtection: 1 };
+export const SAMPLE_TERMS: TermsVersions = {
+  accountTerms: 1,
+  privacyNotice: 1,
+  depositProtection: 1,
+};
 
 export const termsSeed: AreaSeed = {
   reference: Object.fromEntries(
     TERMS_KINDS.map(kind => [
       `reference/${kind}`,
-      (_bank, agent) => agent.call('publishTerms', { kind, text: `${SAMPLE_MARK}\n${SAMPLES[kind]}` }),
+      (_bank, agent) =>
+        agent.call('publishTerms', { kind, text: `${SAMPLE_MARK}\n${SAMPLES[kind]}` }),
     ]),
   ),
 };

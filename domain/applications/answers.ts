@@ -1,5 +1,4 @@
 // An application as it is typed, and the forms that read it into what the calls take.
-import { type TermsVersions, termsVersionsSchema } from '../terms/model';
 import pick from 'lodash-es/pick';
 import pickBy from 'lodash-es/pickBy';
 import * as v from 'valibot';
@@ -7,6 +6,7 @@ import { typedPounds } from '../core/fields';
 import { formatPence } from '../money/format';
 import { type BusinessType, mobileNumber, type Residence } from '../people/fields';
 import { loanTermsSchema } from '../products/loan';
+import { type TermsVersions, termsVersionsSchema } from '../terms/model';
 import type { IsoDate } from '../time/calendar';
 import type { DetailsOnFile, Submission } from './calls';
 import { type Eligibility, eligibilitySchema } from './eligibility';

@@ -1,8 +1,8 @@
-import { termsVersionsSchema } from '../terms/model';
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { count, id, nothing, photoKey, uuid } from '../core/fields';
 import { loanTermsSchema } from '../products/loan';
+import { termsVersionsSchema } from '../terms/model';
 import { reviewCalls } from './agentCalls';
 import { eligibilitySchema } from './eligibility';
 import { answerText, businessSchema, personSchema } from './fields';

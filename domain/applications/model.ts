@@ -1,7 +1,7 @@
-import { termsVersionsSchema } from '../terms/model';
 import * as v from 'valibot';
 import { id, instant, photoKey } from '../core/fields';
 import { loanSchema } from '../products/loan';
+import { termsVersionsSchema } from '../terms/model';
 
 export const productSchema = v.picklist(['current', 'savings', 'loan']);
 export type Product = v.InferOutput<typeof productSchema>;

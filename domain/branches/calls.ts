@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { nationSchema } from '../calendar/holidays';
+import { payerName } from '../cheques/model';
 import { defineCalls } from '../core/define';
 import {
   count,
@@ -94,6 +95,8 @@ export const branchCalls = defineCalls({
       idempotencyKey: uuid,
       kind: v.picklist(['cash', 'cheque']),
       amountPence: positivePence,
+      /** Who a cheque is from. */
+      payerName: v.optional(payerName),
     }),
     output: transactionSchema,
   },

@@ -1,5 +1,5 @@
-import type { Holidays } from '../calendar/holidays';
-import { type IsoDate, plusDays, weekdayOf } from '../time/calendar';
+import { type Holidays, plusBusinessDays } from '../calendar/holidays';
+import { type IsoDate, plusDays } from '../time/calendar';
 import type { Complaint, Dispute, Problem } from './model';
 
 // FCA DISP 1.6.2A and 1.6.2.
@@ -21,18 +21,6 @@ const DISPUTE_DAYS: Record<Problem, number> = {
   wrongFee: 5,
   mistake: 20,
 };
-
-const SATURDAY = 5;
-
-function plusBusinessDays(from: IsoDate, days: number, holidays: Holidays): IsoDate {
-  let date = from;
-  let left = days;
-  while (left > 0) {
-    date = plusDays(date, 1);
-    if (weekdayOf(date) < SATURDAY && !(date in holidays)) left -= 1;
-  }
-  return date;
-}
 
 type Matter = Pick<Complaint, 'kind' | 'topic'> | Pick<Dispute, 'kind' | 'problem'>;
 

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { cursor, id, pageOf, pence, photoKey, positivePence, reason, uuid } from '../core/fields';
-import { chequeSchema } from './model';
+import { chequeSchema, payerName } from './model';
 
 const oneCheque = v.strictObject({ chequeId: id });
 
@@ -13,6 +13,7 @@ export const chequeCalls = defineCalls({
       accountId: id,
       idempotencyKey: uuid,
       amountPence: positivePence,
+      payerName: v.optional(payerName),
       frontKey: photoKey,
       backKey: photoKey,
       /**
@@ -42,7 +43,14 @@ export const chequeCalls = defineCalls({
     role: 'money',
     watches: ['cheques'],
     input: v.strictObject({ cursor }),
-    output: pageOf(v.object({ ...chequeSchema.entries, businessName: v.string() })),
+    output: pageOf(
+      v.object({
+        ...chequeSchema.entries,
+        businessName: v.string(),
+        /** Recent cheques into the same account, from the same payer and for the same amount. */
+        similar: v.array(chequeSchema),
+      }),
+    ),
   },
   reviewCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
   clearCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },

@@ -1,13 +1,23 @@
 import * as v from 'valibot';
-import { id, instant, pence, positivePence } from '../core/fields';
+import { id, instant, isoDate, pence, positivePence, requiredName } from '../core/fields';
 import { formatPence, formatPrice } from '../money/format';
-import { formatDate, formatMoment } from '../time/format';
+import type { IsoDate } from '../time/calendar';
+import { formatDate, formatDayAndMonth, formatMoment, formatWeekday } from '../time/format';
 import { ukDate } from '../time/ukTime';
+import { UNNAMED } from '../transactions/overrides';
+
+/** In business days, not counting the day that it is paid in. */
+export const DAYS_TO_CLEAR = 2;
+
+export const payerName = requiredName(70, "Enter who it's from");
 
 export const chequeSchema = v.object({
   id,
   accountId: id,
   amountPence: positivePence,
+  /** Neither of these is on a cheque that 1.0.0 took. */
+  payerName: v.optional(v.string()),
+  clearsOn: v.optional(isoDate),
   /** A cheque that was paid in at a counter has a `branchName`, and no photos. */
   frontKey: v.nullable(v.string()),
   backKey: v.nullable(v.string()),
@@ -31,14 +41,25 @@ export const CHEQUE_STATUS_LABELS: Record<ChequeStatus, string> = {
   rejected: 'Rejected',
 };
 
-export const chequeCard = ({ amountPence, createdAt }: ChequeDeposit) => ({
-  title: 'Cheque deposit',
+/** "Tue 12 Jan" */
+export const formatClearingDay = (date: IsoDate): string =>
+  `${formatWeekday(date)} ${formatDayAndMonth(date)}`;
+
+export const chequeCard = ({ amountPence, createdAt, payerName }: ChequeDeposit) => ({
+  title: payerName ? `Cheque from ${payerName}` : UNNAMED.cheque,
   subtitle: `${formatPence(amountPence)} · ${formatDate(ukDate(createdAt))}`,
 });
 
-export const chequeDetails = ({ status, chargePence, createdAt, branchName }: ChequeDeposit) => ({
+export const chequeDetails = ({
+  status,
+  chargePence,
+  createdAt,
+  branchName,
+  clearsOn,
+}: ChequeDeposit) => ({
   'Paid in': formatMoment(createdAt),
   ...(branchName && { Branch: branchName }),
+  ...(clearsOn && UNDECIDED.includes(status) && { 'Should clear by': formatClearingDay(clearsOn) }),
   [UNDECIDED.includes(status) ? 'Charge when it clears' : 'Charge']:
     status === 'rejected' ? 'None' : formatPrice(chargePence),
 });

@@ -26,7 +26,13 @@ const homeSchema = v.object({
   /** Whether another product can be had without giving their details and ID again. */
   isEstablished: v.boolean(),
   savings: v.nullable(
-    v.object({ account: accountSchema, bankRateBps: count, nominated: v.nullable(payeeSchema) }),
+    v.object({
+      account: accountSchema,
+      bankRateBps: count,
+      nominated: v.nullable(payeeSchema),
+      /** Missing from an answer that 1.0.0 cached. */
+      allowanceLeftPence: v.optional(pence),
+    }),
   ),
   current: v.nullable(
     v.object({

@@ -1,9 +1,8 @@
 import partition from 'lodash-es/partition';
-import { isWithinOneSlip, nameWords } from '../text/words';
+import { isWithinOneSlip, LEGAL_FORMS, nameWords } from '../text/words';
 import type { AccountType, NameVerdict } from './model';
 
 const TITLES = ['mr', 'mrs', 'ms', 'miss', 'mx', 'dr'];
-const LEGAL_FORMS = ['ltd', 'plc', 'llp', 'cyf'];
 const ABBREVIATIONS = new Map(Object.entries({ limited: 'ltd', cyfyngedig: 'cyf' }));
 
 /** In anything shorter, one wrong letter makes a different name. */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { accountSchema } from '../accounts/model';
 import { defineCalls } from '../core/define';
-import { count, signedPence, id, isoDate, isoMonth, nothing } from '../core/fields';
+import { count, id, isoDate, isoMonth, nothing, signedPence } from '../core/fields';
 import { accountAndDates } from '../fees/calls';
 
 const accountMonthsSchema = v.object({

@@ -11,7 +11,8 @@ export const TERMS_TITLES: Record<TermsKind, string> = {
   depositProtection: 'Deposit protection',
 };
 
-export const NO_TERMS = "We can't take applications until our terms are published. Try again later.";
+export const NO_TERMS =
+  "We can't take applications until our terms are published. Try again later.";
 
 /** One version of one document. Versions count up from 1, and never change once published. */
 export const termsEditionSchema = v.object({

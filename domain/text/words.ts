@@ -31,6 +31,9 @@ export function plainWords(text: string): string[] {
 export const nameWords = (name: string): string[] =>
   plainWords(name).filter(word => word !== 'and');
 
+/** The plain words that end a company's name, in English and Welsh. */
+export const LEGAL_FORMS = ['ltd', 'limited', 'plc', 'llp', 'cyf', 'cyfyngedig'];
+
 /** "AF" for "Alder & Finch Homes". */
 export const initialsOf = (name: string): string =>
   nameWords(name).slice(0, 2).map(firstCharacterOf).join('').toUpperCase();

@@ -1,4 +1,5 @@
-import { plainWords } from '../text/words';
+import type { Account } from '../accounts/model';
+import { LEGAL_FORMS, plainWords } from '../text/words';
 
 export const CATEGORIES = [
   'sales',
@@ -18,42 +19,90 @@ type Rule = [Category, RegExp];
 
 const anyOf = (...lines: string[]) => new RegExp(`(^| )(${lines.join('|')})( |$)`);
 
-const EITHER_WAY: Rule[] = [
-  ['tax', anyOf('hmrc|h m r c|hm revenue|corporation tax|self assessment|business rates')],
+const FIRM_WORDS = [...LEGAL_FORMS, 'and|business|co|company|group|plus|services?|uk'].join('|');
+
+/** For a word that says what a firm does only when it ends the name, as in "Welsh Water Ltd". */
+const endingIn = (words: string) => new RegExp(`(^| )(${words})( (${FIRM_WORDS}))*$`);
+
+/** "Water Lane" and "Railway Terrace" are addresses, and say nothing of what was bought. */
+const STREET = /\S+ (avenue|drive|lane|place|rd|road|square|st|street|terrace)( |$)/g;
+
+const HMRC: Rule = ['tax', anyOf('hmrc|h m r c|hm revenue')];
+
+const CLEAR_EITHER_WAY: Rule[] = [
+  HMRC,
+  ['tax', anyOf('corporation tax|self assessment|business rates')],
   ['transfers', anyOf('drawings|dividends?|directors loan|own account')],
 ];
 
-const SPENDING: Rule[] = [
-  ...EITHER_WAY,
+/** Words that leave no doubt about what a payment was for. */
+const CLEAR_SPENDING: Rule[] = [
+  ...CLEAR_EITHER_WAY,
   ['payroll', anyOf('salary|salaries|wages?|payroll|pensions?')],
+  ['tax', anyOf('vat return|paye')],
+  ['utilities', anyOf('(electric|electricity|energy|gas|water) bill')],
+];
+
+const TRADES: Rule[] = [
   [
     'travel',
     anyOf(
-      'rail|railways?|trains?|trainline|tfl|taxis?|cabs?|uber|bus|coaches|ferry|ferries|tolls?',
-      'airways|airlines?|flights?|hotels?|travel|parking|fuels?|petrol|diesel|(car|van) hire',
+      'rail|railways?|trains|trainline|tfl|taxis?|cabs|uber|coaches|ferries|airways|airlines?',
+      'flights|hotels?|travel|parking|fuels?|petrol|diesel|(car|van) hire',
     ),
   ],
   [
     'supplies',
     anyOf(
-      'supply|supplies|suppliers?|wholesale|merchants?|materials|timber|hardware|tools|fixings',
-      'stationery|packaging|stock|parts|screwfix|toolstation',
+      'supplies|suppliers?|wholesale|merchants|materials|timber|hardware|tools|fixings',
+      'stationery|packaging|parts|screwfix|toolstation',
     ),
   ],
-  ['utilities', anyOf('energy|electric|electricity|gas|water|broadband|telecoms?|utilities')],
-  ['tax', anyOf('vat return|paye|tax')],
+  ['utilities', anyOf('energy|electricity|broadband|telecoms?|utilities')],
 ];
 
-/** Who was paid counts for more than the reference. Money in is a sale unless a rule says not. */
-export function categorise(entry: {
-  direction: 'in' | 'out';
-  counterparty: string;
-  reference: string;
-}): Category {
-  const rules = entry.direction === 'in' ? EITHER_WAY : SPENDING;
-  for (const text of [entry.counterparty, entry.reference]) {
-    const words = plainWords(text).join(' ');
-    const rule = rules.find(([, keywords]) => keywords.test(words));
+/** These also turn up by chance in names, such as "Electric Umbrella" and "Toll House Bakery". */
+const HINTS: [Category, string][] = [
+  ['travel', 'bus|cab|ferry|flight|tolls?|train'],
+  ['utilities', '(electric|gas|water)( supply)?'],
+  ['supplies', 'supply|builders merchant'],
+  ['tax', 'tax'],
+];
+
+const REFERENCE_HINTS: Rule[] = [
+  ['supplies', anyOf('stock')],
+  ...HINTS.map(([category, words]): Rule => [category, anyOf(words)]),
+];
+
+const NAME_HINTS = HINTS.map(([category, words]): Rule => [category, endingIn(words)]);
+
+/** Where to look and what for, from the surest sign to the weakest. */
+const SIGNS: Record<'in' | 'out', ['counterparty' | 'reference', Rule[]][]> = {
+  in: [
+    ['counterparty', [HMRC]],
+    ['reference', CLEAR_EITHER_WAY],
+    ['counterparty', CLEAR_EITHER_WAY],
+  ],
+  out: [
+    ['counterparty', [HMRC]],
+    ['reference', CLEAR_SPENDING],
+    ['counterparty', [...CLEAR_SPENDING, ...TRADES]],
+    ['reference', [...TRADES, ...REFERENCE_HINTS]],
+    ['counterparty', NAME_HINTS],
+  ],
+};
+
+const wordsOf = (text: string) => plainWords(text).join(' ').replace(STREET, '').trim();
+
+/** With no sign, money in is a sale. Savings hold the customer's own money, so there it is a transfer. */
+export function categorise(
+  entry: { direction: 'in' | 'out'; counterparty: string; reference: string },
+  accountKind: Account['kind'] = 'current',
+): Category {
+  const words = { counterparty: wordsOf(entry.counterparty), reference: wordsOf(entry.reference) };
+  if (accountKind === 'savings') return HMRC[1].test(words.counterparty) ? 'tax' : 'transfers';
+  for (const [field, rules] of SIGNS[entry.direction]) {
+    const rule = rules.find(([, keywords]) => keywords.test(words[field]));
     if (rule) return rule[0];
   }
   return entry.direction === 'in' ? 'sales' : 'other';

@@ -67,6 +67,8 @@ export const transactionSchema = v.object({
   /** The days that a monthly fee or interest covers. */
   period: v.nullable(v.object({ from: isoDate, to: isoDate })),
   fromAbroad: v.optional(fromAbroadSchema),
+  /** When a cheque should clear. */
+  clearsOn: v.optional(isoDate),
 });
 
 export type Transaction = v.InferOutput<typeof transactionSchema>;

@@ -1,7 +1,7 @@
-import { shareExport } from '../services/exportService';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { Input, Output } from '../../domain/contract';
+import { shareExport } from '../services/exportService';
 import { useAction } from './useAction';
 import { type Reading, useRead, useReadSetUp } from './useRead';
 import { useDevice } from './useRuntime';

@@ -1,10 +1,10 @@
-import { mediaTypeOf } from '../utils/mediaType';
 import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import { View } from 'react-native';
 import Pdf from 'react-native-pdf';
 import Share from 'react-native-share';
 import { colors } from '../theme';
 import type { Documents } from '../types/device';
+import { mediaTypeOf } from '../utils/mediaType';
 import { folderAt, uriOf } from './files';
 
 // On Android, the cache is the only private place from which react-native-share can share.

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { type RefAttributes, useImperativeHandle, useRef } from 'react';
 import {
   type FocusEvent,
   type HostInstance,
@@ -23,8 +23,9 @@ const AvoidingView: Keyboard['AvoidingView'] = props => {
  * The library's KeyboardAwareScrollView would make room for the keyboard a second time, and would
  * leave a field behind a pinned footer. This one goes by its own frame, which has already shrunk.
  */
-function FieldScrollView(props: ScrollViewProps) {
+function FieldScrollView({ ref, ...props }: ScrollViewProps & RefAttributes<ScrollView>) {
   const scroller = useRef<ScrollView>(null);
+  useImperativeHandle<ScrollView | null, ScrollView | null>(ref, () => scroller.current);
   const field = useRef<HostInstance>(null);
 
   function revealField() {

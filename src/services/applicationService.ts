@@ -1,7 +1,7 @@
-import { isRefusal } from '../../domain/core/refusal';
 import * as v from 'valibot';
-import { termsForm, requestOf, submissionOf } from '../../domain/applications/answers';
+import { requestOf, submissionOf, termsForm } from '../../domain/applications/answers';
 import type { Input } from '../../domain/contract';
+import { isRefusal } from '../../domain/core/refusal';
 import type { IsoDate } from '../../domain/time/calendar';
 import { type ApplicationDraft, draftsClaimed } from '../store/applicationSlice';
 import type { Runtime } from './runtime';

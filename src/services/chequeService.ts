@@ -10,7 +10,10 @@ import type { Runtime } from './runtime';
 
 type Deposit = Input<'depositCheque'>;
 
-export type DraftDeposit = Pick<Deposit, 'accountId' | 'amountPence' | 'shownChargePence'> &
+export type DraftDeposit = Pick<
+  Deposit,
+  'accountId' | 'amountPence' | 'payerName' | 'shownChargePence'
+> &
   Record<Side, ChequePhoto>;
 
 export async function findPhotoFault(

@@ -1,4 +1,3 @@
-import { definitionOf } from '../../domain/contract';
 import {
   sendPasswordResetEmail,
   signInAnonymously,
@@ -11,10 +10,11 @@ import { doc, onSnapshot, setDoc, setLogLevel } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import noop from 'lodash-es/noop';
 import * as v from 'valibot';
+import { definitionOf } from '../../domain/contract';
 import { preferencesSchema } from '../../domain/people/preferences';
 import { pathOf } from '../../domain/routing';
 import { withinTime } from '../../domain/time/withinTime';
-import { FILE_TIMEOUT, CALL_TIMEOUT } from '../constants/timing';
+import { CALL_TIMEOUT, FILE_TIMEOUT } from '../constants/timing';
 import type { Backend } from '../types/backend';
 import type { MediaStore } from '../types/media';
 import type { FirebaseServices } from './firebaseApp';

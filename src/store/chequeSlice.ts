@@ -11,9 +11,10 @@ export interface ChequePhoto {
 
 interface ChequeDraft extends Record<Side, ChequePhoto | null> {
   amount: string;
+  payerName: string;
 }
 
-const initialState: ChequeDraft = { amount: '', front: null, back: null };
+const initialState: ChequeDraft = { amount: '', payerName: '', front: null, back: null };
 
 export const chequeSlice = createSlice({
   name: 'cheque',

@@ -1,6 +1,5 @@
 // What each slice looks like in storage. These check types only, never a form's rules, because a
 // draft may be half typed.
-import { termsVersionsSchema } from '../../domain/terms/model';
 import mapValues from 'lodash-es/mapValues';
 import * as v from 'valibot';
 import { type Answers, NO_ANSWERS } from '../../domain/applications/answers';
@@ -11,6 +10,7 @@ import { instructionOutcomeSchema } from '../../domain/instructions/outcome';
 import { BUSINESS_TYPES, RESIDENCES } from '../../domain/people/fields';
 import { preferencesSchema } from '../../domain/people/preferences';
 import { subjectSchema } from '../../domain/support/messages';
+import { termsVersionsSchema } from '../../domain/terms/model';
 import { reducer, type RootState } from '.';
 import { TEXT_SCALES, type TextSize } from './displaySlice';
 import { INSTRUCTION_KINDS } from './instructionSlice';
@@ -117,6 +117,7 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
   branch: { myBranchId: v.string() },
   cheque: {
     amount: words,
+    payerName: words,
     front: chequePhoto,
     back: chequePhoto,
   },

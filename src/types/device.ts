@@ -1,6 +1,6 @@
 // What the app needs of the phone. An entry point hands in one of each.
-import type { ComponentType, PropsWithChildren } from 'react';
-import type { ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
+import type { ComponentType, PropsWithChildren, RefAttributes } from 'react';
+import type { ScrollView, ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
 import type { Metrics } from 'react-native-safe-area-context';
 import type { Point } from '../../domain/branches/places/distance';
 import type { Link } from '../../domain/notices/link';
@@ -66,7 +66,7 @@ export interface Keyboard {
   /** Shrinks to the space above the keyboard, so that a pinned footer stays in reach. */
   AvoidingView: ComponentType<PropsWithChildren<{ style?: StyleProp<ViewStyle> }>>;
   /** Keeps the focused field in view. It sits inside an `AvoidingView`. */
-  ScrollView: ComponentType<ScrollViewProps>;
+  ScrollView: ComponentType<ScrollViewProps & RefAttributes<ScrollView>>;
 }
 
 export interface Links {

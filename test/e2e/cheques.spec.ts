@@ -12,6 +12,7 @@ async function startDeposit(phone, world, amount) {
   await phone.signIn(customer);
   await phone.tap('Deposit cheque');
   await phone.fill('Amount', amount);
+  await phone.fill('Who is it from?', 'J Hale');
   return customer;
 }
 
@@ -23,6 +24,13 @@ test.describe('@payments', () => {
     await startDeposit(phone, world, '£6,000');
     await phone.shows(/^That's over the £5,000 limit for one cheque/, '50p');
     await phone.check('cheque-over-limit');
+    await photograph(phone, 'front');
+    await photograph(phone, 'back');
+    await phone.button('See your cheques').scrollIntoViewIfNeeded();
+    const refusal = phone.text(/^That's over the £5,000 limit/);
+    await expect(refusal).not.toBeInViewport();
+    await phone.tap('Deposit cheque');
+    await expect(refusal).toBeInViewport();
     await phone.tap('Find a branch');
     await expect(phone.heading('Find a branch')).toBeVisible();
   });
@@ -53,7 +61,7 @@ test.describe('@payments', () => {
     await photograph(phone, 'back');
     await phone.check('cheque-deposit');
     await phone.tap('Deposit cheque');
-    await phone.shows('Uploaded');
+    await phone.shows('Uploaded', 'Cheque from J Hale', 'Should clear by', 'Mon 19 Jan');
     await phone.check('cheque');
 
     await office.getByRole('button', { name: 'Cheques' }).click();
@@ -110,7 +118,7 @@ test.describe('@payments', () => {
     await customer.call('depositCheque', sampleDeposit(customer, 32_550));
     await phone.shows('Uploaded', 'Rejected');
     await phone.check('cheques');
-    await phone.tap(/Rejected £180.00$/);
+    await phone.tap(/Rejected.*£180.00$/);
     await phone.shows("It hasn't been signed.", 'None');
     await phone.check('cheque-rejected');
     await phone.tap('Ask about this');

@@ -69,6 +69,7 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
 
   await phone.tap('Deposit cheque');
   await phone.fill('Amount', '£6,000');
+  await phone.fill('Who is it from?', 'J Hale');
   for (const side of ['front', 'back']) {
     await phone.tap(`Photograph the ${side}`);
     await tapTwice('Take photo');

@@ -1,6 +1,6 @@
-import { SAMPLE_RATES } from '../../dev/seed/products';
 import { PASSWORD } from '../../dev/logins';
 import { postSample } from '../../dev/seed/postings';
+import { SAMPLE_RATES } from '../../dev/seed/products';
 import { accounts } from '../../functions/src/accounts/records';
 import { readMany } from '../../functions/src/core/documents';
 import { approve } from '../support/applicants';

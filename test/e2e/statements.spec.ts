@@ -1,5 +1,5 @@
-import { postSample } from '../../dev/seed/postings';
 import { readFile } from 'node:fs/promises';
+import { postSample } from '../../dev/seed/postings';
 import { pdfText } from '../support/pdfText';
 import { callUrl, expect, test } from './support/journey';
 
@@ -42,7 +42,11 @@ test('@insights a statement arrives when its month ends, opens, and is shared', 
   await phone.shows('Connect to see this statement.');
 });
 
-test('@export a tax year is three taps from More, as CSV or OFX', async ({ phone, page, world }) => {
+test('@export a tax year is three taps from More, as CSV or OFX', async ({
+  phone,
+  page,
+  world,
+}) => {
   const customer = await world.addCustomer({ opened: '2025-03-20T10:00Z', pence: 12_345 });
   async function share(format) {
     const shared = page.waitForEvent('download');

@@ -1,5 +1,5 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { NO_ANSWERS } from '../../domain/applications/answers';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';

@@ -27,7 +27,12 @@ async function open(route) {
 
 describe('while a cheque is slow to upload', () => {
   async function startDeposit() {
-    const cheque = { amount: '180', front: { uri: 'front.jpg' }, back: { uri: 'back.jpg' } };
+    const cheque = {
+      amount: '180',
+      payerName: 'J Hale',
+      front: { uri: 'front.jpg' },
+      back: { uri: 'back.jpg' },
+    };
     const prices = { ...LAUNCH_PRICES, effectiveFrom: '2024-01-01', announcedOn: '2024-01-01' };
     const app = await renderApp({
       storage: signedInStorage({ cheque }),

@@ -82,3 +82,17 @@ test.each([
   expect(screen.queryByText(/Give your customers/)).toBeNull();
   expect(screen.getByText(words)).toBeTruthy();
 });
+
+test('closed savings say so, and another account can be applied for', async () => {
+  const account = {
+    ...homeWith(0).current.account,
+    id: 'savings',
+    kind: 'savings',
+    status: 'closed',
+  };
+  const savings = { account, bankRateBps: 375, nominated: null };
+  await renderApp({ answers: { getHome: () => ({ ...homeWith(), current: null, savings }) } });
+  expect(screen.getByText('Your savings account is closed')).toBeVisible();
+  await tap('Apply for savings');
+  expect(screen.getByRole('heading', { name: 'Application' })).toBeVisible();
+});

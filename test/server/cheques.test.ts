@@ -74,6 +74,45 @@ test('a retry makes one deposit, even one that used up the day', async () => {
   expect((await customer.call('listCheques', {})).items).toHaveLength(2);
 });
 
+test("a photo on anyone's live deposit is refused, and is free again if that one is rejected", async () => {
+  const photos = { frontKey: 'front', backKey: 'back' };
+  const again = (keys, who = customer) =>
+    outcomeOf(who.call('depositCheque', { ...sampleDeposit(who, 5000), ...keys }));
+  const waiting = async () => ({
+    chequeId: (await bank.agent.call('listChequeQueue', {})).items[0].id,
+  });
+
+  expect((await Promise.all([again(photos), again(photos)])).sort()).toEqual([
+    'answered',
+    'conflict',
+  ]);
+  await bank.agent.call('rejectCheque', { ...(await waiting()), reason: 'Wrong amount' });
+  expect(await again(photos)).toBe('answered');
+  await bank.agent.call('clearCheque', await waiting());
+  expect(await again({ frontKey: 'back' })).toBe('conflict');
+  expect(await again({ frontKey: 'front' }, await addCustomer(bank))).toBe('conflict');
+});
+
+test('a cheque takes its payer as its name, clears after any holiday, and is shown with its like', async () => {
+  const from = (payerName, pence) => send({ ...sampleDeposit(customer, pence), payerName });
+  await from('Alder Homes', 5000);
+  bank.clock.set('2026-12-23T10:00Z');
+  const first = await from('Alder Homes Ltd', 5000);
+  await bank.agent.call('clearCheque', { chequeId: first.id });
+  await from('Alder Homes', 5001);
+  await from('J Hale', 5000);
+  bank.clock.set('2026-12-24T10:00Z');
+  await from('ALDER HOMES', 5000);
+
+  expect((await bank.agent.call('listChequeQueue', {})).items.at(-1).similar).toMatchObject([
+    { id: first.id, status: 'cleared' },
+  ]);
+  expect((await ledgerOf(bank, customer)).at(-1)).toMatchObject({
+    counterparty: 'ALDER HOMES',
+    clearsOn: '2026-12-30',
+  });
+});
+
 test('only a charge that was shown is ever taken', async () => {
   const cheque = await deposit(10_000);
   await bank.agent.call('publishPrices', {
@@ -94,9 +133,9 @@ test('only a charge that was shown is ever taken', async () => {
 
 test('a cheque under its charge, one photo used twice and a frozen account are refused', async () => {
   expect(await outcomeOf(deposit(49))).toBe('against_rules');
-  expect(await outcomeOf(send({ ...sampleDeposit(customer, 100), backKey: 'sample-front' }))).toBe(
-    'invalid_input',
-  );
+  expect(
+    await outcomeOf(send({ ...sampleDeposit(customer, 100), frontKey: 'one', backKey: 'one' })),
+  ).toBe('invalid_input');
   await bank.agent.call('freezeAccount', { accountId: customer.accountId, reason: 'Checks' });
   expect(await outcomeOf(deposit(100))).toBe('account_inactive');
 });

@@ -1,10 +1,10 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS, OWN_ACCOUNTS } from '../../dev/otherBanks';
 import { withApproval } from '../../dev/seed/approvals';
 import { sampleDeposit } from '../../dev/seed/cheques';
 import { postSample } from '../../dev/seed/postings';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { plusDays, plusMonths } from '../../domain/time/calendar';
 import { MINUTE } from '../../domain/time/clock';
 import { accounts } from '../../functions/src/accounts/records';
@@ -177,12 +177,14 @@ test.each([
 ])('savings close with their interest, %s', async (_where, isLeaving) => {
   const customer = await open(365_000);
   const { call } = customer;
-  await call('applyAsCustomer', {
-    applicationId: randomUUID(),
-    product: 'savings',
-    creditConsent: false,
-    terms: SAMPLE_TERMS,
-  });
+  const applyForSavings = () =>
+    call('applyAsCustomer', {
+      applicationId: randomUUID(),
+      product: 'savings',
+      creditConsent: false,
+      terms: SAMPLE_TERMS,
+    });
+  await applyForSavings();
   await call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 365_000 });
   const saver = { call, accountId: (await call('getHome', {})).savings.account.id };
 
@@ -201,6 +203,13 @@ test.each([
   fees.goTo('2026-04-01');
   expect(await jobs.payInterest.run(bank)).toMatchObject({ failed: 0 });
   expect(await ledgerOf(bank, saver)).toHaveLength(3);
+  if (isLeaving) return;
+
+  await applyForSavings();
+  expect((await call('getHome', {})).savings.account).toMatchObject({
+    status: 'active',
+    balancePence: 0,
+  });
 });
 
 test("the bank gives 90 days' notice, its reason and the Ombudsman, unless there is an exception", async () => {

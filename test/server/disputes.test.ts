@@ -1,8 +1,8 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS } from '../../dev/otherBanks';
 import { withApproval } from '../../dev/seed/approvals';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { startSession } from '../../functions/src/access/sessions';
 import { accounts } from '../../functions/src/accounts/records';
 import { jobs } from '../../functions/src/jobs';

@@ -20,13 +20,19 @@ let bank, customer, ledger;
 beforeAll(async () => {
   bank = await openTestBank('2027-05-01T10:00Z');
   customer = await addCustomer(bank, { opened: '2026-04-05T22:59:59Z', pence: 90_000_000 });
-  const amounts = fc.sample(fc.integer({ min: -90_000, max: 90_000 }).filter(Boolean), LINES_A_READ);
+  const amounts = fc.sample(
+    fc.integer({ min: -90_000, max: 90_000 }).filter(Boolean),
+    LINES_A_READ,
+  );
   await postSamples(
     bank,
     customer.accountId,
     [...amounts, -5, 7].map((pence, n) => ({
       // The first and the last but one are on the edges of the tax year, and the last is beyond it.
-      at: n < LINES_A_READ ? Date.parse('2026-04-05T23:00Z') + n * HOUR : Date.parse('2027-04-05T22:59:59.999Z'),
+      at:
+        n < LINES_A_READ
+          ? Date.parse('2026-04-05T23:00Z') + n * HOUR
+          : Date.parse('2027-04-05T22:59:59.999Z'),
       pence,
       counterparty: PAYERS[n % PAYERS.length],
       reference: REFERENCES[n % REFERENCES.length],
@@ -34,10 +40,14 @@ beforeAll(async () => {
   );
   await postEntry(bank, customer, { status: 'pending' });
   ledger = (await ledgerOf(bank, customer)).slice(1, -2);
-  ledger[1] = await customer.call('setNote', { transactionId: ledger[1].id, note: '+44, "oak"\nstairs' });
+  ledger[1] = await customer.call('setNote', {
+    transactionId: ledger[1].id,
+    note: '+44, "oak"\nstairs',
+  });
 });
 
-const request = input => customer.call('exportTransactions', { accountId: customer.accountId, ...input });
+const request = input =>
+  customer.call('exportTransactions', { accountId: customer.accountId, ...input });
 const fileOf = async input => Buffer.from((await request(input)).base64, 'base64');
 const pence = pounds => Math.round(pounds * 100);
 const signed = ({ direction, amountPence }) => (direction === 'in' ? amountPence : -amountPence);
@@ -55,7 +65,14 @@ test("a tax year's CSV reads back as the ledger, with no cell that runs as a for
   expect(file.subarray(0, 3).toString('hex')).toBe('efbbbf');
   expect(String(file)).toContain('"INV 7;=1+1"');
   const rows = parseCsv(file, { bom: true, columns: true });
-  expect(rows.map(row => ({ ...row, Amount: pence(row.Amount), Balance: pence(row.Balance), Category: row.Category.toLowerCase() }))).toEqual(
+  expect(
+    rows.map(row => ({
+      ...row,
+      Amount: pence(row.Amount),
+      Balance: pence(row.Balance),
+      Category: row.Category.toLowerCase(),
+    })),
+  ).toEqual(
     ledger.map(entry => ({
       Date: ukDay(entry.postedAt),
       Amount: signed(entry),
@@ -71,12 +88,22 @@ test("a tax year's CSV reads back as the ledger, with no cell that runs as a for
 
 test("a tax year's OFX reads back as the ledger, and an overlapping file repeats its ids", async () => {
   const { lines, LEDGERBAL, CURDEF } = await ofxFor(TAX_YEAR);
-  expect(lines.map(line => [line.FITID, line.DTPOSTED.slice(0, 8), pence(line.TRNAMT), line.NAME])).toEqual(
-    ledger.map(entry => [entry.id, ukDay(entry.postedAt).split('/').reverse().join(''), signed(entry), entry.counterparty]),
+  expect(
+    lines.map(line => [line.FITID, line.DTPOSTED.slice(0, 8), pence(line.TRNAMT), line.NAME]),
+  ).toEqual(
+    ledger.map(entry => [
+      entry.id,
+      ukDay(entry.postedAt).split('/').reverse().join(''),
+      signed(entry),
+      entry.counterparty,
+    ]),
   );
   expect(lines.slice(0, 2).map(line => line.MEMO)).toEqual([undefined, '-2+3 - +44, "oak" stairs']);
   expect([CURDEF, pence(LEDGERBAL.BALAMT)]).toEqual(['GBP', ledger.at(-1).balanceAfterPence]);
-  expect((await ofxFor({ from: TAX_YEAR.to })).lines).toMatchObject([lines.at(-1), { TRNAMT: '0.07' }]);
+  expect((await ofxFor({ from: TAX_YEAR.to })).lines).toMatchObject([
+    lines.at(-1),
+    { TRNAMT: '0.07' },
+  ]);
 });
 
 test('a name too long for OFX is kept whole in the memo', async () => {
@@ -96,10 +123,14 @@ test('too many lines are counted, and never read', async () => {
 test("a former account exports, but not a stranger's, nor dates that are back to front", async () => {
   const { accountId, userId } = customer;
   await accounts(bank).doc(accountId).update({ status: 'closed' });
-  await users(bank).doc(userId).update({ accountIds: {}, formerAccountIds: [accountId] });
+  await users(bank)
+    .doc(userId)
+    .update({ accountIds: {}, formerAccountIds: [accountId] });
   const format = 'csv';
   expect(await request({ format, to: '2026-04-05' })).toMatchObject({ count: 1 });
-  expect(await outcomeOf(request({ format, from: TAX_YEAR.to, to: TAX_YEAR.from }))).toBe('invalid_input');
+  expect(await outcomeOf(request({ format, from: TAX_YEAR.to, to: TAX_YEAR.from }))).toBe(
+    'invalid_input',
+  );
   const stranger = await addCustomer(bank);
   expect(await outcomeOf(request({ format, accountId: stranger.accountId }))).toBe('not_found');
 });

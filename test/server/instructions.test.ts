@@ -1,6 +1,6 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { sampleDeposit } from '../../dev/seed/cheques';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { contract } from '../../domain/contract';
 import { addCustomer } from '../support/customers';
 import { openTestBank } from '../support/testBank';

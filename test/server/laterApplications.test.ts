@@ -1,7 +1,7 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { FieldValue } from 'firebase-admin/firestore';
 import { addApplicant, addNewcomer, submissionFor } from '../../dev/seed/applications';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { accounts } from '../../functions/src/accounts/records';
 import { businesses } from '../../functions/src/people/records';
 import { approve } from '../support/applicants';

@@ -1,9 +1,10 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
+import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS } from '../../dev/otherBanks';
 import { addApplicant, addNewcomer, submissionFor } from '../../dev/seed/applications';
 import { postSample } from '../../dev/seed/postings';
 import { SAMPLE_RATES } from '../../dev/seed/products';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { jobs } from '../../functions/src/jobs';
 import { approve } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
@@ -161,7 +162,21 @@ describe('savings', () => {
     });
 
     await bank.agent.call('clearNominatedAccount', { accountId, reason: 'Changed banks' });
-    expect(await confirm(await review(another))).toBe('answered');
+    async function withdraw(account, outcome) {
+      const payment = await review(account);
+      expect(await confirm(payment)).toBe('answered');
+      await report(bank, { paymentId: payment.id, ...outcome });
+      return (await saver.call('getHome', {})).savings;
+    }
+    const rejected = { type: 'rejected', reason: 'No such account' };
+    expect((await withdraw(another, rejected)).nominated).toBeNull();
+    await withdraw(mine, { type: 'completed' });
+    expect(await withdraw(mine, rejected)).toMatchObject({
+      nominated: { name: mine.name },
+      allowanceLeftPence: 2_500_000 - 200,
+    });
+    for (const { category } of await ledgerOf(bank, { accountId }))
+      expect(category).toBe('transfers');
   });
 });
 

@@ -62,10 +62,10 @@ test('after it, searches are narrowed again and a choice covers every spelling',
   expect(await found('bq')).toEqual(['B&Q', 'B and Q']);
   expect(await countReads(() => found('michal'))).toBeLessThan(readsBefore);
   expect((await readOne(overridesOf(bank, customer.accountId))).overrides).toEqual([
-    { key: 'michal', category: 'payroll', format: 2 },
-    { key: 'bq', category: 'utilities', format: 2 },
-    { key: 'ms', category: 'travel', format: 2 },
-    { key: 'sandy', category: 'fees', format: 2 },
+    { key: 'michal', category: 'payroll', direction: 'out', format: 2 },
+    { key: 'bq', category: 'utilities', direction: 'out', format: 2 },
+    { key: 'ms', category: 'travel', direction: 'out', format: 2 },
+    { key: 'sandy', category: 'fees', direction: 'out', format: 2 },
   ]);
   expect((await pay('MICHAL')).category).toBe('payroll');
   expect((await pay('M&S')).category).toBe('travel');

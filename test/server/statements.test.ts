@@ -67,7 +67,12 @@ test('each month opens where the last closed, split at UK midnight, with nothing
   const quiet = await textOf('2026-05');
   expect(summaryOf(quiet)).toEqual([99_250, 0, 0, 99_250]);
   expect(quiet).toContain('No transactions this month');
-  expect((await listed())[0].closingBalances).toEqual({ '2026-03': 99_000, '2026-04': 99_250, '2026-05': 99_250, '2026-06': 99_250 });
+  expect((await listed())[0].closingBalances).toEqual({
+    '2026-03': 99_000,
+    '2026-04': 99_250,
+    '2026-05': 99_250,
+    '2026-06': 99_250,
+  });
 });
 
 test('500 lines are each printed once, in order, and add up from page to page', async () => {

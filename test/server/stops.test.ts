@@ -1,8 +1,8 @@
-import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
 import { emulatedServices } from '../../dev/functions/emulatedServices';
 import { report } from '../../dev/functions/pretendNetwork';
 import { actAs } from '../../dev/seed/actor';
+import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { SECOND } from '../../domain/time/clock';
 import { startSession } from '../../functions/src/access/sessions';

@@ -15,7 +15,8 @@ beforeEach(async () => {
 });
 
 const submit = terms => newcomer.call('submitApplication', { ...submissionFor(newcomer), terms });
-const textOf = async version => (await serve(bank, 'getTermsText', VISITOR, { kind, version })).text;
+const textOf = async version =>
+  (await serve(bank, 'getTermsText', VISITOR, { kind, version })).text;
 
 test('an application is taken only under the latest versions, which are recorded and kept', async () => {
   const publish = text => bank.agent.call('publishTerms', { kind, text });

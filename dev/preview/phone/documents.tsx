@@ -1,5 +1,5 @@
-import { mediaTypeOf } from '../../../src/utils/mediaType';
 import type { Documents } from '../../../src/types/device';
+import { mediaTypeOf } from '../../../src/utils/mediaType';
 
 const saved: string[] = [];
 

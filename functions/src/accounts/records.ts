@@ -37,6 +37,8 @@ export interface AccountRecord
   closingReviewAt?: Instant | null;
   /** The one payee that a savings account may pay. */
   nominatedPayeeId: string | null;
+  /** The withdrawals to that payee that have not been rejected. Without it, the nomination stands. */
+  nominatedBy?: string[] | null;
   /** The format of search words when it was opened. Missing on an account that 1.0.0 opened. */
   searchFormat?: 2;
 }

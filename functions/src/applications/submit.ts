@@ -1,4 +1,3 @@
-import { latestEditions, requireLatestTerms, withAccepted } from '../terms/records';
 import type { ProductRequest, Submission } from '../../../domain/applications/calls';
 import { PRODUCT_NAMES, supersedes } from '../../../domain/applications/model';
 import { notFound, Refusal } from '../../../domain/core/refusal';
@@ -11,6 +10,7 @@ import { allOf, readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { businesses, type BusinessRecord, users } from '../people/records';
 import { rateVersions } from '../products/records';
+import { latestEditions, requireLatestTerms, withAccepted } from '../terms/records';
 import { checkDetails, checkOnFile, mayChangePerson, saveBusiness } from './details';
 import { hasHadAccount, recognise } from './matches';
 import { PRODUCT_RULES } from './products';

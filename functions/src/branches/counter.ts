@@ -4,8 +4,15 @@ import { notFound, Refusal } from '../../../domain/core/refusal';
 import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { formatPence, formatPrice } from '../../../domain/money/format';
 import type { Transaction } from '../../../domain/transactions/model';
+import { UNNAMED } from '../../../domain/transactions/overrides';
 import { accounts } from '../accounts/records';
-import { type ChequeRecord, cheques, creditFor } from '../cheques/records';
+import {
+  type ChequeRecord,
+  cheques,
+  creditFor,
+  payerFields,
+  readClearingDay,
+} from '../cheques/records';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { derivedId } from '../core/derivedId';
@@ -31,7 +38,7 @@ function creditCash(tx: Tx, book: Book, { id, amountPence, branchName }: Deposit
     leg: 'amount',
     direction: 'in',
     amountPence,
-    counterparty: 'Cash deposit',
+    counterparty: UNNAMED.cash,
     reference: `${branchName} branch`,
   });
   raiseNotice(tx, book.bank, book.account.ownerUserId, {
@@ -48,7 +55,8 @@ function creditCash(tx: Tx, book: Book, { id, amountPence, branchName }: Deposit
 function takeCheque(
   tx: Tx,
   book: Book,
-  deposit: Deposit & Pick<ChequeRecord, 'businessName' | 'chargePence'>,
+  deposit: Deposit &
+    Pick<ChequeRecord, 'businessName' | 'chargePence' | 'clearsOn' | 'payerName' | 'payerKey'>,
 ): Transaction {
   const { bank, account } = book;
   const { id, amountPence, branchName, chargePence } = deposit;
@@ -86,6 +94,7 @@ export async function creditCounterDeposit(bank: Bank, input: Input<'creditCount
   });
   if (account?.kind !== 'current') throw notFound('current account');
   const branch = (await loadBranches(bank, pointer)).find(each => each.id === branchId);
+  const clearsOn = await readClearingDay(bank);
 
   return transact(bank, async tx => {
     const { book, business, versions } = await readAll(tx, {
@@ -110,6 +119,12 @@ export async function creditCounterDeposit(bank: Bank, input: Input<'creditCount
     const chargePence = accountPricesOn(book.account, versions, today(bank)).chequeChargePence;
     const refusal = belowChargeRefusal(amountPence, chargePence);
     if (refusal) throw refusal;
-    return takeCheque(tx, book, { ...deposit, businessName: business.name, chargePence });
+    return takeCheque(tx, book, {
+      ...deposit,
+      ...payerFields(input.payerName),
+      businessName: business.name,
+      chargePence,
+      clearsOn,
+    });
   });
 }

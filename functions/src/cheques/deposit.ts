@@ -17,7 +17,14 @@ import { amountAndCharge, bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
 import { businesses } from '../people/records';
 import { priceVersions } from '../prices/records';
-import { type ChequeRecord, chequeUnderKey, creditFor } from './records';
+import { requireUnusedPhotos } from './duplicates';
+import {
+  type ChequeRecord,
+  chequeUnderKey,
+  creditFor,
+  payerFields,
+  readClearingDay,
+} from './records';
 
 const chargeChanged = (chargePence: number) =>
   new Refusal(
@@ -27,13 +34,15 @@ const chargeChanged = (chargePence: number) =>
   );
 
 export async function depositCheque(bank: Bank, { user }: Customer, input: Input<'depositCheque'>) {
-  const { idempotencyKey, shownChargePence, ...details } = input;
+  const { idempotencyKey, shownChargePence, payerName, ...given } = input;
+  const details = { ...given, ...payerFields(payerName) };
   const { accountId, amountPence } = details;
   if (accountId !== user.accountIds.current) throw notFound('current account');
   if (details.frontKey === details.backKey) {
     throw new Refusal('invalid_input', 'We need one photo of the front and another of the back.');
   }
   const ref = chequeUnderKey(bank, user.id, idempotencyKey);
+  const clearsOn = await readClearingDay(bank);
 
   return transact(bank, async tx => {
     const now = bank.clock.now();
@@ -57,6 +66,7 @@ export async function depositCheque(bank: Bank, { user }: Customer, input: Input
     if (refusal) throw refusal;
     if (prices.chequeChargePence !== shownChargePence)
       throw chargeChanged(prices.chequeChargePence);
+    await requireUnusedPhotos(tx, bank, [details.frontKey, details.backKey]);
 
     const cheque: ChequeRecord = {
       ...details,
@@ -67,6 +77,7 @@ export async function depositCheque(bank: Bank, { user }: Customer, input: Input
       status: 'uploaded',
       rejectReason: null,
       createdAt: now,
+      clearsOn,
     };
     tx.create(ref, cheque);
     tx.set(usageRef, { chequesPence: depositedTodayPence + amountPence }, { merge: true });

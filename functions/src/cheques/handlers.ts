@@ -7,6 +7,7 @@ import { readOne } from '../core/documents';
 import { readPage } from '../core/paging';
 import { moveCheque } from './decide';
 import { depositCheque } from './deposit';
+import { similarTo } from './duplicates';
 import { cheques, readCheque } from './records';
 
 export const chequeHandlers: Handlers<typeof chequeCalls> = {
@@ -23,12 +24,18 @@ export const chequeHandlers: Handlers<typeof chequeCalls> = {
 
   getCheque: (bank, { uid }, { chequeId }) => readCheque(bank, uid, chequeId),
 
-  listChequeQueue: (bank, _agent, { cursor }) =>
-    readPage(cheques(bank).where('status', 'in', UNDECIDED), {
+  async listChequeQueue(bank, _agent, { cursor }) {
+    const { items, next } = await readPage(cheques(bank).where('status', 'in', UNDECIDED), {
       by: 'createdAt',
       order: 'asc',
       cursor,
-    }),
+    });
+    const withSimilar = items.map(async cheque => ({
+      ...cheque,
+      similar: await similarTo(bank, cheque),
+    }));
+    return { items: await Promise.all(withSimilar), next };
+  },
 
   reviewCheque: (bank, _agent, { chequeId }) => moveCheque(bank, chequeId, 'in_review'),
   clearCheque: (bank, _agent, { chequeId }) => moveCheque(bank, chequeId, 'cleared'),

@@ -1,6 +1,9 @@
-import type { ChequeDeposit } from '../../../domain/cheques/model';
+import { plusBusinessDays } from '../../../domain/calendar/holidays';
+import { type ChequeDeposit, DAYS_TO_CLEAR } from '../../../domain/cheques/model';
 import { notFound } from '../../../domain/core/refusal';
-import type { Bank } from '../core/bank';
+import { counterpartyKey, UNNAMED } from '../../../domain/transactions/overrides';
+import { readHolidays } from '../calendar/holidays';
+import { type Bank, today } from '../core/bank';
 import { derivedId } from '../core/derivedId';
 import { collectionAt, readOne } from '../core/documents';
 import type { Posting } from '../ledger/post';
@@ -9,6 +12,8 @@ export interface ChequeRecord extends ChequeDeposit {
   ownerUserId: string;
   /** Who it should be made out to. */
   businessName: string;
+  /** The `counterpartyKey` of `payerName`. */
+  payerKey?: string;
 }
 
 export const cheques = (bank: Bank) => collectionAt<ChequeRecord>(bank, 'cheques');
@@ -26,8 +31,17 @@ export async function readCheque(
   return cheque;
 }
 
+export const payerFields = (payerName?: string) =>
+  payerName ? { payerName, payerKey: counterpartyKey(payerName) } : {};
+
+/** When a cheque that is paid in now should clear. */
+export async function readClearingDay(bank: Bank) {
+  const date = today(bank);
+  return plusBusinessDays(date, DAYS_TO_CLEAR, await readHolidays(bank, date));
+}
+
 export const creditFor = (
-  { id, amountPence, branchName }: ChequeDeposit,
+  { id, amountPence, payerName, branchName, clearsOn }: ChequeDeposit,
   status: Posting['status'],
 ): Posting => ({
   cause: 'cheque',
@@ -35,7 +49,10 @@ export const creditFor = (
   leg: 'amount',
   direction: 'in',
   amountPence,
-  counterparty: 'Cheque deposit',
-  reference: branchName ? `${branchName} branch` : '',
+  counterparty: payerName ?? UNNAMED.cheque,
+  reference: [payerName && 'Cheque', branchName && `${branchName} branch`]
+    .filter(Boolean)
+    .join(', '),
+  clearsOn,
   status,
 });

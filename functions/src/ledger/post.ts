@@ -25,14 +25,17 @@ import { addToTotals } from './totals';
 
 export type Posting = PostingKey &
   Pick<Transaction, 'direction' | 'amountPence' | 'counterparty' | 'reference'> &
-  Partial<Pick<Transaction, 'status' | 'period' | 'fromAbroad'>>;
+  Partial<Pick<Transaction, 'status' | 'period' | 'fromAbroad' | 'clearsOn'>>;
 
 function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' | 'userCategory'> {
   if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
   if (posting.cause === 'ownTransfer') return { category: 'transfers', userCategory: false };
   if (hasFixedCategory(posting)) return { category: 'other', userCategory: false };
-  const chosen = chosenCategory(book.overrides, posting.counterparty);
-  return { category: chosen ?? categorise(posting), userCategory: chosen !== undefined };
+  const chosen = chosenCategory(book.overrides, posting);
+  return {
+    category: chosen ?? categorise(posting, book.account.kind),
+    userCategory: chosen !== undefined,
+  };
 }
 
 function newEntry(book: Book, posting: Posting, postedAt: number): TransactionRecord {
@@ -51,6 +54,7 @@ function newEntry(book: Book, posting: Posting, postedAt: number): TransactionRe
     reference,
     period,
     ...(posting.fromAbroad && { fromAbroad: posting.fromAbroad }),
+    ...(posting.clearsOn && { clearsOn: posting.clearsOn }),
     category,
     userCategory,
     carbonKg: carbonOf({ direction, amountPence, category }),

@@ -1,5 +1,7 @@
-// 1.0.0 folded names differently: it kept ł, ø and ß, and dropped "&" but not "and".
-import { type Override, rekeyed } from '../../../domain/transactions/overrides';
+// 1.0.0 folded names differently: it kept ł, ø and ß, and dropped "&" but not "and". Its category
+// choices also kept "Ltd", and had no direction.
+import pick from 'lodash-es/pick';
+import { type ChosenEntry, type Override, rekeyed } from '../../../domain/transactions/overrides';
 import { searchWordsOf } from '../../../domain/transactions/searchWords';
 import { resultsOf } from '../core/paging';
 import { SEARCH_WORDS_MIGRATION, type TransactionRecord, transactionsOf } from '../ledger/records';
@@ -25,10 +27,11 @@ export const refoldCategoryKeys: Migration<{ overrides: Override[] }> = {
   async upgrade(tx, ref, { overrides }, bank) {
     const accountId = ref.parent.parent?.id;
     if (!accountId) throw new Error(`${ref.path} belongs to no account`);
-    // Read outside `tx`, so as not to lock them: a transaction's counterparty never changes.
+    // Read outside `tx`, so as not to lock them: a change of category also writes `ref`.
     const chosen = transactionsOf(bank, accountId).where('userCategory', '==', true);
-    const names = new Set<string>();
-    for await (const entry of resultsOf(chosen, BATCH)) names.add(entry.data().counterparty);
-    tx.set(ref, { overrides: rekeyed(overrides, names) });
+    const entries: ChosenEntry[] = [];
+    for await (const entry of resultsOf(chosen, BATCH))
+      entries.push(pick(entry.data(), 'counterparty', 'direction', 'category', 'postedAt'));
+    tx.set(ref, { overrides: rekeyed(overrides, entries) });
   },
 };

@@ -8,6 +8,7 @@ import type { Tx } from '../core/documents';
 import type { Outcome } from '../core/paymentNetwork';
 import type { Book } from '../ledger/book';
 import { raiseNotice } from '../notices/raise';
+import { undoNomination } from './nominated';
 import { debit } from './postings';
 import { type PaymentRecord, payments } from './records';
 
@@ -41,6 +42,7 @@ export function concludePayment(
   };
   const { id, accountId, amountPence, confirmedAt, ownerUserId } = payment;
   debit(tx, book, payment, isRejected ? 'failed' : 'posted');
+  if (isRejected) undoNomination(tx, book, payment);
   if (isRejected && confirmedAt !== null) {
     tx.update(usageOn(bank, accountId, ukDate(confirmedAt)), {
       paidPence: FieldValue.increment(-amountPence),

@@ -58,7 +58,7 @@ async function confirm(
   if (wrongProof) return wrongProof;
 
   attempt.spendKey(tx);
-  nominate(tx, bank, book.account, payment.payee);
+  nominate(tx, book, payment);
   const confirmedOn = {
     sessionId: session.id,
     deviceName: session.deviceName,

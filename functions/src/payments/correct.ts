@@ -11,6 +11,7 @@ import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post } from '../ledger/post';
 import { raiseNotice } from '../notices/raise';
 import type { ExceptionRecord } from './exceptions';
+import { undoNomination } from './nominated';
 import { type PaymentRecord, payments } from './records';
 
 const keysOf = (causeId: string) =>
@@ -76,6 +77,7 @@ export async function correctOutcome(tx: Tx, bank: Bank, exception: ExceptionRec
 
   const isPaid = payment.status === 'rejected';
   const news = isPaid ? takeAgain(tx, book, payment) : giveBack(tx, book, payment);
+  if (!isPaid) undoNomination(tx, book, payment);
   tx.update(payments(bank).doc(id), {
     status: isPaid ? 'completed' : 'rejected',
     feePence: isPaid ? 0 : payment.feePence,

@@ -10,6 +10,7 @@ import {
 } from '../../../domain/payments/fields';
 import { kindSchema } from '../../../domain/payments/model';
 import { cleanCode, fitLine } from '../../../domain/text/clean';
+import { UNNAMED } from '../../../domain/transactions/overrides';
 
 /** The longest that ISO 20022 carries. A reference from abroad can be longer than one of ours. */
 const LONGEST_INCOMING_REFERENCE = 140;
@@ -43,7 +44,7 @@ export const paymentInSchema = v.object({
   type: v.literal('incoming'),
   id: v.pipe(written, v.nonEmpty()),
   kind: orNothing(kindSchema),
-  payerName: wording(LONGEST_NAME, 'Unnamed payer'),
+  payerName: wording(LONGEST_NAME, UNNAMED.transfer),
   reference: wording(LONGEST_INCOMING_REFERENCE),
   original: orNothing(
     v.object({

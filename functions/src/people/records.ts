@@ -1,8 +1,8 @@
-import type { Acceptance } from '../../../domain/terms/model';
 import type { Stoppable } from '../../../domain/accounts/stop';
 import type { Product } from '../../../domain/applications/model';
 import type { Role } from '../../../domain/core/define';
 import type { BusinessType, Residence } from '../../../domain/people/fields';
+import type { Acceptance } from '../../../domain/terms/model';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';

@@ -1,11 +1,13 @@
+import { allowanceLeft } from '../../../domain/accounts/moneyOut';
 import { requireActive } from '../../../domain/accounts/status';
 import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
+import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import type { Savings } from '../../../domain/home/calls';
 import { ratesOn } from '../../../domain/products/rates';
 import { postingId, type PostingKey } from '../../../domain/transactions/model';
 import { openAccount } from '../accounts/open';
-import { accounts } from '../accounts/records';
+import { accounts, usageOn } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
@@ -15,6 +17,7 @@ import { post } from '../ledger/post';
 import { transactionsOf } from '../ledger/records';
 import { payeesOf } from '../payments/records';
 import type { UserRecord } from '../people/records';
+import { priceVersions } from '../prices/records';
 import { accruals, rateVersions } from './records';
 
 export async function openSavings(
@@ -38,9 +41,12 @@ export async function openSavings(
 /** The customer's savings as Home shows them, or null if they have none. */
 export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings | null> {
   if (!user.accountIds.savings) return null;
-  const { account, rates } = await readAll(bank.db, {
+  const date = today(bank);
+  const { account, rates, prices, usage } = await readAll(bank.db, {
     account: accounts(bank).doc(user.accountIds.savings),
     rates: rateVersions(bank),
+    prices: priceVersions(bank),
+    usage: usageOn(bank, user.accountIds.savings, date),
   });
   if (!account) return null;
   const { nominated = null } = await readAll(bank.db, {
@@ -48,11 +54,15 @@ export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings |
       ? payeesOf(bank, user.id).doc(account.nominatedPayeeId)
       : null,
   });
-  const { savingsRateBps, bankRateBps } = ratesOn(rates, today(bank));
+  const { savingsRateBps, bankRateBps } = ratesOn(rates, date);
   return {
     account: { ...account, monthlyFeePence: 0, interestRateBps: savingsRateBps },
     bankRateBps,
     nominated,
+    allowanceLeftPence: allowanceLeft({
+      limitPence: accountPricesOn(account, prices, date).dailyPaymentLimitPence,
+      paidTodayPence: usage?.paidPence ?? 0,
+    }),
   };
 }
 

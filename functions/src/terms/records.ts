@@ -1,7 +1,14 @@
 import isEqual from 'lodash-es/isEqual';
 import unionBy from 'lodash-es/unionBy';
 import { Refusal } from '../../../domain/core/refusal';
-import { NO_TERMS, TERMS_KINDS, type TermsEdition, type TermsKind, type TermsVersions, versionsOf } from '../../../domain/terms/model';
+import {
+  NO_TERMS,
+  TERMS_KINDS,
+  type TermsEdition,
+  type TermsKind,
+  type TermsVersions,
+  versionsOf,
+} from '../../../domain/terms/model';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { allOf, documentAt } from '../core/documents';

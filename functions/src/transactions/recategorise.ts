@@ -4,7 +4,7 @@ import { notFound, Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
 import type { Category } from '../../../domain/transactions/categories';
 import { accountIdOf, hasFixedCategory } from '../../../domain/transactions/model';
-import { appliesTo, overrideFor } from '../../../domain/transactions/overrides';
+import { appliesTo, isNamed, overrideFor } from '../../../domain/transactions/overrides';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { overridesOf, type TransactionRecord } from '../ledger/records';
@@ -30,8 +30,8 @@ export async function recategorise(
     );
   }
 
-  const others = reject(rules?.overrides, appliesTo(before.counterparty));
-  if (others.length >= MAX_OVERRIDES) {
+  const others = reject(rules?.overrides, appliesTo(before));
+  if (isNamed(before) && others.length >= MAX_OVERRIDES) {
     throw new Refusal(
       'over_limit',
       `You can choose the category for up to ${MAX_OVERRIDES} names.`,
@@ -41,7 +41,7 @@ export async function recategorise(
   const carbonKg = carbonOf({ ...before, category });
   const after = { ...before, category, carbonKg, userCategory: true };
   tx.set(entryRef, after);
-  tx.set(rulesRef, { overrides: [...others, overrideFor(before.counterparty, category)] });
+  if (isNamed(before)) tx.set(rulesRef, { overrides: [...others, overrideFor(before, category)] });
   moveInTotals(tx, bank, before, after);
   return after;
 }

@@ -1,5 +1,5 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { View } from 'react-native';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
@@ -20,6 +20,7 @@ interface ScreenProps {
   white?: boolean;
   /** False when the child is a list that scrolls by itself. */
   scrolls?: boolean;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?(): Promise<void>;
 }
 
@@ -33,6 +34,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
     action,
     white,
     scrolls = true,
+    scrollRef,
     onRefresh,
     children,
   } = props;
@@ -52,6 +54,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
       )}
       {scrolls ? (
         <keyboard.ScrollView
+          ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}

@@ -14,7 +14,8 @@ export function Funds({ accountId }: { accountId: string }) {
     <DetailCard
       details={{
         Available: formatPence(source.account.availablePence),
-        'Daily limit left': source === current && formatPence(current.allowanceLeftPence),
+        'Daily limit left':
+          source.allowanceLeftPence !== undefined && formatPence(source.allowanceLeftPence),
         'Last updated': lastUpdated,
       }}
     />

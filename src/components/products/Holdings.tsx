@@ -16,6 +16,7 @@ export function Holdings({ home }: { home: Home }) {
     <Row
       emblem={SAVINGS_EMBLEM}
       title="Savings"
+      status={savings.account.status === 'closed' ? { label: 'Closed', tone: 'grey' } : undefined}
       figure={formatPence(savings.account.balancePence)}
       onPress={() => navigation.navigate('Savings')}
     />

@@ -3,6 +3,7 @@ import { isActive } from '../../../domain/accounts/status';
 import type { Home, Savings } from '../../../domain/home/calls';
 import { AccountStatus } from '../home/AccountStatus';
 import { Button, Callout } from '../ui';
+import { ProductAction } from './ProductAction';
 
 /** Money moves through the current account if there is one, and otherwise by bank transfer. */
 export function SavingsActions({
@@ -13,6 +14,19 @@ export function SavingsActions({
   savings: Savings;
 }) {
   const navigation = useNavigation();
+  if (account.status === 'closed') {
+    return (
+      <>
+        <Callout
+          tone="amber"
+          icon="lock"
+          title="Your savings account is closed"
+          text="Its statements are still in More. You can open another at any time."
+        />
+        <ProductAction product="savings" />
+      </>
+    );
+  }
   if (!isActive(account)) return <AccountStatus account={account} />;
 
   if (current && current.account.status !== 'closed') {

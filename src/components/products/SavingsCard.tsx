@@ -28,6 +28,8 @@ export const SavingsCard = ({ savings: { account, bankRateBps } }: { savings: Sa
     figure={formatPence(account.balancePence)}
   >
     <Detail label="Available" value={formatPence(account.availablePence)} />
-    <SavingsRates savingsRateBps={account.interestRateBps ?? 0} bankRateBps={bankRateBps} />
+    {account.status !== 'closed' && (
+      <SavingsRates savingsRateBps={account.interestRateBps ?? 0} bankRateBps={bankRateBps} />
+    )}
   </FigureCard>
 );

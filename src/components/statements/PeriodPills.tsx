@@ -35,14 +35,14 @@ export function PeriodPills({ years, dates, onChoose }: DatesProps & { years: Ta
   const [isChoosing, setIsChoosing] = useState(false);
   const chosen = years.find(({ from, to }) => from === dates.from && to === dates.to);
   const pills = years.map((year, n) => (
-          <Pill
-            key={year.name}
-            role="radio"
-            label={n === 0 ? `Tax year ${year.name}` : year.name}
-            checked={year === chosen}
-            onPress={() => onChoose(year)}
-          />
-        ));
+    <Pill
+      key={year.name}
+      role="radio"
+      label={n === 0 ? `Tax year ${year.name}` : year.name}
+      checked={year === chosen}
+      onPress={() => onChoose(year)}
+    />
+  ));
   return (
     <>
       <PillRow role="radiogroup" label="Period">

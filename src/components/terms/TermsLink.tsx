@@ -8,5 +8,7 @@ export function TermsLink() {
   const navigation = useNavigation();
   const editions = useTerms().data?.editions;
   if (editions && !versionsOf(editions)) return <Callout alert tone="amber" text={NO_TERMS} />;
-  return <Button kind="link" label="Terms and privacy" onPress={() => navigation.navigate('Terms')} />;
+  return (
+    <Button kind="link" label="Terms and privacy" onPress={() => navigation.navigate('Terms')} />
+  );
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { formatClearingDay } from '../../../domain/cheques/model';
 import type { Transaction } from '../../../domain/transactions/model';
 import { Row } from '../ui';
 import { transactionLook } from './transactionLook';
@@ -18,11 +19,16 @@ export const TransactionRow = memo(function TransactionRow({
 }: TransactionRowProps) {
   const navigation = useNavigation();
   const { category, status, amount, amountColor } = transactionLook(transaction);
+  const clearsOn = transaction.status === 'pending' && transaction.clearsOn;
   return (
     <Row
       emblem={category}
       title={transaction.counterparty}
-      subtitle={[category.label, aside].filter(Boolean).join(' · ')}
+      subtitle={
+        clearsOn
+          ? `cheque clears by ${formatClearingDay(clearsOn)}`
+          : [category.label, aside].filter(Boolean).join(' · ')
+      }
       status={transaction.status === 'posted' ? undefined : status}
       figure={amount}
       figureColor={amountColor}

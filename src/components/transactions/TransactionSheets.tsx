@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import * as v from 'valibot';
 import { CATEGORIES } from '../../../domain/transactions/categories';
 import { categorySchema, noteSchema, type Transaction } from '../../../domain/transactions/model';
+import { isNamed } from '../../../domain/transactions/overrides';
 import { CATEGORY_LOOKS } from '../../constants/categories';
 import { useForm } from '../../hooks/useForm';
 import { useOnline } from '../../hooks/useOnline';
@@ -39,7 +40,9 @@ export function CategorySheet(props: { transaction: Transaction; onClose(): void
   return (
     <Sheet title="Category" onClose={onClose} footer={<SaveFooter form={form} />}>
       <Text variant="small" color="secondary">
-        Later transactions with {transaction.counterparty} will get this category too.
+        {isNamed(transaction)
+          ? `Later payments ${transaction.direction === 'in' ? 'from' : 'to'} ${transaction.counterparty} will get this category too.`
+          : 'Only this transaction will change.'}
       </Text>
       <View role="radiogroup" aria-label="Category" style={tw`flex-row flex-wrap gap-2`}>
         {CATEGORIES.map(category => (

@@ -1,5 +1,3 @@
-import { TermsTextScreen } from '../../screens/terms/TermsTextScreen';
-import { TermsScreen } from '../../screens/terms/TermsScreen';
 import type { Product } from '../../../domain/applications/model';
 import type { Input } from '../../../domain/contract';
 import type { CodeSent } from '../../../domain/signIn/calls';
@@ -10,6 +8,8 @@ import { CreateSignInScreen } from '../../screens/applications/CreateSignInScree
 import { EligibilityScreen } from '../../screens/applications/EligibilityScreen';
 import { FindApplicationScreen } from '../../screens/applications/FindApplicationScreen';
 import { ReturnCodeScreen } from '../../screens/applications/ReturnCodeScreen';
+import { TermsScreen } from '../../screens/terms/TermsScreen';
+import { TermsTextScreen } from '../../screens/terms/TermsTextScreen';
 import { EVERYONE, type RouteTable } from '../routeTable';
 
 type BeforeCode<Details> = Omit<Details, 'code' | 'deviceName'>;

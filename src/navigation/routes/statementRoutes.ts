@@ -1,5 +1,5 @@
-import { ExportScreen } from '../../screens/statements/ExportScreen';
 import type { IsoDate, IsoMonth } from '../../../domain/time/calendar';
+import { ExportScreen } from '../../screens/statements/ExportScreen';
 import { StatementScreen } from '../../screens/statements/StatementScreen';
 import { StatementsScreen } from '../../screens/statements/StatementsScreen';
 import type { RouteTable } from '../routeTable';

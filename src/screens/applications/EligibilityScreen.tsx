@@ -1,4 +1,3 @@
-import { TermsLink } from '../../components/terms/TermsLink';
 import { useState } from 'react';
 import {
   answersGivenIn,
@@ -12,6 +11,7 @@ import { EligibilityFields } from '../../components/applications/EligibilityFiel
 import { FormProblem } from '../../components/applications/FormProblem';
 import { NotEligible } from '../../components/applications/NotEligible';
 import { NotLoaded, Screen } from '../../components/common';
+import { TermsLink } from '../../components/terms/TermsLink';
 import { Button, Text } from '../../components/ui';
 import {
   useCheckEligibility,

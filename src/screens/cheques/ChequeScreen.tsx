@@ -33,7 +33,7 @@ export function ChequeScreen({ route }: ScreenProps<'Cheque'>) {
             <Receipt
               {...chequeLook(cheque)}
               amount={formatPence(cheque.amountPence)}
-              title="Cheque deposit"
+              title={chequeCard(cheque).title}
             />
             <Callout
               tone={cheque.status === 'rejected' ? 'red' : 'blue'}

@@ -1,6 +1,7 @@
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
+import { UNNAMED } from '../../../domain/transactions/overrides';
 import { chequeLook } from '../../components/cheques/chequeLook';
 import { PagedList, Placeholder, Screen } from '../../components/common';
 import { Button, Row } from '../../components/ui';
@@ -21,7 +22,8 @@ export function ChequesScreen({ navigation }: ScreenProps<'Cheques'>) {
         renderItem={cheque => (
           <Row
             {...chequeLook(cheque)}
-            title={formatDate(ukDate(cheque.createdAt))}
+            title={cheque.payerName ?? UNNAMED.cheque}
+            subtitle={formatDate(ukDate(cheque.createdAt))}
             figure={formatPence(cheque.amountPence)}
             onPress={() => navigation.navigate('Cheque', { chequeId: cheque.id })}
           />

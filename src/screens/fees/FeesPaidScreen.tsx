@@ -1,4 +1,3 @@
-import { PeriodPills } from '../../components/statements/PeriodPills';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { Account } from '../../../domain/accounts/model';
@@ -9,6 +8,7 @@ import { formatDate, formatMonth, formatPeriod } from '../../../domain/time/form
 import { taxYearOf, taxYearsBetween } from '../../../domain/time/taxYear';
 import { NotLoaded, PagedList, Placeholder, Screen } from '../../components/common';
 import { FeeHistoryRow } from '../../components/fees/FeeHistoryRow';
+import { PeriodPills } from '../../components/statements/PeriodPills';
 import { Detail, FigureCard, Row, Rows } from '../../components/ui';
 import type { DateRange } from '../../components/ui/DayField';
 import { useToday } from '../../hooks/useBankTime';
@@ -45,25 +45,25 @@ function History({ account }: { account: Account }) {
   const { paid, history } = useFeeHistory(account.id, dates);
   const years = taxYearsBetween(account.openedAt, today);
   return (
-      <PagedList
-        reading={history}
-        what="what you have paid"
-        header={
-          <>
-            <PeriodPills years={years} dates={dates} onChoose={setDates} />
-            {paid && <Totals accountId={account.id} paid={paid} />}
-          </>
-        }
-        headingOf={({ date }) => formatMonth(monthOf(date))}
-        renderItem={item => <FeeHistoryRow item={item} />}
-        empty={
-          <Placeholder
-            icon="savings"
-            title="Nothing to pay"
-            text="We made no charges between these dates."
-          />
-        }
-      />
+    <PagedList
+      reading={history}
+      what="what you have paid"
+      header={
+        <>
+          <PeriodPills years={years} dates={dates} onChoose={setDates} />
+          {paid && <Totals accountId={account.id} paid={paid} />}
+        </>
+      }
+      headingOf={({ date }) => formatMonth(monthOf(date))}
+      renderItem={item => <FeeHistoryRow item={item} />}
+      empty={
+        <Placeholder
+          icon="savings"
+          title="Nothing to pay"
+          text="We made no charges between these dates."
+        />
+      }
+    />
   );
 }
 

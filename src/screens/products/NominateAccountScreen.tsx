@@ -8,6 +8,6 @@ export const NominateAccountScreen = ({ route }: ScreenProps<'NominateAccount'>)
     title="Nominate an account"
     onSaved={payee => replaceScreen(route, ['PayAmount', { ...route.params, payee }])}
   >
-    <Callout text="Your savings can go to one UK account. Once you confirm a withdrawal to it, you'll need to message us to change it." />
+    <Callout text="Your savings can go to one UK account. Once a withdrawal has reached it, you'll need to message us to change it." />
   </PayeeForm>
 );

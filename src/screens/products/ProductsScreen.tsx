@@ -1,4 +1,3 @@
-import { TermsLink } from '../../components/terms/TermsLink';
 import { eligibilityAnswersIn } from '../../../domain/applications/answers';
 import type { Product } from '../../../domain/applications/model';
 import { hasOpenAccount } from '../../../domain/home/calls';
@@ -8,6 +7,7 @@ import { Loaded, Screen } from '../../components/common';
 import { ProductAction } from '../../components/products/ProductAction';
 import { LOAN_EMBLEM } from '../../components/products/productLook';
 import { SavingsTerms } from '../../components/products/SavingsTerms';
+import { TermsLink } from '../../components/terms/TermsLink';
 import { Card, Detail, Row, Text } from '../../components/ui';
 import { useHome } from '../../hooks/useHome';
 import { useProductRates } from '../../hooks/useProducts';

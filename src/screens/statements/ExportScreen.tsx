@@ -54,7 +54,11 @@ function ExportForm({ accounts, first, firstDates }: ExportFormProps) {
             <Callout alert tone="amber" text="There are no transactions between those dates." />
           )}
           {!!share.data && (
-            <Callout alert tone="green" text={`The file has ${countOf(share.data, 'transaction')}.`} />
+            <Callout
+              alert
+              tone="green"
+              text={`The file has ${countOf(share.data, 'transaction')}.`}
+            />
           )}
           <Button {...shareAs('csv')} icon="share" />
           <Button {...shareAs('ofx')} icon="share" kind="outline" />
@@ -81,8 +85,14 @@ function ExportForm({ accounts, first, firstDates }: ExportFormProps) {
       />
       <Section title="Which file?">
         <Rows>
-          <Row title="CSV" subtitle="For a spreadsheet or your accountant, with your categories and notes" />
-          <Row title="OFX" subtitle="For accounting software, which skips any transaction that it already has" />
+          <Row
+            title="CSV"
+            subtitle="For a spreadsheet or your accountant, with your categories and notes"
+          />
+          <Row
+            title="OFX"
+            subtitle="For accounting software, which skips any transaction that it already has"
+          />
         </Rows>
       </Section>
       <Text variant="small" color="secondary">
@@ -96,7 +106,8 @@ export function ExportScreen({ route: { params } }: ScreenProps<'Export'>) {
   const reading = useStatements();
   const accounts = reading.data?.accounts;
   const first = accounts?.find(({ account }) => account.id === params?.accountId) ?? accounts?.[0];
-  if (accounts && first) return <ExportForm accounts={accounts} first={first} firstDates={params} />;
+  if (accounts && first)
+    return <ExportForm accounts={accounts} first={first} firstDates={params} />;
   return (
     <Screen title="Export">
       {accounts ? (

@@ -1,7 +1,7 @@
-import { TermsForm } from './applications/TermsForm';
 import { useState } from 'react';
 import { ApplicationQueue } from './applications/ApplicationQueue';
 import { ApplicationView } from './applications/ApplicationView';
+import { TermsForm } from './applications/TermsForm';
 
 export function ApplicationDesk() {
   const [openId, setOpenId] = useState<string>();

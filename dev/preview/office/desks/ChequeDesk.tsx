@@ -25,9 +25,19 @@ export function ChequeDesk() {
       <p>
         {CHEQUE_STATUS_LABELS[cheque.status]}. Paid in {formatMoment(cheque.createdAt)}.
       </p>
+      {cheque.payerName && <p>From {cheque.payerName}.</p>}
       {cheque.branchName && <p>The {cheque.branchName} branch has the paper cheque.</p>}
       {cheque.frontKey && <StoredPhoto mediaKey={cheque.frontKey} label="Front of the cheque" />}
       {cheque.backKey && <StoredPhoto mediaKey={cheque.backKey} label="Back of the cheque" />}
+      {cheque.similar.map(other => (
+        <div key={other.id}>
+          <p role="alert">
+            Same payer and amount: paid in {formatMoment(other.createdAt)}.{' '}
+            {CHEQUE_STATUS_LABELS[other.status]}.
+          </p>
+          {other.frontKey && <StoredPhoto mediaKey={other.frontKey} label="Front of that cheque" />}
+        </div>
+      ))}
       <Input label="Reason, if rejected" name="reason" />
     </ActionForm>
   ));

@@ -17,6 +17,7 @@ export function CounterForm({ branchNames }: { branchNames: Record<string, strin
         accountId: entered.text('accountId'),
         branchId: entered.text('branchId'),
         amountPence: entered.pence('amount'),
+        ...(entered.text('payerName') && { payerName: entered.text('payerName') }),
       });
       key.current = crypto.randomUUID();
     } catch (error) {
@@ -33,6 +34,7 @@ export function CounterForm({ branchNames }: { branchNames: Record<string, strin
       <AccountSelect />
       <Select label="Paid in at" name="branchId" options={branchNames} />
       <Input label="Amount paid in" name="amount" required />
+      <Input label="Who a cheque is from" name="payerName" />
     </ActionForm>
   );
 }

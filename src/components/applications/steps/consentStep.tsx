@@ -1,6 +1,6 @@
 import { consentForm } from '../../../../domain/applications/answers';
-import { LoanOffer } from '../LoanOffer';
 import { Choice, Field, Text } from '../../ui';
+import { LoanOffer } from '../LoanOffer';
 import type { Step, StepProps } from './step';
 
 function Fields({ field, draft }: StepProps) {

@@ -2,8 +2,8 @@ import { loanForm } from '../../../../domain/applications/answers';
 import { LOAN_RANGE, TERMS_IN_MONTHS } from '../../../../domain/products/loan';
 import { useProductRates } from '../../../hooks/useProducts';
 import { Loaded } from '../../common';
-import { LoanOffer } from '../LoanOffer';
 import { AmountField, RadioCards } from '../../ui';
+import { LoanOffer } from '../LoanOffer';
 import type { Step, StepProps } from './step';
 
 const TERMS = TERMS_IN_MONTHS.map(value => ({ value, label: `${value} months` }));

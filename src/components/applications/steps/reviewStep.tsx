@@ -1,15 +1,15 @@
-import { AcceptTerms } from '../../terms/AcceptTerms';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps } from 'react';
-import { termsForm, requestOf, submissionOf } from '../../../../domain/applications/answers';
+import { requestOf, submissionOf, termsForm } from '../../../../domain/applications/answers';
 import { addressOf } from '../../../../domain/applications/fields';
 import { formatPrice } from '../../../../domain/money/format';
 import { formatDate } from '../../../../domain/time/format';
-import { LoanOffer } from '../LoanOffer';
 import { SavingsTerms } from '../../products/SavingsTerms';
+import { AcceptTerms } from '../../terms/AcceptTerms';
 import { Button, DetailCard, Section, Text } from '../../ui';
 import { RESIDENCE_LABELS, TYPE_LABELS } from '../applicationWords';
 import { FeeTerms } from '../FeeTerms';
+import { LoanOffer } from '../LoanOffer';
 import { backgroundStep } from './backgroundStep';
 import { businessStep } from './businessStep';
 import { identityStep } from './identityStep';

@@ -1,12 +1,16 @@
-import { SAMPLE_TERMS } from '../../../../dev/seed/terms';
 import { randomUUID } from 'node:crypto';
+import { SAMPLE_TERMS } from '../../../../dev/seed/terms';
 import { jobs } from '../../../../functions/src/jobs';
 import { cutOffAfter, persistently } from '../faults';
 import { inFull } from '../world';
 
 async function openSavings(world, customer) {
-  const application = { applicationId: randomUUID(), product: 'savings',
-    terms: SAMPLE_TERMS, creditConsent: false };
+  const application = {
+    applicationId: randomUUID(),
+    product: 'savings',
+    terms: SAMPLE_TERMS,
+    creditConsent: false,
+  };
   await customer.call('applyAsCustomer', application);
   const { id, interestRateBps } = (await customer.call('getHome', {})).savings.account;
   world.note('savingsOpened', { accountId: id, interestRateBps });

@@ -1,8 +1,8 @@
-import { TERMS_KINDS, TERMS_TITLES } from '../../../../../domain/terms/model';
 import type { NearMatch } from '../../../../../domain/applications/agentCalls';
 import { isDecided, STATUS_LABELS } from '../../../../../domain/applications/model';
 import { formatPrice } from '../../../../../domain/money/format';
 import { loanLine } from '../../../../../domain/products/loan';
+import { TERMS_KINDS, TERMS_TITLES } from '../../../../../domain/terms/model';
 import { formatDate, formatMoment } from '../../../../../domain/time/format';
 import {
   RESIDENCE_LABELS,
@@ -47,7 +47,8 @@ export function ApplicationView({ applicationId }: { applicationId: string }) {
     'Switching in': data.internalSwitch ? 'yes' : 'no',
     'Has had an account': data.hadAccountBefore ? 'yes, so there is no fee-free period' : null,
     'Credit consent': creditConsentAt === null ? 'none' : formatMoment(creditConsentAt),
-    'Versions accepted': terms && TERMS_KINDS.map(kind => `${TERMS_TITLES[kind]} ${terms[kind]}`).join(', '),
+    'Versions accepted':
+      terms && TERMS_KINDS.map(kind => `${TERMS_TITLES[kind]} ${terms[kind]}`).join(', '),
     'Identity check': checks.identity,
     'Credit check': checks.credit,
     'Registry check': checks.registry,

@@ -13,6 +13,12 @@ async function publish({ text }: Entered) {
 export const TermsForm = () => (
   <ActionForm title="Publish terms" actions={{ 'Publish this version': publish }}>
     <Select label="What to publish" name="kind" options={TERMS_TITLES} />
-    <textarea aria-label="Its full wording" placeholder="Its full wording" name="text" rows={4} required />
+    <textarea
+      aria-label="Its full wording"
+      placeholder="Its full wording"
+      name="text"
+      rows={4}
+      required
+    />
   </ActionForm>
 );
