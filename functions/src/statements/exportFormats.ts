@@ -49,6 +49,15 @@ const OFX_HEADER = `<?xml version="1.0" encoding="UTF-8" standalone="no"?>
 const OFX_SUCCESS = { CODE: 0, SEVERITY: 'INFO' };
 const LONGEST_OFX = { name: 32, memo: 255 };
 
+const ofxBuilder = new XmlBuilder({
+  format: true,
+  indentBy: '',
+  // OFX escapes only these three characters, and its readers may show XML's "&quot;" as it stands.
+  processEntities: false,
+  tagValueProcessor: (_tag, value) =>
+    String(value).replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;'),
+});
+
 /** At noon by default, so that a program which converts it to its own time zone keeps the day. */
 const ofxDate = (date: IsoDate, time = '120000') => date.replaceAll('-', '') + time;
 
@@ -93,5 +102,5 @@ export function ofxOf(
     },
     BANKMSGSRSV1: { STMTTRNRS: { TRNUID: 0, STATUS: OFX_SUCCESS, STMTRS: statement } },
   };
-  return OFX_HEADER + new XmlBuilder({ format: true, indentBy: '' }).build({ OFX });
+  return OFX_HEADER + ofxBuilder.build({ OFX });
 }
