@@ -94,7 +94,10 @@ export async function creditCounterDeposit(bank: Bank, input: Input<'creditCount
   });
   if (account?.kind !== 'current') throw notFound('current account');
   const branch = (await loadBranches(bank, pointer)).find(each => each.id === branchId);
-  const clearsOn = await readClearingDay(bank);
+  const chequeDetails = kind === 'cheque' && {
+    ...payerFields(input.payerName),
+    clearsOn: await readClearingDay(bank),
+  };
 
   return transact(bank, async tx => {
     const { book, business, versions } = await readAll(tx, {
@@ -115,16 +118,15 @@ export async function creditCounterDeposit(bank: Bank, input: Input<'creditCount
     }
 
     const deposit = { id, amountPence, branchName: branch.name };
-    if (kind === 'cash') return creditCash(tx, book, deposit);
+    if (!chequeDetails) return creditCash(tx, book, deposit);
     const chargePence = accountPricesOn(book.account, versions, today(bank)).chequeChargePence;
     const refusal = belowChargeRefusal(amountPence, chargePence);
     if (refusal) throw refusal;
     return takeCheque(tx, book, {
       ...deposit,
-      ...payerFields(input.payerName),
+      ...chequeDetails,
       businessName: business.name,
       chargePence,
-      clearsOn,
     });
   });
 }
