@@ -7,7 +7,7 @@ import { callUrl, expect, test } from './support/journey';
 async function signOut(phone) {
   await phone.tab('More');
   await phone.tap('Sign out');
-  await phone.tap('Yes, sign out');
+  await phone.tap(/^(Yes,|Delete and) sign out/);
   await phone.button('Sign in').waitFor();
 }
 
