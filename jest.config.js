@@ -1,4 +1,4 @@
-const ESM_ONLY = 'double-metaphone|geokdbush|kdbush|lodash-es|ofx-js|p-map|tinyqueue|uuid';
+const ESM_ONLY = 'double-metaphone|geokdbush|kdbush|lodash-es|ofx-js|p-map|stemmer|tinyqueue|uuid';
 const ESM_FOR_PDFS = '@noble|any-ascii|brotli|dfa|fontkit|linebreak|unicode-(properties|trie)';
 const UNBUILT =
   '@?react-native|@react-navigation|@reduxjs|react-redux|immer|twrnc|gifted-charts|standard-navigation';

@@ -7,6 +7,7 @@ import { useNoticeAlerts } from '../hooks/useNoticeAlerts';
 import { useOfflineHelp } from '../hooks/useOfflineHelp';
 import { useNoteActivity } from '../hooks/useRuntime';
 import { useEndAbandonedSessions } from '../hooks/useSignIn';
+import { useResumeErrand } from '../hooks/useSignInFirst';
 import { useSupportInBackground } from '../hooks/useSupportInBackground';
 import { useTheme } from '../theme';
 import { OfflineCopies } from './OfflineCopies';
@@ -21,6 +22,7 @@ function Background() {
   useSupportInBackground();
   useSettleInstructions();
   useEndAbandonedSessions();
+  useResumeErrand();
   return null;
 }
 

@@ -66,6 +66,10 @@ export const supportSlice = createSlice({
     draftChanged(state, { payload }: PayloadAction<Partial<Draft>>) {
       Object.assign(state.draft, payload);
     },
+    /** Adds what the customer asked Help to whatever they had already written. */
+    questionDrafted({ draft }, { payload: question }: PayloadAction<string>) {
+      if (!draft.body.includes(question)) draft.body = `${draft.body}\n${question}`.trim();
+    },
     /** A card with nothing written about it would otherwise go with the next message, weeks later. */
     draftLeft({ draft }) {
       if (!hasWords(draft.body) && !draft.attachment) draft.about = null;
@@ -111,6 +115,7 @@ export const supportSlice = createSlice({
 
 export const {
   draftChanged,
+  questionDrafted,
   draftLeft,
   draftQueued,
   messageQueued,

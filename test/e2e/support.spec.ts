@@ -229,7 +229,7 @@ test.describe('@support', () => {
     await phone.shows('Open until 8pm', '0306 999 0123');
     await phone.check('help-signed-out');
     await phone.fill('Search answers', 'zzzz');
-    await phone.shows('No answer matches');
+    await phone.shows("We don't have an answer for that");
     await phone.fill('Search answers', 'depost cheq');
     await phone.tap('How do I pay in a cheque?');
     await phone.shows(/up to £5,000 a cheque and £10,000 a day/);
@@ -243,8 +243,8 @@ test.describe('@support', () => {
     const customer = await world.addCustomer();
     await phone.tap('Sign in to message us');
     await phone.enterPassword(customer);
-    await phone.finishSignIn(customer);
-    await phone.shows('Harbour Joinery Ltd');
+    await phone.enterCode(customer);
+    await expect(phone.heading('Messages')).toBeVisible();
   });
 
   test.describe('just before Easter', () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useSensorLabel, useTurnOnBiometrics } from '../../hooks/useBiometrics';
 import { useAppDispatch, useAppSelector } from '../../store';
 import { offerAnswered } from '../../store/biometricsSlice';
@@ -48,5 +49,7 @@ function Offer() {
 }
 
 /** Rises over Home once, straight after signing in, on a phone that has biometrics. */
-export const BiometricsOffer = () =>
-  useAppSelector(state => state.biometrics.isOnOffer) ? <Offer /> : null;
+export function BiometricsOffer() {
+  const isOnOffer = useAppSelector(state => state.biometrics.isOnOffer);
+  return useIsFocused() && isOnOffer ? <Offer /> : null;
+}

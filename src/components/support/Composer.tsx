@@ -7,6 +7,7 @@ import { queueDraft } from '../../services/outboxService';
 import { useAppSelector } from '../../store';
 import { type Draft, draftChanged } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
+import { DraftSuggestion } from '../help/DraftSuggestion';
 import { Field, Icon, IconButton, Tappable, Text, TextField } from '../ui';
 import { KeptPhoto } from './Attachments';
 import { AttachSheet } from './AttachSheet';
@@ -44,6 +45,7 @@ export function Composer() {
 
   return (
     <>
+      <DraftSuggestion />
       {about && (
         <Attached
           label={`About ${about.title}\n${about.subtitle}`}

@@ -1,21 +1,34 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useAppSelector } from '../../store';
-import { selectIsLocked, selectIsUnlocked } from '../../store/sessionSlice';
+import type { ComponentProps } from 'react';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
+import { navigationRef } from '../../navigation/navigationRef';
+import { useAppDispatch, useAppSelector } from '../../store';
+import { selectIsUnlocked } from '../../store/sessionSlice';
+import { questionDrafted } from '../../store/supportSlice';
 import { Button } from '../ui';
 
-/** Opens the thread or, for someone who is locked or signed out, the screen that lets them in. */
-export function MessageUsButton({ label = 'Message us' }: { label?: string }) {
-  const navigation = useNavigation();
-  const isUnlocked = useAppSelector(selectIsUnlocked);
-  const isLocked = useAppSelector(selectIsLocked);
-  if (isUnlocked) return <Button label={label} onPress={() => navigation.navigate('Messages')} />;
+interface MessageUsButtonProps extends Pick<ComponentProps<typeof Button>, 'kind'> {
+  /** Without one, it says whether the reader must sign in first. */
+  label?: string;
+  /** What they have already asked Help, to start the message with. */
+  question?: string;
+}
 
-  function leaveHelp() {
-    // Help is closed first. Its route also exists after sign-in, so it would stay on screen in
-    // place of Home.
-    navigation.dispatch(StackActions.popToTop());
-    if (!isLocked) navigation.navigate('SignIn');
+/** Opens the thread, by way of signing in or unlocking if that is needed. */
+export function MessageUsButton({ label, kind, question = '' }: MessageUsButtonProps) {
+  const dispatch = useAppDispatch();
+  const isUnlocked = useAppSelector(selectIsUnlocked);
+  const { labelFor, signIn } = useSignInFirst();
+
+  function openThread() {
+    dispatch(questionDrafted(question.trim()));
+    navigationRef.navigate('Messages', undefined, { pop: true });
   }
 
-  return <Button label={`${isLocked ? 'Unlock' : 'Sign in'} to message us`} onPress={leaveHelp} />;
+  return (
+    <Button
+      kind={kind}
+      label={label ?? (isUnlocked ? 'Message us' : labelFor('Message us'))}
+      onPress={isUnlocked ? openThread : () => signIn(openThread)}
+    />
+  );
 }

@@ -12,7 +12,7 @@ import { EVERYONE, type RouteTable } from '../routeTable';
 export type SignInParams = {
   Welcome: undefined;
   SignIn: undefined;
-  ForgottenPassword: { email: string };
+  ForgottenPassword: { email: string } | undefined;
   Code: CodeSent;
   Locked: undefined;
   UnlockPassword: { email: string };

@@ -10,7 +10,8 @@ import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type SupportParams = {
   Help: undefined;
-  Answer: { answerId: AnswerId };
+  /** `asked` is the question in the customer's own words. */
+  Answer: { answerId: AnswerId; asked?: string };
   Messages: undefined;
   AddPhoto: undefined;
   SentPhoto: { photoKey: string };

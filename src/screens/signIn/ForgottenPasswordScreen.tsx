@@ -17,7 +17,7 @@ export function ForgottenPasswordScreen({ navigation, route }: ScreenProps<'Forg
   const reset = useSendPasswordReset();
   const form = useForm({
     schema: v.object({ email: emailAddress }),
-    initialValues: route.params,
+    initialValues: route.params ?? { email: '' },
     onSubmit: ({ email }) => reset.mutateAsync(email),
   });
   useAnnouncement(reset.isSuccess ? SENT : null);

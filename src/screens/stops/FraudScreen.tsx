@@ -1,21 +1,14 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/common';
 import { StopCard } from '../../components/stops/StopCard';
 import { FraudLineRow } from '../../components/support/PhoneRows';
 import { Button, Callout, Card, Row, Rows, Text } from '../../components/ui';
+import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useAppSelector } from '../../store';
 import { selectIsUnlocked, selectUserId } from '../../store/sessionSlice';
 import type { ScreenProps } from '../../types/navigation';
 
 function SignInToStop() {
-  const navigation = useNavigation();
-
-  function signIn() {
-    // Help is closed first. Its routes also exist after sign-in, so they would stay in place of Home.
-    navigation.dispatch(StackActions.popToTop());
-    navigation.navigate('SignIn');
-  }
-
+  const { signIn } = useSignInFirst();
   return (
     <Card>
       <Text role="heading" variant="heading">
@@ -25,7 +18,7 @@ function SignInToStop() {
         You need only your e-mail address and password. When we ask for a code, choose "I've lost my
         phone".
       </Text>
-      <Button label="Sign in to stop payments" onPress={signIn} />
+      <Button label="Sign in to stop payments" onPress={() => signIn()} />
     </Card>
   );
 }

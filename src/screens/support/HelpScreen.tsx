@@ -1,7 +1,7 @@
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
 import { HelpCases } from '../../components/cases/HelpCases';
 import { Freshness, PriceListRow, Screen } from '../../components/common';
-import { AnswerSearch } from '../../components/support/AnswerSearch';
+import { AnswerSearch } from '../../components/help/AnswerSearch';
 import { MessagesCard } from '../../components/support/MessagesCard';
 import { CallUsRow } from '../../components/support/PhoneRows';
 import { Row, Rows } from '../../components/ui';

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type PropsWithChildren, useDeferredValue, useState } from 'react';
+import {
+  ANSWER_IDS,
+  type AnswerId,
+  ANSWERS,
+  COMMON_ANSWER_IDS,
+} from '../../../domain/support/answers';
+import { findAnswers, LONGEST_QUERY } from '../../../domain/support/answerSearch';
+import { countOf } from '../../../domain/text/words';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { usePrices } from '../../hooks/usePrices';
+import { useTheme } from '../../theme';
+import { MessageUsButton } from '../support/MessageUsButton';
+import { Button, Card, Row, Rows, SearchField, Section, Text } from '../ui';
+
+const NO_ANSWER = "We don't have an answer for that";
+
+function AnswerRows({ ids, asked }: { ids: AnswerId[]; asked?: string }) {
+  const navigation = useNavigation();
+  return (
+    <Rows>
+      {ids.map(answerId => (
+        <Row
+          key={answerId}
+          title={ANSWERS[answerId].question}
+          onPress={() => navigation.navigate('Answer', { answerId, asked })}
+        />
+      ))}
+    </Rows>
+  );
+}
+
+const Results = memo(function Results({ query }: { query: string }) {
+  const { ids, fitsWell } = findAnswers(query, usePrices().data);
+  useAnnouncement(fitsWell ? countOf(ids.length, 'answer') : NO_ANSWER);
+  const answers = ids.length > 0 && (
+    <Section title={fitsWell ? 'Best answers' : 'Closest answers'}>
+      <AnswerRows ids={ids} asked={query} />
+    </Section>
+  );
+  return (
+    <>
+      {fitsWell && answers}
+      <Card>
+        <Text variant="strong">{fitsWell ? 'Not what you need?' : NO_ANSWER}</Text>
+        <Text variant="small" color="secondary">
+          Try other words, or send your question to a person.
+        </Text>
+        <MessageUsButton label="Ask us" kind="outline" question={query} />
+      </Card>
+      {!fitsWell && answers}
+    </>
+  );
+});
+
+const CommonQuestions = memo(function CommonQuestions() {
+  const [showsAll, setShowsAll] = useState(false);
+  const others = ANSWER_IDS.filter(id => !COMMON_ANSWER_IDS.includes(id));
+  return (
+    <Section title="Common questions">
+      <AnswerRows ids={showsAll ? [...COMMON_ANSWER_IDS, ...others] : COMMON_ANSWER_IDS} />
+      {!showsAll && (
+        <Button label="Show all questions" kind="link" onPress={() => setShowsAll(true)} />
+      )}
+    </Section>
+  );
+});
+
+/** Help's search field. What it finds goes above `children`, and the common questions below them. */
+export function AnswerSearch({ children }: PropsWithChildren) {
+  const { isLargeText } = useTheme();
+  const [typed, setTyped] = useState('');
+  // The key is drawn first, since the first search also builds the index.
+  const query = useDeferredValue(typed.trim());
+  return (
+    <>
+      <SearchField
+        label="Search answers"
+        placeholder={isLargeText ? 'Search' : 'What do you need help with?'}
+        maxLength={LONGEST_QUERY}
+        value={typed}
+        onChange={setTyped}
+      />
+      {query !== '' && <Results query={query} />}
+      {children}
+      {query === '' && <CommonQuestions />}
+    </>
+  );
+}

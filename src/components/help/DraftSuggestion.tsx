@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
+import { ANSWERS } from '../../../domain/support/answers';
+import { findAnswers, soundsUrgent } from '../../../domain/support/answerSearch';
+import { DAY } from '../../../domain/time/clock';
+import { useNow } from '../../hooks/useBankTime';
+import { usePrices } from '../../hooks/usePrices';
+import { usePaymentStop } from '../../hooks/useStops';
+import { useThread } from '../../hooks/useSupport';
+import { useAppSelector } from '../../store';
+import { useTheme } from '../../theme';
+import { Icon, type IconName, Tappable, Text } from '../ui';
+
+/** Until this much is typed, a match says more about the search than about the question. */
+const SHORTEST_QUESTION = 12;
+
+interface OfferProps {
+  icon: IconName;
+  label: string;
+  isUrgent?: boolean;
+  onPress(): void;
+}
+
+function Offer({ icon, label, isUrgent, onPress }: OfferProps) {
+  const { tw } = useTheme();
+  const color = isUrgent ? 'red' : 'green';
+  return (
+    <Tappable
+      aria-label={label}
+      classes={`flex-row items-center gap-2 px-3 rounded-control ${isUrgent ? 'bg-red-tint' : 'bg-page'}`}
+      pressedClasses="bg-selected"
+      onPress={onPress}
+    >
+      <Icon name={icon} color={color} size={20} />
+      <Text variant="smallMedium" color={color} numberOfLines={2} style={tw`flex-1`}>
+        {label}
+      </Text>
+      <Icon name="chevron-right" color={color} size={20} />
+    </Tappable>
+  );
+}
+
+const Suggestion = memo(function Suggestion({ body }: { body: string }) {
+  const navigation = useNavigation();
+  const prices = usePrices().data;
+  const isStopped = usePaymentStop() !== null;
+  const lastSentAt = useThread().data?.messages.at(-1)?.sentAt ?? 0;
+  const isMidConversation = useNow() - lastSentAt < DAY;
+
+  if (!isStopped && soundsUrgent(body)) {
+    return (
+      <Offer
+        isUrgent
+        icon="gpp-maybe"
+        label="Fraud or a lost phone? Stop payments"
+        onPress={() => navigation.navigate('StopPayments')}
+      />
+    );
+  }
+  if (isMidConversation || body.length < SHORTEST_QUESTION) return null;
+  const {
+    ids: [answerId],
+    fitsWell,
+  } = findAnswers(body, prices);
+  if (!answerId || !fitsWell) return null;
+  return (
+    <Offer
+      icon="lightbulb-outline"
+      label={ANSWERS[answerId].question}
+      onPress={() => navigation.navigate('Answer', { answerId, asked: body })}
+    />
+  );
+});
+
+/** Above the message box: Stop payments if the draft suggests fraud, or an answer to a new question. */
+export function DraftSuggestion() {
+  // Deferred, so that typing and Send never wait for the search.
+  const body = useDeferredValue(useAppSelector(state => state.support.draft.body).trim());
+  return body === '' ? null : <Suggestion body={body} />;
+}
