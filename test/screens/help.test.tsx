@@ -25,7 +25,7 @@ const open = (...target) => act(async () => navigationRef.navigate(...target));
 const THREAD = { messages: [], unreadSeqs: [], agentReadSeq: 0, complaintCount: 0 };
 
 const signedIn = (thread = THREAD) =>
-  renderApp({ answers: { getHome: () => homeWith(), listSupportMessages: () => thread } });
+  renderApp({ answers: { getHome: () => homeWith(), getSupportThread: () => thread } });
 
 const OPEN_HELP = {
   signedIn: () => signedIn().then(() => open('Help')),
