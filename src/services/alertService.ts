@@ -22,10 +22,15 @@ const withNoDetails = (areas: Area[]): LocalNotification => ({
   link: linkTo(areas),
 });
 
-async function showNotices({ call, device, store }: Runtime, since: Instant, shown: Set<string>) {
+async function showNotices(
+  { call, device, store }: Runtime,
+  openedAt: Instant,
+  shown: Set<string>,
+) {
   const { items } = await call('listNotices', {});
   const state = store.getState();
   if (!selectIsUnlocked(state)) return;
+  const since = openedAt + state.clock.offsetMs;
   const hasShown = (id: string) =>
     shown.has(id) || (state.notice.remindsAt[id] ?? Infinity) <= Date.now();
   const fresh = items.filter(
@@ -42,24 +47,23 @@ async function showNotices({ call, device, store }: Runtime, since: Instant, sho
 /** Turns the bank's changes into notifications, for as long as one customer is signed in. */
 export function alertOnChanges(runtime: Runtime): Unsubscribe {
   const { device, store } = runtime;
-  const bankNow = () => Date.now() + store.getState().clock.offsetMs;
   const shown = new Set<string>();
   // Notices from before the app was opened or unlocked raise no notification. Home's bell counts
-  // them.
-  let since = bankNow();
+  // them. This is the phone's time, because the bank's may not be known yet.
+  let openedAt = Date.now();
   let latest = store.getState().session.current;
 
   return store.subscribe(() => {
     const before = latest;
     const after = (latest = store.getState().session.current);
     if (!before || !after) return;
-    if (before.locked && !after.locked) since = bankNow();
+    if (before.locked && !after.locked) openedAt = Date.now();
 
     const areas = changedAreas(before.changes, after.changes).filter(
       area => area !== 'threadStatus',
     );
     if (areas.length === 0) return;
     if (!lockIfIdle(runtime)) device.notifications.show(withNoDetails(areas)).catch(noop);
-    else if (areas.includes('notices')) showNotices(runtime, since, shown).catch(noop);
+    else if (areas.includes('notices')) showNotices(runtime, openedAt, shown).catch(noop);
   });
 }
