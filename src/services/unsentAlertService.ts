@@ -18,7 +18,9 @@ export function howToSend(
 ) {
   const them = unsent === 1 ? 'it' : 'them';
   if (isLocked) return `${isOnline ? 'Unlock' : 'Connect, then unlock'} Coppice to send ${them}.`;
-  return `${isOnline ? 'Keep' : 'Connect, and keep'} Coppice open, to send ${them}.`;
+  return isOnline
+    ? `Keep Coppice open while we send ${them}.`
+    : `We'll send ${them} when you're connected and Coppice is open.`;
 }
 
 /**

@@ -88,6 +88,9 @@ test.describe('@support', () => {
     await phone.check('messages-offline');
 
     await phone.tap('Back');
+    await phone.tab('Home');
+    await phone.shows('3 messages waiting to be sent');
+    await phone.check('home-unsent');
     await phone.tab('More');
     await phone.tap('Sign out');
     await phone.shows(/3 messages waiting to be sent\s• A draft message/);

@@ -102,6 +102,7 @@
     gap: 12px;
   }
   .columns {
+    grid-column: 1 / -1;
     display: grid;
     grid-template-columns: repeat(auto-fit, minmax(300px, 1fr));
     align-items: start;
