@@ -67,6 +67,7 @@ test('each month opens where the last closed, split at UK midnight, with nothing
   const quiet = await textOf('2026-05');
   expect(summaryOf(quiet)).toEqual([99_250, 0, 0, 99_250]);
   expect(quiet).toContain('No transactions this month');
+  expect(quiet).toMatch(/IBAN GB\d\d COPP 9904 12\d\d \d{4} \d\d · BIC COPPGB20/);
   expect((await listed())[0].closingBalances).toEqual({
     '2026-03': 99_000,
     '2026-04': 99_250,

@@ -15,6 +15,7 @@ import {
 } from '../../components/ui';
 import { type Side, usePayForm } from '../../hooks/usePayForm';
 import { useIsSendingPayment } from '../../hooks/usePayments';
+import { useTheme } from '../../theme';
 import type { ScreenProps } from '../../types/navigation';
 
 const PURPOSE_OPTIONS = PURPOSES.map(value => ({ value, label: PURPOSE_LABELS[value] }));
@@ -26,6 +27,7 @@ const SIDES: Option<Side>[] = [
 
 export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>) {
   const { accountId, payee } = route.params;
+  const { isLargeText } = useTheme();
   const isAbroad = payee.kind === 'international';
   // Someone who comes back here from a slow confirmation waits for its receipt, so can't pay twice.
   const isSending = useIsSendingPayment();
@@ -76,7 +78,8 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
           {...form.field('amountReceived')}
           label={`Amount in ${payee.currency}`}
           hint="We send exactly this, and show you its cost first"
-          unit={payee.currency}
+          // At large text, three letters would leave no room for the figure.
+          unit={isLargeText ? undefined : payee.currency}
           inputMode="decimal"
           autoComplete="off"
         />
