@@ -1,6 +1,8 @@
 import { DAY, MINUTE } from '../../../../domain/time/clock';
+import { transact } from '../../../../functions/src/core/transact';
 import { chargeFees } from '../../../../functions/src/fees/chargeFees';
 import { jobs } from '../../../../functions/src/jobs';
+import { queueText } from '../../../../functions/src/texts/queue';
 import { cutOffAfter, perhapsSlow, stalledFor, withSmsDown } from '../faults';
 import { inFull } from '../world';
 
@@ -32,7 +34,11 @@ export async function simultaneousRuns(world) {
 }
 
 /** Every text that the provider fails to take is dealt with by the run after. */
-export async function sendTexts({ bank, saw }) {
+export async function sendTexts({ bank, saw }, { userId }) {
+  // Other texts wait overnight, so an urgent one gives the provider something to fail at any hour.
+  const sendAt = bank.clock.now();
+  const text = { userId, cause: `simulated_${sendAt}`, body: 'Simulated', urgent: true };
+  await transact(bank, async tx => queueText(tx, bank, { ...text, sendAt, staleAt: sendAt + DAY }));
   const { failed } = await jobs.sendTexts.run(withSmsDown(bank));
   bank.clock.advance(5 * MINUTE);
   expect(await inFull(jobs.sendTexts.run(bank))).toBeGreaterThanOrEqual(failed);
