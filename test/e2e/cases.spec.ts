@@ -1,4 +1,5 @@
 import { paidEntry } from '../support/cases';
+import { say } from '../support/conversation';
 import { addPayer } from '../support/payments';
 import { callUrl, expect, test } from './support/journey';
 
@@ -22,7 +23,7 @@ test.describe('@stop-payments', () => {
     await phone.setOffline(true);
     await phone.tab('Help');
     await phone.tap(/^Fraud or a lost phone/);
-    await phone.shows('Nothing has been stopped', '0808 157 0999');
+    await phone.shows('Nothing has been stopped', /^0808 157 0999/);
     await phone.check('fraud-offline');
     await phone.setOffline(false);
     await phone.shows(FRAUD_LINE);
@@ -157,5 +158,46 @@ test.describe('@disputes', () => {
     await phone.tap(/^Withdraw case/);
     await phone.tap('Withdraw');
     await phone.shows('Withdrawn');
+  });
+
+  test('an agent takes a scam and a complaint by phone, and works them', async ({
+    phone,
+    office,
+    world,
+  }) => {
+    const payer = await addPayer(world.bank);
+    await paidEntry(world.bank, payer, 9000);
+    await say(payer, 'Please ring me');
+    await phone.signIn(payer);
+    await phone.tab('Help');
+    const form = name => office.getByRole('form', { name });
+    const press = (where, name) => where.getByRole('button', { name, exact: true }).click();
+    await press(office, 'Support');
+    await office.getByRole('button', { name: 'Nia Pritchard' }).click();
+    await office.getByText('Open a case for a caller').click();
+    await office.getByLabel('Payment or fee').selectOption({ index: 1 });
+    await office.getByLabel('What happened').selectOption('tricked');
+    await office.getByLabel('What they said').fill('The invoice was a fake.');
+    await press(office, 'Open a case');
+    await office.getByLabel('Their complaint').fill('Nobody warned me.');
+    await press(office, 'Open a complaint');
+
+    const [scam, complaint] = [form(/^Case D/), form(/^Complaint C/)];
+    await scam.getByLabel(/^Why we need 35/).fill('Their bank has not answered.');
+    await press(scam, 'Send holding reply');
+    await phone.shows(/^D\d{7} · we will answer by Fri 26 Feb/);
+    await complaint.getByLabel('It is about').selectOption('service');
+    await press(complaint, 'Correct the topic');
+    await phone.shows(/^C\d{7} · we will answer by Sat 6 Mar/);
+
+    await phone.tap(/^Payment to Fenland Timber/);
+    await scam.getByLabel('Why we decided so').fill('The timber was delivered.');
+    await press(scam, 'Decide with no money back');
+    await phone.shows('The timber was delivered.', 'If you disagree');
+    await phone.check('case-refused');
+    await office.getByLabel('Why they can be trusted').fill('A real supplier');
+    await press(office, 'Unblock');
+    await expect(form('Blocked payees')).toBeHidden();
+    await payer.review(100);
   });
 });

@@ -33,6 +33,8 @@ const EVERYDAY = [
   [2, feeActions.refundFee],
   [1, cases.stopForAWhile],
   [1, cases.dispute],
+  [1, cases.payGoodwill],
+  [1, cases.payRedress],
   [1, accounts.freeze],
   [1, accounts.unfreeze],
   [1, feeRuns.runFeesOnAnyServer],

@@ -21,7 +21,7 @@ const MUST_HAPPEN = [
   ...['account opened', 'account frozen', 'account active', 'account closed'],
   ...['closed by its customer', 'mind changed', 'pay-out rejected', 'debt written off'],
   ...['price change', 'same-day cut', 'waiver', 'refund'],
-  ...['payments_stopped', 'reimbursement'],
+  ...['payments_stopped', 'reimbursement', 'goodwill', 'redress'],
   ...['simultaneous runs', 'overtaken run', 'cut-off run', 'two months of missed runs'],
   ...['replay', 'response lost', 'commit failed'],
   ...['network down', 'stuck payment resent', 'SMS down'],

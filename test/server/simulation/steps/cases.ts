@@ -61,3 +61,18 @@ export async function dispute(world, customer) {
     await reportAndDecide(world, customer, { id: payment.id, amountPence }, problem);
   await lift(world, customer);
 }
+
+const credit = kind => async (world, customer) => {
+  const { accountId } = customer;
+  const [id, amountPence] = [randomUUID(), world.dice.pence(60_000)];
+  const input = { id, accountId, kind, amountPence, reference: 'Sorry', reason: 'Simulated' };
+  await persistently(world, inBank =>
+    withApproval(world.bank, 'creditCustomer', input, inBank).then(() => {
+      world.note('credited', { id, accountId, amountPence, cause: kind });
+      world.saw(kind);
+    }, world.refusedWith('account_inactive')),
+  );
+};
+
+export const payGoodwill = credit('goodwill');
+export const payRedress = credit('redress');

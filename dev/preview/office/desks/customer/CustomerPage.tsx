@@ -5,6 +5,7 @@ import { NoticeForm } from '../ClosingDesk';
 import { AccountActions } from '../FeeDesk';
 import { NominatedForm } from '../ProductDesk';
 import { CaseView } from '../support/CaseView';
+import { PhonedComplaintForm, PhonedProblemForm } from '../support/PhonedCaseForms';
 import { CreditForm } from './CreditForm';
 import { CustomerFacts, Devices } from './CustomerFacts';
 import { DetailForms } from './DetailForms';
@@ -40,6 +41,12 @@ function Tools({ userId }: { userId: string }) {
           <LoanFigures loan={loan} />
         </Fold>
       )}
+      <Fold className="tool" title="Open a case for a caller">
+        {customer.accounts.map(({ id }) => (
+          <PhonedProblemForm key={id} userId={userId} accountId={id} />
+        ))}
+        <PhonedComplaintForm userId={userId} />
+      </Fold>
       <Fold className="tool" title="Payees">
         <Payees userId={userId} kind="domestic" />
         <Payees userId={userId} kind="international" />
