@@ -66,7 +66,7 @@ export async function depositCheque(bank: Bank, { user }: Customer, input: Input
     if (refusal) throw refusal;
     if (prices.chequeChargePence !== shownChargePence)
       throw chargeChanged(prices.chequeChargePence);
-    await requireUnusedPhotos(tx, bank, [details.frontKey, details.backKey]);
+    await requireUnusedPhotos(bank, [details.frontKey, details.backKey]);
 
     const cheque: ChequeRecord = {
       ...details,
