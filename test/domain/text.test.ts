@@ -150,7 +150,15 @@ describe('time stays linear', () => {
 // These walk the contract, so a new field is covered as soon as it is declared.
 describe('every text field of every call', () => {
   // A password must not change, and a file is checked value by value once it is parsed.
-  const KEPT_AS_SENT = ['password', 'file', 'weights', 'substitutions'];
+  const LONGER_THAN_ANY_FIELD = `a${HUGE.repeat(3)}b`;
+  const KEPT_AS_SENT = [
+    'password',
+    'newPassword',
+    'passwordToken',
+    'file',
+    'weights',
+    'substitutions',
+  ];
   const fields = CALL_NAMES.flatMap(name =>
     fieldsOf(contract[name].input)
       .filter(({ path, schema }) => schema.type === 'string' && !KEPT_AS_SENT.includes(path))
@@ -171,6 +179,6 @@ describe('every text field of every call', () => {
       { numRuns: 50 },
     );
     expect(read(`a${HUGE}b`).success).toBe(false);
-    expect(workOf(() => read(`a${HUGE}b`))).toBe(0);
+    expect(workOf(() => read(LONGER_THAN_ANY_FIELD))).toBe(0);
   });
 });

@@ -18,7 +18,11 @@ beforeAll(async () => {
 });
 
 const send = (callable, name, data = {}, auth = undefined) =>
-  functions[callable].run({ rawRequest: { path: `/${name}` }, data, auth });
+  functions[callable].run({
+    rawRequest: { path: `/${name}`, headers: {}, socket: { remoteAddress: '127.0.0.1' } },
+    data,
+    auth,
+  });
 
 const refusalOf = call => call.catch(error => error.details.code);
 

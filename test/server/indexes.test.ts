@@ -1,10 +1,13 @@
 // Every test bank also checks, as it closes, that its queries needed no undeclared or exempted index.
 import { PASSWORD } from '../../dev/logins';
 import { addApplicant } from '../../dev/seed/applications';
+import { sampleDeposit } from '../../dev/seed/cheques';
 import { approve } from '../support/applicants';
+import { reportProblem } from '../support/cases';
 import { addCustomer, newPerson } from '../support/customers';
 import { takeExemptIndexesNeeded } from '../support/exemptions';
 import { DECLARED_INDEXES, indexesUsedBy } from '../support/indexes';
+import { postEntry } from '../support/postEntry';
 import { openTestBank } from '../support/testBank';
 
 /** The emulator reports no index for an aggregation. `sumPosted` needs its filters, then its field. */
@@ -24,7 +27,15 @@ test('firestore.indexes.json holds the indexes that the lists need, and no other
   await call('listPayees', { kind: 'domestic' });
   await expect(call('getPayee', { payeeId: 'none' })).rejects.toThrow("can't find");
   await bank.agent.call('listNetworkExceptions', {});
+  await call('depositCheque', sampleDeposit({ accountId }, 4500));
   await call('listCheques', {});
+  const charge = await postEntry(
+    bank,
+    { accountId },
+    { cause: 'cheque', leg: 'charge', amountPence: 50 },
+  );
+  await reportProblem({ call }, charge.id, 'wrongFee');
+  for (const queue of ['waiting', 'open']) await bank.agent.call('listSupportQueue', { queue });
   await bank.agent.call('listApplications', { status: 'submitted' });
   for (const name of ['listApprovals', 'listOpenLoans', 'listSubmittedPayments', 'listChequeQueue'])
     await bank.agent.call(name, {});

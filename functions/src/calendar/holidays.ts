@@ -8,7 +8,9 @@ import { regularHolidays, regularNationalHolidays } from './regularHolidays';
 
 /** Holidays proclaimed too late for the library, which an agent adds for one nation or for all. */
 const extraHolidaysDoc = (bank: Bank, nation?: Nation) =>
-  documentAt<Holidays>(bank, nation ? `reference/${nation}Holidays` : 'reference/holidays');
+  nation
+    ? documentAt<Holidays>(bank, `reference/${nation}Holidays`)
+    : documentAt<Holidays>(bank, 'reference/holidays');
 
 /** The regular holidays of `from`'s year and the next, and every one-off. */
 export async function readHolidays(bank: Bank, from: IsoDate): Promise<Holidays> {
