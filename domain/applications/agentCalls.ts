@@ -68,10 +68,11 @@ export const reviewCalls = defineCalls({
   listApplications: {
     access: 'agent',
     role: 'applications',
+    watches: [],
     input: v.strictObject({ status: statusSchema, cursor }),
     output: pageOf(v.object({ ...applicationSchema.entries, businessName: v.string() })),
   },
-  getApplicationCase: { ...action({}), output: caseSchema },
+  getApplicationCase: { ...action({}), watches: [], output: caseSchema },
   startApplicationReview: action({}),
   recordApplicationCheck: action({ check: checkSchema, result: checkResultSchema }),
   askApplicant: {

@@ -35,6 +35,7 @@ export const loanCalls = defineCalls({
   listOpenLoans: {
     access: 'agent',
     role: 'applications',
+    watches: [],
     input: v.strictObject({ cursor }),
     output: pageOf(v.object({ businessName: v.string(), loan: v.nullable(loanSchema) })),
   },

@@ -101,17 +101,18 @@ export async function handle(
     caller: Identity,
     input: unknown,
   ) => Promise<unknown>;
-  const run = (inBank: Bank) => handler(inBank, caller, input);
-  const runWithinLimit = (inBank: Bank) =>
-    limit ? withinLimit(inBank, CALL_LIMITS[limit], [name, caller.uid], run) : run(inBank);
+  const runHandler = (inBank: Bank) => handler(inBank, caller, input);
 
-  async function runForAgent() {
+  async function runForAgent(inBank: Bank) {
     const { withThreadLine } = await import('./staff/threadLines');
     const made = { call: name, agent: caller as Agent, input: input as object };
-    return withThreadLine(bank, made, runWithinLimit);
+    return runHandler(await withThreadLine(inBank, made));
   }
 
-  const result = await (access === 'agent' ? runForAgent() : runWithinLimit(bank));
+  const run = access === 'agent' ? runForAgent : runHandler;
+  const result = await (limit
+    ? withinLimit(bank, CALL_LIMITS[limit], [name, caller.uid], run)
+    : run(bank));
   const answer = v.safeParse(output, result, { abortEarly: true });
   // Only the path is named: this is logged, and Valibot's own error holds the whole answer.
   if (!answer.success)

@@ -4,6 +4,7 @@ import { addApplicant } from '../../dev/seed/applications';
 import { withApproval } from '../../dev/seed/approvals';
 import { nameKeysOf } from '../../domain/people/nameKeys';
 import { LARGEST_ATTACHMENT } from '../../domain/support/attachments';
+import { formatDate } from '../../domain/time/format';
 import { MOST_MATCHES } from '../../functions/src/customers/find';
 import { MOST_MESSAGES } from '../../functions/src/support/conversation';
 import { reply, say } from '../support/conversation';
@@ -13,6 +14,7 @@ import { pdfText } from '../support/pdfText';
 import { migrate, openReleasedBank } from '../support/releasedBank';
 import { storedIn } from '../support/releasedData';
 import { accountOf, lastCode, openTestBank, outcomeOf } from '../support/testBank';
+import { cutOffAfter } from './simulation/faults';
 
 const reason = 'Checked by phone, for our eyes only';
 const ADDRESS = { street: '4 Mill Lane', town: 'Brecon', postcode: 'ld37aa' };
@@ -181,6 +183,26 @@ test('each thing done for a customer leaves one line, without the reason', async
   expect(await businessOf(payer)).toMatchObject({ turnoverPence: 0 });
   expect((await agent.call('listCustomerPayees', { userId, kind: 'domestic' })).items).toEqual([]);
   expect(await agent.call('getSupportCase', { userId })).toMatchObject({ openSince: null });
+});
+
+test('a change and its line share one commit, and a call of two commits leaves one line', async () => {
+  const customer = await addCustomer(bank);
+  const { userId, accountId } = customer;
+  const freeze = commits =>
+    agent.call('freezeAccount', { accountId, reason }, cutOffAfter(bank, commits));
+  const lines = async () =>
+    (await agent.call('getSupportCase', { userId })).messages.map(({ body }) => body);
+
+  await expect(freeze(0)).rejects.toThrow();
+  expect(await lines()).toEqual([]);
+  await freeze(1);
+  await withApproval(bank, 'changeEmail', { userId, email: 'moved@example.com', reason });
+  const { waivedThrough } = await withApproval(bank, 'waiveFees', { accountId, count: 1, reason });
+  expect(await lines()).toEqual([
+    expect.stringMatching(/^We've frozen/),
+    "We've changed your e-mail address to moved@example.com.",
+    `We've waived your monthly fee up to ${formatDate(waivedThrough)}.`,
+  ]);
 });
 
 describe('goodwill and redress', () => {

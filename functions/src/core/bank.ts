@@ -13,11 +13,14 @@ export interface Movement {
   amountPence: number;
 }
 
+/** `change` holds what the work returned. It is null if the work wrote nothing, or refused. */
+type LastCheck = (moved: Movement[], change: { result: unknown } | null) => void;
+
 /**
  * Runs as a transaction starts, where it can read. It may give a second check, which runs just before
- * the commit. Either can throw, and then nothing is changed.
+ * the commit and can add to it. Either can throw, and then nothing is changed.
  */
-export type Guard = (tx: Transaction) => Promise<void> | Promise<(moved: Movement[]) => void>;
+export type Guard = (tx: Transaction) => Promise<void> | Promise<LastCheck>;
 
 /** All that handlers and jobs can reach. An entry point hands it in. */
 export interface Bank extends Providers {
@@ -35,8 +38,6 @@ export interface Bank extends Providers {
   recheck?: CombinedRead<void>;
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */
   inEveryCommit?: (tx: Transaction) => void;
-  /** Called after each commit in which the work wrote something. */
-  afterChange?: () => void;
   /** Reads the tally that a transaction counts against if it writes. A call's limit sets this. */
   tallyOfChanges?: (tx: Transaction) => Promise<{ count(tx: Transaction): unknown }>;
 }

@@ -68,10 +68,9 @@ export async function transact<Result>(
   bank: Bank,
   work: (tx: Tx) => Promise<Result>,
 ): Promise<Exclude<Result, Refusal>> {
-  let hasWritten = false;
   const attempt = () =>
     bank.db.runTransaction(async tx => {
-      hasWritten = false;
+      let hasWritten = false;
       const lastChecks = await Promise.all((bank.guards ?? []).map(guard => guard(tx)));
       const pending: Pending = { steps: new Map(), moved: [] };
       const watched: Tx = beforeFirstWrite(tx, () => {
@@ -87,7 +86,8 @@ export async function transact<Result>(
       const tally = await bank.tallyOfChanges?.(watched);
       const outcome = await work(watched);
       await Promise.all([...pending.steps.values()].map(step => step()));
-      for (const check of lastChecks) check?.(pending.moved);
+      const change = hasWritten && !(outcome instanceof Refusal) ? { result: outcome } : null;
+      for (const check of lastChecks) check?.(pending.moved, change);
       bank.inEveryCommit?.(tx);
       return outcome;
     });
@@ -96,6 +96,5 @@ export async function transact<Result>(
     throw error;
   });
   if (result instanceof Refusal) throw result;
-  if (hasWritten) bank.afterChange?.();
   return result as Exclude<Result, Refusal>;
 }

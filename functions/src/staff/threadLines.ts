@@ -1,22 +1,25 @@
 // Most areas sit below support/ and can't write to the thread, so what an agent has done in them is
 // put into words here.
-import * as logger from 'firebase-functions/logger';
+import { randomUUID } from 'node:crypto';
 import type { InferOutput } from 'valibot';
-import type { CallName, Contract, Output } from '../../../domain/contract';
+import type { CallName, Contract, Output, ReadName } from '../../../domain/contract';
+import type { Role } from '../../../domain/core/define';
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import type { Agent } from '../access/gate';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
-import { transact } from '../core/transact';
+import { withGuard } from '../core/transact';
 import type { UserRecord } from '../people/records';
 import { tellCustomer } from '../support/messages';
+import { messagesOf } from '../support/records';
 import { threadOf } from '../support/thread';
 import { customersNamedIn } from './ownAffairs';
 
 interface Done<Name extends CallName> {
   /** Without the agent's `reason`, which is for the audit record and never for the customer. */
   input: Omit<InferOutput<Contract[Name]['input']>, 'reason'>;
+  /** What its transaction returned. A row may use it only if the handler answers with just that. */
   output: Output<Name>;
   customer: UserRecord;
 }
@@ -24,11 +27,55 @@ interface Done<Name extends CallName> {
 const theAccount = ({ input, customer }: { input: { accountId: string }; customer: UserRecord }) =>
   `your ${input.accountId === customer.accountIds.savings ? 'savings' : 'current'} account`;
 
-/**
- * Calls that write their own line, such as those on cases, are not listed. Nor are decisions on
- * cheques and applications, which each have a screen that follows them.
- */
-const LINES: { [Name in CallName]?: (done: Done<Name>) => string } = {
+/** Every call with which an agent can change something of one customer's. */
+type ChangeForCustomer = {
+  [Name in CallName]: Contract[Name] extends { role: Exclude<Role, 'publishing'> }
+    ? Exclude<Name, ReadName>
+    : never;
+}[CallName];
+
+type WritesOwnLine =
+  | 'amendCustomer'
+  | 'answerComplaint'
+  | 'correctComplaintTopic'
+  | 'creditCustomer'
+  | 'decideDispute'
+  | 'extendCase'
+  | 'liftCustomerStop'
+  | 'raiseComplaint'
+  | 'recordComplaint'
+  | 'recordProblem'
+  | 'replyToSupportCase'
+  | 'resolveSupportCase'
+  | 'stopCustomerPayments'
+  | 'unblockPayee';
+
+/** The ordinary progress of an application, a case, a cheque, a deposit or a payment. */
+type ShownOnOwnScreen =
+  | 'approveApplication'
+  | 'askApplicant'
+  | 'clearCheque'
+  | 'creditCounterDeposit'
+  | 'declineApplication'
+  | 'investigateComplaint'
+  | 'investigateDispute'
+  | 'rejectCheque'
+  | 'reviewCheque'
+  | 'settleNetworkException'
+  | 'settlePayment'
+  | 'startApplicationReview';
+
+type ForStaffOnly =
+  | 'addCustomerNote'
+  | 'approveCall'
+  | 'declineCall'
+  | 'markSupportCaseRead'
+  | 'recordApplicationCheck';
+
+type NeedsLine = Exclude<ChangeForCustomer, WritesOwnLine | ShownOnOwnScreen | ForStaffOnly>;
+
+/** The type check fails for a new call until it has a row here, or a place in a list above. */
+const LINES: { [Name in NeedsLine]: (done: Done<Name>) => string } = {
   changeMobile: ({ input }) =>
     `We've changed your mobile number to the one ending ${input.mobile.slice(-3)}. Your codes now go there.`,
   changeEmail: ({ input }) => `We've changed your e-mail address to ${input.email}.`,
@@ -57,34 +104,29 @@ const LINES: { [Name in CallName]?: (done: Done<Name>) => string } = {
 };
 
 /**
- * Runs an agent's call and, if it changed anything, adds its line to the customer's thread. The line
- * follows the call and is not part of its commit, because a call can take several commits and fail
- * between them. It is quiet, since anything urgent raises its own notice or text.
+ * The same bank, but the first commit that changes anything also adds the call's line to the
+ * customer's thread. The line is quiet, since anything urgent raises its own notice or text.
  */
 export async function withThreadLine(
   bank: Bank,
   { call, agent, input }: { call: CallName; agent: Agent; input: object },
-  run: (bank: Bank) => Promise<unknown>,
-): Promise<unknown> {
+): Promise<Bank> {
   // `LINES` is checked call by call, but a name in a variable loses that link.
-  const lineFor = LINES[call] as ((done: object) => string) | undefined;
-  if (!lineFor) return run(bank);
+  const lineFor = LINES[call as NeedsLine] as ((done: object) => string) | undefined;
+  if (!lineFor) return bank;
+  const [customer] = await customersNamedIn(bank, input);
+  if (!customer) return bank;
 
-  let hasChanged = false;
-  const output = await run({ ...bank, afterChange: () => (hasChanged = true) });
-
-  const tell = (customer: UserRecord) =>
-    transact({ ...bank, guards: [] }, async tx => {
-      const { open } = await readAll(tx, { open: threadOf(bank, customer.id) });
-      const line = lineFor({ input, output, customer });
-      tellCustomer(tx, open, line, { agentName: agent.staff.firstName, quiet: true });
+  const id = randomUUID();
+  return withGuard(bank, async tx => {
+    const { open, sent } = await readAll(tx, {
+      open: threadOf(bank, customer.id),
+      sent: messagesOf(bank, customer.id).doc(id),
     });
-
-  // The change is made, so the agent must not be told that it failed, or they would make it again.
-  if (hasChanged) {
-    await customersNamedIn(bank, input)
-      .then(customers => Promise.all(customers.map(tell)))
-      .catch(() => logger.error(`${call} left no line in the customer's thread`));
-  }
-  return output;
+    return (_moved, change) => {
+      if (!change || sent) return;
+      const line = lineFor({ input, output: change.result, customer });
+      tellCustomer(tx, open, line, { id, agentName: agent.staff.firstName, quiet: true });
+    };
+  });
 }

@@ -58,7 +58,7 @@ export function tellCustomer(
   tx: Tx,
   open: OpenThread,
   body: string,
-  options: Partial<Pick<Content, 'about' | 'agentName'>> & { quiet?: boolean } = {},
+  options: Partial<Pick<Content, 'id' | 'about' | 'agentName'>> & { quiet?: boolean } = {},
 ): SupportMessage {
   const { openSince } = open.thread;
   const line = addBankMessage(tx, open, { id: randomUUID(), body, ...options });
