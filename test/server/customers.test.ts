@@ -69,6 +69,7 @@ describe('finding a customer', () => {
 
     const names = { fullName: 'Ada Thorne', businessName: 'Thorne Press Ltd' };
     await agent.call('amendCustomer', { userId, ...names, reason });
+    expect((await bank.db.doc(`threads/${userId}`).get()).get('customerName')).toBe('Ada Thorne');
     await withApproval(bank, 'changeMobile', { userId, mobile: '07700 900112', reason });
     for (const query of ['ada thorne', 'press', '07700900112'])
       expect(await found(query)).toEqual([userId]);

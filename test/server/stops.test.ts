@@ -140,6 +140,19 @@ test('an agent can stop payments for a caller, and unfreezing does not lift it',
   expect(await outcomeOf(payer.review(1000))).toBe('payments_stopped');
 });
 
+test('a stop that only an agent can lift stays in the open queue until one does', async () => {
+  const { userId } = payer;
+  const { call } = bank.agent;
+  const resolve = () => outcomeOf(call('resolveSupportCase', { userId, seenSeq: 99 }));
+  const isQueued = async () =>
+    (await call('listSupportQueue', { queue: 'open' })).items.some(each => each.userId === userId);
+
+  await call('stopCustomerPayments', { userId, reason: 'Rang the fraud line' });
+  expect([await isQueued(), await resolve()]).toEqual([true, 'against_rules']);
+  await liftAsAgent(bank.agent, payer);
+  expect([await resolve(), await isQueued()]).toEqual(['answered', false]);
+});
+
 describe('on two instances', () => {
   let other;
 

@@ -76,6 +76,7 @@ export const amendCustomer = (bank: Bank, { staff }: Agent, userId: string, to: 
     const change = await readChange(tx, bank, userId, to);
     if (isEmpty(change.changed)) return {};
     saveChange(tx, bank, change);
+    if (change.changed.fullName) change.open.thread.customerName = change.changed.fullName;
     const lines = ["We've changed your details.", ...describeChanges(change.changed)];
     tellCustomer(tx, change.open, lines.join('\n'), { agentName: staff.firstName });
     return {};

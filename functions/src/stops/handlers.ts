@@ -48,7 +48,6 @@ export const stopHandlers: Handlers<typeof stopCalls> = {
       });
       // The customer can't write to us now, so the report itself puts them in the queue.
       open.thread.waitingSince ??= stop.since;
-      open.thread.openSince ??= stop.since;
       tellCustomer(tx, open, `Your phone was reported lost. ${done} ${howToLift(stop)}`, {
         quiet: true,
       });

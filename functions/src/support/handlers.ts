@@ -2,7 +2,7 @@ import type { supportCalls } from '../../../domain/support/calls';
 import type { Handlers } from '../access/handler';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
-import { caseHandlers } from './caseHandlers';
+import { agentHandlers } from './agentHandlers';
 import { getConversation } from './conversation';
 import { deskHandlers } from './deskHandlers';
 import { addCustomerMessage, repeatOf } from './messages';
@@ -11,7 +11,7 @@ import { cardFor } from './subjects';
 import { changeThread, readThread, saveThread, threadOf } from './thread';
 
 export const supportHandlers: Handlers<typeof supportCalls> = {
-  ...caseHandlers,
+  ...agentHandlers,
   ...deskHandlers,
 
   getSupportThread: (bank, { user }, { beforeSeq }) => readThread(bank, user.id, beforeSeq),

@@ -56,7 +56,10 @@ const NEWS_FIELDS = ['lastSeq', 'openComplaints', 'openDisputes'] as const;
 
 /** The only writer of a thread, so that the badge and the reminder texts always agree with it. */
 export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): void {
-  thread.hasFraud = thread.openDisputes.some(isFraud) || needsAgentToLift(user.paymentStop);
+  const isStoppedByUs = needsAgentToLift(user.paymentStop);
+  thread.hasFraud = thread.openDisputes.some(isFraud) || isStoppedByUs;
+  // We have promised to lift that stop, so the thread stays in a queue until someone does.
+  if (isStoppedByUs) thread.openSince ??= bank.clock.now();
   if (isEqual(thread, before)) return;
   if (!isEqual(thread.unread, before.unread)) {
     tx.set(unreadOf(bank, user.id), { replies: thread.unread.length }, { merge: true });

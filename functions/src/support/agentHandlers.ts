@@ -1,3 +1,4 @@
+import { needsAgentToLift } from '../../../domain/accounts/stop';
 import { Refusal } from '../../../domain/core/refusal';
 import { openCasesIn } from '../../../domain/support/agentCalls';
 import type { supportCalls } from '../../../domain/support/calls';
@@ -35,14 +36,14 @@ async function firstUnseenAt(bank: Bank, thread: ThreadRecord, seenSeq: number) 
   return (unseen.find(message => !message.fromAgent) ?? unseen.at(-1))?.sentAt ?? null;
 }
 
-export const caseHandlers = {
+export const agentHandlers = {
   listSupportQueue: (bank, _agent, { queue, cursor }) => readQueue(bank, queue, cursor),
 
   async getSupportCase(bank, _agent, { userId, beforeSeq }) {
     const { user, ...thread } = await readThread(bank, userId, beforeSeq);
     const [business, held] = await Promise.all([
       user.businessId ? readOne(businesses(bank).doc(user.businessId)) : null,
-      readMany(accounts(bank).where('ownerUserId', '==', userId)),
+      readMany(accounts(bank).where('ownerUserId', '==', userId).limit(PAGE_SIZE)),
     ]);
     return { ...thread, businessName: business?.name ?? null, accounts: held };
   },
@@ -85,6 +86,9 @@ export const caseHandlers = {
       }
       if (openCasesIn(thread).length > 0) {
         throw new Refusal('against_rules', 'A case or complaint still needs its answer.');
+      }
+      if (needsAgentToLift(open.user.paymentStop)) {
+        throw new Refusal('against_rules', 'The stop on their payments still needs lifting.');
       }
       noteSeen(thread, seenSeq);
       thread.waitingSince = null;
