@@ -68,7 +68,7 @@ export const caseCalls = defineCalls({
     input: v.strictObject({ userId: id, cursor }),
     output: pageOf(caseSchema),
   },
-  /** These two open a case for a customer who phones. */
+  /** For a customer who phones. */
   recordComplaint: {
     access: 'agent',
     role: 'support',
@@ -76,6 +76,10 @@ export const caseCalls = defineCalls({
     input: v.strictObject({ userId: id, id: uuid, ...complaintFields }),
     output: complaintSchema,
   },
+  /**
+   * For a customer who phones or, if `id` is that of one of their messages, who reported it there.
+   * The case then dates from that message.
+   */
   recordProblem: {
     access: 'agent',
     role: 'support',

@@ -174,7 +174,7 @@ test.describe('@disputes', () => {
     const press = (where, name) => where.getByRole('button', { name, exact: true }).click();
     await press(office, 'Support');
     await office.getByRole('button', { name: 'Nia Pritchard' }).click();
-    await office.getByText('Open a case for a caller').click();
+    await office.getByText('Open a case for them').click();
     await office.getByLabel('Payment or fee').selectOption({ index: 1 });
     await office.getByLabel('What happened').selectOption('tricked');
     await office.getByLabel('What they said').fill('The invoice was a fake.');

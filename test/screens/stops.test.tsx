@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../domain/core/refusal';
 import { NoAnswer } from '../../src/services/noAnswer';
 import { homeWith } from './support/home';
-import { renderApp } from './support/renderApp';
-import { press } from './support/thread';
+import { pass, renderApp } from './support/renderApp';
+import { appWithAgent, openThread, press } from './support/thread';
 
 test('a stop that gets no answer claims neither outcome, and can be tried again', async () => {
   const paymentStop = { cause: 'customer', since: Date.now() };
@@ -21,6 +21,23 @@ test('a stop that gets no answer claims neither outcome, and can be tried again'
 
   await press('Stop payments now');
   expect(screen.getByText('Payments are stopped')).toBeTruthy();
+});
+
+test('a message about fraud leads to a stop, and from there to reporting the payment', async () => {
+  const paymentStop = { cause: 'customer', since: Date.now() };
+  const home = homeWith();
+  await appWithAgent({
+    getHome: () => home,
+    stopPayments: () => Object.assign(home, { paymentStop }),
+  });
+  await openThread();
+  fireEvent.changeText(screen.getByLabelText('Write a message'), "I didn't make this payment");
+  await pass(10);
+  await press('Fraud or a lost phone? Stop payments');
+  await press('Stop payments now');
+  expect(screen.getByText('Payments are stopped')).toBeVisible();
+  await press(/^Report a payment/);
+  expect(screen.getByText('Which payment or fee?')).toBeVisible();
 });
 
 test('a lock-out that withholds the code still lets a lost phone be reported', async () => {

@@ -163,6 +163,23 @@ test('an agent opens either kind of case for a customer who phones', async () =>
   });
 });
 
+test('a problem reported in a message on Saturday is still due on Monday when an agent opens it', async () => {
+  const { id, body, sentAt } = await say(payer, "I didn't make this payment");
+  expect(await outcomeOf(open('notMade', { id, body }))).toBe('conflict');
+
+  bank.clock.set('2027-01-11T08:05Z');
+  const record = problem =>
+    bank.agent.call('recordProblem', { userId, id, body, transactionId: entryId, problem });
+  const dispute = await record('notMade');
+  expect(dispute).toMatchObject({ receivedAt: sentAt, dueOn: '2027-01-11' });
+  expect(await record('notMade')).toEqual(dispute);
+  expect(await outcomeOf(record('tricked'))).toBe('conflict');
+  expect(await bank.agent.call('getSupportCase', { userId })).toMatchObject({
+    hasFraud: true,
+    messages: [{ body }, { body: expect.stringContaining(`opened case ${dispute.reference}`) }],
+  });
+});
+
 test('reimbursing posts one linked entry outside Sales, and over £250 needs two agents', async () => {
   const dispute = await open('notMade');
   const alone = { userId, caseId: dispute.id, reimbursePence: 85_000, reason };

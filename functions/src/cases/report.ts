@@ -37,7 +37,7 @@ interface Reporter {
   user: UserRecord;
   /** The phone that the report came from. It alone stays signed in after a payment is disowned. */
   sessionId?: string;
-  /** The agent who took the report by phone. */
+  /** The agent who took the report, by phone or from a message. */
   takenBy?: string;
 }
 
@@ -71,7 +71,8 @@ export async function reportProblem(
       made.problem === problem &&
       made.body === body;
     if (isRepeat) return made;
-    if (sent) throw idInUse();
+    const isFromMessage = takenBy && !made && sent && !sent.fromAgent;
+    if (sent && !isFromMessage) throw idInUse();
     if (!problemsWith(entry).includes(problem)) {
       throw new Refusal('against_rules', "That can't be reported about this transaction.");
     }
@@ -92,7 +93,7 @@ export async function reportProblem(
     }
     if (payment) blocked.add(tx, payment.payee);
     const words = [PROBLEM_LABELS[problem], body].filter(hasWords).join('.\n\n');
-    const message = addOpeningWords(tx, open, { id, body: words, about }, takenBy);
+    const message = sent ?? addOpeningWords(tx, open, { id, body: words, about }, takenBy);
     const dispute: Dispute = {
       ...(await newCase(tx, open, message, { kind: 'dispute', problem })),
       body,

@@ -3,9 +3,8 @@ import { CasesScreen } from '../../screens/cases/CasesScreen';
 import { ChoosePaymentScreen } from '../../screens/cases/ChoosePaymentScreen';
 import { MakeComplaintScreen } from '../../screens/cases/MakeComplaintScreen';
 import { ReportProblemScreen } from '../../screens/cases/ReportProblemScreen';
-import { FraudScreen } from '../../screens/stops/FraudScreen';
+import { FraudScreen, StopPaymentsScreen } from '../../screens/stops/FraudScreen';
 import { LostPhoneScreen } from '../../screens/stops/LostPhoneScreen';
-import { StopPaymentsScreen } from '../../screens/stops/StopPaymentsScreen';
 import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type CaseParams = {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Screen } from '../../components/common';
 import { StopCard } from '../../components/stops/StopCard';
 import { FraudLineRow } from '../../components/support/PhoneRows';
@@ -5,7 +6,6 @@ import { Button, Callout, Card, Row, Rows, Text } from '../../components/ui';
 import { useSignInFirst } from '../../hooks/useSignInFirst';
 import { useAppSelector } from '../../store';
 import { selectIsUnlocked, selectUserId } from '../../store/sessionSlice';
-import type { ScreenProps } from '../../types/navigation';
 
 function SignInToStop() {
   const { signIn } = useSignInFirst();
@@ -23,11 +23,12 @@ function SignInToStop() {
   );
 }
 
-export function FraudScreen({ navigation }: ScreenProps<'Fraud'>) {
+function FraudHelp({ title }: { title: string }) {
+  const navigation = useNavigation();
   const isSignedIn = useAppSelector(selectUserId) !== null;
   const isUnlocked = useAppSelector(selectIsUnlocked);
   return (
-    <Screen isHelp title="Fraud or a lost phone">
+    <Screen isHelp title={title}>
       {isSignedIn ? <StopCard /> : <SignInToStop />}
       <Rows>
         <FraudLineRow />
@@ -61,3 +62,8 @@ export function FraudScreen({ navigation }: ScreenProps<'Fraud'>) {
     </Screen>
   );
 }
+
+export const FraudScreen = () => <FraudHelp title="Fraud or a lost phone" />;
+
+/** A stop gets no money back, so it too leads on to reporting the payment. */
+export const StopPaymentsScreen = () => <FraudHelp title="Stop payments" />;

@@ -41,7 +41,7 @@ function Tools({ userId }: { userId: string }) {
           <LoanFigures loan={loan} />
         </Fold>
       )}
-      <Fold className="tool" title="Open a case for a caller">
+      <Fold className="tool" title="Open a case for them">
         {customer.accounts.map(({ id }) => (
           <PhonedProblemForm key={id} userId={userId} accountId={id} />
         ))}

@@ -8,6 +8,7 @@ import { formatDate, formatMoment } from '../../../../../domain/time/format';
 import { ActionForm, type Entered } from '../../ActionForm';
 import { Input, Select } from '../../inputs';
 import { asAgent, useAgentRead } from '../../server';
+import { messageOptions } from './RaiseComplaintForm';
 
 /** The id is kept until the bank has the case, so that trying again can't open a second. */
 function useOpening(open: (id: string, entered: Entered) => Promise<Case>) {
@@ -39,6 +40,7 @@ export function PhonedComplaintForm({ userId }: { userId: string }) {
 export function PhonedProblemForm({ userId, accountId }: { userId: string; accountId: string }) {
   const [search, setSearch] = useState('');
   const entries = useAgentRead('listCustomerTransactions', { accountId, search }).data?.items ?? [];
+  const messages = useAgentRead('getSupportCase', { userId }).data?.messages ?? [];
   const options = entries
     .filter(entry => problemsWith(entry).length > 0)
     .map(
@@ -48,14 +50,19 @@ export function PhonedProblemForm({ userId, accountId }: { userId: string; accou
   const record = useOpening((id, { text }) =>
     asAgent('recordProblem', {
       userId,
-      id,
+      id: text('messageId') || id,
       transactionId: text('transactionId'),
       problem: v.parse(problemSchema, text('problem')),
       body: text('body'),
     }),
   );
   return (
-    <ActionForm title="A problem reported by phone" actions={{ 'Open a case': record }}>
+    <ActionForm title="A problem that they told us of" actions={{ 'Open a case': record }}>
+      <Select
+        label="Where they reported it"
+        name="messageId"
+        options={{ '': 'By phone, just now', ...messageOptions(messages) }}
+      />
       <Input
         label="Look further back for a name or amount"
         onBlur={event => setSearch(event.target.value)}
