@@ -45,8 +45,9 @@ export function useDisputeForm(transactionId: string, problems: Problem[]) {
   const dispute = useInstructionForm('dispute', caseId => ['Case', { caseId }]);
 
   function draft() {
-    const saved = store.getState().support.disputeDraft;
-    if (saved?.transactionId === transactionId) return saved;
+    const { disputeDrafts } = store.getState().support;
+    const saved = disputeDrafts.find(each => each.transactionId === transactionId);
+    if (saved) return saved;
     const [first = null, second] = problems;
     return { transactionId, problem: second ? null : first, body: '' };
   }

@@ -17,7 +17,7 @@ import {
 import { ACCOUNT_NAMES } from '../../domain/statements/model';
 import { chequeDraftCleared } from '../store/chequeSlice';
 import type { InstructionKind } from '../store/instructionSlice';
-import { complaintDrafted, disputeDrafted } from '../store/supportSlice';
+import { complaintDrafted, disputeArrived, disputeDrafted } from '../store/supportSlice';
 import type { PlainRoute, Target } from '../types/navigation';
 import { depositCheque, type DraftDeposit } from './chequeService';
 import { type Confirmation, confirmPayment } from './paymentService';
@@ -106,8 +106,13 @@ export const KINDS: { [Name in InstructionKind]: Kind<InstructionDetails[Name]> 
     noun: 'report',
     areas: ['support', 'account'],
     describe: ({ problem }) => ({ summary: PROBLEM_LABELS[problem] }),
-    send: ({ call }, fields, id) => call('reportProblem', { ...fields, id }).then(caseOutcome),
-    clearDraft: disputeDrafted(null),
+    async send({ call, store, saved }, fields, id) {
+      // This puts its draft first, so that it is the one cleared, even after a restart.
+      store.dispatch(disputeDrafted(fields));
+      await saved();
+      return caseOutcome(await call('reportProblem', { ...fields, id }));
+    },
+    clearDraft: disputeArrived(),
     receipt: caseId => ['Case', { caseId }],
     form: 'ChoosePayment',
   },

@@ -162,11 +162,9 @@ const SLICES: { [Slice in keyof RootState]: Shapes<RootState[Slice]> } = {
   support: {
     draft: messageDraft,
     complaintDraft: v.object({ topic: orNull(topicSchema), body: words }),
-    disputeDraft: v.object({
-      transactionId: v.string(),
-      problem: orNull(problemSchema),
-      body: words,
-    }),
+    disputeDrafts: listOf(
+      v.object({ transactionId: v.string(), problem: orNull(problemSchema), body: words }),
+    ),
     outbox: listOf(
       v.object({
         ...messageDraft.entries,

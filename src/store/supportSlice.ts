@@ -41,7 +41,8 @@ export interface DisputeDraft {
 interface SupportState {
   draft: Draft;
   complaintDraft: ComplaintDraft | null;
-  disputeDraft: DisputeDraft | null;
+  /** One for each transaction, with the one that was last edited or sent first. */
+  disputeDrafts: DisputeDraft[];
   outbox: Outgoing[];
   /** Replies that have been on screen, which the bank has yet to hear of. */
   seenSeqs: number[];
@@ -50,7 +51,7 @@ interface SupportState {
 const initialState: SupportState = {
   draft: { body: '', about: null, attachment: null },
   complaintDraft: null,
-  disputeDraft: null,
+  disputeDrafts: [],
   outbox: [],
   seenSeqs: [],
 };
@@ -101,8 +102,16 @@ export const supportSlice = createSlice({
     complaintDrafted(state, { payload }: PayloadAction<ComplaintDraft | null>) {
       state.complaintDraft = payload;
     },
-    disputeDrafted(state, { payload }: PayloadAction<DisputeDraft | null>) {
-      state.disputeDraft = payload;
+    /** A draft about another transaction is kept only if something is written in it. */
+    disputeDrafted(state, { payload }: PayloadAction<DisputeDraft>) {
+      const others = state.disputeDrafts.filter(
+        ({ transactionId, body }) => transactionId !== payload.transactionId && hasWords(body),
+      );
+      state.disputeDrafts = [payload, ...others];
+    },
+    /** No report can be edited while one is on its way, so that one's draft is still the first. */
+    disputeArrived(state) {
+      state.disputeDrafts.shift();
     },
   },
   extraReducers: builder => builder.addMatcher(isAnyOf(signedIn, signedOut), () => initialState),
@@ -126,5 +135,6 @@ export const {
   repliesMarked,
   complaintDrafted,
   disputeDrafted,
+  disputeArrived,
 } = supportSlice.actions;
 export const { selectNextUnsent, selectHasFailed, selectUnsentCount } = supportSlice.selectors;

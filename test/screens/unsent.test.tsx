@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { LARGEST_ATTACHMENT } from '../../domain/support/attachments';
+import { navigationRef } from '../../src/navigation/navigationRef';
 import { pass, signedInStorage } from './support/renderApp';
 import { appWithAgent, openThread, press } from './support/thread';
 
@@ -54,7 +55,7 @@ test('signing out names everything that would be lost', async () => {
     support: {
       draft: { body: 'Half a thought' },
       complaintDraft: { topic: 'fees', body: 'Too dear' },
-      disputeDraft: { transactionId: 'a_1', problem: null, body: 'Not mine' },
+      disputeDrafts: [{ transactionId: 'a_1', problem: null, body: 'Not mine' }],
       outbox: [{ id: 'one', body: 'One' }],
     },
     cheque: { amount: '45' },
@@ -72,12 +73,46 @@ test('signing out names everything that would be lost', async () => {
     '1 message waiting to be sent',
     'A draft message',
     'A draft complaint',
-    'An unsent report of a problem',
+    '1 unsent report of a problem',
     'An unfinished cheque deposit',
     'A draft answer about your application',
   ]);
   await press('Delete and sign out');
   expect(device.files.clear).toHaveBeenCalled();
+});
+
+test('each payment keeps its own draft report, and sending one clears no other', async () => {
+  const { storage, callsTo } = await appWithAgent({
+    getTransaction: ({ transactionId }) => ({
+      id: transactionId,
+      cause: 'payment',
+      leg: 'amount',
+      direction: 'out',
+      status: 'posted',
+      category: 'supplies',
+      counterparty: 'Fenland Timber',
+      amountPence: 4000,
+      postedAt: Date.now(),
+    }),
+    reportProblem: report => ({ ...report, kind: 'dispute', reference: 'D4827193' }),
+  });
+  async function openReport(transactionId) {
+    act(() => navigationRef.navigate('ReportProblem', { transactionId }));
+    await pass(10);
+  }
+
+  for (const transactionId of ['a_1', 'a_2']) {
+    await openReport(transactionId);
+    await press('I was tricked into it', 'radio');
+    fireEvent.changeText(screen.getByLabelText('Tell us more'), `About ${transactionId}`);
+    await press('Back');
+  }
+  await openReport('a_1');
+  await press('Send report');
+  expect(callsTo('reportProblem')).toMatchObject([{ transactionId: 'a_1', body: 'About a_1' }]);
+  expect(savedSupport(storage).disputeDrafts).toEqual([
+    { transactionId: 'a_2', problem: 'tricked', body: 'About a_2' },
+  ]);
 });
 
 test('a card stays on the draft only while something is written about it', async () => {

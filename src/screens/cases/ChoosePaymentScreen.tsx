@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { problemsWith } from '../../../domain/cases/disputes';
+import { PROBLEM_LABELS, problemsWith } from '../../../domain/cases/disputes';
 import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { MAX_SEARCH_LENGTH } from '../../../domain/transactions/filter';
@@ -26,18 +26,18 @@ const NoPayments = () => (
   </Placeholder>
 );
 
-function UnfinishedReport() {
+function UnsentReports() {
   const navigation = useNavigation();
-  const transactionId = useAppSelector(state => state.support.disputeDraft?.transactionId);
-  if (!transactionId) return null;
-  return (
+  const drafts = useAppSelector(state => state.support.disputeDrafts);
+  return drafts.map(({ transactionId, problem }) => (
     <Row
+      key={transactionId}
       emblem={{ icon: 'edit-note', tone: 'teal' }}
       title="Carry on with your report"
-      subtitle="It hasn't been sent yet"
+      subtitle={problem ? `Not sent yet: ${PROBLEM_LABELS[problem]}` : 'Not sent yet'}
       onPress={() => navigation.navigate('ReportProblem', { transactionId })}
     />
-  );
+  ));
 }
 
 function PaymentsOut({ accountId }: { accountId: string }) {
@@ -65,7 +65,7 @@ function PaymentsOut({ accountId }: { accountId: string }) {
           renderItem={entry => (
             <TransactionRow transaction={entry} aside={entry.reference} opens="ReportProblem" />
           )}
-          header={<UnfinishedReport />}
+          header={<UnsentReports />}
           empty={<NoPayments />}
         />
       </Deferred>
