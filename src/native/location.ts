@@ -1,5 +1,9 @@
 import Geolocation from '@react-native-community/geolocation';
+import noop from 'lodash-es/noop';
+import once from 'lodash-es/once';
+import { Platform } from 'react-native';
 import { MINUTE } from '../../domain/time/clock';
+import { withinTime } from '../../domain/time/withinTime';
 import type { Device } from '../types/device';
 
 // On iOS the library would otherwise allow updates in the background.
@@ -9,12 +13,23 @@ Geolocation.setRNConfiguration({
   enableBackgroundLocationUpdates: false,
 });
 
-/** The library asks for permission itself. On Android its timeout starts once that is given. */
-export const locate: Device['locate'] = timeout =>
-  new Promise(resolve =>
+/**
+ * Waits until permission is given or refused. iOS reports that to the first request, and then only
+ * when it changes, so the library would never answer a second. Nor does it answer if the prompt is
+ * dismissed, as it is when the phone locks.
+ */
+const permissionAnswered = once(() =>
+  withinTime(MINUTE, new Promise<void>(Geolocation.requestAuthorization)).catch(noop),
+);
+
+export const locate: Device['locate'] = async timeout => {
+  // The library asks for permission itself, but on iOS its timeout runs while the prompt is read.
+  if (Platform.OS === 'ios') await permissionAnswered();
+  return new Promise(resolve =>
     Geolocation.getCurrentPosition(
       ({ coords }) => resolve({ point: [coords.latitude, coords.longitude] }),
       error => resolve({ failure: error.code === error.PERMISSION_DENIED ? 'refused' : 'noFix' }),
       { timeout, maximumAge: 2 * MINUTE, enableHighAccuracy: false },
     ),
   );
+};
