@@ -46,7 +46,10 @@ function upgraded(saved: PersistedClient): PersistedClient {
   return { ...saved, buster: `${FORMAT}:${owner}`, clientState: { ...saved.clientState, queries } };
 }
 
-/** Keeps reads on the phone in two parts: what anyone may see, and what is one customer's. */
+/** Android reads at most 2 MB from one entry, and the branch directory can nearly fill the public one. */
+const isTermsText = ({ queryKey: [name] }: Query) => name === 'getTermsText';
+
+/** Keeps reads on the phone in parts: what is one customer's, what anyone may see, and the terms. */
 export async function openOfflineCache(
   queryClient: QueryClient,
   storage: KeyValueStore,
@@ -81,10 +84,12 @@ export async function openOfflineCache(
     return save;
   }
 
+  const anyone = () => 'public';
   const isPrivate = (query: Query) => !isPublic(query);
   const [saveCustomerPart] = await Promise.all([
     openPart('coppice.cache.customer', userId, isPrivate),
-    openPart('coppice.cache.public', () => 'public', isPublic),
+    openPart('coppice.cache.public', anyone, query => isPublic(query) && !isTermsText(query)),
+    openPart('coppice.cache.terms', anyone, isTermsText),
   ]);
   await queryClient.invalidateQueries({ refetchType: 'none' });
 

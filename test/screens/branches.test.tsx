@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { readDirectory } from '../../domain/branches/reader';
 import { HOUR, MINUTE, SECOND } from '../../domain/time/clock';
+import { openOfflineCache } from '../../src/services/offlineCache';
+import { createQueryClient } from '../../src/services/queries';
 import { entryWith, fileOf } from '../support/branchFiles';
 import { pass, renderApp } from './support/renderApp';
+import { storeOver } from './support/storeOver';
 
 const { branches } = readDirectory(fileOf([entryWith()]));
 const listBranches = ({ version }) =>
@@ -45,6 +48,21 @@ test('after a restart, a copy that can’t be checked is shown with its age', as
   await pass(5 * SECOND);
   expect(screen.getByText('Rhyl')).toBeVisible();
   expect(screen.getByText('Last updated 15 Jan 2026 at 10am.')).toBeVisible();
+});
+
+test('long terms are kept offline without taking the directory’s room', async () => {
+  const storage = new Map();
+  const [queries, afterRestart] = [createQueryClient(), createQueryClient()];
+  const key = ['getTermsText', { kind: 'accountTerms', version: 1 }];
+  const terms = { text: 'x'.repeat(100_000) };
+  await openOfflineCache(queries, storeOver(storage), () => null);
+  queries.setQueryData(key, terms);
+  queries.setQueryData(['listBranches', {}], listBranches({}));
+  await pass(SECOND);
+  expect(storage.get('coppice.cache.public').length).toBeLessThan(5000);
+
+  await openOfflineCache(afterRestart, storeOver(storage), () => null);
+  expect(afterRestart.getQueryData(key)).toEqual(terms);
 });
 
 test('with no number Call is off, and with no maps app the address is given', async () => {
