@@ -25,19 +25,26 @@ const INVISIBLE =
 const SHAPED =
   /(\u{1f3f4}\u{e0067}\u{e0062}[\u{e0061}-\u{e007a}]{3}\u{e007f}|[#*\d]\ufe0f\u20e3|\p{Extended_Pictographic}(?:\ufe0e|\ufe0f|\p{Emoji_Modifier})?(?:\u200d(?=\p{Extended_Pictographic}))?|[\u0900-\u0dff\u0620-\u06d5](?:\u200c|\u200d)(?=[\u0900-\u0dff\u0620-\u06d5]))/u;
 
+export const isPlainAscii = (text: string): boolean => !/[^ -~]/.test(text);
+
 export const withoutInvisibles = (text: string): string => text.replace(INVISIBLE, '');
 
 /** Well-formed and composed, with no control, direction or invisible characters. Lines stay. */
-export const cleanText = (text: string): string =>
-  text
-    .replace(HALF_A_CHARACTER, '\ufffd')
-    .replace(LINE_BREAK, '\n')
-    .replace(GAP, ' ')
-    .split(SHAPED)
-    // `split` puts what it captured at the odd places.
-    .map((part, n) => (n % 2 === 1 ? part : withoutInvisibles(part)))
-    .join('')
-    .normalize('NFC');
+export function cleanText(text: string): string {
+  // A branch file has hundreds of thousands of values, and nearly all need no cleaning.
+  if (isPlainAscii(text)) return text;
+  return (
+    text
+      .replace(HALF_A_CHARACTER, '\ufffd')
+      .replace(LINE_BREAK, '\n')
+      .replace(GAP, ' ')
+      .split(SHAPED)
+      // `split` puts what it captured at the odd places.
+      .map((part, n) => (n % 2 === 1 ? part : withoutInvisibles(part)))
+      .join('')
+      .normalize('NFC')
+  );
+}
 
 /** Clean text on one line, trimmed, with single spaces. */
 export const cleanLine = (text: string): string => cleanText(text).replace(/\s+/g, ' ').trim();

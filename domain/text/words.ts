@@ -1,13 +1,11 @@
 import deburr from 'lodash-es/deburr';
 import { firstCharacterOf } from './characters';
-import { cleanText, withoutInvisibles } from './clean';
+import { cleanText, isPlainAscii, withoutInvisibles } from './clean';
 
 const APOSTROPHES = /['‘’ʼ`´]/g;
 
 /** Hebrew and Arabic vowel marks, and the Arabic stretching stroke, are as optional as accents. */
 const VOWEL_POINTS = /[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0640|\u0670/g;
-
-const isPlainAscii = (text: string) => !/[^ -~]/.test(text);
 
 /** `deburr` drops accents, and also spells the letters that have none to drop: ł, ø, ß, æ. */
 const withPlainLetters = (text: string) =>

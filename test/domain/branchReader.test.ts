@@ -10,6 +10,7 @@ const read = (fields, brand) => readAll([fields], brand)[0];
 const monday = (...times) => read({ days: daysOf(['Monday'], ...times) }).week[0];
 const wordyEntry = (_, n) =>
   entryWith({ Identification: `${n}`, Note: Array(50).fill('ŵ'.repeat(290)) });
+const fileOfMany = fields => fileOf(Array(2000).fill(fields));
 const NO_STREET = { BuildingNumber: undefined, StreetName: undefined };
 
 test('the envelope, the case of field names and a Windows save make no difference', () => {
@@ -31,6 +32,10 @@ test.each(
     [fileOf([entryWith({ Note: Array(500_000).fill('Shut') })]), /"rhyl" is over 20000 characters/],
     [fileOf([entryWith({ Note: Array(51).fill('Shut') })]), /"rhyl" has more than 50 notes/],
     [fileOf(Array.from({ length: 60 }, wordyEntry)), /branches need more than the 1.5 MB/],
+    [fileOfMany({ Name: 'é x'.repeat(90) }), /names run to more than 40000 words/],
+    [fileOfMany({ PostalAddress: Array(9).fill('a,b,c,d,e,f,g,é') }), /addresses run to more/],
+    [fileOfMany({ ContactInfo: { ContactContent: '1-2('.repeat(99) } }), /contact details run/],
+    [fileOfMany({ Note: Array(45).fill('ŵ '.repeat(9)) }), /entries run to more than 650000/],
     ['\r\n', /is empty/],
     ['{"data": [],}', /not JSON.*position 12/],
     [fileOf([entryWith()]).slice(0, -9), /cut short/],
@@ -114,6 +119,8 @@ test.each([
     },
     { town: 'Newry', county: 'County Down' },
   ],
+  [{ PostCode: 'GY2 4QN', GeoLocation: at(55.743, -2.87) }, { point: [49.455, -2.537] }],
+  [{ PostCode: 'GY9 3TA', GeoLocation: at(49.715, -2.205) }, { point: [49.715, -2.205] }],
   [{ GeoLocation: at('0', '0') }, { point: null }],
   [{ GeoLocation: at('-003.492', '053.319') }, { point: [53.319, -3.492] }],
   [{ ...NO_STREET, AddressLine: 'ALDER BRANCH 28A THE PARADE' }, { address: '28A The Parade' }],

@@ -61,6 +61,8 @@ test.each([
   ['Slaidburn', 'No branch in Slaidburn, Lancashire. These are the nearest.'],
   ['Northam', 'No branch in Northam, Devon. These are the nearest.'],
   ['Abergele ll227aa', 'These are the nearest to LL22 7AA.'],
+  ['LL22 7AA, flat 2', 'These are the nearest to LL22 7AA.'],
+  ['Abergele LL227AA 01632 960123', 'These are the nearest to LL22 7AA.'],
   ['LL22 1AA', 'These are the nearest to the LL22 district.'],
   ['EC2', 'These are the nearest to the EC2 district.'],
   ['LL99', 'These are the nearest to the middle of the LL postcode area.'],
@@ -132,6 +134,14 @@ test('a branch’s own postcode, district or town puts it first, and any other p
   for (const query of ['NE8 1AA', 'NE8', 'Gateshead'])
     expect(ids(query)).toEqual(['outskirts', 'across']);
   expect(ids('NE8 1AB')).toEqual(['across', 'outskirts']);
+});
+
+test('a branch miles from its post town doesn’t go before a nearer one', () => {
+  const ids = idsAmong({
+    rothbury: { TownName: 'Morpeth', PostCode: 'NE65 7TB', GeoLocation: at(55.31, -1.91) },
+    ashington: { TownName: 'Ashington', PostCode: 'NE63 9UZ', GeoLocation: at(55.183, -1.57) },
+  });
+  expect(ids('Morpeth')).toEqual(['ashington', 'rothbury']);
 });
 
 test('branches beyond the tables are found by town and postcode, even with no coordinates', () => {

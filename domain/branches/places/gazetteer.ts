@@ -1,10 +1,9 @@
 // Ordnance Survey's places. Each part of the table is unpacked when it is first asked for.
 import maxBy from 'lodash-es/maxBy';
 import memoize from 'lodash-es/memoize';
-import minBy from 'lodash-es/minBy';
 import once from 'lodash-es/once';
 import { plainWords } from '../../text/words';
-import type { Point } from './distance';
+import { indexByPoint, type Point } from './distance';
 import { indexNames, milesFrom, nameFor, type NameIndex, type Place, TOWN_SIZE } from './names';
 import { unpackPlaces } from './packing';
 import table from './places.json';
@@ -67,7 +66,14 @@ export function isLocality(name: string, point: Point | null): boolean {
   );
 }
 
+const mainPlacesAround = once(() =>
+  indexByPoint(
+    mainPlaces().all.map(({ place }) => place),
+    ({ point }) => point,
+  ),
+);
+
 export function mainPlaceNearest(point: Point | null, withinMiles: number): Place | undefined {
-  const nearest = minBy(mainPlaces().all, ({ place }) => milesFrom(place, point))?.place;
+  const [nearest] = point ? mainPlacesAround()(point, 1) : [];
   return nearest && milesFrom(nearest, point) <= withinMiles ? nearest : undefined;
 }

@@ -22,6 +22,9 @@ function readPostcode(words: string[]): Postcode | null {
   return area ? { area, district: area + number, inward } : null;
 }
 
+/** The last whole postcode in some plain words. */
+const WHOLE = /^.*\b([a-z]{1,2}\d[a-z\d]? ?\d[a-z]{2})\b/;
+
 /** The postcode that some words are, or the last among them, as in a pasted address. */
 export function postcodeIn(words: string[]): Postcode | null {
   const last = words.map(word => /\d/.test(word)).lastIndexOf(true);
@@ -29,7 +32,9 @@ export function postcodeIn(words: string[]): Postcode | null {
   return (
     readPostcode(words) ??
     readPostcode(words.slice(Math.max(0, last - 1), last + 1)) ??
-    readPostcode(words.slice(last, last + 1))
+    readPostcode(words.slice(last, last + 1)) ??
+    // A flat's or a phone's number may follow it.
+    readPostcode(WHOLE.exec(words.join(' '))?.slice(1) ?? [])
   );
 }
 

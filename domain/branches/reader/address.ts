@@ -12,7 +12,7 @@ import {
   mainPlaceNearest,
   townNamed,
 } from '../places/gazetteer';
-import { pointOfAddress } from '../places/postcodes';
+import { pointOfAddress, postcodeOf } from '../places/postcodes';
 import { isStreetOrBuilding, keyOf, placeKey } from '../places/spelling';
 import type { Brand } from './brand';
 import { properCase } from './capitals';
@@ -50,8 +50,15 @@ function readPostcode(written: string, lines: string[]): string | null {
 /** Coordinates this far from their own postcode are a mistake, and the postcode is believed. */
 const ASTRAY_MILES = 30;
 
+/** The main towns of Guernsey, Jersey and the Isle of Man, whose postcodes are not in the table. */
+const ISLANDS: Record<string, Point> = {
+  GY: [49.455, -2.537],
+  JE: [49.186, -2.107],
+  IM: [54.15, -4.482],
+};
+
 function checkedPoint(point: Point | null, postcode: string | null): Point | null {
-  const byPostcode = pointOfAddress(postcode);
+  const byPostcode = pointOfAddress(postcode) ?? ISLANDS[postcodeOf(postcode)?.area ?? ''];
   return point && byPostcode && milesBetween(point, byPostcode) > ASTRAY_MILES ? byPostcode : point;
 }
 

@@ -1,5 +1,4 @@
 import sortBy from 'lodash-es/sortBy';
-import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
 import { cleanLine } from '../../text/clean';
 import { directoryFile } from '../calls';
@@ -14,6 +13,7 @@ import {
   checkFitsPhone,
   checkNotes,
   checkShape,
+  checkWords,
   notADirectory,
   refuse,
   runningSizeCheck,
@@ -110,8 +110,10 @@ const isBranch = (read: FiledBranch | Skipped) => 'name' in read;
 /** Reads an Open Banking Branch Locator (v2) file, or refuses it with the cause. */
 export function readDirectory(file: string): { branches: FiledBranch[]; skipped: Skipped[] } {
   const brands = brandsIn(parse(file));
-  checkCount(sumBy(brands, ({ entries }) => entries.length));
-  for (const { entries } of brands) entries.forEach(checkEntry);
+  const unread = brands.flatMap(({ entries }) => entries);
+  checkCount(unread.length);
+  unread.forEach(checkEntry);
+  checkWords(unread);
   const withinSize = runningSizeCheck();
   const entries = brands.flatMap(({ name, entries }) => {
     const brand = learnBrand(name, entries);

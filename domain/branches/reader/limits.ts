@@ -1,8 +1,9 @@
 // Each limit is checked before the work that it bounds, so that junk is refused quickly.
+import sumBy from 'lodash-es/sumBy';
 import * as v from 'valibot';
 import { Refusal } from '../../core/refusal';
 import type { Branch } from '../model';
-import { textAt } from './loose';
+import { textAt, valuesAt } from './loose';
 
 /** Mobile stops and repeats count too. */
 const MOST_ENTRIES = 5000;
@@ -60,6 +61,34 @@ export function checkEntry(entry: unknown): void {
   if (JSON.stringify(entry).length <= LONGEST_ENTRY) return;
   const id = textAt(entry, 'Identification');
   throw refuse(`The entry "${id}" is over ${LONGEST_ENTRY} characters long.`);
+}
+
+/** A long run with no space or comma counts as several words. */
+const WORD = /[^\s,]{1,15}/g;
+
+const wordsIn = (value: unknown): number =>
+  typeof value === 'object' && value !== null
+    ? sumBy(Object.values(value), wordsIn)
+    : (String(value).match(WORD)?.length ?? 0);
+
+/** `each` is for one entry of a full file, and is about twice what a real entry has. */
+const MOST_WORDS = [
+  { of: 'names', path: ['Name'], each: 8 },
+  { of: 'addresses', path: ['PostalAddress'], each: 28 },
+  { of: 'contact details', path: ['ContactInfo'], each: 10 },
+  { of: 'entries', path: [], each: 130 },
+];
+
+/** Reading takes time by the word, so this keeps any file about as quick as a real one. */
+export function checkWords(entries: unknown[]): void {
+  for (const { of, path, each } of MOST_WORDS) {
+    const most = MOST_ENTRIES * each;
+    let words = 0;
+    for (const value of valuesAt(entries, ...path)) {
+      words += wordsIn(value);
+      if (words > most) throw refuse(`That file's ${of} run to more than ${most} words.`);
+    }
+  }
 }
 
 export function checkNotes({ id, variations }: Branch): void {

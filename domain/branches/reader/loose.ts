@@ -1,4 +1,5 @@
 // Banks disagree about what is a list and what is one value, and about capitals in field names.
+import flatMap from 'lodash-es/flatMap';
 import unescape from 'lodash-es/unescape';
 import { cleanLine, fitLine } from '../../text/clean';
 
@@ -16,11 +17,14 @@ function fieldOf(value: unknown, name: string): unknown {
   return value[name] ?? value[Object.keys(value).find(key => key.toLowerCase() === lower) ?? name];
 }
 
-const listed = (value: unknown): unknown[] => [value ?? []].flat();
+function listed(value: unknown): unknown[] {
+  if (value === undefined || value === null) return [];
+  return Array.isArray(value) ? value : [value];
+}
 
 /** Every value at the end of `path`, through any lists on the way. */
 export const valuesAt = (root: unknown, ...path: string[]): unknown[] =>
-  path.reduce((found, name) => found.flatMap(each => listed(fieldOf(each, name))), listed(root));
+  path.reduce((found, name) => flatMap(found, each => listed(fieldOf(each, name))), listed(root));
 
 const tidy = (value: unknown) =>
   typeof value === 'string' || typeof value === 'number'
@@ -34,5 +38,11 @@ export const textsAt = (root: unknown, ...path: string[]): string[] =>
     .map(tidy)
     .filter(text => !isBlank(text));
 
-export const textAt = (root: unknown, ...path: string[]): string =>
-  tidy(valuesAt(root, ...path).find(value => !isBlank(tidy(value))));
+/** The first of `textsAt`, found without tidying the rest. */
+export function textAt(root: unknown, ...path: string[]): string {
+  for (const value of valuesAt(root, ...path)) {
+    const text = tidy(value);
+    if (!isBlank(text)) return text;
+  }
+  return '';
+}

@@ -24,7 +24,11 @@ export function explain({ place, choices, hits }: Found, isFiltered: boolean): s
   if (!place || !first) return null;
   const where = choiceLabel(place, choices);
   const isInOrder = hits.every(({ miles = 0 }, n) => miles >= (hits[n - 1]?.miles ?? 0));
-  if (!isInOrder) return `Branches with an address in ${where} come first, then the nearest.`;
+  if (!isInOrder) {
+    return place.kind === 'settlement'
+      ? `The branch in ${where} comes first, then the nearest.`
+      : `Branches with an address in ${where} come first, then the nearest.`;
+  }
   const isElsewhere =
     place.kind === 'settlement' &&
     (first.miles ?? 0) >= ON_THE_DOORSTEP_MILES &&

@@ -47,6 +47,20 @@ export function createSearch(branches: Branch[]): Search {
     return [...sortBy(first, 'miles'), ...(point ? nearestTo(point, branches, isOther) : [])];
   }
 
+  /**
+   * Whoever types a town expects its branch first, even if a neighbour's is nearer to its middle. An
+   * outlying one that only has it as a post town, as Rothbury has Morpeth, waits its turn by miles.
+   */
+  function ownBranchOf(place: Place): Branch[] {
+    const own = network.branchesIn.get(place) ?? [];
+    const central = minBy(
+      own.map(branch => hitFrom(place.point, branch)),
+      'miles',
+    );
+    if (central?.miles === undefined) return own;
+    return central.miles <= LOCALITY_MILES ? [central.branch] : [];
+  }
+
   return function search(query, { keep = () => true, chosen } = {}) {
     const words = plainWords(cutText(query.trim(), LONGEST_SEARCH));
     const postcode = postcodeIn(words);
@@ -63,14 +77,10 @@ export function createSearch(branches: Branch[]): Search {
     const choices = uniqWith(meanings.slice(0, MOST_CHOICES), isSamePlace);
     const place = choices.find(each => each === chosen) ?? choices[0];
     if (!place) return { place: null, choices, hits: [] };
-    // Whoever types a town expects its branch first, even if a neighbour's is nearer to its middle.
-    const own = network.branchesIn.get(place) ?? [];
-    const central = minBy(own, branch => hitFrom(place.point, branch).miles);
-    const leading = central ? [central] : own;
     return {
       place,
       choices: choices.length > 1 ? choices : [],
-      hits: hitsAround(place, leading, keep),
+      hits: hitsAround(place, ownBranchOf(place), keep),
     };
   };
 }

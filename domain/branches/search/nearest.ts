@@ -1,7 +1,5 @@
-import { around } from 'geokdbush';
-import KDBush from 'kdbush';
 import type { Branch } from '../model';
-import { milesBetween, type Point } from '../places/distance';
+import { indexByPoint, milesBetween, type Point } from '../places/distance';
 import { townNamed } from '../places/gazetteer';
 import { pointOfAddress } from '../places/postcodes';
 
@@ -28,24 +26,11 @@ export function hitFrom(point: Point | null, branch: Branch): Hit {
   return point && there ? { branch, miles: milesBetween(point, there) } : { branch };
 }
 
-function indexByPoint(branches: Branch[]) {
-  const located = branches.flatMap(branch => {
-    const point = pointOf(branch);
-    return point ? { branch, point } : [];
-  });
-  const tree = new KDBush(located.length, 16);
-  for (const { point } of located) tree.add(point[1], point[0]);
-  return { tree: tree.finish(), branches: located.map(({ branch }) => branch) };
-}
-
-const indexes = new WeakMap<Branch[], ReturnType<typeof indexByPoint>>();
+const indexes = new WeakMap<Branch[], ReturnType<typeof indexByPoint<Branch>>>();
 
 /** The closest branches that `keep` passes, closest first. */
 export function nearestTo(point: Point, all: Branch[], keep: BranchTest, count = MOST_HITS): Hit[] {
-  const index = indexes.get(all) ?? indexByPoint(all);
-  indexes.set(all, index);
-  const branchAt = (position: number) => index.branches[position] as Branch;
-  return around(index.tree, point[1], point[0], count, Infinity, at => keep(branchAt(at))).map(at =>
-    hitFrom(point, branchAt(at)),
-  );
+  const around = indexes.get(all) ?? indexByPoint(all, pointOf);
+  indexes.set(all, around);
+  return around(point, count, keep).map(branch => hitFrom(point, branch));
 }
