@@ -53,6 +53,10 @@ export type CurrentAccount = NonNullable<Home['current']>;
 export const hasOpenAccount = ({ current }: Home): boolean =>
   current !== null && current.account.status !== 'closed';
 
+/** The current account while that is open, and otherwise savings if they are. */
+export const mainOpenAccount = ({ current, savings }: Home): CurrentAccount | Savings | null =>
+  [current, savings].find(each => each && each.account.status !== 'closed') ?? null;
+
 export const homeCalls = defineCalls({
   getHome: {
     access: 'customer',

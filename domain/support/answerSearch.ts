@@ -1,9 +1,9 @@
-import once from 'lodash-es/once';
 import type { Prices } from '../fees/prices';
 import { parsePounds } from '../money/parse';
 import { cutText } from '../text/characters';
 import { plainWords } from '../text/words';
 import { ANSWER_IDS, type AnswerId, ANSWERS } from './answers';
+import { hasFraudSign } from './fraudSigns';
 import { indexPhrasings } from './phrasingIndex';
 
 /** Only this much of a long message is read. */
@@ -14,22 +14,31 @@ const MOST_RESULTS = 5;
 /** From this score, the best answer is offered as the answer, and not as a guess. */
 const GOOD_SCORE = 2.5;
 
+/** It needs this score instead if it lacks any of the question's words. */
+const GOOD_PARTIAL_SCORE = 3.3;
+
 /** Below this score, even the best answer shares only a stray word with the question. */
 const WEAKEST_SCORE = 1.5;
 
 /** An answer is left out if it scores less than this share of the best one. */
 const WEAKEST_SHARE = 0.4;
 
-const index = once(() =>
-  indexPhrasings(
-    ANSWER_IDS.map(id => {
-      const { question, keywords, phrasings } = ANSWERS[id];
-      return { id, keywords, phrasings: [question, ...phrasings] };
-    }),
-  ),
+/** An urgent answer's score is multiplied by this when the question has a sign of fraud. */
+const URGENT_WEIGHT = 2;
+
+const index = indexPhrasings(
+  ANSWER_IDS.map(id => {
+    const { question, keywords, phrasings } = ANSWERS[id];
+    return { id, keywords, phrasings: [question, ...phrasings] };
+  }),
 );
 
+/** Does a small part of the first search's work ahead of it. Gives false once none is left. */
+export const indexNextAnswer = index.indexNext;
+
 const AMOUNT = /£ ?\d[\d,]*(?:\.\d\d?)?k?|\b\d[\d,]*(?:\.\d\d|[pk]|,?000)\b/gi;
+
+const NEGATIVE_AMOUNT = /(^|\s)[-−]£?\d[\d,.]*/g;
 
 const PRICE_NAMES: [keyof Prices, string][] = [
   ['monthlyFeePence', 'monthly fee'],
@@ -61,19 +70,27 @@ export interface FoundAnswers {
   fitsWell: boolean;
 }
 
-const matchesOf = (query: string, prices: Prices | undefined) =>
-  index()(
-    cutText(query, LONGEST_QUERY).replace(AMOUNT, amount => ` ${nameOfAmount(amount, prices)} `),
-  );
+function matchesOf(query: string, prices: Prices | undefined) {
+  const question = cutText(query, LONGEST_QUERY)
+    .replace(NEGATIVE_AMOUNT, ' negative balance ')
+    .replace(AMOUNT, amount => ` ${nameOfAmount(amount, prices)} `);
+  const urgentWeight = hasFraudSign(question) ? URGENT_WEIGHT : 1;
+  return index
+    .search(question)
+    .map(match =>
+      ANSWERS[match.id].isUrgent ? { ...match, score: match.score * urgentWeight } : match,
+    )
+    .sort((a, b) => b.score - a.score);
+}
 
 export function findAnswers(query: string, prices: Prices | undefined): FoundAnswers {
   const matches = matchesOf(query, prices);
-  const best = matches[0]?.score ?? 0;
+  const { score: best = 0, isPartial } = matches[0] ?? {};
   const worthShowing =
     best < WEAKEST_SCORE ? [] : matches.filter(({ score }) => score >= best * WEAKEST_SHARE);
   return {
     ids: worthShowing.slice(0, MOST_RESULTS).map(({ id }) => id),
-    fitsWell: best >= GOOD_SCORE,
+    fitsWell: best >= (isPartial ? GOOD_PARTIAL_SCORE : GOOD_SCORE),
   };
 }
 
@@ -83,19 +100,16 @@ export const answerSearch =
   (query: string): AnswerId[] =>
     findAnswers(query, prices).ids;
 
-/** Any one of these is enough, however long the message around it. */
-const ALARMING =
-  /fraud|scam|stole|hack(ed|er)|mugged|robbed|thie[fv]|theft|unauthori[sz]ed|phishing|lost phone/i;
+/** With no sign, an urgent answer must be the best match, and score this much. */
+const URGENT_SCORE = 5;
 
-/** An urgent answer counts when it scores at least this share of the best one. */
-const URGENT_SHARE = 0.85;
+/** Fewer, such as "can you phone me", match strongly and say too little. */
+const FEWEST_WORDS = 5;
 
 /** Whether a message suggests fraud or a lost phone. */
 export function soundsUrgent(message: string): boolean {
-  if (ALARMING.test(message)) return true;
-  // A word or two, or the start of one, is too little to raise an alarm on.
-  if (plainWords(cutText(message, LONGEST_QUERY)).length < 3) return false;
-  const matches = matchesOf(message, undefined);
-  const least = Math.max(WEAKEST_SCORE, (matches[0]?.score ?? 0) * URGENT_SHARE);
-  return matches.some(({ id, score }) => ANSWERS[id].isUrgent && score >= least);
+  if (hasFraudSign(message)) return true;
+  if (plainWords(message).length < FEWEST_WORDS) return false;
+  const [best] = matchesOf(message, undefined);
+  return !!best && !!ANSWERS[best.id].isUrgent && best.score >= URGENT_SCORE;
 }

@@ -4,8 +4,10 @@ import { useRead } from './useRead';
 
 export const useHome = () => useRead('getHome', {});
 
-/** For screens that anyone can open: the current account as Home last had it, unless locked. */
-export function useOwnAccount() {
-  const current = useRead('getHome', {}, { enabled: false }).data?.current;
-  return useAppSelector(selectIsUnlocked) ? current : undefined;
+/** For screens that anyone can open: Home as it last was, unless the app is locked. */
+export function useLastHome() {
+  const home = useRead('getHome', {}, { enabled: false }).data;
+  return useAppSelector(selectIsUnlocked) ? home : undefined;
 }
+
+export const useOwnAccount = () => useLastHome()?.current;

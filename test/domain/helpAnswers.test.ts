@@ -1,6 +1,7 @@
 import { ANSWER_IDS, ANSWERS } from '../../domain/support/answers';
 import { answerSearch, findAnswers, soundsUrgent } from '../../domain/support/answerSearch';
 import { fc } from '../support/seeded';
+import { HELD_OUT, OFF_TOPIC } from './support/heldOutQuestions';
 import { QUESTIONS, UNANSWERED } from './support/helpQuestions';
 
 const PRICES = {
@@ -36,6 +37,17 @@ test.each(CASES)('"%s" finds %s', (question, id) => expect(search(question)[0]).
 
 test.each(UNANSWERED)('nothing fits "%s" well', question => {
   expect(findAnswers(question, PRICES).fitsWell).toBe(false);
+});
+
+test('held-out questions meet the targets, and few off-topic ones seem to fit', () => {
+  const places = Object.entries(HELD_OUT).flatMap(([right, all]) =>
+    all.map(question => search(question).findIndex(id => right.split(' ').includes(id))),
+  );
+  const shareIn = top => places.filter(place => place >= 0 && place < top).length / places.length;
+  expect(shareIn(1)).toBeGreaterThanOrEqual(0.9);
+  expect(shareIn(3)).toBeGreaterThanOrEqual(0.97);
+  const fitting = OFF_TOPIC.filter(question => findAnswers(question, PRICES).fitsWell);
+  expect(fitting.length / OFF_TOPIC.length).toBeLessThanOrEqual(0.15);
 });
 
 test('an amount is known by the price list, not by heart', () => {
@@ -78,10 +90,24 @@ test.each([
     'Good evening. My builder sent a new invoice on Tuesday and I now fear that it was a scam.',
     true,
   ],
+  ['someone has taken £400 out of my account', true],
+  ["there's a payment to J Smith that wasn’t me", true],
+  ['theres a payee i never added', true],
+  ["Received a code I didn't ask for", true],
+  ['a man phoned and I read out the code', true],
+  ['please stop all payments', true],
+  ['£50 missing from my account', true],
+  [`${'I was at the merchants this morning. '.repeat(20)}When I got back my phone was gone.`, true],
+  ['why was £6.50 taken from my account', false],
+  ["I've lost my statement can you resend", false],
+  ["I've got a new phone", false],
+  ['can someone call me back', false],
+  ['I gave my sort code to a customer but nothing has come', false],
+  ["I didn't make it to the branch today", false],
   ['I need to change my phone number', false],
   ['When is my next fee?', false],
   ['Thanks, that has sorted it', false],
   ['ph', false],
-])('whether "%s" offers Stop payments', (message, isUrgent) => {
-  expect(soundsUrgent(message)).toBe(isUrgent);
+])('whether draft %# offers Stop payments', (message, isUrgent) => {
+  expect([message, soundsUrgent(message)]).toEqual([message, isUrgent]);
 });

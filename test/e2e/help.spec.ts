@@ -51,7 +51,7 @@ test('@support signed out and offline, a question is answered, and kept for a pe
   await phone.tap('Back');
 
   await phone.fill('Search answers', 'how do I register for VAT');
-  await phone.shows("We don't have an answer for that");
+  await phone.shows("We couldn't find a good match");
   await phone.check('help-no-answer');
   await phone.setOffline(false);
   await phone.tap('Ask us');
@@ -60,4 +60,28 @@ test('@support signed out and offline, a question is answered, and kept for a pe
   await expect(phone.field('Write a message')).toHaveValue('how do I register for VAT');
   await phone.tap('Send');
   await phone.shows(/Sent/);
+});
+
+test("@support after unlocking, an answer's button opens what suits the customer", async ({
+  phone,
+  page,
+  world,
+}) => {
+  const customer = await world.addCustomer();
+  await page.clock.install();
+  await phone.signIn(customer);
+  await phone.goIdle();
+  await phone.tap('Help');
+  await phone.fill('Search answers', 'withdraw savings');
+  await phone.tap('How do I take money out of savings?');
+  await phone.tap('Unlock to see your savings');
+  await phone.unlock(customer);
+  await phone.shows('Apply for savings');
+
+  await phone.tap('Back');
+  await phone.tab('Help');
+  await phone.fill('Search answers', 'export to xero');
+  await phone.tap('Where are my statements?');
+  await phone.shows('Export your transactions');
+  await phone.check('answer-two-jobs');
 });

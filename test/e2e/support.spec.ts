@@ -232,7 +232,7 @@ test.describe('@support', () => {
     await phone.shows('Open until 8pm', '0306 999 0123');
     await phone.check('help-signed-out');
     await phone.fill('Search answers', 'zzzz');
-    await phone.shows("We don't have an answer for that");
+    await phone.shows("We couldn't find a good match");
     await phone.fill('Search answers', 'depost cheq');
     await phone.tap('How do I pay in a cheque?');
     await phone.shows(/up to £5,000 a cheque and £10,000 a day/);

@@ -1,5 +1,7 @@
 import { accountAnswers } from './account';
+import { contactAnswers } from './contact';
 import { feeAnswers } from './fees';
+import { joiningAnswers } from './joining';
 import type { HelpAnswer } from './model';
 import { moneyInAnswers } from './moneyIn';
 import { payingAnswers } from './paying';
@@ -14,6 +16,8 @@ const answers = {
   ...paymentTroubleAnswers,
   ...securityAnswers,
   ...accountAnswers,
+  ...joiningAnswers,
+  ...contactAnswers,
   ...productAnswers,
 };
 

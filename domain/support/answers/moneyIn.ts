@@ -1,13 +1,14 @@
 import { BANK, formatIban, ibanOf } from '../../accounts/bankDetails';
 import { formatSortCode } from '../../accounts/model';
 import { counterServices, NOT_AT_A_COUNTER } from '../../branches/counter';
+import { DAYS_TO_CLEAR } from '../../cheques/model';
 import { formatPrice } from '../../money/format';
 import type { HelpAnswer } from './model';
 
 export const moneyInAnswers = {
   gettingPaid: {
     question: 'How do I get paid?',
-    keywords: 'salary wages iban',
+    keywords: 'salary iban bic',
     phrasings: [
       'Where are my sort code and account number?',
       'What is my IBAN?',
@@ -36,16 +37,31 @@ export const moneyInAnswers = {
       'How does topping up with a bank transfer work?',
       'May I use a bank transfer to add money?',
       'Which methods or options do friends have to send me a payment?',
+      'How can my clients pay me?',
+      'Where are my bank details?',
+      'A customer is asking where to send the money',
+      'Which name should a payer use for my account?',
+      'How do I take payments from customers?',
+      'Show me the sort code',
+      'Copy my sort code',
+      'Which sort code does Coppice use?',
+      'How do I receive a payment?',
+      'Account no and sort code',
+      'Show my account details',
+      'Which details does a customer need to pay my invoice?',
+      'Can I accept card payments or send a payment link?',
+      'What is the way to transfer money into my account here?',
+      'How do I move money into this account?',
     ],
     text: prices =>
       `Give a UK payer your account name, sort code and account number. Use the same details to move money in from another bank. It's free.\n\nSomeone abroad needs your IBAN and BIC. Their money arrives in pounds, and costs ${formatPrice(prices.incomingInternationalFeePence)} to receive.`,
     forYou: ({ account }) =>
       `Sort code ${formatSortCode(account.sortCode)}\nAccount number ${account.accountNumber}\nIBAN ${formatIban(ibanOf(account))}\nBIC ${BANK.bic}`,
-    tasks: ['getPaid'],
+    tasks: ['getPaid', 'application'],
   },
   cheques: {
     question: 'How do I pay in a cheque?',
-    keywords: 'cheque deposit',
+    keywords: 'cheque deposit chq',
     phrasings: [
       'Can I deposit a cheque with my phone?',
       'How do I scan a cheque?',
@@ -68,14 +84,23 @@ export const moneyInAnswers = {
       'What is the cheque charge?',
       'The photo of the cheque is blurry',
       'My cheque is too large for the app',
+      'Bank a cheque',
+      'I have got a cheque to pay in',
+      'Who should a cheque be made out to?',
+      'Do I keep the cheque afterwards?',
+      'I made a deposit and it has not appeared yet',
+      'My check deposit is not showing in my balance yet',
+      'What is the maximum cheque amount?',
+      'Can I add money by cheque?',
     ],
     text: prices =>
-      `Enter the amount and photograph both sides. The app takes up to ${formatPrice(prices.chequeLimitPence)} a cheque and ${formatPrice(prices.dailyChequeLimitPence)} a day. Take a larger one to a branch.\n\nIt shows as pending, and joins your balance once it has cleared. We then charge ${formatPrice(prices.chequeChargePence)}. A rejected cheque costs nothing.`,
-    tasks: ['depositCheque', 'findBranch'],
+      `With a current account, enter the amount and who it is from, and photograph both sides. The app takes up to ${formatPrice(prices.chequeLimitPence)} a cheque and ${formatPrice(prices.dailyChequeLimitPence)} a day. Take a larger one to a branch.\n\nIt shows as pending, and should clear in ${DAYS_TO_CLEAR} working days. It then joins your balance, and we charge ${formatPrice(prices.chequeChargePence)}. A rejected cheque costs nothing.`,
+    tasks: ['depositCheque', 'askAboutFreeze', 'closing', 'application'],
+    otherTask: 'findBranch',
   },
   cash: {
     question: 'Can I pay in or take out cash?',
-    keywords: 'cash atm cashpoint',
+    keywords: 'cash atm cashpoint coins takings',
     phrasings: [
       'Where do I deposit cash?',
       'I have cash and want to top up',
@@ -90,12 +115,18 @@ export const moneyInAnswers = {
       'How do I withdraw cash?',
       'Can I use an ATM or cash machine?',
       'Where is a cashpoint?',
+      'I have banknotes to put in',
+      'A customer paid me in cash',
+      'Can I get change or a float for the till?',
+      'Bank the money from my shop, stall or market',
+      'Where can I pay in cash?',
+      'Is there a limit on paying in cash?',
     ],
     text(prices) {
       const { cost, bring, outcome } = counterServices(prices).cash;
-      return `You can pay in cash at any of our branches. ${outcome} If it hasn't shown, message us.\n\nCost: ${cost}.\nBring: ${bring}\n\n${NOT_AT_A_COUNTER} There is no card for a cash machine, so for cash, pay yourself at another bank.`;
+      return `You can pay cash into a current account at any of our branches, but not at a Post Office. ${outcome} If it hasn't shown, message us.\n\nCost: ${cost}.\nBring: ${bring}\n\n${NOT_AT_A_COUNTER} There is no card for a cash machine, so for cash, pay yourself at another bank.`;
     },
-    tasks: ['findBranch'],
+    tasks: ['askAboutFreeze', 'findBranch'],
   },
   branches: {
     question: 'Where is my nearest branch?',
@@ -117,6 +148,35 @@ export const moneyInAnswers = {
       'Directions to the closest bank',
       'Where are you located?',
       'Opening times',
+      'Can I come in and speak to somebody?',
+      'Can I pop in or walk in without an appointment?',
+      'Book an appointment at the bank',
+      'Is there a Coppice near here?',
+      'Where is the bank?',
+      'What is the address of the branch?',
+      'How late are you open?',
+      'Has my local branch closed down?',
+      'Is there parking, a ramp or a hearing loop at the branch?',
+      'Are you open over Christmas or Easter?',
+      'Do you have physical branches?',
+      'Is anywhere open now or tomorrow?',
+      'I want to go into a branch',
+      'Can I go to a bank in person?',
+      'Is there a bank near me?',
+      'Do you have a bank in my area?',
+      'Which is the closest one?',
+      'How far away is the nearest branch?',
+      'Is there somewhere that I can visit?',
+      'When do you shut today?',
+      'What time do you close on a weekday?',
+      'What days are you open?',
+      'Are you open at the weekend?',
+      'Is the branch open at lunchtime?',
+      "What is the branch's phone number?",
+      'Is there disabled or step-free access?',
+      'Can I see a cashier?',
+      'Find a branch by postcode',
+      'Show your locations',
     ],
     text: 'Search by town, village or postcode, or use your location. The finder gives the distance, opening hours, closures and access for each branch, and works offline.\n\nAt a counter you can pay in cash or a cheque, or prove who you are to get back into your account.',
     tasks: ['findBranch'],

@@ -9,12 +9,13 @@ import {
 import { findAnswers, LONGEST_QUERY } from '../../../domain/support/answerSearch';
 import { countOf } from '../../../domain/text/words';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useAnswerIndex } from '../../hooks/useAnswerIndex';
 import { usePrices } from '../../hooks/usePrices';
 import { useTheme } from '../../theme';
 import { MessageUsButton } from '../support/MessageUsButton';
 import { Button, Card, Row, Rows, SearchField, Section, Text } from '../ui';
 
-const NO_ANSWER = "We don't have an answer for that";
+const NO_ANSWER = "We couldn't find a good match";
 
 function AnswerRows({ ids, asked }: { ids: AnswerId[]; asked?: string }) {
   const navigation = useNavigation();
@@ -71,7 +72,8 @@ const CommonQuestions = memo(function CommonQuestions() {
 export function AnswerSearch({ children }: PropsWithChildren) {
   const { isLargeText } = useTheme();
   const [typed, setTyped] = useState('');
-  // The key is drawn first, since the first search also builds the index.
+  useAnswerIndex();
+  // Deferred, so that a key never waits for the results.
   const query = useDeferredValue(typed.trim());
   return (
     <>

@@ -3,6 +3,7 @@ import { memo, useDeferredValue } from 'react';
 import { ANSWERS } from '../../../domain/support/answers';
 import { findAnswers, soundsUrgent } from '../../../domain/support/answerSearch';
 import { DAY } from '../../../domain/time/clock';
+import { useAnswerIndex } from '../../hooks/useAnswerIndex';
 import { useNow } from '../../hooks/useBankTime';
 import { usePrices } from '../../hooks/usePrices';
 import { usePaymentStop } from '../../hooks/useStops';
@@ -74,6 +75,7 @@ const Suggestion = memo(function Suggestion({ body }: { body: string }) {
 
 /** Above the message box: Stop payments if the draft suggests fraud, or an answer to a new question. */
 export function DraftSuggestion() {
+  useAnswerIndex();
   // Deferred, so that typing and Send never wait for the search.
   const body = useDeferredValue(useAppSelector(state => state.support.draft.body).trim());
   return body === '' ? null : <Suggestion body={body} />;

@@ -1,5 +1,5 @@
 import { detailsForPayers } from '../../../domain/accounts/bankDetails';
-import type { Home } from '../../../domain/home/calls';
+import { type Home, mainOpenAccount } from '../../../domain/home/calls';
 import { formatPence } from '../../../domain/money/format';
 import { cleanCode } from '../../../domain/text/clean';
 import { labelledLines } from '../../../domain/text/words';
@@ -17,9 +17,9 @@ const TITLE = 'Get paid';
 /** These are copied without their gaps, which many payment forms refuse. */
 const GROUPED = ['Sort code', 'IBAN'];
 
-function detailsIn({ businessName, current, savings }: Home): Details | null {
-  const open = [current, savings].find(each => each && each.account.status !== 'closed');
-  return open && businessName ? detailsForPayers(businessName, open.account) : null;
+function detailsIn(home: Home): Details | null {
+  const open = mainOpenAccount(home);
+  return open && home.businessName ? detailsForPayers(home.businessName, open.account) : null;
 }
 
 const messageOf = (details: Details) =>

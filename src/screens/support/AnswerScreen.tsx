@@ -1,33 +1,40 @@
+import { isActive } from '../../../domain/accounts/status';
+import { mainOpenAccount } from '../../../domain/home/calls';
 import { ANSWERS } from '../../../domain/support/answers';
 import type { HelpAnswer } from '../../../domain/support/answers/model';
 import { Loaded, Screen } from '../../components/common';
-import { AnswerButtons } from '../../components/help/AnswerButtons';
+import { AnswerButtons, OtherTaskButton } from '../../components/help/AnswerButtons';
 import { PhoneRows } from '../../components/support/PhoneRows';
 import { Callout, Card, Text } from '../../components/ui';
-import { useHome, useOwnAccount } from '../../hooks/useHome';
+import { useToday } from '../../hooks/useBankTime';
+import { useHome, useLastHome } from '../../hooks/useHome';
 import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { usePrices, usePriceSteps } from '../../hooks/usePrices';
 import type { ScreenProps } from '../../types/navigation';
 
 function OwnFacts({ forYou }: Pick<HelpAnswer, 'forYou'>) {
-  const own = useOwnAccount();
+  const home = useLastHome();
+  const today = useToday();
   const lastUpdated = useLastUpdated(useHome());
-  const facts = own && own.account.status !== 'closed' && forYou?.(own);
+  const own = home && mainOpenAccount(home);
+  const facts = own && forYou?.({ ...own, paymentStop: home.paymentStop, today });
   if (!facts) return null;
-  const title = lastUpdated ? `Your account, last updated ${lastUpdated}` : 'Your account';
-  return <Callout tone="green" title={title} text={facts} />;
+  const whose = own.account.kind === 'savings' ? 'Your savings account' : 'Your account';
+  return (
+    <Callout
+      tone={isActive(own.account) && !home.paymentStop ? 'green' : 'amber'}
+      title={lastUpdated ? `${whose}, last updated ${lastUpdated}` : whose}
+      text={facts}
+    />
+  );
 }
 
 export function AnswerScreen({ route: { params } }: ScreenProps<'Answer'>) {
-  const { question, text, forYou, tasks, showsPhones } = ANSWERS[params.answerId];
+  const { question, text, forYou, otherTask, showsPhones } = ANSWERS[params.answerId];
   const prices = usePrices();
   const monthlyFees = usePriceSteps();
   return (
-    <Screen
-      isHelp
-      title="Answer"
-      footer={<AnswerButtons tasks={tasks} question={params.asked ?? question} />}
-    >
+    <Screen isHelp title="Answer" footer={<AnswerButtons {...params} />}>
       <Card classes="gap-3">
         <Text role="heading" variant="heading">
           {question}
@@ -40,6 +47,7 @@ export function AnswerScreen({ route: { params } }: ScreenProps<'Answer'>) {
             {today => monthlyFees && <Text selectable>{text(today, monthlyFees)}</Text>}
           </Loaded>
         )}
+        {otherTask && <OtherTaskButton task={otherTask} />}
       </Card>
       {showsPhones && <PhoneRows />}
     </Screen>

@@ -1,4 +1,4 @@
-// Model-written questions on Coppice's own subjects. None is one of an answer's phrasings.
+// Model-written questions on Coppice's own subjects.
 
 /** By the answer that should come first: sentences, then single words, half-typed words and slips. */
 export const QUESTIONS = {
@@ -18,6 +18,7 @@ export const QUESTIONS = {
   feeShort: [
     'what if theres no money in the account when the fee is due',
     'im in minus',
+    'account says -£6.50',
     'overdraft',
     'overdr',
     'overdaft',
@@ -87,6 +88,7 @@ export const QUESTIONS = {
   signIn: [
     'Locked out of my account',
     'cant login',
+    'cant get in',
     'forgot password',
     'no text came with the code',
     'pasword',
@@ -96,6 +98,8 @@ export const QUESTIONS = {
     'someone took money from my account',
     "I didn't make this payment",
     'somebody stole £850 from me',
+    '£300 taken and it wasnt me',
+    'someones used my account',
     'hacked',
   ],
   scams: [
@@ -110,7 +114,7 @@ export const QUESTIONS = {
     'lost phone',
     'left my mobile on the train',
   ],
-  gettingPaid: ['whats my sort code', 'details to give a customer', 'account number'],
+  gettingPaid: ['whats my sort code', 'details to give a customer', 'account number', 'sortcode'],
   cheques: ['why was I charged 50p', 'bank a cheque', 'cheque', 'depost cheq'],
   chequeBook: ['  CHEQUE-BOOK '],
   cash: ['can i pay cash in', 'cash', 'atm'],
@@ -126,6 +130,7 @@ export const QUESTIONS = {
   changeDetails: ['ive moved address', 'new phone number', 'change email'],
   secondUser: ['can my bookkeeper log in too', 'joint account', 'acountant'],
   whoCanApply: ['can i apply if i live in scotland', 'eligibility'],
+  contact: ['whats your number', 'customer services'],
   abroad: ['pay a supplier in spain', 'international'],
 };
 
@@ -143,6 +148,7 @@ export const UNANSWERED = [
   'are you hiring developers',
   'book a table for two tonight',
   'ok great',
+  'is it going to snow',
   'what',
   'how tall is Snowdon',
   'the train was late again this morning',
