@@ -38,7 +38,7 @@ export const indexNextAnswer = index.indexNext;
 
 const AMOUNT = /£ ?\d[\d,]*(?:\.\d\d?)?k?|\b\d[\d,]*(?:\.\d\d|[pk]|,?000)\b/gi;
 
-const NEGATIVE_AMOUNT = /(^|\s)[-−]£?\d[\d,.]*/g;
+const MINUS_SIGN = /(^|\s)[-−](?=£?\d)/g;
 
 const PRICE_NAMES: [keyof Prices, string][] = [
   ['monthlyFeePence', 'monthly fee'],
@@ -72,7 +72,7 @@ export interface FoundAnswers {
 
 function matchesOf(query: string, prices: Prices | undefined) {
   const question = cutText(query, LONGEST_QUERY)
-    .replace(NEGATIVE_AMOUNT, ' negative balance ')
+    .replace(MINUS_SIGN, ' minus ')
     .replace(AMOUNT, amount => ` ${nameOfAmount(amount, prices)} `);
   const urgentWeight = hasFraudSign(question) ? URGENT_WEIGHT : 1;
   return index
