@@ -78,7 +78,7 @@ export const accountAnswers = {
       'I need to update my account details',
       "Change my company's name",
     ],
-    text: "You can change your trading address and turnover yourself, confirming with biometrics or a code.\n\nFor a new name, e-mail address or mobile number, ask from your profile and we'll check that it's you. If you can't sign in, call us or take photo ID to a branch.",
+    text: "You can change your trading address and turnover yourself, once you've proved that it's you.\n\nFor a new name, e-mail address or mobile number, ask from your profile and we'll check that it's you. If you can't sign in, call us or take photo ID to a branch.",
     tasks: ['profile'],
   },
   closeAccount: {

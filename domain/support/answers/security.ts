@@ -168,7 +168,7 @@ export const securityAnswers = {
       'Take the stop off my account',
       "Why can't I use my account?",
     ],
-    text: "You can stop all payments yourself, at any hour, and start them again with biometrics or a code. After a lost phone or a payment that you didn't make, only we can lift the stop.\n\nA freeze is ours, for instance while we make a check. Message us and we'll tell you what we can. Either way, money still comes in.",
+    text: "You can stop all payments yourself, at any hour, and start them again once you've proved that it's you. After a lost phone or a payment that you didn't make, only we can lift the stop.\n\nA freeze is ours, for instance while we make a check. Message us and we'll tell you what we can. Either way, money still comes in.",
     forYou: ({ account, paymentStop }) =>
       `We ${account.status === 'frozen' ? 'have' : "haven't"} frozen your account. ${paymentStop ? 'Your payments are stopped.' : 'There is no stop on it.'}`,
     tasks: ['askAboutFreeze', 'stopPayments', 'liftStop'],
