@@ -33,7 +33,7 @@ function Offer({ icon, label, isUrgent, onPress }: OfferProps) {
       onPress={onPress}
     >
       <Icon name={icon} color={color} size={20} />
-      <Text variant="smallMedium" color={color} numberOfLines={2} style={tw`flex-1`}>
+      <Text variant="smallMedium" color={color} numberOfLines={isUrgent ? 3 : 2} style={tw`flex-1`}>
         {label}
       </Text>
       <Icon name="chevron-right" color={color} size={20} />
