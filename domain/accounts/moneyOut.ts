@@ -42,10 +42,14 @@ export function requireMayLeave(
   account: Pick<Account, 'status' | 'closing' | 'availablePence'> & Stoppable,
   { cause, causeId, amountPence, feePence = 0, allowance }: Outgoing,
 ): void {
-  // A closing account starts nothing new, but it pays out, and repays a payment that went after all.
-  const isPayOut = !!causeId && causeId === account.closing?.paymentId;
-  requireActive(isPayOut || cause === 'latePayment' ? { status: account.status } : account);
-  requireNotStopped(account);
+  // A rejected payment that was paid after all has already left the bank, so a freeze or a stop can't
+  // hold it back.
+  if (cause !== 'latePayment') {
+    // A closing account starts nothing new, but it pays out.
+    const isPayOut = !!causeId && causeId === account.closing?.paymentId;
+    requireActive(isPayOut ? { status: account.status } : account);
+    requireNotStopped(account);
+  }
   if (allowance) requireWithin(allowance, amountPence);
   const { availablePence } = account;
   if (amountPence + feePence <= availablePence) return;

@@ -2,8 +2,12 @@ import { report } from '../../dev/functions/pretendNetwork';
 import { withApproval } from '../../dev/seed/approvals';
 import { ibanOf } from '../../domain/accounts/bankDetails';
 import { derivedId } from '../../functions/src/core/derivedId';
+import { transact } from '../../functions/src/core/transact';
+import { readHistory } from '../../functions/src/payments/incoming';
 import { addCustomer } from '../support/customers';
 import { addPayer, incomingTo, noticeTitles } from '../support/payments';
+import { openReleasedBank } from '../support/releasedBank';
+import { storedIn } from '../support/releasedData';
 import { accountOf, ledgerOf, openTestBank, outcomeOf } from '../support/testBank';
 
 let bank, payer, other, sendBack;
@@ -83,6 +87,14 @@ describe('an incoming payment', () => {
     expect(queued).toMatchObject([{ problem: 'conflicting_repeat', userId: payer.userId }]);
     await settle(queued[0], 'dismiss');
   });
+
+  test('is found in the ledger as release 1.0.0 wrote it', async () => {
+    const released = await openReleasedBank();
+    const { causeId } = storedIn('transactions').find(({ reference }) => reference === 'Shelves');
+    expect(await transact(released, tx => readHistory(tx, released, causeId))).toMatchObject({
+      credited: { accountId: released.nia.accountId, amountPence: 32_000 },
+    });
+  });
 });
 
 describe("an event that can't be read", () => {
@@ -141,6 +153,36 @@ test.each([
   expect(await status()).toBe(later);
   expect(await payer.balancesAndAllowance()).toEqual(before.map(pence => pence - cost));
   expect(await noticeTitles(payer)).toContain(notice);
+});
+
+describe('a rejected payment that is then reported as completed', () => {
+  async function contradicted() {
+    const customer = await addPayer(bank, { pence: 10_000 });
+    const { id: paymentId } = await customer.pay(7200);
+    for (const type of ['rejected', 'completed', 'completed'])
+      await report(bank, { type, paymentId });
+    return { customer, exception: (await queue())[0] };
+  }
+
+  test('is warned of at once, and the customer hears if the rejection stands', async () => {
+    const { customer, exception } = await contradicted();
+    expect(await noticeTitles(customer)).toContain("Don't make this payment again yet");
+    await settle(exception, 'dismiss');
+    expect(await noticeTitles(customer)).toContain("That payment wasn't made");
+    expect(await balanceOf(customer)).toBe(10_000);
+  });
+
+  test('is taken from a frozen and stopped account, once the money is there', async () => {
+    const { customer, exception } = await contradicted();
+    await customer.pay(5000);
+    await customer.call('stopPayments', {});
+    await bank.agent.call('freezeAccount', { accountId: customer.accountId, reason: 'Owes £72' });
+    expect(await outcomeOf(settle(exception, 'apply'))).toBe('insufficient_funds');
+
+    await report(bank, incomingTo(customer, { amountPence: 2200 }));
+    await settle(exception, 'apply');
+    expect(await accountOf(bank, customer)).toMatchObject({ availablePence: 0, status: 'frozen' });
+  });
 });
 
 test('an outcome for a payment that was never sent is queued, and moves nothing', async () => {

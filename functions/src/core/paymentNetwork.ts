@@ -51,7 +51,7 @@ export interface NetworkRequest {
   rawBody: Buffer;
 }
 
-/** The way to other banks. docs/payments.md says how to connect one. */
+/** The way to other banks. docs/payment-network.md says how to connect one. */
 export interface PaymentNetwork {
   checkName(question: NameQuestion): Promise<NameVerdict>;
   /** A repeated `id` must not be paid again. If it has an outcome, that is reported again. */

@@ -3,6 +3,7 @@ import { formatPence } from '../../../domain/money/format';
 import type { Payment } from '../../../domain/payments/model';
 import { ukDate } from '../../../domain/time/ukTime';
 import { usageOn } from '../accounts/records';
+import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
 import type { Outcome } from '../core/paymentNetwork';
@@ -12,8 +13,28 @@ import { undoNomination } from './nominated';
 import { debit } from './postings';
 import { type PaymentRecord, payments } from './records';
 
-function newsOf({ status, amountPence, feePence, payee }: Payment) {
-  const what = `${formatPence(amountPence)} to ${payee.name}`;
+export const amountAndPayee = ({ amountPence, payee }: Payment): string =>
+  `${formatPence(amountPence)} to ${payee.name}`;
+
+/** Raises a notice that links to the receipt, once for each payment and `occasion`. */
+export function tellPayer(
+  tx: Tx,
+  bank: Bank,
+  { id, ownerUserId }: PaymentRecord,
+  occasion: string,
+  news: { title: string; body: string },
+): void {
+  raiseNotice(tx, bank, ownerUserId, {
+    ...news,
+    id: `${occasion}_${id}`,
+    topic: 'payments',
+    link: { to: 'payment', id },
+  });
+}
+
+function newsOf(payment: Payment) {
+  const { status, feePence } = payment;
+  const what = amountAndPayee(payment);
   if (status === 'completed') return { title: 'Payment made', body: `You paid ${what}.` };
   const givenBack = feePence > 0 ? 'The money and the fee are' : 'The money is';
   return {
@@ -50,11 +71,6 @@ export function concludePayment(
   }
   tx.set(payments(bank).doc(id), payment);
   markChanged(tx, bank, ownerUserId, 'payments');
-  raiseNotice(tx, bank, ownerUserId, {
-    ...newsOf(payment),
-    id: `payment_${id}`,
-    topic: 'payments',
-    link: { to: 'payment', id },
-  });
+  tellPayer(tx, bank, payment, 'payment', newsOf(payment));
   return payment;
 }

@@ -9,7 +9,7 @@ import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
 import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post } from '../ledger/post';
-import { raiseNotice } from '../notices/raise';
+import { amountAndPayee, tellPayer } from './conclude';
 import type { ExceptionRecord } from './exceptions';
 import { undoNomination } from './nominated';
 import { type PaymentRecord, payments } from './records';
@@ -23,12 +23,13 @@ const keysOf = (causeId: string) =>
   }) satisfies Record<string, PostingKey>;
 
 /** The customer was told that they would pay no fee, so only the amount is taken. */
-function takeAgain(tx: Tx, book: Book, { id, amountPence, payee, reference }: PaymentRecord) {
+function takeAgain(tx: Tx, book: Book, payment: PaymentRecord) {
+  const { id, amountPence, payee, reference } = payment;
   const entry = { amountPence, counterparty: payee.name, reference };
   post(tx, book, { ...keysOf(id).taken, ...entry, direction: 'out' });
   return {
     title: 'A rejected payment was paid after all',
-    body: `We told you that your ${formatPence(amountPence)} to ${payee.name} didn't go through, but their bank has now paid it. We've taken it from your account again. Message us if you have paid them twice.`,
+    body: `We told you that your ${amountAndPayee(payment)} didn't go through, but their bank has now paid it. We've taken it from your account again. Message us if you have paid them twice.`,
   };
 }
 
@@ -61,17 +62,37 @@ function giveBack(tx: Tx, book: Book, payment: PaymentRecord) {
       : '';
   return {
     title: 'A payment came back',
-    body: `We told you that your ${formatPence(amountPence)} to ${payee.name} was paid, but their bank has now rejected it. The money and any fee are back in your account${counting}.`,
+    body: `We told you that your ${amountAndPayee(payment)} was paid, but their bank has now rejected it. The money and any fee are back in your account${counting}.`,
   };
 }
 
-/** Gives a concluded payment the opposite outcome, with new entries, and tells the customer. */
-export async function correctOutcome(tx: Tx, bank: Bank, exception: ExceptionRecord) {
-  const { paymentId, rejectReason } = exception;
+async function paymentIn(tx: Tx, bank: Bank, { paymentId }: ExceptionRecord) {
   const { payment } = await readAll(tx, {
     payment: paymentId ? payments(bank).doc(paymentId) : null,
   });
   if (!payment?.confirmedAt) throw notFound('payment');
+  return { ...payment, confirmedAt: payment.confirmedAt };
+}
+
+/** Someone who was told of a rejection is about to pay again, so this can't wait for an agent. */
+export function warnMayBePaid(tx: Tx, bank: Bank, payment: PaymentRecord): void {
+  tellPayer(tx, bank, payment, 'mayBePaid', {
+    title: "Don't make this payment again yet",
+    body: `We told you that your ${amountAndPayee(payment)} didn't go through, but their bank now says that it did. We're checking. If it was paid, we'll take it from your account again, so keep the money there.`,
+  });
+}
+
+export async function confirmRejection(tx: Tx, bank: Bank, exception: ExceptionRecord) {
+  const payment = await paymentIn(tx, bank, exception);
+  tellPayer(tx, bank, payment, 'stillRejected', {
+    title: "That payment wasn't made",
+    body: `We've checked, and your ${amountAndPayee(payment)} didn't go through. We won't take the money, and you can pay them again.`,
+  });
+}
+
+/** Gives a concluded payment the opposite outcome, with new entries, and tells the customer. */
+export async function correctOutcome(tx: Tx, bank: Bank, exception: ExceptionRecord) {
+  const payment = await paymentIn(tx, bank, exception);
   const { id, accountId, amountPence, ownerUserId } = payment;
   const { book } = await readAll(tx, { book: bookOf(bank, accountId, Object.values(keysOf(id))) });
 
@@ -81,7 +102,7 @@ export async function correctOutcome(tx: Tx, bank: Bank, exception: ExceptionRec
   tx.update(payments(bank).doc(id), {
     status: isPaid ? 'completed' : 'rejected',
     feePence: isPaid ? 0 : payment.feePence,
-    rejectReason,
+    rejectReason: exception.rejectReason,
     isCorrected: true,
   });
   tx.set(
@@ -90,10 +111,5 @@ export async function correctOutcome(tx: Tx, bank: Bank, exception: ExceptionRec
     { merge: true },
   );
   markChanged(tx, bank, ownerUserId, 'payments');
-  raiseNotice(tx, bank, ownerUserId, {
-    ...news,
-    id: `corrected_${id}`,
-    topic: 'payments',
-    link: { to: 'payment', id },
-  });
+  tellPayer(tx, bank, payment, 'corrected', news);
 }

@@ -7,6 +7,7 @@ import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { amountAndCharge, bookOf } from '../ledger/book';
 import { concludePayment } from './conclude';
+import { warnMayBePaid } from './correct';
 import { eventSchema, paymentInSchema } from './eventSchema';
 import { raiseException } from './exceptions';
 import { particularsOf, receivePayment } from './incoming';
@@ -29,9 +30,10 @@ async function recordOutcome(bank: Bank, outcome: Outcome, sent: unknown) {
       payment: ref,
       book: accountId ? bookOf(bank, accountId, amountAndCharge('payment', ref.id)) : null,
     });
-    return book && payment?.status === 'submitted'
-      ? concludePayment(tx, book, payment, outcome)
-      : payment;
+    if (book && payment?.status === 'submitted') return concludePayment(tx, book, payment, outcome);
+    if (payment && problemWith(payment, outcome) === 'paid_after_rejection')
+      warnMayBePaid(tx, bank, payment);
+    return payment;
   });
   const problem = problemWith(recorded, outcome);
   if (!problem) return;

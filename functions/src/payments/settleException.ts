@@ -7,7 +7,7 @@ import { readAll, type Tx } from '../core/documents';
 import type { ReturnedPayment } from '../core/paymentNetwork';
 import { connected } from '../core/providers';
 import { transact } from '../core/transact';
-import { correctOutcome } from './correct';
+import { confirmRejection, correctOutcome } from './correct';
 import { type ExceptionRecord, networkExceptions } from './exceptions';
 import { prepareCredit, readHistory } from './incoming';
 import { coppiceAccountIdOf, returnedPayments } from './records';
@@ -72,6 +72,8 @@ export async function settleException(bank: Bank, decision: Decision) {
     const exception = await readUnsettled(tx, bank, decision);
     if (settlement === 'apply') await correctOutcome(tx, bank, exception);
     if (settlement === 'credit') await creditByHand(tx, bank, exception, decision);
+    if (settlement === 'dismiss' && exception.problem === 'paid_after_rejection')
+      await confirmRejection(tx, bank, exception);
     tx.update(networkExceptions(bank).doc(exception.id), { settlement });
     return {};
   });
