@@ -41,12 +41,22 @@ export function parsePounds(typed: string): ParsedAmount {
   return pence > MAX_PENCE ? { problem: 'That amount is too large' } : { pence };
 }
 
-/** Reads an amount of another currency, to decimal text. A pound sign is refused, not dropped. */
+const CURRENCIES_BY_SIGN: Record<string, string[]> = {
+  $: ['AUD', 'CAD', 'HKD', 'MXN', 'NZD', 'SGD', 'USD'],
+  '€': ['EUR'],
+  '¥': ['CNY', 'JPY'],
+  '₹': ['INR'],
+};
+
+/** Reads an amount of a foreign currency, to decimal text. Another currency's sign is refused. */
 export function parseForeign(
   typed: string,
   code: string,
 ): { amount: string } | { problem: string } {
-  const mark = `([€$¥₹]|${code})`;
+  const [sign] = typed.match(/[£$€¥₹]/) ?? [];
+  if (sign && !CURRENCIES_BY_SIGN[sign]?.includes(code))
+    return { problem: `Enter the amount in ${code}, without the ${sign} sign` };
+  const mark = `([$€¥₹]|${code})`;
   const figure = readFigure(typed, new RegExp(`^${mark} ?| ?${mark}$`, 'i'), code, 'decimals');
   if ('problem' in figure) return figure;
   return { amount: figure.fraction ? `${figure.whole}.${figure.fraction}` : figure.whole };
