@@ -32,12 +32,13 @@ const HMRC: Rule = ['tax', anyOf('hmrc|h m r c|hm revenue')];
 const CLEAR_EITHER_WAY: Rule[] = [
   HMRC,
   ['tax', anyOf('corporation tax|self assessment|business rates')],
-  ['transfers', anyOf('drawings|dividends?|directors loan|own account')],
+  ['transfers', anyOf('dividends?|directors loan|own account')],
 ];
 
 /** Words that leave no doubt about what a payment was for. */
 const CLEAR_SPENDING: Rule[] = [
   ...CLEAR_EITHER_WAY,
+  ['transfers', anyOf('drawings')],
   ['payroll', anyOf('salary|salaries|wages?|payroll|pensions?')],
   ['tax', anyOf('vat return|paye')],
   ['utilities', anyOf('(electric|electricity|energy|gas|water) bill')],
@@ -76,31 +77,42 @@ const REFERENCE_HINTS: Rule[] = [
 
 const NAME_HINTS = HINTS.map(([category, words]): Rule => [category, endingIn(words)]);
 
+interface Entry {
+  direction: 'in' | 'out';
+  counterparty: string;
+  reference: string;
+}
+
+function wordsOf(entry: Entry) {
+  const name = plainWords(entry.counterparty).join(' ');
+  const reference = plainWords(entry.reference).join(' ');
+  return {
+    name,
+    reference,
+    nameLessStreets: name.replace(STREET, '').trim(),
+    referenceLessStreets: reference.replace(STREET, '').trim(),
+  };
+}
+
 /** Where to look and what for, from the surest sign to the weakest. */
-const SIGNS: Record<'in' | 'out', ['counterparty' | 'reference', Rule[]][]> = {
+const SIGNS: Record<'in' | 'out', [keyof ReturnType<typeof wordsOf>, Rule[]][]> = {
   in: [
-    ['counterparty', [HMRC]],
+    ['name', [HMRC]],
     ['reference', CLEAR_EITHER_WAY],
-    ['counterparty', CLEAR_EITHER_WAY],
   ],
   out: [
-    ['counterparty', [HMRC]],
+    ['name', [HMRC]],
     ['reference', CLEAR_SPENDING],
-    ['counterparty', [...CLEAR_SPENDING, ...TRADES]],
-    ['reference', [...TRADES, ...REFERENCE_HINTS]],
-    ['counterparty', NAME_HINTS],
+    ['nameLessStreets', [...CLEAR_SPENDING, ...TRADES]],
+    ['referenceLessStreets', [...TRADES, ...REFERENCE_HINTS]],
+    ['nameLessStreets', NAME_HINTS],
   ],
 };
 
-const wordsOf = (text: string) => plainWords(text).join(' ').replace(STREET, '').trim();
-
 /** With no sign, money in is a sale. Savings hold the customer's own money, so there it is a transfer. */
-export function categorise(
-  entry: { direction: 'in' | 'out'; counterparty: string; reference: string },
-  accountKind: Account['kind'] = 'current',
-): Category {
-  const words = { counterparty: wordsOf(entry.counterparty), reference: wordsOf(entry.reference) };
-  if (accountKind === 'savings') return HMRC[1].test(words.counterparty) ? 'tax' : 'transfers';
+export function categorise(entry: Entry, accountKind: Account['kind'] = 'current'): Category {
+  const words = wordsOf(entry);
+  if (accountKind === 'savings') return HMRC[1].test(words.name) ? 'tax' : 'transfers';
   for (const [field, rules] of SIGNS[entry.direction]) {
     const rule = rules.find(([, keywords]) => keywords.test(words[field]));
     if (rule) return rule[0];

@@ -17,6 +17,9 @@ test.each([
   ['out', 'Gaskell & Waterhouse', '', 'other'],
   ['out', 'Dan Stock', 'March wages', 'payroll'],
   ['out', 'Ann Rail', 'Salary', 'payroll'],
+  ['out', 'Amy Lane', 'March wages Lane', 'payroll'],
+  ['out', 'Dan Stock', 'Wages St Ives', 'payroll'],
+  ['out', 'N Pritchard', 'Drawings', 'transfers'],
   ['out', 'Dan Stock', '', 'other'],
   ['out', 'Owen Ferry', 'Timber', 'supplies'],
   ['out', 'Water Lane Dental', '', 'other'],
@@ -25,6 +28,8 @@ test.each([
   ['out', 'Teme Water Services Ltd', '', 'utilities'],
   ['out', 'HMRC PAYE', 'March payroll', 'tax'],
   ['in', 'Eastern Rail', 'Invoice 12', 'sales'],
+  ['in', 'Alder Homes', 'Kitchen drawings', 'sales'],
+  ['in', 'Dividend Homes', 'Invoice 12', 'sales'],
   ['in', 'HMRC VAT', '', 'tax'],
   ['in', 'N Pritchard', 'Director’s loan', 'transfers'],
 ])('%s, %s, "%s" is %s', (direction, counterparty, reference, category) => {
