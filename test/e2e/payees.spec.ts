@@ -47,6 +47,13 @@ test('@get-paid details are copied and shared offline, and money reaches the IBA
 });
 
 test.describe('@payees', () => {
+  async function enter(phone, { name, sortCode, accountNumber }) {
+    await phone.fill('Payee name', name);
+    await phone.fill('Sort code', sortCode);
+    await phone.fill('Account number', accountNumber);
+    await phone.tap('Check the name');
+  }
+
   test('are found, renamed, paid twice and removed', async ({ phone, world }) => {
     const payer = await addPayer(world.bank);
     for (const name of ['HMRC VAT', 'HMRC PAYE'])
@@ -107,19 +114,13 @@ test.describe('@payees', () => {
     await expect(phone.field('Reference')).toHaveValue('Order 12');
     await phone.tap('Back');
 
-    async function enter({ name, sortCode, accountNumber }) {
-      await phone.fill('Payee name', name);
-      await phone.fill('Sort code', sortCode);
-      await phone.fill('Account number', accountNumber);
-      await phone.tap('Check the name');
-    }
     await phone.tap(/^New UK payee/);
     await phone.radio('Business').click();
-    await enter(UNUSUAL_ACCOUNTS.switched);
+    await enter(phone, UNUSUAL_ACCOUNTS.switched);
     await phone.shows('This account has moved');
     await expect(phone.button('Continue anyway')).toHaveCount(0);
     await phone.tap('Change the details');
-    await enter(UNUSUAL_ACCOUNTS.personal);
+    await enter(phone, UNUSUAL_ACCOUNTS.personal);
     await phone.shows('Another type of account');
     await phone.check('pay-wrong-type');
     await phone.tap('Use this personal account');
@@ -133,12 +134,38 @@ test.describe('@payees', () => {
   }) => {
     const payer = await addPayer(world.bank);
     const { id: paymentId } = await payer.pay(7200);
-    for (const type of ['rejected', 'completed']) await report(world.bank, { type, paymentId });
+    await report(world.bank, { type: 'rejected', paymentId });
     await phone.signIn(payer);
     await phone.shows('£50,000.00');
     await office.getByRole('button', { name: 'Payments', exact: true }).click();
+    await office.getByLabel('Payment ID, from its receipt').fill(paymentId);
+    await office.getByRole('button', { name: 'Report as paid' }).click();
     await office.getByLabel('What the network confirmed').fill('It was paid');
     await office.getByRole('button', { name: 'Apply the later outcome' }).click();
     await phone.shows('£49,928.00');
+  });
+
+  test('are checked against the modulus table that an agent publishes', async ({
+    office,
+    phone,
+    world,
+  }) => {
+    await phone.signIn(await world.addCustomer());
+    const upload = (label, text) =>
+      office
+        .getByLabel(label)
+        .setInputFiles({ name: 'table.txt', mimeType: 'text/plain', buffer: Buffer.from(text) });
+    await office.getByRole('button', { name: 'Payments', exact: true }).click();
+    await office.getByLabel("Vocalink's version").fill('9.10');
+    await upload('valacdos.txt', '990413 990413 MOD11 0 0 0 0 0 0 8 7 6 5 4 3 2 1\r\n');
+    await upload('scsubtab.txt', '938173 938017\r\n');
+    await office.getByRole('button', { name: 'Replace the table' }).click();
+    await expect(office.getByText('Published 1 row.')).toBeVisible();
+
+    await phone.tap('Pay');
+    await phone.tap(/^New UK payee/);
+    await phone.radio('Business').click();
+    await enter(phone, { name: 'Wren Joinery', sortCode: '990413', accountNumber: '00000001' });
+    await phone.shows(/^That sort code and account number don't go together/);
   });
 });

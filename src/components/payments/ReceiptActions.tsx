@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isActive } from '../../../domain/accounts/status';
 import type { Payment } from '../../../domain/payments/model';
 import { receiptText } from '../../../domain/payments/wording';
 import { useHome } from '../../hooks/useHome';
@@ -19,7 +20,7 @@ export function ReceiptActions({ payment }: { payment: Payment }) {
           title="Share receipt"
           onPress={() => share.mutate(receiptText(payment, businessName))}
         />
-        {source?.account.status === 'active' && (
+        {source && isActive(source.account) && (
           <Row
             emblem={{ icon: 'replay', tone: 'green' }}
             title="Pay again"

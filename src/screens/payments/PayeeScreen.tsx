@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isActive } from '../../../domain/accounts/status';
 import { payeeDetails, payeeTitle, paymentCard } from '../../../domain/payments/wording';
 import { Problem, Screen } from '../../components/common';
 import { OnlineAction } from '../../components/payments/OnlineAction';
@@ -23,7 +24,8 @@ export function PayeeScreen({ navigation, route }: ScreenProps<'Payee'>) {
       title="Payee"
       onRefresh={reading.retry}
       footer={
-        account?.status === 'active' && (
+        account &&
+        isActive(account) && (
           <OnlineAction
             label="Pay"
             error={null}
