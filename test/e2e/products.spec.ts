@@ -132,6 +132,7 @@ test('a loan shows its cost before consent, then the decision @products', async 
   await world.agent.call('publishTerms', { kind: 'privacyNotice', text: 'A new sample.' });
   await phone.tap('Submit');
   await phone.shows('The APR has changed from 9.90%', '10.90%, fixed', '£324.51', /^Version 2/);
+  await phone.shows(/^Our APR is now 10.90%/);
   await phone.check('loan-changed');
   await form.submit();
 

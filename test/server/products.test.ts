@@ -66,6 +66,19 @@ describe('savings', () => {
     );
   });
 
+  test('can be opened again after closing', async () => {
+    const saver = await addSaver();
+    const { accountId } = await savingsOf(saver);
+    await bank.agent.call('closeAccount', { accountId, reason: 'Asked' });
+    await apply(saver, 'savings');
+    await move(saver, 'in', 500);
+    expect(await savingsOf(saver)).toMatchObject({
+      id: expect.not.stringMatching(accountId),
+      status: 'active',
+      balancePence: 500,
+    });
+  });
+
   test('each move is made once, outside the daily limit', async () => {
     const saver = await addSaver();
     const id = randomUUID();

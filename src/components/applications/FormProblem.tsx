@@ -14,10 +14,14 @@ interface FormProblemProps {
 export function FormProblem({ form, whenOffline }: FormProblemProps) {
   const isOnline = useOnline();
   if (!isOnline) return <OfflineNote text={whenOffline} />;
-  if (!form.hasFaults) return <Problem error={form.error} />;
   return (
-    <Text variant="smallMedium" color="red" centred>
-      Something above needs another look.
-    </Text>
+    <>
+      <Problem error={form.error} />
+      {form.hasFaults && (
+        <Text variant="smallMedium" color="red" centred>
+          Something above needs another look.
+        </Text>
+      )}
+    </>
   );
 }
