@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { report } from '../../dev/functions/pretendNetwork';
+import { PASSWORD } from '../../dev/logins';
 import { OTHER_BANKS } from '../../dev/otherBanks';
 import { addApplicant, addNewcomer, submissionFor } from '../../dev/seed/applications';
 import { postSample } from '../../dev/seed/postings';
@@ -146,6 +147,7 @@ describe('savings', () => {
   test('with no current account, money leaves only for the nominated one', async () => {
     const saver = await addIneligible({ product: 'savings', creditConsent: false });
     await approve(bank.agent, saver);
+    await saver.call('createSignIn', { email: saver.email, password: PASSWORD });
     const { accountId } = await savingsOf(saver);
     await postSample(bank, accountId, 10_000);
     async function review(account) {
