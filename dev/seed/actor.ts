@@ -3,7 +3,7 @@ import { sessionsOf } from '../../functions/src/access/sessions';
 import type { Bank } from '../../functions/src/core/bank';
 import { serve } from '../../functions/src/serve';
 
-/** The session that scripts act through. It never goes idle. */
+/** The session that scripts act through. It never goes idle, or is asked for its password. */
 export const SCRIPT_SESSION = 'script';
 
 const FAR_FUTURE = Date.UTC(2199, 0);
@@ -21,6 +21,8 @@ export async function actAs(bank: Bank, userId: string): Promise<Actor> {
     deviceName: 'Script',
     createdAt: bank.securityClock.now(),
     lastActiveAt: FAR_FUTURE,
+    unlockedAt: FAR_FUTURE,
+    passwordAt: FAR_FUTURE,
     publicKey: null,
   });
   const identity = { uid: userId, provider: 'custom', sessionId: SCRIPT_SESSION };

@@ -12,7 +12,7 @@ import {
   text,
   uuid,
 } from '../core/fields';
-import { codeSentSchema, proofSchema } from '../signIn/calls';
+import { codeSentSchema, passwordToken, proofSchema } from '../signIn/calls';
 import { networkExceptionSchema, settlementSchema } from './exceptions';
 import {
   accountType,
@@ -137,7 +137,7 @@ export const paymentCalls = defineCalls({
   requestPaymentCode: {
     access: 'customer',
     limit: 'codes',
-    input: onePayment,
+    input: v.strictObject({ ...onePayment.entries, passwordToken: v.optional(passwordToken) }),
     output: codeSentSchema,
   },
   requestPaymentChallenge: {

@@ -48,7 +48,7 @@ export const settingsCalls = defineCalls({
     input: v.strictObject({ passwordToken, newPassword }),
     output: nothing,
   },
-  /** The code can be left out straight after signing in. */
+  /** The code can be left out straight after signing in, or creating a sign-in. */
   turnOnBiometrics: {
     access: 'customer',
     input: v.strictObject({ code: v.optional(code), publicKey: rsaBytes }),

@@ -83,7 +83,7 @@ export const signInCalls = defineCalls({
   requestProofCode: {
     access: 'customer',
     limit: 'codes',
-    input: forPurpose,
+    input: v.strictObject({ ...forPurpose.entries, passwordToken: v.optional(passwordToken) }),
     output: codeSentSchema,
   },
   requestProofChallenge: { access: 'customer', input: forPurpose, output: challengeSchema },

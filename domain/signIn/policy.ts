@@ -37,6 +37,9 @@ export const IDLE_LOCK = 5 * MINUTE;
 export const IDLE_WARNING = 30 * SECOND;
 export const KEEP_ALIVE_EVERY = 20 * SECOND;
 
+/** However busy a session is, it locks this long after it was opened. */
+export const LONGEST_UNLOCKED = HOUR;
+
 /** A session ends once it has gone unused for this long. */
 export const UNUSED_SESSION_LIFE = 90 * DAY;
 
@@ -45,6 +48,9 @@ export const MOST_DEVICES = 10;
 
 /** How long a typed password stands, which is long enough to ask for a second code. */
 export const PASSWORD_PROOF_LIFE = 10 * MINUTE;
+
+/** After the password is given, a session can have payment codes texted for this long without it. */
+export const PASSWORD_COVERS_CODES_FOR = 5 * MINUTE;
 
 /** Biometrics open the offline cache for this long after the bank last answered the session. */
 export const OFFLINE_UNLOCK_FOR = 7 * DAY;

@@ -1,8 +1,15 @@
 import { useEffect } from 'react';
+import type { Input } from '../../domain/contract';
 import type { Proof } from '../../domain/signIn/calls';
 import type { ProofPurpose } from '../../domain/signIn/wording';
 import { signForPurpose } from '../services/biometricService';
-import { beginSignIn, finishSignIn, sendPasswordReset } from '../services/signInService';
+import { unlessPasswordFirst } from '../services/passwordFirst';
+import {
+  beginSignIn,
+  finishSignIn,
+  proveOwnPassword,
+  sendPasswordReset,
+} from '../services/signInService';
 import { endAbandonedSessions, signOut } from '../services/signOutService';
 import {
   beginUnlock,
@@ -24,6 +31,13 @@ export const useUnlockByBiometrics = () => useAction(unlockByBiometrics);
 export const useSendPasswordReset = () => useAction(sendPasswordReset);
 export const useSignOut = () => useAction(signOut);
 export const useRequestProofCode = () => useCall('requestProofCode');
+export const useProveOwnPassword = () => useAction(proveOwnPassword);
+
+/** Asks for a code without the password. It gives null if the bank wants that first. */
+export const useFirstCode = <Name extends 'requestPaymentCode' | 'requestProofCode'>(name: Name) =>
+  useAction(({ call }, input: Input<Name>) =>
+    unlessPasswordFirst(call<'requestPaymentCode' | 'requestProofCode'>(name, input)),
+  );
 
 /** Shows the phone's prompt, and hands its signature on. Cancelling the prompt does nothing. */
 export const useBiometricProof = (

@@ -10,13 +10,15 @@ import {
   keyLost,
   offerAnswered,
 } from '../store/biometricsSlice';
+import { unlessPasswordFirst } from './passwordFirst';
 import type { Runtime } from './runtime';
 
 /** A key that the phone has made, and that the bank will take once the texted code is answered. */
 export interface Enrolment {
   label: string;
   publicKey: string;
-  sent: CodeSent;
+  /** Null while the bank waits for the password. Only an applicant, who has none, gets a code at once. */
+  sent: CodeSent | null;
 }
 
 /** Has Home ask about them, unless they are on already or the phone has none. */
@@ -47,7 +49,7 @@ export async function beginEnrolment(runtime: Runtime, label: string): Promise<E
   } catch (error) {
     if (!isRefusal(error, 'code_expired')) throw error;
   }
-  const sent = await call('requestProofCode', { purpose: 'enrol' });
+  const sent = await unlessPasswordFirst(call('requestProofCode', { purpose: 'enrol' }));
   store.dispatch(offerAnswered());
   return { label, publicKey, sent };
 }

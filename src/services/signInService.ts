@@ -54,6 +54,11 @@ export const provePassword = ({ backend }: Runtime, { email, password }: Login) 
     );
   });
 
+export async function proveOwnPassword(runtime: Runtime, password: string) {
+  const { email } = await runtime.call('getProfile', {});
+  return provePassword(runtime, { email, password });
+}
+
 export async function changePassword(
   runtime: Runtime,
   { newPassword, ...login }: Login & { newPassword: string },

@@ -170,6 +170,8 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
   await phone.tap('Security');
   await phone.tap(/^Biometrics/);
   await tapTwice(/^Use Face ID/, 'switch');
+  await phone.fill('Password', PASSWORD);
+  await tapTwice('Text me a code');
   await phone.fillCode(payer);
   await tapTwice('Turn on Face ID');
   await expect(faceId).toBeChecked();
@@ -224,7 +226,9 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
     unlock: 2,
     // The first finds that a code is needed.
     turnOnBiometrics: 2,
-    ...onceEach('requestProofCode', 'turnOffBiometrics', 'beginUnlock'),
+    // The first finds that the password is needed.
+    requestProofCode: 2,
+    ...onceEach('turnOffBiometrics', 'beginUnlock'),
     ...onceEach('requestUnlockChallenge', 'requestUnlockCode', 'revealPerkCode', 'removeDevice'),
     ...onceEach('addInternationalPayee', 'quoteInternational'),
     ...onceEach('requestPaymentChallenge', 'confirmPayment'),

@@ -1,5 +1,7 @@
 import { PASSWORD } from '../../dev/logins';
 import { OTHER_BANKS } from '../../dev/otherBanks';
+import { SCRIPT_SESSION } from '../../dev/seed/actor';
+import { sessionsOf } from '../../functions/src/access/sessions';
 import { resetPassword } from '../support/passwords';
 import { expect, test } from './support/journey';
 import { phoneOn } from './support/phone';
@@ -33,6 +35,44 @@ test.describe('@recovery', () => {
     await phone.shows(/3 tries left/);
     await phone.enterCode(customer);
     await phone.shows('£25,000.00');
+  });
+
+  test("a phone snatched while unlocked can't pay, or lift a stop, without the password", async ({
+    phone,
+    world,
+  }) => {
+    const customer = await world.addCustomer({ pence: 90_000 });
+    await customer.call('addPayee', OTHER_BANKS.timber);
+    await phone.signIn(customer);
+    const sessions = await sessionsOf(world.bank, customer.userId).listDocuments();
+    const agePassword = () =>
+      sessions.find(({ id }) => id !== SCRIPT_SESSION).update({ passwordAt: 0 });
+
+    await agePassword();
+    await phone.tap('Pay');
+    await phone.tap(/^Fenland Timber/);
+    await phone.fill('Amount', '400');
+    await phone.tap('Review payment');
+    await phone.tap('Confirm with a code');
+    await phone.fill('Password', 'Harbour123');
+    await phone.tap('Text me a code');
+    await phone.shows(/^That isn't your current password/);
+    await phone.check('payment-password');
+    expect(await world.textsTo(customer.mobile)).toEqual([]);
+    await phone.askForCode();
+    await phone.enterCode(customer, 'Pay £400.00');
+    await phone.tap('Done');
+
+    await agePassword();
+    await customer.call('stopPayments', {});
+    await phone.tap('Lift the stop');
+    await phone.tap('Confirm with a code');
+    await phone.shows('Enter your password');
+    await phone.check('proof-password');
+    await phone.askForCode();
+    await phone.enterCode(customer, 'Allow payments again');
+    await expect(phone.button('Allow payments again')).toBeHidden();
+    expect((await customer.call('getHome', {})).paymentStop).toBeNull();
   });
 
   test('a reset password throws the other phone out, in the middle of its payment', async ({

@@ -162,6 +162,7 @@ test.describe('@payments', () => {
     await phone.tap('Security');
     await phone.tap(/^Biometrics/);
     await page.getByRole('switch', { name: 'Use Face ID' }).click();
+    await phone.askForCode();
     await phone.enterCode(payer, 'Turn on Face ID');
     await expect(page.getByRole('switch', { name: 'Use Face ID' })).toBeChecked();
     await phone.tap('Back');

@@ -18,6 +18,7 @@ async function signInWithBiometrics(phone, world) {
   await phone.signIn(customer);
   await open(phone, 'Security', /^Biometrics/);
   await toggle(phone, 'Use Face ID').click();
+  await phone.askForCode();
   await phone.enterCode(customer, 'Turn on Face ID');
   await expect(toggle(phone, 'Use Face ID')).toBeChecked();
   return customer;

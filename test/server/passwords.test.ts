@@ -160,7 +160,7 @@ test('a new phone raises a notice and a text', async () => {
   const signIn = signingIn(customer);
   await signIn.request();
   await signIn.answer(lastCode(bank));
-  expect(await noticeTitles(customer)).toEqual(['A new phone has signed in']);
+  expect(await noticeTitles(customer)).toEqual(['A phone has signed in']);
   expect(await alertsTextedTo(customer)).toEqual([
     expect.stringMatching(/new phone.*"iPhone" #\w{4}\./),
   ]);

@@ -4,6 +4,7 @@ import { report } from '../../dev/functions/pretendNetwork';
 import { PASSWORD } from '../../dev/logins';
 import { CALL_NAMES, definitionOf } from '../../domain/contract';
 import { MINUTE } from '../../domain/time/clock';
+import { sessionsOf } from '../../functions/src/access/sessions';
 import { jobs } from '../../functions/src/jobs';
 import { MIGRATIONS } from '../../functions/src/migrations';
 import { serve } from '../../functions/src/serve';
@@ -177,4 +178,19 @@ test('the migrations leave nothing to upgrade, and running them afresh changes n
   await bank.db.doc('migrations/progress').delete();
   await migrate(bank);
   expect(await everyDocument(bank)).toEqual(migrated);
+});
+
+test('a customer with more sessions than the limit keeps the ten last used', async () => {
+  const bank = await openReleasedBank();
+  const sessions = sessionsOf(bank, bank.nia.userId);
+  await bank.db.recursiveDelete(sessions);
+  const ids = Array.from({ length: 12 }, (_, n) => `phone${10 + n}`);
+  for (const [age, id] of ids.entries()) {
+    const at = bank.securityClock.now() - age * MINUTE;
+    await sessions
+      .doc(id)
+      .create({ id, deviceName: 'iPhone', createdAt: at, lastActiveAt: at, publicKey: null });
+  }
+  await migrate(bank);
+  expect((await sessions.get()).docs.map(({ id }) => id)).toEqual(ids.slice(0, 10));
 });

@@ -8,6 +8,7 @@ import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { newBiometricKey } from '../support/biometricKey';
 import { addCustomer } from '../support/customers';
+import { passwordTokenOf } from '../support/passwords';
 import { exampleOf } from '../support/schemaExamples';
 import {
   byPassword,
@@ -34,6 +35,7 @@ beforeEach(async () => {
 
 const wait = ms => bank.securityClock.advance(ms);
 const storedUser = () => readOne(users(bank).doc(customer.userId));
+const toEnrol = () => ({ purpose: 'enrol', passwordToken: passwordTokenOf(bank, customer) });
 
 async function newPhone(name) {
   const { call, sessionId, signOutKey } = await newSession(bank, customer, name);
@@ -46,7 +48,7 @@ async function newPhone(name) {
     challenge: async () => (await call('requestUnlockChallenge')).challenge,
     unlock: proof => outcome('unlock', { proof }),
     async enrol({ publicKey } = KEY) {
-      await call('requestProofCode', { purpose: 'enrol' });
+      await call('requestProofCode', toEnrol());
       return outcome('turnOnBiometrics', { publicKey, code: lastCode(bank) });
     },
   };
@@ -61,9 +63,9 @@ describe('enrolling a key', () => {
     expect(await turnOn(phone, '123456')).toBe('code_expired');
     await phone.call('requestProofCode', { purpose: 'liftStop' });
     expect(await turnOn(phone)).toBe('code_expired');
-    await tablet.call('requestProofCode', { purpose: 'enrol' });
+    await tablet.call('requestProofCode', toEnrol());
     expect(await turnOn(phone)).toBe('code_expired');
-    await phone.call('requestProofCode', { purpose: 'enrol' });
+    await phone.call('requestProofCode', toEnrol());
     expect(await turnOn(phone, lastCode(bank) === '000000' ? '111111' : '000000')).toBe(
       'wrong_code',
     );
@@ -210,7 +212,7 @@ describe('the mobile number', () => {
 
   test('survives every call that a password or a session can make, with every code texted', async () => {
     await bank.auth.updateUser(byPassword(customer).uid, { phoneNumber: NEW_MOBILE });
-    await customer.call('requestProofCode', { purpose: 'enrol' });
+    await customer.call('requestProofCode', toEnrol());
     const inNewSession = async () => inSession(await startSession(bank, customer.userId, 'Phone'));
     for (const caller of [() => byPassword(customer), inNewSession]) {
       for (const name of CALL_NAMES) {

@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { CollectionGroup } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
 import type { SessionGrant } from '../../../domain/signIn/calls';
-import { IDLE_LOCK, MOST_DEVICES, UNUSED_SESSION_LIFE } from '../../../domain/signIn/policy';
+import {
+  CODE_LIFE,
+  IDLE_LOCK,
+  MOST_DEVICES,
+  UNUSED_SESSION_LIFE,
+} from '../../../domain/signIn/policy';
 import { SESSION_ENDINGS, type SessionEnding } from '../../../domain/signIn/wording';
 import { DAY, type Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
@@ -20,8 +25,12 @@ export interface SessionRecord {
   lastActiveAt: Instant;
   /** The public half of the device's biometric key, as base64 SPKI. */
   publicKey: string | null;
-  /** It began with the password and a code, and has had no key yet. */
-  mayEnrol?: boolean;
+  /** When it was last unlocked. One from release 1.0.0 has none until it is migrated. */
+  unlockedAt?: Instant;
+  /** When the password was last given in it, if that was after it began. */
+  passwordAt?: Instant;
+  /** Until then it can take one key with no further proof, as both factors have just been given. */
+  mayEnrolUntil?: Instant;
   /** Only its own phone is told this, unlike its id. */
   signOutKey?: string;
 }
@@ -40,7 +49,7 @@ const endingsOf = (bank: Bank, userId: string) =>
 
 const ENDING_KEPT_FOR = 365 * DAY;
 
-/** Far over the limit of devices, since release 1.0.0 set no limit. */
+/** Far over the limit of devices, which holds for those of release 1.0.0 only once they are migrated. */
 const SESSIONS_READ = 20 * MOST_DEVICES;
 
 const byLatestUse = (bank: Bank, userId: string) =>
@@ -117,8 +126,9 @@ export async function editSessions(tx: Tx, bank: Bank, userId: string) {
         deviceName,
         createdAt: now,
         lastActiveAt: now,
+        unlockedAt: now,
         publicKey: null,
-        mayEnrol,
+        mayEnrolUntil: mayEnrol ? now + CODE_LIFE : 0,
         signOutKey: randomUUID(),
       };
       tx.create(refOf(session.id), session);
@@ -127,7 +137,7 @@ export async function editSessions(tx: Tx, bank: Bank, userId: string) {
     },
 
     setKey(sessionId: string, publicKey: string | null) {
-      tx.update(refOf(sessionId), { publicKey, mayEnrol: false });
+      tx.update(refOf(sessionId), { publicKey, mayEnrolUntil: 0 });
       become(sessions.map(each => (each.id === sessionId ? { ...each, publicKey } : each)));
     },
   };

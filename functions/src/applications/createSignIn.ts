@@ -1,8 +1,9 @@
 import { Refusal } from '../../../domain/core/refusal';
+import { CODE_LIFE } from '../../../domain/signIn/policy';
 import { isAddressTaken, saveLogin } from '../access/addresses';
 import type { Customer } from '../access/gate';
 import { changedAtOf } from '../access/logins';
-import { endSessions } from '../access/sessions';
+import { endSessions, sessionsOf } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
@@ -48,6 +49,11 @@ export async function createSignIn(
     tx.update(users(bank).doc(caller.uid), {
       hasPassword: true,
       loginChangedAt: changedAtOf(saved),
+    });
+    const now = bank.securityClock.now();
+    tx.update(sessionsOf(bank, caller.uid).doc(caller.session.id), {
+      passwordAt: now,
+      mayEnrolUntil: now + CODE_LIFE,
     });
     markChanged(tx, bank, caller.uid, 'profile');
     return {};

@@ -5,6 +5,7 @@ import type { Migration } from './migration';
 import { addBusinessNameKeys, addUserNameKeys } from './nameKeys';
 import { refoldCategoryKeys, refoldSearchWords } from './refoldNames';
 import { runMigrations } from './run';
+import { limitSessions } from './sessions';
 
 /** In the order that they apply. A new one goes at the end: see docs/stored-data.md. */
 export const MIGRATIONS: Migration[] = [
@@ -14,6 +15,7 @@ export const MIGRATIONS: Migration[] = [
   ...feeMigrations,
   addUserNameKeys,
   addBusinessNameKeys,
+  limitSessions,
 ];
 
 export const migrationJobs = {

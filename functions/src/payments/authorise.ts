@@ -6,8 +6,8 @@ import { quotedName } from '../../../domain/signIn/wording';
 import type { Instant } from '../../../domain/time/clock';
 import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
+import { sendConfirmingCode } from '../signIn/confirmingCode';
 import { issueChallenge } from '../signIn/proof';
-import { sendCodeTo } from '../signIn/sendCode';
 import { payments, readPayment } from './records';
 
 /** What a code or a signature allows: this amount, to this payee, once. */
@@ -33,10 +33,10 @@ async function readUnconfirmed(bank: Bank, userId: string, paymentId: string) {
 }
 
 export const authoriseHandlers = {
-  async requestPaymentCode(bank, { user }, { paymentId }) {
-    const payment = await readUnconfirmed(bank, user.id, paymentId);
-    return sendCodeTo(bank, user, {
-      kind: 'confirm',
+  async requestPaymentCode(bank, caller, { paymentId, passwordToken }) {
+    const payment = await readUnconfirmed(bank, caller.uid, paymentId);
+    return sendConfirmingCode(bank, caller, {
+      passwordToken,
       purpose: purposeOf(payment),
       action: `pay ${formatPence(payment.amountPence)} to ${quotedName(payment.payee.name) ?? 'your payee'}`,
     });

@@ -2,7 +2,6 @@ import { createPublicKey } from 'node:crypto';
 import attempt from 'lodash-es/attempt';
 import isError from 'lodash-es/isError';
 import { Refusal } from '../../../domain/core/refusal';
-import { CODE_LIFE } from '../../../domain/signIn/policy';
 import type { Customer } from '../access/gate';
 import { editSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
@@ -26,8 +25,8 @@ function isStrongKey(publicKey: string): boolean {
 }
 
 /**
- * A key can confirm payments, so an open session is not enough to enrol one: it takes a code. The one
- * that began the session stands for that once, for as long as a code lasts.
+ * A key can confirm payments, so an open session is not enough to enrol one: it takes the password and
+ * a code. Those that have just signed the customer in stand for that once.
  */
 export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, code?: string) {
   if (!isStrongKey(publicKey))
@@ -38,8 +37,7 @@ export async function enrolKey(bank: Bank, caller: Customer, publicKey: string, 
   if (code)
     return transactWithProof(bank, caller, { purpose: 'enrol' }, { by: 'code', code }, enrol);
 
-  const { mayEnrol, createdAt } = caller.session;
-  if (!mayEnrol || bank.securityClock.now() - createdAt >= CODE_LIFE) {
+  if (bank.securityClock.now() >= (caller.session.mayEnrolUntil ?? 0)) {
     throw new Refusal('code_expired', 'Turning on biometrics needs a new code.');
   }
   return transactUnlessPasswordChanged(bank, caller.user, enrol);

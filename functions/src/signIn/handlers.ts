@@ -36,7 +36,7 @@ export const signInHandlers: Handlers<typeof signInCalls> = {
           tx.update(users(bank).doc(uid), { loginChangedAt: changedAtOf(login) });
         raiseSecurityAlert(tx, bank, uid, {
           id: `signIn_${started.id}`,
-          title: 'A new phone has signed in',
+          title: 'A phone has signed in',
           body: `It's listed in Devices as ${quotedName(deviceName) ?? 'a phone'} ${deviceTag(started.id)}.`,
           link: { to: 'devices' },
         });

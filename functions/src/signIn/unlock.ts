@@ -1,8 +1,9 @@
-import type { signInCalls } from '../../../domain/signIn/calls';
+import type { Proof, signInCalls } from '../../../domain/signIn/calls';
+import { IDLE_LOCK, LONGEST_UNLOCKED } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
 import type { Customer } from '../access/gate';
 import type { Handlers } from '../access/handler';
-import { sessionsOf } from '../access/sessions';
+import { type SessionRecord, sessionsOf } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { requirePassword, transactUnlessPasswordChanged } from './passwordChanges';
@@ -12,10 +13,23 @@ import { sendCodeTo } from './sendCode';
 
 const unlocking = ({ session }: Customer) => `unlock:${session.id}`;
 
+/** Any later use is not counted, so whoever holds the phone can't keep it unlocked for ever. */
+const lastCountedUse = ({ createdAt, unlockedAt = createdAt }: SessionRecord): Instant =>
+  unlockedAt + LONGEST_UNLOCKED - IDLE_LOCK;
+
 async function markActive(tx: Tx, bank: Bank, { uid, session }: Customer, at: Instant) {
   const ref = sessionsOf(bank, uid).doc(session.id);
   const { stored } = await readAll(tx, { stored: ref });
   if (stored && stored.lastActiveAt < at) tx.update(ref, { lastActiveAt: at });
+  return {};
+}
+
+async function markUnlocked(tx: Tx, bank: Bank, caller: Customer, { by }: Proof) {
+  const now = bank.securityClock.now();
+  await markActive(tx, bank, caller, now);
+  // A code for unlocking is texted only once the password has been given.
+  const opened = { unlockedAt: now, ...(by === 'code' && { passwordAt: now }) };
+  tx.update(sessionsOf(bank, caller.uid).doc(caller.session.id), opened);
   return {};
 }
 
@@ -41,7 +55,7 @@ export const unlockHandlers = {
 
   unlock(bank, caller, { proof }) {
     const attempt = { purpose: unlocking(caller), proof, publicKey: caller.session.publicKey };
-    const open = (tx: Tx) => markActive(tx, bank, caller, bank.securityClock.now());
+    const open = (tx: Tx) => markUnlocked(tx, bank, caller, proof);
     return transactUnlessPasswordChanged(
       bank,
       caller.user,
@@ -50,8 +64,10 @@ export const unlockHandlers = {
   },
 
   // Only this keeps a session open, so one whose password has changed ends or locks within the idle time.
-  keepAlive: (bank, caller, { idleMs }) =>
-    transactUnlessPasswordChanged(bank, caller.user, tx =>
-      markActive(tx, bank, caller, bank.securityClock.now() - idleMs),
-    ),
+  keepAlive(bank, caller, { idleMs }) {
+    const usedAt = Math.min(bank.securityClock.now() - idleMs, lastCountedUse(caller.session));
+    return transactUnlessPasswordChanged(bank, caller.user, tx =>
+      markActive(tx, bank, caller, usedAt),
+    );
+  },
 } satisfies Partial<Handlers<typeof signInCalls>>;

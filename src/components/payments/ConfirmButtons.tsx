@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Payment } from '../../../domain/payments/model';
-import { useConfirmPayment, useRequestPaymentCode } from '../../hooks/usePayments';
+import { useConfirmPayment } from '../../hooks/usePayments';
+import { useFirstCode } from '../../hooks/useSignIn';
 import { ProofButtons } from '../signIn/ProofButtons';
 
 export function ConfirmButtons({ payment }: { payment: Payment }) {
   const navigation = useNavigation();
   const sign = useConfirmPayment(payment);
-  const requestCode = useRequestPaymentCode();
+  const requestCode = useFirstCode('requestPaymentCode');
   return (
     <ProofButtons
       signing={sign}

@@ -1,9 +1,8 @@
-import { useState } from 'react';
-import type { CodeSent, Proof } from '../../../domain/signIn/calls';
+import type { Proof } from '../../../domain/signIn/calls';
 import { PROOF_PURPOSES, type ProofPurpose } from '../../../domain/signIn/wording';
-import { useBiometricProof, useRequestProofCode } from '../../hooks/useSignIn';
+import { useBiometricProof, useFirstCode, useRequestProofCode } from '../../hooks/useSignIn';
 import { Sheet, Text } from '../ui';
-import { CodeForm } from './CodeForm';
+import { ConfirmingCode } from './ConfirmingCode';
 import { ProofButtons } from './ProofButtons';
 
 interface ProofSheetProps {
@@ -20,27 +19,28 @@ interface ProofSheetProps {
 
 /** Takes a fresh proof, by biometrics or a texted code. It is open for as long as it is rendered. */
 export function ProofSheet({ purpose, subject, confirmLabel, onProof, onClose }: ProofSheetProps) {
-  const [sent, setSent] = useState<CodeSent>();
   const finish = (proof: Proof) => onProof(proof).then(onClose);
   const sign = useBiometricProof(purpose, finish, subject);
+  const firstCode = useFirstCode('requestProofCode');
   const requestCode = useRequestProofCode();
   return (
     <Sheet title="Confirm it's you" onClose={onClose}>
-      {sent ? (
-        <CodeForm
-          sent={sent}
+      {firstCode.isSuccess ? (
+        <ConfirmingCode
+          sent={firstCode.data}
           confirmLabel={confirmLabel}
           onSubmit={code => finish({ by: 'code', code })}
-          onResend={() => requestCode.mutateAsync({ purpose, subject })}
+          onRequest={password => requestCode.mutateAsync({ purpose, subject, ...password })}
+          onLeave={onClose}
         />
       ) : (
         <>
           <Text>We check that it's you before we {PROOF_PURPOSES[purpose]}.</Text>
           <ProofButtons
             signing={sign}
-            requestingCode={requestCode}
+            requestingCode={firstCode}
             onBiometrics={() => sign.mutate()}
-            onCode={() => requestCode.mutate({ purpose, subject }, { onSuccess: setSent })}
+            onCode={() => firstCode.mutate({ purpose, subject })}
           />
         </>
       )}

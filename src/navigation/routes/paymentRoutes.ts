@@ -24,7 +24,7 @@ export type PaymentParams = {
   /** `again` is an earlier payment to fill the form from. */
   PayAmount: { accountId: string; payee: Payee; again?: Payment };
   ReviewPayment: { payment: Payment };
-  PaymentCode: { payment: Payment; sent: CodeSent };
+  PaymentCode: { payment: Payment; sent: CodeSent | null };
   Payment: { paymentId: string };
 };
 

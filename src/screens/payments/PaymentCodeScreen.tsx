@@ -1,20 +1,20 @@
 import { formatPence } from '../../../domain/money/format';
 import { Screen } from '../../components/common';
-import { CodeForm } from '../../components/signIn/CodeForm';
+import { ConfirmingCode } from '../../components/signIn/ConfirmingCode';
 import { useConfirmPayment, useRequestPaymentCode } from '../../hooks/usePayments';
 import type { ScreenProps } from '../../types/navigation';
 
 export function PaymentCodeScreen({ route }: ScreenProps<'PaymentCode'>) {
   const { payment, sent } = route.params;
   const confirm = useConfirmPayment(payment);
-  const resend = useRequestPaymentCode();
+  const requestCode = useRequestPaymentCode();
   return (
     <Screen white title="Confirm payment">
-      <CodeForm
+      <ConfirmingCode
         sent={sent}
         confirmLabel={`Pay ${formatPence(payment.amountPence)}`}
         onSubmit={confirm.mutateAsync}
-        onResend={() => resend.mutateAsync({ paymentId: payment.id })}
+        onRequest={password => requestCode.mutateAsync({ paymentId: payment.id, ...password })}
       />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { Screen } from '../../components/common';
-import { CodeForm } from '../../components/signIn/CodeForm';
+import { ConfirmingCode } from '../../components/signIn/ConfirmingCode';
 import { useFinishEnrolment } from '../../hooks/useBiometrics';
 import { useRequestProofCode } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../types/navigation';
@@ -7,16 +7,16 @@ import type { ScreenProps } from '../../types/navigation';
 export function BiometricsCodeScreen({ navigation, route }: ScreenProps<'BiometricsCode'>) {
   const enrolment = route.params;
   const finish = useFinishEnrolment();
-  const resend = useRequestProofCode();
+  const requestCode = useRequestProofCode();
   return (
     <Screen white title="">
-      <CodeForm
+      <ConfirmingCode
         sent={enrolment.sent}
         confirmLabel={`Turn on ${enrolment.label}`}
         onSubmit={code =>
           finish.mutateAsync({ ...enrolment, code }, { onSuccess: () => navigation.goBack() })
         }
-        onResend={() => resend.mutateAsync({ purpose: 'enrol' })}
+        onRequest={password => requestCode.mutateAsync({ purpose: 'enrol', ...password })}
       />
     </Screen>
   );

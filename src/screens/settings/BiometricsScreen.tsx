@@ -43,7 +43,7 @@ export function BiometricsScreen() {
           <Callout
             icon="info-outline"
             title="Only on a phone that's yours alone"
-            text="Anyone whose face or fingerprint is saved on it could use your account. Turning this on takes a texted code, and signing out turns it off."
+            text="Anyone whose face or fingerprint is saved on it could use your account. Turning this on takes your password and a texted code, and signing out turns it off."
           />
         </>
       )}

@@ -82,10 +82,15 @@ export function phoneOn(page, world) {
       await phone.shows('Coppice is locked');
     },
 
-    async unlock(customer) {
-      await phone.tap(/^Unlock( another way)?$/);
+    /** Gives the password where a code is texted only after it. */
+    async askForCode() {
       await phone.fill('Password', PASSWORD);
       await phone.tap('Text me a code');
+    },
+
+    async unlock(customer) {
+      await phone.tap(/^Unlock( another way)?$/);
+      await phone.askForCode();
       await phone.enterCode(customer);
     },
 
