@@ -53,6 +53,21 @@ test('a staff document with no roles can only answer support', async () => {
   expect(await outcomeOf(agent.call('listChequeQueue', {}))).toBe('not_allowed');
 });
 
+test('these calls, and no others, can need a second agent', () => {
+  const needing = approval =>
+    CALL_NAMES.filter(name => contract[name].approval === approval).sort();
+  expect(needing('always')).toEqual(['changeEmail', 'changeMobile', 'restoreSignIn']);
+  expect(needing('byAmount')).toEqual([
+    'creditCounterDeposit',
+    'creditCustomer',
+    'decideDispute',
+    'refundFee',
+    'releaseClosingBalance',
+    'settleNetworkException',
+    'writeOffAccount',
+  ]);
+});
+
 describe('an agent’s own affairs', () => {
   test('are refused by every call that can name them', async () => {
     const own = await addPayer(bank);
