@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import isMatch from 'lodash-es/isMatch';
 import { useEffect, useRef } from 'react';
 import * as v from 'valibot';
@@ -8,7 +9,7 @@ import { useToday } from './useBankTime';
 
 /**
  * Tells the bank of a corrected name, date of birth or e-mail address. Give it the answers while those
- * are on screen, and null otherwise. It sends them when asked, and also when they leave the screen.
+ * are on screen, and null otherwise. It sends them when asked, and when they leave the screen edited.
  */
 export function useCorrection(answers: Answers | null) {
   const typed = v.safeParse(personForm(useToday()), answers);
@@ -25,8 +26,10 @@ export function useCorrection(answers: Answers | null) {
 
   useEffect(() => {
     if (!isShown) return;
+    // Until the details on file have loaded, even untouched answers count as a correction.
+    const untouched = unsent.current;
     return () => {
-      if (unsent.current) mutate(unsent.current);
+      if (unsent.current && !isEqual(unsent.current, untouched)) mutate(unsent.current);
     };
   }, [isShown, mutate]);
 

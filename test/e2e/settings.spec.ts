@@ -161,6 +161,8 @@ test.describe('@settings', () => {
     await form.getByLabel('New number').fill('+44 7700 900077');
     await form.getByLabel('Reason').fill('Seen in a branch, with a passport');
     await form.getByRole('button').click();
+    await expect(form.getByRole('status')).toContainText('a second agent must approve');
+    await office.getByRole('button', { name: 'Approve as Jo' }).click();
     await phone.shows('07700 900077');
   });
 
