@@ -162,6 +162,6 @@ test('a new phone raises a notice and a text', async () => {
   await signIn.answer(lastCode(bank));
   expect(await noticeTitles(customer)).toEqual(['A phone has signed in']);
   expect(await alertsTextedTo(customer)).toEqual([
-    expect.stringMatching(/new phone.*"iPhone" #\w{4}\./),
+    expect.stringMatching(/A phone has signed in.*"iPhone" #\w{4}\./),
   ]);
 });
