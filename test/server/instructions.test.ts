@@ -2,15 +2,18 @@ import { randomUUID } from 'node:crypto';
 import { sampleDeposit } from '../../dev/seed/cheques';
 import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { contract } from '../../domain/contract';
+import { paidEntry, reportProblem } from '../support/cases';
+import { closingRequest } from '../support/closing';
 import { addCustomer } from '../support/customers';
-import { openTestBank } from '../support/testBank';
+import { addPayer } from '../support/payments';
+import { lastCode, openTestBank } from '../support/testBank';
 
-let bank, customer;
+let bank, saver, customer, prepared;
 
 beforeAll(async () => {
   bank = await openTestBank('2026-01-15T10:00Z');
-  customer = await addCustomer(bank, { pence: 500_000 });
-  await customer.call('applyAsCustomer', {
+  saver = await addCustomer(bank, { pence: 500_000 });
+  await saver.call('applyAsCustomer', {
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
@@ -18,10 +21,15 @@ beforeAll(async () => {
   });
 });
 
+beforeEach(() => {
+  customer = saver;
+});
+
+/** `prepare` runs before each test. A kind that can be sent only once takes a new customer there. */
 const KINDS = {
   cheque: {
-    send: idempotencyKey =>
-      customer.call('depositCheque', { ...sampleDeposit(customer, 40_100), idempotencyKey }),
+    prepare: () => sampleDeposit(customer, 40_100),
+    send: idempotencyKey => customer.call('depositCheque', { ...prepared, idempotencyKey }),
     arrived: { status: 'pending', summary: 'Cheque for £401.00' },
   },
   savingsMove: {
@@ -32,12 +40,32 @@ const KINDS = {
     send: id => customer.call('makeComplaint', { id, topic: 'fees', body: 'Charged twice.' }),
     arrived: { status: 'done', summary: expect.stringMatching(/^C.+ · A fee or charge$/) },
   },
+  dispute: {
+    async prepare() {
+      customer = await addPayer(bank);
+      return paidEntry(bank, customer, 1000);
+    },
+    send: id => reportProblem(customer, prepared, 'notArrived', { id }),
+    arrived: { status: 'done', summary: expect.stringMatching(/^D.+ · It hasn't arrived$/) },
+  },
+  closing: {
+    async prepare() {
+      customer = await addCustomer(bank, { pence: 1000 });
+      return closingRequest(customer, () => lastCode(bank), null);
+    },
+    send: idempotencyKey => customer.call('requestClosing', { ...prepared, idempotencyKey }),
+    arrived: { status: 'done', summary: 'Current account' },
+  },
 };
 
 const settle = (kind, key, who = customer) => who.call('settleInstruction', { kind, key });
 
 describe.each(contract.settleInstruction.input.entries.kind.options)('settling a %s', kind => {
-  const { send, arrived } = KINDS[kind];
+  const { prepare, send, arrived } = KINDS[kind];
+
+  beforeEach(async () => {
+    prepared = await prepare?.();
+  });
 
   test('finds one that arrived, for its sender alone', async () => {
     const key = randomUUID();
@@ -65,10 +93,10 @@ describe.each(contract.settleInstruction.input.entries.kind.options)('settling a
 });
 
 test('settling again tells of a later rejection, with its reason', async () => {
-  const key = randomUUID();
-  const { id } = await KINDS.cheque.send(key);
+  const deposit = sampleDeposit(customer, 40_100);
+  const { id } = await customer.call('depositCheque', deposit);
   await bank.agent.call('rejectCheque', { chequeId: id, reason: "It hasn't been signed." });
-  expect(await settle('cheque', key)).toMatchObject({
+  expect(await settle('cheque', deposit.idempotencyKey)).toMatchObject({
     id,
     status: 'rejected',
     reason: "It hasn't been signed.",
