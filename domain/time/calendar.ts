@@ -11,21 +11,26 @@ export type IsoDate = string;
 /** A UK calendar month, `YYYY-MM`. */
 export type IsoMonth = string;
 
-// Dates are parsed and printed in the same zone, so the host's zone cancels out.
+/**
+ * Midnight in the host's zone. Dates are printed in that zone too, so it cancels out. `parseISO`
+ * gives the same, but is many times slower, and Home works out hundreds of dates.
+ */
+export const toDate = (date: IsoDate): Date => new Date(`${date}T00:00:00`);
+
 const print = (date: Date): IsoDate => formatISO(date, { representation: 'date' });
 
 export const isIsoDate = (text: string): boolean =>
   /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 
 export const plusDays = (date: IsoDate, days: number): IsoDate =>
-  print(addDays(parseISO(date), days));
+  print(addDays(toDate(date), days));
 
 /** A month that is too short gives its last day. */
 export const plusMonths = (date: IsoDate, months: number): IsoDate =>
-  print(addMonths(parseISO(date), months));
+  print(addMonths(toDate(date), months));
 
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
-  differenceInCalendarDays(parseISO(to), parseISO(from));
+  differenceInCalendarDays(toDate(to), toDate(from));
 
 /** 0 is Monday and 6 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => (new Date(date).getUTCDay() + 6) % 7;

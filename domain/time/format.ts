@@ -1,24 +1,29 @@
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import memoize from 'lodash-es/memoize';
 import { countOf } from '../text/words';
-import { daysBetween, firstDayOf, type IsoDate, type IsoMonth } from './calendar';
+import { daysBetween, firstDayOf, type IsoDate, type IsoMonth, toDate } from './calendar';
 import { HOUR, type Instant, MINUTE } from './clock';
 import { ukDate, ukMinutes } from './ukTime';
 
-const sameYear = (a: IsoDate, b: IsoDate) => a.slice(0, 4) === b.slice(0, 4);
+const yearOf = (date: IsoDate) => date.slice(0, 4);
+
+const sameYear = (a: IsoDate, b: IsoDate) => yearOf(a) === yearOf(b);
+
+/** "1 Mar". There are only 366, and `format` is slow, so each is worked out once. */
+export const formatDayAndMonth: (date: IsoDate) => string = memoize(
+  (date: IsoDate) => format(toDate(date), 'd MMM'),
+  date => date.slice(5),
+);
 
 /** "1 Mar 2026" */
-export const formatDate = (date: IsoDate): string => format(parseISO(date), 'd MMM yyyy');
-
-/** "1 Mar" */
-export const formatDayAndMonth = (date: IsoDate): string => format(parseISO(date), 'd MMM');
+export const formatDate = (date: IsoDate): string => `${formatDayAndMonth(date)} ${yearOf(date)}`;
 
 /** "Sun" */
-export const formatWeekday = (date: IsoDate): string => format(parseISO(date), 'EEE');
+export const formatWeekday = (date: IsoDate): string => format(toDate(date), 'EEE');
 
 /** "March 2026" */
 export const formatMonth = (month: IsoMonth): string =>
-  format(parseISO(firstDayOf(month)), 'MMMM yyyy');
+  format(toDate(firstDayOf(month)), 'MMMM yyyy');
 
 /** "2 Mar to 1 Apr 2026" */
 export const formatPeriod = ({ from, to }: { from: IsoDate; to: IsoDate }): string =>
