@@ -86,6 +86,14 @@ export function priceNotice(
   );
   const effectiveFrom = inFull?.effectiveFrom ?? after.effectiveFrom;
   const changes = priceChanges(before, after);
+  const sentences = [
+    ...changes,
+    ...withdrawals(before, after),
+    ...(effectiveFrom > after.effectiveFrom
+      ? [`To give you full notice, nothing gets worse for you until ${formatDate(effectiveFrom)}.`]
+      : []),
+    ...effectOnPayer(before, { ...after, effectiveFrom }, payer, today),
+  ];
   return {
     id: priceNoticeId(edition),
     topic: 'prices',
@@ -93,16 +101,8 @@ export function priceNotice(
       changes.length > 0
         ? `Our prices from ${formatDate(after.effectiveFrom)}`
         : 'Our prices stay as they are',
-    body: [
-      ...changes,
-      ...withdrawals(before, after),
-      ...(effectiveFrom > after.effectiveFrom
-        ? [
-            `To give you full notice, nothing gets worse for you until ${formatDate(effectiveFrom)}.`,
-          ]
-        : []),
-      ...effectOnPayer(before, { ...after, effectiveFrom }, payer, today),
-    ].join(' '),
+    body: sentences.join(' '),
     link: { to: 'prices' },
+    offersClosing: sentences.includes(STAYING_ACCEPTS),
   };
 }

@@ -57,6 +57,7 @@ function freePeriodEnding(account: FeeAccount, prices: PriceVersion[], today: Is
     until: plusDays(lastDay, -untilDays),
     title: `Your fee-free period ends ${inDays(Math.min(days, daysBetween(today, lastDay)))}`,
     body,
+    offersClosing: true,
     ...(isTexted && { text: body }),
   }));
 }
@@ -73,6 +74,7 @@ function firstFee(fee: Fee, today: IsoDate): Reminder {
     until: eve,
     title: `Your first monthly fee is due on ${formatDate(fee.to)}`,
     body: `${willTake(fee)} ${closeByLine({ closeBy: eve, isPaying: false }, today)}.`,
+    offersClosing: true,
   };
 }
 

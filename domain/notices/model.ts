@@ -13,6 +13,8 @@ const contentSchema = v.object({
   title: v.string(),
   body: v.string(),
   link: v.optional(linkSchema),
+  /** It tells the customer that they can leave, so the inbox shows the way beneath it. */
+  offersClosing: v.optional(v.boolean()),
 });
 
 export const noticeSchema = v.object({

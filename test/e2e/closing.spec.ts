@@ -87,6 +87,8 @@ test('a customer leaves before their first fee, through a rejected pay-out @clos
   await phone.check('home-closed');
   await phone.tap(/^Statements/);
   await phone.shows('Closing statement');
+  await phone.tap(/^What you paid/);
+  await expect(page.getByTestId('fees-paid')).toHaveText('£0.50');
 });
 
 test('a change of mind says what it costs, and an abandoned account is written off @closing', async ({

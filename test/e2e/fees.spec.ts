@@ -83,6 +83,9 @@ test.describe(() => {
       'New',
     );
     await phone.check('notices');
+    await phone.tap(/^Close your account/);
+    await phone.shows('Before it closes', 'Close by 30 Apr 2026 and you pay no more monthly fees');
+    await phone.tap('Back');
     await phone.tap('Back');
     await expect(phone.button('Notices')).toBeVisible();
   });

@@ -22,7 +22,7 @@ export const fromCoppice = (words: string): string => `Coppice: ${words}`;
  * with that id, it does nothing.
  */
 export function raiseNotice(tx: Tx, bank: Bank, userId: string, notice: NewNotice): void {
-  const { id, topic, title, body, link, text, copyTo } = notice;
+  const { id, topic, title, body, link, offersClosing, text, copyTo } = notice;
   const ref = noticesOf(bank, userId).doc(id);
   const countsRef = unreadOf(bank, userId);
   const now = bank.clock.now();
@@ -32,7 +32,16 @@ export function raiseNotice(tx: Tx, bank: Bank, userId: string, notice: NewNotic
     if (raised) return;
     // Instances' clocks differ a little, and a new notice must never be dated among those read.
     const raisedAt = Math.max(now, (counts?.noticesReadThrough ?? 0) + 1);
-    tx.create(ref, { id, topic, title, body, ...(link && { link }), raisedAt, unread: true });
+    tx.create(ref, {
+      id,
+      topic,
+      title,
+      body,
+      ...(link && { link }),
+      ...(offersClosing && { offersClosing }),
+      raisedAt,
+      unread: true,
+    });
     tx.set(countsRef, { notices: FieldValue.increment(1) }, { merge: true });
     markChanged(tx, bank, userId, 'notices');
     if (!text) return;

@@ -1,22 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
-import { closeByLine } from '../../../domain/fees/leaving';
-import { useToday } from '../../hooks/useBankTime';
-import { useOwnAccount } from '../../hooks/useHome';
+import { useCloseByLine } from '../../hooks/useClosing';
+import { useLastHome } from '../../hooks/useHome';
 import { Row } from '../ui';
 
-/** The way out, and the date that avoids the next fee. It needs an open current account. */
+/** The way out of the current account, or else of savings, and the date that avoids the next fee. */
 export function CloseAccountRow() {
   const navigation = useNavigation();
-  const today = useToday();
-  const current = useOwnAccount();
-  if (!current || current.account.status === 'closed') return null;
-  const { closing } = current.account;
+  const home = useLastHome();
+  const account = [home?.current?.account, home?.savings?.account].find(
+    each => each && each.status !== 'closed',
+  );
+  const closeBy = useCloseByLine(account?.id);
+  if (!account) return null;
   return (
     <Row
       emblem={{ icon: 'logout', tone: 'grey' }}
-      title={closing ? 'Your account is closing' : 'Close your account'}
-      subtitle={closing ? 'See what is left to do' : closeByLine(current.leaving, today)}
-      onPress={() => navigation.navigate('CloseAccount')}
+      title={account.closing ? 'Your account is closing' : 'Close your account'}
+      subtitle={account.closing ? 'See what is left to do' : closeBy}
+      onPress={() => navigation.navigate('CloseAccount', { accountId: account.id })}
     />
   );
 }

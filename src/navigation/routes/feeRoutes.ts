@@ -1,3 +1,4 @@
+import type { Account } from '../../../domain/accounts/model';
 import type { Input } from '../../../domain/contract';
 import { FeesPaidScreen } from '../../screens/fees/FeesPaidScreen';
 import { FeesScreen } from '../../screens/fees/FeesScreen';
@@ -8,7 +9,8 @@ import { EVERYONE, type RouteTable } from '../routeTable';
 
 export type FeeParams = {
   Fees: undefined;
-  FeesPaid: undefined;
+  /** With no account named, it is the one on Home. */
+  FeesPaid: { account: Pick<Account, 'id' | 'openedAt'> } | undefined;
   FeeStatement: Input<'getFeeStatement'>;
   PriceList: undefined;
   Notices: undefined;

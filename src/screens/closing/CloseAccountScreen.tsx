@@ -4,7 +4,6 @@ import { formatSortCode } from '../../../domain/accounts/model';
 import type { ClosingPlan } from '../../../domain/closing/calls';
 import { whyTooLate } from '../../../domain/closing/rules';
 import { closingNoticeText, waitWords } from '../../../domain/closing/wording';
-import { closeByLine, type Leaving } from '../../../domain/fees/leaving';
 import { formatPence } from '../../../domain/money/format';
 import type { Payee } from '../../../domain/payments/model';
 import { AfterClosing } from '../../components/closing/AfterClosing';
@@ -25,13 +24,12 @@ import {
   Text,
 } from '../../components/ui';
 import { useToday } from '../../hooks/useBankTime';
-import { useClosing } from '../../hooks/useClosing';
+import { useCloseByLine, useClosing } from '../../hooks/useClosing';
 import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
 const TITLES = { current: 'Close your account', savings: 'Close your savings' };
 const BANK: Emblem = { icon: 'account-balance', tone: 'blue' };
-const NO_FEES: Leaving = { closeBy: null, isPaying: false };
 
 function statusOf(plan: ClosingPlan): Status {
   if (plan.account.closing) return { label: 'Closing', tone: 'amber' };
@@ -43,16 +41,13 @@ function statusOf(plan: ClosingPlan): Status {
 
 function Headline({ plan }: { plan: ClosingPlan }) {
   const today = useToday();
-  const current = useHome().data?.current;
   const { id, closing, closingNotice } = plan.account;
-  const leaving = current?.account.id === id ? current.leaving : NO_FEES;
+  const closeBy = useCloseByLine(id);
   return (
     <>
       <Card>
         <StatusPill {...statusOf(plan)} />
-        <Text variant="subheading">
-          {closing ? waitWords(plan.waitingFor) : closeByLine(leaving, today)}
-        </Text>
+        <Text variant="subheading">{closing ? waitWords(plan.waitingFor) : closeBy}</Text>
         {closing && (
           <Text variant="small" color="secondary">
             No monthly fee falls due, however long this takes.

@@ -14,6 +14,7 @@ import type { DateRange } from '../../components/ui/DayField';
 import { useToday } from '../../hooks/useBankTime';
 import { useFeeHistory } from '../../hooks/useFees';
 import { useHome } from '../../hooks/useHome';
+import type { ScreenProps } from '../../types/navigation';
 
 function Totals({ accountId, paid }: { accountId: string; paid: FeesPaid }) {
   const navigation = useNavigation();
@@ -39,7 +40,7 @@ function Totals({ accountId, paid }: { accountId: string; paid: FeesPaid }) {
   );
 }
 
-function History({ account }: { account: Account }) {
+function History({ account }: { account: Pick<Account, 'id' | 'openedAt'> }) {
   const today = useToday();
   const [dates, setDates] = useState<DateRange>(taxYearOf(today));
   const { paid, history } = useFeeHistory(account.id, dates);
@@ -67,9 +68,9 @@ function History({ account }: { account: Account }) {
   );
 }
 
-export function FeesPaidScreen() {
+export function FeesPaidScreen({ route }: ScreenProps<'FeesPaid'>) {
   const home = useHome();
-  const account = (home.data?.current ?? home.data?.savings)?.account;
+  const account = route.params?.account ?? (home.data?.current ?? home.data?.savings)?.account;
   return (
     <Screen title="What you have paid" scrolls={!account}>
       {account ? <History account={account} /> : <NotLoaded reading={home} what="your fees" />}

@@ -1,5 +1,6 @@
 import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
+import { CloseAccountRow } from '../../components/closing/CloseAccountRow';
 import { PagedList, Placeholder, Screen } from '../../components/common';
 import { NoticeRow } from '../../components/notices/NoticeRow';
 import { NotificationsOff } from '../../components/notices/NotificationsOff';
@@ -9,6 +10,7 @@ import { useInbox } from '../../hooks/useNotices';
 export function NoticesScreen() {
   const today = useToday();
   const { reading, isNew } = useInbox();
+  const latestOffer = reading.data?.find(({ offersClosing }) => offersClosing);
   return (
     <Screen title="Notices" scrolls={false}>
       <PagedList
@@ -16,7 +18,12 @@ export function NoticesScreen() {
         what="your notices"
         header={<NotificationsOff />}
         headingOf={({ raisedAt }) => formatDayHeading(ukDate(raisedAt), today)}
-        renderItem={notice => <NoticeRow notice={notice} isNew={isNew(notice)} />}
+        renderItem={notice => (
+          <>
+            <NoticeRow notice={notice} isNew={isNew(notice)} />
+            {notice === latestOffer && <CloseAccountRow />}
+          </>
+        )}
         empty={
           <Placeholder
             icon="notifications-none"

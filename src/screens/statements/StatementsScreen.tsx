@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash-es/uniq';
+import { Fragment } from 'react';
 import { formatPence } from '../../../domain/money/format';
 import type { ListedAccount } from '../../../domain/statements/calls';
 import { accountTitle } from '../../../domain/statements/model';
@@ -37,6 +38,19 @@ function Years({ listed }: { listed: ListedAccount }) {
   ));
 }
 
+/** Once another account has replaced a closed one on Home, this is the only way to its totals. */
+function FeesOfClosed({ listed }: { listed: ListedAccount }) {
+  const navigation = useNavigation();
+  return (
+    <Row
+      emblem={{ icon: 'receipt-long', tone: 'green' }}
+      title="What you paid"
+      subtitle={accountTitle(listed)}
+      onPress={() => navigation.navigate('FeesPaid', { account: listed.account })}
+    />
+  );
+}
+
 export function StatementsScreen() {
   const reading = useStatements();
   return (
@@ -50,7 +64,12 @@ export function StatementsScreen() {
               text="Each month's statement is ready on the 1st of the next month."
             />
           ) : (
-            accounts.map(listed => <Years key={listed.account.id} listed={listed} />)
+            accounts.map(listed => (
+              <Fragment key={listed.account.id}>
+                <Years listed={listed} />
+                {!!listed.closedOn && <FeesOfClosed listed={listed} />}
+              </Fragment>
+            ))
           )
         }
       </Loaded>
