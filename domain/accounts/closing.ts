@@ -18,6 +18,8 @@ export const waitSchema = v.picklist([
 export const closingSchema = v.object({
   /** The day that the customer asked, or that the bank's notice ran out. */
   startedOn: isoDate,
+  /** Whether it began because the bank's notice ran out. */
+  byBank: v.boolean(),
   /** The customer's latest request, which says where the balance goes. */
   requestId: v.nullable(id),
   /** The pay-out that is under way. */

@@ -28,7 +28,7 @@ export const STATUS_WORDS: Record<AccountStatus, { state: string; meaning: strin
   },
 };
 
-export const CLOSING_MEANS = "You can't make payments or deposits.";
+export const CLOSING_MEANS = "You can't make payments or pay in cheques.";
 
 type AccountState = Pick<Account, 'status' | 'closing'>;
 

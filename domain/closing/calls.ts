@@ -15,6 +15,7 @@ import {
   text,
   uuid,
 } from '../core/fields';
+import { ukPayeeFields } from '../payments/fields';
 import { payeeSchema } from '../payments/model';
 import { proofSchema } from '../signIn/calls';
 import { NOTICE_EXCEPTIONS, type NoticeException } from './rules';
@@ -32,7 +33,13 @@ const closingPlanSchema = v.object({
   /** What would be taken if the customer changed their mind today. */
   skippedFeesPence: pence,
   limitPence: pence,
-  pending: v.object({ payments: count, cheques: count, netPence: signedPence }),
+  pending: v.object({
+    payments: count,
+    cheques: count,
+    netPence: signedPence,
+    /** When the last of the cheques should clear. */
+    clearsOn: v.nullable(isoDate),
+  }),
   hasOpenDispute: v.boolean(),
   goesToCurrentAccount: v.boolean(),
   payee: v.nullable(payeeSchema),
@@ -73,6 +80,18 @@ export const closingCalls = defineCalls({
     input: v.strictObject({ queue: v.picklist(['closing', 'abandoned']), cursor }),
     output: pageOf(v.object({ ...account.entries, ownerUserId: id, businessName: v.string() })),
   },
+  /** `requestClosing`, for a customer who can't use the app. `to` is their own account elsewhere. */
+  recordClosingRequest: {
+    access: 'agent',
+    role: 'money',
+    approval: 'always',
+    limit: 'nameChecks',
+    input: v.strictObject({
+      ...accountAndReason.entries,
+      to: v.optional(v.strictObject(ukPayeeFields)),
+    }),
+    output: nothing,
+  },
   releaseClosingBalance: {
     access: 'agent',
     role: 'money',
@@ -86,7 +105,7 @@ export const closingCalls = defineCalls({
     limit: 'agentUpdates',
     input: v.strictObject({
       ...accountAndReason.entries,
-      /** The reason that the customer is given. Only an `exception` can do without it. */
+      /** The reason that the customer is given. Some exceptions can do without it. */
       explanation: v.optional(text(300)),
       /** Starts the closing today, with no notice period. */
       exception: v.optional(v.picklist(Object.keys(NOTICE_EXCEPTIONS) as NoticeException[])),

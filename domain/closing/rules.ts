@@ -16,14 +16,21 @@ export const NOTICE_EXCEPTIONS = {
   seriousCrime: 'The account is suspected of use in serious crime',
   officialOrder: 'The FCA or the government requires it',
   offence: 'It is believed to be used in an offence against others',
-  harassment: 'The customer has harassed or threatened staff',
+  harassment: 'Their conduct towards staff amounts to an offence',
   falseInformation: 'It was opened on incorrect information',
 };
 
 export type NoticeException = keyof typeof NOTICE_EXCEPTIONS;
 
+/** Regulation 51C lifts every duty of notice. For these two, 51D lifts only the 90 days. */
+const STILL_NEED_A_REASON: NoticeException[] = ['harassment', 'falseInformation'];
+
+export const needsExplanation = (exception?: NoticeException): boolean =>
+  !exception || STILL_NEED_A_REASON.includes(exception);
+
 export const newClosing = (startedOn: IsoDate): Closing => ({
   startedOn,
+  byBank: false,
   requestId: null,
   paymentId: null,
   hasPaidOut: false,
@@ -74,7 +81,7 @@ interface ClosingFacts {
   account: Pick<Account, 'status' | 'closing'> & Stoppable & { pendingCount: number };
   /** The balance, with interest added and any fee that is due taken off. */
   payOutPence: number;
-  /** Savings go to the customer's current account, while they have one that is staying open. */
+  /** It is the customer's current account, if they have another that is staying open. */
   destination: { current: Pick<Account, 'status'> } | { payee: Payee } | null;
   allowance: DailyAllowance;
   hasOpenDispute: boolean;
@@ -88,7 +95,7 @@ export function waitOf(facts: ClosingFacts): Wait | null {
   if (account.pendingCount > 0) return 'pending';
   if (payOutPence < 0) return 'debt';
   if (account.paymentStop) return 'stop';
-  // A dispute holds back no money. It keeps the account open, so that a refund has somewhere to go.
+  // A dispute holds back no money. It keeps the account open, so that a refund follows the balance.
   if (payOutPence === 0) return facts.hasOpenDispute ? 'dispute' : null;
   if (!destination) return 'destination';
   if ('current' in destination) return destination.current.status === 'frozen' ? 'freeze' : null;

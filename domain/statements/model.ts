@@ -13,8 +13,10 @@ export const accountTitle = (listed: {
 }): string =>
   `${ACCOUNT_NAMES[listed.account.kind]} ${listed.account.accountNumber}${listed.closedOn ? ' (closed)' : ''}`;
 
-export const closedOn = (statusChanges: StatusChange[]): IsoDate | null =>
-  statusChanges.find(({ status }) => status === 'closed')?.on ?? null;
+export function closedOn(statusChanges: StatusChange[]): IsoDate | null {
+  const latest = statusChanges.at(-1);
+  return latest?.status === 'closed' ? latest.on : null;
+}
 
 /** Every finished month of the account's life, newest first. Closing finishes its month at once. */
 export function statementMonths(

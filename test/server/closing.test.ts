@@ -7,8 +7,11 @@ import { postSample } from '../../dev/seed/postings';
 import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { plusDays, plusMonths } from '../../domain/time/calendar';
 import { MINUTE } from '../../domain/time/clock';
+import { openAccount } from '../../functions/src/accounts/open';
 import { accounts } from '../../functions/src/accounts/records';
+import { transact } from '../../functions/src/core/transact';
 import { jobs } from '../../functions/src/jobs';
+import { liftAsAgent } from '../support/cases';
 import { closingRequest } from '../support/closing';
 import { feeSteps } from '../support/fees';
 import { addPayer, incomingTo } from '../support/payments';
@@ -41,12 +44,28 @@ const deposit = customer => customer.call('depositCheque', sampleDeposit(custome
 const conclude = type => report(bank, { type, paymentId: sent.at(-1).id, reason: 'Account shut' });
 const queue = async name => (await bank.agent.call('listAccountQueue', { queue: name })).items;
 
+const applyForSavings = ({ call }) =>
+  call('applyAsCustomer', {
+    applicationId: randomUUID(),
+    product: 'savings',
+    creditConsent: false,
+    terms: SAMPLE_TERMS,
+  });
+
 /** Runs the job, and gives what the closing then waits for, or else the account's status. */
 async function advance(customer) {
   bank.clock.advance(5 * MINUTE);
   expect(await jobs.closeAccounts.run(bank)).toMatchObject({ failed: 0 });
   const { status, closing } = await accountOf(bank, customer);
   return closing?.waitingFor ?? status;
+}
+
+/** Asks, and sees the pay-out through. */
+async function leave(customer) {
+  await ask(customer);
+  await advance(customer);
+  await conclude('completed');
+  expect(await advance(customer)).toBe('closed');
 }
 
 test.each([
@@ -68,6 +87,7 @@ test.each([
   expect(await advance(customer)).toBe('closed');
   await fees.runOn('2026-05-20');
   expect(await fees.feesOf(customer)).toEqual(charged);
+  expect((await ledgerOf(bank, customer)).at(-1)).toMatchObject({ category: 'transfers' });
 
   const { accountId, call } = customer;
   const { base64 } = await call('getStatement', { accountId, month: '2026-05' });
@@ -95,7 +115,7 @@ test('nothing new starts once asked, and a change of mind makes the skipped fees
   await fees.runOn('2026-05-02');
   expect(await planOf(customer)).toMatchObject({
     skippedFeesPence: 1300,
-    pending: { cheques: 1, netPence: 4950 },
+    pending: { cheques: 1, netPence: 4950, clearsOn: '2026-03-12' },
   });
   await Promise.all([cancel(customer), cancel(customer)]);
   expect(await fees.feesOf(customer)).toEqual({ '2026-04-01': 650, '2026-05-01': 650 });
@@ -177,14 +197,7 @@ test.each([
 ])('savings close with their interest, %s', async (_where, isLeaving) => {
   const customer = await open(365_000);
   const { call } = customer;
-  const applyForSavings = () =>
-    call('applyAsCustomer', {
-      applicationId: randomUUID(),
-      product: 'savings',
-      creditConsent: false,
-      terms: SAMPLE_TERMS,
-    });
-  await applyForSavings();
+  await applyForSavings(customer);
   await call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 365_000 });
   const saver = { call, accountId: (await call('getHome', {})).savings.account.id };
 
@@ -205,7 +218,7 @@ test.each([
   expect(await ledgerOf(bank, saver)).toHaveLength(3);
   if (isLeaving) return;
 
-  await applyForSavings();
+  await applyForSavings(customer);
   expect((await call('getHome', {})).savings.account).toMatchObject({
     status: 'active',
     balancePence: 0,
@@ -215,7 +228,10 @@ test.each([
 test("the bank gives 90 days' notice, its reason and the Ombudsman, unless there is an exception", async () => {
   const [warned, reprieved, excepted] = [await open(), await open(), await open(0)];
   const explanation = 'You no longer trade in England or Wales';
-  expect(await outcomeOf(fees.act('giveClosingNotice', warned))).toBe('against_rules');
+  for (const exception of [undefined, 'harassment', 'falseInformation'])
+    expect(await outcomeOf(fees.act('giveClosingNotice', warned, { exception }))).toBe(
+      'against_rules',
+    );
   for (const customer of [warned, reprieved])
     await fees.act('giveClosingNotice', customer, { explanation });
   await fees.act('withdrawClosingNotice', reprieved);
@@ -234,6 +250,101 @@ test("the bank gives 90 days' notice, its reason and the Ombudsman, unless there
   expect([await advance(warned), await advance(reprieved)]).toEqual(['destination', 'active']);
   expect(Object.keys(await fees.feesOf(warned)).at(-1)).toBe('2026-06-01');
   expect(await outcomeOf(cancel(warned))).toBe('conflict');
+  expect((await applyForSavings(warned)).status).not.toBe('approved');
+});
+
+test('a notice withdrawn after it ran out sends no money, and charges nothing for the wait', async () => {
+  const [customer, leaver] = [await open(), await open()];
+  await ask(leaver);
+  for (const each of [customer, leaver])
+    await fees.act('giveClosingNotice', each, { exception: 'dueDiligence' });
+  await ask(customer);
+  await fees.runOn('2026-04-20');
+  for (const each of [customer, leaver]) await fees.act('withdrawClosingNotice', each);
+
+  expect([await advance(customer), await advance(leaver)]).toEqual(['active', 'payOut']);
+  await fees.runOn('2026-05-01');
+  expect(await fees.feesOf(customer)).toEqual({ '2026-05-01': 650 });
+});
+
+test("two agents can take the instructions of a customer who can't use the app", async () => {
+  const customer = await open();
+  await fees.act('giveClosingNotice', customer, { exception: 'immigration' });
+  expect(await advance(customer)).toBe('destination');
+  const input = to => ({ accountId: customer.accountId, reason, to });
+  const record = to => outcomeOf(withApproval(bank, 'recordClosingRequest', input(to)));
+  const alone = bank.agent.call('recordClosingRequest', input(OWN_ACCOUNTS.nia));
+  expect(await outcomeOf(alone)).toBe('needs_approval');
+  for (const to of [OTHER_BANKS.timber, { ...OTHER_BANKS.timber, name: customer.businessName }])
+    expect(await record(to)).toBe('against_rules');
+
+  expect(await record(OWN_ACCOUNTS.nia)).toBe('answered');
+  await jobs.sendTexts.run(bank);
+  expect(fees.textsTo(customer)).toContainEqual(expect.stringMatching(/ending 8637.*wasn't you/));
+  expect(await advance(customer)).toBe('payOut');
+  expect(sent).toMatchObject([{ amountPence: 10_000, payee: OWN_ACCOUNTS.nia }]);
+});
+
+test('a pay-out that comes back after the account has closed is sent again, with any redress', async () => {
+  const customer = await open();
+  await leave(customer);
+  fees.goTo('2026-05-10');
+  await conclude('rejected');
+  const [{ id: exceptionId }] = (await bank.agent.call('listNetworkExceptions', {})).items;
+  await withApproval(bank, 'settleNetworkException', { exceptionId, settlement: 'apply', reason });
+  expect(await advance(customer)).toBe('destination');
+  await fees.runOn('2026-05-10', '2026-06-02');
+  expect(fees.textsTo(customer)).toContainEqual(expect.stringContaining('more money to send you'));
+  expect(await outcomeOf(cancel(customer))).toBe('conflict');
+  expect(await outcomeOf(customer.review(100))).toBe('account_inactive');
+  await leave(customer);
+
+  const redress = { id: randomUUID(), kind: 'redress', amountPence: 500, reference: 'The delay' };
+  await fees.act('creditCustomer', customer, redress);
+  await leave(customer);
+  expect(sent.map(({ amountPence }) => amountPence)).toEqual([10_000, 10_000, 500]);
+  expect(await fees.feesOf(customer)).toEqual({});
+  expect((await customer.call('listStatements', {})).accounts).toMatchObject([
+    { closedOn: '2026-06-02', closingBalances: { '2026-05': 10_000, '2026-06': 0 } },
+  ]);
+  expect(await outcomeOf(postSample(bank, customer.accountId, 100))).toBe('account_inactive');
+});
+
+test("an old account's fee is refunded into the one that replaced it, once no stop is in the way", async () => {
+  const customer = await open();
+  await fees.runOn('2026-04-01');
+  const fee = (await ledgerOf(bank, customer)).at(-1);
+  await leave(customer);
+  const { userId, businessId } = customer;
+  const opening = { userId, businessId, kind: 'current', internalSwitch: true };
+  await transact(bank, tx => openAccount(tx, bank, opening));
+
+  await customer.call('stopPayments', {});
+  await fees.refund(fee);
+  expect(await advance(customer)).toBe('stop');
+  await liftAsAgent(bank.agent, customer);
+  expect(await advance(customer)).toBe('closed');
+  expect((await fees.homeOf(customer)).account).toMatchObject({
+    status: 'active',
+    balancePence: 650,
+  });
+  expect((await fees.inboxOf(customer)).at(-1).title).toBe("We've paid you what we owed");
+  expect((await customer.call('getFeesPaid', { accountId: customer.accountId })).totalPence).toBe(
+    0,
+  );
+});
+
+test('savings can still be withdrawn while the current account waits to close', async () => {
+  const customer = await open();
+  const { call } = customer;
+  await applyForSavings(customer);
+  await call('moveSavings', { moveId: randomUUID(), direction: 'in', amountPence: 5000 });
+  const { payee } = await call('addPayee', OWN_ACCOUNTS.nia);
+  const accountId = (await call('getHome', {})).savings.account.id;
+  const withdrawal = { accountId, payeeId: payee.id, amountPence: 100, reference: 'Savings' };
+  expect(await outcomeOf(call('reviewPayment', withdrawal))).toBe('against_rules');
+  await ask(customer);
+  expect(await outcomeOf(call('reviewPayment', withdrawal))).toBe('answered');
 });
 
 test('after three unpaid fees the texts stop, and an agent writes off and gives notice in one step', async () => {

@@ -50,6 +50,7 @@ const MUST_BE_LIMITED = {
   requestClosing: [20, DAY],
   // They ask the payment network, or allow one confirmation that does.
   addPayee: [60, HOUR],
+  recordClosingRequest: [60, HOUR],
   settleNetworkException: [600, HOUR],
   reviewPayment: [200, HOUR],
   quoteInternational: [200, HOUR],

@@ -123,6 +123,7 @@ export const WHO_MAY_CALL = {
   quoteInternational: 'customer',
   raiseComplaint: 'support',
   recordApplicationCheck: 'applications',
+  recordClosingRequest: 'money',
   recordComplaint: 'support',
   recordProblem: 'support',
   refundFee: 'money',

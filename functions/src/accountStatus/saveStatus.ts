@@ -30,6 +30,25 @@ const ENDED = {
   closingReviewAt: null,
 };
 
+function newsOf(
+  { kind, accountNumber, closing, statusChanges }: AccountRecord,
+  status: AccountStatus,
+) {
+  const { state, meaning } = STATUS_WORDS[status];
+  const title = `Your ${kind} account is ${state}`;
+  if (status !== 'closed') return { title, body: meaning };
+  // They may have opened another since, and must not think that it has closed.
+  if (statusChanges.some(earlier => earlier.status === 'closed')) {
+    return {
+      title: "We've paid you what we owed",
+      body: `It came from your old ${kind} account ending ${accountNumber.slice(-4)}, which has a new closing statement.`,
+    };
+  }
+  // With no closing under way, an agent has closed it on the customer's word.
+  const onTheirWord = `We closed it at your request. If you didn't ask, tell us. ${RIGHT_TO_COMPLAIN}`;
+  return { title, body: closing ? meaning : `${meaning} ${onTheirWord}` };
+}
+
 /** Changes an account's status as of today, and tells its holder. */
 export function saveStatus(
   tx: Tx,
@@ -46,13 +65,7 @@ export function saveStatus(
     statusChanges: [...account.statusChanges, { status, on: date }],
     ...(isClosed && { ...ENDED, closing }),
   };
-  const { state, meaning } = STATUS_WORDS[status];
-  const title = `Your ${account.kind} account is ${state}`;
-  // With no closing under way, an agent has closed it on the customer's word.
-  const body =
-    isClosed && !closing
-      ? `${meaning} We closed it at your request. If you didn't ask, tell us. ${RIGHT_TO_COMPLAIN}`
-      : meaning;
+  const { title, body } = newsOf(account, status);
   raiseNotice(tx, bank, account.ownerUserId, {
     id: `status_${account.id}_${change.statusChanges.length}`,
     topic: 'account',

@@ -58,7 +58,12 @@ export const accountNumbers = (bank: Bank) =>
 export const usageOn = (bank: Bank, accountId: string, date: IsoDate) =>
   documentAt<DayUsage>(bank, `accounts/${accountId}/usage/${date}`);
 
+/** Every account that the customer has had. */
+export const allAccountIds = ({ accountIds, formerAccountIds = [] }: UserRecord): string[] => [
+  ...Object.values(accountIds),
+  ...formerAccountIds,
+];
+
 export function requireOwnAccount(user: UserRecord, accountId: string, what = 'account'): void {
-  const owned = [...Object.values(user.accountIds), ...(user.formerAccountIds ?? [])];
-  if (!owned.includes(accountId)) throw notFound(what);
+  if (!allAccountIds(user).includes(accountId)) throw notFound(what);
 }

@@ -133,8 +133,9 @@ export const submit = (bank: Bank, userId: string, request: ProductRequest, deta
       ...(hadAccountBefore && { hadAccountBefore }),
     };
     const { needsCreditCheck, provide } = PRODUCT_RULES[product];
-    // With no identity or credit to check, there is nothing for an agent to review.
-    if (isChecked && !details && !needsCreditCheck) {
+    const isOnNotice = held.some(({ closingNotice }) => closingNotice);
+    // With no identity or credit to check, an agent reviews only someone whom the bank told to leave.
+    if (isChecked && !details && !needsCreditCheck && !isOnNotice) {
       await provide?.(tx, bank, application);
       application.status = 'approved';
     }

@@ -23,12 +23,15 @@ import type { OpenThread } from '../support/thread';
 import { answerCase, changeCase, ofKind } from './cases';
 import { disputesOver } from './report';
 
-async function firstOpenBook(tx: Tx, bank: Bank, accountIds: string[], key: PostingKey) {
-  for (const accountId of new Set(accountIds)) {
+/** The account that paid, unless it has closed and the customer has another that is open. */
+async function bookToCredit(tx: Tx, { bank, user }: OpenThread, payerId: string, key: PostingKey) {
+  const { payer } = await readAll(tx, { payer: bookOf(bank, payerId, [key]) });
+  if (payer.account.status !== 'closed') return payer;
+  for (const accountId of Object.values(user.accountIds)) {
     const { book } = await readAll(tx, { book: bookOf(bank, accountId, [key]) });
     if (book.account.status !== 'closed') return book;
   }
-  throw new Refusal('account_inactive', 'This customer has no open account to pay it into.');
+  return payer;
 }
 
 const stillPending = () =>
@@ -63,17 +66,14 @@ function refundInFull(tx: Tx, bank: Bank, fee: Transaction, amountPence: number)
   );
 }
 
-/**
- * Posts one entry, to the account that paid or, if that has closed, to another of the customer's.
- * Over all the disputes about one payment, it never pays more than was lost.
- */
+/** Posts one entry. Over all the disputes about one payment, it never pays more than was lost. */
 async function reimburse(
   tx: Tx,
   open: OpenThread,
   dispute: Dispute,
   amountPence: number,
 ): Promise<Transaction> {
-  const { bank, user } = open;
+  const { bank } = open;
   const { id } = dispute.entry;
   const { entry } = await readAll(tx, { entry: transactionsOf(bank, accountIdOf(id)).doc(id) });
   if (!entry) throw notFound('transaction');
@@ -89,8 +89,7 @@ async function reimburse(
     });
   }
   const key = bankCreditKey('reimbursement', dispute.id);
-  const accountIds = [entry.accountId, ...Object.values(user.accountIds)];
-  const book = await firstOpenBook(tx, bank, accountIds, key);
+  const book = await bookToCredit(tx, open, entry.accountId, key);
   if (payment) tx.update(paymentRef, { reimbursedPence: FieldValue.increment(amountPence) });
   return postBankCredit(tx, book, { ...key, amountPence, reference: dispute.reference });
 }

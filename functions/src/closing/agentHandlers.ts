@@ -1,9 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import max from 'lodash-es/max';
 import type { ClosingNotice } from '../../../domain/accounts/closing';
 import type { closingCalls } from '../../../domain/closing/calls';
-import { CLOSING_NOTICE_DAYS, hasNoticeRunOut, whyTooLate } from '../../../domain/closing/rules';
+import {
+  CLOSING_NOTICE_DAYS,
+  hasNoticeRunOut,
+  needsExplanation,
+  whyTooLate,
+} from '../../../domain/closing/rules';
 import { closingNoticeText } from '../../../domain/closing/wording';
-import { Refusal } from '../../../domain/core/refusal';
+import { notFound, Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import { plusDays } from '../../../domain/time/calendar';
 import { ukInstant } from '../../../domain/time/ukTime';
@@ -12,15 +18,19 @@ import { type AccountRecord, accounts } from '../accounts/records';
 import { requireNotClosed } from '../accountStatus/saveStatus';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { allOf, readAll, type Tx } from '../core/documents';
+import { allOf, readAll, readOne, type Tx } from '../core/documents';
 import { readPage } from '../core/paging';
+import type { NameQuestion } from '../core/paymentNetwork';
 import { noteMovement, transact } from '../core/transact';
 import { saveAndRemind } from '../fees/remind';
 import { bankCreditKey, postBankCredit } from '../ledger/bankCredit';
 import { bookOf } from '../ledger/book';
 import { raiseNotice } from '../notices/raise';
-import { businesses } from '../people/records';
+import { checkUkPayee } from '../payments/payees';
+import type { PayeeRecord } from '../payments/records';
+import { businesses, users } from '../people/records';
 import { tellOfClosing } from './notices';
+import { saveRequest } from './request';
 import { type ClosingState, readClosing } from './state';
 
 const QUEUES = { closing: 'closingSince', abandoned: 'abandonedSince' } as const;
@@ -47,6 +57,25 @@ function giveNotice(tx: Tx, bank: Bank, account: AccountRecord, closingNotice: C
   return { closingNotice, closingReviewAt: ukInstant(closingNotice.closesOn) };
 }
 
+/** A payee for this closing alone. It is not added to the customer's own. */
+async function payeeFor(bank: Bank, accountId: string, to: NameQuestion): Promise<PayeeRecord> {
+  const account = await readOne(accounts(bank).doc(accountId));
+  const user = account && (await readOne(users(bank).doc(account.ownerUserId)));
+  if (!user) throw notFound('account');
+  const { details } = await checkUkPayee(bank, user, to);
+  const { nameCheck } = details;
+  if (nameCheck !== 'match') {
+    throw new Refusal('against_rules', `That bank didn't confirm the name ${to.name}.`);
+  }
+  return {
+    ...details,
+    nameCheck,
+    id: randomUUID(),
+    businessId: user.businessId,
+    addedAt: bank.clock.now(),
+  };
+}
+
 export const agentHandlers = {
   async listAccountQueue(bank, _agent, { queue, cursor }) {
     const by = QUEUES[queue];
@@ -60,6 +89,13 @@ export const agentHandlers = {
     });
     const nameOf = (businessId: string) => firms.find(({ id }) => id === businessId)?.name ?? '';
     return { items: items.map(each => ({ ...each, businessName: nameOf(each.businessId) })), next };
+  },
+
+  async recordClosingRequest(bank, _agent, { accountId, to }) {
+    const payee = to ? await payeeFor(bank, accountId, to) : null;
+    return onOpenAccount(bank, accountId, (tx, state) =>
+      saveRequest(tx, state, randomUUID(), payee),
+    );
   },
 
   releaseClosingBalance: (bank, _agent, { accountId }) =>
@@ -79,8 +115,8 @@ export const agentHandlers = {
 
   giveClosingNotice: (bank, _agent, { accountId, explanation, exception }) =>
     onOpenAccount(bank, accountId, (tx, { account, versions, date }) => {
-      if (!explanation && !exception) {
-        throw new Refusal('against_rules', 'Give the customer a reason, or record an exception.');
+      if (!explanation && needsExplanation(exception)) {
+        throw new Refusal('against_rules', 'The customer must be told the reason.');
       }
       if (hasNoticeRunOut(account, date) || (account.closingNotice && !exception)) {
         throw new Refusal('conflict', 'That account has already been given notice.');
@@ -93,24 +129,32 @@ export const agentHandlers = {
     }),
 
   withdrawClosingNotice: (bank, _agent, { accountId }) =>
-    onOpenAccount(bank, accountId, (tx, { account, versions, date }) => {
+    onOpenAccount(bank, accountId, (tx, { account, versions, date, skippedFeesPence }) => {
       const { closing, closingNotice, kind } = account;
       if (!closingNotice) throw new Refusal('conflict', 'That account has not been given notice.');
       const tooLate = whyTooLate({ closing }, date);
       if (tooLate) throw new Refusal('conflict', tooLate);
 
-      const isCustomersOwn =
-        closing && (closing.requestId || closing.startedOn < closingNotice.closesOn);
+      const isCustomersOwn = closing && !closing.byBank;
+      const calledOff = {
+        closing: null,
+        closingSince: null,
+        closingReviewAt: null,
+        // The customer was told that no fee would fall due, and could not use the account.
+        ...(skippedFeesPence > 0 && { waivedThrough: date }),
+      };
       const change = {
         closingNotice: null,
-        ...(!isCustomersOwn && { closing: null, closingSince: null, closingReviewAt: null }),
+        ...(!isCustomersOwn && calledOff),
       };
       saveAndRemind(tx, bank, { account, prices: versions, date, change });
       tellOfClosing(tx, bank, account, {
         kind: 'closingWithdrawn',
         detail: closingNotice.closesOn,
         title: "We've withdrawn our notice",
-        body: `You can keep your ${kind} account, on the same terms as before.`,
+        body: isCustomersOwn
+          ? `You have asked to close your ${kind} account, so that goes ahead unless you change your mind.`
+          : `You can keep your ${kind} account, on the same terms as before.`,
       });
       return {};
     }),

@@ -1,12 +1,7 @@
+import max from 'lodash-es/max';
 import sumBy from 'lodash-es/sumBy';
-import { requireActive } from '../../../domain/accounts/status';
 import type { closingCalls } from '../../../domain/closing/calls';
-import {
-  closingSubject,
-  isOwnAccount,
-  newClosing,
-  whyTooLate,
-} from '../../../domain/closing/rules';
+import { closingSubject, whyTooLate } from '../../../domain/closing/rules';
 import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { ukInstant } from '../../../domain/time/ukTime';
@@ -17,20 +12,18 @@ import { requireNotClosed } from '../accountStatus/saveStatus';
 import { cheques } from '../cheques/records';
 import type { Bank } from '../core/bank';
 import { allOf, readAll, readMany, readOne, type Tx } from '../core/documents';
-import { connected } from '../core/providers';
 import { transact } from '../core/transact';
 import { refuseVoidKey } from '../core/voidKeys';
 import { saveAndRemind } from '../fees/remind';
 import { takeDueFees } from '../fees/reviewAccount';
 import { transactionsOf } from '../ledger/records';
 import { raiseNotice } from '../notices/raise';
-import { raiseSecurityAlert } from '../notices/securityAlert';
-import { blockedPayeesOf } from '../payments/blockedPayees';
 import { payeesOf } from '../payments/records';
 import { transactWithProof } from '../signIn/freshProof';
 import { agentHandlers } from './agentHandlers';
 import { closingRequestsOf } from './records';
-import { type ClosingState, readClosing } from './state';
+import { saveRequest } from './request';
+import { readClosing } from './state';
 
 const MOST_PENDING_COUNTED = 200;
 
@@ -53,59 +46,20 @@ async function readPending(bank: Bank, accountId: string) {
     cheques: clearing.length,
     payments: sums.length - clearing.length,
     netPence: sumBy(entries, signedAmount) - chargesPence,
+    clearsOn: max(sums.map(({ clearsOn }) => clearsOn)) ?? null,
   };
 }
 
-/** With no payee, the customer is asked for one if there turns out to be money to send. */
-async function readDestination(tx: Tx, bank: Bank, state: ClosingState, payeeId: string | null) {
-  const { account, currentBook, ownNames } = state;
-  if (!payeeId) return null;
-  if (currentBook) throw new Refusal('against_rules', 'Your savings go to your current account.');
-  const { payee, blocked } = await readAll(tx, {
-    payee: payeesOf(bank, account.ownerUserId).doc(payeeId),
-    blocked: blockedPayeesOf(bank, account.ownerUserId),
-  });
-  if (!payee) throw notFound('payee');
-  if (!isOwnAccount(payee, ownNames)) {
-    throw new Refusal(
-      'against_rules',
-      `The balance can go only to a UK account that its bank confirms is in the name of ${ownNames.join(' or ')}.`,
-    );
-  }
-  blocked.refuse(payee);
-  if (!payee.coppiceAccountId) connected(bank, 'network');
-  return payee;
-}
-
-async function startClosing(tx: Tx, bank: Bank, input: Input<'requestClosing'>) {
-  const { accountId, idempotencyKey: requestId } = input;
+async function takeRequest(tx: Tx, bank: Bank, input: Input<'requestClosing'>) {
+  const { accountId, payeeId, idempotencyKey } = input;
   const state = await readClosing(tx, bank, accountId);
-  const { account, versions, date } = state;
-  const { ownerUserId, kind, status } = account;
-  await readAll(tx, { key: refuseVoidKey(bank, ownerUserId, requestId) });
-  requireActive({ status });
-  if (account.closing?.paymentId)
-    throw new Refusal('conflict', 'Your money is already on its way.');
-  const payee = await readDestination(tx, bank, state, input.payeeId);
-
-  const now = bank.clock.now();
-  const { startedOn = date, hasPaidOut = false } = account.closing ?? {};
-  const change = {
-    closing: { ...newClosing(startedOn), hasPaidOut, requestId },
-    closingSince: account.closingSince ?? now,
-    closingReviewAt: now,
-  };
-  tx.create(closingRequestsOf(bank, ownerUserId).doc(requestId), { accountId, kind, payee });
-  saveAndRemind(tx, bank, { account, prices: versions, date, change });
-  raiseSecurityAlert(tx, bank, ownerUserId, {
-    id: `closingAsked_${requestId}`,
-    title: `You asked us to close your ${kind} account`,
-    body: payee
-      ? `Its balance will go to the account ending ${payee.accountNumber?.slice(-4)}.`
-      : "We'll tell you when it has closed.",
-    link: { to: 'closing', id: accountId },
+  const { ownerUserId } = state.account;
+  const { payee = null } = await readAll(tx, {
+    key: refuseVoidKey(bank, ownerUserId, idempotencyKey),
+    payee: payeeId ? payeesOf(bank, ownerUserId).doc(payeeId) : null,
   });
-  return {};
+  if (payeeId && !payee) throw notFound('payee');
+  return saveRequest(tx, state, idempotencyKey, payee);
 }
 
 async function keepOpen(tx: Tx, bank: Bank, accountId: string) {
@@ -152,7 +106,7 @@ export const closingHandlers: Handlers<typeof closingCalls> = {
     // A repeat is answered first, because the first call used up the proof.
     const earlier = await readOne(closingRequestsOf(bank, caller.uid).doc(idempotencyKey));
     if (!earlier)
-      return transactWithProof(bank, caller, asked, proof, tx => startClosing(tx, bank, input));
+      return transactWithProof(bank, caller, asked, proof, tx => takeRequest(tx, bank, input));
     if (closingSubject(earlier.accountId, earlier.payee?.id ?? null) === asked.subject) return {};
     throw new Refusal('conflict', 'That request was already made with other details.');
   },

@@ -38,6 +38,12 @@ export function tellOfClosing(
 
 const NEED_THE_CUSTOMER: (Wait | null)[] = ['destination', 'debt'];
 
+function titleOf({ kind }: AccountRecord, { rejection, hasPaidOut, waitingFor }: Closing): string {
+  if (rejection) return "We couldn't send your closing balance";
+  if (hasPaidOut && waitingFor === 'destination') return 'We have more money to send you';
+  return `Your ${kind} account can't close yet`;
+}
+
 /** Tells the customer when a closing comes to wait for something that only they can do. */
 export function tellOfWait(tx: Tx, bank: Bank, before: AccountRecord, closing: Closing): void {
   const { waitingFor, rejection } = closing;
@@ -46,9 +52,7 @@ export function tellOfWait(tx: Tx, bank: Bank, before: AccountRecord, closing: C
   tellOfClosing(tx, bank, before, {
     kind: 'closingWait',
     detail: waitingFor,
-    title: rejection
-      ? "We couldn't send your closing balance"
-      : `Your ${before.kind} account can't close yet`,
+    title: titleOf(before, closing),
     body: `${rejection ? 'It is still in your account. ' : ''}${WAIT_WORDS[waitingFor]} The app shows how.`,
   });
 }

@@ -47,7 +47,7 @@ export async function readClosing(tx: Tx, bank: Bank, accountId: string) {
     payOut: stored?.paymentId ? payments(bank).doc(stored.paymentId) : null,
   });
   if (!user || !business) throw notFound('account');
-  const currentId = kind === 'savings' && user.accountIds.current;
+  const currentId = user.accountIds.current !== accountId && user.accountIds.current;
   const { current } = await readAll(tx, {
     current: currentId ? bookOf(bank, currentId, [moveKeyOf(payOutId)]) : null,
   });
@@ -55,7 +55,7 @@ export async function readClosing(tx: Tx, bank: Bank, accountId: string) {
 
   const byBank =
     closingNotice && hasNoticeRunOut(book.account, date)
-      ? newClosing(closingNotice.closesOn)
+      ? { ...newClosing(closingNotice.closesOn), byBank: true }
       : null;
   const account = { ...book.account, closing: stored ? withOutcome(stored, payOut) : byBank };
   const prices = accountPrices(account, versions, date);

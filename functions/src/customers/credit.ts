@@ -25,8 +25,6 @@ export const creditCustomer = (bank: Bank, { staff }: Agent, credit: Input<'cred
     if (paid) throw new Refusal('conflict', 'A different credit was paid with that id.');
 
     const { account } = book;
-    if (account.status === 'closed')
-      throw new Refusal('account_inactive', 'That account is closed.');
     const { open } = await readAll(tx, { open: threadOf(bank, account.ownerUserId) });
     const entry = postBankCredit(tx, book, { ...bankCreditKey(kind, id), amountPence, reference });
     tellCustomer(

@@ -2,7 +2,6 @@ import * as v from 'valibot';
 import { requireMayLeave } from '../../../domain/accounts/moneyOut';
 import type { Area } from '../../../domain/core/changes';
 import { positivePence } from '../../../domain/core/fields';
-import { Refusal } from '../../../domain/core/refusal';
 import { carbonOf } from '../../../domain/transactions/carbon';
 import { categorise } from '../../../domain/transactions/categories';
 import {
@@ -21,6 +20,7 @@ import type { Tx } from '../core/documents';
 import { noteMovement } from '../core/transact';
 import { type Book, entryIn } from './book';
 import { type TransactionRecord, transactionsOf } from './records';
+import { reopenFor } from './reopen';
 import { addToTotals } from './totals';
 
 export type Posting = PostingKey &
@@ -29,7 +29,9 @@ export type Posting = PostingKey &
 
 function categoryOf(book: Book, posting: Posting): Pick<Transaction, 'category' | 'userCategory'> {
   if (posting.leg !== 'amount') return { category: 'fees', userCategory: false };
-  if (posting.cause === 'ownTransfer') return { category: 'transfers', userCategory: false };
+  const isToSelf =
+    posting.cause === 'ownTransfer' || posting.causeId === book.account.closing?.paymentId;
+  if (isToSelf) return { category: 'transfers', userCategory: false };
   if (hasFixedCategory(posting)) return { category: 'other', userCategory: false };
   const chosen = chosenCategory(book.overrides, posting);
   return {
@@ -87,11 +89,11 @@ const areasOf = ({ cause, leg }: PostingKey): Area[] =>
  * pending one on to posted or failed. A repeat changes nothing and gives the entry as it stands.
  */
 export function post(tx: Tx, book: Book, posting: Posting): Transaction {
-  const { bank, account } = book;
   const { status = 'posted' } = posting;
   const earlier = entryIn(book, posting);
   if (earlier && (earlier.status !== 'pending' || status === 'pending')) return earlier;
-  if (account.status === 'closed') throw new Refusal('account_inactive', 'That account is closed.');
+  if (book.account.status === 'closed') reopenFor(tx, book, posting);
+  const { bank, account } = book;
 
   // Strictly increasing, even if the clock is not, so that time order is ledger order.
   const now = Math.max(bank.clock.now(), account.lastPostedAt + 1);

@@ -4,10 +4,11 @@ import { bankDetailsIn, destinationsFor } from '../../../domain/payments/destina
 import { kindSchema } from '../../../domain/payments/model';
 import { payeeSearch } from '../../../domain/payments/payeeSearch';
 import type { Handlers } from '../access/handler';
-import { accounts } from '../accounts/records';
+import { accounts, allAccountIds } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { allOf, readAll, readOne } from '../core/documents';
 import { readMatches } from '../core/paging';
+import type { NameQuestion } from '../core/paymentNetwork';
 import type { UserRecord } from '../people/records';
 import { checkName } from './nameCheck';
 import { lastPaymentTo, payeesOf, readRates } from './records';
@@ -29,6 +30,16 @@ async function requireOpenAccount(bank: Bank, { accountIds }: UserRecord) {
   if (own.every(({ status }) => status === 'closed')) {
     throw new Refusal('not_allowed', 'You need an open Coppice account to add a payee.');
   }
+}
+
+/** Asks the account's bank about the name, and gives the details that a payee would have. */
+export async function checkUkPayee(bank: Bank, user: UserRecord, asked: NameQuestion) {
+  const { nameCheck, actualName, coppiceAccountId } = await checkName(bank, asked);
+  if (coppiceAccountId && allAccountIds(user).includes(coppiceAccountId)) {
+    throw new Refusal('against_rules', "That's your own Coppice account, so it can't be a payee.");
+  }
+  const { accountType, ...account } = asked;
+  return { actualName, details: { ...IN_THE_UK, ...account, nameCheck, coppiceAccountId } };
 }
 
 export const payeeHandlers = {
@@ -54,18 +65,11 @@ export const payeeHandlers = {
 
   async addPayee(bank, { user }, { despite, ...asked }) {
     await requireOpenAccount(bank, user);
-    const { nameCheck, actualName, coppiceAccountId } = await checkName(bank, asked);
-    if (coppiceAccountId && Object.values(user.accountIds).includes(coppiceAccountId)) {
-      throw new Refusal(
-        'against_rules',
-        "That's your own Coppice account, so it can't be a payee.",
-      );
-    }
+    const { actualName, details } = await checkUkPayee(bank, user, asked);
+    const { nameCheck } = details;
     if (nameCheck !== 'match' && nameCheck !== despite)
       return { nameCheck, actualName, payee: null };
-    const { accountType, ...account } = asked;
-    const details = { ...IN_THE_UK, ...account, nameCheck, coppiceAccountId };
-    return { nameCheck, actualName, payee: await savePayee(bank, user, details) };
+    return { nameCheck, actualName, payee: await savePayee(bank, user, { ...details, nameCheck }) };
   },
 
   async addInternationalPayee(bank, { user }, { country, currency, name, account, bic }) {

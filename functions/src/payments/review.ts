@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { requireMayLeave } from '../../../domain/accounts/moneyOut';
+import { isStayingOpen } from '../../../domain/accounts/status';
 import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { accountPricesOn } from '../../../domain/fees/accountPrices';
@@ -62,7 +63,7 @@ export async function review(
   if (!payee)
     throw new Refusal('not_found', "They aren't among your payees. Add them again to pay them.");
   if (payee.kind !== kind) throw notFound('payee');
-  if (account.kind === 'savings' && current && current.status !== 'closed') {
+  if (account.kind === 'savings' && current && isStayingOpen(current)) {
     throw new Refusal('against_rules', 'Payments are made from your current account.');
   }
   requireAllowedPayee(account, payee);

@@ -92,6 +92,7 @@ const LINES: { [Name in NeedsLine]: (done: Done<Name>) => string } = {
   giveClosingNotice: done =>
     `We've given notice that ${theAccount(done)} will close on ${formatDate(done.output.closesOn)}.`,
   withdrawClosingNotice: done => `We've withdrawn our notice to close ${theAccount(done)}.`,
+  recordClosingRequest: done => `We've recorded your instructions for closing ${theAccount(done)}.`,
   releaseClosingBalance: ({ output }) =>
     `We've released your closing balance of ${formatPence(output.releasedPence)}, to be paid out.`,
   writeOffAccount: done =>

@@ -1,5 +1,5 @@
 import type { PaymentStop } from '../../../domain/accounts/stop';
-import { accounts } from '../accounts/records';
+import { accounts, allAccountIds } from '../accounts/records';
 import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
 import { users } from '../people/records';
@@ -13,8 +13,7 @@ import type { OpenThread } from '../support/thread';
 export function saveStop(tx: Tx, open: OpenThread, paymentStop: PaymentStop | null): void {
   const { bank, user } = open;
   tx.update(users(bank).doc(user.id), { paymentStop });
-  for (const id of Object.values(user.accountIds))
-    tx.update(accounts(bank).doc(id), { paymentStop });
+  for (const id of allAccountIds(user)) tx.update(accounts(bank).doc(id), { paymentStop });
   markChanged(tx, bank, user.id, 'account');
   open.user = { ...user, paymentStop };
 }

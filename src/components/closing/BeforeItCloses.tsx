@@ -1,6 +1,7 @@
 import type { ClosingPlan } from '../../../domain/closing/calls';
 import { formatPence, formatPrice } from '../../../domain/money/format';
 import { countOf } from '../../../domain/text/words';
+import { formatDayAndMonth, formatWeekday } from '../../../domain/time/format';
 import { type Emblem, Row, Rows, Section } from '../ui';
 
 const DONE: Emblem = { icon: 'check', tone: 'green' };
@@ -28,7 +29,7 @@ function stepsOf(plan: ClosingPlan) {
       (pending.cheques > 0
         ? waiting(
             `${countOf(pending.cheques, 'cheque is', 'cheques are')} still clearing`,
-            "We'll wait, and send that too, less its charge",
+            `We'll wait${pending.clearsOn ? ` until about ${formatWeekday(pending.clearsOn)} ${formatDayAndMonth(pending.clearsOn)}` : ''}, and send that too, less its charge`,
           )
         : done('No cheques clearing')),
     feeDuePence > 0 &&

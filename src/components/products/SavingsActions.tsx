@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { isActive } from '../../../domain/accounts/status';
+import { isActive, isStayingOpen } from '../../../domain/accounts/status';
 import type { Home, Savings } from '../../../domain/home/calls';
 import { AccountStatus } from '../home/AccountStatus';
 import { Button, Callout } from '../ui';
 import { ProductAction } from './ProductAction';
 
-/** Money moves through the current account if there is one, and otherwise by bank transfer. */
+/** Money moves through the current account while that is staying open, and otherwise by bank transfer. */
 export function SavingsActions({
   home: { current },
   savings: { account, nominated },
@@ -29,7 +29,7 @@ export function SavingsActions({
   }
   if (!isActive(account)) return <AccountStatus account={account} />;
 
-  if (current && current.account.status !== 'closed') {
+  if (current && isStayingOpen(current.account)) {
     return (
       <Button
         label="Move money"

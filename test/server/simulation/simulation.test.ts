@@ -20,7 +20,7 @@ const MUST_HAPPEN = [
   ...['over_limit', 'insufficient_funds', 'account_inactive'],
   ...['account opened', 'account frozen', 'account active', 'account closed'],
   ...['closed by its customer', 'mind changed', 'pay-out rejected', 'debt written off'],
-  ...['price change', 'same-day cut', 'waiver', 'refund'],
+  ...['price change', 'same-day cut', 'waiver', 'refund', 'paid after closing'],
   ...['payments_stopped', 'reimbursement', 'goodwill', 'redress'],
   ...['simultaneous runs', 'overtaken run', 'cut-off run', 'two months of missed runs'],
   ...['replay', 'response lost', 'commit failed'],

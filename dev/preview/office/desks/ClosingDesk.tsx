@@ -84,11 +84,36 @@ export const NoticeForm = ({ accountId }: { accountId?: string }) => (
   </ActionForm>
 );
 
+function recordRequest(entered: Entered) {
+  const { text } = entered;
+  const to = {
+    name: text('name'),
+    sortCode: text('sortCode'),
+    accountNumber: text('accountNumber'),
+  };
+  const isGiven = Object.values(to).some(Boolean);
+  return asAgent('recordClosingRequest', { ...about(entered), ...(isGiven && { to }) });
+}
+
+export const ClosingRequestForm = ({ accountId }: { accountId?: string }) => (
+  <ActionForm
+    title="A customer closes without the app"
+    actions={{ 'Record request': recordRequest }}
+  >
+    <AccountSelect only={accountId} />
+    <Input label="Balance goes to (name)" name="name" />
+    <Input label="Their sort code" name="sortCode" />
+    <Input label="Their 8-digit number" name="accountNumber" />
+    <Reason />
+  </ActionForm>
+);
+
 export const ClosingDesk = () => (
   <>
     <Queue queue="closing" title="Closing" />
     <Queue queue="abandoned" title="Abandoned" />
     <NoticeForm />
+    <ClosingRequestForm />
     <section>
       <h2>Customers' accounts at other banks</h2>
       {Object.values(OWN_ACCOUNTS).map(({ name, sortCode, accountNumber }) => (

@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { withApproval } from '../../../../dev/seed/approvals';
-import { MINUTE } from '../../../../domain/time/clock';
+import { DAY, MINUTE } from '../../../../domain/time/clock';
 import { jobs } from '../../../../functions/src/jobs';
 import { closingRequest } from '../../../support/closing';
 import { lastCode } from '../../../support/testBank';
@@ -91,13 +92,13 @@ async function finishWhatIsPending(world) {
 }
 
 /** Does whatever the closing waits for, until it is over. The first pay-out is rejected. */
-async function finishClosing(world) {
+async function seeThrough(world, customer) {
   const { bank, happened, note, saw } = world;
-  const customer = firstLeaver(world);
   const { accountId } = customer;
   const moves = {
     pending: () => finishWhatIsPending(world),
     destination: () => ask(world, customer),
+    allowance: () => bank.clock.advance(DAY),
     async release() {
       const { releasedPence } = await withApproval(bank, 'releaseClosingBalance', {
         accountId,
@@ -116,6 +117,29 @@ async function finishClosing(world) {
     await moves[waitingFor]?.(account.closing);
     await runClosings(world, customer);
   }
+  const { account, waitingFor } = await customer.call('getClosing', { accountId });
+  if (account.status !== 'closed') throw new Error(`A closing still waits for: ${waitingFor}`);
+}
+
+/** Once the account has closed, the bank turns out to owe its holder more. */
+async function finishClosing(world) {
+  const { bank, dice, note } = world;
+  const customer = firstLeaver(world);
+  const { accountId } = customer;
+  await seeThrough(world, customer);
+
+  const credit = { id: randomUUID(), accountId, amountPence: dice.pence(20_000) };
+  await withApproval(bank, 'creditCustomer', {
+    ...credit,
+    kind: 'redress',
+    reference: reason,
+    reason,
+  });
+  note('credited', { ...credit, cause: 'redress' });
+  note('status', { accountId, status: 'active' });
+  customer.status = 'closing';
+  await seeThrough(world, customer);
+  world.saw('paid after closing');
 }
 
 /** More than 90 days apart, so that the bank's notice runs out between them. */

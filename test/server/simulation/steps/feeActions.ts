@@ -43,7 +43,7 @@ export async function waiveFees(world) {
 
 export async function refundFee(world) {
   const { bank, customers, dice } = world;
-  const { accountId } = dice.pick(customers);
+  const { accountId } = dice.pick(customers.filter(({ status }) => status !== 'closed'));
   const { items } = await bank.agent.call('listCustomerCharges', { accountId });
   const charge = dice.pick(items.filter(({ leg }) => leg === 'charge'));
   if (!charge) return;
@@ -54,7 +54,7 @@ export async function refundFee(world) {
         world.note('refunded', charge);
         world.saw('refund');
       },
-      world.refusedWith('conflict', 'against_rules', 'account_inactive'),
+      world.refusedWith('conflict', 'against_rules'),
     ),
   );
 }

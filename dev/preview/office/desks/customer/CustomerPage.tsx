@@ -1,7 +1,7 @@
 import upperFirst from 'lodash-es/upperFirst';
 import { Fold } from '../../Fold';
 import { useAgentRead } from '../../server';
-import { NoticeForm } from '../ClosingDesk';
+import { ClosingRequestForm, NoticeForm } from '../ClosingDesk';
 import { AccountActions } from '../FeeDesk';
 import { NominatedForm } from '../ProductDesk';
 import { CaseView } from '../support/CaseView';
@@ -34,6 +34,7 @@ function Tools({ userId }: { userId: string }) {
           {nominatedPayeeId && <NominatedForm accountId={id} />}
           <AccountActions accountId={id} />
           <NoticeForm accountId={id} />
+          <ClosingRequestForm accountId={id} />
         </Fold>
       ))}
       {loan && (
