@@ -32,6 +32,15 @@ test('nobody is quoted a price that they will never pay', () => {
   expect(quoteOf(priceSteps(waived, RISING, '2026-04-30'))).toBe('£7.50 a month.');
 });
 
+test('a rise leads to closing, and a cut does not', () => {
+  const noticeOf = versions => priceNotice({ ...onThe9th, priceEdition: 1 }, versions, 2, '2026-04-30');
+  expect(noticeOf(RISING)).toMatchObject({
+    body: expect.stringContaining('Close by 8 Sep 2026 and you never pay £7.50.'),
+    offersClosing: true,
+  });
+  expect(noticeOf(publish(LAUNCHED, '2026-04-30', '2026-07-15', 600)).offersClosing).toBe(false);
+});
+
 test('with three fees waived in the free year, the first real one is still listed', () => {
   const account = { ...newFeeAccount('2025-03-01', false), waivedThrough: '2026-06-01' };
   expect(feeOutlook(account, LAUNCHED, '2026-01-15')).toMatchObject({
