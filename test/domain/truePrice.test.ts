@@ -33,7 +33,8 @@ test('nobody is quoted a price that they will never pay', () => {
 });
 
 test('a rise leads to closing, and a cut does not', () => {
-  const noticeOf = versions => priceNotice({ ...onThe9th, priceEdition: 1 }, versions, 2, '2026-04-30');
+  const noticeOf = versions =>
+    priceNotice({ ...onThe9th, priceEdition: 1 }, versions, 2, '2026-04-30');
   expect(noticeOf(RISING)).toMatchObject({
     body: expect.stringContaining('Close by 8 Sep 2026 and you never pay £7.50.'),
     offersClosing: true,

@@ -56,7 +56,12 @@ test('a staff document with no roles can only answer support', async () => {
 test('these calls, and no others, can need a second agent', () => {
   const needing = approval =>
     CALL_NAMES.filter(name => contract[name].approval === approval).sort();
-  expect(needing('always')).toEqual(['changeEmail', 'changeMobile', 'recordClosingRequest', 'restoreSignIn']);
+  expect(needing('always')).toEqual([
+    'changeEmail',
+    'changeMobile',
+    'recordClosingRequest',
+    'restoreSignIn',
+  ]);
   expect(needing('byAmount')).toEqual([
     'creditCounterDeposit',
     'creditCustomer',

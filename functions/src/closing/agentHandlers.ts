@@ -10,6 +10,7 @@ import {
 } from '../../../domain/closing/rules';
 import { closingNoticeText } from '../../../domain/closing/wording';
 import { notFound, Refusal } from '../../../domain/core/refusal';
+import { feesOwedBy } from '../../../domain/fees/billing';
 import { formatPence } from '../../../domain/money/format';
 import { plusDays } from '../../../domain/time/calendar';
 import { ukInstant } from '../../../domain/time/ukTime';
@@ -129,19 +130,20 @@ export const agentHandlers = {
     }),
 
   withdrawClosingNotice: (bank, _agent, { accountId }) =>
-    onOpenAccount(bank, accountId, (tx, { account, versions, date, skippedFeesPence }) => {
+    onOpenAccount(bank, accountId, (tx, { account, versions, date }) => {
       const { closing, closingNotice, kind } = account;
       if (!closingNotice) throw new Refusal('conflict', 'That account has not been given notice.');
       const tooLate = whyTooLate({ closing }, date);
       if (tooLate) throw new Refusal('conflict', tooLate);
 
       const isCustomersOwn = closing && !closing.byBank;
+      const restored = { ...account, closing: null, closingNotice: null };
       const calledOff = {
         closing: null,
         closingSince: null,
         closingReviewAt: null,
         // The customer was told that no fee would fall due, and could not use the account.
-        ...(skippedFeesPence > 0 && { waivedThrough: date }),
+        ...(closing && feesOwedBy(restored, versions, date) > 0 && { waivedThrough: date }),
       };
       const change = {
         closingNotice: null,
