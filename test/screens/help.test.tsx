@@ -17,7 +17,7 @@ async function press(name) {
 
 async function type(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
-  await pass(10);
+  await pass(SECOND);
 }
 
 const open = (...target) => act(async () => navigationRef.navigate(...target));

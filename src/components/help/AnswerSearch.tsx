@@ -72,9 +72,9 @@ const CommonQuestions = memo(function CommonQuestions() {
 export function AnswerSearch({ children }: PropsWithChildren) {
   const { isLargeText } = useTheme();
   const [typed, setTyped] = useState('');
-  useAnswerIndex();
+  const isReady = useAnswerIndex();
   // Deferred, so that a key never waits for the results.
-  const query = useDeferredValue(typed.trim());
+  const query = useDeferredValue(isReady ? typed.trim() : '');
   return (
     <>
       <SearchField

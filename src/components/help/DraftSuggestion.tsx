@@ -75,8 +75,8 @@ const Suggestion = memo(function Suggestion({ body }: { body: string }) {
 
 /** Above the message box: Stop payments if the draft suggests fraud, or an answer to a new question. */
 export function DraftSuggestion() {
-  useAnswerIndex();
+  const isReady = useAnswerIndex();
   // Deferred, so that typing and Send never wait for the search.
   const body = useDeferredValue(useAppSelector(state => state.support.draft.body).trim());
-  return body === '' ? null : <Suggestion body={body} />;
+  return !isReady || body === '' ? null : <Suggestion body={body} />;
 }
