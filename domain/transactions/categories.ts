@@ -99,6 +99,7 @@ const SIGNS: Record<'in' | 'out', [keyof ReturnType<typeof wordsOf>, Rule[]][]> 
   in: [
     ['name', [HMRC]],
     ['reference', CLEAR_EITHER_WAY],
+    ['name', [['transfers', anyOf('own account')]]],
   ],
   out: [
     ['name', [HMRC]],

@@ -30,6 +30,7 @@ test.each([
   ['in', 'Eastern Rail', 'Invoice 12', 'sales'],
   ['in', 'Alder Homes', 'Kitchen drawings', 'sales'],
   ['in', 'Dividend Homes', 'Invoice 12', 'sales'],
+  ['in', 'Own account', 'Opening balance', 'transfers'],
   ['in', 'HMRC VAT', '', 'tax'],
   ['in', 'N Pritchard', 'Director’s loan', 'transfers'],
 ])('%s, %s, "%s" is %s', (direction, counterparty, reference, category) => {
