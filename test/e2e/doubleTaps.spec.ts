@@ -2,7 +2,6 @@ import countBy from 'lodash-es/countBy';
 import { PASSWORD } from '../../dev/logins';
 import { perkSeed } from '../../dev/seed/perks';
 import { contract } from '../../domain/contract';
-import { MINUTE } from '../../domain/time/clock';
 import { approve } from '../support/applicants';
 import { addPayer } from '../support/payments';
 import { applying, submitted } from './support/applying';
@@ -158,12 +157,7 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
   const tapTwice = await doubleTapper(phone);
   const { choose } = applying(phone);
   const faceId = phone.page.getByRole('switch', { name: /^Use Face ID/ });
-  // The screen's first read finds that the session has gone idle.
-  async function openWhenIdle(name) {
-    await world.passSecurityTime(5 * MINUTE);
-    await phone.tap(name);
-    await phone.shows('Coppice is locked');
-  }
+  const openWhenIdle = name => phone.openWhenIdle(() => phone.tap(name));
 
   await phone.signIn(payer);
   await phone.tab('More');

@@ -68,9 +68,8 @@ test.describe('@sign-in', () => {
 
   test('the app locks when the server says that the session is idle', async ({ phone, world }) => {
     await phone.signIn(await world.addCustomer());
-    await world.passSecurityTime(5 * MINUTE);
-    await phone.tab('Transactions');
-    await phone.shows('Coppice is locked');
+    await phone.openWhenIdle(() => phone.tab('Transactions'));
+    await expect(phone.heading('Transactions')).toBeHidden();
   });
 
   test('an unreachable or broken server keeps the customer on the screen, with what they typed', async ({

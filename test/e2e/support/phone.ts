@@ -88,6 +88,20 @@ export function phoneOn(page, world) {
       await phone.tap('Text me a code');
     },
 
+    /**
+     * Opens a screen whose first read finds that the bank takes the session to be idle. Calls are
+     * held until then, or one made in the background could lock the app before the tap.
+     */
+    async openWhenIdle(open) {
+      let release;
+      const isIdle = new Promise(resolve => (release = resolve));
+      await page.route(callUrl(), route => isIdle.then(() => route.fallback()));
+      await open();
+      await world.passSecurityTime(IDLE_LOCK);
+      release();
+      await phone.shows('Coppice is locked');
+    },
+
     async unlock(customer) {
       await phone.tap(/^Unlock( another way)?$/);
       await phone.askForCode();
