@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { ANSWERS } from '../../../domain/support/answers';
 import { findAnswers, soundsUrgent } from '../../../domain/support/answerSearch';
+import { hasFraudSign } from '../../../domain/support/fraudSigns';
 import { DAY } from '../../../domain/time/clock';
 import { useAnswerIndex } from '../../hooks/useAnswerIndex';
 import { useNow } from '../../hooks/useBankTime';
@@ -78,5 +79,6 @@ export function DraftSuggestion() {
   const isReady = useAnswerIndex();
   // Deferred, so that typing and Send never wait for the search.
   const body = useDeferredValue(useAppSelector(state => state.support.draft.body).trim());
-  return !isReady || body === '' ? null : <Suggestion body={body} />;
+  // A plain sign of fraud needs no index, so its offer doesn't wait for one.
+  return body !== '' && (isReady || hasFraudSign(body)) ? <Suggestion body={body} /> : null;
 }
