@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
-import memoize from 'lodash-es/memoize';
+import type { Day, Month } from 'date-fns';
+import { enGB } from 'date-fns/locale/en-GB';
 import { countOf } from '../text/words';
 import { daysBetween, firstDayOf, type IsoDate, type IsoMonth, toDate } from './calendar';
 import { HOUR, type Instant, MINUTE } from './clock';
@@ -9,21 +9,23 @@ const yearOf = (date: IsoDate) => date.slice(0, 4);
 
 const sameYear = (a: IsoDate, b: IsoDate) => yearOf(a) === yearOf(b);
 
-/** "1 Mar". There are only 366, and `format` is slow, so each is worked out once. */
-export const formatDayAndMonth: (date: IsoDate) => string = memoize(
-  (date: IsoDate) => format(toDate(date), 'd MMM'),
-  date => date.slice(5),
-);
+/** Names come straight from the locale, because `format` is slow to load and to run. */
+const monthName = (date: IsoDate, width: 'abbreviated' | 'wide') =>
+  enGB.localize.month(toDate(date).getMonth() as Month, { width });
+
+/** "1 Mar" */
+export const formatDayAndMonth = (date: IsoDate): string =>
+  `${toDate(date).getDate()} ${monthName(date, 'abbreviated')}`;
 
 /** "1 Mar 2026" */
 export const formatDate = (date: IsoDate): string => `${formatDayAndMonth(date)} ${yearOf(date)}`;
 
 /** "Sun" */
-export const formatWeekday = (date: IsoDate): string => format(toDate(date), 'EEE');
+export const formatWeekday = (date: IsoDate): string => enGB.localize.day(toDate(date).getDay() as Day, { width: 'abbreviated' });
 
 /** "March 2026" */
 export const formatMonth = (month: IsoMonth): string =>
-  format(toDate(firstDayOf(month)), 'MMMM yyyy');
+  `${monthName(firstDayOf(month), 'wide')} ${yearOf(month)}`;
 
 /** "2 Mar to 1 Apr 2026" */
 export const formatPeriod = ({ from, to }: { from: IsoDate; to: IsoDate }): string =>

@@ -16,7 +16,7 @@ import { SECOND } from '../../domain/time/clock';
 import type { Identity } from './access/gate';
 import { networkAddressOf } from './access/networkAddress';
 import type { Bank } from './core/bank';
-import { runJobs, type Schedule } from './core/job';
+import type { Schedule } from './core/job';
 import { serve } from './serve';
 
 /** What an entry point hands in. */
@@ -111,6 +111,7 @@ export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
     return onSchedule(
       { ...DEFAULTS, ...timing, timeZone: 'Europe/London', maxInstances: 1, secrets },
       async () => {
+        const { runJobs } = await import('./core/job');
         const { jobs } = await import('./jobs');
         const due = Object.fromEntries(
           Object.entries(jobs).filter(([, job]) => job.schedule === schedule),
