@@ -21,7 +21,8 @@ export const formatDayAndMonth = (date: IsoDate): string =>
 export const formatDate = (date: IsoDate): string => `${formatDayAndMonth(date)} ${yearOf(date)}`;
 
 /** "Sun" */
-export const formatWeekday = (date: IsoDate): string => enGB.localize.day(toDate(date).getDay() as Day, { width: 'abbreviated' });
+export const formatWeekday = (date: IsoDate): string =>
+  enGB.localize.day(toDate(date).getDay() as Day, { width: 'abbreviated' });
 
 /** "March 2026" */
 export const formatMonth = (month: IsoMonth): string =>
