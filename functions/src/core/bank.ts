@@ -20,7 +20,7 @@ type LastCheck = (moved: Movement[], change: { result: unknown } | null) => void
  * Runs as a transaction starts, where it can read. It may give a second check, which runs just before
  * the commit and can add to it. Either can throw, and then nothing is changed.
  */
-export type Guard = (tx: Transaction) => Promise<void> | Promise<LastCheck>;
+export type CommitGuard = (tx: Transaction) => Promise<void> | Promise<LastCheck>;
 
 /** All that handlers and jobs can reach. An entry point hands it in. */
 export interface Bank extends Providers {
@@ -32,8 +32,8 @@ export interface Bank extends Providers {
   securityClock: Clock;
   /** When a job must take no more work, on the security clock. */
   stopAt?: Instant;
-  /** Checks that every transaction must pass. `withGuard` adds one. */
-  guards?: Guard[];
+  /** Checks that every transaction must pass. `withCommitGuard` adds one. */
+  guards?: CommitGuard[];
   /** Throws if the caller is no longer admitted. It joins the first read of every transaction. */
   recheck?: CombinedRead<void>;
   /** Extra writes for every commit. An agent's call leaves its audit record this way. */

@@ -2,7 +2,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import noop from 'lodash-es/noop';
 import once from 'lodash-es/once';
 import { Refusal } from '../../../domain/core/refusal';
-import type { Bank, Guard, Movement } from './bank';
+import type { Bank, CommitGuard, Movement } from './bank';
 import { checkWithNextRead, readAll, type Tx } from './documents';
 
 const WRITES: PropertyKey[] = ['create', 'set', 'update', 'delete'] satisfies (keyof Tx)[];
@@ -52,7 +52,7 @@ export function noteMovement(tx: Tx, movement: Movement): void {
 }
 
 /** The same bank, but every transaction in it must also pass `guard`. */
-export const withGuard = (bank: Bank, guard: Guard): Bank => ({
+export const withCommitGuard = (bank: Bank, guard: CommitGuard): Bank => ({
   ...bank,
   guards: [...(bank.guards ?? []), guard],
 });

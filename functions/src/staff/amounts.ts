@@ -4,7 +4,7 @@ import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import { MOST_UNAPPROVED_PENCE, UNAPPROVED_WINDOW } from '../../../domain/staff/approvals';
 import type { Agent } from '../access/gate';
-import type { Bank, Guard, Movement } from '../core/bank';
+import type { Bank, CommitGuard, Movement } from '../core/bank';
 import { readAll } from '../core/documents';
 import { refuseOwnAffairs } from './ownAffairs';
 import { unapprovedOf } from './records';
@@ -30,7 +30,7 @@ export class TooMuchForOneAgent extends Error {
 
 /** Keeps a running total, so that a large sum can't be moved as several small ones. */
 export const withinOwnAuthority =
-  (bank: Bank, agent: Agent): Guard =>
+  (bank: Bank, agent: Agent): CommitGuard =>
   async tx => {
     const ref = unapprovedOf(bank, agent.uid);
     const { stored } = await readAll(tx, { stored: ref });
@@ -54,7 +54,7 @@ export const withinOwnAuthority =
 
 /** An amount that is looked up, such as a balance, can grow while its request waits. */
 export const withinApproved =
-  (approvedPence: number): Guard =>
+  (approvedPence: number): CommitGuard =>
   async () =>
   moved => {
     const amountPence = amountOf(moved);

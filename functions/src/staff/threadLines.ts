@@ -9,7 +9,7 @@ import { formatDate } from '../../../domain/time/format';
 import type { Agent } from '../access/gate';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
-import { withGuard } from '../core/transact';
+import { withCommitGuard } from '../core/transact';
 import type { UserRecord } from '../people/records';
 import { tellCustomer } from '../support/messages';
 import { messagesOf } from '../support/records';
@@ -119,7 +119,7 @@ export async function withThreadLine(
   if (!customer) return bank;
 
   const id = randomUUID();
-  return withGuard(bank, async tx => {
+  return withCommitGuard(bank, async tx => {
     const { open, sent } = await readAll(tx, {
       open: threadOf(bank, customer.id),
       sent: messagesOf(bank, customer.id).doc(id),
