@@ -2,7 +2,7 @@ import { at } from '../../dev/seed/postings';
 import { ukDate } from '../../domain/time/ukTime';
 import { openAccount } from '../../functions/src/accounts/open';
 import { accounts } from '../../functions/src/accounts/records';
-import { transact } from '../../functions/src/core/transact';
+import { transact, withHook } from '../../functions/src/core/transact';
 import { chargeFees } from '../../functions/src/fees/chargeFees';
 import { countReads } from '../support/countReads';
 import { feeSteps } from '../support/fees';
@@ -85,10 +85,13 @@ test('a run that is cut off is finished by the next', async () => {
   const balances = async () => (await Promise.all(customers.map(balanceOf))).sort((a, b) => a - b);
   fees.goTo('2026-04-01');
   let commits = 0;
-  function inEveryCommit() {
+  function beforeCommit() {
     if (++commits > 1) throw new Error('Cut off');
   }
-  await chargeFees({ ...bank, inEveryCommit }, 1);
+  await chargeFees(
+    withHook(bank, () => ({ beforeCommit })),
+    1,
+  );
   expect(await balances()).toEqual([9350, 10_000, 10_000]);
   expect(await chargeFees(bank)).toEqual({ done: 2, failed: 0 });
   expect(await balances()).toEqual([9350, 9350, 9350]);

@@ -4,6 +4,7 @@ import { cleanText } from '../../../domain/text/clean';
 import type { Instant } from '../../../domain/time/clock';
 import type { Bank } from '../core/bank';
 import { collectionAt } from '../core/documents';
+import { withHook } from '../core/transact';
 
 interface AuditRecord {
   agentId: string;
@@ -37,7 +38,7 @@ export async function audited<Result>(
     at: bank.clock.now(),
   };
   try {
-    return await run({ ...bank, inEveryCommit: tx => tx.set(ref, record) });
+    return await run(withHook(bank, tx => ({ beforeCommit: () => tx.set(ref, record) })));
   } catch (error) {
     record.refusal = isRefusal(error) ? error.code : 'error';
     throw error;

@@ -3,7 +3,6 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { IsoDate } from '../../../domain/time/calendar';
 import type { Clock, Instant } from '../../../domain/time/clock';
 import { ukDate } from '../../../domain/time/ukTime';
-import type { CombinedRead } from './documents';
 import type { Providers } from './providers';
 
 /** Money that a transaction moves into or out of a customer's account. */
@@ -13,14 +12,25 @@ export interface Movement {
   amountPence: number;
 }
 
-/** `change` holds what the work returned. It is null if the work wrote nothing, or refused. */
-type LastCheck = (moved: Movement[], change: { result: unknown } | null) => void;
+/** What a transaction's work has done. */
+interface Commit {
+  moved: Movement[];
+  /** Holds what the work returned. It is null if the work wrote nothing, or refused. */
+  change: { result: unknown } | null;
+}
+
+interface HookSteps {
+  /** Runs only if the work writes something. It can write too. */
+  beforeFirstWrite?(): void;
+  /** Runs once the work is done, in the order that the hooks were added. It can write, but not read. */
+  beforeCommit?(commit: Commit): unknown;
+}
 
 /**
- * Runs as a transaction starts, where it can read. It may give a second check, which runs just before
- * the commit and can add to it. Either can throw, and then nothing is changed.
+ * Applies a rule to every transaction of a call, such as its rate limit or its audit record. It runs
+ * as each one starts, where it can read. If it or one of its steps throws, nothing is changed.
  */
-export type CommitGuard = (tx: Transaction) => Promise<void> | Promise<LastCheck>;
+export type TransactionHook = (tx: Transaction) => HookSteps | Promise<HookSteps>;
 
 /** All that handlers and jobs can reach. An entry point hands it in. */
 export interface Bank extends Providers {
@@ -32,14 +42,8 @@ export interface Bank extends Providers {
   securityClock: Clock;
   /** When a job must take no more work, on the security clock. */
   stopAt?: Instant;
-  /** Checks that every transaction must pass. `withCommitGuard` adds one. */
-  guards?: CommitGuard[];
-  /** Throws if the caller is no longer admitted. It joins the first read of every transaction. */
-  recheck?: CombinedRead<void>;
-  /** Extra writes for every commit. An agent's call leaves its audit record this way. */
-  inEveryCommit?: (tx: Transaction) => void;
-  /** Reads the tally that a transaction counts against if it writes. A call's limit sets this. */
-  tallyOfChanges?: (tx: Transaction) => Promise<{ count(tx: Transaction): unknown }>;
+  /** `withHook` adds one. */
+  hooks?: TransactionHook[];
 }
 
 export const today = (bank: Bank): IsoDate => ukDate(bank.clock.now());

@@ -4,12 +4,12 @@ import type { CallLimit, RateLimit } from '../../../domain/core/limits';
 import { isRefusal, Refusal } from '../../../domain/core/refusal';
 import type { Instant } from '../../../domain/time/clock';
 import { formatWait } from '../../../domain/time/format';
-import type { Bank } from './bank';
+import type { Bank, TransactionHook } from './bank';
 import { derivedId } from './derivedId';
 import { collectionAt, type CombinedRead, readAll, type Tx } from './documents';
 import { deletedAfter, type Expiring } from './expiry';
 import { inTurn } from './inTurn';
-import { transact } from './transact';
+import { transact, withHook } from './transact';
 
 export interface Tally {
   /** Counts one more and gives the time that it is counted at, or throws `rate_limited`. */
@@ -80,7 +80,11 @@ export async function withinLimit<Result>(
 ): Promise<Result> {
   const sources = { tally: tallyOf(bank, limit, key) };
   const readTally = async (tx: Tx) => (await readAll(tx, sources)).tally;
-  if (limit.counts === 'changes') return run({ ...bank, tallyOfChanges: readTally });
+  const countIfChanged: TransactionHook = async tx => {
+    const tally = await readTally(tx);
+    return { beforeFirstWrite: () => tally.count(tx) };
+  };
+  if (limit.counts === 'changes') return run(withHook(bank, countIfChanged));
 
   const countedAt = await inTurn(bank, derivedId(...key), () =>
     transact(bank, async tx => (await readTally(tx)).count(tx)),

@@ -1,28 +1,17 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import noop from 'lodash-es/noop';
-import once from 'lodash-es/once';
 import { Refusal } from '../../../domain/core/refusal';
-import type { Bank, CommitGuard, Movement } from './bank';
-import { checkWithNextRead, readAll, type Tx } from './documents';
+import type { Bank, Movement, TransactionHook } from './bank';
+import type { Tx } from './documents';
 
-const WRITES: PropertyKey[] = ['create', 'set', 'update', 'delete'] satisfies (keyof Tx)[];
-
-/** The same transaction, but `before` runs ahead of its first write, and can throw to stop it. */
-function beforeFirstWrite(tx: Tx, before: () => unknown): Tx {
-  const runOnce = once(before);
-  return new Proxy(tx, {
-    get(target, name) {
-      if (WRITES.includes(name)) runOnce();
-      return Reflect.get(target, name) as unknown;
-    },
-  });
-}
-
-type Step = () => Promise<void>;
+/** The same bank, but `hook` takes part in every transaction that is made in it. */
+export const withHook = (bank: Bank, hook: TransactionHook): Bank => ({
+  ...bank,
+  hooks: [...(bank.hooks ?? []), hook],
+});
 
 /** What a transaction's work leaves for `transact` to deal with before the commit. */
 interface Pending {
-  steps: Map<string, Step>;
+  writes: Map<string, () => Promise<void>>;
   moved: Movement[];
 }
 
@@ -35,27 +24,55 @@ function pendingIn(tx: Tx): Pending {
 }
 
 /**
- * Has `transact` finish `step` just before it commits, once for each `key`. A transaction can't
- * read once it has written, so the step reads outside it and guards its write with `tx.create`.
+ * Puts off a write that needs a read of its own until the work is done, once for each `key`. A
+ * transaction can't read once it has written, so `write` must read outside it and use `tx.create`.
  */
-export function beforeCommit(tx: Tx, key: string, step: Step): void {
-  const { steps } = pendingIn(tx);
-  if (!steps.has(key)) steps.set(key, step);
+export function deferWrite(tx: Tx, key: string, write: () => Promise<void>): void {
+  const { writes } = pendingIn(tx);
+  if (!writes.has(key)) writes.set(key, write);
 }
 
 /**
- * Tells the guards of money that this commit moves. `post` does so by itself, so call this only for
+ * Tells the hooks of money that this commit moves. `post` does so by itself, so call this only for
  * money that the commit releases and a job posts later.
  */
 export function noteMovement(tx: Tx, movement: Movement): void {
   pendingIn(tx).moved.push(movement);
 }
 
-/** The same bank, but every transaction in it must also pass `guard`. */
-export const withCommitGuard = (bank: Bank, guard: CommitGuard): Bank => ({
-  ...bank,
-  guards: [...(bank.guards ?? []), guard],
-});
+const WRITES: PropertyKey[] = ['create', 'set', 'update', 'delete'] satisfies (keyof Tx)[];
+
+/** The same transaction, but `onWrite` runs ahead of each write, and can throw to stop it. */
+const watchWrites = (tx: Tx, onWrite: () => void): Tx =>
+  new Proxy(tx, {
+    get(target, name) {
+      if (WRITES.includes(name)) onWrite();
+      return Reflect.get(target, name) as unknown;
+    },
+  });
+
+type Work<Result> = (tx: Tx) => Promise<Result>;
+
+/** Starts the hooks, does the work and its deferred writes, and then lets the hooks finish. */
+async function runWithHooks<Result>(bank: Bank, firestoreTx: Tx, work: Work<Result>) {
+  const progress = { hasWritten: false, isDone: false };
+  const tx: Tx = watchWrites(firestoreTx, () => {
+    if (progress.hasWritten || progress.isDone) return;
+    progress.hasWritten = true;
+    for (const hook of hooks) hook.beforeFirstWrite?.();
+  });
+  const pending: Pending = { writes: new Map(), moved: [] };
+  pendingByTx.set(tx, pending);
+
+  const hooks = await Promise.all((bank.hooks ?? []).map(async start => start(tx)));
+  const result = await work(tx);
+  await Promise.all([...pending.writes.values()].map(write => write()));
+  progress.isDone = true;
+
+  const change = progress.hasWritten && !(result instanceof Refusal) ? { result } : null;
+  for (const hook of hooks) await hook.beforeCommit?.({ moved: pending.moved, change });
+  return result;
+}
 
 const lostRaceToCreate = (error: unknown) =>
   error instanceof Error && 'code' in error && error.code === GrpcStatus.ALREADY_EXISTS;
@@ -66,31 +83,9 @@ const lostRaceToCreate = (error: unknown) =>
  */
 export async function transact<Result>(
   bank: Bank,
-  work: (tx: Tx) => Promise<Result>,
+  work: Work<Result>,
 ): Promise<Exclude<Result, Refusal>> {
-  const attempt = () =>
-    bank.db.runTransaction(async tx => {
-      let hasWritten = false;
-      const lastChecks = await Promise.all((bank.guards ?? []).map(guard => guard(tx)));
-      const pending: Pending = { steps: new Map(), moved: [] };
-      const watched: Tx = beforeFirstWrite(tx, () => {
-        // Work that has read nothing has not made the recheck, and no read can start after a write.
-        const rechecked = readAll(watched, {}).then(noop);
-        rechecked.catch(noop);
-        pending.steps.set('recheck', () => rechecked);
-        tally?.count(tx);
-        hasWritten = true;
-      });
-      pendingByTx.set(watched, pending);
-      if (bank.recheck) checkWithNextRead(watched, bank.recheck);
-      const tally = await bank.tallyOfChanges?.(watched);
-      const outcome = await work(watched);
-      await Promise.all([...pending.steps.values()].map(step => step()));
-      const change = hasWritten && !(outcome instanceof Refusal) ? { result: outcome } : null;
-      for (const check of lastChecks) check?.(pending.moved, change);
-      bank.inEveryCommit?.(tx);
-      return outcome;
-    });
+  const attempt = () => bank.db.runTransaction(tx => runWithHooks(bank, tx, work));
   const result = await attempt().catch((error: unknown) => {
     if (lostRaceToCreate(error)) return attempt();
     throw error;

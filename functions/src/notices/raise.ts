@@ -3,7 +3,7 @@ import type { NoticeContent } from '../../../domain/notices/model';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
-import { beforeCommit } from '../core/transact';
+import { deferWrite } from '../core/transact';
 import { unreadOf } from '../people/records';
 import { type NewText, queueText } from '../texts/queue';
 import { noticesOf } from './records';
@@ -27,7 +27,7 @@ export function raiseNotice(tx: Tx, bank: Bank, userId: string, notice: NewNotic
   const countsRef = unreadOf(bank, userId);
   const now = bank.clock.now();
 
-  beforeCommit(tx, ref.path, async () => {
+  deferWrite(tx, ref.path, async () => {
     const { raised, counts } = await readAll(bank.db, { raised: ref, counts: countsRef });
     if (raised) return;
     // Instances' clocks differ a little, and a new notice must never be dated among those read.

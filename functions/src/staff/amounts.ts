@@ -1,10 +1,10 @@
-// Both guards measure what a transaction really moves, so no call has to work out its amount twice.
+// Both hooks measure what a transaction really moves, so no call has to work out its amount twice.
 import sumBy from 'lodash-es/sumBy';
 import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import { MOST_UNAPPROVED_PENCE, UNAPPROVED_WINDOW } from '../../../domain/staff/approvals';
 import type { Agent } from '../access/gate';
-import type { Bank, CommitGuard, Movement } from '../core/bank';
+import type { Bank, Movement, TransactionHook } from '../core/bank';
 import { readAll } from '../core/documents';
 import { refuseOwnAffairs } from './ownAffairs';
 import { unapprovedOf } from './records';
@@ -30,38 +30,41 @@ export class TooMuchForOneAgent extends Error {
 
 /** Keeps a running total, so that a large sum can't be moved as several small ones. */
 export const withinOwnAuthority =
-  (bank: Bank, agent: Agent): CommitGuard =>
+  (bank: Bank, agent: Agent): TransactionHook =>
   async tx => {
     const ref = unapprovedOf(bank, agent.uid);
     const { stored } = await readAll(tx, { stored: ref });
     const at = bank.clock.now();
     const recent = stored?.amounts.filter(each => at - each.at < UNAPPROVED_WINDOW) ?? [];
 
-    return moved => {
-      const userId = moved[0]?.userId;
-      if (!userId) return;
-      // A handler may find the account for itself, where the input names no customer.
-      refuseOwnAffairs(
-        agent,
-        moved.map(each => ({ id: each.userId })),
-      );
-      const amounts = [...recent, { userId, amountPence: amountOf(moved), at }];
-      const total = sumBy(amounts, each => (each.userId === userId ? each.amountPence : 0));
-      if (total > MOST_UNAPPROVED_PENCE) throw new TooMuchForOneAgent(moved);
-      tx.set(ref, { amounts });
+    return {
+      beforeCommit({ moved }) {
+        const userId = moved[0]?.userId;
+        if (!userId) return;
+        // A handler may find the account for itself, where the input names no customer.
+        refuseOwnAffairs(
+          agent,
+          moved.map(each => ({ id: each.userId })),
+        );
+        const amounts = [...recent, { userId, amountPence: amountOf(moved), at }];
+        const total = sumBy(amounts, each => (each.userId === userId ? each.amountPence : 0));
+        if (total > MOST_UNAPPROVED_PENCE) throw new TooMuchForOneAgent(moved);
+        tx.set(ref, { amounts });
+      },
     };
   };
 
 /** An amount that is looked up, such as a balance, can grow while its request waits. */
 export const withinApproved =
-  (approvedPence: number): CommitGuard =>
-  async () =>
-  moved => {
-    const amountPence = amountOf(moved);
-    if (amountPence <= approvedPence) return;
-    throw new Refusal(
-      'conflict',
-      `That would now move ${formatPence(amountPence)}, not ${formatPence(approvedPence)}. It needs a new request.`,
-      { amountPence },
-    );
-  };
+  (approvedPence: number): TransactionHook =>
+  () => ({
+    beforeCommit({ moved }) {
+      const amountPence = amountOf(moved);
+      if (amountPence <= approvedPence) return;
+      throw new Refusal(
+        'conflict',
+        `That would now move ${formatPence(amountPence)}, not ${formatPence(approvedPence)}. It needs a new request.`,
+        { amountPence },
+      );
+    },
+  });

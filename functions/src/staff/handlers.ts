@@ -8,7 +8,7 @@ import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
 import { readAll, readOne } from '../core/documents';
 import { readPage } from '../core/paging';
-import { transact, withCommitGuard } from '../core/transact';
+import { transact, withHook } from '../core/transact';
 import { staff, users } from '../people/records';
 import { withinApproved } from './amounts';
 import { readCustomers, refuseOwnAffairs } from './ownAffairs';
@@ -64,7 +64,7 @@ async function runApproved(bank: Bank, approver: Agent, request: ApprovalRecord,
   const input: unknown = JSON.parse(request.input);
   const requester = await requesterOf(bank, request);
   return audited(
-    amountPence === null ? bank : withCommitGuard(bank, withinApproved(amountPence)),
+    amountPence === null ? bank : withHook(bank, withinApproved(amountPence)),
     { agentId: requester.uid, approvedBy: approver.uid, call, input },
     inBank => handle(inBank, call, requester, input),
   );

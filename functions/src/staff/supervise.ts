@@ -8,7 +8,7 @@ import type { Bank } from '../core/bank';
 import { derivedId } from '../core/derivedId';
 import { readAll } from '../core/documents';
 import { tallyOf } from '../core/tally';
-import { transact, withCommitGuard } from '../core/transact';
+import { transact, withHook } from '../core/transact';
 import type { UserRecord } from '../people/records';
 import { TooMuchForOneAgent, withinOwnAuthority } from './amounts';
 import { customersNamedIn, readCustomers, refuseOwnAffairs } from './ownAffairs';
@@ -73,7 +73,7 @@ export async function supervise<Result>(
   if (approval === 'always') return askForApproval(bank, made, customers, null);
 
   try {
-    return await run(withCommitGuard(bank, withinOwnAuthority(bank, made.agent)));
+    return await run(withHook(bank, withinOwnAuthority(bank, made.agent)));
   } catch (error) {
     if (!(error instanceof TooMuchForOneAgent)) throw error;
     const affected = await readCustomers(bank, [

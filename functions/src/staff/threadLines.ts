@@ -9,7 +9,7 @@ import { formatDate } from '../../../domain/time/format';
 import type { Agent } from '../access/gate';
 import type { Bank } from '../core/bank';
 import { readAll } from '../core/documents';
-import { withCommitGuard } from '../core/transact';
+import { withHook } from '../core/transact';
 import type { UserRecord } from '../people/records';
 import { tellCustomer } from '../support/messages';
 import { messagesOf } from '../support/records';
@@ -119,15 +119,17 @@ export async function withThreadLine(
   if (!customer) return bank;
 
   const id = randomUUID();
-  return withCommitGuard(bank, async tx => {
+  return withHook(bank, async tx => {
     const { open, sent } = await readAll(tx, {
       open: threadOf(bank, customer.id),
       sent: messagesOf(bank, customer.id).doc(id),
     });
-    return (_moved, change) => {
-      if (!change || sent) return;
-      const line = lineFor({ input, output: change.result, customer });
-      tellCustomer(tx, open, line, { id, agentName: agent.staff.firstName, quiet: true });
+    return {
+      beforeCommit({ change }) {
+        if (!change || sent) return;
+        const line = lineFor({ input, output: change.result, customer });
+        tellCustomer(tx, open, line, { id, agentName: agent.staff.firstName, quiet: true });
+      },
     };
   });
 }
