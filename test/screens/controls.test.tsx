@@ -1,8 +1,21 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AmountField, Button } from '../../src/components/ui';
+import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { CodeBoxes } from '../../src/components/signIn/CodeBoxes';
+import { AmountField, Button, Choice, Dropdown, TextField } from '../../src/components/ui';
 import { DayPicker } from '../../src/components/ui/DayPicker';
+import { MonthStepper } from '../../src/components/ui/MonthStepper';
 
-jest.mock('../../src/hooks/useRuntime', () => ({ useNoteActivity: () => () => {} }));
+const mockDevice = {
+  keyboard: { AvoidingView: props => <View testID="above the keyboard" {...props} /> },
+};
+
+jest.mock('../../src/hooks/useRuntime', () => ({
+  useNoteActivity: () => () => {},
+  useDevice: () => mockDevice,
+}));
+jest.mock('../../src/hooks/useIdleLock', () => ({ useIsAboutToLock: () => false }));
+jest.useFakeTimers();
 
 test('a busy button ignores presses until it is done', () => {
   const onPress = jest.fn();
@@ -41,4 +54,56 @@ test.each([
   expect(labels({ disabled: false })).toEqual([10, 11, 12].map(day => `${day} ${name}`));
   expect(labels({ checked: true })).toEqual([`11 ${name}`]);
   expect(screen.getAllByRole('button', { disabled: true })).toHaveLength(2);
+});
+
+describe.each(['ios', 'android'])('on %s', os => {
+  beforeEach(() => void jest.replaceProperty(Platform, 'OS', os));
+
+  test.each([
+    ['button', props => <Button label="Go" onPress={jest.fn()} {...props} />],
+    ['switch', props => <Choice role="switch" label="Go" checked onPress={jest.fn()} {...props} />],
+  ])('a %s that is no longer disabled tells its view so', (role, Control) => {
+    render(<Control disabled />);
+    expect(screen.getByRole(role).props.accessibilityState.disabled).toBe(true);
+    screen.rerender(<Control />);
+    expect(screen.getByRole(role).props.accessibilityState.disabled).toBe(false);
+  });
+
+  test('a long answer starts several lines tall, and a single line has no line height', () => {
+    const field = props => <TextField label="Words" value="" onChange={jest.fn()} {...props} />;
+    render(field({ multiline: true, minLines: 5 }));
+    expect(screen.getByLabelText('Words')).toHaveStyle({ lineHeight: 22, minHeight: 5 * 22 + 24 });
+    screen.rerender(field());
+    expect(screen.getByLabelText('Words')).toHaveStyle({ fontSize: 16, minHeight: 48 });
+    expect(screen.getByLabelText('Words')).not.toHaveStyle({ lineHeight: 22 });
+  });
+
+  test('the code boxes keep a caret, which Paste needs, and draw it with no colour', () => {
+    render(<CodeBoxes value="" onChange={jest.fn()} />);
+    const { caretHidden, selectionColor } = screen.getByLabelText('6-digit code').props;
+    expect([caretHidden, selectionColor]).toEqual([undefined, '#ffffff00']);
+  });
+
+  test('a dropdown is a button, and opens a screenful of its list above the keyboard', () => {
+    const options = Array.from({ length: 250 }, (_, n) => ({ value: `${n}`, label: `Land ${n}` }));
+    const onChange = jest.fn();
+    render(
+      <SafeAreaInsetsContext value={{ top: 47, right: 0, bottom: 34, left: 0 }}>
+        <Dropdown label="Country" options={options} value="7" onChange={onChange} />
+      </SafeAreaInsetsContext>,
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'Country: Land 7' }));
+    expect(within(screen.getByTestId('above the keyboard')).getAllByRole('radio')).toHaveLength(10);
+
+    fireEvent.changeText(screen.getByLabelText('Search'), '249');
+    fireEvent.press(screen.getByRole('radio'));
+    expect(onChange).toHaveBeenCalledWith('249');
+    expect(screen.queryByLabelText('Search')).toBeNull();
+  });
+
+  test('the month stepper says the month that it steps to', () => {
+    render(<MonthStepper month="2026-12" allows={() => true} onChange={jest.fn()} />);
+    fireEvent.press(screen.getByRole('button', { name: 'Next month' }));
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('January 2027');
+  });
 });

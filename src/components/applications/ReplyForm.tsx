@@ -31,7 +31,7 @@ export function ReplyForm({ applicationId, request }: { applicationId: string; r
   });
   return (
     <>
-      <TextField {...form.field('text')} label="Your answer" multiline numberOfLines={3} />
+      <TextField {...form.field('text')} label="Your answer" multiline minLines={3} />
       <PhotoField
         {...form.field('photo')}
         removable

@@ -38,10 +38,10 @@ export function CodeBoxes({ value, onChange, error }: FieldProps<string>) {
         <TextInput
           aria-label={`${CODE_LENGTH}-digit code`}
           autoFocus
-          caretHidden
           inputMode="numeric"
           autoComplete="one-time-code"
-          selectionColor="transparent"
+          // This hides the caret. `caretHidden` would also stop Android from offering Paste.
+          selectionColor={INVISIBLE.color}
           style={[tw`absolute inset-0`, INVISIBLE, NO_RING]}
           value={value}
           onFocus={() => setFocused(true)}

@@ -98,7 +98,7 @@ export function NoteSheet({ transaction, onClose }: { transaction: Transaction; 
         {...form.field('note')}
         autoFocus
         multiline
-        numberOfLines={3}
+        minLines={3}
         label="Your note"
         hint="You can search for it later."
       />

@@ -26,8 +26,9 @@ interface ButtonProps {
   disabled?: boolean;
 }
 
-/** A double tap counts once. */
-export function Button({ label, onPress, kind = 'primary', icon, busy, disabled }: ButtonProps) {
+/** A double tap counts once. While busy or just pressed, it ignores presses but keeps the focus. */
+export function Button(props: ButtonProps) {
+  const { label, onPress, kind = 'primary', icon, busy = false, disabled = false } = props;
   const { tw, isLargeText } = useTheme();
   const tap = useSingleTap(onPress);
   const isLink = kind === 'link';
@@ -37,10 +38,8 @@ export function Button({ label, onPress, kind = 'primary', icon, busy, disabled 
     <Tappable
       aria-label={label}
       aria-busy={busy}
-      // While busy or just pressed it ignores presses but stays enabled, since a disabled control
-      // loses the focus.
       aria-disabled={busy || tap.isResting}
-      disabled={disabled || undefined}
+      disabled={disabled}
       onPressIn={tap.onPressIn}
       onPress={busy ? noop : tap.onPress}
       classes={`${box} flex-row items-center justify-center gap-2 py-2 rounded-control max-w-full`}

@@ -1,21 +1,22 @@
 import memoize from 'lodash-es/memoize';
 import noop from 'lodash-es/noop';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { plainWords } from '../../../domain/text/words';
 import { useIsCovered } from '../../hooks/useIsCovered';
+import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
+import { IdleWarning } from '../signIn/IdleWarning';
 import { Rows } from './Card';
 import { Choice, type Option, type PickerProps } from './Choice';
 import { Field, inputBox } from './Field';
 import { Icon } from './Icon';
 import { SheetTitle } from './Sheet';
+import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { SearchField } from './TextField';
-
-const Arrow = () => <Icon name="expand-more" color="secondary" />;
 
 const NoMatch = () => <Text color="secondary">Nothing matches. Check the spelling.</Text>;
 
@@ -35,22 +36,32 @@ function matching<Value>(options: Option<Value>[], sought: string): Option<Value
   return [...whole, ...partly];
 }
 
-/** One choice from a long list, which opens full screen with a search. */
-export function Dropdown<Value extends string>(props: PickerProps<Value>) {
-  const { options, value, onChange, ...field } = props;
+/** The list's scroller, which ends above the keyboard so that the last rows can be reached. */
+function ListScroller(props: ScrollViewProps) {
+  const { tw } = useTheme();
+  const { keyboard } = useDevice();
+  const { top } = useSafeAreaInsets();
+  return (
+    // The library keeps clear of the status bar only on iOS.
+    <keyboard.AvoidingView style={[tw`flex-1`, Platform.OS !== 'ios' && { paddingTop: top }]}>
+      <ScrollView {...props} />
+      <IdleWarning />
+    </keyboard.AvoidingView>
+  );
+}
+
+function OpenList<Value extends string>(props: PickerProps<Value> & { onClose(): void }) {
+  const { label, options, value, onChange, onClose } = props;
   const { tw, reduceMotion } = useTheme();
-  const { top, bottom } = useSafeAreaInsets();
-  const isCovered = useIsCovered();
-  const [isOpen, setIsOpen] = useState(false);
+  const { bottom } = useSafeAreaInsets();
   const [search, setSearch] = useState('');
-  const chosen = options.find(option => option.value === value)?.label;
   const sought = squashed(useDeferredValue(search));
   const matches = useMemo(() => matching(options, sought), [options, sought]);
 
   // The library's own header shows no title beside a search, and its close button has no role.
   const header = (
     <View style={tw`-mx-4 pt-2 bg-page`}>
-      <SheetTitle title={field.label} onClose={() => setIsOpen(false)} />
+      <SheetTitle title={label} onClose={onClose} />
       <View style={tw`px-4 pt-1 pb-3`}>
         <SearchField label="Search" value={search} onChange={setSearch} />
       </View>
@@ -58,56 +69,79 @@ export function Dropdown<Value extends string>(props: PickerProps<Value>) {
   );
 
   return (
-    <Field {...field}>
-      <DropDownPicker<Value>
-        open={isOpen && !isCovered}
-        setOpen={setIsOpen}
-        onOpen={() => setSearch('')}
-        items={matches}
-        value={null}
-        setValue={noop}
-        placeholder={chosen ?? 'Choose'}
-        listMode="MODAL"
-        dropDownDirection="BOTTOM"
-        zIndex={0}
-        style={tw`${inputBox(field.error, false)} min-h-13 px-3`}
-        textStyle={tw`font-regular text-base ${chosen ? 'text-ink' : 'text-secondary'}`}
-        labelProps={{ allowFontScaling: false }}
-        props={{ role: 'button', 'aria-label': chosen ? `${field.label}: ${chosen}` : field.label }}
-        modalProps={{ 'aria-label': field.label, animationType: reduceMotion ? 'none' : 'slide' }}
-        // The library keeps clear of the system bars only on iOS.
-        modalContentContainerStyle={[
-          tw`flex-1 bg-page`,
-          { paddingTop: top, paddingBottom: bottom },
-        ]}
-        searchContainerStyle={tw`hidden`}
-        flatListProps={{
-          ListHeaderComponent: header,
-          stickyHeaderIndices: [0],
-          contentContainerStyle: tw`px-4 pb-4`,
-          keyboardShouldPersistTaps: 'handled',
-          windowSize: 3,
-        }}
-        ArrowDownIconComponent={Arrow}
-        ArrowUpIconComponent={Arrow}
-        ListEmptyComponent={NoMatch}
-        renderListItem={item => (
-          <Rows
-            isFirst={item.value === matches[0]?.value}
-            isLast={item.value === matches.at(-1)?.value}
-          >
-            <Choice
-              role="radio"
-              label={item.label}
-              checked={item.value === value}
-              onPress={() => {
-                onChange(item.value);
-                setIsOpen(false);
-              }}
-            />
-          </Rows>
-        )}
-      />
+    <DropDownPicker<Value>
+      open
+      setOpen={onClose}
+      items={matches}
+      value={null}
+      setValue={noop}
+      listMode="MODAL"
+      containerStyle={tw`absolute`}
+      style={tw`hidden`}
+      showArrowIcon={false}
+      modalProps={{
+        'aria-label': label,
+        animationType: reduceMotion ? 'none' : 'slide',
+        statusBarTranslucent: true,
+        navigationBarTranslucent: true,
+      }}
+      modalContentContainerStyle={tw`flex-1 bg-page`}
+      searchContainerStyle={tw`hidden`}
+      flatListProps={{
+        ListHeaderComponent: header,
+        stickyHeaderIndices: [0],
+        contentContainerStyle: [tw`px-4`, { paddingBottom: bottom + 16 }],
+        keyboardShouldPersistTaps: 'handled',
+        renderScrollComponent: scrollProps => <ListScroller {...scrollProps} />,
+        // Android clips rows by default, which can crash a list that has a sticky header.
+        removeClippedSubviews: false,
+        windowSize: 2,
+      }}
+      ListEmptyComponent={NoMatch}
+      renderListItem={item => (
+        <Rows
+          isFirst={item.value === matches[0]?.value}
+          isLast={item.value === matches.at(-1)?.value}
+        >
+          <Choice
+            role="radio"
+            label={item.label}
+            checked={item.value === value}
+            onPress={() => {
+              onChange(item.value);
+              onClose();
+            }}
+          />
+        </Rows>
+      )}
+    />
+  );
+}
+
+/**
+ * One choice from a long list, which opens full screen with a search. The closed box is our own,
+ * because the library's drops its role on a phone and goes through every option as it is drawn.
+ */
+export function Dropdown<Value extends string>(props: PickerProps<Value>) {
+  const { label, hideLabel, hint, error, options, value } = props;
+  const { tw } = useTheme();
+  const isCovered = useIsCovered();
+  const [isOpen, setIsOpen] = useState(false);
+  const chosen = options.find(option => option.value === value)?.label;
+  return (
+    <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
+      <Tappable
+        aria-label={chosen ? `${label}: ${chosen}` : label}
+        accessibilityHint={error ?? hint}
+        classes={`${inputBox(error, false)} flex-row items-center gap-2 min-h-13 px-3 py-1`}
+        onPress={() => setIsOpen(true)}
+      >
+        <Text color={chosen ? 'ink' : 'secondary'} style={tw`flex-1`}>
+          {chosen ?? 'Choose'}
+        </Text>
+        <Icon name="expand-more" color="secondary" />
+      </Tappable>
+      {isOpen && !isCovered && <OpenList {...props} onClose={() => setIsOpen(false)} />}
     </Field>
   );
 }

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { type IsoMonth, monthAfter } from '../../../domain/time/calendar';
 import { formatMonth } from '../../../domain/time/format';
 import { useTheme } from '../../theme';
@@ -19,7 +19,11 @@ export function MonthStepper({ month, allows, onChange }: MonthStepperProps) {
       aria-label={label}
       disabled={!allows(to)}
       classes="items-center justify-center rounded-full"
-      onPress={() => onChange(to)}
+      onPress={() => {
+        onChange(to);
+        // Only a browser acts on `aria-live` on text.
+        AccessibilityInfo.announceForAccessibility(formatMonth(to));
+      }}
     >
       <Icon name={icon} color={allows(to) ? 'green' : 'line'} size={28} />
     </Tappable>

@@ -13,6 +13,8 @@ export function Tappable({
   onPress,
   classes = '',
   pressedClasses = 'bg-selected',
+  disabled = false,
+  'aria-disabled': ariaDisabled = false,
   ...rest
 }: TappableProps) {
   const { tw } = useTheme();
@@ -20,6 +22,10 @@ export function Tappable({
   return (
     <Pressable
       role="button"
+      // Android enables a view again only when it is sent `false`, so this is never left out.
+      aria-disabled={disabled || ariaDisabled}
+      // Pressable would let `disabled={false}` override the state above.
+      {...(disabled && { disabled })}
       style={({ pressed }) => tw`min-h-12 min-w-12 ${classes} ${pressed ? pressedClasses : ''}`}
       onPress={() => {
         noteActivity();

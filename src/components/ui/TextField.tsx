@@ -1,3 +1,4 @@
+import clamp from 'lodash-es/clamp';
 import { type ReactNode, type Ref, useRef, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { useNoteActivity } from '../../hooks/useRuntime';
@@ -18,14 +19,27 @@ export interface TextFieldProps
   /** A currency sign, which makes this the tall amount box. */
   unit?: string;
   trailing?: ReactNode;
+  /** How tall a multiline box starts. On a phone, `numberOfLines` only limits how far it grows. */
+  minLines?: number;
 }
 
-export function TextField(props: TextFieldProps) {
+const PADDING = 12;
+const SHORTEST = 48;
+const TALLEST = 192;
+
+export function TextField({ minLines = 1, ...props }: TextFieldProps) {
   const { label, hideLabel, hint, error, icon, unit, trailing, onChange, ...input } = props;
   const { tw, isLargeText } = useTheme();
   const noteActivity = useNoteActivity();
   const [focused, setFocused] = useState(false);
-  const type = unit ? 'font-heavy text-3xl' : 'font-regular text-base';
+  const { lineHeight, ...type } = tw.style(unit ? 'font-heavy text-3xl' : 'font-regular text-base');
+  const size = {
+    minHeight: clamp(minLines * Number(lineHeight) + 2 * PADDING, SHORTEST, TALLEST),
+    maxHeight: TALLEST,
+    paddingVertical: PADDING,
+    // iOS puts all of a line's spare height above its letters, so a single line would sit low.
+    ...(input.multiline && { lineHeight: Number(lineHeight) }),
+  };
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
       <View
@@ -43,7 +57,7 @@ export function TextField(props: TextFieldProps) {
           allowFontScaling={false}
           placeholderTextColor={colors.secondary}
           textAlignVertical={input.multiline ? 'top' : 'center'}
-          style={[tw`${type} flex-1 min-w-0 min-h-12 max-h-48 py-3 px-0 text-ink`, NO_RING]}
+          style={[type, size, tw`flex-1 min-w-0 px-0 text-ink`, NO_RING]}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           onChangeText={text => {
@@ -57,18 +71,6 @@ export function TextField(props: TextFieldProps) {
     </Field>
   );
 }
-
-/** The box has a pound sign of its own, so one that is typed or pasted is dropped. */
-export const AmountField = ({ onChange, ...props }: TextFieldProps) => (
-  <TextField
-    unit="£"
-    inputMode="decimal"
-    placeholder="0.00"
-    autoComplete="off"
-    onChange={typed => onChange(typed.replace(/^\s*£\s*/, ''))}
-    {...props}
-  />
-);
 
 export const EmailField = (props: Omit<TextFieldProps, 'label'>) => (
   <TextField

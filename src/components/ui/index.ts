@@ -1,3 +1,4 @@
+export { AmountField } from './AmountField';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { ButtonPair } from './ButtonPair';
@@ -18,4 +19,4 @@ export { Spinner } from './Spinner';
 export { type Status, StatusPill } from './StatusPill';
 export { Tappable } from './Tappable';
 export { Text } from './Text';
-export { AmountField, EmailField, PasswordField, SearchField, TextField } from './TextField';
+export { EmailField, PasswordField, SearchField, TextField } from './TextField';

@@ -32,7 +32,7 @@ export function MakeComplaintScreen() {
         {...form.field('body')}
         multiline
         readOnly={complaint.isBusy}
-        numberOfLines={5}
+        minLines={5}
         label="What went wrong?"
         hint="Say when it happened, and how we can put it right."
       />

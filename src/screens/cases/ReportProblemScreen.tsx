@@ -77,7 +77,7 @@ function ReportForm({ transaction }: { transaction: Transaction }) {
           hideLabel
           multiline
           readOnly={dispute.isBusy}
-          numberOfLines={4}
+          minLines={4}
           label="Tell us more"
         />
       </Section>
