@@ -77,7 +77,7 @@ function OpenList<Value extends string>(props: PickerProps<Value> & { onClose():
       setValue={noop}
       listMode="MODAL"
       containerStyle={tw`absolute`}
-      style={tw`hidden`}
+      props={{ style: tw`hidden` }}
       showArrowIcon={false}
       modalProps={{
         'aria-label': label,
