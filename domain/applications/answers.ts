@@ -8,6 +8,7 @@ import { type BusinessType, mobileNumber, type Residence } from '../people/field
 import { loanTermsSchema } from '../products/loan';
 import { type TermsVersions, termsVersionsSchema } from '../terms/model';
 import type { IsoDate } from '../time/calendar';
+import { typedBirthDate } from './birthDate';
 import type { DetailsOnFile, Submission } from './calls';
 import { type Eligibility, eligibilitySchema } from './eligibility';
 import {
@@ -17,7 +18,6 @@ import {
   personSchema,
   registryNumber,
   TOO_YOUNG,
-  typedBirthDate,
 } from './fields';
 
 /** A photo on the phone. It has a key once it has been uploaded. */

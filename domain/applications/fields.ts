@@ -1,5 +1,3 @@
-import { formatISO } from 'date-fns/formatISO';
-import { parse } from 'date-fns/parse';
 import { toNormalised } from 'postcode';
 import * as v from 'valibot';
 import {
@@ -10,7 +8,6 @@ import {
   typedCode,
 } from '../core/fields';
 import { emailAddress } from '../people/fields';
-import { plainWords } from '../text/words';
 import type { IsoDate } from '../time/calendar';
 
 const ADULT_AGE = 18;
@@ -19,22 +16,6 @@ export const TOO_YOUNG = `You need to be ${ADULT_AGE} or over to apply`;
 /** Someone born on 29 February comes of age on 1 March. */
 export const isAdult = (dob: IsoDate, today: IsoDate): boolean =>
   `${Number(dob.slice(0, 4)) + ADULT_AGE}${dob.slice(4)}` <= today;
-
-const DATE_FORMS = ['d M yyyy', 'ddMMyyyy', 'do MMMM yyyy', 'yyyy M d'];
-
-/** For forms: a date of birth as typed, day first, to an ISO date. */
-export const typedBirthDate = v.pipe(
-  requiredText(40, 'Enter your date of birth'),
-  v.transform(typed => {
-    const words = plainWords(typed).join(' ').replace('sept ', 'sep ');
-    const date = DATE_FORMS.map(form => parse(words, form, 0)).find(
-      read => read.getFullYear() >= 1900,
-    );
-    return date ? formatISO(date, { representation: 'date' }) : '';
-  }),
-  v.nonEmpty('Enter a real date with the day first and the year in full, like 14/05/1987'),
-  isoDate,
-);
 
 const NOT_A_COMPANY_NUMBER = 'Enter a company number of 8 digits, or 2 letters and 6 digits';
 

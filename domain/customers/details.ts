@@ -1,9 +1,7 @@
 import * as v from 'valibot';
-import { businessSchema, personSchema, typedBirthDate } from '../applications/fields';
+import { businessSchema, personSchema } from '../applications/fields';
 import { pence } from '../core/fields';
 import { formatPrice } from '../money/format';
-import { emailAddress, mobileNumber } from '../people/fields';
-import { formatMobile } from '../people/phoneNumbers';
 import { formatDate } from '../time/format';
 
 export const addressSchema = v.pick(businessSchema, ['street', 'town', 'postcode']);
@@ -43,15 +41,4 @@ export const describeChanges = (changed: ChangedDetails): string[] =>
   ].filter(sentence => typeof sentence === 'string');
 
 /** What a customer asks an agent to change, because the bank must check it first. */
-export const REQUESTED_DETAILS = {
-  fullName: { name: 'name', field: personSchema.entries.fullName },
-  dob: { name: 'date of birth', field: v.pipe(typedBirthDate, v.transform(formatDate)) },
-  businessName: { name: 'business name', field: businessSchema.entries.name },
-  email: { name: 'e-mail address', field: emailAddress },
-  mobile: { name: 'mobile number', field: v.pipe(mobileNumber, v.transform(formatMobile)) },
-};
-
-export type RequestedDetail = keyof typeof REQUESTED_DETAILS;
-
-export const changeRequest = (detail: RequestedDetail, value: string): string =>
-  `Please change my ${REQUESTED_DETAILS[detail].name} to ${value}`;
+export type RequestedDetail = 'fullName' | 'dob' | 'businessName' | 'email' | 'mobile';

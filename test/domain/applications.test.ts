@@ -6,12 +6,12 @@ import {
   eligibilityForm,
   personForm,
 } from '../../domain/applications/answers';
+import { typedBirthDate } from '../../domain/applications/birthDate';
 import { reasonsAgainst } from '../../domain/applications/eligibility';
 import {
   addressOf,
   isAdult,
   registryNumber,
-  typedBirthDate,
 } from '../../domain/applications/fields';
 import { BUSINESS_TYPES, mobileNumber, RESIDENCES } from '../../domain/people/fields';
 import { fc } from '../support/seeded';

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
-import { businessSchema, typedBirthDate } from '../../domain/applications/fields';
+import { typedBirthDate } from '../../domain/applications/birthDate';
+import { businessSchema } from '../../domain/applications/fields';
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { typedPounds } from '../../domain/core/fields';
 import { parsePounds } from '../../domain/money/parse';

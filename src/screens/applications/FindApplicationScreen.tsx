@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { typedBirthDate } from '../../../domain/applications/fields';
+import { typedBirthDate } from '../../../domain/applications/birthDate';
 import { emailAddress, mobileNumber } from '../../../domain/people/fields';
 import { BirthDateField, MobileField } from '../../components/applications/personFields';
 import { Problem, Screen } from '../../components/common';

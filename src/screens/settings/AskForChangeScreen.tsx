@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import {
   changeRequest,
   REQUESTED_DETAILS,
-  type RequestedDetail,
-} from '../../../domain/customers/details';
+} from '../../../domain/customers/changeRequests';
+import type { RequestedDetail } from '../../../domain/customers/details';
 import { Screen } from '../../components/common';
 import { Button, Callout, Row, TextField } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
