@@ -20,4 +20,3 @@ export const typedBirthDate = v.pipe(
   v.nonEmpty('Enter a real date with the day first and the year in full, like 14/05/1987'),
   isoDate,
 );
-

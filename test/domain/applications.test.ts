@@ -8,11 +8,7 @@ import {
 } from '../../domain/applications/answers';
 import { typedBirthDate } from '../../domain/applications/birthDate';
 import { reasonsAgainst } from '../../domain/applications/eligibility';
-import {
-  addressOf,
-  isAdult,
-  registryNumber,
-} from '../../domain/applications/fields';
+import { addressOf, isAdult, registryNumber } from '../../domain/applications/fields';
 import { BUSINESS_TYPES, mobileNumber, RESIDENCES } from '../../domain/people/fields';
 import { fc } from '../support/seeded';
 

@@ -1,24 +1,17 @@
-import { allowanceLeft } from '../../../domain/accounts/moneyOut';
 import { requireActive } from '../../../domain/accounts/status';
 import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
-import { accountPricesOn } from '../../../domain/fees/accountPrices';
-import type { Savings } from '../../../domain/home/calls';
-import { ratesOn } from '../../../domain/products/rates';
 import { postingId, type PostingKey } from '../../../domain/transactions/model';
 import { openAccount } from '../accounts/open';
-import { accounts, usageOn } from '../accounts/records';
-import { type Bank, today } from '../core/bank';
+import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { refuseVoidKey } from '../core/voidKeys';
 import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post } from '../ledger/post';
 import { transactionsOf } from '../ledger/records';
-import { payeesOf } from '../payments/records';
 import type { UserRecord } from '../people/records';
-import { priceVersions } from '../prices/records';
-import { accruals, rateVersions } from './records';
+import { accruals } from './records';
 
 export async function openSavings(
   tx: Tx,
@@ -36,34 +29,6 @@ export async function openSavings(
     openingPence: 0,
     carriedParts: 0,
   });
-}
-
-/** The customer's savings as Home shows them, or null if they have none. */
-export async function savingsOf(bank: Bank, user: UserRecord): Promise<Savings | null> {
-  if (!user.accountIds.savings) return null;
-  const date = today(bank);
-  const { account, rates, prices, usage } = await readAll(bank.db, {
-    account: accounts(bank).doc(user.accountIds.savings),
-    rates: rateVersions(bank),
-    prices: priceVersions(bank),
-    usage: usageOn(bank, user.accountIds.savings, date),
-  });
-  if (!account) return null;
-  const { nominated = null } = await readAll(bank.db, {
-    nominated: account.nominatedPayeeId
-      ? payeesOf(bank, user.id).doc(account.nominatedPayeeId)
-      : null,
-  });
-  const { savingsRateBps, bankRateBps } = ratesOn(rates, date);
-  return {
-    account: { ...account, monthlyFeePence: 0, interestRateBps: savingsRateBps },
-    bankRateBps,
-    nominated,
-    allowanceLeftPence: allowanceLeft({
-      limitPence: accountPricesOn(account, prices, date).dailyPaymentLimitPence,
-      paidTodayPence: usage?.paidPence ?? 0,
-    }),
-  };
 }
 
 export const moveKeyOf = (moveId: string): PostingKey => ({

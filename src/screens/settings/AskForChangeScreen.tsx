@@ -1,9 +1,6 @@
 import type { ComponentProps } from 'react';
 import * as v from 'valibot';
-import {
-  changeRequest,
-  REQUESTED_DETAILS,
-} from '../../../domain/customers/changeRequests';
+import { changeRequest, REQUESTED_DETAILS } from '../../../domain/customers/changeRequests';
 import type { RequestedDetail } from '../../../domain/customers/details';
 import { Screen } from '../../components/common';
 import { Button, Callout, Row, TextField } from '../../components/ui';
