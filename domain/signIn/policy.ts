@@ -49,8 +49,8 @@ export const MOST_DEVICES = 10;
 /** How long a typed password stands, which is long enough to ask for a second code. */
 export const PASSWORD_PROOF_LIFE = 10 * MINUTE;
 
-/** After the password is given, a session can have payment codes texted for this long without it. */
-export const PASSWORD_COVERS_CODES_FOR = 5 * MINUTE;
+/** After a password is reset by e-mail, a payee who is newer than this can't be paid for this long. */
+export const WAIT_AFTER_RESET = DAY;
 
 /** Biometrics open the offline cache for this long after the bank last answered the session. */
 export const OFFLINE_UNLOCK_FOR = 7 * DAY;

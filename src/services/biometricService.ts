@@ -35,20 +35,23 @@ export async function finishEnrolment(
   store.dispatch(biometricsTurnedOn(label));
 }
 
+/** Whether the bank took the key on the password and code that have just signed the customer in. */
+const enrolsWithoutCode = (runtime: Runtime, key: Omit<Enrolment, 'sent'>) =>
+  finishEnrolment(runtime, key).then(
+    () => true,
+    (error: unknown) => (isRefusal(error, 'code_expired') ? false : Promise.reject(error)),
+  );
+
 /**
- * Gives null if nothing is left to do: the customer cancelled the phone's prompt, or has only just
- * signed in, so the bank took the key without another code.
+ * Gives null if nothing is left to do: the customer cancelled the phone's prompt, or took up the offer
+ * that follows signing in. At any other time someone else may hold the phone, so it takes the password.
  */
 export async function beginEnrolment(runtime: Runtime, label: string): Promise<Enrolment | null> {
   const { call, device, store } = runtime;
+  const { isOnOffer } = store.getState().biometrics;
   const publicKey = await device.biometrics.enrol(`Use ${label} with Coppice`);
   if (!publicKey) return null;
-  try {
-    await finishEnrolment(runtime, { label, publicKey });
-    return null;
-  } catch (error) {
-    if (!isRefusal(error, 'code_expired')) throw error;
-  }
+  if (isOnOffer && (await enrolsWithoutCode(runtime, { label, publicKey }))) return null;
   const sent = await unlessPasswordFirst(call('requestProofCode', { purpose: 'enrol' }));
   store.dispatch(offerAnswered());
   return { label, publicKey, sent };

@@ -91,6 +91,8 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
   await phone.fill('Amount', '72');
   await tapTwice('Review payment');
   await tapTwice('Confirm with a code');
+  await phone.fill('Password', PASSWORD);
+  await tapTwice('Text me a code');
   await phone.fillCode(payer);
   await tapTwice('Pay £72.00');
   await phone.shows('On its way');
@@ -139,8 +141,10 @@ test('a customer who taps every submit twice does each thing once', async ({ pho
 
   expect(writesBy(phone)).toEqual({
     answerSignInCode: 2,
+    // The first finds that the password is needed.
+    requestPaymentCode: 2,
     ...onceEach('requestSignInCode', 'depositCheque', 'addPayee', 'reviewPayment'),
-    ...onceEach('requestPaymentCode', 'confirmPayment', 'setNote', 'applyAsCustomer'),
+    ...onceEach('confirmPayment', 'setNote', 'applyAsCustomer'),
     ...onceEach('moveSavings', 'makeComplaint', 'sendSupportMessage', 'setCategory', 'signOut'),
   });
   expect(resetLinks).toBe(1);
@@ -218,11 +222,9 @@ test('double taps count once with biometrics, the lock, payments abroad, perks a
 
   expect(writesBy(phone)).toEqual({
     unlock: 2,
-    // The first finds that a code is needed.
-    turnOnBiometrics: 2,
     // The first finds that the password is needed.
     requestProofCode: 2,
-    ...onceEach('turnOffBiometrics', 'beginUnlock'),
+    ...onceEach('turnOnBiometrics', 'turnOffBiometrics', 'beginUnlock'),
     ...onceEach('requestUnlockChallenge', 'requestUnlockCode', 'revealPerkCode', 'removeDevice'),
     ...onceEach('addInternationalPayee', 'quoteInternational'),
     ...onceEach('requestPaymentChallenge', 'confirmPayment'),

@@ -1,7 +1,5 @@
 import { PASSWORD } from '../../dev/logins';
 import { OTHER_BANKS } from '../../dev/otherBanks';
-import { SCRIPT_SESSION } from '../../dev/seed/actor';
-import { sessionsOf } from '../../functions/src/access/sessions';
 import { resetPassword } from '../support/passwords';
 import { expect, test } from './support/journey';
 import { phoneOn } from './support/phone';
@@ -44,11 +42,7 @@ test.describe('@recovery', () => {
     const customer = await world.addCustomer({ pence: 90_000 });
     await customer.call('addPayee', OTHER_BANKS.timber);
     await phone.signIn(customer);
-    const sessions = await sessionsOf(world.bank, customer.userId).listDocuments();
-    const agePassword = () =>
-      sessions.find(({ id }) => id !== SCRIPT_SESSION).update({ passwordAt: 0 });
 
-    await agePassword();
     await phone.tap('Pay');
     await phone.tap(/^Fenland Timber/);
     await phone.fill('Amount', '400');
@@ -63,7 +57,6 @@ test.describe('@recovery', () => {
     await phone.enterCode(customer, 'Pay £400.00');
     await phone.tap('Done');
 
-    await agePassword();
     await customer.call('stopPayments', {});
     await phone.tap('Lift the stop');
     await phone.tap('Confirm with a code');

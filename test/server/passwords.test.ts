@@ -1,5 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
-import { MINUTE, SECOND } from '../../domain/time/clock';
+import { OWN_ACCOUNTS } from '../../dev/otherBanks';
+import { actAs } from '../../dev/seed/actor';
+import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time/clock';
 import { loginIdOf } from '../../functions/src/access/logins';
 import { sessionsOf } from '../../functions/src/access/sessions';
 import { jobs } from '../../functions/src/jobs';
@@ -136,6 +138,28 @@ test('changing the password takes the old one, and keeps only the phone that cha
   await expect(customer.call('getHome', {})).rejects.toMatchObject(THROWN_OUT);
   await phone.call('keepAlive', { idleMs: 0 });
   expect(await noticeTitles(phone)).toEqual(['Your password has changed']);
+  expect((await users(bank).doc(customer.userId).get()).data().passwordResetAt).toBeUndefined();
+});
+
+test("a thief who resets the password can't pay a new payee for a day, and the owner can pay old ones", async () => {
+  const itsBank = await openTestBank('2026-01-14T10:00Z');
+  const payer = await addPayer(itsBank);
+  itsBank.clock.advance(DAY);
+  const { payee: mule } = await payer.call('addPayee', OWN_ACCOUNTS.nia);
+  const signed = await payer.signed(await payer.review(900_000, mule.id));
+  itsBank.clock.advance(5 * MINUTE);
+  await resetPassword(itsBank, payer);
+  await expect(payer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
+  await actAs(itsBank, payer.userId);
+
+  const held = "can't be paid until 16 Jan 2026 at 10am";
+  await expect(payer.call('confirmPayment', signed)).rejects.toThrow(held);
+  expect(await outcomeOf(payer.review(400))).toBe('answered');
+  itsBank.clock.advance(23 * HOUR);
+  await expect(payer.review(400, mule.id)).rejects.toThrow(held);
+  await expect(payer.quote(400)).rejects.toThrow('Your password was reset');
+  itsBank.clock.advance(HOUR);
+  expect(await outcomeOf(payer.review(400, mule.id))).toBe('answered');
 });
 
 test('a deleted login ends no session, so its owner can still message us', async () => {

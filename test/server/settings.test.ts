@@ -61,7 +61,7 @@ describe('enrolling a key', () => {
   test('takes a right code, sent for that purpose to that session', async () => {
     const [phone, tablet] = [await newPhone(), await newPhone()];
     expect(await turnOn(phone, '123456')).toBe('code_expired');
-    await phone.call('requestProofCode', { purpose: 'liftStop' });
+    await phone.call('requestProofCode', { ...toEnrol(), purpose: 'liftStop' });
     expect(await turnOn(phone)).toBe('code_expired');
     await tablet.call('requestProofCode', toEnrol());
     expect(await turnOn(phone)).toBe('code_expired');

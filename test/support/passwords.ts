@@ -2,27 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '../../domain/time/clock';
 import { changedAtOf, loginIdOf, readLogin } from '../../functions/src/access/logins';
 
-/** The unsigned ID token that the Auth emulator gives for a right password. */
-export function passwordTokenOf(
-  { projectId },
-  { userId },
-  { at = Date.now(), provider = 'password' } = {},
-) {
-  const now = Math.floor(Date.now() / SECOND);
-  const claims = {
-    iss: `https://securetoken.google.com/${projectId}`,
-    aud: projectId,
-    sub: loginIdOf(userId),
-    iat: now,
-    exp: now + 3600,
-    auth_time: Math.floor(at / SECOND),
-    firebase: { sign_in_provider: provider },
-  };
-  const parts = [{ alg: 'none', typ: 'JWT' }, claims].map(part =>
-    Buffer.from(JSON.stringify(part)).toString('base64url'),
-  );
-  return `${parts.join('.')}.`;
-}
+export { passwordTokenOf } from '../../dev/seed/actor';
 
 /** Auth dates a password in whole seconds, so a new one can be told from the last only a second on. */
 export const letPasswordAge = async (bank, { userId }) =>

@@ -27,8 +27,6 @@ export interface SessionRecord {
   publicKey: string | null;
   /** When it was last unlocked. One from release 1.0.0 has none until it is migrated. */
   unlockedAt?: Instant;
-  /** When the password was last given in it, if that was after it began. */
-  passwordAt?: Instant;
   /** Until then it can take one key with no further proof, as both factors have just been given. */
   mayEnrolUntil?: Instant;
   /** Only its own phone is told this, unlike its id. */

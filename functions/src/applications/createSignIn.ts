@@ -50,10 +50,8 @@ export async function createSignIn(
       hasPassword: true,
       loginChangedAt: changedAtOf(saved),
     });
-    const now = bank.securityClock.now();
     tx.update(sessionsOf(bank, caller.uid).doc(caller.session.id), {
-      passwordAt: now,
-      mayEnrolUntil: now + CODE_LIFE,
+      mayEnrolUntil: bank.securityClock.now() + CODE_LIFE,
     });
     markChanged(tx, bank, caller.uid, 'profile');
     return {};

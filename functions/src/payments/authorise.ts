@@ -6,7 +6,7 @@ import { quotedName } from '../../../domain/signIn/wording';
 import type { Instant } from '../../../domain/time/clock';
 import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
-import { sendConfirmingCode } from '../signIn/confirmingCode';
+import { sendCodeAfterPassword } from '../signIn/codeAfterPassword';
 import { issueChallenge } from '../signIn/proof';
 import { payments, readPayment } from './records';
 
@@ -35,7 +35,8 @@ async function readUnconfirmed(bank: Bank, userId: string, paymentId: string) {
 export const authoriseHandlers = {
   async requestPaymentCode(bank, caller, { paymentId, passwordToken }) {
     const payment = await readUnconfirmed(bank, caller.uid, paymentId);
-    return sendConfirmingCode(bank, caller, {
+    return sendCodeAfterPassword(bank, caller.user, {
+      kind: 'confirm',
       passwordToken,
       purpose: purposeOf(payment),
       action: `pay ${formatPence(payment.amountPence)} to ${quotedName(payment.payee.name) ?? 'your payee'}`,

@@ -14,6 +14,7 @@ import { priceVersions } from '../prices/records';
 import { transactUnlessPasswordChanged } from '../signIn/passwordChanges';
 import { spendProof } from '../signIn/proof';
 import { proofStateOf } from '../signIn/proofState';
+import { refuseNewPayeeAfterReset } from './afterReset';
 import { attemptOf } from './attempts';
 import { purposeOf, refuseIfExpired } from './authorise';
 import { blockedPayeesOf } from './blockedPayees';
@@ -23,7 +24,7 @@ import { handOver, payeeBookOf, submitPayment } from './submit';
 async function confirm(
   tx: Tx,
   bank: Bank,
-  { uid, session }: Customer,
+  { uid, user, session }: Customer,
   input: Input<'confirmPayment'>,
 ) {
   const { accountId, paymentId, idempotencyKey, proof } = input;
@@ -52,6 +53,7 @@ async function confirm(
   requireMayLeave(book.account, { ...payment, allowance: { limitPence, paidTodayPence } });
   requireAllowedPayee(book.account, payment.payee);
   blocked.refuse(payment.payee);
+  refuseNewPayeeAfterReset(user, payment.payee, now);
   const payeeBook = await payeeBookOf(tx, bank, payment);
   const offered = { purpose: purposeOf(payment), proof, publicKey: session.publicKey };
   const wrongProof = spendProof(tx, bank, { ...proofState, challenge: payment.challenge }, offered);

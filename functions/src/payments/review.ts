@@ -15,6 +15,7 @@ import { readAll } from '../core/documents';
 import { connected } from '../core/providers';
 import { businesses, type UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
+import { refuseNewPayeeAfterReset } from './afterReset';
 import { blockedPayeesOf } from './blockedPayees';
 import { requireAllowedPayee } from './nominated';
 import { lastPaymentTo, payeesOf, payments, readRates, reviewExpiry } from './records';
@@ -68,6 +69,7 @@ export async function review(
   }
   requireAllowedPayee(account, payee);
   blocked.refuse(payee);
+  refuseNewPayeeAfterReset(user, payee, now);
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
   const prices = accountPricesOn(account, versions, ukDate(now));

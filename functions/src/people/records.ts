@@ -32,6 +32,8 @@ export interface UserRecord extends Stoppable {
    * sessions, so whatever changes the login on purpose writes this too.
    */
   loginChangedAt?: Instant;
+  /** When their password was last replaced without the old one, on the business clock. */
+  passwordResetAt?: Instant;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };
   /** Closed accounts that a newer one has replaced in `accountIds`. They can still be read. */

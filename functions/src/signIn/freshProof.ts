@@ -6,8 +6,8 @@ import type { Handlers } from '../access/handler';
 import { requireTwoFactors } from '../access/logins';
 import type { Bank } from '../core/bank';
 import type { Tx } from '../core/documents';
-import { sendConfirmingCode } from './confirmingCode';
-import { requirePassword, transactUnlessPasswordChanged } from './passwordChanges';
+import { sendCodeAfterPassword } from './codeAfterPassword';
+import { transactUnlessPasswordChanged } from './passwordChanges';
 import { issueChallenge, onceProved } from './proof';
 
 interface Asked {
@@ -20,16 +20,13 @@ const inSession = ({ purpose, subject = '' }: Asked, { session }: Customer) =>
   `${purpose}:${session.id}:${subject}`;
 
 export const freshProofHandlers = {
-  async requestProofCode(bank, caller, { passwordToken, ...asked }) {
-    // A key outlasts the lock, so a password that was given a moment ago for something else won't do.
-    if (asked.purpose === 'enrol' && caller.user.hasPassword)
-      await requirePassword(bank, caller.user, passwordToken);
-    return sendConfirmingCode(bank, caller, {
+  requestProofCode: (bank, caller, { passwordToken, ...asked }) =>
+    sendCodeAfterPassword(bank, caller.user, {
+      kind: 'confirm',
       purpose: inSession(asked, caller),
       action: PROOF_PURPOSES[asked.purpose],
       passwordToken,
-    });
-  },
+    }),
 
   requestProofChallenge: (bank, caller, asked) =>
     issueChallenge(bank, caller, inSession(asked, caller)),

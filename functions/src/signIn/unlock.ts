@@ -1,4 +1,4 @@
-import type { Proof, signInCalls } from '../../../domain/signIn/calls';
+import type { signInCalls } from '../../../domain/signIn/calls';
 import { IDLE_LOCK, LONGEST_UNLOCKED } from '../../../domain/signIn/policy';
 import type { Instant } from '../../../domain/time/clock';
 import type { Customer } from '../access/gate';
@@ -6,10 +6,10 @@ import type { Handlers } from '../access/handler';
 import { type SessionRecord, sessionsOf } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
-import { requirePassword, transactUnlessPasswordChanged } from './passwordChanges';
+import { sendCodeAfterPassword } from './codeAfterPassword';
+import { transactUnlessPasswordChanged } from './passwordChanges';
 import { issueChallenge, onceProved } from './proof';
 import { proofStateOf, refuseIfLockedOut } from './proofState';
-import { sendCodeTo } from './sendCode';
 
 const unlocking = ({ session }: Customer) => `unlock:${session.id}`;
 
@@ -24,12 +24,10 @@ async function markActive(tx: Tx, bank: Bank, { uid, session }: Customer, at: In
   return {};
 }
 
-async function markUnlocked(tx: Tx, bank: Bank, caller: Customer, { by }: Proof) {
+async function markUnlocked(tx: Tx, bank: Bank, caller: Customer) {
   const now = bank.securityClock.now();
   await markActive(tx, bank, caller, now);
-  // A code for unlocking is texted only once the password has been given.
-  const opened = { unlockedAt: now, ...(by === 'code' && { passwordAt: now }) };
-  tx.update(sessionsOf(bank, caller.uid).doc(caller.session.id), opened);
+  tx.update(sessionsOf(bank, caller.uid).doc(caller.session.id), { unlockedAt: now });
   return {};
 }
 
@@ -42,20 +40,19 @@ export const unlockHandlers = {
     }),
 
   // No code exists until the password has been given, so a lost phone can't use up the tries either.
-  async requestUnlockCode(bank, caller, { passwordToken }) {
-    if (caller.user.hasPassword) await requirePassword(bank, caller.user, passwordToken);
-    return sendCodeTo(bank, caller.user, {
+  requestUnlockCode: (bank, caller, { passwordToken }) =>
+    sendCodeAfterPassword(bank, caller.user, {
       kind: 'unlock',
       purpose: unlocking(caller),
       action: 'unlock the app',
-    });
-  },
+      passwordToken,
+    }),
 
   requestUnlockChallenge: (bank, caller) => issueChallenge(bank, caller, unlocking(caller)),
 
   unlock(bank, caller, { proof }) {
     const attempt = { purpose: unlocking(caller), proof, publicKey: caller.session.publicKey };
-    const open = (tx: Tx) => markUnlocked(tx, bank, caller, proof);
+    const open = (tx: Tx) => markUnlocked(tx, bank, caller);
     return transactUnlessPasswordChanged(
       bank,
       caller.user,

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import * as v from 'valibot';
 import { currentPassword } from '../../../domain/people/fields';
 import { useForm } from '../../hooks/useForm';
 import { OnlineAction } from '../payments/OnlineAction';
-import { Button, PasswordField } from '../ui';
+import { PasswordField } from '../ui';
+import { ForgottenPasswordLink } from './ForgottenPasswordLink';
 
 interface PasswordFormProps {
   onSubmit(password: string): Promise<unknown>;
@@ -13,7 +13,6 @@ interface PasswordFormProps {
 
 /** Takes the password of whoever is signed in, so that a code can be texted. */
 export function PasswordForm({ onSubmit, onLeave }: PasswordFormProps) {
-  const navigation = useNavigation();
   const form = useForm({
     schema: v.object({ password: currentPassword }),
     initialValues: { password: '' },
@@ -35,16 +34,7 @@ export function PasswordForm({ onSubmit, onLeave }: PasswordFormProps) {
         busy={form.isSubmitting}
         onPress={form.submit}
       />
-      <Button
-        kind="link"
-        label="Forgotten your password?"
-        disabled={form.isSubmitting}
-        onPress={() => {
-          onLeave?.();
-          // The address is left blank, as whoever holds the phone may not be its owner.
-          navigation.navigate('ForgottenPassword', { email: '' });
-        }}
-      />
+      <ForgottenPasswordLink disabled={form.isSubmitting} onLeave={onLeave} />
     </>
   );
 }

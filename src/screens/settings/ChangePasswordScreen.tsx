@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { currentPassword, newPassword, SHORTEST_PASSWORD } from '../../../domain/people/fields';
 import { Loaded, Placeholder, Screen } from '../../components/common';
 import { OnlineAction } from '../../components/payments/OnlineAction';
+import { ForgottenPasswordLink } from '../../components/signIn/ForgottenPasswordLink';
 import { Button, PasswordField, Text } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useForm } from '../../hooks/useForm';
@@ -69,12 +70,7 @@ function ChangeForm({ email }: { email: string }) {
         busy={form.isSubmitting}
         onPress={form.submit}
       />
-      <Button
-        kind="link"
-        label="Forgotten your password?"
-        disabled={form.isSubmitting}
-        onPress={() => navigation.navigate('ForgottenPassword', { email })}
-      />
+      <ForgottenPasswordLink email={email} disabled={form.isSubmitting} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import * as v from 'valibot';
 import { isRefusal } from '../../../domain/core/refusal';
 import { currentPassword, emailAddress } from '../../../domain/people/fields';
 import { Problem, Screen } from '../../components/common';
+import { ForgottenPasswordLink } from '../../components/signIn/ForgottenPasswordLink';
 import { Greeting } from '../../components/signIn/Greeting';
 import { LostPhoneButton } from '../../components/stops/LostPhoneButton';
 import { Button, EmailField, PasswordField, Text } from '../../components/ui';
@@ -52,12 +53,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         </Text>
       )}
       <Button label="Sign in" busy={form.isSubmitting} onPress={form.submit} />
-      <Button
-        kind="link"
-        label="Forgotten your password?"
-        disabled={form.isSubmitting}
-        onPress={() => navigation.navigate('ForgottenPassword', { email: form.values.email })}
-      />
+      <ForgottenPasswordLink email={form.values.email} disabled={form.isSubmitting} />
       {isCodeWithheld(form.error) && <LostPhoneButton />}
       <Button
         kind="link"

@@ -58,7 +58,11 @@ export function phoneOn(page, world) {
       await phone.tap('Sign in');
     },
 
+    /** Gives the password first, if the screen is waiting for it. */
     async fillCode({ mobile }) {
+      await phone.field('6-digit code').or(phone.field('Password')).first().waitFor();
+      const isBlank = fields => fields.some(({ value }) => value === '');
+      if (await phone.field('Password').evaluateAll(isBlank)) await phone.askForCode();
       await phone.field('6-digit code').waitFor();
       const text = (await world.textsTo(mobile)).find(body => /^\d{6} /.test(body));
       await phone.fill('6-digit code', text.slice(0, 6));
