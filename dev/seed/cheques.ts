@@ -14,6 +14,12 @@ export const sampleDeposit = ({ accountId }: AccountHolder, amountPence: number)
   shownChargePence: LAUNCH_PRICES.chequeChargePence,
 });
 
+/** The input of `clearCheque`, with a code line that only this cheque has. */
+export const sampleClearing = (chequeId: string) => ({
+  chequeId,
+  codeLine: String(BigInt(`0x${chequeId}`)).slice(-20),
+});
+
 export const chequeSeed: AreaSeed = {
   async samples(_bank, { agent, nia }) {
     const deposit = async (pence: number) =>

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { cursor, id, pageOf, pence, photoKey, positivePence, reason, uuid } from '../core/fields';
-import { chequeSchema, payerName } from './model';
+import { chequeSchema, codeLine, MOST_COMPARED, payerName } from './model';
 
 const oneCheque = v.strictObject({ chequeId: id });
 
@@ -49,11 +49,27 @@ export const chequeCalls = defineCalls({
         businessName: v.string(),
         /** Recent cheques into the same account, from the same payer and for the same amount. */
         similar: v.array(chequeSchema),
+        /** Those for the same amount that have cleared, whoever they are said to be from. */
+        clearedAlike: v.array(
+          v.object({ ...chequeSchema.entries, codeLine: v.optional(v.string()) }),
+        ),
       }),
     ),
   },
   reviewCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
-  clearCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
+  /** With any `clearedAlike`, it needs its `codeLine`, and in `earlier` any that those lack. */
+  clearCheque: {
+    access: 'agent',
+    role: 'money',
+    input: v.strictObject({
+      chequeId: id,
+      codeLine: v.optional(codeLine),
+      earlier: v.optional(
+        v.pipe(v.array(v.strictObject({ chequeId: id, codeLine })), v.maxLength(MOST_COMPARED)),
+      ),
+    }),
+    output: chequeSchema,
+  },
   /** The customer is shown the reason. */
   rejectCheque: {
     access: 'agent',

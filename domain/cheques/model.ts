@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { id, instant, isoDate, pence, positivePence, requiredName } from '../core/fields';
+import { id, instant, isoDate, pence, positivePence, requiredName, typedCode } from '../core/fields';
 import { formatPence, formatPrice } from '../money/format';
 import type { IsoDate } from '../time/calendar';
 import { formatDate, formatDayAndMonth, formatMoment, formatWeekday } from '../time/format';
@@ -10,6 +10,14 @@ import { UNNAMED } from '../transactions/overrides';
 export const DAYS_TO_CLEAR = 2;
 
 export const payerName = requiredName(70, "Enter who it's from");
+
+const NOT_A_CODE_LINE = 'Enter the cheque number, sort code and account number: 20 digits';
+
+/** The numbers printed along the foot of a cheque, which no other cheque has. */
+export const codeLine = v.pipe(typedCode(NOT_A_CODE_LINE), v.regex(/^\d{20}$/, NOT_A_CODE_LINE));
+
+/** How many earlier cheques an agent is shown beside one that is waiting. */
+export const MOST_COMPARED = 3;
 
 export const chequeSchema = v.object({
   id,

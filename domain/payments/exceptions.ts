@@ -11,7 +11,7 @@ const PROBLEMS = [
 ] as const;
 
 export const settlementSchema = v.picklist(
-  ['apply', 'credit', 'send_back', 'dismiss'],
+  ['apply', 'cover', 'credit', 'send_back', 'dismiss'],
   'Choose how to settle it',
 );
 
@@ -48,7 +48,7 @@ export const NETWORK_PROBLEMS: Record<
   },
   paid_after_rejection: {
     label: 'Completed after we gave the money back',
-    settlements: ['apply', 'dismiss'],
+    settlements: ['apply', 'cover', 'dismiss'],
   },
   rejected_after_payment: {
     label: 'Rejected after we took the money',

@@ -93,6 +93,28 @@ test("a photo on anyone's live deposit is refused, and is free again if that one
   expect(await again({ frontKey: 'front' }, await addCustomer(bank))).toBe('conflict');
 });
 
+test('a cheque that is photographed again, under another name, is credited only once', async () => {
+  const [LINE, NEXT_LINE] = ['000123 20-29-59 63748472', '000124 202959 63748472'];
+  const clear = (cheque, lines) => bank.agent.call('clearCheque', { ...cheque, ...lines });
+  const first = await deposit(5000);
+  const { id } = await send({ ...sampleDeposit(customer, 5000), payerName: 'Someone Else' });
+  const raced = await Promise.all([first, { chequeId: id }].map(each => outcomeOf(clear(each))));
+  expect(raced.sort()).toEqual(['answered', 'conflict']);
+
+  const [{ id: chequeId, clearedAlike }] = (await bank.agent.call('listChequeQueue', {})).items;
+  const earlier = [{ chequeId: clearedAlike[0].id, codeLine: LINE }];
+  await expect(clear({ chequeId }, { codeLine: NEXT_LINE })).rejects.toThrow('code line of each');
+  await expect(clear({ chequeId }, { codeLine: '00012320295963748472', earlier })).rejects.toThrow(
+    'Reject this deposit',
+  );
+  expect(await balances()).toEqual([4950, 4950]);
+
+  await clear({ chequeId }, { codeLine: NEXT_LINE, earlier });
+  expect(await balances()).toEqual([9900, 9900]);
+  for (const codeLine of [LINE, NEXT_LINE])
+    await expect(clear(await deposit(7000), { codeLine })).rejects.toThrow('Reject this deposit');
+});
+
 test('a cheque takes its payer as its name, clears after any holiday, and is shown with its like', async () => {
   const from = (payerName, pence) => send({ ...sampleDeposit(customer, pence), payerName });
   await from('Alder Homes', 5000);

@@ -3,6 +3,7 @@ import { withApproval } from '../../dev/seed/approvals';
 import { ibanOf } from '../../domain/accounts/bankDetails';
 import { derivedId } from '../../functions/src/core/derivedId';
 import { transact } from '../../functions/src/core/transact';
+import { jobs } from '../../functions/src/jobs';
 import { readHistory } from '../../functions/src/payments/incoming';
 import { addCustomer } from '../support/customers';
 import { addPayer, incomingTo, noticeTitles } from '../support/payments';
@@ -182,6 +183,32 @@ describe('a rejected payment that is then reported as completed', () => {
     await report(bank, incomingTo(customer, { amountPence: 2200 }));
     await settle(exception, 'apply');
     expect(await accountOf(bank, customer)).toMatchObject({ availablePence: 0, status: 'frozen' });
+  });
+
+  test('can be covered by the bank as far as the money has been spent, and no further', async () => {
+    const { customer, exception } = await contradicted();
+    await customer.pay(5000);
+    await settle(exception, 'cover');
+    expect((await ledgerOf(bank, customer)).slice(-2)).toMatchObject([
+      { cause: 'goodwill', amountPence: 2200 },
+      { cause: 'latePayment', amountPence: 7200 },
+    ]);
+    const { paymentId } = exception;
+    expect((await customer.call('getPayment', { paymentId })).status).toBe('completed');
+
+    const unspent = await contradicted();
+    await settle(unspent.exception, 'cover');
+    expect(await balanceOf(unspent.customer)).toBe(2800);
+  });
+
+  test('can be covered after the account has closed, which then closes again', async () => {
+    const { customer, exception } = await contradicted();
+    await report(bank, { type: 'completed', paymentId: (await customer.pay(10_000)).id });
+    await bank.agent.call('closeAccount', { accountId: customer.accountId, reason: 'Asked to' });
+    expect(await outcomeOf(settle(exception, 'apply'))).toBe('account_inactive');
+    await settle(exception, 'cover');
+    await jobs.closeAccounts.run(bank);
+    expect(await accountOf(bank, customer)).toMatchObject({ balancePence: 0, status: 'closed' });
   });
 });
 

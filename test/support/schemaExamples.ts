@@ -19,6 +19,7 @@ const STRINGS = [
   '1:a',
   'Plain words',
   'AAAA',
+  '000123 20-29-59 63748472',
 ];
 const NUMBERS = [100, 12, 1, 500_000];
 

@@ -1,5 +1,6 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { type ChequeDeposit, UNDECIDED } from '../../../domain/cheques/model';
+import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { formatPence, formatPrice } from '../../../domain/money/format';
 import { ukDate } from '../../../domain/time/ukTime';
@@ -11,6 +12,7 @@ import { transact } from '../core/transact';
 import { amountAndCharge, type Book, bookOf } from '../ledger/book';
 import { post } from '../ledger/post';
 import { raiseNotice } from '../notices/raise';
+import { requireNotCleared } from './duplicates';
 import { cheques, creditFor } from './records';
 
 /** What each step does to the account. Each gives the words of its notice. */
@@ -59,10 +61,10 @@ const STEPS = {
 /** Moves a cheque on. The same step again changes nothing, and a decision is final. */
 export async function moveCheque(
   bank: Bank,
-  chequeId: string,
   status: keyof typeof STEPS,
-  rejectReason: string | null = null,
+  decision: Input<'clearCheque'> & { reason?: string },
 ): Promise<ChequeDeposit> {
+  const { chequeId, reason: rejectReason = null } = decision;
   const ref = cheques(bank).doc(chequeId);
   const accountId = (await readOne(ref))?.accountId;
 
@@ -76,6 +78,7 @@ export async function moveCheque(
     if (!UNDECIDED.includes(cheque.status)) {
       throw new Refusal('conflict', `That cheque has already been ${cheque.status}.`);
     }
+    if (status === 'cleared') await requireNotCleared(tx, bank, cheque, decision);
     const news = STEPS[status](tx, book, cheque);
     tx.update(ref, { status, rejectReason });
     markChanged(tx, bank, cheque.ownerUserId, 'cheques');

@@ -1,13 +1,14 @@
-import { UNDECIDED } from '../../../domain/cheques/model';
+import { MOST_COMPARED, UNDECIDED } from '../../../domain/cheques/model';
+import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
 import { DAY } from '../../../domain/time/clock';
+import { formatMoment } from '../../../domain/time/format';
 import type { Bank } from '../core/bank';
-import { readMany } from '../core/documents';
+import { readMany, type Tx } from '../core/documents';
 import { type ChequeRecord, cheques } from './records';
 
 /** Banks seldom honour a cheque that is more than six months old. */
 const RECENT = 183 * DAY;
-const MOST_SIMILAR = 3;
 
 /**
  * Refuses a photo that is on anyone's deposit, as either side, unless that one was rejected. It takes
@@ -25,17 +26,57 @@ export async function requireUnusedPhotos(bank: Bank, photoKeys: string[]) {
   );
 }
 
+const recentForSameAmount = (bank: Bank, { accountId, amountPence, createdAt }: ChequeRecord) =>
+  cheques(bank)
+    .where('accountId', '==', accountId)
+    .where('amountPence', '==', amountPence)
+    .where('createdAt', '>=', createdAt - RECENT)
+    .orderBy('createdAt', 'desc');
+
 /** Cheques that may be this one, photographed again or taken to a counter. */
 export async function similarTo(bank: Bank, cheque: ChequeRecord): Promise<ChequeRecord[]> {
   if (!cheque.payerKey) return [];
   const found = await readMany(
-    cheques(bank)
-      .where('accountId', '==', cheque.accountId)
-      .where('amountPence', '==', cheque.amountPence)
+    recentForSameAmount(bank, cheque)
       .where('payerKey', '==', cheque.payerKey)
-      .where('createdAt', '>=', cheque.createdAt - RECENT)
-      .orderBy('createdAt', 'desc')
-      .limit(MOST_SIMILAR + 1),
+      .limit(MOST_COMPARED + 1),
   );
-  return found.filter(({ id }) => id !== cheque.id).slice(0, MOST_SIMILAR);
+  return found.filter(({ id }) => id !== cheque.id).slice(0, MOST_COMPARED);
+}
+
+/** The payer's name is left out, because someone who pays a cheque in twice can type another. */
+export const clearedLike = (bank: Bank, cheque: ChequeRecord): Promise<ChequeRecord[]> =>
+  readMany(recentForSameAmount(bank, cheque).where('status', '==', 'cleared').limit(MOST_COMPARED));
+
+/**
+ * Refuses a cheque that may have cleared already, until code lines show that it is another one, and
+ * then records them. Like `requireUnusedPhotos`, it relies on the transaction having read the account.
+ */
+export async function requireNotCleared(
+  tx: Tx,
+  bank: Bank,
+  cheque: ChequeRecord,
+  { codeLine, earlier = [] }: Omit<Input<'clearCheque'>, 'chequeId'>,
+) {
+  const alike = (await clearedLike(bank, cheque)).map(other => ({
+    codeLine: earlier.find(({ chequeId }) => chequeId === other.id)?.codeLine,
+    ...other,
+  }));
+  if (!codeLine && alike.length === 0) return;
+  if (!codeLine || alike.some(other => !other.codeLine)) {
+    throw new Refusal(
+      'conflict',
+      'A cheque for this amount has already cleared into this account. Give the code line of each, to show that this is another.',
+    );
+  }
+  const anywhere = await readMany(cheques(bank).where('codeLine', '==', codeLine).limit(1));
+  const same = [...alike, ...anywhere].find(other => other.codeLine === codeLine);
+  if (same) {
+    throw new Refusal(
+      'conflict',
+      `That cheque was paid in on ${formatMoment(same.createdAt)}, and has cleared. Reject this deposit.`,
+    );
+  }
+  for (const each of [...alike, { id: cheque.id, codeLine }])
+    tx.update(cheques(bank).doc(each.id), { codeLine: each.codeLine });
 }

@@ -7,7 +7,7 @@ import { readOne } from '../core/documents';
 import { readPage } from '../core/paging';
 import { moveCheque } from './decide';
 import { depositCheque } from './deposit';
-import { similarTo } from './duplicates';
+import { clearedLike, similarTo } from './duplicates';
 import { cheques, readCheque } from './records';
 
 export const chequeHandlers: Handlers<typeof chequeCalls> = {
@@ -33,12 +33,12 @@ export const chequeHandlers: Handlers<typeof chequeCalls> = {
     const withSimilar = items.map(async cheque => ({
       ...cheque,
       similar: await similarTo(bank, cheque),
+      clearedAlike: await clearedLike(bank, cheque),
     }));
     return { items: await Promise.all(withSimilar), next };
   },
 
-  reviewCheque: (bank, _agent, { chequeId }) => moveCheque(bank, chequeId, 'in_review'),
-  clearCheque: (bank, _agent, { chequeId }) => moveCheque(bank, chequeId, 'cleared'),
-  rejectCheque: (bank, _agent, { chequeId, reason }) =>
-    moveCheque(bank, chequeId, 'rejected', reason),
+  reviewCheque: (bank, _agent, input) => moveCheque(bank, 'in_review', input),
+  clearCheque: (bank, _agent, input) => moveCheque(bank, 'cleared', input),
+  rejectCheque: (bank, _agent, input) => moveCheque(bank, 'rejected', input),
 };

@@ -14,6 +14,8 @@ export interface ChequeRecord extends ChequeDeposit {
   businessName: string;
   /** The `counterpartyKey` of `payerName`. */
   payerKey?: string;
+  /** As an agent read it. Only a cheque that has cleared has one. */
+  codeLine?: string;
 }
 
 export const cheques = (bank: Bank) => collectionAt<ChequeRecord>(bank, 'cheques');

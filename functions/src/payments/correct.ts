@@ -7,6 +7,7 @@ import { usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
+import { bankCreditKey, postBankCredit } from '../ledger/bankCredit';
 import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post } from '../ledger/post';
 import { amountAndPayee, tellPayer } from './conclude';
@@ -17,19 +18,28 @@ import { type PaymentRecord, payments } from './records';
 const keysOf = (causeId: string) =>
   ({
     taken: { cause: 'latePayment', causeId, leg: 'amount' },
+    covered: bankCreditKey('goodwill', causeId),
     givenBack: { cause: 'returnedPayment', causeId, leg: 'amount' },
     // An agent's refund of the fee has this key too, so the fee can't be given back twice.
     feeRefund: { cause: 'payment', causeId, leg: 'reversal' },
   }) satisfies Record<string, PostingKey>;
 
 /** The customer was told that they would pay no fee, so only the amount is taken. */
-function takeAgain(tx: Tx, book: Book, payment: PaymentRecord) {
+function takeAgain(tx: Tx, book: Book, payment: PaymentRecord, coversShortfall: boolean) {
   const { id, amountPence, payee, reference } = payment;
+  const { covered, taken } = keysOf(id);
+  const coveredPence = coversShortfall ? amountPence - book.account.availablePence : 0;
+  if (coveredPence > 0)
+    postBankCredit(tx, book, { ...covered, amountPence: coveredPence, reference: payee.name });
   const entry = { amountPence, counterparty: payee.name, reference };
-  post(tx, book, { ...keysOf(id).taken, ...entry, direction: 'out' });
+  post(tx, book, { ...taken, ...entry, direction: 'out' });
+  const covering =
+    coveredPence > 0
+      ? `, and paid in the ${formatPence(coveredPence)} that it lacked, so you owe us nothing`
+      : '';
   return {
     title: 'A rejected payment was paid after all',
-    body: `We told you that your ${amountAndPayee(payment)} didn't go through, but their bank has now paid it. We've taken it from your account again. Message us if you have paid them twice.`,
+    body: `We told you that your ${amountAndPayee(payment)} didn't go through, but their bank has now paid it. We've taken it from your account again${covering}. Message us if you have paid them twice.`,
   };
 }
 
@@ -90,14 +100,22 @@ export async function confirmRejection(tx: Tx, bank: Bank, exception: ExceptionR
   });
 }
 
-/** Gives a concluded payment the opposite outcome, with new entries, and tells the customer. */
-export async function correctOutcome(tx: Tx, bank: Bank, exception: ExceptionRecord) {
+/**
+ * Gives a concluded payment the opposite outcome, with new entries, and tells the customer. With
+ * `coversShortfall`, the bank bears whatever part of a late payment the account no longer holds.
+ */
+export async function correctOutcome(
+  tx: Tx,
+  bank: Bank,
+  exception: ExceptionRecord,
+  { coversShortfall }: { coversShortfall: boolean },
+) {
   const payment = await paymentIn(tx, bank, exception);
   const { id, accountId, amountPence, ownerUserId } = payment;
   const { book } = await readAll(tx, { book: bookOf(bank, accountId, Object.values(keysOf(id))) });
 
   const isPaid = payment.status === 'rejected';
-  const news = isPaid ? takeAgain(tx, book, payment) : giveBack(tx, book, payment);
+  const news = isPaid ? takeAgain(tx, book, payment, coversShortfall) : giveBack(tx, book, payment);
   if (!isPaid) undoNomination(tx, book, payment);
   tx.update(payments(bank).doc(id), {
     status: isPaid ? 'completed' : 'rejected',

@@ -70,7 +70,8 @@ export async function settleException(bank: Bank, decision: Decision) {
   if (settlement === 'send_back') await sendBack(bank, decision);
   return transact(bank, async tx => {
     const exception = await readUnsettled(tx, bank, decision);
-    if (settlement === 'apply') await correctOutcome(tx, bank, exception);
+    if (settlement === 'apply' || settlement === 'cover')
+      await correctOutcome(tx, bank, exception, { coversShortfall: settlement === 'cover' });
     if (settlement === 'credit') await creditByHand(tx, bank, exception, decision);
     if (settlement === 'dismiss' && exception.problem === 'paid_after_rejection')
       await confirmRejection(tx, bank, exception);

@@ -11,6 +11,7 @@ import { asAgent, useAgentRead } from '../../server';
 
 const LABELS: Record<Settlement, string> = {
   apply: 'Apply the later outcome',
+  cover: 'Apply it, and cover any shortfall',
   credit: 'Credit it',
   send_back: 'Send it back',
   dismiss: 'Dismiss',
