@@ -7,10 +7,13 @@ export const holidaysSchema = v.record(isoDate, v.string());
 
 export type Holidays = v.InferOutput<typeof holidaysSchema>;
 
-/** The nations whose holidays are not those of England and Wales. */
+/** The nations and islands whose holidays are not those of England and Wales. */
 export const nationalHolidaysSchema = v.object({
   scotland: holidaysSchema,
   northernIreland: holidaysSchema,
+  isleOfMan: holidaysSchema,
+  jersey: holidaysSchema,
+  guernsey: holidaysSchema,
 });
 
 export const nationSchema = v.keyof(nationalHolidaysSchema);

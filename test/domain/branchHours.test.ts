@@ -79,6 +79,19 @@ test.each([
   }
 });
 
+test.each([
+  ['Douglas', 'IM1 1AA', [54.15, -4.48], '2027-07-05', 'Tynwald Day'],
+  ['St Helier', 'JE2 3AA', [49.19, -2.11], '2026-05-09', 'Liberation Day'],
+  ['St Peter Port', 'GY1 1AA', [49.46, -2.54], '2026-05-09', 'Liberation Day'],
+])('%s keeps its island’s holidays, and England’s', (_, code, point, date, name) => {
+  const days = daysOf([...WORKDAYS, 'Saturday'], ['09:30', '16:30']);
+  for (const PostCode of [code, undefined]) {
+    const branch = { days, postal: { PostCode, GeoLocation: at(...point) } };
+    expect(says(`${date}T11:00Z`, branch)).toBe(`Closed for ${name}`);
+    expect(says('2026-08-31T11:00Z', branch)).toMatch(/^Closed for/);
+  }
+});
+
 const THAT_WEEK = { StartDate: '2026-01-12', EndDate: '2026-01-16T00:00:00Z' };
 const MORNINGS = daysOf(WORKDAYS, ['09:30', '12:00']);
 

@@ -53,6 +53,10 @@ test.each(
     Luffbra: 'Loughborough',
     Sirensester: 'Cirencester',
     Carnarvon: 'Caernarfon',
+    Norridge: 'Norwich',
+    Harridge: 'Harwich',
+    Bister: 'Bicester',
+    Lemster: 'Leominster',
   }),
 )('"%s" is heard as %s', (query, name) => expect(search(query).place.name).toBe(name));
 

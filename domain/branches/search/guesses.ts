@@ -1,5 +1,6 @@
 import { doubleMetaphone } from 'double-metaphone';
 import { distance } from 'fastest-levenshtein';
+import groupBy from 'lodash-es/groupBy';
 import { isWithinOneSlip } from '../../text/words';
 import type { Name, NameIndex } from '../places/names';
 
@@ -20,12 +21,26 @@ const AS_SAID: Record<string, string> = {
   burgh: 'bra',
   boro: 'bra',
   mouth: 'muth',
+  leominster: 'lemster',
   lnwick: 'nick',
   rwic: 'ric',
 };
 const NOT_SAID_SO = new RegExp(Object.keys(AS_SAID).join('|'), 'g');
 
 const asSaid = (key: string) => key.replace(NOT_SAID_SO, part => AS_SAID[part] ?? part);
+
+/** The same for a name and for how it is said: Bicester and Bister, or Norwich and Norridge. */
+const spokenKey = (key: string) =>
+  asSaid(key)
+    .replace(/w?i(dge|t?ch)$/, 'ich')
+    .replace(/(.)\1/g, '$1');
+
+/** Gives the function that lists the names that are not said as written, and are said as `typed`. */
+export function indexBySpeech({ all }: NameIndex): (typed: string) => Name[] {
+  const irregular = all.filter(({ key }) => key.endsWith('wich') || asSaid(key) !== key);
+  const names = new Map(Object.entries(groupBy(irregular, ({ key }) => spokenKey(key))));
+  return typed => names.get(spokenKey(typed)) ?? [];
+}
 
 /** The names that `typed` is one wrong, missing, extra or swapped letter away from. */
 export const slipsFor = (typed: string, names: NameIndex): Name[] =>

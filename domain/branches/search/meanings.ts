@@ -8,7 +8,7 @@ import { POST_TOWN_MILES, villagesLike } from '../places/gazetteer';
 import { milesFrom, type Name, type Place, TOWN_SIZE } from '../places/names';
 import { isStreetOrBuilding, JOINING_WORDS, keyOf, placeKey } from '../places/spelling';
 import { inFull } from './abbreviations';
-import { guessesAt, slipsFor, slipsForStart } from './guesses';
+import { guessesAt, indexBySpeech, slipsFor, slipsForStart } from './guesses';
 import type { Network } from './network';
 
 /** A town with a council of its own is still said to be in a county whose middle is this near. */
@@ -138,6 +138,8 @@ export function meaningsIn({ towns, branchesIn, addresses }: Network) {
     return [...together, ...apart].slice(0, MOST_ADDRESSES).map(({ place }) => place);
   }
 
+  const townsBySpeech = once(() => indexBySpeech(towns));
+
   function misspelt(key: string): Place[] {
     const guesses = guessesAt(key, [towns, villagesLike(key)]);
     return ranked([...guesses.keys()], name => -(guesses.get(name) ?? 0));
@@ -147,16 +149,22 @@ export function meaningsIn({ towns, branchesIn, addresses }: Network) {
     const words = inFull(typed);
     const key = placeKey(words);
     const townsStarted = () => ranked(towns.startingWith(key), ({ isOwn }) => Number(isOwn) / 8);
+    const townsSaid = () => ranked(townsBySpeech()(key));
     const townsSlipped = () => ranked(slipsFor(key, towns)).filter(isTown);
 
     // An exact name wins. If it is only a village's, the towns that may have been meant are offered.
     const exact = named(words);
     if (exact.some(isTown)) return uniq(exact);
-    if (exact[0]) return uniq([exact[0], ...townsSlipped(), ...townsStarted(), ...exact]);
+    if (exact[0])
+      return uniq([exact[0], ...townsSaid(), ...townsSlipped(), ...townsStarted(), ...exact]);
 
     return firstOf(
       townsStarted,
-      () => [...townsSlipped().filter(hasBranch), ...ranked(villagesLike(key).startingWith(key))],
+      () => [
+        ...townsSaid(),
+        ...townsSlipped().filter(hasBranch),
+        ...ranked(villagesLike(key).startingWith(key)),
+      ],
       () => (isMidWord(words) ? withFirstWords(words.slice(0, -1)) : []),
       () => qualified(words),
       () => branchesWith(typed),

@@ -1,3 +1,4 @@
+import mapValues from 'lodash-es/mapValues';
 import type { Holidays, Nation } from '../../../domain/calendar/holidays';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import type { IsoDate } from '../../../domain/time/calendar';
@@ -30,16 +31,18 @@ export async function readAllHolidays(bank: Bank, from: IsoDate) {
       everywhere: extraHolidaysDoc(bank),
       scotland: extraHolidaysDoc(bank, 'scotland'),
       northernIreland: extraHolidaysDoc(bank, 'northernIreland'),
+      isleOfMan: extraHolidaysDoc(bank, 'isleOfMan'),
+      jersey: extraHolidaysDoc(bank, 'jersey'),
+      guernsey: extraHolidaysDoc(bank, 'guernsey'),
     }),
   ]);
-  const keptIn = (nation: Nation) => ({
-    ...national[nation],
-    ...extra.everywhere,
-    ...extra[nation],
-  });
   return {
     holidays: { ...regular, ...extra.everywhere },
-    nationalHolidays: { scotland: keptIn('scotland'), northernIreland: keptIn('northernIreland') },
+    nationalHolidays: mapValues(national, (own, nation) => ({
+      ...own,
+      ...extra.everywhere,
+      ...extra[nation as Nation],
+    })),
   };
 }
 

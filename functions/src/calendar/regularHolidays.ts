@@ -1,29 +1,48 @@
 import memoize from 'lodash-es/memoize';
-import type { Holidays, Nation, NationalHolidays } from '../../../domain/calendar/holidays';
+import {
+  type Holidays,
+  type Nation,
+  type NationalHolidays,
+  nationSchema,
+} from '../../../domain/calendar/holidays';
 import type { IsoDate } from '../../../domain/time/calendar';
 
-const STATES = { scotland: 'SCT', northernIreland: 'NIR' };
+const ENGLAND = 'GB-ENG';
+
+/** The islands keep England's holidays as well as their own. The library lacks one for Guernsey. */
+const CALENDARS: Record<Nation, string[]> = {
+  scotland: ['GB-SCT'],
+  northernIreland: ['GB-NIR'],
+  isleOfMan: ['IM', ENGLAND],
+  jersey: ['JE', ENGLAND],
+  guernsey: ['GG', ENGLAND],
+};
 
 const holidaysIn = memoize(
-  async (year: number, state: string) => {
+  async (year: number, calendar: string) => {
     // The library is large, so only the calls that need it load it.
     const { default: Calendar } = await import('date-holidays');
-    return new Calendar('GB', state, { types: ['public', 'bank'] })
+    const [country = '', state] = calendar.split('-');
+    return new Calendar({ country, state }, { types: ['public', 'bank'] })
       .getHolidays(year)
       .map(({ date, name }) => [date.slice(0, 10), name] as const);
   },
-  (year, state) => `${year} ${state}`,
+  (year, calendar) => `${year} ${calendar}`,
 );
 
 /** The holidays of `from`'s year and the next. A weekend Christmas Day is one, as is its substitute. */
 export async function regularHolidays(from: IsoDate, nation?: Nation): Promise<Holidays> {
   const year = Number(from.slice(0, 4));
-  const state = nation ? STATES[nation] : 'ENG';
-  const years = await Promise.all([holidaysIn(year, state), holidaysIn(year + 1, state)]);
-  return Object.fromEntries(years.flat());
+  const lists = await Promise.all(
+    (nation ? CALENDARS[nation] : [ENGLAND]).flatMap(calendar => [
+      holidaysIn(year, calendar),
+      holidaysIn(year + 1, calendar),
+    ]),
+  );
+  return Object.fromEntries(lists.flat());
 }
 
-export const regularNationalHolidays = async (from: IsoDate): Promise<NationalHolidays> => ({
-  scotland: await regularHolidays(from, 'scotland'),
-  northernIreland: await regularHolidays(from, 'northernIreland'),
-});
+export async function regularNationalHolidays(from: IsoDate) {
+  const entries = nationSchema.options.map(async each => [each, await regularHolidays(from, each)]);
+  return Object.fromEntries(await Promise.all(entries)) as NationalHolidays;
+}

@@ -27,7 +27,14 @@ const close = ({ text }: Entered, to: string | null) =>
     reason: text('reason'),
   });
 
-const NATIONS = { '': 'Everywhere', scotland: 'Scotland', northernIreland: 'Northern Ireland' };
+const NATIONS = {
+  '': 'Everywhere',
+  scotland: 'Scotland',
+  northernIreland: 'Northern Ireland',
+  isleOfMan: 'Isle of Man',
+  jersey: 'Jersey',
+  guernsey: 'Guernsey',
+};
 
 const holidayIn = ({ text }: Entered) => ({
   date: text('date'),
