@@ -3,6 +3,7 @@ import { parsePounds } from '../money/parse';
 import { cutText } from '../text/characters';
 import { plainWords } from '../text/words';
 import { ANSWER_IDS, type AnswerId, ANSWERS } from './answers';
+import { suggestsFraud } from './fraudHints';
 import { hasFraudSign } from './fraudSigns';
 import { indexPhrasings } from './phrasingIndex';
 
@@ -108,7 +109,7 @@ const FEWEST_WORDS = 5;
 
 /** Whether a message suggests fraud or a lost phone. */
 export function soundsUrgent(message: string): boolean {
-  if (hasFraudSign(message)) return true;
+  if (suggestsFraud(message)) return true;
   if (plainWords(message).length < FEWEST_WORDS) return false;
   const [best] = matchesOf(message, undefined);
   return !!best && !!ANSWERS[best.id].isUrgent && best.score >= URGENT_SCORE;

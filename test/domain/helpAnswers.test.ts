@@ -1,6 +1,7 @@
 import { ANSWER_IDS, ANSWERS } from '../../domain/support/answers';
 import { answerSearch, findAnswers, soundsUrgent } from '../../domain/support/answerSearch';
 import { fc } from '../support/seeded';
+import { HINTS, ORDINARY } from './support/fraudHints';
 import { HELD_OUT, OFF_TOPIC } from './support/heldOutQuestions';
 import { QUESTIONS, UNANSWERED } from './support/helpQuestions';
 
@@ -98,6 +99,11 @@ test.each([
   ['please stop all payments', true],
   ['£50 missing from my account', true],
   [`${'I was at the merchants this morning. '.repeat(20)}When I got back my phone was gone.`, true],
+  ['A man from your security team rang and had me move my money', true],
+  ['Payments went out at 3am while I was asleep', true],
+  ["The van I paid for doesn't exist", true],
+  ['My bag was taken at the pub with everything in it', true],
+  ['Someone paid me but I cannot see it yet', false],
   ['why was £6.50 taken from my account', false],
   ["I've lost my statement can you resend", false],
   ["I've got a new phone", false],
@@ -110,4 +116,9 @@ test.each([
   ['ph', false],
 ])('whether draft %# offers Stop payments', (message, isUrgent) => {
   expect([message, soundsUrgent(message)]).toEqual([message, isUrgent]);
+});
+
+test('most reports that only hint at fraud offer Stop payments, and ordinary messages do not', () => {
+  expect(HINTS.filter(soundsUrgent).length).toBeGreaterThanOrEqual(21);
+  expect(ORDINARY.filter(soundsUrgent)).toEqual([]);
 });

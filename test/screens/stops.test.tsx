@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Refusal } from '../../domain/core/refusal';
+import { SECOND } from '../../domain/time/clock';
 import { NoAnswer } from '../../src/services/noAnswer';
 import { homeWith } from './support/home';
 import { pass, renderApp } from './support/renderApp';
@@ -38,6 +39,25 @@ test('a message about fraud leads to a stop, and from there to reporting the pay
   expect(screen.getByText('Payments are stopped')).toBeVisible();
   await press(/^Report a payment/);
   expect(screen.getByText('Which payment or fee?')).toBeVisible();
+});
+
+test('a hint of fraud in Help, and any message that is unanswered, is offered a stop', async () => {
+  const { reply } = await appWithAgent({ sendSupportMessage: () => ({ seq: 1 }) });
+  const offer = name => screen.queryByRole('button', { name });
+  await press(/^Help/, 'tab');
+  await pass(2 * SECOND);
+  fireEvent.changeText(screen.getByLabelText('Search answers'), 'My ex knows my password');
+  await pass(10);
+  expect(offer('Fraud or a lost phone? Stop payments')).toBeVisible();
+
+  await press(/^Message us/);
+  expect(offer('Stop payments if this is fraud')).toBeNull();
+  fireEvent.changeText(screen.getByLabelText('Write a message'), 'Something feels off');
+  await press('Send');
+  expect(offer('Stop payments if this is fraud')).toBeVisible();
+  await reply('All is well');
+  await pass(SECOND);
+  expect(offer('Stop payments if this is fraud')).toBeNull();
 });
 
 test('a lock-out that withholds the code still lets a lost phone be reported', async () => {

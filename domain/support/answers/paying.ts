@@ -39,7 +39,7 @@ export const payingAnswers = {
       'How do I pay by BACS?',
       'I want to make a transfer',
     ],
-    text: 'Choose a payee, or add one with their name, sort code and account number. We check the name with their bank. You then review the payment and confirm it with biometrics or a texted code. A code can need your password first. UK payments are free.\n\nEach payment has a receipt to share. You can rename or remove a payee at any time.',
+    text: 'Choose a payee, or add one with their name, sort code and account number. We check the name with their bank. You then review the payment and confirm it with biometrics, or your password and a texted code. UK payments are free.\n\nEach payment has a receipt to share. You can rename or remove a payee at any time.',
     tasks: ['pay', 'askAboutFreeze', 'closing', 'liftStop', 'savings', 'application'],
   },
   dailyLimit: {

@@ -7,13 +7,16 @@ import {
   COMMON_ANSWER_IDS,
 } from '../../../domain/support/answers';
 import { findAnswers, LONGEST_QUERY } from '../../../domain/support/answerSearch';
+import { suggestsFraud } from '../../../domain/support/fraudHints';
 import { countOf } from '../../../domain/text/words';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAnswerIndex } from '../../hooks/useAnswerIndex';
 import { usePrices } from '../../hooks/usePrices';
+import { usePaymentStop } from '../../hooks/useStops';
 import { useTheme } from '../../theme';
 import { MessageUsButton } from '../support/MessageUsButton';
 import { Button, Card, Row, Rows, SearchField, Section, Text } from '../ui';
+import { StopOffer } from './Offer';
 
 const NO_ANSWER = "We couldn't find a good match";
 
@@ -34,6 +37,7 @@ function AnswerRows({ ids, asked }: { ids: AnswerId[]; asked?: string }) {
 
 const Results = memo(function Results({ query }: { query: string }) {
   const { ids, fitsWell } = findAnswers(query, usePrices().data);
+  const isStopped = usePaymentStop() !== null;
   useAnnouncement(fitsWell ? countOf(ids.length, 'answer') : NO_ANSWER);
   const answers = ids.length > 0 && (
     <Section title={fitsWell ? 'Best answers' : 'Closest answers'}>
@@ -42,6 +46,7 @@ const Results = memo(function Results({ query }: { query: string }) {
   );
   return (
     <>
+      {!isStopped && suggestsFraud(query) && <StopOffer to="Fraud" />}
       {fitsWell && answers}
       <Card>
         <Text variant="strong">{fitsWell ? 'Not what you need?' : NO_ANSWER}</Text>

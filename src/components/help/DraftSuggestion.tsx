@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useDeferredValue } from 'react';
 import { ANSWERS } from '../../../domain/support/answers';
 import { findAnswers, soundsUrgent } from '../../../domain/support/answerSearch';
-import { hasFraudSign } from '../../../domain/support/fraudSigns';
+import { suggestsFraud } from '../../../domain/support/fraudHints';
 import { DAY } from '../../../domain/time/clock';
 import { useAnswerIndex } from '../../hooks/useAnswerIndex';
 import { useNow } from '../../hooks/useBankTime';
@@ -10,37 +10,10 @@ import { usePrices } from '../../hooks/usePrices';
 import { usePaymentStop } from '../../hooks/useStops';
 import { useThread } from '../../hooks/useSupport';
 import { useAppSelector } from '../../store';
-import { useTheme } from '../../theme';
-import { Icon, type IconName, Tappable, Text } from '../ui';
+import { Offer, StopOffer } from './Offer';
 
 /** Until this much is typed, a match says more about the search than about the question. */
 const SHORTEST_QUESTION = 12;
-
-interface OfferProps {
-  icon: IconName;
-  label: string;
-  isUrgent?: boolean;
-  onPress(): void;
-}
-
-function Offer({ icon, label, isUrgent, onPress }: OfferProps) {
-  const { tw } = useTheme();
-  const color = isUrgent ? 'red' : 'green';
-  return (
-    <Tappable
-      aria-label={label}
-      classes={`flex-row items-center gap-2 px-3 rounded-control ${isUrgent ? 'bg-red-tint' : 'bg-page'}`}
-      pressedClasses="bg-selected"
-      onPress={onPress}
-    >
-      <Icon name={icon} color={color} size={20} />
-      <Text variant="smallMedium" color={color} numberOfLines={isUrgent ? 3 : 2} style={tw`flex-1`}>
-        {label}
-      </Text>
-      <Icon name="chevron-right" color={color} size={20} />
-    </Tappable>
-  );
-}
 
 const Suggestion = memo(function Suggestion({ body }: { body: string }) {
   const navigation = useNavigation();
@@ -49,16 +22,7 @@ const Suggestion = memo(function Suggestion({ body }: { body: string }) {
   const lastSentAt = useThread().data?.messages.at(-1)?.sentAt ?? 0;
   const isMidConversation = useNow() - lastSentAt < DAY;
 
-  if (!isStopped && soundsUrgent(body)) {
-    return (
-      <Offer
-        isUrgent
-        icon="gpp-maybe"
-        label="Fraud or a lost phone? Stop payments"
-        onPress={() => navigation.navigate('StopPayments')}
-      />
-    );
-  }
+  if (!isStopped && soundsUrgent(body)) return <StopOffer to="StopPayments" />;
   if (isMidConversation || body.length < SHORTEST_QUESTION) return null;
   const {
     ids: [answerId],
@@ -79,6 +43,6 @@ export function DraftSuggestion() {
   const isReady = useAnswerIndex();
   // Deferred, so that typing and Send never wait for the search.
   const body = useDeferredValue(useAppSelector(state => state.support.draft.body).trim());
-  // A plain sign of fraud needs no index, so its offer doesn't wait for one.
-  return body !== '' && (isReady || hasFraudSign(body)) ? <Suggestion body={body} /> : null;
+  // A sign or hint of fraud needs no index, so its offer doesn't wait for one.
+  return body !== '' && (isReady || suggestsFraud(body)) ? <Suggestion body={body} /> : null;
 }

@@ -10,13 +10,13 @@ import { useTheme } from '../../theme';
 import { Freshness, NotLoaded, Placeholder, Problem } from '../common';
 import { Button, IconButton } from '../ui';
 import { DeskLine } from './DeskLine';
-import { DeskShut } from './DeskShut';
 import { MessageBubble } from './MessageBubble';
 import { OutgoingBubble } from './OutgoingBubble';
 import { ThreadLine } from './ThreadLine';
 import type { ThreadRow } from './threadRows';
 import { useThreadRows } from './useThreadRows';
 import { useThreadScroll } from './useThreadScroll';
+import { WhileWaiting } from './WhileWaiting';
 
 function renderRow({ item: row }: { item: ThreadRow }) {
   switch (row.kind) {
@@ -29,6 +29,9 @@ function renderRow({ item: row }: { item: ThreadRow }) {
       return <ThreadLine label={row.label} ruled={row.kind === 'new'} />;
   }
 }
+
+const isCustomers = (row?: ThreadRow) =>
+  row?.kind === 'outgoing' || (row?.kind === 'message' && !row.message.fromAgent);
 
 /** The thread. At large text the hours scroll with it, to leave room for the messages. */
 export function ThreadList() {
@@ -71,7 +74,7 @@ export function ThreadList() {
   const below = (
     <View style={tw`gap-2 pt-1`}>
       {isLargeText && <DeskLine />}
-      <DeskShut />
+      <WhileWaiting isUnanswered={isCustomers(rows[0])} />
       <Freshness reading={reading} />
     </View>
   );
