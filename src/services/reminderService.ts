@@ -1,5 +1,7 @@
 import pickBy from 'lodash-es/pickBy';
 import { type ComingNotice, morningOf, type NoticeContent } from '../../domain/notices/model';
+import { formatDate } from '../../domain/time/format';
+import { ukDate } from '../../domain/time/ukTime';
 import { noticeStateChanged } from '../store/noticeSlice';
 import type { LocalNotification } from '../types/device';
 import type { Runtime } from './runtime';
@@ -18,8 +20,14 @@ export function scheduleReminders(
   offsetMs: number,
 ) {
   const now = Date.now();
+  // While the app is closed, nothing can correct one for a waiver or a new price, so each is dated.
+  const asAt = `That's how it stood on ${formatDate(ukDate(now + offsetMs))}. Tap for the latest.`;
   const reminders = coming
-    .map(notice => ({ ...notificationOf(notice), at: morningOf(notice.on) - offsetMs }))
+    .map(notice => ({
+      ...notificationOf(notice),
+      body: `${notice.body} ${asAt}`,
+      at: morningOf(notice.on) - offsetMs,
+    }))
     .filter(({ at }) => at > now);
   // Those that have shown are remembered, so that their notices don't show a second time.
   const remindsAt = pickBy(store.getState().notice.remindsAt, at => at <= now);

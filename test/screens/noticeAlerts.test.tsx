@@ -48,7 +48,11 @@ test('Home alone is enough to ask permission once and schedule the reminders', a
   ]);
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
   expect(notifications.scheduleOnly).toHaveBeenLastCalledWith([
-    expect.objectContaining({ id: REMINDER.id, at: Date.parse('2026-01-30T08:00Z') }),
+    expect.objectContaining({
+      id: REMINDER.id,
+      at: Date.parse('2026-01-30T08:00Z'),
+      body: `${REMINDER.body} That's how it stood on 15 Jan 2026. Tap for the latest.`,
+    }),
   ]);
   screen.unmount();
   expect(
