@@ -1,5 +1,13 @@
 import * as v from 'valibot';
-import { id, instant, isoDate, pence, positivePence, requiredName, typedCode } from '../core/fields';
+import {
+  id,
+  instant,
+  isoDate,
+  pence,
+  positivePence,
+  requiredName,
+  typedCode,
+} from '../core/fields';
 import { formatPence, formatPrice } from '../money/format';
 import type { IsoDate } from '../time/calendar';
 import { formatDate, formatDayAndMonth, formatMoment, formatWeekday } from '../time/format';

@@ -18,6 +18,7 @@ export function ReceiptActions({ payment }: { payment: Payment }) {
         <Row
           emblem={{ icon: 'ios-share', tone: 'blue' }}
           title="Share receipt"
+          singleTap
           onPress={() => share.mutate(receiptText(payment, businessName))}
         />
         {source && isActive(source.account) && (

@@ -17,6 +17,7 @@ export function AttachSheet({ onClose }: { onClose(): void }) {
   const pick = useAction(attachPicked);
 
   const picking = (kind: FileKind) => ({
+    singleTap: true,
     disabled: pick.isPending,
     trailing: pick.isPending && pick.variables === kind && <Spinner />,
     // The sheet stays open under the picker, because iOS can't present one over a closing modal.
@@ -56,6 +57,7 @@ export function AttachSheet({ onClose }: { onClose(): void }) {
         <Row
           emblem={{ icon: 'photo-camera', tone: 'blue' }}
           title="Take a photo"
+          singleTap
           disabled={pick.isPending}
           onPress={takePhoto}
         />

@@ -81,6 +81,7 @@ export function Composer() {
         <View style={tw`flex-row items-end gap-2`}>
           <IconButton
             outlined
+            singleTap
             icon="attach-file"
             label="Attach a file"
             onPress={() => setIsAttaching(true)}

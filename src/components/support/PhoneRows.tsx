@@ -28,6 +28,7 @@ function PhoneRow({ number, hours, ...row }: PhoneRowProps) {
       <Row
         {...row}
         subtitle={hours ? `${number} · ${hours}` : number}
+        singleTap
         onPress={() => dial.mutate(number)}
       />
       {dial.isError && (

@@ -25,6 +25,7 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
             emblem={{ icon: 'sell', tone: 'violet' }}
             title="Change category"
             subtitle={userCategory ? 'You chose this one' : 'We chose this one for you'}
+            singleTap
             onPress={() => setEditing('category')}
           />
         )}
@@ -32,6 +33,7 @@ export function TransactionActions({ transaction }: { transaction: Transaction }
           emblem={{ icon: 'edit-note', tone: 'teal' }}
           title={note ? 'Your note' : 'Add a note'}
           subtitle={note ?? 'For your own records'}
+          singleTap
           onPress={() => setEditing('note')}
         />
         {isOfPayment(cause) && (

@@ -1,6 +1,7 @@
 import { Text, View } from 'react-native';
 import { type Color, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
+import { SingleTappable } from './SingleTappable';
 import { Tappable } from './Tappable';
 
 interface IconButtonProps {
@@ -10,14 +11,18 @@ interface IconButtonProps {
   color?: Color;
   outlined?: boolean;
   unread?: number;
+  /** Set it if a press starts something or opens a sheet, so that a double tap counts once. */
+  singleTap?: boolean;
 }
 
 export const withUnread = (label: string, unread: number) =>
   unread > 0 ? `${label}, ${unread} unread` : label;
 
-export function IconButton({ icon, label, onPress, color, outlined, unread = 0 }: IconButtonProps) {
+export function IconButton(props: IconButtonProps) {
+  const { icon, label, onPress, color, outlined, unread = 0, singleTap } = props;
+  const Control = singleTap ? SingleTappable : Tappable;
   return (
-    <Tappable
+    <Control
       aria-label={withUnread(label, unread)}
       onPress={onPress}
       classes={`items-center justify-center rounded-full ${outlined ? 'bg-card border border-line' : ''}`}
@@ -26,7 +31,7 @@ export function IconButton({ icon, label, onPress, color, outlined, unread = 0 }
         <Icon name={icon} color={color} size={26} />
         <Badge count={unread} />
       </View>
-    </Tappable>
+    </Control>
   );
 }
 

@@ -4,6 +4,7 @@ import { type Color, useTheme } from '../../theme';
 import { TONES } from '../../theme/tones';
 import { useFrame } from './Card';
 import { type Emblem, Icon, IconTile } from './Icon';
+import { SingleTappable } from './SingleTappable';
 import { type Status, StatusPill } from './StatusPill';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -29,6 +30,8 @@ interface RowProps extends Partial<
   bare?: boolean;
   /** Drops the emblem on a narrow screen, to leave room for the words. The default with a figure. */
   crowded?: boolean;
+  /** Set it if a press starts something or opens a sheet, so that a double tap counts once. */
+  singleTap?: boolean;
 }
 
 const withStatus = ({ label, tone }: Status, subtitle?: string) => (
@@ -63,6 +66,7 @@ export function Row({
   trailing,
   bare,
   crowded = figure !== undefined,
+  singleTap,
   onPress,
   ...control
 }: RowProps) {
@@ -110,10 +114,11 @@ export function Row({
     </>
   );
 
+  const Control = singleTap ? SingleTappable : Tappable;
   return onPress ? (
-    <Tappable classes={classes} onPress={onPress} {...control}>
+    <Control classes={classes} onPress={onPress} {...control}>
       {content}
-    </Tappable>
+    </Control>
   ) : (
     <View accessible={!trailing} style={tw.style(classes)}>
       {content}

@@ -3,6 +3,7 @@ import { Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCovered } from '../../hooks/useIsCovered';
 import { useDevice } from '../../hooks/useRuntime';
+import { useSingleTap } from '../../hooks/useSingleTap';
 import { useTheme } from '../../theme';
 import { IdleWarning } from '../signIn/IdleWarning';
 import { IconButton } from './IconButton';
@@ -20,6 +21,8 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Sh
   const { keyboard } = useDevice();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
+  // The second half of a double tap on whatever opened it would land on the backdrop.
+  const backdrop = useSingleTap(onClose);
   if (isCovered) return null;
   return (
     <Modal
@@ -31,7 +34,12 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Sh
       onRequestClose={onClose}
     >
       <keyboard.AvoidingView style={[tw`flex-1 bg-scrim`, { paddingTop: insets.top }]}>
-        <Pressable accessible={false} tabIndex={-1} style={tw`grow min-h-6`} onPress={onClose} />
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={tw`grow min-h-6`}
+          onPress={backdrop.onPress}
+        />
         <View style={[tw`shrink bg-card rounded-t-sheet`, { paddingBottom: insets.bottom }]}>
           <View style={tw`self-center w-10 h-1 mt-2 rounded-full bg-line`} />
           <SheetTitle title={title} onClose={onClose} />

@@ -76,7 +76,7 @@ function DestinationRow({ payee, onPress }: { payee: Payee | null; onPress?(): v
         subtitle: `${formatSortCode(payee.sortCode ?? '')} · ${payee.accountNumber} · name matches`,
       }
     : { title: 'Choose an account', subtitle: "A UK account in your name or your business's" };
-  return <Row {...words} emblem={BANK} onPress={onPress} />;
+  return <Row {...words} emblem={BANK} singleTap onPress={onPress} />;
 }
 
 function Plan({ plan, age }: { plan: ClosingPlan; age: ReactNode }) {

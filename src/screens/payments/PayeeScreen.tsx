@@ -59,11 +59,13 @@ export function PayeeScreen({ navigation, route }: ScreenProps<'Payee'>) {
         <Row
           emblem={{ icon: 'edit', tone: 'teal' }}
           title="Rename"
+          singleTap
           onPress={() => setDoing('rename')}
         />
         <Row
           emblem={{ icon: 'person-remove', tone: 'red' }}
           title="Remove"
+          singleTap
           onPress={() => setDoing('remove')}
         />
       </Rows>
