@@ -1,3 +1,4 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import noop from 'lodash-es/noop';
 import { type ChangeCounts, changedAreas } from '../../domain/core/changes';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
@@ -33,6 +34,13 @@ export function followChanges(
     stop = backend.watchChanges(userId, onChange, onDenied);
   }
 
+  // On a phone, Firestore hears of neither the network nor the app coming back, and after an outage
+  // it would wait up to 90 seconds before trying again.
+  function reconnectIf(isBack: boolean) {
+    if (isBack) backend.reconnect().catch(noop);
+  }
+
   listen();
-  return () => stop();
+  const subscriptions = [onlineManager.subscribe(reconnectIf), focusManager.subscribe(reconnectIf)];
+  return () => [stop, ...subscriptions].forEach(unsubscribe => unsubscribe());
 }

@@ -6,7 +6,14 @@ import {
   signOut,
   type UserCredential,
 } from 'firebase/auth';
-import { doc, onSnapshot, setDoc, setLogLevel } from 'firebase/firestore';
+import {
+  disableNetwork,
+  doc,
+  enableNetwork,
+  onSnapshot,
+  setDoc,
+  setLogLevel,
+} from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 import noop from 'lodash-es/noop';
 import * as v from 'valibot';
@@ -89,6 +96,8 @@ export function firebaseBackend(services: FirebaseServices, media: MediaStore | 
         },
         noop,
       ),
+    // Enabling alone would leave Firestore waiting out its back-off.
+    reconnect: () => disableNetwork(firestore).then(() => enableNetwork(firestore)),
     // Firestore would wait for a connection for ever.
     savePreferences: (userId, changed) =>
       withAppErrors(() =>

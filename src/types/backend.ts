@@ -21,6 +21,8 @@ export interface Backend {
     onDenied: () => void,
   ): Unsubscribe;
   watchPreferences(userId: string, onChange: (preferences: Preferences) => void): Unsubscribe;
+  /** Has the watchers drop their connection, which may be dead, and make another at once. */
+  reconnect(): Promise<void>;
   savePreferences(userId: string, changed: Partial<Preferences>): Promise<void>;
   media: MediaStore | null;
 }

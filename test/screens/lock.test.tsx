@@ -65,3 +65,16 @@ test('a phone that is removed while locked is wiped', async () => {
   await pass(SECOND);
   expect([...storage.values()].join()).not.toMatch(/Harbour|"nia"/);
 });
+
+test('live updates reconnect when the network or the app comes back, and not when it goes', async () => {
+  const listeners = listenersOf(AppState);
+  const becomes = state => act(async () => [...listeners].forEach(listener => listener(state)));
+  const { backend, emit } = await renderApp({ answers: { getHome } });
+  await emit('network', false);
+  await becomes('background');
+  expect(backend.reconnect).not.toHaveBeenCalled();
+  await emit('network', true);
+  expect(backend.reconnect).toHaveBeenCalledTimes(1);
+  await becomes('active');
+  expect(backend.reconnect).toHaveBeenCalledTimes(2);
+});

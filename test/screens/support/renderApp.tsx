@@ -81,6 +81,7 @@ export async function renderApp({
       'signInWithToken',
       'signOut',
       'sendPasswordReset',
+      'reconnect',
       'savePreferences',
     ),
     call: jest.fn(async (name, input) => {
