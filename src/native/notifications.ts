@@ -1,5 +1,6 @@
 import notifee, {
   AndroidImportance,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   type Notification,
@@ -39,6 +40,8 @@ const forNotifee = ({ id, title, body, link }: LocalNotification): Notification 
     channelId: CHANNEL.id,
     smallIcon: 'ic_notification',
     color: colors.green,
+    // Without this, Android cuts the body off after a line or two.
+    style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
     pressAction: { id: 'default' },
   },
 });

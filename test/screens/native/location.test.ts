@@ -7,6 +7,16 @@ const mockLibrary = {
 };
 jest.mock('@react-native-community/geolocation', () => mockLibrary);
 
+const mockPhone = {
+  Platform: { OS: 'ios' },
+  PermissionsAndroid: {
+    PERMISSIONS: { ACCESS_COARSE_LOCATION: 'coarse', ACCESS_FINE_LOCATION: 'fine' },
+    check: jest.fn(),
+    requestMultiple: jest.fn(),
+  },
+};
+jest.mock('react-native', () => mockPhone);
+
 const HERE = { point: [53.3, -3.5] };
 const DENIED = { code: 1, PERMISSION_DENIED: 1 };
 
@@ -39,4 +49,16 @@ test('a prompt that is never answered doesn’t leave Near me waiting for good',
   const located = locate(8 * SECOND);
   await jest.advanceTimersByTimeAsync(MINUTE);
   expect(await located).toEqual(HERE);
+});
+
+test('on Android an approximate position is enough, and is not asked about again', async () => {
+  jest.replaceProperty(mockPhone.Platform, 'OS', 'android');
+  const { check, requestMultiple } = mockPhone.PermissionsAndroid;
+  requestMultiple.mockResolvedValueOnce({ coarse: 'denied', fine: 'denied' });
+  expect(await locate(8 * SECOND)).toEqual({ failure: 'refused' });
+  requestMultiple.mockResolvedValueOnce({ coarse: 'granted', fine: 'denied' });
+  expect(await locate(8 * SECOND)).toEqual(HERE);
+  check.mockImplementationOnce(async permission => permission === 'coarse');
+  expect(await locate(8 * SECOND)).toEqual(HERE);
+  expect(requestMultiple).toHaveBeenCalledTimes(2);
 });

@@ -1,10 +1,12 @@
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AndroidStyle, EventType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import { DAY } from '../../../domain/time/clock';
 import { notifications } from '../../../src/native/notifications';
 
 jest.mock('@notifee/react-native', () => ({
   __esModule: true,
   AndroidImportance: {},
+  AndroidStyle: { BIGTEXT: 1 },
   AndroidVisibility: {},
   EventType: { PRESS: 1, DELIVERED: 3 },
   TriggerType: {},
@@ -42,4 +44,17 @@ test('a press that comes before the app is listening opens its link once', async
   await report({ type: EventType.DELIVERED, detail });
 
   expect(opened.mock.calls).toEqual([[{ to: 'fees' }]]);
+});
+
+test.each([
+  ['android', 'Hale &amp; &lt;Sons&gt;'],
+  ['ios', 'Hale & <Sons>'],
+])('on %s the whole body is shown, as text', async (os, text) => {
+  jest.replaceProperty(Platform, 'OS', os);
+  await notifications.scheduleOnly([
+    { ...reminder('next', Date.now() + DAY), body: 'Hale & <Sons>' },
+  ]);
+  expect(scheduled()).toMatchObject([
+    { body: text, android: { style: { type: AndroidStyle.BIGTEXT, text } } },
+  ]);
 });

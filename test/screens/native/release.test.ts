@@ -20,3 +20,25 @@ test.each(Object.values(tailwindConfig(1).theme.fontFamily))('both phones ship %
   expect(existsSync(`assets/${file}`)).toBe(true);
   expect(readFileSync('ios/Coppice/Info.plist', 'utf8')).toContain(`<string>${file}</string>`);
 });
+
+// The App Store refuses a build that links one of these without its string, even if it is never used.
+test.each([
+  'Camera',
+  'FaceID',
+  'LocationAlwaysAndWhenInUse',
+  'LocationWhenInUse',
+  'Microphone',
+  'PhotoLibrary',
+  'PhotoLibraryAdd',
+])('Info.plist explains %s', use =>
+  expect(readFileSync('ios/Coppice/Info.plist', 'utf8')).toContain(
+    `<key>NS${use}UsageDescription</key>`,
+  ),
+);
+
+test("our PDF view on Android is built on the same viewer as react-native-pdf's", () => {
+  const viewerIn = file => readFileSync(file, 'utf8').match(/[\w.]+:AndroidPdfViewer:[\d.]+/)[0];
+  expect(viewerIn('android/app/build.gradle')).toBe(
+    viewerIn('node_modules/react-native-pdf/android/build.gradle'),
+  );
+});
