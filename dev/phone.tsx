@@ -9,8 +9,10 @@ import { openEmulatedFirebase } from './emulatedFirebase';
 import { DEV_PORTS } from './emulators/address';
 import { fileMedia } from './phone/fileMedia';
 import { metroHost } from './phone/metroHost';
+import { cameraOrStandIn } from './phone/simulatorCamera';
 
 const services = openEmulatedFirebase(metroHost(), DEV_PORTS, keychainPersistence);
-const app = <App device={phoneDevice} backend={firebaseBackend(services, fileMedia)} />;
+const device = { ...phoneDevice, camera: cameraOrStandIn };
+const app = <App device={device} backend={firebaseBackend(services, fileMedia)} />;
 
 AppRegistry.registerComponent(name, () => () => app);

@@ -22,7 +22,7 @@ import {
 
 /** A photo on the phone. It has a key once it has been uploaded. */
 export interface Upload {
-  uri: string;
+  fileName: string;
   key: string | null;
 }
 

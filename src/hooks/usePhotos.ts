@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import noop from 'lodash-es/noop';
 import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { FRESH_FOR } from '../constants/timing';
@@ -26,7 +27,7 @@ export function useCameraPermission() {
 
   function openSettings() {
     isInSettings.current = true;
-    links.settings();
+    links.settings().catch(noop);
   }
   return { isAllowed, openSettings };
 }

@@ -3,7 +3,6 @@ import noop from 'lodash-es/noop';
 import { useEffect, useRef } from 'react';
 import { countOf } from '../../domain/text/words';
 import { navigationRef } from '../navigation/navigationRef';
-import { deleteUnusedFiles } from '../services/attachmentService';
 import { runOutbox } from '../services/outboxService';
 import type { Runtime } from '../services/runtime';
 import { runReadMarks } from '../services/threadService';
@@ -51,9 +50,7 @@ export function useSupportInBackground(): void {
     if (!userId) return undefined;
     // The app may have been closed with the thread open.
     runtime.store.dispatch(draftLeft());
-    const stops = [runOutbox, runReadMarks, alertWhileUnsent, deleteUnusedFiles].map(start =>
-      start(runtime),
-    );
+    const stops = [runOutbox, runReadMarks, alertWhileUnsent].map(start => start(runtime));
     return () => stops.forEach(stop => stop());
   }, [runtime, userId]);
 

@@ -11,14 +11,14 @@ import { useIsCovered } from '../hooks/useIsCovered';
 import type { Camera, Photo, ViewfinderProps } from '../types/camera';
 import { pathOf, uriOf } from './files';
 import { greyImageOf } from './greyImage';
-import { keptFolder } from './keptFiles';
+import { takenFolder } from './keptFiles';
 import { newUuid } from './uuid';
 
 const JPEG_QUALITY = 85;
 
-async function keep(image: Image): Promise<Photo> {
+export async function savePhoto(image: Image): Promise<Photo> {
   const { width, height } = image;
-  const path = await keptFolder.pathFor(`${newUuid()}.jpg`);
+  const path = await takenFolder.pathFor(`${newUuid()}.jpg`);
   // iOS holds a photo's rotation as a flag. Drawing it afresh turns the pixels themselves upright.
   const upright = await image.resizeAsync(width, height);
   await upright.saveToFileAsync(path, 'jpg', JPEG_QUALITY);
@@ -35,7 +35,7 @@ function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const captured = await output.capturePhoto({}, {});
-      return keep(await captured.toImageAsync().finally(() => captured.dispose()));
+      return savePhoto(await captured.toImageAsync().finally(() => captured.dispose()));
     },
   }));
 

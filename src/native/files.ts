@@ -1,4 +1,4 @@
-import { exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import { CachesDirectoryPath, exists, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
 
 const SCHEME = 'file://';
 
@@ -15,3 +15,9 @@ export const folderAt = (path: string) => ({
     if (await exists(path)) await unlink(path);
   },
 });
+
+/** Deletes the files that a library has left at the top of the app's cache. */
+export async function removeCached(namePrefix: string): Promise<void> {
+  const names = (await readdir(CachesDirectoryPath)).filter(name => name.startsWith(namePrefix));
+  await Promise.all(names.map(name => unlink(`${CachesDirectoryPath}/${name}`)));
+}

@@ -1,11 +1,20 @@
-import { DocumentDirectoryPath, exists, moveFile, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  DocumentDirectoryPath,
+  exists,
+  moveFile,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import type { Files } from '../types/files';
 import { folderAt, pathOf, uriOf } from './files';
-import { pickFile } from './pickers';
+import { pickFile, removePickerCopies } from './pickers';
 import { newUuid } from './uuid';
 
 /** It holds PDFs too, but keeps its name so that photos saved by release 1.0.0 are still found. */
-export const keptFolder = folderAt(`${DocumentDirectoryPath}/photos`);
+const keptFolder = folderAt(`${DocumentDirectoryPath}/photos`);
+
+/** Where the camera puts a photo until it is accepted. */
+export const takenFolder = folderAt(`${CachesDirectoryPath}/photos`);
 
 export const files: Files = {
   pick: pickFile,
@@ -20,5 +29,7 @@ export const files: Files = {
     return uriOf(path);
   },
   remove: async fileName => unlink(await keptFolder.pathFor(fileName)),
-  clear: keptFolder.remove,
+  async clear() {
+    await Promise.all([keptFolder.remove(), takenFolder.remove(), removePickerCopies()]);
+  },
 };

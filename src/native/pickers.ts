@@ -8,7 +8,7 @@ import {
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { FileKind, PickedFile } from '../types/files';
-import { pathOf } from './files';
+import { pathOf, removeCached } from './files';
 
 /** Leaves a screenshot as it is, and brings a 48-megapixel photo well under the size limit. */
 const LONGEST_SIDE = 4096;
@@ -52,3 +52,6 @@ async function pickPdf(): Promise<PickedFile | null> {
 }
 
 export const pickFile = (kind: FileKind) => (kind === 'pdf' ? pickPdf() : pickPhoto());
+
+/** On Android, the photo picker makes a second copy of each photo and never deletes it. */
+export const removePickerCopies = () => removeCached('rn_image_picker_lib_temp_');

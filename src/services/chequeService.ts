@@ -5,7 +5,7 @@ import { chequeDrafted, type ChequePhoto, type Side } from '../store/chequeSlice
 import { selectUserId } from '../store/sessionSlice';
 import type { Photo } from '../types/camera';
 import { NoAnswer } from './noAnswer';
-import { uploadPhoto } from './photoService';
+import { uploadFile } from './photoService';
 import type { Runtime } from './runtime';
 
 type Deposit = Input<'depositCheque'>;
@@ -21,7 +21,7 @@ export async function findPhotoFault(
   photo: Photo,
 ): Promise<string | undefined> {
   if (photo.width < CHEQUE_PHOTO_WIDTH) {
-    return `This photo is ${photo.width} pixels wide, and we need at least ${CHEQUE_PHOTO_WIDTH}. Turn your phone on its side and retake it.`;
+    return `This photo is ${photo.width} pixels wide, and we need at least ${CHEQUE_PHOTO_WIDTH}. If a retake is no wider, pay the cheque in at a branch.`;
   }
   return isInFocus(await device.camera.readGrey(photo, CHEQUE_PHOTO_WIDTH))
     ? undefined
@@ -39,7 +39,7 @@ export async function depositCheque(
   const userId = selectUserId(store.getState());
 
   async function keyOf(side: Side, photo: ChequePhoto) {
-    const key = photo.key ?? (await uploadPhoto(runtime, 'cheque', photo.uri));
+    const key = photo.key ?? (await uploadFile(runtime, 'cheque', photo.fileName));
     // A sign-out during the upload has emptied the draft, and it must stay empty.
     if (selectUserId(store.getState()) !== userId) throw new NoAnswer();
     store.dispatch(chequeDrafted({ [side]: { ...photo, key } }));

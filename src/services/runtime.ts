@@ -8,6 +8,7 @@ import type { Device } from '../types/device';
 import { type Call, createClient } from './client';
 import { lockIfIdle } from './idleService';
 import { openOfflineCache } from './offlineCache';
+import { deleteUnusedFiles } from './photoService';
 import { createQueryClient } from './queries';
 import { signOutBecause } from './signOutService';
 
@@ -39,6 +40,7 @@ export async function startRuntime(device: Device, backend: Backend): Promise<Ru
   };
 
   lockIfIdle(runtime);
+  deleteUnusedFiles(runtime);
   // The keychain may hold a token from before a reinstall, or from an unfinished sign-in, so it is
   // dropped. That isn't awaited, because Firebase first checks its user over the network.
   if (!userId()) backend.signOut().catch(noop);

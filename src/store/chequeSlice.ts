@@ -4,7 +4,7 @@ import { signedOut } from './sessionSlice';
 export type Side = 'front' | 'back';
 
 export interface ChequePhoto {
-  uri: string;
+  fileName: string;
   /** Set once it has uploaded, so that a retry sends only what is missing. */
   key?: string;
 }

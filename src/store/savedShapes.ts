@@ -47,7 +47,7 @@ function fieldByField<Value extends object>(
   return { ...initial, ...Object.fromEntries(sound) };
 }
 
-const upload = v.object({ uri: v.string(), key: orNull(v.string()) });
+const upload = v.object({ fileName: v.string(), key: orNull(v.string()) });
 
 const ANSWERS: Shapes<Answers> = {
   type: v.picklist(BUSINESS_TYPES),
@@ -74,7 +74,7 @@ const ANSWERS: Shapes<Answers> = {
   terms: termsVersionsSchema,
 };
 
-const chequePhoto = v.object({ uri: v.string(), key: v.optional(v.string()) });
+const chequePhoto = v.object({ fileName: v.string(), key: v.optional(v.string()) });
 
 const messageDraft = v.object({
   body: words,

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { upgradeAttachments } from './attachmentUpgrade';
 import { upgradeInstructions } from './instructionUpgrade';
+import { upgradeAttachments, upgradeDraftPhotos } from './photoUpgrades';
 import { upgradeSession } from './sessionUpgrade';
 
 /** A saved state by slice. It has not been checked, so any part may be missing or misshapen. */
@@ -23,6 +23,7 @@ const upgradeDrafts: Upgrade = ({ application }) =>
  */
 const TO_FORMAT_2: Upgrade[] = [
   upgradeAttachments,
+  upgradeDraftPhotos,
   upgradeDrafts,
   upgradeInstructions,
   upgradeSession,

@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 
-/** An upright JPEG in the app's private storage, where it outlasts a restart. */
+/** An upright JPEG in a temporary file. `Files.keep` makes it outlast a restart. */
 export interface Photo {
   uri: string;
   width: number;

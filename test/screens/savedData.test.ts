@@ -39,6 +39,8 @@ describe('the saved state', () => {
         'payment',
         'savings',
         'cheque.unanswered',
+        'cheque.front.uri',
+        'cheque.back.uri',
         'support.complaintDraft.id',
         'support.draft.photoUri',
         'support.outbox[0].photoUri',
@@ -57,6 +59,28 @@ describe('the saved state', () => {
     const { application } = await stateFrom(releasedStorage(newcomerPhone).get(KEY));
     expect(application.drafts).toMatchObject([newcomerPhone[KEY].state.application.draft]);
     expect(state.application.drafts).toMatchObject([savedState.application.draft]);
+  });
+
+  test('has the name of each photo that 1.0.0 saved by its path', async () => {
+    const taken = (name, key) => ({ uri: `file:///var/mobile/0A1B/Documents/photos/${name}`, key });
+    const old = cloneDeep(savedState.application);
+    Object.assign(old.draft.answers, {
+      idDoc: taken('id.jpg', 'sent'),
+      selfie: taken('me.jpg', null),
+    });
+    old.replies['loan:1'] = { text: 'Here it is', photo: taken('bill.jpg', null) };
+
+    const { application, cheque } = await damagedAt('application', old);
+    expect(cheque.front).toEqual({
+      fileName: 'cheque-front.jpg',
+      key: savedState.cheque.front.key,
+    });
+    expect(cheque.back).toEqual({ fileName: 'cheque-back.jpg', key: savedState.cheque.back.key });
+    expect(application.drafts[0].answers.idDoc).toEqual({ fileName: 'id.jpg', key: 'sent' });
+    expect(application.drafts[0].answers.selfie).toEqual({ fileName: 'me.jpg', key: null });
+    expect(application.replies).toEqual({
+      'loan:1': { text: 'Here it is', photo: { fileName: 'bill.jpg', key: null } },
+    });
   });
 
   test('opens the same again once it is saved in the present format', async () => {

@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import { useEffect, useImperativeHandle, useState } from 'react';
 import type { Camera, Photo, ViewfinderProps } from '../../../src/types/camera';
 import { colors } from '../../../tailwind.config';
@@ -10,8 +11,8 @@ function canvasOf(width: number, height: number) {
 }
 
 /** A specimen document, as sharp or as poor as the panel asks. */
-function drawPhoto(): Photo {
-  const scale = condition('camera') === 'small' ? 0.5 : 1;
+const drawPhoto = memoize((quality: string): Photo => {
+  const scale = quality === 'small' ? 0.5 : 1;
   const pen = canvasOf(1600 * scale, 900 * scale);
   const page = canvasOf(1600, 900);
   page.fillStyle = colors.selected;
@@ -22,22 +23,23 @@ function drawPhoto(): Photo {
     page.fillText('SPECIMEN 000123 00-00-00 00000000 SPECIMEN', 180, y);
     page.fillRect(180, y + 24, 1240, 3);
   }
-  if (condition('camera') === 'blurred') pen.filter = 'blur(6px)';
+  if (quality === 'blurred') pen.filter = 'blur(6px)';
   const { width, height } = pen.canvas;
   pen.drawImage(page.canvas, -20, -20, width + 40, height + 40);
   return { uri: pen.canvas.toDataURL('image/jpeg', 0.6), width, height };
-}
+});
 
 const SHUTTER_MS = 100;
 
 /** A real camera answers after the tap, not inside it. */
-const takePhoto = () => new Promise(done => setTimeout(done, SHUTTER_MS)).then(drawPhoto);
+const photoAfter = (ms: number) =>
+  new Promise(done => setTimeout(done, ms)).then(() => drawPhoto(condition('camera')));
 
 function Viewfinder({ ref, onReady }: ViewfinderProps) {
   const [scene, setScene] = useState<Photo>();
-  useImperativeHandle(ref, () => ({ takePhoto }));
+  useImperativeHandle(ref, () => ({ takePhoto: () => photoAfter(SHUTTER_MS) }));
   useEffect(() => {
-    takePhoto().then(setScene).then(onReady);
+    photoAfter(0).then(setScene).then(onReady);
   }, [onReady]);
   return (
     <img

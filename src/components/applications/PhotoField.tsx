@@ -2,12 +2,12 @@ import { useState } from 'react';
 import type { Upload } from '../../../domain/applications/answers';
 import { useAction } from '../../hooks/useAction';
 import type { FieldProps } from '../../hooks/useForm';
-import { uploadPhoto } from '../../services/photoService';
+import { uploadFile } from '../../services/photoService';
 import type { MediaKind } from '../../types/media';
 import { Problem } from '../common';
-import { PhotoCapture } from '../photos/PhotoCapture';
-import { Picture } from '../photos/Picture';
-import { Button, Card, Field, Sheet, StatusPill } from '../ui';
+import { KeptPhoto } from '../photos/KeptPhoto';
+import { PhotoSheet } from '../photos/PhotoCapture';
+import { Button, Card, Field, StatusPill } from '../ui';
 
 interface PhotoFieldProps extends FieldProps<Upload | null> {
   kind: MediaKind;
@@ -22,21 +22,21 @@ interface PhotoFieldProps extends FieldProps<Upload | null> {
 export function PhotoField(props: PhotoFieldProps) {
   const { kind, label, noun, guidance, removable, value, onChange, error } = props;
   const [isTaking, setIsTaking] = useState(false);
-  const upload = useAction((runtime, uri: string) => uploadPhoto(runtime, kind, uri));
+  const upload = useAction((runtime, fileName: string) => uploadFile(runtime, kind, fileName));
 
-  function send(uri: string) {
-    onChange({ uri, key: null });
+  function send(fileName: string) {
+    onChange({ fileName, key: null });
     // A callback given to `mutate` doesn't run after unmounting, when the draft may be someone
     // else's.
-    upload.mutate(uri, { onSuccess: key => onChange({ uri, key }) });
+    upload.mutate(fileName, { onSuccess: key => onChange({ fileName, key }) });
   }
 
   return (
     <Card>
       <Field label={label} hint={guidance} error={error} />
       {value && (
-        <Picture
-          uri={value.uri}
+        <KeptPhoto
+          fileName={value.fileName}
           label={label}
           frame="w-full h-36 rounded-control overflow-hidden"
         />
@@ -48,7 +48,7 @@ export function PhotoField(props: PhotoFieldProps) {
           <Button
             label={upload.isPending ? 'Uploading' : 'Retry upload'}
             busy={upload.isPending}
-            onPress={() => send(value.uri)}
+            onPress={() => send(value.fileName)}
           />
         </>
       )}
@@ -68,16 +68,16 @@ export function PhotoField(props: PhotoFieldProps) {
         />
       )}
       {isTaking && (
-        <Sheet title={label} onClose={() => setIsTaking(false)}>
-          <PhotoCapture
-            guidance={guidance}
-            facing={kind === 'selfie' ? 'front' : 'back'}
-            onUse={({ uri }) => {
-              setIsTaking(false);
-              send(uri);
-            }}
-          />
-        </Sheet>
+        <PhotoSheet
+          title={label}
+          guidance={guidance}
+          facing={kind === 'selfie' ? 'front' : 'back'}
+          onClose={() => setIsTaking(false)}
+          onUse={fileName => {
+            setIsTaking(false);
+            send(fileName);
+          }}
+        />
       )}
     </Card>
   );

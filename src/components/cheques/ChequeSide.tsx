@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useChequeDraft } from '../../hooks/useCheques';
 import type { Side } from '../../store/chequeSlice';
-import { Picture } from '../photos/Picture';
+import { KeptPhoto } from '../photos/KeptPhoto';
 import { Button, Field } from '../ui';
 
 export const SIDE_LABELS: Record<Side, string> = {
@@ -25,8 +25,8 @@ export function ChequeSide({ side, showsErrors, disabled }: ChequeSideProps) {
       error={showsErrors && !photo ? `We need a photo of the ${side}` : undefined}
     >
       {photo && (
-        <Picture
-          uri={photo.uri}
+        <KeptPhoto
+          fileName={photo.fileName}
           label={SIDE_LABELS[side]}
           frame="w-full h-32 rounded-control overflow-hidden"
         />

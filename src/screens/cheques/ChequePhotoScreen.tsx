@@ -20,8 +20,8 @@ export function ChequePhotoScreen({ navigation, route }: ScreenProps<'ChequePhot
       <PhotoCapture
         guidance={GUIDANCE[side]}
         findFault={findFault.mutateAsync}
-        onUse={({ uri }) => {
-          dispatch(chequeDrafted({ [side]: { uri } }));
+        onUse={fileName => {
+          dispatch(chequeDrafted({ [side]: { fileName } }));
           navigation.goBack();
         }}
       />
