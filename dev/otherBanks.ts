@@ -1,4 +1,7 @@
 // The firms are fictional, and the numbers are test cases from Vocalink's modulus specification.
+import type { NameVerdict } from '../domain/payments/model';
+import { checkAgainst } from '../domain/payments/nameCheck';
+import type { NamedAccount, NameQuestion } from '../functions/src/core/paymentNetwork';
 
 /** Business accounts whose names the pretend network can check. */
 export const OTHER_BANKS = {
@@ -30,3 +33,15 @@ export const PAYEE_ABROAD = {
   account: 'FR14 2004 1010 0505 0001 3M02 606',
   bic: 'PSSTFRPP',
 };
+
+export function checkAtOtherBank(asked: NameQuestion): NameVerdict {
+  const isAsked = ({ sortCode, accountNumber }: NamedAccount) =>
+    sortCode === asked.sortCode && accountNumber === asked.accountNumber;
+  const { personal, switched, closed } = UNUSUAL_ACCOUNTS;
+  if (isAsked(switched)) return { nameCheck: 'switched' };
+  if (isAsked(closed)) return { nameCheck: 'no_account' };
+  const known = [...Object.values({ ...OTHER_BANKS, ...OWN_ACCOUNTS }), personal].find(isAsked);
+  if (!known) return { nameCheck: 'unavailable' };
+  const accountType = known === personal ? 'personal' : 'business';
+  return checkAgainst({ names: [known.name], accountType }, asked);
+}

@@ -1,23 +1,30 @@
-import { copyFile, DocumentDirectoryPath, exists } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  readFile,
+  stat,
+} from '@dr.pogodin/react-native-fs';
 import { folderAt, pathOf, uriOf } from '../../src/native/files';
 import { newUuid } from '../../src/native/uuid';
-import type { MediaStore } from '../../src/types/media';
+import { appUser, pretendMedia, type Shelf } from '../pretendMedia';
 
-const shelf = folderAt(`${DocumentDirectoryPath}/media`);
+const folder = folderAt(`${DocumentDirectoryPath}/media`);
 
 const pathFor = (key: string) =>
-  shelf.pathFor(`${key}.${key.startsWith('document') ? 'pdf' : 'jpg'}`);
+  folder.pathFor(`${key}.${key.startsWith('document') ? 'pdf' : 'jpg'}`);
 
 /** Keeps files on the phone that sent them, so the back-office panel can't open them. */
-export const fileMedia: MediaStore = {
-  async put(kind, localUri) {
-    const key = `${kind}-${newUuid()}`;
-    await copyFile(pathOf(localUri), await pathFor(key));
-    return key;
-  },
-  async get(key) {
+export const fileShelf: Shelf = {
+  newUuid,
+  sizeOf: async uri => (await stat(pathOf(uri))).size,
+  textOf: uri => readFile(pathOf(uri), 'ascii'),
+  keep: async (key, uri) => copyFile(pathOf(uri), await pathFor(key)),
+  async uriOf(key) {
     const path = await pathFor(key);
     if (!(await exists(path))) throw new Error(`This phone holds no file ${key}`);
     return uriOf(path);
   },
 };
+
+export const fileMedia = pretendMedia(fileShelf, appUser);

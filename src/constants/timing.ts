@@ -11,6 +11,9 @@ export const CALL_TIMEOUT = 20 * SECOND;
 /** A long statement or export may take as long as its function is allowed to run. */
 export const FILE_TIMEOUT = 60 * SECOND;
 
+/** How long the `MediaStore` has to take a photo or PDF. */
+export const UPLOAD_TIMEOUT = 2 * MINUTE;
+
 /** How long sign-out waits for the server before it goes ahead on the phone alone. */
 export const SIGN_OUT_WAIT = 3 * SECOND;
 

@@ -1,4 +1,5 @@
-import { NETWORK_HEADERS, report } from '../../dev/functions/pretendNetwork';
+import { report } from '../../dev/functions/pretendNetwork';
+import { signed } from '../../dev/functions/signedEvents';
 import { OTHER_BANKS, UNUSUAL_ACCOUNTS } from '../../dev/otherBanks';
 import { formatIban, ibanOf } from '../../domain/accounts/bankDetails';
 import { addPayer, incomingTo } from '../support/payments';
@@ -34,7 +35,10 @@ test('@get-paid details are copied and shared offline, and money reaches the IBA
   await phone.tab('Home');
 
   const webhook = (await home).url().replace('customerCalls/getHome', 'paymentNetworkEvents');
-  const send = data => request.post(webhook, { data, headers: NETWORK_HEADERS });
+  function send(event) {
+    const { headers, rawBody: data } = signed(event);
+    return request.post(webhook, { data, headers });
+  }
   const { businessName: name, sortCode, accountNumber } = customer;
   const answer = await send({ type: 'nameCheck', name, sortCode, accountNumber });
   expect(await answer.json()).toEqual({ nameCheck: 'match' });

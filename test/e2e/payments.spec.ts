@@ -1,4 +1,4 @@
-import { NETWORK_HEADERS } from '../../dev/functions/pretendNetwork';
+import { signed } from '../../dev/functions/signedEvents';
 import { readMany } from '../../functions/src/core/documents';
 import { payments } from '../../functions/src/payments/records';
 import { addPayer, incomingTo } from '../support/payments';
@@ -269,10 +269,11 @@ test.describe('@payments', () => {
     world,
   }) => {
     const home = page.waitForRequest(callUrl('getHome'));
-    const data = incomingTo(await signInPayer(phone, world), { kind: 'international' });
+    const event = incomingTo(await signInPayer(phone, world), { kind: 'international' });
+    const { headers, rawBody: data } = signed(event);
     const webhook = (await home).url().replace('customerCalls/getHome', 'paymentNetworkEvents');
     expect((await request.post(webhook, { data })).status()).toBe(401);
-    expect((await request.post(webhook, { data, headers: NETWORK_HEADERS })).status()).toBe(204);
+    expect((await request.post(webhook, { data, headers })).status()).toBe(204);
     await phone.shows('£50,097.00', 'Northlight Books', 'Fee for money from abroad');
 
     await office.getByRole('button', { name: 'Payments' }).click();

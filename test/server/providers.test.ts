@@ -5,6 +5,10 @@ import { PROVIDER_DEADLINE } from '../../functions/src/core/providers';
 import { jobs } from '../../functions/src/jobs';
 import { serve } from '../../functions/src/serve';
 import { CALL_TIMEOUT } from '../../src/constants/timing';
+import { networkSuite } from '../providers/network';
+import { smsSuite } from '../providers/sms';
+import { pretendNetworkSandbox, smsInboxSandbox } from '../providers/standIns';
+import { brokenPromises } from '../providers/suite';
 import { addPayer, incomingTo } from '../support/payments';
 import { byPassword, lastCode, openTestBank, outcomeOf } from '../support/testBank';
 
@@ -98,4 +102,11 @@ test('a code that was guessed at while its text hung stays counted', async () =>
     outcomes.push(await requestCode());
   }
   expect(outcomes).toEqual([...Array(4).fill('answered'), 'rate_limited']);
+});
+
+test.each([
+  ['SMS inbox', smsSuite, smsInboxSandbox],
+  ['pretend network', networkSuite, pretendNetworkSandbox],
+])('the %s keeps every promise', async (_name, suite, sandboxOn) => {
+  expect(await brokenPromises(suite, await sandboxOn(bank))).toEqual({});
 });

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import type { Bank } from '../../../functions/src/core/bank';
 import type { IncomingPayment, Outcome } from '../../../functions/src/core/paymentNetwork';
 import { ratesDoc } from '../../../functions/src/payments/records';
-import { completeWaitingPayments, report, sentBack } from '../pretendNetwork';
+import {
+  completeWaitingPayments,
+  deliverToBank,
+  queueEvent,
+  report,
+  sentBack,
+} from '../pretendNetwork';
 
 /** What others do as time passes: the treasury publishes its rates again, and payments arrive. */
 export async function playOutsideWorld(bank: Bank): Promise<void> {
@@ -15,7 +21,8 @@ export const networkControls = {
 
   async sendIncoming(bank: Bank, payment: Omit<IncomingPayment, 'type' | 'id'>) {
     const id = randomUUID();
-    await report(bank, { ...payment, type: 'incoming', id });
+    await queueEvent(bank.db, { ...payment, type: 'incoming', id });
+    await deliverToBank(bank);
     return { wasSentBack: (await sentBack(bank.db, id).get()).exists };
   },
 };

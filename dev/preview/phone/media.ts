@@ -1,19 +1,24 @@
-import type { MediaStore } from '../../../src/types/media';
+import { appUser, pretendMedia, type Shelf } from '../../pretendMedia';
 import { condition } from './conditions';
 
-const shelf = () => caches.open('preview.media');
+const cache = () => caches.open('preview.media');
+
+const blobAt = async (uri: string) => (await fetch(uri)).blob();
 
 /** Keeps files in the browser, where the back-office panel can open them too. */
-export const browserMedia: MediaStore = {
-  async put(kind, localUri) {
+export const browserShelf: Shelf = {
+  newUuid: () => crypto.randomUUID(),
+  sizeOf: async uri => (await blobAt(uri)).size,
+  textOf: async uri => (await blobAt(uri)).text(),
+  async keep(key, uri) {
     if (condition('uploads') === 'fail' || !navigator.onLine) throw new Error('The upload failed');
-    const key = `${kind}-${crypto.randomUUID()}`;
-    await (await shelf()).put(`/${key}`, await fetch(localUri));
-    return key;
+    await (await cache()).put(`/${key}`, await fetch(uri));
   },
-  async get(key) {
-    const stored = await (await shelf()).match(`/${key}`);
+  async uriOf(key) {
+    const stored = await (await cache()).match(`/${key}`);
     if (!stored) throw new Error(`This browser holds no file ${key}`);
     return URL.createObjectURL(await stored.blob());
   },
 };
+
+export const browserMedia = pretendMedia(browserShelf, appUser);

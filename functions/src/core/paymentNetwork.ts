@@ -48,6 +48,7 @@ export type NetworkEvent = Outcome | IncomingPayment | ({ type: 'nameCheck' } & 
 
 export interface NetworkRequest {
   headers: IncomingHttpHeaders;
+  /** The bytes as they were sent. It is empty for a request with no body. */
   rawBody: Buffer;
 }
 

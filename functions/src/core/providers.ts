@@ -1,4 +1,4 @@
-// The vendors that a bank connects. docs/deploy.md says what each must promise.
+// The vendors that a bank connects. docs/providers.md says what each must promise.
 import { Refusal } from '../../../domain/core/refusal';
 import { SECOND } from '../../../domain/time/clock';
 import { withinTime } from '../../../domain/time/withinTime';
