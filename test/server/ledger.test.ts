@@ -7,6 +7,7 @@ import { transact } from '../../functions/src/core/transact';
 import { bookOf } from '../../functions/src/ledger/book';
 import { post } from '../../functions/src/ledger/post';
 import { monthsOf } from '../../functions/src/ledger/records';
+import { countReads } from '../support/countReads';
 import { addCustomer } from '../support/customers';
 import { accountOf, ledgerOf, openTestBank, outcomeOf } from '../support/testBank';
 
@@ -118,6 +119,49 @@ test('pages run newest first with no gap or repeat, while more is posted', async
   ]);
   expect(second.next).toBeNull();
   expect(first.items[0]).not.toHaveProperty('searchWords');
+});
+
+describe("Home's recent transactions", () => {
+  const pay = (causeId, status) => record({ ...TIMBER, causeId, amountPence: 10, status });
+  const getHome = () => customer.call('getHome', {});
+
+  async function expectLedgerAfterEach(...steps) {
+    for (const step of steps) {
+      await step();
+      const { items } = await customer.call('listTransactions', { accountId: customer.accountId });
+      expect((await getHome()).current.recent).toEqual(items.slice(0, 5));
+    }
+  }
+
+  test('follow the ledger through every change to an entry, and cost no reads', async () => {
+    const old = await pay('old', 'pending');
+    await pay('slow', 'pending');
+    await expectLedgerAfterEach(...[...'abcd'].map(id => () => pay(id)));
+    const { id: transactionId } = await pay('new', 'pending');
+    await expectLedgerAfterEach(
+      () => pay('old', 'failed'),
+      () => pay('slow', 'posted'),
+      () => customer.call('setNote', { transactionId, note: 'Shelves' }),
+      () => customer.call('setCategory', { transactionId, category: 'travel' }),
+      () => customer.call('setNote', { transactionId: old.id, note: 'Doors' }),
+      () => pay('new', 'failed'),
+      () => pay('last', 'pending'),
+      () => pay('last', 'posted'),
+    );
+    const queried = new Set();
+    await countReads(getHome, queried);
+    expect([...queried]).toEqual([]);
+  });
+
+  test('include what release 1.0.0 posts during a deploy', async () => {
+    for (const id of 'abcde') await pay(id);
+    const { recentJson } = await accountOf(bank, customer);
+    await pay('uncopied');
+    await expectLedgerAfterEach(
+      () => accounts(bank).doc(customer.accountId).update({ recentJson }),
+      () => pay('next'),
+    );
+  });
 });
 
 test("another customer's ids never work", async () => {

@@ -23,6 +23,8 @@ export interface AccountRecord
   lastPostedAt: Instant;
   postedCount: number;
   pendingCount: number;
+  /** A copy of the latest entries, which only ledger/recent.ts reads and makes. */
+  recentJson?: string;
   /** The next day on which the fee job has anything to do here, or null if it never will. */
   reviewOn: IsoDate | null;
   /** The ids of the latest reminders sent. */

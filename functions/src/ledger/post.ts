@@ -19,6 +19,7 @@ import { markChanged } from '../core/changes';
 import type { Tx } from '../core/documents';
 import { noteMovement } from '../core/transact';
 import { type Book, entryIn } from './book';
+import { recentJsonWith } from './recent';
 import { type TransactionRecord, transactionsOf } from './records';
 import { reopenFor } from './reopen';
 import { addToTotals } from './totals';
@@ -116,6 +117,7 @@ export function post(tx: Tx, book: Book, posting: Posting): Transaction {
   tx.set(transactionsOf(bank, account.id).doc(entry.id), entry);
   const saved = {
     ...balances,
+    recentJson: recentJsonWith(account, entry, now),
     ...warnIfNewlyShort(tx, bank, account, balances.availablePence),
     ...(account.abandonedSince && balances.availablePence >= 0 && { abandonedSince: null }),
     ...(account.closing && { closingReviewAt: bank.clock.now() }),

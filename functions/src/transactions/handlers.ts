@@ -3,11 +3,12 @@ import type { transactionCalls } from '../../../domain/transactions/calls';
 import { accountIdOf } from '../../../domain/transactions/model';
 import { searchWordsOf } from '../../../domain/transactions/searchWords';
 import type { Handlers } from '../access/handler';
-import { requireOwnAccount } from '../accounts/records';
+import { accounts, requireOwnAccount } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, readOne } from '../core/documents';
 import { transact } from '../core/transact';
+import { saveEdited } from '../ledger/recent';
 import { transactionsOf } from '../ledger/records';
 import type { UserRecord } from '../people/records';
 import { readTransactions } from './list';
@@ -40,11 +41,13 @@ export const transactionHandlers: Handlers<typeof transactionCalls> = {
 
   setNote: (bank, { user }, { transactionId, note }) =>
     transact(bank, async tx => {
-      const entryRef = ownEntry(bank, user, transactionId);
-      const { entry } = await readAll(tx, { entry: entryRef });
-      if (!entry) throw notFound('transaction');
+      const { entry, account } = await readAll(tx, {
+        entry: ownEntry(bank, user, transactionId),
+        account: accounts(bank).doc(accountIdOf(transactionId)),
+      });
+      if (!entry || !account) throw notFound('transaction');
       const noted = { ...entry, note: note || null };
-      tx.set(entryRef, { ...noted, searchWords: searchWordsOf(noted) });
+      saveEdited(tx, bank, account, { ...noted, searchWords: searchWordsOf(noted) });
       markChanged(tx, bank, user.id, 'account');
       return noted;
     }),

@@ -5,8 +5,10 @@ import { carbonOf } from '../../../domain/transactions/carbon';
 import type { Category } from '../../../domain/transactions/categories';
 import { accountIdOf, hasFixedCategory } from '../../../domain/transactions/model';
 import { appliesTo, isNamed, overrideFor } from '../../../domain/transactions/overrides';
+import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
+import { saveEdited } from '../ledger/recent';
 import { overridesOf, type TransactionRecord } from '../ledger/records';
 import { moveInTotals } from '../ledger/totals';
 
@@ -20,9 +22,14 @@ export async function recategorise(
   entryRef: DocumentReference<TransactionRecord>,
   category: Category,
 ): Promise<TransactionRecord> {
-  const rulesRef = overridesOf(bank, accountIdOf(entryRef.id));
-  const { before, rules } = await readAll(tx, { before: entryRef, rules: rulesRef });
-  if (!before) throw notFound('transaction');
+  const accountId = accountIdOf(entryRef.id);
+  const rulesRef = overridesOf(bank, accountId);
+  const { before, rules, account } = await readAll(tx, {
+    before: entryRef,
+    rules: rulesRef,
+    account: accounts(bank).doc(accountId),
+  });
+  if (!before || !account) throw notFound('transaction');
   if (hasFixedCategory(before)) {
     throw new Refusal(
       'against_rules',
@@ -40,7 +47,7 @@ export async function recategorise(
 
   const carbonKg = carbonOf({ ...before, category });
   const after = { ...before, category, carbonKg, userCategory: true };
-  tx.set(entryRef, after);
+  saveEdited(tx, bank, account, after);
   if (isNamed(before)) tx.set(rulesRef, { overrides: [...others, overrideFor(before, category)] });
   moveInTotals(tx, bank, before, after);
   return after;
