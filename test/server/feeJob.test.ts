@@ -2,8 +2,12 @@ import { at } from '../../dev/seed/postings';
 import { ukDate } from '../../domain/time/ukTime';
 import { openAccount } from '../../functions/src/accounts/open';
 import { accounts } from '../../functions/src/accounts/records';
+import { readAll } from '../../functions/src/core/documents';
 import { transact, withHook } from '../../functions/src/core/transact';
 import { chargeFees } from '../../functions/src/fees/chargeFees';
+import { reviewAccount } from '../../functions/src/fees/reviewAccount';
+import { unreadOf } from '../../functions/src/people/records';
+import { priceVersions } from '../../functions/src/prices/records';
 import { countReads } from '../support/countReads';
 import { feeSteps } from '../support/fees';
 import { accountOf, ledgerOf, openTestBank } from '../support/testBank';
@@ -34,6 +38,19 @@ test('a fee waits for UK midnight, and two runs at once take it once', async () 
     { id: 'feeTaken_2026-04-01' },
   ]);
   expect((await customer.call('getHome', {})).unread.notices).toBe(3);
+});
+
+test('a fee costs three reads, and its notice is unread even if a clock has run ahead', async () => {
+  const customer = await fees.open();
+  await fees.runOn('2026-03-31');
+  fees.goTo('2026-04-01');
+  await unreadOf(bank, customer.userId).update({ noticesReadThrough: bank.clock.now() + 500 });
+  const listed = await accountOf(bank, customer);
+  const { prices } = await readAll(bank.db, { prices: priceVersions(bank) });
+
+  expect(await countReads(() => reviewAccount(bank, listed, prices, '2026-04-01'))).toBe(3);
+  const { items } = await customer.call('listNotices', {});
+  expect(items.filter(({ unread }) => unread)).toMatchObject([{ id: 'feeTaken_2026-04-01' }]);
 });
 
 test('missed periods are posted today, each labelled with the days that it covers', async () => {

@@ -1,6 +1,5 @@
 import { accountPrices } from '../../../domain/fees/accountPrices';
 import {
-  type DatedFee,
   type Fee,
   isAbandoned,
   isPayable,
@@ -11,18 +10,19 @@ import { belowZeroText, feeTaken } from '../../../domain/fees/notices';
 import { feePeriodAfter } from '../../../domain/fees/periods';
 import type { PriceVersion } from '../../../domain/fees/prices';
 import type { PriceEdition } from '../../../domain/fees/publishing';
-import { shortfallOf } from '../../../domain/fees/shortfall';
+import { type Shortfall, shortfallOf } from '../../../domain/fees/shortfall';
 import type { IsoDate } from '../../../domain/time/calendar';
-import { DAY } from '../../../domain/time/clock';
+import { DAY, type Instant } from '../../../domain/time/clock';
 import { formatPeriod } from '../../../domain/time/format';
 import type { Transaction } from '../../../domain/transactions/model';
 import { type AccountRecord, accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
-import { type Book, bookOf } from '../ledger/book';
+import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post, type Posting } from '../ledger/post';
-import { raiseNotice } from '../notices/raise';
+import { raiseNewNotice } from '../notices/raise';
+import { unreadOf } from '../people/records';
 import { priceVersions } from '../prices/records';
 import { saveAndRemind } from './remind';
 
@@ -41,11 +41,11 @@ const postingOf = ({ from, to, amountPence }: Fee): Posting => ({
 });
 
 /** What the account records once every period up to `last` is settled. */
-function settled({ bank, account }: Book, prices: PriceVersion[], last: Fee, taken: Transaction[]) {
+function settled({ bank, account }: Book, prices: PriceVersion[], last: Fee, paid: Fee[]) {
   const nextFeeOn = feePeriodAfter(account, last.to).to;
   return {
     nextFeeOn,
-    hasPaidFee: account.hasPaidFee || taken.length > 0,
+    hasPaidFee: account.hasPaidFee || paid.length > 0,
     abandonedSince: isAbandoned({ ...account, nextFeeOn }, prices)
       ? (account.abandonedSince ?? bank.clock.now())
       : null,
@@ -57,17 +57,14 @@ function tellOfFees(
   tx: Tx,
   { bank, account }: Book,
   taken: Transaction[],
-  nextFee: DatedFee | null,
-  date: IsoDate,
+  shortfall: Shortfall | null,
+  readThrough: Instant | undefined,
 ) {
-  const shortfall = shortfallOf(account.availablePence, nextFee, date);
   for (const fee of taken) {
     const isTexted = shortfall?.isBelowZero && !account.abandonedSince && fee === taken.at(-1);
     const text = { body: belowZeroText(fee), staleAt: bank.clock.now() + TEXT_TRIED_FOR };
-    raiseNotice(tx, bank, account.ownerUserId, {
-      ...feeTaken(fee, shortfall),
-      ...(isTexted && { text }),
-    });
+    const notice = { ...feeTaken(fee, shortfall), ...(isTexted && { text }) };
+    raiseNewNotice(tx, bank, account.ownerUserId, notice, readThrough);
   }
 }
 
@@ -83,16 +80,24 @@ export function reviewAccount(
   const possible = unsettledFees(listed, prices, date).map(postingOf);
 
   return transact(bank, async tx => {
-    const { book } = await readAll(tx, { book: bookOf(bank, listed.id, possible) });
+    const { book, unread } = await readAll(tx, {
+      book: bookOf(bank, listed.id, possible),
+      unread: possible.length > 0 ? unreadOf(bank, listed.ownerUserId) : null,
+    });
     const { reviewOn } = book.account;
     if (!reviewOn || reviewOn > date) return;
 
     const own = accountPrices(book.account, prices, date);
     const due = unsettledFees(book.account, own, date);
-    const taken = due.filter(isPayable).map(fee => post(tx, book, postingOf(fee)));
+    const payable = due.filter(isPayable);
+    const taken = payable
+      .filter(fee => !entryIn(book, feeKeyOf(fee.to)))
+      .map(fee => post(tx, book, postingOf(fee)));
     const last = due.at(-1);
-    const change = last && settled(book, own, last, taken);
-    tellOfFees(tx, book, taken, nextFeeOf({ ...book.account, ...change }, own), date);
+    const change = last && settled(book, own, last, payable);
+    const nextFee = nextFeeOf({ ...book.account, ...change }, own);
+    const shortfall = shortfallOf(book.account.availablePence, nextFee, date);
+    tellOfFees(tx, book, taken, shortfall, unread?.noticesReadThrough);
     saveAndRemind(tx, bank, { account: book.account, prices, date, change });
   });
 }

@@ -22,8 +22,10 @@ export function bookOf(bank: Bank, accountId: string, keys: PostingKey[]): Combi
   const accountRef = accounts(bank).doc(accountId);
   const overridesRef = overridesOf(bank, accountId);
   const entryRefs = keys.map(key => transactionsOf(bank, accountId).doc(postingId(accountId, key)));
+  // A charge or its reversal is always filed under fees, whatever the customer has chosen.
+  const needsOverrides = keys.some(({ leg }) => leg === 'amount');
   return {
-    refs: [accountRef, overridesRef, ...entryRefs],
+    refs: [accountRef, ...(needsOverrides ? [overridesRef] : []), ...entryRefs],
     build(dataAt) {
       const account = dataAt(accountRef);
       if (!account) throw notFound('account');
