@@ -5,13 +5,14 @@ import { type FeesPaid, lineLabel, whyUncharged } from '../../../domain/fees/pai
 import { formatPence, withCommas } from '../../../domain/money/format';
 import { formatDate, formatPeriod } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
-import { signedAmount, type Transaction } from '../../../domain/transactions/model';
+import { signedAmount } from '../../../domain/transactions/model';
 import { accounts } from '../accounts/records';
 import type { Bank } from '../core/bank';
 import { readOne, type Tx } from '../core/documents';
 import { chargesOf, readFeesPaid } from '../fees/paid';
 import { businesses } from '../people/records';
 import { detailsOf, footerFor, writeHead, writeTable } from './layout';
+import { type Line, LINE_FIELDS } from './lines';
 import { type Cell, openPaper, WIDTH } from './paper';
 
 const MOST_LINES = 5000;
@@ -33,7 +34,8 @@ async function readFees(tx: Tx, bank: Bank, input: Input<'getFeeStatement'>) {
   const { docs } = await tx.get(
     chargesOf(bank, { ...input, from: paid.from, to: paid.to })
       .orderBy('postedAt', 'desc')
-      .limit(MOST_LINES + 1),
+      .limit(MOST_LINES + 1)
+      .select('status', ...LINE_FIELDS),
   );
   if (docs.length > MOST_LINES) {
     throw new Refusal(
@@ -41,11 +43,11 @@ async function readFees(tx: Tx, bank: Bank, input: Input<'getFeeStatement'>) {
       `A statement of fees holds up to ${withCommas(MOST_LINES)} charges. Choose fewer dates.`,
     );
   }
-  const charges = docs.map(doc => doc.data()).filter(({ status }) => status === 'posted');
+  const charges = docs.filter(doc => doc.get('status') === 'posted').map(doc => doc.data() as Line);
   return { paid, charges: charges.toReversed() };
 }
 
-function historyRows({ uncharged }: FeesPaid, charges: Transaction[]): Cell[][] {
+function historyRows({ uncharged }: FeesPaid, charges: Line[]): Cell[][] {
   const lines = [
     ...uncharged.map(month => ({
       date: month.to,

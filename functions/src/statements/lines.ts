@@ -8,7 +8,7 @@ import { transactionsOf } from '../ledger/records';
 import { postedBetween } from '../ledger/sums';
 
 /** Most of a stored entry is its search words, so only these fields are fetched. */
-const FIELDS = [
+export const LINE_FIELDS = [
   'id',
   'postedAt',
   'direction',
@@ -23,7 +23,7 @@ const FIELDS = [
 /** Firestore's answers take far more memory than the lines in them, so few are held at once. */
 export const LINES_A_READ = 500;
 
-export type Line = Pick<Transaction, (typeof FIELDS)[number]>;
+export type Line = Pick<Transaction, (typeof LINE_FIELDS)[number]>;
 
 export interface Period {
   from: IsoDate;
@@ -61,7 +61,7 @@ export async function readLines(
   if (counted.data().count > most) return null;
 
   const entries: Line[] = [];
-  for await (const entry of resultsOf(inPeriod.select(...FIELDS), LINES_A_READ))
+  for await (const entry of resultsOf(inPeriod.select(...LINE_FIELDS), LINES_A_READ))
     entries.push(entry.data() as Line);
   entries.reverse();
 
