@@ -12,7 +12,7 @@ import { formatPence, formatPrice } from '../money/format';
 import type { IsoDate } from '../time/calendar';
 import { formatDate, formatDayAndMonth, formatMoment, formatWeekday } from '../time/format';
 import { ukDate } from '../time/ukTime';
-import { UNNAMED } from '../transactions/overrides';
+import { UNNAMED } from '../transactions/model';
 
 /** In business days, not counting the day that it is paid in. */
 export const DAYS_TO_CLEAR = 2;

@@ -73,6 +73,13 @@ export const transactionSchema = v.object({
 
 export type Transaction = v.InferOutput<typeof transactionSchema>;
 
+/** What an entry is called when we don't know who paid. */
+export const UNNAMED = {
+  cash: 'Cash deposit',
+  cheque: 'Cheque deposit',
+  transfer: 'Unnamed payer',
+};
+
 export type PostingKey = Pick<Transaction, 'cause' | 'causeId' | 'leg'>;
 
 /** The same cause always gives the same id, which is why a repeat can't post twice. */

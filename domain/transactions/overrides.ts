@@ -8,7 +8,7 @@ import { cutText } from '../text/characters';
 import { cleanLine } from '../text/clean';
 import { LEGAL_FORMS, nameWords } from '../text/words';
 import type { Category } from './categories';
-import type { Transaction } from './model';
+import { type Transaction, UNNAMED } from './model';
 
 export interface Override {
   key: string;
@@ -27,13 +27,6 @@ export function counterpartyKey(name: string): string {
   const words = dropRightWhile(nameWords(name), word => LEGAL_FORMS.includes(word));
   return cutText(words.join('') || cleanLine(name), LONGEST_KEY);
 }
-
-/** What an entry is called when we don't know who paid. */
-export const UNNAMED = {
-  cash: 'Cash deposit',
-  cheque: 'Cheque deposit',
-  transfer: 'Unnamed payer',
-};
 
 type Party = Pick<Transaction, 'counterparty' | 'direction'>;
 

@@ -12,6 +12,7 @@ import { jobs } from '../../functions/src/jobs';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { changeMobile } from '../../functions/src/settings/changeMobile';
+import { subscriberAt } from '../../functions/src/signIn/sendCode';
 import { approve } from '../support/applicants';
 import { newBiometricKey } from '../support/biometricKey';
 import { addCustomer, newPerson } from '../support/customers';
@@ -234,7 +235,8 @@ describe('texts to unconfirmed numbers', () => {
   });
 
   test("count by an address that the sender can't choose", () => {
-    const from = forwarded => networkAddressOf({ headers: { 'x-forwarded-for': forwarded } });
+    const from = forwarded =>
+      subscriberAt(networkAddressOf({ headers: { 'x-forwarded-for': forwarded } }));
     expect(from('198.51.100.7, 192.0.2.1')).toBe(from('::ffff:192.0.2.1'));
     expect(from('192.0.2.1')).not.toBe(from('192.0.2.2'));
     expect(from('2001:db8:0:1::5')).toBe(from('2001:db8:0:1:ffff::6'));

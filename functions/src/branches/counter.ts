@@ -3,8 +3,7 @@ import type { Input } from '../../../domain/contract';
 import { notFound, Refusal } from '../../../domain/core/refusal';
 import { accountPricesOn } from '../../../domain/fees/accountPrices';
 import { formatPence, formatPrice } from '../../../domain/money/format';
-import type { Transaction } from '../../../domain/transactions/model';
-import { UNNAMED } from '../../../domain/transactions/overrides';
+import { type Transaction, UNNAMED } from '../../../domain/transactions/model';
 import { accounts } from '../accounts/records';
 import {
   type ChequeRecord,

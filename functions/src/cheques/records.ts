@@ -1,7 +1,8 @@
 import { plusBusinessDays } from '../../../domain/calendar/holidays';
 import { type ChequeDeposit, DAYS_TO_CLEAR } from '../../../domain/cheques/model';
 import { notFound } from '../../../domain/core/refusal';
-import { counterpartyKey, UNNAMED } from '../../../domain/transactions/overrides';
+import { UNNAMED } from '../../../domain/transactions/model';
+import { counterpartyKey } from '../../../domain/transactions/overrides';
 import { readHolidays } from '../calendar/holidays';
 import { type Bank, today } from '../core/bank';
 import { derivedId } from '../core/derivedId';

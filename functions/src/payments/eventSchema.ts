@@ -10,7 +10,7 @@ import {
 } from '../../../domain/payments/fields';
 import { kindSchema } from '../../../domain/payments/model';
 import { cleanCode, fitLine } from '../../../domain/text/clean';
-import { UNNAMED } from '../../../domain/transactions/overrides';
+import { UNNAMED } from '../../../domain/transactions/model';
 
 /** The longest that ISO 20022 carries. A reference from abroad can be longer than one of ours. */
 const LONGEST_INCOMING_REFERENCE = 140;

@@ -1,5 +1,6 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import * as logger from 'firebase-functions/logger';
+import ipaddr from 'ipaddr.js';
 import { Refusal } from '../../../domain/core/refusal';
 import type { CodeSent } from '../../../domain/signIn/calls';
 import {
@@ -154,6 +155,15 @@ export const sendCodeTo = (
   request: Pick<CodeRequest, 'kind' | 'purpose' | 'action'>,
 ) => sendCode(bank, { ...request, subject: id, mobile });
 
+/** One IPv6 subscriber has every address that shares its first 64 bits. */
+const SUBSCRIBER_BYTES = 8;
+
+/** The same for every network address of one subscriber, however it is written. */
+export const subscriberAt = (address: string): string =>
+  ipaddr.isValid(address)
+    ? ipaddr.process(address).toByteArray().slice(0, SUBSCRIBER_BYTES).join('.')
+    : 'unknown';
+
 /** Texts a code to whatever number someone with no session has typed. Anyone can make new ids. */
 export function sendCodeToStranger(
   bank: Bank,
@@ -163,7 +173,7 @@ export function sendCodeToStranger(
   const { perCaller, perAddress, wholeBank } = CODES_FOR_STRANGERS;
   return sendCode(bank, { ...request, kind: 'stranger' }, [
     tallyOf(bank, perCaller, ['codesAskedBy', uid]),
-    ...(address ? [tallyOf(bank, perAddress, ['codesAskedFrom', address])] : []),
+    ...(address ? [tallyOf(bank, perAddress, ['codesAskedFrom', subscriberAt(address)])] : []),
     tallyOf(bank, wholeBank, ['codesForStrangers']),
   ]);
 }

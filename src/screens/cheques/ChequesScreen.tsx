@@ -1,7 +1,7 @@
 import { formatPence } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
-import { UNNAMED } from '../../../domain/transactions/overrides';
+import { UNNAMED } from '../../../domain/transactions/model';
 import { chequeLook } from '../../components/cheques/chequeLook';
 import { PagedList, Placeholder, Screen } from '../../components/common';
 import { Button, Row } from '../../components/ui';
