@@ -1,13 +1,13 @@
 import { findChromium } from '../emulators/prerequisites';
 import { startScratchEmulators } from '../emulators/scratchEmulators';
 import { serveBuiltPreview } from '../preview/serveBuilt';
+import type { Mode } from '../preview/viteConfig';
 import { type Cleanups, commandArgs, run } from './command';
 
 /** Starts the emulators and the preview, and runs Playwright Test against them. */
-export async function runJourneys(cleanups: Cleanups, env: Record<string, string> = {}) {
+export async function runJourneys(cleanups: Cleanups, mode: Mode, env: Record<string, string> = {}) {
   findChromium();
   const ports = await startScratchEmulators(cleanups, 'dev/functions/index.ts');
-  // A development build, so that React's warnings fail a journey.
-  const PREVIEW_URL = await serveBuiltPreview(cleanups, ports, 'development');
+  const PREVIEW_URL = await serveBuiltPreview(cleanups, ports, mode);
   await run('playwright', ['test', ...commandArgs], { ...env, PREVIEW_URL });
 }

@@ -1,4 +1,4 @@
 import { command } from './command';
 import { runJourneys } from './journeys';
 
-command(runJourneys);
+command(cleanups => runJourneys(cleanups, 'production'));

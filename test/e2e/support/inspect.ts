@@ -1,8 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const TALLEST_SHOT = 2600;
+const WIDTHS = [320, 390];
 
 /** Runs in the page: whether fonts have loaded and no dialog is part-way through appearing. */
 const hasSettled = () =>
@@ -34,33 +34,49 @@ const hiddenHeight = () =>
       .map(node => node.scrollHeight - node.clientHeight),
   );
 
-async function photograph(page, path) {
+const twoFrames = () =>
+  new Promise(drawn => requestAnimationFrame(() => requestAnimationFrame(drawn)));
+
+/** Runs in the page, once axe is loaded: each violation of the rules that have these tags. */
+async function violationsOf(tags) {
+  const { violations } = await window.axe.run(
+    { exclude: ['.banner'] },
+    { runOnly: tags, iframes: false, preload: false, resultTypes: ['violations'] },
+  );
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
+  );
+}
+
+const expectNothingClipped = async (page, what) =>
+  expect.soft(await page.evaluate(clippedText), `clipped text in ${what}`).toEqual([]);
+
+async function photograph(page, stem) {
   const phone = page.viewportSize();
-  const height = Math.min(TALLEST_SHOT, phone.height + (await page.evaluate(hiddenHeight)));
-  await page.setViewportSize({ ...phone, height });
-  await page.screenshot({ path, style: '.banner { display: none }' });
+  for (const width of WIDTHS) {
+    await page.setViewportSize({ ...phone, width });
+    // The app lays itself out again in the frame after it hears of a new width.
+    await page.evaluate(twoFrames);
+    const height = Math.min(TALLEST_SHOT, phone.height + (await page.evaluate(hiddenHeight)));
+    await page.setViewportSize({ width, height });
+    const path = `${stem}.${width}.png`;
+    await page.screenshot({ path, style: '.banner { display: none }' });
+    await expectNothingClipped(page, path);
+  }
   await page.setViewportSize(phone);
 }
 
-/** Fails on an accessibility violation or clipped text. `npm run screenshots` also keeps a picture. */
+/** Fails on an accessibility violation or clipped text. `npm run screenshots` also keeps pictures. */
 export async function inspect(page, pictureName) {
   await page.waitForFunction(hasSettled);
-  const { SCREENSHOTS } = process.env;
-  if (SCREENSHOTS && pictureName) await photograph(page, `${SCREENSHOTS}/${pictureName}.png`);
+  // Loading axe costs more than running it, so a page keeps its copy.
+  if (await page.evaluate(() => !window.axe))
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
 
-  const axe = new AxeBuilder({ page }).options({
-    iframes: false,
-    preload: false,
-    resultTypes: ['violations'],
-  });
-  const { violations } = await axe
-    .withTags(WCAG_22_AA)
-    .exclude('.banner')
-    .setLegacyMode()
-    .analyze();
-  const faults = violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.failureSummary} ${node.html}`),
-  );
-  expect.soft(faults, `accessibility of ${pictureName ?? 'the last screen'}`).toEqual([]);
-  expect.soft(await page.evaluate(clippedText), 'clipped text').toEqual([]);
+  const what = pictureName ?? 'the last screen';
+  expect.soft(await page.evaluate(violationsOf, WCAG_22_AA), `accessibility of ${what}`).toEqual([]);
+  await expectNothingClipped(page, what);
+
+  const { SCREENSHOTS } = process.env;
+  if (SCREENSHOTS && pictureName) await photograph(page, `${SCREENSHOTS}/${pictureName}`);
 }
