@@ -5,7 +5,11 @@ import type { Mode } from '../preview/viteConfig';
 import { type Cleanups, commandArgs, run } from './command';
 
 /** Starts the emulators and the preview, and runs Playwright Test against them. */
-export async function runJourneys(cleanups: Cleanups, mode: Mode, env: Record<string, string> = {}) {
+export async function runJourneys(
+  cleanups: Cleanups,
+  mode: Mode,
+  env: Record<string, string> = {},
+) {
   findChromium();
   const ports = await startScratchEmulators(cleanups, 'dev/functions/index.ts');
   const PREVIEW_URL = await serveBuiltPreview(cleanups, ports, mode);

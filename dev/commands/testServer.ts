@@ -3,5 +3,5 @@ import { command, commandArgs, run } from './command';
 
 command(async cleanups => {
   await startScratchEmulators(cleanups);
-  await run('jest', [...commandArgs, '--maxWorkers=2', '--selectProjects', 'server', 'rules']);
+  await run('vitest', ['run', '--project=server', ...commandArgs]);
 });

@@ -45,6 +45,7 @@ function watch(owner, name, after) {
     after(this, args, result);
     return result;
   };
+  afterAll(() => void (owner[name] = original));
 }
 
 for (const name of ['where', 'orderBy']) {

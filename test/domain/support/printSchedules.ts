@@ -1,4 +1,4 @@
-// Runs as its own process, because a time zone can't be changed from inside Jest.
+// Runs as its own process, so that its time zone reaches no other test.
 import { json } from 'node:stream/consumers';
 import { feeDueDates, feeFreeUntil } from '../../../domain/fees/schedule';
 

@@ -74,7 +74,9 @@ export async function inspect(page, pictureName) {
     await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
 
   const what = pictureName ?? 'the last screen';
-  expect.soft(await page.evaluate(violationsOf, WCAG_22_AA), `accessibility of ${what}`).toEqual([]);
+  expect
+    .soft(await page.evaluate(violationsOf, WCAG_22_AA), `accessibility of ${what}`)
+    .toEqual([]);
   await expectNothingClipped(page, what);
 
   const { SCREENSHOTS } = process.env;
