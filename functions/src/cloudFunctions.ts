@@ -134,7 +134,10 @@ export function cloudFunctions({ openBank, secrets = [] }: Deployment) {
       { ...DEFAULTS, maxInstances: 10, concurrency: 80, secrets },
       async (request, response) => {
         const { receiveFromNetwork } = await import('./payments/events');
-        const { status, verdict } = await receiveFromNetwork(await openBank(), request);
+        // The host sets no `rawBody` on a request that has no body, or no content type.
+        const { headers, rawBody = Buffer.alloc(0) } = request;
+        const bank = await openBank();
+        const { status, verdict } = await receiveFromNetwork(bank, { headers, rawBody });
         if (verdict) response.status(status).json(verdict);
         else response.sendStatus(status);
       },

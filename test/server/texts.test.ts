@@ -43,6 +43,18 @@ test('nine replies during an outage that ends at night make one text, in the mor
   expect(await waiting()).toBe(0);
 });
 
+test('a failed text keeps its id until another with the same words is queued', async () => {
+  const send = jest.fn(SMS_DOWN.send);
+  for (const newReplies of [2, 0, 1, 0]) {
+    for (const n of range(newReplies)) await reply(bank.agent, customer, `Reply ${n}`);
+    bank.clock.advance(30 * MINUTE);
+    await jobs.sendTexts.run({ ...bank, sms: { send } });
+  }
+  expect(send.mock.calls.map(([{ id }]) => id)).toEqual(
+    [1, 1, 3, 3].map(seq => `${customer.userId}_reply_${seq}`),
+  );
+});
+
 test('an urgent text goes at night, and to an old number too', async () => {
   const sendAt = bank.clock.now();
   const text = { userId: customer.userId, body: 'Changed', sendAt, staleAt: sendAt + DAY };

@@ -28,6 +28,8 @@ export async function handToNetwork(bank: Bank, payment: PaymentRecord): Promise
 }
 
 async function resend(bank: Bank, paymentId: string) {
+  // With no network, the next try is not put back, so the payment goes as soon as there is one.
+  connected(bank, 'network');
   const ref = payments(bank).doc(paymentId);
   const claimed = await transact(bank, async tx => {
     const { payment } = await readAll(tx, { payment: ref });

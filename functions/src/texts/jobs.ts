@@ -31,6 +31,15 @@ function wordsNow(tx: Tx, bank: Bank, checks: TextChecks, user: UserRecord, text
 }
 
 /**
+ * A try that failed may still have been delivered, so it is repeated under the same id, whichever
+ * copy is reached first. A copy that has been queued since then is news, and needs a new id.
+ */
+function idToSend(text: QueuedText, copies: QueuedText[]): string {
+  if (!text.triedAs) return text.id;
+  return copies.find(copy => !copy.triedAs)?.id ?? text.triedAs;
+}
+
+/**
  * Decides whether a text goes now, waits or is dropped. When it goes, identical waiting texts are
  * dropped.
  */
@@ -56,18 +65,20 @@ async function claim(bank: Bank, checks: TextChecks, listed: QueuedText) {
       tx.delete(ref);
       return null;
     }
+    const id = idToSend(text, copies);
     for (const copy of copies) {
-      tx.update(refOf(bank, copy), { sendAt: Math.max(copy.sendAt, now + LEASE) });
+      tx.update(refOf(bank, copy), { sendAt: Math.max(copy.sendAt, now + LEASE), triedAs: id });
     }
-    return { message: { id: text.id, to: text.to ?? user.mobile, body }, copies };
+    return { message: { id, to: text.to ?? user.mobile, body }, copies };
   });
 }
 
 async function send(bank: Bank, checks: TextChecks, text: QueuedText) {
+  const sms = connected(bank, 'sms');
   const claimed = await inTurn(bank, `texts_${text.userId}`, () => claim(bank, checks, text));
   if (!claimed) return;
 
-  await connected(bank, 'sms').send(claimed.message);
+  await sms.send(claimed.message);
   const batch = bank.db.batch();
   for (const copy of claimed.copies) batch.delete(refOf(bank, copy));
   await batch.commit();

@@ -16,9 +16,11 @@ export interface QueuedText {
   urgent?: true;
   /** Where it goes, if not to the number that the user has when it is sent. */
   to?: string;
+  /** The id under which it was last tried, which is another text's if that one went for both. */
+  triedAs?: string;
 }
 
-export interface NewText extends Omit<QueuedText, 'id'> {
+export interface NewText extends Omit<QueuedText, 'id' | 'triedAs'> {
   /** Its kind, an underscore, and whatever makes it unique for this user, as in `prices_2`. */
   cause: string;
 }
