@@ -8,20 +8,14 @@ const cache = {
   put: async (path, response) => void cached.set(path, await response.blob()),
   match: async path => cached.has(path) && new Response(cached.get(path)),
 };
-const BROWSER = {
-  caches: { open: async () => cache },
-  localStorage: { getItem: () => null },
-  navigator: { onLine: true },
-};
 
-for (const [name, value] of Object.entries(BROWSER)) {
-  const original = Object.getOwnPropertyDescriptor(globalThis, name);
-  beforeAll(() => void Object.defineProperty(globalThis, name, { value, configurable: true }));
-  afterAll(() => {
-    if (original) Object.defineProperty(globalThis, name, original);
-    else Reflect.deleteProperty(globalThis, name);
-  });
-}
+beforeAll(() => {
+  vi.stubGlobal('caches', { open: async () => cache });
+  vi.stubGlobal('localStorage', { getItem: () => null });
+  vi.stubGlobal('navigator', { onLine: true });
+});
+
+afterAll(() => vi.unstubAllGlobals());
 
 const sandbox = mediaOn(browserShelf, 'blob');
 

@@ -35,7 +35,7 @@ describe.each([
   });
 
   test.each(timedMethods)(`fails "${IN_TIME}" on one whose %s is late`, async method => {
-    const timers = jest.spyOn(globalThis, 'setTimeout');
+    const timers = vi.spyOn(globalThis, 'setTimeout');
     // Each call brings the deadline that is waiting on it forward to now.
     const late = adapted(sound => ({
       async [method](...args) {

@@ -228,7 +228,9 @@ export const networkSuite: Suite<NetworkSandbox> = {
     async "Reads no request that is not provably the network's"(sandbox) {
       const [{ headers, rawBody }, other] = await genuineRequests(sandbox);
       const plain = pick(headers, 'content-type', 'content-length', 'host');
-      const garbled = mapValues(headers, value => [...String(value)].reverse().join(''));
+      const garbled: Record<string, string> = mapValues(headers, value =>
+        [...String(value)].reverse().join(''),
+      );
       const impostors = {
         'no signature': { headers: plain, rawBody },
         'a made-up signature': { headers: { ...garbled, ...plain }, rawBody },

@@ -74,7 +74,7 @@ describe('jobs', () => {
   let runs;
   beforeEach(() => {
     runs = Object.values(jobs).map(job =>
-      jest.spyOn(job, 'run').mockResolvedValue({ done: 0, failed: 0 }),
+      vi.spyOn(job, 'run').mockResolvedValue({ done: 0, failed: 0 }),
     );
   });
   afterEach(() => runs.forEach(run => run.mockRestore()));

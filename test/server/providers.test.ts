@@ -20,7 +20,7 @@ beforeAll(async () => {
 
 beforeEach(async () => {
   payer = await addPayer(bank);
-  jest.spyOn(globalThis, 'setTimeout');
+  vi.spyOn(globalThis, 'setTimeout');
 });
 
 /** Never answers, and brings its deadline forward to now. Firestore's own timers stay real. */
@@ -63,7 +63,7 @@ describe.each(FAULTS)('with a provider that %s', (_fault, fail) => {
     const input = await payer.signed(await payer.review(100));
     expect((await payer.call('confirmPayment', input, faulty)).status).toBe('submitted');
 
-    const send = jest.fn();
+    const send = vi.fn();
     bank.clock.advance(2 * MINUTE);
     await jobs.resendPayments.run(withNetwork({ send }));
     expect(send).toHaveBeenCalledWith(expect.objectContaining({ id: input.paymentId }));

@@ -44,7 +44,7 @@ test('nine replies during an outage that ends at night make one text, in the mor
 });
 
 test('a failed text keeps its id until another with the same words is queued', async () => {
-  const send = jest.fn(SMS_DOWN.send);
+  const send = vi.fn(SMS_DOWN.send);
   for (const newReplies of [2, 0, 1, 0]) {
     for (const n of range(newReplies)) await reply(bank.agent, customer, `Reply ${n}`);
     bank.clock.advance(30 * MINUTE);
