@@ -5,6 +5,10 @@ class Injected extends Error {}
 
 const fail = () => Promise.reject(new Injected());
 
+/** The bank replaces a provider's own error with one that only names the request. */
+const wasInjected = error =>
+  error instanceof Injected || /network\.sendBack failed/.test(error.message);
+
 /** The bank on a server that dies after this many commits. */
 export const cutOffAfter = (bank, commits) => ({
   ...bank,
@@ -42,6 +46,7 @@ export function perhapsSlow({ bank, dice, saw }) {
 const FIRST_TRIES = {
   'response lost': bank => bank,
   'commit failed': bank => cutOffAfter(bank, 0),
+  'cut off part-way': (bank, dice) => cutOffAfter(bank, dice.between(1, 2)),
   'network down': withNetworkDown,
   'network silent': bank => ({
     ...bank,
@@ -54,9 +59,9 @@ export async function persistently(world, send, bank = world.bank) {
   const { dice, saw, echoes } = world;
   if (dice.chance(40)) {
     const [fault, faulty] = dice.pick(Object.entries(FIRST_TRIES));
-    await send(faulty(bank)).then(
+    await send(faulty(bank, dice)).then(
       () => saw('response lost'),
-      error => (error instanceof Injected ? saw(fault) : Promise.reject(error)),
+      error => (wasInjected(error) ? saw(fault) : Promise.reject(error)),
     );
   }
   if (dice.chance(15)) echoes.push(send);

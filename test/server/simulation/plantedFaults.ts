@@ -23,6 +23,18 @@ export const PLANTED_FAULTS = [
     ({ diary }) => (diary.find(({ isPayOut }) => isPayOut).isPayOut = false),
   ],
   [/not written off once/, ({ books }) => postAgain(books, ({ cause }) => cause === 'writeOff')],
+  [
+    /paid out to another account/,
+    ({ diary }) => (diary.find(({ isPayOut }) => isPayOut).destination = '00000000'),
+  ],
+  [
+    /one agent moved/,
+    ({ diary }) => (diary.find(({ type }) => type === 'released').isApproved = false),
+  ],
+  [
+    /returnedPayment .* expected 0, found 1/,
+    ({ books }) => (entryWhere(books, ({ cause }) => cause === 'returnedPayment').amountPence += 1),
+  ],
   [/in interest/, ({ books }) => postAgain(books, ({ cause }) => cause === 'interest')],
   [
     /left while payments were stopped/,

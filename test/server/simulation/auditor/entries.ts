@@ -1,16 +1,17 @@
-import { signed, statusAt } from './evidence';
+import sumBy from 'lodash-es/sumBy';
+import { isUnwanted, signed } from './evidence';
 import { mismatches } from './mismatches';
 
 const STATUS_AFTER = { completed: 'posted', cleared: 'posted', rejected: 'failed' };
 
-/** The id of an external entry or a write-off is the bank's own, so those are known by their amounts. */
+/** The id of an external entry, a write-off or a sweep is the bank's own, so those are known by their amounts. */
 const entry = (accountId, cause, id, leg, pence, status = 'posted') =>
   pence === 0
     ? []
     : [
         accountId,
         cause,
-        ['external', 'writeOff'].includes(cause) ? '' : id,
+        ['external', 'writeOff', 'ownTransfer'].includes(cause) ? '' : id,
         leg,
         pence,
         status,
@@ -22,21 +23,27 @@ function* expectedEntries(diary) {
   );
   const statusOf = id => STATUS_AFTER[outcomes.get(id)] ?? 'pending';
 
+  const corrections = new Map(diary.all('corrected').map(({ id, to }) => [id, to]));
+  const refunded = new Set(diary.all('refunded').map(({ causeId }) => causeId));
+  const credits = diary.once('credited');
+
   for (const { id, accountId, toAccountId, amountPence, kind, createdAt } of diary.once('paid')) {
     const status = toAccountId ? 'posted' : statusOf(id);
     const fee = kind === 'international' ? diary.prices(createdAt).internationalFeePence : 0;
     yield entry(accountId, 'payment', id, 'amount', -amountPence, status);
     yield entry(accountId, 'payment', id, 'charge', -fee, status);
     if (toAccountId) yield entry(toAccountId, 'external', id, 'amount', amountPence);
-  }
-  for (const { id, accountId, amountPence, to } of diary.once('corrected')) {
-    yield to === 'completed'
-      ? entry(accountId, 'latePayment', id, 'amount', -amountPence)
-      : entry(accountId, 'returnedPayment', id, 'amount', amountPence);
+    if (corrections.get(id) === 'completed')
+      yield entry(accountId, 'latePayment', id, 'amount', -amountPence);
+    if (corrections.get(id) === 'rejected') {
+      const reimbursed = sumBy(credits, line => (line.paymentId === id ? line.amountPence : 0));
+      yield entry(accountId, 'returnedPayment', id, 'amount', amountPence - reimbursed);
+      if (!refunded.has(id)) yield entry(accountId, 'payment', id, 'reversal', fee);
+    }
   }
   for (const { id, at, accountId, amountPence, kind } of diary
     .all('incoming')
-    .filter(line => statusAt(diary, line) !== 'closed')) {
+    .filter(line => !isUnwanted(diary, line))) {
     const fee = kind === 'international' ? diary.prices(at).incomingInternationalFeePence : 0;
     yield entry(accountId, 'external', id, 'amount', amountPence);
     yield entry(accountId, 'external', id, 'charge', -Math.min(fee, amountPence));
@@ -46,7 +53,8 @@ function* expectedEntries(diary) {
     yield entry(accountId, 'cheque', id, 'amount', amountPence, statusOf(id));
     yield entry(accountId, 'cheque', id, 'charge', -charge);
   }
-  for (const { id, at, accountId, kind, amountPence, status } of diary.once('paidIn')) {
+  for (const { id, at, accountId, kind, amountPence } of diary.once('paidIn')) {
+    const status = kind === 'cash' ? 'posted' : statusOf(id);
     const charge =
       kind === 'cheque' && status === 'posted' ? diary.prices(at).chequeChargePence : 0;
     yield entry(accountId, kind, id, 'amount', amountPence, status);
@@ -59,11 +67,11 @@ function* expectedEntries(diary) {
     yield entry(from, 'ownTransfer', id, 'amount', -amountPence);
     yield entry(to, 'ownTransfer', id, 'amount', amountPence);
   }
-  for (const { id, accountId, cause, amountPence } of diary.once('credited')) {
+  for (const { id, accountId, cause, amountPence } of credits) {
     yield entry(accountId, cause, id, 'amount', amountPence);
   }
-  for (const { accountId, cause, causeId, amountPence, status } of diary.once('refunded')) {
-    if (status === 'posted') yield entry(accountId, cause, causeId, 'reversal', amountPence);
+  for (const { accountId, cause, causeId, amountPence } of diary.all('refunded')) {
+    yield entry(accountId, cause, causeId, 'reversal', amountPence);
   }
 }
 

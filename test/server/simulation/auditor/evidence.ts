@@ -37,3 +37,6 @@ export function indexDiary(lines) {
 /** The status of a line's account when the line was written. */
 export const statusAt = (diary, { accountId, number }) =>
   diary.about(accountId, 'status').findLast(change => change.number < number)?.status ?? 'active';
+
+/** Whether an incoming payment had no open account to go to. */
+export const isUnwanted = (diary, line) => !line.accountId || statusAt(diary, line) === 'closed';

@@ -1,3 +1,4 @@
+import min from 'lodash-es/min';
 import { dayAfter, dayOf, monthsAfter } from './calendar';
 import { requestStanding } from './closing';
 import { mismatches } from './mismatches';
@@ -23,9 +24,14 @@ export function* auditFees({ books, diary, now }) {
     const takenBy = (at, to) => fees.some(fee => fee.period.to === to && fee.postedAt < at);
     const wasWaived = ({ to }) =>
       waivers.some(({ at, waivedThrough }) => to <= waivedThrough && !takenBy(at, to));
-    const end =
-      requestStanding(diary, { accountId }) ?? changes.find(({ status }) => status === 'closed');
-    const lastDay = dayOf(end?.at ?? now);
+    const ends = [
+      requestStanding(diary, { accountId }),
+      changes.find(({ status }) => status === 'closed'),
+    ];
+    const lastDay = min([
+      ...ends.map(line => dayOf(line?.at ?? now)),
+      ...diary.about(accountId, 'notice').map(({ closesOn }) => closesOn),
+    ]);
     const wasForgiven = ({ to }) =>
       diary.about(accountId, 'writtenOff').some(({ at }) => to > dayOf(at));
     const owed = [...periodsOf(opening, lastDay)].filter(

@@ -1,4 +1,5 @@
 // Nothing in this folder imports from the bank, so that a mistake there can't be repeated here.
+import { auditApprovals } from './approvals';
 import { auditBalances } from './balances';
 import { auditCases } from './cases';
 import { auditClosing } from './closing';
@@ -10,6 +11,7 @@ import { auditKeys } from './keys';
 import { auditLimits } from './limits';
 
 const CHECKS = [
+  auditApprovals,
   auditBalances,
   auditClosing,
   auditCases,

@@ -1,6 +1,6 @@
 import groupBy from 'lodash-es/groupBy';
 import uniq from 'lodash-es/uniq';
-import { statusAt } from './evidence';
+import { isUnwanted } from './evidence';
 import { mismatches } from './mismatches';
 
 /** Each key was only ever given one outcome, and the network was handed just what was paid. */
@@ -16,6 +16,6 @@ export function* auditKeys({ diary }) {
   yield* mismatches(leaving.map(sending), uniq(diary.all('sent').map(sending)));
 
   const returning = ({ id }) => `${id} sent back`;
-  const unwanted = diary.all('incoming').filter(line => statusAt(diary, line) === 'closed');
+  const unwanted = diary.all('incoming').filter(line => isUnwanted(diary, line));
   yield* mismatches(unwanted.map(returning), diary.once('sentBack').map(returning));
 }

@@ -15,9 +15,11 @@ export function* auditLimits({ diary }) {
 
   for (const line of diary.lines) {
     const { type, id, at, limit, amountPence } = line;
-    if (type === 'rejected') used[dayKey(taken.get(id))] -= taken.get(id).amountPence;
+    // A cheque that was taken at a counter used none of the limit.
+    if (type === 'rejected' && taken.has(id))
+      used[dayKey(taken.get(id))] -= taken.get(id).amountPence;
     if (type === 'corrected')
-      used[dayKey(taken.get(id))] += line.to === 'completed' ? amountPence : -amountPence;
+      used[dayKey(taken.get(id))] += taken.get(id).amountPence * (line.to === 'completed' ? 1 : -1);
     const isNew = (type === 'paid' || type === 'deposited') && !taken.has(id);
     if (!isNew && type !== 'overLimit') continue;
 

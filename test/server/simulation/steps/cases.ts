@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { withApproval } from '../../../../dev/seed/approvals';
 import { entryIdOf, liftAsAgent } from '../../../support/cases';
+import { withTwoAgents } from '../agents';
 import { persistently, replay } from '../faults';
-import { receive, reportOutcome } from './network';
-import { prepare } from './payments';
+import { followIfReopened } from './closingJob';
+import { receive } from './network';
+import { concludedPayment, prepare } from './payments';
 import { moveSavings } from './savings';
 
 async function lift(world, customer) {
@@ -11,68 +12,87 @@ async function lift(world, customer) {
   world.note('stop', { accountId: customer.accountId, isStopped: false });
 }
 
-/** It comes between a payment's review and its confirmation. Money is then pushed both ways. */
-export async function stopForAWhile(world, customer) {
-  const underWay = await prepare(world, customer, 100);
+export async function whileStopped(world, customer, tryToMoveMoney) {
   await customer.call('stopPayments', {});
   world.note('stop', { accountId: customer.accountId, isStopped: true });
-  await underWay?.confirm();
-  await moveSavings(world, customer);
-  await receive(world, customer, world.dice.pence(100_000));
-  await replay(world);
+  await tryToMoveMoney();
   await lift(world, customer);
 }
 
-async function reportAndDecide(world, customer, payment, problem) {
-  const { bank, dice, note } = world;
-  const { userId, accountId } = customer;
-  const id = randomUUID();
-  const report = { id, transactionId: entryIdOf({ ...payment, accountId }), problem, body: '' };
-  await persistently(world, inBank => customer.call('reportProblem', report, inBank));
+/** It comes between a payment's review and its confirmation. Money is then pushed both ways. */
+export async function stopForAWhile(world, customer) {
+  const underWay = await prepare(world, customer, 100);
+  await whileStopped(world, customer, async () => {
+    await underWay?.confirm();
+    await moveSavings(world, customer);
+    await receive(world, customer, world.dice.pence(100_000));
+    await replay(world);
+  });
+}
 
-  const amountPence = dice.between(Math.ceil(payment.amountPence / 3), payment.amountPence);
-  const decision = { userId, caseId: id, reimbursePence: amountPence, reason: 'Simulated' };
+/** A decision that was refused can be replayed, and taken, much later, so `onPaid` runs then. */
+export async function reportAndDecide(world, customer, { reimbursePence, ...about }, onPaid) {
+  const { userId, openCases } = customer;
+  const id = randomUUID();
   await persistently(world, inBank =>
-    withApproval(bank, 'decideDispute', decision, inBank).then(
-      () => {
-        note('credited', {
-          id,
-          accountId,
-          amountPence,
-          cause: 'reimbursement',
-          paymentId: payment.id,
-        });
-        world.saw('reimbursement');
+    customer.call('reportProblem', { ...about, id, body: '' }, inBank),
+  );
+  openCases.add(id);
+
+  const decision = { userId, caseId: id, reimbursePence, reason: 'Simulated' };
+  await persistently(world, inBank =>
+    withTwoAgents(world, 'decideDispute', decision, inBank).then(
+      ({ isApproved }) => {
+        openCases.delete(id);
+        return onPaid({ id, isApproved });
       },
       world.refusedWith('conflict', 'over_limit', 'against_rules'),
     ),
   );
 }
 
-/** Two cases about one payment, which may be pending, and an agent who may try to pay too much. */
-export async function dispute(world, customer) {
-  const { dice } = world;
-  const amountPence = dice.pence(200_000);
-  const payment = await prepare(world, customer, amountPence);
-  if (!(await payment?.confirm())) return;
-  const isFirst = !world.happened.reimbursement;
-  if (isFirst || dice.chance(75)) await reportOutcome(world, payment.id, 'completed');
-  for (const problem of ['notArrived', 'notMade'])
-    await reportAndDecide(world, customer, { id: payment.id, amountPence }, problem);
-  await lift(world, customer);
+export function reimburse(world, payment, problem) {
+  const { payer } = payment;
+  const amountPence = world.dice.between(Math.ceil(payment.amountPence / 3), payment.amountPence);
+  const claim = { transactionId: entryIdOf(payment), problem, reimbursePence: amountPence };
+  return reportAndDecide(world, payer, claim, paid => {
+    const holder = [payer, payer.savings].find(each => each && each.status !== 'closed') ?? payer;
+    const { accountId } = holder;
+    world.note('credited', {
+      ...paid,
+      accountId,
+      amountPence,
+      cause: 'reimbursement',
+      paymentId: payment.id,
+    });
+    world.saw('reimbursement');
+    return followIfReopened(world, holder);
+  });
 }
 
-const credit = kind => async (world, customer) => {
+/** Two cases about one payment, which may be pending, and an agent who may try to pay too much. */
+export async function dispute(world) {
+  const payment = await concludedPayment(
+    world,
+    world.isFirstOr(75, 'reimbursement') && 'completed',
+  );
+  if (!payment) return;
+  for (const problem of ['notArrived', 'notMade']) await reimburse(world, payment, problem);
+  await lift(world, payment.payer);
+}
+
+function credit(world, customer, kind) {
   const { accountId } = customer;
   const [id, amountPence] = [randomUUID(), world.dice.pence(60_000)];
   const input = { id, accountId, kind, amountPence, reference: 'Sorry', reason: 'Simulated' };
-  await persistently(world, inBank =>
-    withApproval(world.bank, 'creditCustomer', input, inBank).then(() => {
-      world.note('credited', { id, accountId, amountPence, cause: kind });
+  return persistently(world, inBank =>
+    withTwoAgents(world, 'creditCustomer', input, inBank).then(({ isApproved }) => {
+      world.note('credited', { id, accountId, amountPence, cause: kind, isApproved });
       world.saw(kind);
-    }, world.refusedWith('account_inactive')),
+      return followIfReopened(world, customer);
+    }),
   );
-};
+}
 
-export const payGoodwill = credit('goodwill');
-export const payRedress = credit('redress');
+export const payGoodwill = (world, customer) => credit(world, customer, 'goodwill');
+export const payRedress = (world, customer) => credit(world, customer, 'redress');

@@ -1,4 +1,4 @@
-import { sampleDeposit } from '../../../../dev/seed/cheques';
+import { sampleClearing, sampleDeposit } from '../../../../dev/seed/cheques';
 import { perhapsSlow, persistently } from '../faults';
 import { pricesNow } from '../world';
 import { refusalOf } from './payments';
@@ -7,16 +7,19 @@ export async function depositCheque(world, customer, amountPence = world.dice.pe
   const { chequeChargePence } = await pricesNow(world);
   const input = { ...sampleDeposit(customer, amountPence), shownChargePence: chequeChargePence };
   const asked = { limit: 'cheques', accountId: customer.accountId, amountPence };
+  let isTaken = false;
+
+  // A deposit that was refused can be replayed, and taken, much later.
   function hear({ id }) {
     world.note('deposited', { ...asked, id, key: input.idempotencyKey });
-    return id;
+    if (!isTaken) world.undecidedCheques.push(id);
+    isTaken = true;
   }
-  const chequeId = await persistently(world, bank =>
+  await persistently(world, bank =>
     customer
       .call('depositCheque', input, bank)
       .then(hear, refusalOf(world, asked, 'against_rules', 'conflict')),
   );
-  if (chequeId) world.undecidedCheques.push(chequeId);
 }
 
 export async function decideCheque(world) {
@@ -24,7 +27,7 @@ export async function decideCheque(world) {
   const chequeId = dice.chance(50) ? undecidedCheques.pop() : undecidedCheques.shift();
   if (!chequeId) return;
   const decisions = {
-    cleared: inBank => bank.agent.call('clearCheque', { chequeId }, inBank),
+    cleared: inBank => bank.agent.call('clearCheque', sampleClearing(chequeId), inBank),
     rejected: inBank => bank.agent.call('rejectCheque', { chequeId, reason: 'Unsigned' }, inBank),
   };
   const [decision, opposite] = dice.shuffle(Object.keys(decisions));

@@ -1,149 +1,143 @@
-import { randomUUID } from 'node:crypto';
-import { withApproval } from '../../../../dev/seed/approvals';
-import { DAY, MINUTE } from '../../../../domain/time/clock';
-import { jobs } from '../../../../functions/src/jobs';
-import { closingRequest } from '../../../support/closing';
-import { lastCode } from '../../../support/testBank';
-import { cutOffAfter, persistently } from '../faults';
-import { inFull } from '../world';
-import { activeTrader } from './accounts';
-import { decideCheque, depositCheque } from './cheques';
+import { plusDays } from '../../../../domain/time/calendar';
+import { DAY } from '../../../../domain/time/clock';
+import { today } from '../../../../functions/src/core/bank';
+import { asAgent } from '../agents';
+import { activeTrader } from '../world';
+import { openAccount } from './accounts';
+import { payRedress, reimburse, whileStopped } from './cases';
+import { depositCheque } from './cheques';
+import { ask, runClosings, seeThrough, writeOff } from './closingJob';
+import { payIn } from './counter';
+import { returnPayment } from './exceptions';
+import { feeOf, refund } from './feeActions';
 import { runFees } from './feeRuns';
-import { reportOutcome, resendPayments } from './network';
-import { pay } from './payments';
+import { receive } from './network';
+import { concludedPayment, pay } from './payments';
+import { move } from './savings';
 
-const MOST_TURNS = 12;
-const reason = 'Simulated';
-
-async function ask(world, customer) {
-  const { bank } = world;
-  const input = await closingRequest(customer, () => lastCode(bank));
-  await persistently(world, inBank => customer.call('requestClosing', input, inBank));
-}
-
-/** A cheque that nobody decides keeps the closing waiting while fee dates go by. */
-async function askToClose(world) {
-  const customer = activeTrader(world);
-  await depositCheque(world, customer, 10_000);
-  await ask(world, customer);
-  Object.assign(customer, { status: 'closing', heldCheque: world.undecidedCheques.pop() });
-  world.note('closingAsked', { accountId: customer.accountId });
-  await pay(world, customer, 100);
-  await depositCheque(world, customer);
-}
-
-async function writeOff(world) {
-  const { bank, customers, note } = world;
-  await runFees(world);
-  const { items } = await bank.agent.call('listAccountQueue', { queue: 'abandoned' });
-  const { id: accountId } = items.find(({ status }) => status === 'active');
-  const { writtenOffPence, closesOn } = await withApproval(bank, 'writeOffAccount', {
-    accountId,
-    reason,
-  });
-  customers.find(each => each.accountId === accountId).status = 'on notice';
-  note('writtenOff', { accountId, amountPence: writtenOffPence, closesOn });
-  world.saw('debt written off');
-}
-
-function firstLeaver({ customers, undecidedCheques }) {
-  const customer = customers.find(({ status }) => status === 'closing');
-  undecidedCheques.push(customer.heldCheque);
+/** Someone else joins in their place, so that a long run keeps as many traders as it began with. */
+async function leaver(world, customer = activeTrader(world)) {
+  await openAccount(world);
   return customer;
 }
 
-async function changeMind(world) {
-  const customer = firstLeaver(world);
+/** Money is then pushed both ways. */
+async function startClosing(world, customer) {
+  await depositCheque(world, customer);
+  await ask(world, customer);
+  await pay(world, customer, 100);
+  await depositCheque(world, customer);
+  await payIn(world, customer);
+  await receive(world, customer, world.dice.pence(100_000));
+  world.saw('incoming while closing');
+}
+
+export async function changeMind(world) {
+  const customer = activeTrader(world);
   const { accountId } = customer;
-  await customer.call('cancelClosing', { accountId });
-  customer.status = 'active';
-  world.note('closingCancelled', { accountId });
-  world.saw('mind changed');
-}
-
-/** Runs the job, sometimes after a run that dies, and notes what the network and customers then see. */
-async function runClosings(world, { accountId }) {
-  const { bank, customers, dice, diary, note } = world;
-  const before = diary.length;
-  bank.clock.advance(5 * MINUTE);
-  if (dice.chance(50)) await jobs.closeAccounts.run(cutOffAfter(bank, dice.between(0, 1)));
-  await inFull(jobs.closeAccounts.run(bank));
-  for (const { id, at, amountPence } of diary.slice(before)) {
-    const payOut = { id, key: id, accountId, amountPence, kind: 'domestic', createdAt: at };
-    note('paid', { ...payOut, limit: 'payments', isPayOut: true });
-  }
-  for (const customer of customers.filter(({ status }) =>
-    ['closing', 'on notice'].includes(status),
-  )) {
-    if ((await customer.call('getHome', {})).current.account.status !== 'closed') continue;
-    world.saw(customer.status === 'closing' ? 'closed by its customer' : 'closed after notice');
-    customer.status = 'closed';
-    note('status', { accountId: customer.accountId, status: 'closed' });
-  }
-}
-
-async function finishWhatIsPending(world) {
-  const { network, undecidedCheques } = world;
-  await resendPayments(world);
-  for (const id of network.taken) {
-    if (!network.reported.has(id)) await reportOutcome(world, id, 'completed');
-  }
-  while (undecidedCheques.length > 0) await decideCheque(world);
-}
-
-/** Does whatever the closing waits for, until it is over. The first pay-out is rejected. */
-async function seeThrough(world, customer) {
-  const { bank, happened, note, saw } = world;
-  const { accountId } = customer;
-  const moves = {
-    pending: () => finishWhatIsPending(world),
-    destination: () => ask(world, customer),
-    allowance: () => bank.clock.advance(DAY),
-    async release() {
-      const { releasedPence } = await withApproval(bank, 'releaseClosingBalance', {
-        accountId,
-        reason,
-      });
-      note('released', { accountId, amountPence: releasedPence });
-    },
-    async payOut({ paymentId }) {
-      const outcome = happened['pay-out rejected'] ? 'completed' : 'rejected';
-      await reportOutcome(world, paymentId, outcome);
-      saw(`pay-out ${outcome}`);
-    },
-  };
-  for (let turn = 0; turn < MOST_TURNS && customer.status !== 'closed'; turn += 1) {
-    const { waitingFor, account } = await customer.call('getClosing', { accountId });
-    await moves[waitingFor]?.(account.closing);
-    await runClosings(world, customer);
-  }
-  const { account, waitingFor } = await customer.call('getClosing', { accountId });
-  if (account.status !== 'closed') throw new Error(`A closing still waits for: ${waitingFor}`);
-}
-
-/** Once the account has closed, the bank turns out to owe its holder more. */
-async function finishClosing(world) {
-  const { bank, dice, note } = world;
-  const customer = firstLeaver(world);
-  const { accountId } = customer;
-  await seeThrough(world, customer);
-
-  const credit = { id: randomUUID(), accountId, amountPence: dice.pence(20_000) };
-  await withApproval(bank, 'creditCustomer', {
-    ...credit,
-    kind: 'redress',
-    reference: reason,
-    reason,
+  await startClosing(world, customer);
+  world.afterDays(world.dice.between(0, 70), async function askToStay() {
+    const isKept = await customer
+      .call('cancelClosing', { accountId })
+      .catch(world.refusedWith('conflict', 'account_inactive'));
+    if (!isKept) return seeThrough(world, await leaver(world, customer));
+    customer.status = 'active';
+    world.note('closingCancelled', { accountId });
+    world.saw('mind changed');
   });
-  note('credited', { ...credit, cause: 'redress' });
-  note('status', { accountId, status: 'active' });
-  customer.status = 'closing';
-  await seeThrough(world, customer);
-  world.saw('paid after closing');
 }
 
-/** More than 90 days apart, so that the bank's notice runs out between them. */
-export const CLOSING_SITTINGS = [
-  { at: Date.parse('2027-05-10T10:00Z'), steps: [writeOff, askToClose, askToClose] },
-  { at: Date.parse('2027-09-01T10:00Z'), steps: [changeMind, finishClosing] },
-];
+/** Once the account has closed, the bank turns out to owe its holder more, in every way that it can. */
+export async function closeAndBeOwed(world) {
+  const { dice } = world;
+  const payment = await concludedPayment(world, 'completed', { isAbroad: true });
+  if (!payment) return;
+  const customer = await leaver(world, payment.payer);
+  await startClosing(world, customer);
+  world.afterDays(dice.between(0, 40), async function finishAndBeOwed() {
+    await whileStopped(world, customer, () => runClosings(world));
+    await seeThrough(world, customer);
+    await receive(world, customer, dice.pence(100_000));
+    const debts = [
+      () => payRedress(world, customer),
+      () => reimburse(world, payment, 'notArrived'),
+      () => returnPayment(world, payment),
+      () => refund(world, customer, feeOf(payment)),
+    ];
+    for (const payDebt of dice.shuffle(debts)) await payDebt();
+  });
+}
+
+/** With no current account left, savings leave by payments of their own. */
+export async function closeCurrentThenSavings(world) {
+  const customer = await leaver(world);
+  await move(world, customer, 'in', 400_000);
+  await ask(world, customer);
+  await seeThrough(world, customer);
+  world.afterDays(world.dice.between(1, 70), async function emptySavings() {
+    const { savings } = customer;
+    if (await pay(world, savings, world.dice.pence(300_000))) world.saw('savings withdrawn');
+    await ask(world, savings);
+    await seeThrough(world, savings);
+    world.saw('savings paid out');
+  });
+}
+
+/** The balance goes to the current account. An old withdrawal then arrives again, at the next savings. */
+export async function sweepSavings(world) {
+  const customer = activeTrader(world);
+  await move(world, customer, 'in', 400_000);
+  const withdrawAgain = await move(world, customer, 'out', 1000);
+  const { savings } = customer;
+  world.afterDays(world.dice.between(1, 70), async function closeSavings() {
+    if (customer.status !== 'active' || savings.status !== 'active') return;
+    await ask(world, savings, null);
+    const { payOutPence } = await customer.call('getClosing', { accountId: savings.accountId });
+    const sweep = { id: savings.accountId, from: savings.accountId, to: customer.accountId };
+    world.note('moved', { ...sweep, amountPence: payOutPence });
+    await seeThrough(world, savings);
+    world.saw('savings swept');
+    await move(world, customer, 'in', 5000);
+    await withdrawAgain(world.bank);
+  });
+}
+
+function closeAfterNotice(world, customer) {
+  customer.status = 'on notice';
+  world.note('notice', {
+    accountId: customer.accountId,
+    closesOn: plusDays(today(world.bank), 90),
+  });
+  const tryTooSoon = () => runClosings(world);
+  world.afterDays(80, tryTooSoon);
+  world.afterDays(91, async function endNotice() {
+    await seeThrough(world, customer);
+    world.saw(customer.isDormant ? 'closed after a write-off' : 'closed after notice');
+  });
+}
+
+export async function giveNotice(world) {
+  const customer = await leaver(world);
+  const { accountId } = customer;
+  await asAgent(world, 'giveClosingNotice', { accountId, explanation: 'Simulated' });
+  closeAfterNotice(world, customer);
+}
+
+async function addDebtor(world) {
+  const at = world.bank.clock.now() - world.dice.between(150, 300) * DAY;
+  const customer = await openAccount(world, { at, isDormant: true, internalSwitch: true });
+  await runFees(world);
+  return customer;
+}
+
+export async function abandon(world) {
+  const customer = await addDebtor(world);
+  await writeOff(world, customer);
+  closeAfterNotice(world, customer);
+}
+
+export async function closeInDebt(world) {
+  const customer = await addDebtor(world);
+  await ask(world, customer, null);
+  await seeThrough(world, customer);
+}

@@ -1,9 +1,11 @@
 import { isRefusal } from '../../../../domain/core/refusal';
 import { lastCode } from '../../../support/testBank';
 import { persistently, withNetworkDown } from '../faults';
+import { activeTrader, notClosed } from '../world';
+import { receive, reportOutcome } from './network';
 
 const CANNOT_PAY = ['over_limit', 'insufficient_funds', 'account_inactive', 'payments_stopped'];
-const TOO_LATE = ['conflict', 'expired', 'code_expired'];
+const TOO_LATE = ['conflict', 'expired', 'code_expired', 'against_rules'];
 
 /** For `catch`. The auditor checks that an amount said to be over the limit really was. */
 export const refusalOf =
@@ -25,8 +27,8 @@ export async function prepare(
   const payment = await review(amountPence).catch(refusalOf(world, asked));
   if (!payment) return null;
 
-  const { id, kind, createdAt } = payment;
-  const input = await payer.signed(payment);
+  const { id, kind, createdAt, feePence } = payment;
+  const input = { ...(await payer.signed(payment)), accountId: payer.accountId };
   if (dice.chance(15)) {
     await payer.call('requestPaymentCode', { paymentId: id });
     input.proof = { by: 'code', code: lastCode(bank) };
@@ -39,6 +41,7 @@ export async function prepare(
   }
   return {
     id,
+    feePence,
     confirm: inBank =>
       payer.call('confirmPayment', input, inBank).then(hear, refusalOf(world, asked, ...TOO_LATE)),
     settle: () => payer.call('settlePayment', { paymentId: id, idempotencyKey: key }).then(hear),
@@ -54,17 +57,37 @@ export async function payInTheUk(world, payer) {
   if (await pay(world, payer, world.dice.pence(2_600_000))) world.saw('UK payment');
 }
 
+const abroad = ({ bank }, payer) => ({
+  async review(amountPence) {
+    await bank.agent.call('publishRates', { rates: [{ currency: 'EUR', rate: '1.1642' }] });
+    return payer.quote(amountPence);
+  },
+});
+
 export async function payAbroad(world, payer) {
-  const { bank, dice } = world;
-  await bank.agent.call('publishRates', { rates: [{ currency: 'EUR', rate: '1.1642' }] });
-  if (await pay(world, payer, dice.pence(2_000_000), { review: payer.quote })) {
+  if (await pay(world, payer, world.dice.pence(2_000_000), abroad(world, payer))) {
     world.saw('international payment');
   }
 }
 
+/** A payment for a longer story, with its money paid in first. With no outcome it stays pending. */
+export async function concludedPayment(
+  world,
+  outcome,
+  { payer = activeTrader(world), isAbroad } = {},
+) {
+  const amountPence = world.dice.between(100, 60_000);
+  await receive(world, payer, amountPence);
+  const prepared = await prepare(world, payer, amountPence, isAbroad ? abroad(world, payer) : {});
+  if (!(await prepared?.confirm())) return null;
+  const { id, feePence } = prepared;
+  if (outcome) await reportOutcome(world, id, outcome);
+  return { id, payer, accountId: payer.accountId, amountPence, feePence };
+}
+
 export async function payAnotherCustomer(world, payer) {
-  const { customers, dice } = world;
-  const other = dice.pick(customers.filter(each => each !== payer && each.status !== 'closed'));
+  const { dice } = world;
+  const other = dice.pick(notClosed(world).filter(each => each !== payer));
   const { businessName: name, sortCode, accountNumber, accountId: toAccountId } = other;
   const { payee } = await payer.call('addPayee', { name, sortCode, accountNumber });
   const review = amountPence => payer.review(amountPence, payee.id);

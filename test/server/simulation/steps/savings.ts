@@ -12,30 +12,40 @@ async function openSavings(world, customer) {
     creditConsent: false,
   };
   await customer.call('applyAsCustomer', application);
-  const { id, interestRateBps } = (await customer.call('getHome', {})).savings.account;
-  world.note('savingsOpened', { accountId: id, interestRateBps });
-  return id;
+  const {
+    id: accountId,
+    accountNumber,
+    interestRateBps,
+  } = (await customer.call('getHome', {})).savings.account;
+  const withdrawal = { accountId, payeeId: customer.payee.id, reference: 'Savings' };
+  const review = amountPence => customer.call('reviewPayment', { ...withdrawal, amountPence });
+  customer.savings = { ...customer, accountId, accountNumber, review };
+  world.savers.push(customer.savings);
+  world.note('savingsOpened', { accountId, interestRateBps });
 }
 
-export async function moveSavings(world, customer) {
-  const { dice } = world;
-  if (customer.status === 'active') customer.savingsId ??= await openSavings(world, customer);
-  const { accountId, savingsId } = customer;
-  if (!savingsId) return;
-  const direction = dice.pick(['in', 'out']);
-  const amountPence = dice.pence(direction === 'in' ? 3_000_000 : 50_000);
-  const [from, to] = direction === 'in' ? [accountId, savingsId] : [savingsId, accountId];
+/** Opens savings if need be. It gives the request, so that it can be sent again. */
+export async function move(world, customer, direction, amountPence) {
+  if (customer.status === 'active' && customer.savings?.status !== 'active')
+    await openSavings(world, customer);
+  if (!customer.savings) return null;
   const id = randomUUID();
-  await persistently(world, bank =>
-    customer.call('moveSavings', { moveId: id, direction, amountPence }, bank).then(
-      () => {
-        world.note('moved', { id, from, to, amountPence });
-        world.saw('savings move');
-      },
-      world.refusedWith('insufficient_funds', 'account_inactive', 'payments_stopped'),
-    ),
-  );
+  function hear() {
+    const ends = [customer.accountId, customer.savings.accountId];
+    const [from, to] = direction === 'in' ? ends : ends.reverse();
+    world.note('moved', { id, from, to, amountPence });
+    world.saw('savings move');
+  }
+  const send = bank =>
+    customer
+      .call('moveSavings', { moveId: id, direction, amountPence }, bank)
+      .then(hear, world.refusedWith('insufficient_funds', 'account_inactive', 'payments_stopped'));
+  await persistently(world, send);
+  return send;
 }
+
+export const moveSavings = (world, customer) =>
+  move(world, customer, world.dice.pick(['in', 'out']), world.dice.pence(2_000_000));
 
 export async function payInterest({ bank, dice, saw }) {
   if (dice.chance(30)) await jobs.payInterest.run(cutOffAfter(bank, 1));
