@@ -10,15 +10,18 @@ import { lastCode, openTestBank } from '../support/testBank';
 
 let bank, saver, customer, prepared;
 
-beforeAll(async () => {
-  bank = await openTestBank('2026-01-15T10:00Z');
-  saver = await addCustomer(bank, { pence: 500_000 });
-  await saver.call('applyAsCustomer', {
+const openSavings = ({ call }) =>
+  call('applyAsCustomer', {
     applicationId: randomUUID(),
     product: 'savings',
     creditConsent: false,
     terms: SAMPLE_TERMS,
   });
+
+beforeAll(async () => {
+  bank = await openTestBank('2026-01-15T10:00Z');
+  saver = await addCustomer(bank, { pence: 500_000 });
+  await openSavings(saver);
 });
 
 beforeEach(() => {
@@ -101,4 +104,23 @@ test('settling again tells of a later rejection, with its reason', async () => {
     status: 'rejected',
     reason: "It hasn't been signed.",
   });
+});
+
+test('a withdrawal is found, and not made again, once its savings have been replaced', async () => {
+  const mover = await addCustomer(bank, { pence: 10_000 });
+  const move = (direction, moveId = randomUUID()) =>
+    mover.call('moveSavings', { moveId, direction, amountPence: 2500 });
+  const key = randomUUID();
+  await openSavings(mover);
+  await move('in');
+  await move('out', key);
+  const { id: accountId } = (await mover.call('getHome', {})).savings.account;
+  await bank.agent.call('closeAccount', { accountId, reason: 'Asked' });
+  await openSavings(mover);
+  await move('in');
+
+  await move('out', key);
+  const { current, savings } = await mover.call('getHome', {});
+  expect([current.account.balancePence, savings.account.balancePence]).toEqual([7500, 2500]);
+  expect(await settle('savingsMove', key, mover)).toMatchObject({ status: 'done' });
 });

@@ -9,10 +9,11 @@ import {
   NOT_SENT,
 } from '../../../domain/instructions/outcome';
 import type { Handlers } from '../access/handler';
+import { accounts, allAccountIds } from '../accounts/records';
 import { chequeUnderKey } from '../cheques/records';
 import { closingRequestsOf } from '../closing/records';
 import type { Bank } from '../core/bank';
-import type { Tx } from '../core/documents';
+import { allOf, readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { voidKeysOf } from '../core/voidKeys';
 import type { UserRecord } from '../people/records';
@@ -41,9 +42,15 @@ const FINDERS: Record<Input<'settleInstruction'>['kind'], Finder> = {
     const request = (await tx.get(closingRequestsOf(bank, user.id).doc(key))).data();
     return request && closingOutcome(request);
   },
-  async savingsMove(tx, bank, { accountIds }, key) {
-    if (!accountIds.savings) return undefined;
-    const entry = (await tx.get(moveEntry(bank, accountIds.savings, key))).data();
+  async savingsMove(tx, bank, user, key) {
+    // Former accounts count too, because the savings may have been closed and replaced since.
+    const ids = allAccountIds(user);
+    const { held, entries } = await readAll(tx, {
+      held: allOf(ids.map(id => accounts(bank).doc(id))),
+      entries: allOf(ids.map(id => moveEntry(bank, id, key))),
+    });
+    const savingsIds = held.filter(({ kind }) => kind === 'savings').map(({ id }) => id);
+    const entry = entries.find(({ accountId }) => savingsIds.includes(accountId));
     return entry && moveOutcome(entry);
   },
   complaint: findCase,

@@ -68,9 +68,11 @@ export async function moveSavings(bank: Bank, user: UserRecord, move: Input<'mov
       from: bookOf(bank, fromId, [leg]),
       to: bookOf(bank, toId, [leg]),
     });
-    const earlier = entryIn(from, leg);
+    // Both are looked in, because either account may have been closed and replaced since the move.
+    const earlier = entryIn(from, leg) ?? entryIn(to, leg);
     if (earlier) {
-      if (earlier.direction === 'out' && earlier.amountPence === amountPence) return {};
+      const isSameWay = earlier.direction === (earlier.accountId === fromId ? 'out' : 'in');
+      if (isSameWay && earlier.amountPence === amountPence) return {};
       throw new Refusal('conflict', 'That move was already made with other details.');
     }
     postMove(tx, { from, to }, move.moveId, amountPence);
