@@ -85,6 +85,7 @@ test.describe('@recovery', () => {
     await phone.fill('Amount', '400');
     await phone.tap('Review payment');
     await phone.tap('Confirm with a code');
+    await phone.askForCode();
     await phone.field('6-digit code').waitFor();
 
     await resetPassword(world.bank, customer, NEW_PASSWORD);
