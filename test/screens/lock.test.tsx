@@ -1,11 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, BackHandler, Platform } from 'react-native';
+import { AppState, BackHandler, Modal, Platform } from 'react-native';
 import { Refusal } from '../../domain/core/refusal';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { SECOND } from '../../domain/time/clock';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';
 import { pass, renderApp } from './support/renderApp';
+import { press } from './support/thread';
 
 const getHome = () => homeWith(10_000);
 
@@ -77,4 +78,20 @@ test('live updates reconnect when the network or the app comes back, and not whe
   expect(backend.reconnect).toHaveBeenCalledTimes(1);
   await becomes('active');
   expect(backend.reconnect).toHaveBeenCalledTimes(2);
+});
+
+test("a lock empties the sheet beneath the phone's picker, and dismisses it only after the picker", async () => {
+  const { device } = await renderApp({ answers: { getHome }, backend: { media: {} } });
+  let backOut;
+  device.files.pick.mockReturnValue(new Promise(resolve => (backOut = resolve)));
+  act(() => navigationRef.navigate('Messages'));
+  await pass(SECOND);
+  await press('Attach a file');
+  await press(/^Choose a PDF/);
+  await pass(IDLE_LOCK);
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+  expect(screen.queryByText('Choose a PDF', { includeHiddenElements: true })).toBeNull();
+  backOut(null);
+  await pass(10);
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
 });

@@ -37,7 +37,7 @@ export function AttachSheet({ onClose }: { onClose(): void }) {
     );
   }
   return (
-    <Sheet title={TITLE} onClose={onClose}>
+    <Sheet title={TITLE} isUnderPicker={pick.isPending} onClose={onClose}>
       <Text color="secondary">
         {`Each message can have one file of up to ${SIZE_LIMIT}.`}
         {isReplacing && ' This will replace the one that is attached.'}

@@ -8,8 +8,8 @@ import { useAppSelector } from '../../store';
 import { type Draft, draftChanged } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
 import { DraftSuggestion } from '../help/DraftSuggestion';
+import { KeptPhoto } from '../photos/KeptPhoto';
 import { Field, Icon, IconButton, Tappable, Text, TextField } from '../ui';
-import { KeptPhoto } from './Attachments';
 import { AttachSheet } from './AttachSheet';
 
 interface AttachedProps {

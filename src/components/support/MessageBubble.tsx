@@ -4,8 +4,8 @@ import { senderOf, type SupportMessage } from '../../../domain/support/messages'
 import { formatTime } from '../../../domain/time/format';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import { Text } from '../ui';
-import { DocumentRow } from './Attachments';
 import { Bubble } from './Bubble';
+import { DocumentRow } from './DocumentRow';
 
 interface MessageBubbleProps {
   message: SupportMessage;

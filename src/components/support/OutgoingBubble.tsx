@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import type { Outgoing } from '../../store/supportSlice';
 import { useTheme } from '../../theme';
+import { KeptPhoto } from '../photos/KeptPhoto';
 import { Icon, Text } from '../ui';
-import { DocumentRow, KeptPhoto } from './Attachments';
 import { Bubble } from './Bubble';
+import { DocumentRow } from './DocumentRow';
 import { NotSent } from './NotSent';
 
 interface OutgoingProps {

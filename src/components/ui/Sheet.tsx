@@ -12,18 +12,24 @@ import { Text } from './Text';
 interface SheetProps {
   title: string;
   footer?: ReactNode;
+  /**
+   * One of the phone's pickers is open over it. iOS would take a request to dismiss the sheet as one
+   * to dismiss the picker, and leave the sheet stuck, so locking the app then only empties it.
+   */
+  isUnderPicker?: boolean;
   onClose(): void;
 }
 
 /** A side task that rises from the foot of the screen. It is open for as long as it is rendered. */
-export function Sheet({ title, footer, onClose, children }: PropsWithChildren<SheetProps>) {
+export function Sheet(props: PropsWithChildren<SheetProps>) {
+  const { title, footer, isUnderPicker, onClose, children } = props;
   const { tw, reduceMotion, isLargeText } = useTheme();
   const { keyboard } = useDevice();
   const insets = useSafeAreaInsets();
   const isCovered = useIsCovered();
   // The second half of a double tap on whatever opened it would land on the backdrop.
   const backdrop = useSingleTap(onClose);
-  if (isCovered) return null;
+  if (isCovered && !isUnderPicker) return null;
   return (
     <Modal
       transparent
@@ -33,29 +39,31 @@ export function Sheet({ title, footer, onClose, children }: PropsWithChildren<Sh
       animationType={reduceMotion ? 'none' : 'fade'}
       onRequestClose={onClose}
     >
-      <keyboard.AvoidingView style={[tw`flex-1 bg-scrim`, { paddingTop: insets.top }]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          style={tw`grow min-h-6`}
-          onPress={backdrop.onPress}
-        />
-        <View style={[tw`shrink bg-card rounded-t-sheet`, { paddingBottom: insets.bottom }]}>
-          <View style={tw`self-center w-10 h-1 mt-2 rounded-full bg-line`} />
-          <SheetTitle title={title} onClose={onClose} />
-          <keyboard.ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={tw`gap-4 px-4 pt-2 pb-4`}
-          >
-            {children}
-            {isLargeText && footer}
-          </keyboard.ScrollView>
-          {footer && !isLargeText && (
-            <View style={tw`gap-2 px-4 py-3 border-t border-line`}>{footer}</View>
-          )}
-        </View>
-      </keyboard.AvoidingView>
+      {!isCovered && (
+        <keyboard.AvoidingView style={[tw`flex-1 bg-scrim`, { paddingTop: insets.top }]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            style={tw`grow min-h-6`}
+            onPress={backdrop.onPress}
+          />
+          <View style={[tw`shrink bg-card rounded-t-sheet`, { paddingBottom: insets.bottom }]}>
+            <View style={tw`self-center w-10 h-1 mt-2 rounded-full bg-line`} />
+            <SheetTitle title={title} onClose={onClose} />
+            <keyboard.ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={tw`gap-4 px-4 pt-2 pb-4`}
+            >
+              {children}
+              {isLargeText && footer}
+            </keyboard.ScrollView>
+            {footer && !isLargeText && (
+              <View style={tw`gap-2 px-4 py-3 border-t border-line`}>{footer}</View>
+            )}
+          </View>
+        </keyboard.AvoidingView>
+      )}
       <IdleWarning />
     </Modal>
   );

@@ -1,8 +1,6 @@
 import { formatSize, type SentDocument } from '../../../domain/support/attachments';
 import { Row } from '../ui';
 
-export { KeptPhoto } from '../photos/KeptPhoto';
-
 interface DocumentRowProps extends Pick<SentDocument, 'name' | 'sizeBytes'> {
   onPress?(): void;
 }
