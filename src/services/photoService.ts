@@ -1,15 +1,13 @@
 import difference from 'lodash-es/difference';
 import noop from 'lodash-es/noop';
 import { Refusal } from '../../domain/core/refusal';
-import { MINUTE } from '../../domain/time/clock';
 import { withinTime } from '../../domain/time/withinTime';
+import { UPLOAD_TIMEOUT } from '../constants/timing';
 import type { RootState } from '../store';
 import type { MediaKind, MediaStore } from '../types/media';
 import type { Runtime } from './runtime';
 
 export const NO_MEDIA_STORE = "We can't accept or show photos at the moment.";
-
-const UPLOAD_TIMEOUT = 2 * MINUTE;
 
 function mediaOf({ backend }: Runtime): MediaStore {
   if (!backend.media) throw new Refusal('not_set_up', NO_MEDIA_STORE);
