@@ -2,12 +2,14 @@ import { existsSync, mkdirSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { createServer } from 'vite';
 import { MINUTE } from '../../domain/time/clock';
-import { DEV_PORTS, DEV_PREVIEW_PORT, LOOPBACK } from '../emulators/address';
+import { DEV_PORTS, DEV_PREVIEW_PORT, LOOPBACK, PROJECT_ID } from '../emulators/address';
 import { callControl } from '../emulators/callControl';
 import { launchEmulators } from '../emulators/firebaseCli';
 import { keepBuilt } from '../emulators/functionsBuild';
+import { keepSignedIn } from '../emulators/keepSignedIn';
 import { findFirebase, requireFreePorts } from '../emulators/prerequisites';
 import { requireFunctions } from '../emulators/scratchEmulators';
+import { emulatedServices } from '../functions/emulatedServices';
 import { previewConfig } from '../preview/viteConfig';
 import { command } from './command';
 
@@ -28,6 +30,8 @@ command(async cleanups => {
   ]);
   cleanups.push(emulators.stop, () => console.log('\nSaving the data and stopping…'));
   await emulators.ready;
+  // Before the functions have started, as an app that was left open may already be calling them.
+  await keepSignedIn(emulatedServices(PROJECT_ID));
   await requireFunctions(DEV_PORTS);
   if (await callControl(DEV_PORTS, 'seedOnce')) console.log('Seeded the sample customers.');
 

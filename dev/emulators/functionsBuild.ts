@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { basename, dirname, join, resolve } from 'node:path';
 import { type BuildOptions, watch } from 'rolldown';
 import deployed from '../../functions/package.json';
@@ -38,7 +39,10 @@ export const functionsBuild = (entry: string, folder: string) =>
 
 /** Builds the functions, and again whenever their source changes. Settles with the first build. */
 export function keepBuilt(entry: string, folder: string, cleanups: Cleanups): Promise<void> {
-  const watcher = watch(functionsBuild(entry, folder));
+  const { output, ...options } = functionsBuild(entry, folder);
+  // The folder is emptied only now, as the emulator may be loading from it during a later build.
+  rmSync(output.dir, { recursive: true, force: true });
+  const watcher = watch({ ...options, output: { ...output, cleanDir: false } });
   cleanups.push(() => watcher.close());
   return new Promise((built, failed) => {
     watcher.on('event', async event => {

@@ -3,7 +3,7 @@ import { feeDueDates, feeFreeUntil } from '../../domain/fees/schedule';
 import { type IsoDate, plusDays, plusMonths } from '../../domain/time/calendar';
 import type { Instant } from '../../domain/time/clock';
 import { ukInstant } from '../../domain/time/ukTime';
-import { changedAtOf, userIdOfLogin } from '../../functions/src/access/logins';
+import { userIdOfLogin } from '../../functions/src/access/logins';
 import { sessionsOf } from '../../functions/src/access/sessions';
 import { type Bank, today } from '../../functions/src/core/bank';
 import { jobs } from '../../functions/src/jobs';
@@ -95,20 +95,8 @@ export async function seededAgentId(bank: Bank): Promise<string> {
   return userIdOfLogin(uid) ?? uid;
 }
 
-/** The Auth emulator dates each password from when it loads its saved data, which looks like a reset. */
-async function acceptLoadedLogins(bank: Bank) {
-  for (const login of (await bank.auth.listUsers()).users) {
-    const userId = userIdOfLogin(login.uid);
-    if (userId)
-      await users(bank)
-        .doc(userId)
-        .update({ loginChangedAt: changedAtOf(login) });
-  }
-}
-
 /** For a bank that an earlier release seeded: migrates it, and publishes any new reference data. */
 export async function bringUpToDate(bank: Bank): Promise<void> {
-  await acceptLoadedLogins(bank);
   await migrationJobs.migrate.run(bank);
   const agent = await actAs(bank, await seededAgentId(bank));
   await staff(bank)
