@@ -50,7 +50,7 @@ async function exportsOfCopy(needs: string[]): Promise<string[]> {
 /** The files, such as fonts, that `code` finds with `require.resolve`. The bundler doesn't list them. */
 const resolvedIn = (code: string) => code.match(/(?<=require\.resolve\(")[^"]+/g) ?? [];
 
-/** Builds the functions for a deploy, and gives the path of their entry. */
+/** Builds the functions for a deploy, and gives the folder that holds the built files. */
 export async function bundleFunctions(): Promise<string> {
   const { output } = await build(functionsBuild(RELEASE_ENTRY, FOLDER));
   const chunks = output.filter(file => file.type === 'chunk');
@@ -72,5 +72,5 @@ export async function bundleFunctions(): Promise<string> {
   const missing = difference(uniq(CALL_NAMES.map(callableOf)), await exportsOfCopy(needs));
   if (missing.length > 0)
     throw new SetUpProblem(`The functions bundle doesn't export ${missing.join(', ')}.`);
-  return join(FOLDER, deployed.main);
+  return join(FOLDER, dirname(deployed.main));
 }

@@ -19,7 +19,7 @@ command(async () => {
   for (const [name, bundle] of Object.entries(BUNDLES)) {
     if (commandArgs.length > 0 && !commandArgs.includes(name)) continue;
     console.log(`Bundling ${name}…`);
-    const file = await bundle();
-    console.log(`  ${file}, ${megabytesOf(file).toFixed(2)} MB`);
+    const built = await bundle();
+    console.log(`  ${built}, ${megabytesOf(built).toFixed(2)} MB`);
   }
 });
