@@ -9,7 +9,7 @@ import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { jobs } from '../../functions/src/jobs';
 import { approve } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
-import { addPayer } from '../support/payments';
+import { addPayer, noticeTitles } from '../support/payments';
 import { lastCode, ledgerOf, openTestBank, outcomeOf } from '../support/testBank';
 
 const LOAN = { principalPence: 1_000_000, termMonths: 36, aprBps: SAMPLE_RATES.loanAprBps };
@@ -117,6 +117,30 @@ describe('savings', () => {
     await rateAndNewsOn('2026-02-01');
     await publish({ savingsRateBps: 300 });
     expect(await rateAndNewsOn('2026-03-01')).toEqual([300, "Your savings rate isn't falling"]);
+  });
+
+  test('savers too many for one run all get their 14 days, even one who was passed over', async () => {
+    const savers = [await addSaver(), await addSaver()];
+    await bank.agent.call('publishProductRates', { ...SAMPLE_RATES, savingsRateBps: 300 });
+    bank.clock.set('2026-01-17T22:00Z');
+    // This run has time for one saver. Its first transaction dates the cut, and the saver's fails.
+    const securityClock = { now: vi.fn(() => 1).mockReturnValueOnce(0) };
+    const runTransaction = bank.db.runTransaction.bind(bank.db);
+    vi.spyOn(bank.db, 'runTransaction')
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error('Unavailable'));
+    expect(await jobs.announceRates.run({ ...bank, securityClock, stopAt: 1 })).toEqual({
+      done: 0,
+      failed: 1,
+      unfinished: true,
+    });
+
+    bank.clock.set('2026-01-18T01:00Z');
+    await jobs.announceRates.run(bank);
+    await jobs.announceRates.run(bank);
+    for (const saver of savers)
+      expect(await noticeTitles(saver)).toContain('Your savings rate falls on 1 Feb 2026');
+    expect(await jobs.announceRates.run(bank)).toEqual({ done: 0, failed: 0 });
   });
 
   test('interest follows daily balances and rates, and missed months post once each', async () => {

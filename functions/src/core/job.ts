@@ -11,6 +11,8 @@ export interface SweepReport {
   failed: number;
   /** Time ran out. The next run carries on from where this one stopped. */
   unfinished?: true;
+  /** This run began at a bookmark, and an earlier run passed over a document before that point. */
+  failedEarlier?: true;
 }
 
 /** The jobs of one schedule share one deployed function. */
@@ -27,6 +29,10 @@ export const totalOf = (reports: SweepReport[]): SweepReport => ({
   failed: sumBy(reports, 'failed'),
   ...(reports.some(report => report.unfinished) && { unfinished: true }),
 });
+
+/** Whether a sweep has left any document undone since it last began from the start. */
+export const hasPassedOver = ({ failed, failedEarlier }: SweepReport): boolean =>
+  failed > 0 || failedEarlier === true;
 
 const timeLeft = (bank: Bank) => (bank.stopAt ?? Infinity) - bank.securityClock.now();
 
@@ -78,7 +84,7 @@ const BATCH_SIZE = 500;
 
 /** The cursor of the last document taken by a sweep that ran out of time. */
 const bookmarkOf = (bank: Bank, name: string) =>
-  documentAt<{ after: unknown[] }>(bank, `sweeps/${name}`);
+  documentAt<{ after: unknown[]; hasFailures: boolean }>(bank, `sweeps/${name}`);
 
 /**
  * Does `work` on every result of `query`, or on as many as there is time for. A document that fails
@@ -95,6 +101,7 @@ export async function sweep<Stored>(
   if ((await ordered.limit(1).get()).empty) return report;
 
   const bookmark = await readOne(bookmarkOf(bank, name));
+  if (bookmark?.hasFailures) report.failedEarlier = true;
   let last: QueryDocumentSnapshot<Stored> | undefined;
 
   async function* whileThereIsTime() {
@@ -121,7 +128,10 @@ export async function sweep<Stored>(
 
   await pMap(whileThereIsTime(), attempt, { concurrency });
   if (report.unfinished && last) {
-    await bookmarkOf(bank, name).set({ after: by ? [last.get(by), last.ref] : [last.ref] });
+    await bookmarkOf(bank, name).set({
+      after: by ? [last.get(by), last.ref] : [last.ref],
+      hasFailures: hasPassedOver(report),
+    });
   }
   if (!report.unfinished && bookmark) await bookmarkOf(bank, name).delete();
   return report;

@@ -13,7 +13,7 @@ import { ukDate } from '../../../domain/time/ukTime';
 import { accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
 import { readAll, readOne } from '../core/documents';
-import { sweep, type SweepReport, totalOf } from '../core/job';
+import { hasPassedOver, sweep, type SweepReport, totalOf } from '../core/job';
 import { transact } from '../core/transact';
 import { raiseNotice } from '../notices/raise';
 import type { TextChecks } from '../texts/queue';
@@ -26,13 +26,18 @@ export const publishProductRates = (bank: Bank, rates: Input<'publishProductRate
     return {};
   });
 
+/** The notice runs from the day on which the last saver may hear. A million take about two hours. */
+const TIME_TO_TELL_ALL = 12 * HOUR;
+
 /** Gives the news that savers have yet to hear, once any cut in it has a date. */
 const dateTheCut = (bank: Bank) =>
   transact(bank, async tx => {
     const { stored } = await readAll(tx, { stored: productRatesDoc(bank) });
     if (!stored?.news || stored.news.effectiveFrom) return stored?.news;
-    // The hour allows for a run that starts just before midnight and reaches some savers after it.
-    const effectiveFrom = plusDays(ukDate(bank.clock.now() + HOUR), RATE_CUT_NOTICE_DAYS);
+    const effectiveFrom = plusDays(
+      ukDate(bank.clock.now() + TIME_TO_TELL_ALL),
+      RATE_CUT_NOTICE_DAYS,
+    );
     const news = { ...stored.news, effectiveFrom };
     const cut = {
       ...ratesOn(stored.versions, effectiveFrom),
@@ -62,7 +67,7 @@ export async function announceRates(bank: Bank): Promise<SweepReport> {
     query: accruals(bank),
     work: doc => tellSaver(bank, doc.id, news),
   });
-  if (report.unfinished || report.failed > 0) return report;
+  if (report.unfinished || hasPassedOver(report)) return report;
   await transact(bank, async tx => {
     const { stored } = await readAll(tx, { stored: productRatesDoc(bank) });
     if (stored?.news?.number === news.number)
