@@ -11,11 +11,12 @@ import { limitSessions } from './sessions';
 export const MIGRATIONS: Migration[] = [
   ...expiryMigrations,
   refoldCategoryKeys,
-  refoldSearchWords,
   ...feeMigrations,
   addUserNameKeys,
   addBusinessNameKeys,
   limitSessions,
+  // It reads every transaction, which can take days, so the others go before it.
+  refoldSearchWords,
 ];
 
 export const migrationJobs = {
