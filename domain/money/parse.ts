@@ -61,3 +61,18 @@ export function parseForeign(
   if ('problem' in figure) return figure;
   return { amount: figure.fraction ? `${figure.whole}.${figure.fraction}` : figure.whole };
 }
+
+/**
+ * For a keypad whose decimal key is a comma: an edit that adds nothing but a comma adds a full stop.
+ * A comma that arrives along with digits was pasted, may mark thousands, and is left as it is.
+ */
+export function withTypedCommaAsPoint(before: string, after: string): string {
+  const comma = after.lastIndexOf(',');
+  const [head, tail] = [after.slice(0, comma), after.slice(comma + 1)];
+  if (comma < 0 || !before.startsWith(head)) return after;
+  const replaced = before.slice(comma);
+  const isCommaKey = !replaced.includes(',') && replaced.endsWith(tail);
+  // A quick typist's next digit can arrive before the box has swapped the comma for the full stop.
+  const isNextKey = replaced === `.${tail.slice(0, -1)}`;
+  return isCommaKey || isNextKey ? `${head}.${tail}` : after;
+}

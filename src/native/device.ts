@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import upperFirst from 'lodash-es/upperFirst';
 import { Platform } from 'react-native';
+import { getNumberFormatSettings } from 'react-native-localize';
 import { initialWindowMetrics } from 'react-native-safe-area-context';
 import type { Device } from '../types/device';
 import { biometrics } from './biometrics';
@@ -28,6 +29,7 @@ export const phoneDevice: Device = {
   watchNetwork,
   newUuid,
   locate,
+  hasDecimalComma: () => getNumberFormatSettings().decimalSeparator === ',',
   copyText,
   shareText,
   biometrics,

@@ -94,6 +94,8 @@ export interface Device {
   newUuid(): string;
   /** Where the phone is now. It asks for permission if need be, and waits `timeoutMs` for a fix. */
   locate(timeoutMs: number): Promise<{ point: Point } | { failure: LocationFailure }>;
+  /** Whether the phone's region writes "3,80" for 3.80. */
+  hasDecimalComma(): boolean;
   copyText(text: string): Promise<void>;
   /** Resolves when the share sheet closes, shared or not. */
   shareText(text: string, title: string): Promise<void>;

@@ -1,12 +1,15 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
+import { useState } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { parsePounds } from '../../domain/money/parse';
 import { CodeBoxes } from '../../src/components/signIn/CodeBoxes';
 import { AmountField, Button, Choice, Dropdown, TextField } from '../../src/components/ui';
 import { DayPicker } from '../../src/components/ui/DayPicker';
 import { MonthStepper } from '../../src/components/ui/MonthStepper';
 
 const mockDevice = {
+  hasDecimalComma: jest.fn(),
   keyboard: { AvoidingView: props => <View testID="above the keyboard" {...props} /> },
 };
 
@@ -67,6 +70,43 @@ describe.each(['ios', 'android'])('on %s', os => {
     expect(screen.getByRole(role).props.accessibilityState.disabled).toBe(true);
     screen.rerender(<Control />);
     expect(screen.getByRole(role).props.accessibilityState.disabled).toBe(false);
+  });
+
+  function Amount() {
+    const [value, setValue] = useState('');
+    return <AmountField label="Amount" value={value} onChange={setValue} />;
+  }
+
+  const ABOUT_COMMAS = { problem: expect.stringContaining('commas only for thousands') };
+
+  // Each piece is one key or one paste.
+  test.each([
+    ['comma', [...'3,80'], { pence: 380 }],
+    ['comma', [...',5'], { pence: 50 }],
+    ['comma', ['1,500', ...',25'], { pence: 150_025 }],
+    ['comma', ['1,50', '0'], { pence: 150_000 }],
+    ['comma', [...'3,805'], { problem: expect.stringContaining('no more than two digits') }],
+    ['comma', ['3,80'], ABOUT_COMMAS],
+    ['full stop', ['3,80'], ABOUT_COMMAS],
+    ['full stop', [...'1,500'], { pence: 150_000 }],
+    ['full stop', ['1,500'], { pence: 150_000 }],
+  ])('where pence follow a %s, an amount is entered as %j', (mark, pieces, parsed) => {
+    mockDevice.hasDecimalComma.mockReturnValue(mark === 'comma');
+    render(<Amount />);
+    const box = () => screen.getByLabelText('Amount');
+    for (const piece of pieces) fireEvent.changeText(box(), box().props.value + piece);
+    expect(parsePounds(box().props.value)).toEqual(parsed);
+  });
+
+  test.each([
+    ['a comma typed among the digits', ['380', '3,80'], '3.80'],
+    ['keys pressed faster than the box redraws', ['3', '3,', '3,8', '3,80'], '3.80'],
+    ['a digit deleted from a pasted amount', ['11,500', '1,500'], '1,500'],
+  ])('a decimal-comma pad copes with %s', (_how, edits, shown) => {
+    mockDevice.hasDecimalComma.mockReturnValue(true);
+    render(<Amount />);
+    for (const edit of edits) fireEvent.changeText(screen.getByLabelText('Amount'), edit);
+    expect(screen.getByLabelText('Amount').props.value).toBe(shown);
   });
 
   test('a long answer starts several lines tall, and a single line has no line height', () => {

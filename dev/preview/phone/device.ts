@@ -14,6 +14,7 @@ export const browserDevice: Device = {
   safeArea: null,
   newUuid: () => crypto.randomUUID(),
   locate: browserLocate,
+  hasDecimalComma: () => false,
   copyText: text => navigator.clipboard.writeText(text),
   shareText: async text => showBanner('Share', text),
   biometrics: browserBiometrics,

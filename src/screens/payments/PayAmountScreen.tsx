@@ -6,6 +6,7 @@ import { OnlineAction } from '../../components/payments/OnlineAction';
 import { NAME_CHECKS, PAYEE_EMBLEMS } from '../../components/payments/paymentLook';
 import {
   AmountField,
+  DecimalField,
   Dropdown,
   type Option,
   Pill,
@@ -74,14 +75,12 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
           hint={isAbroad ? 'In pounds, before our fee' : undefined}
         />
       ) : (
-        <TextField
+        <DecimalField
           {...form.field('amountReceived')}
           label={`Amount in ${payee.currency}`}
           hint="We send exactly this, and show you its cost first"
           // At large text, three letters would leave no room for the figure.
           unit={isLargeText ? undefined : payee.currency}
-          inputMode="decimal"
-          autoComplete="off"
         />
       )}
       {isAbroad && (

@@ -57,6 +57,7 @@ export async function renderApp({
     },
     newUuid: randomUUID,
     locate: jest.fn(async () => ({ failure: 'refused' })),
+    hasDecimalComma: () => false,
     keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
     ...asyncMocks('copyText', 'shareText'),
     biometrics: asyncMocks('label', 'enrol', 'sign', 'forget'),
