@@ -59,11 +59,9 @@ async function take(world, step, customer) {
   try {
     await step(world, customer);
   } catch (cause) {
-    if (process.env.GO_ON)
-      throw new Error(
-        `${step.name || 'A step'} failed on ${ukDate(clock.now())}: ${cause.message}`,
-        { cause },
-      );
+    throw new Error(`${step.name || 'A step'} failed on ${ukDate(clock.now())}: ${cause.message}`, {
+      cause,
+    });
   }
 }
 
