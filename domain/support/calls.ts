@@ -19,7 +19,11 @@ export const supportCalls = defineCalls({
   getSupportThread: {
     access: 'customer',
     watches: ['support', 'threadStatus'],
-    input: v.strictObject({ beforeSeq: v.optional(count) }),
+    input: v.strictObject({
+      beforeSeq: v.optional(count),
+      /** Leaves out the messages before this one, which the caller already holds. */
+      fromSeq: v.optional(count),
+    }),
     output: threadSchema,
   },
   sendSupportMessage: {

@@ -2,7 +2,9 @@ import { focusManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { ukDate } from '../../domain/time/ukTime';
+import { navigationRef } from '../navigation/navigationRef';
 import { followChanges } from '../services/changeService';
+import { THREAD_KEY } from '../services/threadService';
 import { useAppSelector } from '../store';
 import { preferencesSeen } from '../store/preferencesSlice';
 import { selectUserId } from '../store/sessionSlice';
@@ -11,6 +13,12 @@ import { useRuntime } from './useRuntime';
 
 const dateAnswered = (data: unknown) =>
   data instanceof Object && 'serverTime' in data ? ukDate(Number(data.serverTime)) : null;
+
+/** Someone with the thread open is waiting for a reply, and can see nothing else. */
+const mostUrgentRead = () =>
+  navigationRef.isReady() && navigationRef.getCurrentRoute()?.name === 'Messages'
+    ? THREAD_KEY
+    : undefined;
 
 /**
  * Refetches what is on screen when the bank changes it, when the app comes forward, and at
@@ -22,7 +30,10 @@ export function useLiveData(): void {
   const userId = useAppSelector(selectUserId);
   const today = useToday();
 
-  useEffect(() => (userId ? followChanges(runtime, userId) : undefined), [runtime, userId]);
+  useEffect(
+    () => (userId ? followChanges(runtime, userId, mostUrgentRead) : undefined),
+    [runtime, userId],
+  );
 
   useEffect(() => {
     if (!userId) return undefined;

@@ -1,4 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryKey } from '@tanstack/react-query';
 import noop from 'lodash-es/noop';
 import { type ChangeCounts, changedAreas } from '../../domain/core/changes';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
@@ -12,6 +12,7 @@ import type { Runtime } from './runtime';
 export function followChanges(
   { backend, call, queries, store }: Runtime,
   userId: string,
+  mostUrgentRead: () => QueryKey | undefined,
 ): Unsubscribe {
   let stop: Unsubscribe;
 
@@ -19,7 +20,7 @@ export function followChanges(
     const areas = changedAreas(store.getState().session.current?.changes ?? {}, changes);
     if (areas.length === 0) return;
     store.dispatch(sessionChanged({ changes }));
-    refreshAreas(queries, areas);
+    refreshAreas(queries, areas, mostUrgentRead());
   }
 
   // The session has probably ended. Any call would find out, and sign out if so. `keepAlive` is

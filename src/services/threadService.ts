@@ -43,7 +43,9 @@ const isOwn = ({ store }: Runtime, [first]: SupportMessage[]) =>
  * It goes further back only to reach an unread reply.
  */
 export async function readLatest(runtime: Runtime): Promise<HeldThread> {
-  const latest = await runtime.call('getSupportThread', {});
+  // The last held message is read again, so that an empty answer can only mean an empty thread.
+  const fromSeq = lastSeqOf(heldMessages(runtime));
+  const latest = await runtime.call('getSupportThread', { fromSeq });
   const [firstUnread = Infinity] = latest.unreadSeqs;
   let messages = joinRuns(heldMessages(runtime), latest.messages);
   while (messages[0] && messages[0].seq > firstUnread && messages.length < KEPT_OFFLINE) {

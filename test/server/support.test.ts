@@ -88,6 +88,11 @@ test('the thread comes a page at a time, at a cost that does not grow', async ()
     range(1, 11),
     range(11, 36),
   ]);
+
+  const seqsFrom = async fromSeq => (await thread({ fromSeq })).messages.map(({ seq }) => seq);
+  expect(await seqsFrom(34)).toEqual([34, 35]);
+  expect(await seqsFrom(2)).toEqual(range(11, 36));
+  expect((await thread({ fromSeq: 20, beforeSeq: 5 })).messages).toEqual([]);
 });
 
 test("a card is the server's own account of the customer's own transaction", async () => {

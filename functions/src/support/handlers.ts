@@ -14,7 +14,8 @@ export const supportHandlers: Handlers<typeof supportCalls> = {
   ...agentHandlers,
   ...deskHandlers,
 
-  getSupportThread: (bank, { user }, { beforeSeq }) => readThread(bank, user.id, beforeSeq),
+  getSupportThread: (bank, { user }, { beforeSeq, fromSeq }) =>
+    readThread(bank, user.id, beforeSeq, fromSeq),
   getConversation: (bank, { user }, { beforeSeq }) => getConversation(bank, user, beforeSeq),
 
   sendSupportMessage: (bank, { user }, { id, body, about, ...files }) =>

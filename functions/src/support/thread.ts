@@ -73,11 +73,14 @@ export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): 
 }
 
 /** A thread with its latest page of messages, or with the page before `beforeSeq`. */
-export async function readThread(bank: Bank, userId: string, beforeSeq?: number) {
-  const newest = messagesOf(bank, userId).orderBy('seq', 'desc').limit(PAGE_SIZE);
+export async function readThread(bank: Bank, userId: string, beforeSeq?: number, fromSeq = 0) {
+  const newest = messagesOf(bank, userId)
+    .where('seq', '>=', fromSeq)
+    .orderBy('seq', 'desc')
+    .limit(PAGE_SIZE);
   const [{ open }, page] = await Promise.all([
     readAll(bank.db, { open: threadOf(bank, userId) }),
-    readMany(beforeSeq === undefined ? newest : newest.startAfter(beforeSeq)),
+    readMany(beforeSeq === undefined ? newest : newest.where('seq', '<', beforeSeq)),
   ]);
   const { user, thread } = open;
   return {

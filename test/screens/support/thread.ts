@@ -42,8 +42,10 @@ export async function appWithAgent(answers = {}, options = {}) {
     answers: {
       keepAlive: () => ({}),
       getHome: () => ({ ...homeWith(), unread: { notices: 0, replies: thread.unreadSeqs.length } }),
-      async getSupportThread({ beforeSeq = Infinity }) {
-        const messages = thread.messages.filter(({ seq }) => seq < beforeSeq).slice(-PAGE_SIZE);
+      async getSupportThread({ beforeSeq = Infinity, fromSeq = 0 }) {
+        const messages = thread.messages
+          .filter(({ seq }) => seq >= fromSeq && seq < beforeSeq)
+          .slice(-PAGE_SIZE);
         const page = cloneDeep({ ...thread, messages });
         await lag();
         return page;
