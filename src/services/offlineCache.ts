@@ -5,7 +5,10 @@ import {
   persistQueryClientRestore,
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
+import get from 'lodash-es/get';
+import isEqual from 'lodash-es/isEqual';
 import noop from 'lodash-es/noop';
+import { MINUTE } from '../../domain/time/clock';
 import { CACHED_FOR } from '../constants/timing';
 import type { KeyValueStore } from '../types/device';
 import { upgradeAnswer, upgradeKey } from './cacheUpgrades';
@@ -49,6 +52,16 @@ function upgraded(saved: PersistedClient): PersistedClient {
 /** Android reads at most 2 MB from one entry, and the branch directory can nearly fill the public one. */
 const isTermsText = ({ queryKey: [name] }: Query) => name === 'getTermsText';
 
+const timeOf = (answer: unknown) => Number(get(answer, 'serverTime'));
+
+/**
+ * Whether an answer is the saved one over again, given within a minute of it. Its age is only shown
+ * to the minute, and saving it would write out its whole part, which may hold every branch.
+ */
+const repeats = (saved: unknown, answer: unknown) =>
+  Math.abs(timeOf(answer) - timeOf(saved)) < MINUTE &&
+  isEqual({ ...Object(saved), serverTime: timeOf(answer) }, answer);
+
 /** Keeps reads on the phone in parts: what is one customer's, what anyone may see, and the terms. */
 export async function openOfflineCache(
   queryClient: QueryClient,
@@ -78,8 +91,13 @@ export async function openOfflineCache(
 
     // An unreadable cache is thrown away by the library, and the app starts without it.
     await persistQueryClientRestore({ ...options(), maxAge: CACHED_FOR }).catch(noop);
+    const lastSaved = new WeakMap<object, unknown>();
     queryClient.getQueryCache().subscribe(event => {
-      if (event.type === 'updated' && event.action.type === 'success' && holds(event.query)) save();
+      const { query } = event;
+      if (event.type !== 'updated' || event.action.type !== 'success' || !holds(query)) return;
+      if (repeats(lastSaved.get(query), query.state.data)) return;
+      lastSaved.set(query, query.state.data);
+      save();
     });
     return save;
   }
