@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
+import { DAY } from './clock';
 
 /** A UK calendar date, `YYYY-MM-DD`. Dates in this form compare and sort as strings. */
 export type IsoDate = string;
@@ -29,8 +29,9 @@ export const plusDays = (date: IsoDate, days: number): IsoDate =>
 export const plusMonths = (date: IsoDate, months: number): IsoDate =>
   print(addMonths(toDate(date), months));
 
+/** A date with no time is parsed as midnight UTC, where every day is the same length. */
 export const daysBetween = (from: IsoDate, to: IsoDate): number =>
-  differenceInCalendarDays(toDate(to), toDate(from));
+  (Date.parse(to) - Date.parse(from)) / DAY;
 
 /** 0 is Monday and 6 is Sunday. */
 export const weekdayOf = (date: IsoDate): number => (new Date(date).getUTCDay() + 6) % 7;

@@ -15,7 +15,6 @@ import { RootNavigator } from './RootNavigator';
 
 /** Work that goes on whichever screen is showing. It draws nothing, so its updates cost little. */
 function Background() {
-  useIdleLock();
   useLiveData();
   useNoticeAlerts();
   useOfflineHelp();
@@ -23,6 +22,12 @@ function Background() {
   useSettleInstructions();
   useEndAbandonedSessions();
   useResumeErrand();
+  return null;
+}
+
+/** Apart from `Background`, because it runs again at nearly every tap. */
+function IdleLock() {
+  useIdleLock();
   return null;
 }
 
@@ -34,6 +39,7 @@ export function Shell() {
       <StatusBar barStyle="dark-content" />
       <RootNavigator />
       <IdleWarning />
+      <IdleLock />
       <Background />
       <OfflineCopies />
     </View>

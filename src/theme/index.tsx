@@ -1,3 +1,4 @@
+import memoize from 'lodash-es/memoize';
 import {
   createContext,
   type PropsWithChildren,
@@ -7,7 +8,7 @@ import {
   useMemo,
   useState,
 } from 'react';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
 import { create } from 'twrnc';
 import { colors, tailwindConfig } from '../../tailwind.config';
 import { useAppSelector } from '../store';
@@ -18,8 +19,22 @@ export type Color = keyof typeof colors;
 
 const NARROW_BELOW = 350;
 
+/**
+ * twrnc's `tw`, with each string of classes made into a style only once. twrnc would split and join
+ * the string at every render, and a browser would work out a plain object's CSS for every view.
+ */
+function stylesFor(textScale: number) {
+  const tailwind = create(tailwindConfig(textScale));
+  const style = memoize(
+    (classes: string) => StyleSheet.create({ style: tailwind.style(classes) }).style,
+  );
+  const tw = (strings: TemplateStringsArray, ...values: (string | number)[]) =>
+    style(String.raw(strings, ...values));
+  return Object.assign(tw, { style });
+}
+
 const themeFor = (textScale: number, isNarrow: boolean, reduceMotion: boolean) => ({
-  tw: create(tailwindConfig(textScale)),
+  tw: stylesFor(textScale),
   textScale,
   /** From this size, things that sit side by side are stacked. */
   isLargeText: textScale >= TEXT_SCALES.larger,

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
-import { Line } from 'react-native-svg';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Rows } from '../../src/components/ui';
 import { CATEGORY_LOOKS } from '../../src/constants/categories';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -113,11 +112,7 @@ test('bars are as tall as their amounts', async () => {
     }),
   });
   const chart = screen.getByLabelText(/January 2026: £900.00 in, £300.00 out/);
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
-  await pass(1000);
-  const heightOf = color => {
-    const { y1, y2 } = chart.findAllByType(Line).find(line => line.props.stroke === color).props;
-    return y2 - y1;
-  };
+  const styles = chart.findAllByType(View).map(view => StyleSheet.flatten(view.props.style));
+  const heightOf = color => styles.find(style => style?.backgroundColor === color).height;
   expect(heightOf(colors.green) / heightOf(colors.field)).toBeCloseTo(3);
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { matchesFilters } from '../../../domain/branches/filters';
 import { formatMiles } from '../../../domain/branches/places/distance';
 import { nearestTo } from '../../../domain/branches/search/nearest';
@@ -17,8 +18,11 @@ export function FindBranchRow() {
   const from = useTradingPlace()?.point;
   const lastUpdated = useLastUpdated(directory);
   const now = useNow();
-  const [nearest] =
-    data && from ? nearestTo(from, data.branches, matchesFilters([], data.calendar, now), 1) : [];
+  const nearest = useMemo(
+    () =>
+      data && from && nearestTo(from, data.branches, matchesFilters([], data.calendar, now), 1)[0],
+    [data, from, now],
+  );
   const shown = mine ?? nearest?.branch;
 
   function subtitle() {

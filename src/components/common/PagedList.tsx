@@ -1,13 +1,17 @@
+import memoize from 'lodash-es/memoize';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import type { PagedReading } from '../../hooks/useRead';
+import { useRowsInView } from '../../hooks/useRowsInView';
 import { useTheme } from '../../theme';
 import { Button, Rows, Section } from '../ui';
 import { Freshness } from './Freshness';
 import { NotLoaded } from './Loaded';
 import { Problem } from './Problem';
 import { usePullToRefresh } from './usePullToRefresh';
+
+const HEIGHTS = { titleBar: 60, heading: 40, row: 56 };
 
 interface PagedListProps<Item> {
   reading: PagedReading<Item>;
@@ -16,23 +20,32 @@ interface PagedListProps<Item> {
   /** Neighbours with the same heading share a card beneath it. */
   headingOf?(item: Item): string;
   header?: ReactNode;
+  /** The least height of all else on the screen but its title bar, `header` included. */
+  otherHeight?: number;
   empty: ReactElement;
 }
 
 /** A list that loads as it scrolls, with every state. It goes in a `<Screen scrolls={false}>`. */
 export function PagedList<Item extends { id: string }>(props: PagedListProps<Item>) {
-  const { reading, what, renderItem, headingOf, header, empty } = props;
+  const { reading, what, renderItem, headingOf, header, otherHeight = 0, empty } = props;
   const { data, error, hasMore, isLoadingMore, loadMore } = reading;
   const { tw } = useTheme();
   const isOnline = useOnline();
   const refreshControl = usePullToRefresh(reading.retry);
 
+  const headingAt = memoize((index: number) => data?.[index] && (headingOf?.(data[index]) ?? ''));
+  const startsCard = (index: number) => headingAt(index) !== headingAt(index - 1);
+  const rowsInView = useRowsInView(
+    data ?? [],
+    (_item, index) => HEIGHTS.row + (headingOf && startsCard(index) ? HEIGHTS.heading : 0),
+    HEIGHTS.titleBar + otherHeight,
+  );
+
   function row({ item, index }: { item: Item; index: number }) {
-    const heading = headingOf?.(item);
-    const sharesCard = (other?: Item) => !!other && headingOf?.(other) === heading;
-    const isFirst = !sharesCard(data?.[index - 1]);
+    const heading = headingAt(index);
+    const isFirst = startsCard(index);
     const part = (
-      <Rows isFirst={isFirst} isLast={!sharesCard(data?.[index + 1])}>
+      <Rows isFirst={isFirst} isLast={startsCard(index + 1)}>
         {renderItem(item)}
       </Rows>
     );
@@ -48,6 +61,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       data={data}
       keyExtractor={item => item.id}
       renderItem={row}
+      initialNumToRender={rowsInView}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

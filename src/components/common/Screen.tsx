@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -40,6 +41,7 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   } = props;
   const { tw, isLargeText } = useTheme();
   const { keyboard } = useDevice();
+  const route = useRoute();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
   const isPinned = !!footer && !(isLargeText && scrolls);
@@ -66,7 +68,10 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
       ) : (
         <View style={tw`flex-1`}>{children}</View>
       )}
-      <View style={[(isPinned || isTab) && tw.style(foot), { paddingBottom: insets.bottom }]}>
+      <View
+        testID={`${route.name}-foot`}
+        style={[(isPinned || isTab) && tw.style(foot), { paddingBottom: insets.bottom }]}
+      >
         {isPinned && <View style={tw`gap-2 px-4 py-3`}>{footer}</View>}
         {isTab && <TabBar />}
       </View>

@@ -1,4 +1,4 @@
-export { Deferred } from './Deferred';
+export { BelowTheFold } from './BelowTheFold';
 export { Freshness } from './Freshness';
 export { Loaded, NotLoaded } from './Loaded';
 export { Mark } from './Mark';

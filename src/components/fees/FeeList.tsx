@@ -11,6 +11,9 @@ import { FeeHistoryRow } from './FeeHistoryRow';
 import { FeeSummary } from './FeeSummary';
 import { Shortfall } from './Shortfall';
 
+const HEADER_HEIGHT = 400;
+const COMING_FEE_HEIGHT = 56;
+
 /** The fees ahead, from Home's answer, above the charges and refunds so far. */
 export function FeeList({ current, home }: { current: CurrentAccount; home: Reading<unknown> }) {
   const navigation = useNavigation();
@@ -37,6 +40,7 @@ export function FeeList({ current, home }: { current: CurrentAccount; home: Read
           <ComingFees current={current} />
         </>
       }
+      otherHeight={HEADER_HEIGHT + current.comingFees.length * COMING_FEE_HEIGHT}
       headingOf={() => 'Charges and refunds'}
       renderItem={item => <FeeHistoryRow item={item} />}
       empty={

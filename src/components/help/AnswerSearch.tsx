@@ -13,6 +13,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAnswerIndex } from '../../hooks/useAnswerIndex';
 import { usePrices } from '../../hooks/usePrices';
 import { usePaymentStop } from '../../hooks/useStops';
+import { useAppSelector } from '../../store';
+import { selectIsUnlocked } from '../../store/sessionSlice';
 import { useTheme } from '../../theme';
 import { MessageUsButton } from '../support/MessageUsButton';
 import { Button, Card, Row, Rows, SearchField, Section, Text } from '../ui';
@@ -63,9 +65,12 @@ const Results = memo(function Results({ query }: { query: string }) {
 const CommonQuestions = memo(function CommonQuestions() {
   const [showsAll, setShowsAll] = useState(false);
   const others = ANSWER_IDS.filter(id => !COMMON_ANSWER_IDS.includes(id));
+  const ids = showsAll ? [...COMMON_ANSWER_IDS, ...others] : COMMON_ANSWER_IDS;
+  // A customer's cases push all but the first questions out of sight, so the rest are drawn later.
+  const drawn = useDeferredValue(Infinity, useAppSelector(selectIsUnlocked) ? 2 : Infinity);
   return (
     <Section title="Common questions">
-      <AnswerRows ids={showsAll ? [...COMMON_ANSWER_IDS, ...others] : COMMON_ANSWER_IDS} />
+      <AnswerRows ids={ids.slice(0, drawn)} />
       {!showsAll && (
         <Button label="Show all questions" kind="link" onPress={() => setShowsAll(true)} />
       )}

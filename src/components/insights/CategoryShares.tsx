@@ -1,14 +1,45 @@
 import sumBy from 'lodash-es/sumBy';
 import { View } from 'react-native';
+import Svg, { Circle, G } from 'react-native-svg';
 import type { Category } from '../../../domain/transactions/categories';
 import { CATEGORY_LOOKS } from '../../constants/categories';
 import { colors, useTheme } from '../../theme';
-import { TONES } from '../../theme/tones';
+import { type Tone, TONES } from '../../theme/tones';
+import { BelowTheFold } from '../common';
 import { Card, Row, Rows, Section, Text } from '../ui';
 import { Figure } from './Figure';
-import { PieChart } from './giftedCharts';
 
 const RADIUS = 76;
+const THICKNESS = 30;
+const GAP = 2;
+const ROWS_IN_VIEW = 3;
+
+/** Each part is one dash on the stroke of a circle. They run clockwise from the top. */
+function Ring({ parts, total }: { parts: { value: number; tone: Tone }[]; total: number }) {
+  const middle = RADIUS - THICKNESS / 2;
+  const lengthOf = (value: number) => (2 * Math.PI * middle * value) / total;
+  const gap = parts.length > 1 ? GAP : 0;
+  return (
+    <Svg width={2 * RADIUS} height={2 * RADIUS}>
+      <G transform={`translate(${RADIUS} ${RADIUS}) rotate(-90)`}>
+        {parts.map(({ value, tone }, n) => (
+          <Circle
+            key={n}
+            r={middle}
+            fill="none"
+            stroke={colors[TONES[tone].color]}
+            strokeWidth={THICKNESS}
+            strokeDasharray={[
+              Math.max(lengthOf(value) - gap, lengthOf(value) / 2),
+              lengthOf(total),
+            ]}
+            transform={`rotate(${(360 * sumBy(parts.slice(0, n), 'value')) / total})`}
+          />
+        ))}
+      </G>
+    </Svg>
+  );
+}
 
 interface CategorySharesProps {
   title: string;
@@ -31,6 +62,17 @@ export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySh
     }));
   const description = [title, ...parts.map(part => `${part.label}: ${part.share}`)].join('. ');
 
+  const rows = parts.map(({ label, share, value, ...emblem }) => (
+    <Row
+      key={label}
+      crowded={false}
+      emblem={emblem}
+      title={label}
+      subtitle={share}
+      figure={format(value)}
+    />
+  ));
+
   return (
     <Section title={title}>
       <Rows>
@@ -42,35 +84,15 @@ export function CategoryShares({ title, amounts, format, whenEmpty }: CategorySh
         {/* The ring is hidden at large text, because the rows then lose the coloured icons that explain it. */}
         {parts.length > 0 && !isLargeText && (
           <Card>
-            <Figure description={description} minHeight={2 * RADIUS}>
-              {() => (
-                <View style={tw`items-center`}>
-                  <PieChart
-                    donut
-                    radius={RADIUS}
-                    innerRadius={RADIUS * 0.6}
-                    strokeWidth={2}
-                    strokeColor={colors.card}
-                    data={parts.map(({ value, tone }) => ({
-                      value,
-                      color: colors[TONES[tone].color],
-                    }))}
-                  />
-                </View>
-              )}
+            <Figure description={description}>
+              <View style={tw`items-center`}>
+                <Ring parts={parts} total={total} />
+              </View>
             </Figure>
           </Card>
         )}
-        {parts.map(({ label, share, value, ...emblem }) => (
-          <Row
-            key={label}
-            crowded={false}
-            emblem={emblem}
-            title={label}
-            subtitle={share}
-            figure={format(value)}
-          />
-        ))}
+        {rows.slice(0, ROWS_IN_VIEW)}
+        <BelowTheFold>{rows.slice(ROWS_IN_VIEW)}</BelowTheFold>
       </Rows>
     </Section>
   );

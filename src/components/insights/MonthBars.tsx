@@ -1,14 +1,17 @@
 import { View } from 'react-native';
-import { axisFor } from '../../../domain/insights/axis';
+import { axisFor, formatMark } from '../../../domain/insights/axis';
 import type { MonthInsight } from '../../../domain/insights/model';
 import { formatMonth } from '../../../domain/time/format';
-import { type Color, colors, useTheme } from '../../theme';
+import { type Color, useTheme } from '../../theme';
 import { Card, Section, Text } from '../ui';
-import { Plot } from './Plot';
+import { Figure } from './Figure';
 
 export const MONTHS_A_CHART = 6;
 
-const BAR_GAP = 2;
+/** Of the part of a chart between its lowest and highest rules. */
+export const PLOT_HEIGHT = 144;
+
+const CAPTION_HEIGHT = 16;
 
 export interface Series {
   label: string;
@@ -26,45 +29,68 @@ interface MonthBarsProps {
   sign?: string;
 }
 
-/** A bar for each series in each month, drawn as the strips under a line that is not shown. */
+/**
+ * A bar for each series in each month. They are plain views, which need no measuring first, so they
+ * are in the screen's first frame.
+ */
 export function MonthBars({ title, months, chosen, series, sign }: MonthBarsProps) {
-  const { tw, isLargeText } = useTheme();
+  const { tw, isLargeText, textScale } = useTheme();
   const sentences = months.map(
     month => `${formatMonth(month.month)}: ${series.map(each => each.wordsFor(month)).join(', ')}.`,
   );
 
-  const names = months.map(({ month }) => formatMonth(month).slice(0, isLargeText ? 1 : 3));
+  const { high, marks } = axisFor(
+    series.flatMap(each => months.map(each.heightOf)).filter(height => height > 0),
+  );
+  const lineHeight = Math.round(CAPTION_HEIGHT * textScale);
+  const marksDown = [...marks].reverse();
 
-  function draw(width: number) {
-    const spacing = width / MONTHS_A_CHART / (series.length + 1);
-    const barsOf = (month: MonthInsight) =>
-      series.map(({ heightOf, color }) => ({
-        value: heightOf(month),
-        showStrip: heightOf(month) > 0,
-        stripColor: colors[color],
-      }));
-    return {
-      data: months.flatMap(month => [...barsOf(month), { value: 0 }]),
-      color: colors.transparent,
-      initialSpacing: spacing,
-      spacing,
-      stripWidth: spacing - BAR_GAP,
-      stripOpacity: 1,
-    };
-  }
+  const column = (month: MonthInsight) => (
+    <View key={month.month} style={tw`w-1/${MONTHS_A_CHART} gap-2`}>
+      <View style={tw`h-[${PLOT_HEIGHT}px] flex-row items-end justify-center gap-0.5`}>
+        {series.map(({ label, color, heightOf }) => (
+          <View
+            key={label}
+            style={[
+              tw`w-1/${series.length + 1} bg-${color}`,
+              { height: (Math.max(0, heightOf(month)) / high) * PLOT_HEIGHT },
+            ]}
+          />
+        ))}
+      </View>
+      <Text
+        variant="caption"
+        color={month === chosen ? 'ink' : 'secondary'}
+        centred
+        style={month === chosen && tw`underline`}
+      >
+        {formatMonth(month.month).slice(0, isLargeText ? 1 : 3)}
+      </Text>
+    </View>
+  );
 
   return (
     <Section title={title}>
       <Card>
-        <Plot
-          inColumns
-          description={[`${title}.`, ...sentences].join(' ')}
-          axis={axisFor(series.flatMap(each => months.map(each.heightOf)))}
-          sign={sign}
-          labels={Array.from({ length: MONTHS_A_CHART }, (_, n) => names[n] ?? '')}
-          chosen={months.indexOf(chosen)}
-          draw={draw}
-        />
+        <Figure description={[`${title}.`, ...sentences].join(' ')}>
+          <View style={tw`flex-row gap-2 pt-2`}>
+            <View style={tw`h-[${PLOT_HEIGHT + lineHeight}px] items-end justify-between`}>
+              {marksDown.map(mark => (
+                <Text key={mark} variant="caption" color="secondary">
+                  {formatMark(mark, sign)}
+                </Text>
+              ))}
+            </View>
+            <View style={tw`flex-1 flex-row mt-[${lineHeight / 2}px]`}>
+              <View style={tw`absolute w-full h-[${PLOT_HEIGHT + 1}px] justify-between`}>
+                {marksDown.map(mark => (
+                  <View key={mark} style={tw`h-px bg-line`} />
+                ))}
+              </View>
+              {months.map(column)}
+            </View>
+          </View>
+        </Figure>
         <View aria-hidden style={tw`flex-row flex-wrap justify-center gap-x-4`}>
           {series.map(({ label, color }) => (
             <View key={label} style={tw`flex-row items-center gap-2`}>

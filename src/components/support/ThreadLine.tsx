@@ -5,9 +5,9 @@ import { Text } from '../ui';
 /** A date between messages or, ruled in green, where the new ones start. */
 export function ThreadLine({ label, ruled }: { label: string; ruled: boolean }) {
   const { tw } = useTheme();
-  const rule = <View style={tw`grow h-px ${ruled ? 'bg-green' : ''}`} />;
+  const rule = ruled && <View style={tw`grow h-px bg-green`} />;
   return (
-    <View style={tw`flex-row items-center gap-2 py-2`}>
+    <View style={tw`flex-row items-center justify-center gap-2 py-2`}>
       {rule}
       <Text
         role="heading"

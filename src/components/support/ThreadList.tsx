@@ -91,7 +91,7 @@ export function ThreadList() {
         tabIndex={0}
         data={rows}
         renderItem={renderRow}
-        windowSize={7}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={tw`grow justify-end px-4 py-2`}
         onEndReached={() => mayLoad && earlier.mutate()}

@@ -1,8 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FlatList, NativeScrollEvent } from 'react-native';
+import { useRowsInView } from '../../hooks/useRowsInView';
 import type { ThreadRow } from './threadRows';
 
-const FIRST_ROWS = 15;
+const LEAST_HEIGHTS = { message: 78, outgoing: 78, date: 32, new: 32, titleAndComposer: 132 };
 const MEASURE_WAIT_MS = 50;
 const NEAR_THE_END = 80;
 
@@ -60,10 +61,15 @@ export function useThreadScroll(rows: ThreadRow[], isUpdating: boolean) {
     return () => clearInterval(timer);
   }, [target]);
 
+  const rowsInView = useRowsInView(
+    rows,
+    ({ kind }) => LEAST_HEIGHTS[kind],
+    LEAST_HEIGHTS.titleAndComposer,
+  );
   const listProps = {
     ref,
     maintainVisibleContentPosition,
-    initialNumToRender: Math.max(FIRST_ROWS, newLine + 1),
+    initialNumToRender: Math.max(rowsInView, newLine + 1),
     onScroll({ nativeEvent }: { nativeEvent: NativeScrollEvent }) {
       setIsScrolledBack(nativeEvent.contentOffset.y > NEAR_THE_END);
     },

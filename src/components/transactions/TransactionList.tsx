@@ -31,6 +31,7 @@ interface TransactionListProps {
   header?: ReactNode;
   /** The read that `header` shows, so that the list's age and Retry cover it too. */
   headerReading?: Reading<unknown>;
+  otherHeight?: number;
   empty?: ReactElement;
 }
 
@@ -45,6 +46,7 @@ export function TransactionList(props: TransactionListProps) {
       headingOf={({ postedAt }) => formatDayHeading(ukDate(postedAt), today)}
       renderItem={item => <TransactionRow transaction={item} aside={item.reference} />}
       header={header}
+      otherHeight={props.otherHeight}
       empty={empty}
     />
   );

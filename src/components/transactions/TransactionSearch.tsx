@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import {
   isFiltering,
@@ -7,7 +7,7 @@ import {
 } from '../../../domain/transactions/filter';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useTheme } from '../../theme';
-import { Deferred, Placeholder } from '../common';
+import { Placeholder } from '../common';
 import { Button, SearchField } from '../ui';
 import { FilterButton, FilterPills } from './TransactionFilters';
 import { TransactionList } from './TransactionList';
@@ -22,6 +22,33 @@ const NoMatches = ({ onClear }: { onClear(): void }) => (
   </Placeholder>
 );
 
+/** Of the search field and the tab bar. */
+const OTHER_HEIGHT = 120;
+
+interface MatchesProps {
+  accountId: string;
+  search: string;
+  chosen: TransactionFilter;
+  empty: ReactElement;
+  onChoose(filter: TransactionFilter): void;
+  onClear(): void;
+}
+
+/** Memoised, so that a key draws only the search field. */
+const Matches = memo(function Matches(props: MatchesProps) {
+  const { accountId, search, chosen, empty, onChoose, onClear } = props;
+  const filter = { ...chosen, search };
+  return (
+    <TransactionList
+      accountId={accountId}
+      filter={filter}
+      header={<FilterPills filter={chosen} onChange={onChoose} />}
+      otherHeight={OTHER_HEIGHT}
+      empty={isFiltering(filter) ? <NoMatches onClear={onClear} /> : empty}
+    />
+  );
+});
+
 /** An account's list, under its search field and filters. */
 export function TransactionSearch({
   accountId,
@@ -35,12 +62,13 @@ export function TransactionSearch({
   const [chosen, setChosen] = useState<TransactionFilter>({});
   const debounced = useDebounced(typed.trim());
   // Typing is debounced, but clearing the field takes effect at once.
-  const filter = { ...chosen, search: typed && debounced };
+  const search = useDeferredValue(typed && debounced);
+  const shownChoice = useDeferredValue(chosen);
 
-  function clear() {
+  const clear = useCallback(() => {
     setTyped('');
     setChosen({});
-  }
+  }, []);
 
   return (
     <>
@@ -56,14 +84,14 @@ export function TransactionSearch({
         </View>
         <FilterButton filter={chosen} onChange={setChosen} />
       </View>
-      <Deferred>
-        <TransactionList
-          accountId={accountId}
-          filter={filter}
-          header={<FilterPills filter={chosen} onChange={setChosen} />}
-          empty={isFiltering(filter) ? <NoMatches onClear={clear} /> : empty}
-        />
-      </Deferred>
+      <Matches
+        accountId={accountId}
+        search={search}
+        chosen={shownChoice}
+        empty={empty}
+        onChoose={setChosen}
+        onClear={clear}
+      />
     </>
   );
 }

@@ -2,6 +2,7 @@ import {
   MaterialIcons,
   type MaterialIconsIconName,
 } from '@react-native-vector-icons/material-icons/static';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { type Color, colors, useTheme } from '../../theme';
 import { type Tone, TONES } from '../../theme/tones';
@@ -15,9 +16,9 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds an icon carries the label. */
-export const Icon = ({ name, color = 'ink', size = 24 }: IconProps) => (
-  <MaterialIcons name={name} size={size} color={colors[color]} aria-hidden />
-);
+export const Icon = memo(function Icon({ name, color = 'ink', size = 24 }: IconProps) {
+  return <MaterialIcons name={name} size={size} color={colors[color]} aria-hidden />;
+});
 
 const SHAPES = {
   tile: { classes: 'size-10 rounded-control', size: 22 },
@@ -30,7 +31,11 @@ export interface Emblem {
   tone: Tone;
 }
 
-export function IconTile({ icon, tone, shape = 'tile' }: Emblem & { shape?: keyof typeof SHAPES }) {
+export const IconTile = memo(function IconTile({
+  icon,
+  tone,
+  shape = 'tile',
+}: Emblem & { shape?: keyof typeof SHAPES }) {
   const { tw } = useTheme();
   const { classes, size } = SHAPES[shape];
   // Grey's usual tint is the colour of the page, so a grey disc needs a darker one.
@@ -40,4 +45,4 @@ export function IconTile({ icon, tone, shape = 'tile' }: Emblem & { shape?: keyo
       <Icon name={icon} color={TONES[tone].color} size={size} />
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { type Color, useTheme } from '../../theme';
 
@@ -27,8 +28,14 @@ interface TextProps extends NativeTextProps {
 }
 
 /** The theme has already allowed for the phone's text size, so native scaling is off. */
-export function Text({ variant = 'body', color = 'ink', centred, style, ...rest }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color = 'ink',
+  centred,
+  style,
+  ...rest
+}: TextProps) {
   const { tw } = useTheme();
   const classes = `${VARIANTS[variant]} text-${color} max-w-full ${centred ? 'text-center' : ''}`;
   return <NativeText allowFontScaling={false} style={[tw.style(classes), style]} {...rest} />;
-}
+});

@@ -1,4 +1,4 @@
-import { Deferred, Screen } from '../../components/common';
+import { BelowTheFold, Screen } from '../../components/common';
 import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Row } from '../../components/ui';
@@ -6,14 +6,14 @@ import { moreMenu } from '../../constants/menu';
 import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
+const GROUPS_IN_VIEW = 3;
+
 export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const home = useHome().data;
   const hasAccount = [home?.current, home?.savings].some(
     each => each && each.account.status !== 'closed',
   );
-  const [first, ...later] = moreMenu(home).map(group => (
-    <MenuSection key={group.title} {...group} />
-  ));
+  const groups = moreMenu(home).map(group => <MenuSection key={group.title} {...group} />);
   return (
     <Screen isTab title="More">
       {!!home?.businessName && (
@@ -24,11 +24,11 @@ export function MoreScreen({ navigation }: ScreenProps<'More'>) {
           onPress={() => navigation.navigate(hasAccount ? 'GetPaid' : 'Profile')}
         />
       )}
-      {first}
-      <Deferred>
-        {later}
+      {groups.slice(0, GROUPS_IN_VIEW)}
+      <BelowTheFold>
+        {groups.slice(GROUPS_IN_VIEW)}
         <SignOutButton kind="danger" />
-      </Deferred>
+      </BelowTheFold>
     </Screen>
   );
 }

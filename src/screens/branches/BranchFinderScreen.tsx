@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { LONGEST_SEARCH } from '../../../domain/branches/search';
 import { BranchResults } from '../../components/branches/BranchResults';
 import { LocationProblem } from '../../components/branches/LocationProblem';
-import { Deferred, NotLoaded, Screen } from '../../components/common';
+import { NotLoaded, Screen } from '../../components/common';
 import { Button, SearchField } from '../../components/ui';
 import { useDirectory } from '../../hooks/useBranches';
 import { useNearMe } from '../../hooks/useBranchSearch';
@@ -15,6 +15,20 @@ export function BranchFinderScreen() {
   const reading = useDirectory();
   const [query, setQuery] = useState('');
   const nearMe = useNearMe();
+
+  // Deferred, so that a key never waits for the search or its rows.
+  const results = useDeferredValue(
+    reading.data && (
+      <BranchResults
+        reading={reading}
+        directory={reading.data}
+        query={query}
+        position={nearMe.position}
+      >
+        {nearMe.failure && <LocationProblem failure={nearMe.failure} />}
+      </BranchResults>
+    ),
+  );
 
   function searchFor(typed: string) {
     nearMe.forget();
@@ -50,16 +64,7 @@ export function BranchFinderScreen() {
               onPress={searchNearMe}
             />
           </View>
-          <Deferred>
-            <BranchResults
-              reading={reading}
-              directory={reading.data}
-              query={query}
-              position={nearMe.position}
-            >
-              {nearMe.failure && <LocationProblem failure={nearMe.failure} />}
-            </BranchResults>
-          </Deferred>
+          {results}
         </>
       ) : (
         <NotLoaded reading={reading} what="our branches" />

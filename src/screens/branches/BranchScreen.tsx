@@ -6,7 +6,7 @@ import { CounterRow } from '../../components/branches/CounterRow';
 import { DirectoryAge } from '../../components/branches/DirectoryAge';
 import { FeatureList } from '../../components/branches/FeatureList';
 import { NextDays } from '../../components/branches/NextDays';
-import { Loaded, Placeholder, Screen } from '../../components/common';
+import { BelowTheFold, Loaded, Placeholder, Screen } from '../../components/common';
 import { Button } from '../../components/ui';
 import { useDirectory } from '../../hooks/useBranches';
 import type { ScreenProps } from '../../types/navigation';
@@ -28,9 +28,12 @@ export function BranchScreen({ navigation, route }: ScreenProps<'Branch'>) {
               <BranchNotices branch={branch} directory={directory} />
               <CounterRow branch={branch} />
               <NextDays branch={branch} calendar={directory.calendar} />
+
               <FeatureList title="Services" among={SERVICES} branch={branch} />
-              <FeatureList title="Access" among={ACCESS} branch={branch} />
-              <DirectoryAge reading={reading} />
+              <BelowTheFold>
+                <FeatureList title="Access" among={ACCESS} branch={branch} />
+                <DirectoryAge reading={reading} />
+              </BelowTheFold>
             </>
           ) : (
             <Placeholder

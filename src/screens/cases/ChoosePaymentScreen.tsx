@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { PROBLEM_LABELS, problemsWith } from '../../../domain/cases/disputes';
 import { formatDayHeading } from '../../../domain/time/format';
 import { ukDate } from '../../../domain/time/ukTime';
 import { MAX_SEARCH_LENGTH } from '../../../domain/transactions/filter';
-import { Deferred, NotLoaded, PagedList, Placeholder, Screen } from '../../components/common';
+import { NotLoaded, PagedList, Placeholder, Screen } from '../../components/common';
 import { MessageUsButton } from '../../components/support/MessageUsButton';
 import { TransactionRow } from '../../components/transactions/TransactionRow';
 import { Row, SearchField } from '../../components/ui';
@@ -40,12 +40,38 @@ function UnsentReports() {
   ));
 }
 
+const SEARCH_HEIGHT = 56;
+
+/** Memoised, so that a key draws only the search field. */
+const Matches = memo(function Matches({
+  accountId,
+  search,
+}: {
+  accountId: string;
+  search: string;
+}) {
+  const today = useToday();
+  const reading = useTransactions(accountId, { search });
+  const data = reading.data?.filter(entry => problemsWith(entry).length > 0);
+  return (
+    <PagedList
+      reading={{ ...reading, data }}
+      what="your payments and fees"
+      headingOf={({ postedAt }) => formatDayHeading(ukDate(postedAt), today)}
+      renderItem={entry => (
+        <TransactionRow transaction={entry} aside={entry.reference} opens="ReportProblem" />
+      )}
+      header={<UnsentReports />}
+      otherHeight={SEARCH_HEIGHT}
+      empty={<NoPayments />}
+    />
+  );
+});
+
 function PaymentsOut({ accountId }: { accountId: string }) {
   const { tw } = useTheme();
-  const today = useToday();
   const [typed, setTyped] = useState('');
-  const reading = useTransactions(accountId, { search: useDebounced(typed.trim()) });
-  const data = reading.data?.filter(entry => problemsWith(entry).length > 0);
+  const search = useDebounced(typed.trim());
   return (
     <>
       <View style={tw`px-4 py-1`}>
@@ -57,18 +83,7 @@ function PaymentsOut({ accountId }: { accountId: string }) {
           onChange={setTyped}
         />
       </View>
-      <Deferred>
-        <PagedList
-          reading={{ ...reading, data }}
-          what="your payments and fees"
-          headingOf={({ postedAt }) => formatDayHeading(ukDate(postedAt), today)}
-          renderItem={entry => (
-            <TransactionRow transaction={entry} aside={entry.reference} opens="ReportProblem" />
-          )}
-          header={<UnsentReports />}
-          empty={<NoPayments />}
-        />
-      </Deferred>
+      <Matches accountId={accountId} search={search} />
     </>
   );
 }

@@ -16,6 +16,8 @@ import { useFeeHistory } from '../../hooks/useFees';
 import { useHome } from '../../hooks/useHome';
 import type { ScreenProps } from '../../types/navigation';
 
+const HEADER_HEIGHT = 220;
+
 function Totals({ accountId, paid }: { accountId: string; paid: FeesPaid }) {
   const navigation = useNavigation();
   const { from, to } = paid;
@@ -55,6 +57,7 @@ function History({ account }: { account: Pick<Account, 'id' | 'openedAt'> }) {
           {paid && <Totals accountId={account.id} paid={paid} />}
         </>
       }
+      otherHeight={HEADER_HEIGHT}
       headingOf={({ date }) => formatMonth(monthOf(date))}
       renderItem={item => <FeeHistoryRow item={item} />}
       empty={

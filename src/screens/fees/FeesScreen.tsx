@@ -1,4 +1,4 @@
-import { Deferred, Loaded, Placeholder, Screen } from '../../components/common';
+import { Loaded, Placeholder, Screen } from '../../components/common';
 import { FeeList } from '../../components/fees/FeeList';
 import { Button } from '../../components/ui';
 import { useHome } from '../../hooks/useHome';
@@ -10,9 +10,7 @@ export function FeesScreen({ navigation }: ScreenProps<'Fees'>) {
   return (
     <Screen title="Fees" scrolls={!current}>
       {current ? (
-        <Deferred>
-          <FeeList current={current} home={home} />
-        </Deferred>
+        <FeeList current={current} home={home} />
       ) : (
         <Loaded reading={home} what="your fees">
           {() => (

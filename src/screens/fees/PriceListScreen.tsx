@@ -4,7 +4,7 @@ import { FEE_FREE_MONTHS } from '../../../domain/fees/schedule';
 import { formatPrice } from '../../../domain/money/format';
 import { formatDate } from '../../../domain/time/format';
 import { CloseAccountRow } from '../../components/closing/CloseAccountRow';
-import { Loaded, Screen } from '../../components/common';
+import { BelowTheFold, Loaded, Screen } from '../../components/common';
 import { AnnouncedPrices } from '../../components/fees/AnnouncedPrices';
 import { Callout, Card, Row, Rows, Section, Text } from '../../components/ui';
 import { usePriceList, usePrices } from '../../hooks/usePrices';
@@ -67,16 +67,18 @@ export function PriceListScreen() {
                 ))}
               </Rows>
             </Section>
-            <Section title="Exchange rates">
-              <Card>
-                <Text variant="small">{EXCHANGE_RATE}</Text>
-              </Card>
-            </Section>
-            <Callout
-              title="No surprises"
-              text={`We tell you at least ${RISE_NOTICE_MONTHS} months before a charge goes up or a limit comes down. If the monthly fee takes you below zero, there's no interest or penalty.`}
-            />
-            {!isChanging && <CloseAccountRow />}
+            <BelowTheFold>
+              <Section title="Exchange rates">
+                <Card>
+                  <Text variant="small">{EXCHANGE_RATE}</Text>
+                </Card>
+              </Section>
+              <Callout
+                title="No surprises"
+                text={`We tell you at least ${RISE_NOTICE_MONTHS} months before a charge goes up or a limit comes down. If the monthly fee takes you below zero, there's no interest or penalty.`}
+              />
+              {!isChanging && <CloseAccountRow />}
+            </BelowTheFold>
           </>
         )}
       </Loaded>

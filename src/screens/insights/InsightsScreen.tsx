@@ -1,4 +1,5 @@
 import { formatPence } from '../../../domain/money/format';
+import { BelowTheFold } from '../../components/common';
 import { CategoryShares } from '../../components/insights/CategoryShares';
 import { FlowDetails } from '../../components/insights/FlowDetails';
 import { MonthBars, type Series } from '../../components/insights/MonthBars';
@@ -41,10 +42,12 @@ export const InsightsScreen = () => (
           format={formatPence}
           whenEmpty="You spent nothing in this month."
         />
-        <Trend days={days} />
-        <Text variant="caption" color="secondary" centred>
-          Pending transactions and moves between your Coppice accounts are left out.
-        </Text>
+        <BelowTheFold>
+          <Trend days={days} />
+          <Text variant="caption" color="secondary" centred>
+            Pending transactions and moves between your Coppice accounts are left out.
+          </Text>
+        </BelowTheFold>
       </>
     )}
   </MonthlyReport>

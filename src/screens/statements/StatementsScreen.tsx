@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import uniq from 'lodash-es/uniq';
-import { Fragment } from 'react';
+import { Fragment, useDeferredValue } from 'react';
 import { formatPence } from '../../../domain/money/format';
 import type { ListedAccount } from '../../../domain/statements/calls';
 import { accountTitle } from '../../../domain/statements/model';
@@ -8,6 +8,7 @@ import type { IsoMonth } from '../../../domain/time/calendar';
 import { formatMonth } from '../../../domain/time/format';
 import { Loaded, Placeholder, Screen } from '../../components/common';
 import { Row, Rows, Section } from '../../components/ui';
+import { useRowsInView } from '../../hooks/useRowsInView';
 import { useStatements } from '../../hooks/useStatements';
 
 function StatementRow({ listed, month }: { listed: ListedAccount; month: IsoMonth }) {
@@ -24,11 +25,17 @@ function StatementRow({ listed, month }: { listed: ListedAccount; month: IsoMont
   );
 }
 
+const ROW_HEIGHT = 56;
+const TITLES_HEIGHT = 90;
+
 function Years({ listed }: { listed: ListedAccount }) {
-  return uniq(listed.months.map(month => month.slice(0, 4))).map(year => (
+  const inView = useRowsInView(listed.months, () => ROW_HEIGHT, TITLES_HEIGHT);
+  // The months that start out of sight are drawn just after the others.
+  const months = listed.months.slice(0, useDeferredValue(Infinity, inView));
+  return uniq(months.map(month => month.slice(0, 4))).map(year => (
     <Section key={year} title={`${year} · ${accountTitle(listed)}`}>
       <Rows>
-        {listed.months
+        {months
           .filter(month => month.startsWith(year))
           .map(month => (
             <StatementRow key={month} listed={listed} month={month} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { Deferred, Screen } from '../../components/common';
+import { Screen } from '../../components/common';
 import { Composer } from '../../components/support/Composer';
 import { ThreadList } from '../../components/support/ThreadList';
 import { IconButton } from '../../components/ui';
@@ -30,9 +30,7 @@ export function MessagesScreen({ navigation }: ScreenProps<'Messages'>) {
   );
   return (
     <Screen isHelp title="Messages" action={<ShareButton />} scrolls={false} footer={<Composer />}>
-      <Deferred>
-        <ThreadList />
-      </Deferred>
+      <ThreadList />
     </Screen>
   );
 }
