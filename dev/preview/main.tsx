@@ -6,6 +6,7 @@ import { firebaseBackend } from '../../src/services/firebaseBackend';
 import { colors } from '../../tailwind.config';
 import { openEmulatedFirebase } from '../emulatedFirebase';
 import { LOOPBACK } from '../emulators/address';
+import { addFloorScreen } from './floorScreen';
 import { enterGrantedSession } from './grantedSession';
 import { Office } from './office/Office';
 import { browserDevice } from './phone/device';
@@ -17,6 +18,7 @@ async function phone() {
   const services = openEmulatedFirebase(LOOPBACK, EMULATOR_PORTS, browserLocalPersistence);
   const backend = firebaseBackend(services, browserMedia);
   await enterGrantedSession(backend);
+  if (location.search === '?floor') addFloorScreen();
   return <App device={browserDevice} backend={backend} />;
 }
 
