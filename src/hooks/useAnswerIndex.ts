@@ -11,8 +11,15 @@ export function useAnswerIndex(): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
     if (isReady) return undefined;
-    const timer = setInterval(() => indexNextAnswer() || setIsReady(true), STEP_GAP_MS);
-    return () => clearInterval(timer);
+    let timer: ReturnType<typeof setInterval> | undefined;
+    // It starts at the next frame, so that no step holds up the drawing of the screen.
+    const frame = requestAnimationFrame(() => {
+      timer = setInterval(() => indexNextAnswer() || setIsReady(true), STEP_GAP_MS);
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearInterval(timer);
+    };
   }, [isReady]);
   return isReady;
 }
