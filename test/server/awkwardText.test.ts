@@ -61,7 +61,7 @@ test.each([
 
 test('the network’s own ids break nothing, and go back to it exactly as they came', () =>
   forAwkwardText(async text => {
-    const sendBack = jest.spyOn(bank.network, 'sendBack').mockResolvedValue();
+    const sendBack = vi.spyOn(bank.network, 'sendBack').mockResolvedValue();
     await report(bank, incomingTo(payer, { id: text, sortCode: text, accountNumber: text }));
     expect(sendBack.mock.lastCall[0]).toEqual({ id: text, reason: 'no_such_account' });
     expect(await report(bank, { type: 'completed', paymentId: `a/${text}` })).toEqual({
@@ -71,9 +71,10 @@ test('the network’s own ids break nothing, and go back to it exactly as they c
 
 test('a bank can hold any name for a payee, and reject their payment for any reason', () =>
   forAwkwardText(async text => {
-    jest
-      .spyOn(bank.network, 'checkName')
-      .mockResolvedValueOnce({ nameCheck: 'close', actualName: text });
+    vi.spyOn(bank.network, 'checkName').mockResolvedValueOnce({
+      nameCheck: 'close',
+      actualName: text,
+    });
     const details = { ...OTHER_BANKS.fixings, despite: 'close' };
     const { payee, actualName } = await payer.call('addPayee', details);
     const { id: paymentId } = await payer.pay(100, payee.id);

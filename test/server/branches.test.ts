@@ -62,7 +62,7 @@ test('a refused file or a publish that is cut off leaves the old directory', asy
   for (const file of ['<html>', '{}', fileOf([{}]), ' '.repeat(20 * 2 ** 20 + 1)])
     expect(await outcomeOf(publish(file))).toBe('invalid_input');
 
-  jest.spyOn(bank.db, 'runTransaction').mockRejectedValueOnce(new Error('Cut off'));
+  vi.spyOn(bank.db, 'runTransaction').mockRejectedValueOnce(new Error('Cut off'));
   await expect(publish(fileOf([TOWYN]))).rejects.toThrow('Cut off');
   expect(await list()).toEqual(before);
 

@@ -17,7 +17,7 @@ const idsIn = async customer => (await fees.inboxOf(customer)).map(({ id }) => i
 /** Does `work` while the SMS provider refuses everything. */
 async function withTextsDown(work) {
   const { sms } = bank;
-  const send = jest.fn(() => Promise.reject(new Error('Down')));
+  const send = vi.fn(() => Promise.reject(new Error('Down')));
   bank.sms = { send };
   await work();
   bank.sms = sms;

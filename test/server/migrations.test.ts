@@ -57,7 +57,7 @@ test('a run stops in time, and the next carries on from where it stopped', async
 test('a write made after a document was listed is kept', async () => {
   const { bank, thing, steps } = await bankWithThings(1);
   const runTransaction = bank.db.runTransaction.bind(bank.db);
-  jest.spyOn(bank.db, 'runTransaction').mockImplementationOnce(async work => {
+  vi.spyOn(bank.db, 'runTransaction').mockImplementationOnce(async work => {
     await thing(0).update({ steps: FieldValue.arrayUnion('x') });
     return runTransaction(work);
   });

@@ -19,7 +19,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
-  sendBack = jest.spyOn(bank.network, 'sendBack').mockClear();
+  sendBack = vi.spyOn(bank.network, 'sendBack').mockClear();
 });
 
 const queue = async () => (await bank.agent.call('listNetworkExceptions', {})).items;

@@ -95,7 +95,7 @@ describe('a submitted payment', () => {
   });
 
   test('is resent under the same id until it has an outcome', async () => {
-    const send = jest.spyOn(bank.network, 'send').mockRejectedValueOnce(new Error('Down'));
+    const send = vi.spyOn(bank.network, 'send').mockRejectedValueOnce(new Error('Down'));
     const payment = await payer.pay(500);
     expect(payment.status).toBe('submitted');
     await jobs.resendPayments.run(bank);
@@ -145,7 +145,7 @@ describe('an incoming payment', () => {
   });
 
   test('is sent back from a closed or unknown account', async () => {
-    const sendBack = jest.spyOn(bank.network, 'sendBack');
+    const sendBack = vi.spyOn(bank.network, 'sendBack');
     const gone = await addCustomer(bank);
     const credited = incomingTo(gone, { kind: 'international', amountPence: 300 });
     await report(bank, credited);

@@ -57,7 +57,7 @@ test("a new address signs in with the same password, unless it is another custom
 
   const change = { ...about, email: newPerson().email };
   expect(await outcomeOf(bank.agent.call('changeEmail', change))).toBe('needs_approval');
-  jest.spyOn(bank.auth, 'updateUser').mockRejectedValueOnce(new Error('Cut off'));
+  vi.spyOn(bank.auth, 'updateUser').mockRejectedValueOnce(new Error('Cut off'));
   await expect(withApproval(bank, 'changeEmail', change)).rejects.toThrow('Cut off');
   await withApproval(bank, 'changeEmail', change);
 

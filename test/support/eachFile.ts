@@ -1,8 +1,6 @@
 // Vitest runs this before each test file. Files share a worker's libraries, and nothing else.
 import './serverLog';
 
-globalThis.jest = vi;
-
 afterAll(() => {
   vi.useRealTimers();
   vi.restoreAllMocks();
