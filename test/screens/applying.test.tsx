@@ -5,6 +5,7 @@ import { NO_ANSWERS } from '../../domain/applications/answers';
 import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';
+import { onBothPlatforms } from './support/platforms';
 import { pass, renderApp, signedInStorage } from './support/renderApp';
 import { press } from './support/thread';
 
@@ -129,32 +130,34 @@ test("an upload that ends after its step was left can't reach whichever draft is
   expect(storage.get('coppice.state')).not.toContain('late-key');
 });
 
-test('a photo that is not yet accepted outlasts a lock, and then replaces the old file', async () => {
-  function Viewfinder({ ref, onReady }) {
-    useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: 'file:///tmp/new.jpg' }) }));
-    useEffect(onReady, [onReady]);
-    return null;
-  }
-  const put = jest.fn(async () => 'new-key');
-  const { device, storage } = await openDraft(
-    { idDoc: { ...ANSWERS.idDoc, key: null } },
-    {
-      slices: { biometrics: { label: 'Touch ID' } },
-      backend: { media: { put } },
-      device: { camera: { Viewfinder, requestPermission: async () => true } },
-    },
-  );
-  await press('Retake ID photo');
-  await press('Take photo');
-  await pass(IDLE_LOCK);
-  expect(screen.queryByLabelText('The photo that you took')).toBeNull();
+onBothPlatforms(() => {
+  test('a photo that is not yet accepted outlasts a lock, and then replaces the old file', async () => {
+    function Viewfinder({ ref, onReady }) {
+      useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: 'file:///tmp/new.jpg' }) }));
+      useEffect(onReady, [onReady]);
+      return null;
+    }
+    const put = jest.fn(async () => 'new-key');
+    const { device, storage } = await openDraft(
+      { idDoc: { ...ANSWERS.idDoc, key: null } },
+      {
+        slices: { biometrics: { label: 'Touch ID' } },
+        backend: { media: { put } },
+        device: { camera: { Viewfinder, requestPermission: async () => true } },
+      },
+    );
+    await press('Retake ID photo');
+    await press('Take photo');
+    await pass(IDLE_LOCK);
+    expect(screen.queryByLabelText('The photo that you took')).toBeNull();
 
-  device.biometrics.sign.mockResolvedValue({ signature: 'AAAA' });
-  await press('Unlock with Touch ID');
-  await press('Use photo');
-  expect(put.mock.calls).toEqual([['identity', 'file:///kept/new.jpg']]);
-  expect(storage.get('coppice.state')).not.toContain('file:');
-  expect(device.files.remove.mock.calls).toEqual([['id.jpg']]);
+    device.biometrics.sign.mockResolvedValue({ signature: 'AAAA' });
+    await press('Unlock with Touch ID');
+    await press('Use photo');
+    expect(put.mock.calls).toEqual([['identity', 'file:///kept/new.jpg']]);
+    expect(storage.get('coppice.state')).not.toContain('file:');
+    expect(device.files.remove.mock.calls).toEqual([['id.jpg']]);
+  });
 });
 
 test('Back from step 1 reaches the eligibility answers, where the business type can be put right', async () => {

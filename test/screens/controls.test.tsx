@@ -1,12 +1,13 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { parsePounds } from '../../domain/money/parse';
 import { CodeBoxes } from '../../src/components/signIn/CodeBoxes';
 import { AmountField, Button, Choice, Dropdown, TextField } from '../../src/components/ui';
 import { DayPicker } from '../../src/components/ui/DayPicker';
 import { MonthStepper } from '../../src/components/ui/MonthStepper';
+import { onBothPlatforms } from './support/platforms';
 
 const mockDevice = {
   hasDecimalComma: jest.fn(),
@@ -59,9 +60,7 @@ test.each([
   expect(screen.getAllByRole('button', { disabled: true })).toHaveLength(2);
 });
 
-describe.each(['ios', 'android'])('on %s', os => {
-  beforeEach(() => void jest.replaceProperty(Platform, 'OS', os));
-
+onBothPlatforms(() => {
   test.each([
     ['button', props => <Button label="Go" onPress={jest.fn()} {...props} />],
     ['switch', props => <Choice role="switch" label="Go" checked onPress={jest.fn()} {...props} />],

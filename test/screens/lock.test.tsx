@@ -5,6 +5,7 @@ import { IDLE_LOCK } from '../../domain/signIn/policy';
 import { SECOND } from '../../domain/time/clock';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { homeWith } from './support/home';
+import { onBothPlatforms } from './support/platforms';
 import { pass, renderApp } from './support/renderApp';
 import { press } from './support/thread';
 
@@ -67,31 +68,33 @@ test('a phone that is removed while locked is wiped', async () => {
   expect([...storage.values()].join()).not.toMatch(/Harbour|"nia"/);
 });
 
-test('live updates reconnect when the network or the app comes back, and not when it goes', async () => {
-  const listeners = listenersOf(AppState);
-  const becomes = state => act(async () => [...listeners].forEach(listener => listener(state)));
-  const { backend, emit } = await renderApp({ answers: { getHome } });
-  await emit('network', false);
-  await becomes('background');
-  expect(backend.reconnect).not.toHaveBeenCalled();
-  await emit('network', true);
-  expect(backend.reconnect).toHaveBeenCalledTimes(1);
-  await becomes('active');
-  expect(backend.reconnect).toHaveBeenCalledTimes(2);
-});
+onBothPlatforms(() => {
+  test('live updates reconnect when the network or the app comes back, and not when it goes', async () => {
+    const listeners = listenersOf(AppState);
+    const becomes = state => act(async () => [...listeners].forEach(listener => listener(state)));
+    const { backend, emit } = await renderApp({ answers: { getHome } });
+    await emit('network', false);
+    await becomes('background');
+    expect(backend.reconnect).not.toHaveBeenCalled();
+    await emit('network', true);
+    expect(backend.reconnect).toHaveBeenCalledTimes(1);
+    await becomes('active');
+    expect(backend.reconnect).toHaveBeenCalledTimes(2);
+  });
 
-test("a lock empties the sheet beneath the phone's picker, and dismisses it only after the picker", async () => {
-  const { device } = await renderApp({ answers: { getHome }, backend: { media: {} } });
-  let backOut;
-  device.files.pick.mockReturnValue(new Promise(resolve => (backOut = resolve)));
-  act(() => navigationRef.navigate('Messages'));
-  await pass(SECOND);
-  await press('Attach a file');
-  await press(/^Choose a PDF/);
-  await pass(IDLE_LOCK);
-  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
-  expect(screen.queryByText('Choose a PDF', { includeHiddenElements: true })).toBeNull();
-  backOut(null);
-  await pass(10);
-  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  test("a lock empties the sheet beneath the phone's picker, and dismisses it only after the picker", async () => {
+    const { device } = await renderApp({ answers: { getHome }, backend: { media: {} } });
+    let backOut;
+    device.files.pick.mockReturnValue(new Promise(resolve => (backOut = resolve)));
+    act(() => navigationRef.navigate('Messages'));
+    await pass(SECOND);
+    await press('Attach a file');
+    await press(/^Choose a PDF/);
+    await pass(IDLE_LOCK);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(1);
+    expect(screen.queryByText('Choose a PDF', { includeHiddenElements: true })).toBeNull();
+    backOut(null);
+    await pass(10);
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+  });
 });
