@@ -5,6 +5,7 @@ import pick from 'lodash-es/pick';
 import uniqBy from 'lodash-es/uniqBy';
 import * as v from 'valibot';
 import { nameVerdictSchema } from '../../domain/payments/model';
+import { derivedId } from '../../functions/src/core/derivedId';
 import type { NetworkRequest, OutgoingPayment } from '../../functions/src/core/paymentNetwork';
 import { PROVIDER_DEADLINE } from '../../functions/src/core/providers';
 import { eventSchema } from '../../functions/src/payments/eventSchema';
@@ -137,10 +138,13 @@ export const networkSuite: Suite<NetworkSandbox> = {
       assertDelivered(sandbox, paymentAbroad(sandbox)),
 
     async 'Pays a repeated id only once'(sandbox) {
-      const payment = paymentTo(sandbox, 'open');
+      // A closing account's pay-out has an id in this form. After a restore, its amount can differ.
+      const payment = { ...paymentTo(sandbox, 'open'), id: derivedId(randomUUID()) };
+      const larger = { ...payment, amountPence: payment.amountPence + 1 };
       await repeatedly(() => sandbox.connect().send(payment));
       await assertPaidOnce(sandbox, payment);
       await sandbox.connect().send(payment);
+      await Promise.allSettled([sandbox.connect().send(larger)]);
       await assertPaidOnce(sandbox, payment);
     },
 

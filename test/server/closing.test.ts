@@ -11,7 +11,9 @@ import { openAccount } from '../../functions/src/accounts/open';
 import { accounts } from '../../functions/src/accounts/records';
 import { transact } from '../../functions/src/core/transact';
 import { jobs } from '../../functions/src/jobs';
-import { liftAsAgent } from '../support/cases';
+import { transactionsOf } from '../../functions/src/ledger/records';
+import { payments } from '../../functions/src/payments/records';
+import { entryIdOf, liftAsAgent } from '../support/cases';
 import { closingRequest } from '../support/closing';
 import { feeSteps } from '../support/fees';
 import { addPayer, incomingTo } from '../support/payments';
@@ -167,6 +169,27 @@ test('a stop holds the balance, a rejection asks for another account, and late m
   await conclude('completed');
   expect(await advance(customer)).toBe('closed');
   expect(sent.map(({ amountPence }) => amountPence)).toEqual([10_000, 10_000, 700]);
+  expect(new Set(sent.map(({ id }) => id)).size).toBe(3);
+});
+
+test('a bank restored to before a pay-out sends it again under the same id', async () => {
+  const customer = await open();
+  const { accountId } = customer;
+  await ask(customer);
+  const backup = await accountOf(bank, customer);
+  await advance(customer);
+  const [payOut] = sent;
+
+  await accounts(bank).doc(accountId).set(backup);
+  await payments(bank).doc(payOut.id).delete();
+  await transactionsOf(bank, accountId)
+    .doc(entryIdOf({ ...payOut, accountId }))
+    .delete();
+  fees.goTo('2026-03-12');
+  await advance(customer);
+  expect(sent).toEqual([payOut, payOut]);
+  await conclude('completed');
+  expect(await advance(customer)).toBe('closed');
 });
 
 test("a balance waits for tomorrow's allowance, and one over the limit for two agents", async () => {

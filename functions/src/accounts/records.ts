@@ -37,6 +37,8 @@ export interface AccountRecord
   closingSince?: Instant | null;
   /** When the closing job next looks at it, or null if it has no reason to. */
   closingReviewAt?: Instant | null;
+  /** How many times the closing job has begun to pay out its balance. */
+  payOutCount?: number;
   /** The one payee that a savings account may pay. */
   nominatedPayeeId: string | null;
   /** The withdrawals to that payee that have not been rejected. Without it, the nomination stands. */

@@ -114,6 +114,7 @@ async function takeStep(tx: Tx, bank: Bank, accountId: string) {
     closing,
     closingSince: before.closingSince ?? now,
     closingReviewAt: hasMoved ? now : now + lookAgainAfter(closing),
+    ...(hasMoved && { payOutCount: (before.payOutCount ?? 0) + 1 }),
   });
   tellOfWait(tx, bank, before, closing);
   if (closing.waitingFor !== before.closing?.waitingFor)

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { isStayingOpen } from '../../../domain/accounts/status';
 import { hasNoticeRunOut, newClosing, waitOf, withOutcome } from '../../../domain/closing/rules';
 import { notFound } from '../../../domain/core/refusal';
@@ -7,8 +6,9 @@ import { feesOwedBy } from '../../../domain/fees/billing';
 import { pricesOn } from '../../../domain/fees/prices';
 import { plusDays } from '../../../domain/time/calendar';
 import { ukDate } from '../../../domain/time/ukTime';
-import { usageOn } from '../accounts/records';
+import { type AccountRecord, accounts, usageOn } from '../accounts/records';
 import type { Bank } from '../core/bank';
+import { derivedId } from '../core/derivedId';
 import { readAll, type Tx } from '../core/documents';
 import { amountAndCharge, bookOf } from '../ledger/book';
 import { payments } from '../payments/records';
@@ -20,6 +20,13 @@ import { threads } from '../support/records';
 import { closingRequestsOf } from './records';
 
 /**
+ * A bank that is restored from a backup makes its latest pay-outs again. They get the same ids as
+ * before, so the network doesn't pay them twice. The request is part of the id, as it names the payee.
+ */
+const nextPayOutId = ({ id, closing, payOutCount = 0 }: AccountRecord) =>
+  derivedId('payOut', id, closing?.requestId ?? null, String(payOutCount));
+
+/**
  * Everything that bears on closing an account, whether or not that has begun. The screen, the job and
  * agents' calls all decide from this. It only reads, and its books can post a pay-out as `payOutId`.
  */
@@ -27,19 +34,21 @@ export async function readClosing(tx: Tx, bank: Bank, accountId: string) {
   const now = bank.clock.now();
   const date = ukDate(now);
   const yesterday = plusDays(date, -1);
-  const payOutId = randomUUID();
+  const { record, versions, usage } = await readAll(tx, {
+    record: accounts(bank).doc(accountId),
+    versions: priceVersions(bank),
+    usage: usageOn(bank, accountId, date),
+  });
+  if (!record) throw notFound('account');
+  const payOutId = nextPayOutId(record);
   const keys = [
     ...amountAndCharge('payment', payOutId),
     moveKeyOf(payOutId),
     interestKeyOf(yesterday),
   ];
-  const { book, versions, usage } = await readAll(tx, {
+  const { ownerUserId, businessId, kind, closing: stored, closingNotice } = record;
+  const { book, user, business, request, payOut, thread } = await readAll(tx, {
     book: bookOf(bank, accountId, keys),
-    versions: priceVersions(bank),
-    usage: usageOn(bank, accountId, date),
-  });
-  const { ownerUserId, businessId, kind, closing: stored, closingNotice } = book.account;
-  const { user, business, request, payOut, thread } = await readAll(tx, {
     user: users(bank).doc(ownerUserId),
     business: businesses(bank).doc(businessId),
     thread: threads(bank).doc(ownerUserId),

@@ -76,10 +76,9 @@ const sms = [
   ['Sends an id that failed before', 'counts a failure as sent', neverRetrying('send')],
 ];
 
-const payingFromEachInstance = sandbox =>
-  alteringEvents(({ paymentId }) => ({ paymentId: paymentId?.split('_')[0] }))(
-    idsOfItsOwn('send')(sandbox),
-  );
+/** `addSuffix` changes the id that the vendor gets. Outcomes are still reported under ours. */
+const suffixingIds = addSuffix => sandbox =>
+  alteringEvents(({ paymentId }) => ({ paymentId: paymentId?.split('_')[0] }))(addSuffix(sandbox));
 
 const silentOnRepeats = sandbox => {
   const sent = new Set();
@@ -142,7 +141,12 @@ const network = [
     'converts at its own rate',
     altering('send', ({ amountReceived }) => amountReceived && { amountReceived: '113.50' }),
   ],
-  ['Pays a repeated id only once', 'knows only its own repeats', payingFromEachInstance],
+  ['Pays a repeated id only once', 'knows only its own repeats', suffixingIds(idsOfItsOwn('send'))],
+  [
+    'Pays a repeated id only once',
+    'pays it again for another amount',
+    suffixingIds(altering('send', ({ id, amountPence }) => ({ id: `${id}_${amountPence}` }))),
+  ],
   [
     'Reports the true outcome of each payment',
     'calls every payment completed',
