@@ -7,6 +7,7 @@ import { sessionsOf } from '../../functions/src/access/sessions';
 import { jobs } from '../../functions/src/jobs';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
+import { closingRequest } from '../support/closing';
 import { addCustomer } from '../support/customers';
 import { letPasswordAge, passwordTokenOf, resetPassword } from '../support/passwords';
 import { addPayer, noticeTitles } from '../support/payments';
@@ -154,6 +155,8 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
 
   const held = "can't be paid until 16 Jan 2026 at 10am";
   await expect(payer.call('confirmPayment', signed)).rejects.toThrow(held);
+  const closing = await closingRequest(payer, () => lastCode(itsBank), OWN_ACCOUNTS.nia);
+  await expect(payer.call('requestClosing', closing)).rejects.toThrow(held);
   expect(await outcomeOf(payer.review(400))).toBe('answered');
   itsBank.clock.advance(23 * HOUR);
   await expect(payer.review(400, mule.id)).rejects.toThrow(held);

@@ -18,7 +18,9 @@ import { saveAndRemind } from '../fees/remind';
 import { takeDueFees } from '../fees/reviewAccount';
 import { transactionsOf } from '../ledger/records';
 import { raiseNotice } from '../notices/raise';
+import { refuseNewPayeeAfterReset } from '../payments/afterReset';
 import { payeesOf } from '../payments/records';
+import type { UserRecord } from '../people/records';
 import { transactWithProof } from '../signIn/freshProof';
 import { agentHandlers } from './agentHandlers';
 import { closingRequestsOf } from './records';
@@ -50,15 +52,15 @@ async function readPending(bank: Bank, accountId: string) {
   };
 }
 
-async function takeRequest(tx: Tx, bank: Bank, input: Input<'requestClosing'>) {
+async function takeRequest(tx: Tx, bank: Bank, user: UserRecord, input: Input<'requestClosing'>) {
   const { accountId, payeeId, idempotencyKey } = input;
   const state = await readClosing(tx, bank, accountId);
-  const { ownerUserId } = state.account;
   const { payee = null } = await readAll(tx, {
-    key: refuseVoidKey(bank, ownerUserId, idempotencyKey),
-    payee: payeeId ? payeesOf(bank, ownerUserId).doc(payeeId) : null,
+    key: refuseVoidKey(bank, user.id, idempotencyKey),
+    payee: payeeId ? payeesOf(bank, user.id).doc(payeeId) : null,
   });
   if (payeeId && !payee) throw notFound('payee');
+  if (payee) refuseNewPayeeAfterReset(user, payee, state.now);
   return saveRequest(tx, state, idempotencyKey, payee);
 }
 
@@ -105,8 +107,8 @@ export const closingHandlers: Handlers<typeof closingCalls> = {
     const asked = { purpose: 'closeAccount', subject: closingSubject(accountId, payeeId) } as const;
     // A repeat is answered first, because the first call used up the proof.
     const earlier = await readOne(closingRequestsOf(bank, caller.uid).doc(idempotencyKey));
-    if (!earlier)
-      return transactWithProof(bank, caller, asked, proof, tx => takeRequest(tx, bank, input));
+    const take = (tx: Tx) => takeRequest(tx, bank, caller.user, input);
+    if (!earlier) return transactWithProof(bank, caller, asked, proof, take);
     if (closingSubject(earlier.accountId, earlier.payee?.id ?? null) === asked.subject) return {};
     throw new Refusal('conflict', 'That request was already made with other details.');
   },

@@ -38,7 +38,8 @@ export const savePayee = (bank: Bank, user: UserRecord, added: NewPayee) =>
     }
     // An id is never used again, or a new payee would inherit a removed one's last reference.
     const id = same?.id ?? randomUUID();
-    const payee = { ...added, id, businessId: user.businessId, addedAt: bank.clock.now() };
+    const addedAt = same?.data().addedAt ?? bank.clock.now();
+    const payee = { ...added, id, businessId: user.businessId, addedAt };
     tx.set(payees.doc(id), payee);
     markChanged(tx, bank, user.id, 'payments');
     return payee;
