@@ -52,6 +52,7 @@ const EVERYDAY = [
 const OCCASIONAL = [
   [2, feeActions.changePrices, 'price change'],
   [1, feeActions.cutPricesToday, 'same-day cut'],
+  [3, savings.changeRate, 'savings rate cut and raised'],
   [1, feeRuns.simultaneousRuns, 'simultaneous runs'],
   [4, feeRuns.cutOffRun, 'cut-off run'],
   [3, feeRuns.overtakenRun, 'overtaken run'],
@@ -74,7 +75,8 @@ const OCCASIONAL = [
     'savings paid out',
     'releaseClosingBalance',
   ],
-  [2, closing.sweepSavings, 'savings swept'],
+  [2, closing.sweepSavings, 'savings account swept'],
+  [1, closing.comeBack, 'current account swept'],
   [1, closing.giveNotice, 'closed after notice'],
   [1, closing.abandon, 'closed after a write-off'],
   [2, closing.closeInDebt, 'closing debt repaid', 'closing debt written off'],

@@ -36,6 +36,7 @@ export const PLANTED_FAULTS = [
     ({ books }) => (entryWhere(books, ({ cause }) => cause === 'returnedPayment').amountPence += 1),
   ],
   [/in interest/, ({ books }) => postAgain(books, ({ cause }) => cause === 'interest')],
+  [/under 14 days' notice/, ({ diary }) => delete diary.find(({ cutOn }) => cutOn).cutOn],
   [
     /left while payments were stopped/,
     ({ diary }) =>

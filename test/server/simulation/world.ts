@@ -1,6 +1,7 @@
 import minBy from 'lodash-es/minBy';
 import { secondAgent } from '../../../dev/seed/approvals';
 import { LAUNCH_PRICES } from '../../../dev/seed/fees';
+import { SAMPLE_RATES } from '../../../dev/seed/products';
 import { isRefusal } from '../../../domain/core/refusal';
 import { DAY, SECOND } from '../../../domain/time/clock';
 import { today } from '../../../functions/src/core/bank';
@@ -14,7 +15,10 @@ import { openTestBank } from '../../support/testBank';
  */
 export async function openWorld(dice, start) {
   const bank = await openTestBank(start);
-  const diary = [{ type: 'prices', at: 0, effectiveFrom: '', ...LAUNCH_PRICES }];
+  const diary = [
+    { type: 'prices', at: 0, effectiveFrom: '', ...LAUNCH_PRICES },
+    { type: 'savingsRate', at: 0, rateBps: SAMPLE_RATES.savingsRateBps },
+  ];
   const note = (type, facts) =>
     void diary.push({ ...facts, type, at: bank.clock.now(), number: diary.length });
   const happened = {};

@@ -1,9 +1,11 @@
+import { submissionFor } from '../../../../dev/seed/applications';
 import { plusDays } from '../../../../domain/time/calendar';
 import { DAY } from '../../../../domain/time/clock';
 import { today } from '../../../../functions/src/core/bank';
+import { approve } from '../../../support/applicants';
 import { asAgent } from '../agents';
 import { activeTrader } from '../world';
-import { openAccount } from './accounts';
+import { changeStatus, openAccount } from './accounts';
 import { payRedress, reimburse, whileStopped } from './cases';
 import { depositCheque } from './cheques';
 import { ask, runClosings, seeThrough, writeOff } from './closingJob';
@@ -92,14 +94,29 @@ export async function sweepSavings(world) {
   world.afterDays(world.dice.between(1, 70), async function closeSavings() {
     if (customer.status !== 'active' || savings.status !== 'active') return;
     await ask(world, savings, null);
-    const { payOutPence } = await customer.call('getClosing', { accountId: savings.accountId });
-    const sweep = { id: savings.accountId, from: savings.accountId, to: customer.accountId };
-    world.note('moved', { ...sweep, amountPence: payOutPence });
+    savings.sweepsInto = customer.accountId;
     await seeThrough(world, savings);
-    world.saw('savings swept');
     await move(world, customer, 'in', 5000);
     await withdrawAgain(world.bank);
   });
+}
+
+/** Someone leaves and comes back. What the bank then owes their old account goes to the new one. */
+export async function comeBack(world) {
+  const { bank, customers, note } = world;
+  const old = await openAccount(world, { isDormant: true });
+  await changeStatus(world, old, 'closed');
+
+  const application = submissionFor(old);
+  await old.call('submitApplication', application);
+  await approve(bank.agent, application);
+  const { id: accountId, accountNumber } = (await old.call('getHome', {})).current.account;
+  customers.push({ ...old, accountId, accountNumber, status: 'active' });
+  // Like someone who switches in, they get no fee-free period.
+  note('opened', { accountId, openedAt: bank.clock.now(), internalSwitch: true });
+
+  old.sweepsInto = accountId;
+  await payRedress(world, old);
 }
 
 function closeAfterNotice(world, customer) {

@@ -26,13 +26,26 @@ export async function ask(world, holder, to = OWN_ACCOUNTS.nia) {
   world.note('closingAsked', { accountId, to: to?.accountNumber });
 }
 
+/** The network never sees a balance go to its holder's current account, so this notes what they were told. */
+async function noteComingSweep({ diary, note, saw }, { call, accountId, sweepsInto }) {
+  const { account, waitingFor, payOutPence } = await call('getClosing', { accountId });
+  if (waitingFor || payOutPence === 0) return;
+  const id = `sweep ${diary.length}`;
+  note('moved', { id, from: accountId, to: sweepsInto, amountPence: payOutPence });
+  saw(`${account.kind} account swept`);
+}
+
 /** Runs the job, sometimes after a run that dies, and notes what the network and customers then see. */
-export async function runClosings({ bank, customers, savers, dice, diary, note }) {
+export async function runClosings(world) {
+  const { bank, customers, savers, dice, diary, note } = world;
+  const holders = [...customers, ...savers];
+  for (const holder of holders.filter(each => each.status === 'closing' && each.sweepsInto))
+    await noteComingSweep(world, holder);
+
   const before = diary.length;
   if (dice.chance(25)) await jobs.closeAccounts.run(cutOffAfter(bank, dice.between(0, 1)));
   await inFull(jobs.closeAccounts.run(bank));
 
-  const holders = [...customers, ...savers];
   for (const { id, at, amountPence, from, to: destination } of diary.slice(before)) {
     const { accountId } = holders.find(({ accountNumber }) => accountNumber === from);
     const payOut = { id, key: id, accountId, amountPence, kind: 'domestic', createdAt: at };
