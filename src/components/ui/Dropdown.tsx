@@ -1,6 +1,6 @@
 import memoize from 'lodash-es/memoize';
 import noop from 'lodash-es/noop';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { startTransition, useMemo, useState } from 'react';
 import { Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
 import DropDownPicker from 'react-native-dropdown-picker';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -50,12 +50,24 @@ function ListScroller(props: ScrollViewProps) {
   );
 }
 
+/** Holds its own text, so that a key draws only the field, and the list follows when it can. */
+function ListSearch({ onSearch }: { onSearch(text: string): void }) {
+  const [typed, setTyped] = useState('');
+
+  function onChange(text: string) {
+    setTyped(text);
+    startTransition(() => onSearch(text));
+  }
+
+  return <SearchField label="Search" value={typed} onChange={onChange} />;
+}
+
 function OpenList<Value extends string>(props: PickerProps<Value> & { onClose(): void }) {
   const { label, options, value, onChange, onClose } = props;
   const { tw, reduceMotion } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [search, setSearch] = useState('');
-  const sought = squashed(useDeferredValue(search));
+  const sought = squashed(search);
   const matches = useMemo(() => matching(options, sought), [options, sought]);
 
   // The library's own header shows no title beside a search, and its close button has no role.
@@ -63,7 +75,7 @@ function OpenList<Value extends string>(props: PickerProps<Value> & { onClose():
     <View style={tw`-mx-4 pt-2 bg-page`}>
       <SheetTitle title={label} onClose={onClose} />
       <View style={tw`px-4 pt-1 pb-3`}>
-        <SearchField label="Search" value={search} onChange={setSearch} />
+        <ListSearch onSearch={setSearch} />
       </View>
     </View>
   );
