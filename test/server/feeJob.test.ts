@@ -5,7 +5,7 @@ import { accounts } from '../../functions/src/accounts/records';
 import { readAll } from '../../functions/src/core/documents';
 import { transact, withHook } from '../../functions/src/core/transact';
 import { chargeFees } from '../../functions/src/fees/chargeFees';
-import { reviewAccount } from '../../functions/src/fees/reviewAccount';
+import { reviewAccounts } from '../../functions/src/fees/reviewAccount';
 import { unreadOf } from '../../functions/src/people/records';
 import { priceVersions } from '../../functions/src/prices/records';
 import { countReads } from '../support/countReads';
@@ -48,7 +48,7 @@ test('a fee costs three reads, and its notice is unread even if a clock has run 
   const listed = await accountOf(bank, customer);
   const { prices } = await readAll(bank.db, { prices: priceVersions(bank) });
 
-  expect(await countReads(() => reviewAccount(bank, listed, prices, '2026-04-01'))).toBe(3);
+  expect(await countReads(() => reviewAccounts(bank, [listed], prices, '2026-04-01'))).toBe(3);
   const { items } = await customer.call('listNotices', {});
   expect(items.filter(({ unread }) => unread)).toMatchObject([{ id: 'feeTaken_2026-04-01' }]);
 });
@@ -83,18 +83,28 @@ test('a short balance goes below zero by the fees alone, and savings pay none', 
   expect(await ledgerOf(bank, { accountId: savings.id })).toEqual([]);
 });
 
-test('one bad account stops no other, and is charged once it is mended', async () => {
+test('one bad account stops no other in its commit, and is charged once it is mended', async () => {
   const bad = await fees.open({ opened: '2025-02-28T09:00Z' });
   const good = await fees.open();
   const ref = accounts(bank).doc(bad.accountId);
   await ref.update({ statusChanges: null });
   fees.goTo('2026-04-01');
-  expect(await chargeFees(bank, 1)).toEqual({ done: 1, failed: 1 });
+  expect(await chargeFees(bank)).toEqual({ done: 1, failed: 1 });
   expect([await balanceOf(bad), await balanceOf(good)]).toEqual([10_000, 9350]);
 
   await ref.update({ statusChanges: [] });
   expect(await chargeFees(bank)).toEqual({ done: 1, failed: 0 });
   expect(await balanceOf(bad)).toBe(9350);
+});
+
+test('twelve accounts are each charged once, in two commits', async () => {
+  const customers = await Promise.all(Array.from({ length: 12 }, () => fees.open()));
+  fees.goTo('2026-04-01');
+  const beforeCommit = vi.fn();
+  const report = await chargeFees(withHook(bank, () => ({ beforeCommit })));
+  expect(report).toEqual({ done: 12, failed: 0 });
+  expect(beforeCommit).toHaveBeenCalledTimes(2);
+  expect(await Promise.all(customers.map(balanceOf))).toEqual(Array(12).fill(9350));
 });
 
 test('a run that is cut off is finished by the next', async () => {

@@ -30,6 +30,12 @@ export const allOf = <Stored>(refs: DocumentReference<Stored>[]): CombinedRead<S
   build: dataAt => refs.flatMap(ref => dataAt(ref) ?? []),
 });
 
+/** For `readAll`: the value of each of `reads`. */
+export const eachOf = <Value>(reads: CombinedRead<Value>[]): CombinedRead<Value[]> => ({
+  refs: reads.flatMap(({ refs }) => refs),
+  build: dataAt => reads.map(read => read.build(dataAt)),
+});
+
 type Readable = DocumentReference<unknown> | CombinedRead<unknown> | null;
 
 type ValueOf<Source> =

@@ -76,15 +76,28 @@ interface Sweep<Stored> {
   query: Query<Stored>;
   /** The field that orders them, which is the one in the query's range filter. Ids break ties. */
   by?: keyof Stored & string;
-  work(doc: QueryDocumentSnapshot<Stored>): Promise<unknown>;
+  work(...docs: QueryDocumentSnapshot<Stored>[]): Promise<unknown>;
+  /** The most documents that `work` is given together. If it fails, it is given each one alone. */
+  groupSize?: number;
+  /** The most documents that are in hand at once. */
   concurrency?: number;
 }
 
 const BATCH_SIZE = 500;
+const GROUPS_AT_ONCE = 24;
 
 /** The cursor of the last document taken by a sweep that ran out of time. */
 const bookmarkOf = (bank: Bank, name: string) =>
   documentAt<{ after: unknown[]; hasFailures: boolean }>(bank, `sweeps/${name}`);
+
+async function* inGroups<Item>(items: AsyncIterable<Item>, size: number) {
+  const group: Item[] = [];
+  for await (const item of items) {
+    group.push(item);
+    if (group.length === size) yield group.splice(0);
+  }
+  if (group.length > 0) yield group;
+}
 
 /**
  * Does `work` on every result of `query`, or on as many as there is time for. A document that fails
@@ -93,7 +106,7 @@ const bookmarkOf = (bank: Bank, name: string) =>
  */
 export async function sweep<Stored>(
   bank: Bank,
-  { name, query, by, work, concurrency = 24 }: Sweep<Stored>,
+  { name, query, by, work, groupSize = 1, concurrency = GROUPS_AT_ONCE * groupSize }: Sweep<Stored>,
 ): Promise<SweepReport> {
   const report: SweepReport = { done: 0, failed: 0 };
   const ordered = (by ? query.orderBy(by) : query).orderBy(FieldPath.documentId());
@@ -116,17 +129,24 @@ export async function sweep<Stored>(
     }
   }
 
-  async function attempt(doc: QueryDocumentSnapshot<Stored>) {
+  async function attempt(docs: QueryDocumentSnapshot<Stored>[]) {
     try {
-      await work(doc);
-      report.done += 1;
+      await work(...docs);
+      report.done += docs.length;
     } catch (error) {
-      report.failed += 1;
-      logger.error(`Passed over ${doc.ref.path}`, error);
+      if (docs.length > 1) {
+        for (const doc of docs) await attempt([doc]);
+      } else {
+        report.failed += 1;
+        logger.error(`Passed over ${docs[0]?.ref.path}`, error);
+      }
     }
   }
 
-  await pMap(whileThereIsTime(), attempt, { concurrency });
+  const size = Math.min(groupSize, concurrency);
+  await pMap(inGroups(whileThereIsTime(), size), attempt, {
+    concurrency: Math.floor(concurrency / size),
+  });
   if (report.unfinished && last) {
     await bookmarkOf(bank, name).set({
       after: by ? [last.get(by), last.ref] : [last.ref],

@@ -4,7 +4,10 @@ import { readAll } from '../core/documents';
 import { type Job, sweep, type SweepReport, totalOf, withShareOfTime } from '../core/job';
 import { priceVersions } from '../prices/records';
 import { announcePrices } from './announcePrices';
-import { reviewAccount } from './reviewAccount';
+import { reviewAccounts } from './reviewAccount';
+
+/** Sharing a commit saves round trips, but a payment from any of its accounts must wait for it. */
+const ACCOUNTS_A_COMMIT = 10;
 
 /** Takes the fees and sends the notices that are due. It reads no account that has neither. */
 export async function chargeFees(bank: Bank, concurrency?: number): Promise<SweepReport> {
@@ -15,7 +18,8 @@ export async function chargeFees(bank: Bank, concurrency?: number): Promise<Swee
     name: 'reviewAccounts',
     query: accounts(bank).where('reviewOn', '<=', date),
     by: 'reviewOn',
-    work: doc => reviewAccount(bank, doc.data(), prices, date),
+    work: (...docs) => reviewAccounts(bank, docs.map(doc => doc.data()), prices, date),
+    groupSize: ACCOUNTS_A_COMMIT,
     concurrency,
   });
   return totalOf([told, reviewed]);

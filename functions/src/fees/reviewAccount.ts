@@ -17,7 +17,7 @@ import { formatPeriod } from '../../../domain/time/format';
 import type { Transaction } from '../../../domain/transactions/model';
 import { type AccountRecord, accounts } from '../accounts/records';
 import { type Bank, today } from '../core/bank';
-import { readAll, type Tx } from '../core/documents';
+import { type CombinedRead, eachOf, readAll, type Tx } from '../core/documents';
 import { transact } from '../core/transact';
 import { type Book, bookOf, entryIn } from '../ledger/book';
 import { post, type Posting } from '../ledger/post';
@@ -68,37 +68,61 @@ function tellOfFees(
   }
 }
 
-/** Settles one account's due periods and sends its due reminders, all in one commit. */
-export function reviewAccount(
+interface Review {
+  book: Book;
+  noticesReadThrough: Instant | undefined;
+}
+
+function reviewOf(
   bank: Bank,
   listed: AccountRecord,
   prices: PriceEdition[],
   date: IsoDate,
-) {
+): CombinedRead<Review> {
   // The job's copy of the account may be stale. Settled periods stay settled, so its unsettled ones
   // include every fee that could post.
   const possible = unsettledFees(listed, prices, date).map(postingOf);
+  const book = bookOf(bank, listed.id, possible);
+  const unread = unreadOf(bank, listed.ownerUserId);
+  return {
+    refs: possible.length > 0 ? [...book.refs, unread] : book.refs,
+    build: dataAt => ({
+      book: book.build(dataAt),
+      noticesReadThrough: dataAt(unread)?.noticesReadThrough,
+    }),
+  };
+}
 
+function settleAndRemind(tx: Tx, review: Review, prices: PriceEdition[], date: IsoDate) {
+  const { book, noticesReadThrough } = review;
+  const { reviewOn } = book.account;
+  if (!reviewOn || reviewOn > date) return;
+
+  const own = accountPrices(book.account, prices, date);
+  const due = unsettledFees(book.account, own, date);
+  const payable = due.filter(isPayable);
+  const taken = payable
+    .filter(fee => !entryIn(book, feeKeyOf(fee.to)))
+    .map(fee => post(tx, book, postingOf(fee)));
+  const last = due.at(-1);
+  const change = last && settled(book, own, last, payable);
+  const nextFee = nextFeeOf({ ...book.account, ...change }, own);
+  const shortfall = shortfallOf(book.account.availablePence, nextFee, date);
+  tellOfFees(tx, book, taken, shortfall, noticesReadThrough);
+  saveAndRemind(tx, book.bank, { account: book.account, prices, date, change });
+}
+
+/** Settles these accounts' due periods and sends their due reminders, all in one commit. */
+export function reviewAccounts(
+  bank: Bank,
+  listed: AccountRecord[],
+  prices: PriceEdition[],
+  date: IsoDate,
+) {
+  const reads = eachOf(listed.map(account => reviewOf(bank, account, prices, date)));
   return transact(bank, async tx => {
-    const { book, unread } = await readAll(tx, {
-      book: bookOf(bank, listed.id, possible),
-      unread: possible.length > 0 ? unreadOf(bank, listed.ownerUserId) : null,
-    });
-    const { reviewOn } = book.account;
-    if (!reviewOn || reviewOn > date) return;
-
-    const own = accountPrices(book.account, prices, date);
-    const due = unsettledFees(book.account, own, date);
-    const payable = due.filter(isPayable);
-    const taken = payable
-      .filter(fee => !entryIn(book, feeKeyOf(fee.to)))
-      .map(fee => post(tx, book, postingOf(fee)));
-    const last = due.at(-1);
-    const change = last && settled(book, own, last, payable);
-    const nextFee = nextFeeOf({ ...book.account, ...change }, own);
-    const shortfall = shortfallOf(book.account.availablePence, nextFee, date);
-    tellOfFees(tx, book, taken, shortfall, unread?.noticesReadThrough);
-    saveAndRemind(tx, bank, { account: book.account, prices, date, change });
+    const { reviews } = await readAll(tx, { reviews: reads });
+    for (const review of reviews) settleAndRemind(tx, review, prices, date);
   });
 }
 
@@ -110,5 +134,5 @@ export async function takeDueFees(bank: Bank, accountId: string): Promise<void> 
     prices: priceVersions(bank),
   });
   if (account?.reviewOn && account.reviewOn <= date)
-    await reviewAccount(bank, account, prices, date);
+    await reviewAccounts(bank, [account], prices, date);
 }
