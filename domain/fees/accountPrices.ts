@@ -1,6 +1,4 @@
 // A change for the worse needs two months' notice, counted from when each customer is told of it.
-import pick from 'lodash-es/pick';
-import uniq from 'lodash-es/uniq';
 import * as v from 'valibot';
 import { isoDate } from '../core/fields';
 import type { IsoDate } from '../time/calendar';
@@ -33,14 +31,14 @@ export function withHold(versions: PriceVersion[], hold?: PriceHold | null): Pri
   const start = versions[0]?.effectiveFrom;
   if (!hold || !start) return versions;
   const dates = [...versions, ...hold.versions].map(({ effectiveFrom }) => effectiveFrom);
-  return uniq([...dates, hold.until])
+  return [...new Set([...dates, hold.until])]
     .filter(date => date >= start)
     .sort()
     .map(effectiveFrom => {
       const listed = { ...pricesOn(versions, effectiveFrom), effectiveFrom };
       if (effectiveFrom >= hold.until) return listed;
       const held = pricesOn(hold.versions, effectiveFrom);
-      return { ...listed, ...pick(held, worsened(held, listed)) };
+      return worsened(held, listed).reduce((own, name) => ({ ...own, [name]: held[name] }), listed);
     });
 }
 

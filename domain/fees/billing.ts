@@ -1,4 +1,4 @@
-import sumBy from 'lodash-es/sumBy';
+import sum from 'lodash-es/sum';
 import * as v from 'valibot';
 import type { Account } from '../accounts/model';
 import { statusAtStartOf, type StatusChange } from '../accounts/status';
@@ -82,7 +82,9 @@ export const unsettledFees = (
 export const isPayable = (fee: Fee): boolean => fee.exemption === null && fee.amountPence > 0;
 
 export const feesOwedBy = (account: FeeAccount, prices: PriceVersion[], date: IsoDate): number =>
-  sumBy(unsettledFees(account, prices, date).filter(isPayable), 'amountPence');
+  totalOfFees(unsettledFees(account, prices, date).filter(isPayable));
+
+export const totalOfFees = (fees: Fee[]): number => sum(fees.map(fee => fee.amountPence));
 
 const UNPAID_FEES_TO_ABANDON = 3;
 
@@ -91,7 +93,7 @@ export function isAbandoned(account: FeeAccount, prices: PriceVersion[]): boolea
   const { availablePence, nextFeeOn } = account;
   if (availablePence >= 0 || !nextFeeOn) return false;
   const latest = feePeriods(account, plusDays(nextFeeOn, -1)).slice(1 - UNPAID_FEES_TO_ABANDON);
-  return -availablePence > sumBy(latest, period => feeFor(account, prices, period).amountPence);
+  return -availablePence > totalOfFees(latest.map(period => feeFor(account, prices, period)));
 }
 
 /** Every unsettled period, with no end while the account stays open. */

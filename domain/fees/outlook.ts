@@ -1,4 +1,4 @@
-import sumBy from 'lodash-es/sumBy';
+import sum from 'lodash-es/sum';
 import * as v from 'valibot';
 import { isoDate, pence } from '../core/fields';
 import { type IsoDate, plusMonths } from '../time/calendar';
@@ -45,7 +45,7 @@ export type FeeOutlook = v.InferOutput<typeof feeOutlookSchema>;
 function savedBy(account: FeeAccount, prices: PriceVersion[], today: IsoDate): number {
   const through = freeUntilOn(account, today) ? today : account.feeFreeUntil;
   const months = through ? feePeriods({ ...account, feeFreeUntil: null }, through) : [];
-  return sumBy(months, ({ from }) => pricesOn(prices, from).monthlyFeePence);
+  return sum(months.map(({ from }) => pricesOn(prices, from).monthlyFeePence));
 }
 
 export function feeOutlook(

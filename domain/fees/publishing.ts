@@ -1,4 +1,3 @@
-import uniq from 'lodash-es/uniq';
 import { Refusal } from '../core/refusal';
 import { type IsoDate, plusMonths } from '../time/calendar';
 import { formatDate } from '../time/format';
@@ -85,7 +84,7 @@ export function withVersion(versions: PriceEdition[], next: PriceVersion): Price
   const replaced = versions.slice(kept.length);
   // Includes what the withdrawn versions had withdrawn, in case customers have not been told of
   // that yet.
-  const withdrew = uniq(replaced.flatMap(old => [...old.withdrew, old.effectiveFrom]));
+  const withdrew = [...new Set(replaced.flatMap(old => [...old.withdrew, old.effectiveFrom]))];
   const withdrawn = replaced.flatMap(({ withdrew: _dates, withdrawn: earlier = [], ...old }) => [
     ...earlier,
     old,

@@ -1,9 +1,8 @@
 // The one rule for the monthly fee that a person will pay, and from when.
-import sumBy from 'lodash-es/sumBy';
 import { formatPence } from '../money/format';
 import type { IsoDate } from '../time/calendar';
 import { formatDate } from '../time/format';
-import { comingFees, type DatedFee, type FeeAccount, feesAhead, newFeeAccount } from './billing';
+import { comingFees, type DatedFee, type FeeAccount, feesAhead, newFeeAccount, totalOfFees } from './billing';
 import type { PriceVersion } from './prices';
 
 /**
@@ -31,7 +30,7 @@ export const newcomerSteps = (prices: PriceVersion[], today: IsoDate, internalSw
 
 /** What the first twelve months cost an account that opens today with no free period. */
 export const firstYearPence = (prices: PriceVersion[], today: IsoDate): number =>
-  sumBy(comingFees(newFeeAccount(today, true), prices, 12), 'amountPence');
+  totalOfFees(comingFees(newFeeAccount(today, true), prices, 12));
 
 /** "Your first £7.50 fee is on 9 Sep 2026" */
 export const firstFeeAt = ({ amountPence, dueOn }: DatedFee): string =>

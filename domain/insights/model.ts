@@ -1,4 +1,4 @@
-import sumBy from 'lodash-es/sumBy';
+import sum from 'lodash-es/sum';
 import * as v from 'valibot';
 import { count, isoDate, isoMonth } from '../core/fields';
 import { CATEGORIES } from '../transactions/categories';
@@ -35,8 +35,8 @@ export type Flow = Pick<DayInsight, 'inPence' | 'outPence'>;
 export const netOf = ({ inPence, outPence }: Flow): number => inPence - outPence;
 
 export const totalFlow = (flows: Partial<Flow>[]): Flow => ({
-  inPence: sumBy(flows, flow => flow.inPence ?? 0),
-  outPence: sumBy(flows, flow => flow.outPence ?? 0),
+  inPence: sum(flows.map(flow => flow.inPence ?? 0)),
+  outPence: sum(flows.map(flow => flow.outPence ?? 0)),
 });
 
 /** Money in less money out, from the first day to the end of each. */

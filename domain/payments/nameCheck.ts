@@ -1,4 +1,3 @@
-import partition from 'lodash-es/partition';
 import { isWithinOneSlip, LEGAL_FORMS, nameWords } from '../text/words';
 import type { AccountType, NameVerdict } from './model';
 
@@ -18,12 +17,11 @@ interface Name {
 }
 
 function readName(written: string): Name {
-  const [legalForms, words] = partition(
-    nameWords(written)
+  const all =     nameWords(written)
       .filter(word => word !== 'the')
-      .map(word => ABBREVIATIONS.get(word) ?? word),
-    word => LEGAL_FORMS.includes(word),
-  );
+      .map(word => ABBREVIATIONS.get(word) ?? word);
+  const legalForms = all.filter(word => LEGAL_FORMS.includes(word));
+  const words = all.filter(word => !legalForms.includes(word));
   const [first = '', ...rest] = words;
   // A company has no title: the start of "MS Plumbing Ltd" is part of its name.
   const isTitled = TITLES.includes(first) && rest.length > 0 && legalForms.length === 0;

@@ -1,4 +1,3 @@
-import isEqual from 'lodash-es/isEqual';
 import sum from 'lodash-es/sum';
 import * as v from 'valibot';
 import { holidaysSchema } from '../calendar/holidays';
@@ -67,7 +66,8 @@ export function deskStatus(timetable: Timetable, now: Instant): { open: boolean;
 /** "Open 24 hours", or else as `deskStatus` words it. */
 export function fraudLineHours({ fraudHours, ...desk }: Desk, now: Instant): string {
   const hours = fraudHours ?? desk.hours;
-  return isEqual(hours, ALL_HOURS) ? 'Open 24 hours' : deskStatus({ ...desk, hours }, now).label;
+  const isAlwaysOpen = DAY_KINDS.every(day => hours[day]?.join() === ALL_HOURS[day]?.join());
+  return isAlwaysOpen ? 'Open 24 hours' : deskStatus({ ...desk, hours }, now).label;
 }
 
 /** From a customer's first unanswered message to an agent's reply. */

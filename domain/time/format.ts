@@ -11,11 +11,11 @@ const sameYear = (a: IsoDate, b: IsoDate) => yearOf(a) === yearOf(b);
 
 /** Names come straight from the locale, because `format` is slow to load and to run. */
 const monthName = (date: IsoDate, width: 'abbreviated' | 'wide') =>
-  enGB.localize.month(toDate(date).getMonth() as Month, { width });
+  enGB.localize.month((Number(date.slice(5, 7)) - 1) as Month, { width });
 
 /** "1 Mar" */
 export const formatDayAndMonth = (date: IsoDate): string =>
-  `${toDate(date).getDate()} ${monthName(date, 'abbreviated')}`;
+  `${Number(date.slice(8))} ${monthName(date, 'abbreviated')}`;
 
 /** "1 Mar 2026" */
 export const formatDate = (date: IsoDate): string => `${formatDayAndMonth(date)} ${yearOf(date)}`;
