@@ -2,7 +2,14 @@
 import { formatPence } from '../money/format';
 import type { IsoDate } from '../time/calendar';
 import { formatDate } from '../time/format';
-import { comingFees, type DatedFee, type FeeAccount, feesAhead, newFeeAccount, totalOfFees } from './billing';
+import {
+  comingFees,
+  type DatedFee,
+  type FeeAccount,
+  feesAhead,
+  newFeeAccount,
+  totalOfFees,
+} from './billing';
 import type { PriceVersion } from './prices';
 
 /**

@@ -17,9 +17,9 @@ interface Name {
 }
 
 function readName(written: string): Name {
-  const all =     nameWords(written)
-      .filter(word => word !== 'the')
-      .map(word => ABBREVIATIONS.get(word) ?? word);
+  const all = nameWords(written)
+    .filter(word => word !== 'the')
+    .map(word => ABBREVIATIONS.get(word) ?? word);
   const legalForms = all.filter(word => LEGAL_FORMS.includes(word));
   const words = all.filter(word => !legalForms.includes(word));
   const [first = '', ...rest] = words;

@@ -18,7 +18,13 @@ export async function chargeFees(bank: Bank, concurrency?: number): Promise<Swee
     name: 'reviewAccounts',
     query: accounts(bank).where('reviewOn', '<=', date),
     by: 'reviewOn',
-    work: (...docs) => reviewAccounts(bank, docs.map(doc => doc.data()), prices, date),
+    work: (...docs) =>
+      reviewAccounts(
+        bank,
+        docs.map(doc => doc.data()),
+        prices,
+        date,
+      ),
     groupSize: ACCOUNTS_A_COMMIT,
     concurrency,
   });
