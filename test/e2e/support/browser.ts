@@ -3,11 +3,12 @@ import { findChromium } from '../../../dev/emulators/prerequisites';
 export const PHONE = { width: 390, height: 844 };
 
 /** A Chromium that talks to nothing but loopback. */
-export const launchOptions = () => ({
+export const launchOptions = (...args) => ({
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
     '--disable-quic',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ...args,
   ],
 });
