@@ -1,5 +1,5 @@
 import { findChromium } from '../emulators/prerequisites';
-import { startScratchEmulators } from '../emulators/scratchEmulators';
+import { startTestEmulators } from '../emulators/scratchEmulators';
 import { serveBuiltPreview } from '../preview/serveBuilt';
 import type { Mode } from '../preview/viteConfig';
 import { type Cleanups, commandArgs, run } from './command';
@@ -11,7 +11,7 @@ export async function runJourneys(
   env: Record<string, string> = {},
 ) {
   findChromium();
-  const ports = await startScratchEmulators(cleanups, 'dev/functions/index.ts');
+  const ports = await startTestEmulators(cleanups, 'dev/functions/index.ts');
   const PREVIEW_URL = await serveBuiltPreview(cleanups, ports, mode);
   await run('playwright', ['test', ...commandArgs], { ...env, PREVIEW_URL });
 }

@@ -1,7 +1,7 @@
-import { startScratchEmulators } from '../emulators/scratchEmulators';
+import { startTestEmulators } from '../emulators/scratchEmulators';
 import { command, commandArgs, run } from './command';
 
 command(async cleanups => {
-  await startScratchEmulators(cleanups);
+  await startTestEmulators(cleanups);
   await run('vitest', ['run', '--project=server', ...commandArgs]);
 });

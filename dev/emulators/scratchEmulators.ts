@@ -68,3 +68,12 @@ export async function startScratchEmulators(
   if (functionsEntry) await requireFunctions(ports);
   return ports;
 }
+
+/**
+ * The same, for tests. Several run side by side for a few minutes, in which Java's optimising
+ * compiler and parallel collector would use more of the processor than they save.
+ */
+export function startTestEmulators(cleanups: Cleanups, functionsEntry?: string): Promise<Ports> {
+  process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+  return startScratchEmulators(cleanups, functionsEntry);
+}

@@ -3,7 +3,7 @@ import { findChromium } from '../../../dev/emulators/prerequisites';
 export const PHONE = { width: 390, height: 844 };
 
 /** A Chromium that talks to nothing but loopback. */
-export const launchOptions = (...args) => ({
+export const launchOptions = (...args: string[]) => ({
   executablePath: findChromium(),
   args: [
     '--disable-gpu',
