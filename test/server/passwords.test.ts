@@ -150,7 +150,9 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
   const signed = await payer.signed(await payer.review(900_000, mule.id));
   itsBank.clock.advance(5 * MINUTE);
   await resetPassword(itsBank, payer);
+  const twoDaysUnnoticed = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * DAY);
   await expect(payer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
+  twoDaysUnnoticed.mockRestore();
   await actAs(itsBank, payer.userId);
 
   const held = "can't be paid until 16 Jan 2026 at 10am";

@@ -37,8 +37,8 @@ export function recordPasswordChange(bank: Bank, userId: string, login: Login, c
     const isKept = ({ id, createdAt }: SessionRecord) =>
       changedIn ? id === changedIn : known === undefined && createdAt >= changedAt + SECOND;
     (await editSessions(tx, bank, userId)).end('passwordChanged', session => !isKept(session));
-    // Firebase Auth dates the change by real time, so its age is carried over to the bank's clock.
-    const passwordResetAt = bank.clock.now() - (Date.now() - changedAt);
+    // Dated from the alert below, or a thief could sit out the wait before the customer was told.
+    const passwordResetAt = bank.clock.now();
     tx.update(ref, { loginChangedAt: changedAt, ...(!changedIn && { passwordResetAt }) });
     saveProofState(tx, bank, { ...proofState, code: null, challenge: null });
     // A password alone can give the login another address, which Firebase dates in the same way.
