@@ -87,10 +87,13 @@ export async function refundFee(world) {
   const isWanted = ({ cause, leg, status }) =>
     cause === wanted && leg === 'charge' && status === 'posted';
   for (const customer of union(dice.shuffle(notClosed(world)), customers)) {
-    const { items } = await bank.agent.call('listCustomerCharges', {
-      accountId: customer.accountId,
-    });
-    const charge = dice.pick(items.filter(isWanted));
-    if (charge) return refund(world, customer, charge);
+    let cursor;
+    do {
+      const { accountId } = customer;
+      const { items, next } = await bank.agent.call('listCustomerCharges', { accountId, cursor });
+      const charge = dice.pick(items.filter(isWanted));
+      if (charge) return refund(world, customer, charge);
+      cursor = next;
+    } while (cursor);
   }
 }
