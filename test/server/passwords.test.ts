@@ -149,10 +149,12 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
   const { payee: mule } = await payer.call('addPayee', OWN_ACCOUNTS.nia);
   const signed = await payer.signed(await payer.review(900_000, mule.id));
   itsBank.clock.advance(5 * MINUTE);
-  await resetPassword(itsBank, payer);
-  const twoDaysUnnoticed = vi.spyOn(Date, 'now').mockReturnValue(Date.now() + 2 * DAY);
+  // The reset goes unnoticed for two days, which don't count towards the wait.
+  const login = await itsBank.auth.getUser(loginIdOf(payer.userId));
+  const tokensValidAfterTime = new Date(Date.now() - 2 * DAY).toUTCString();
+  vi.spyOn(itsBank.auth, 'getUser').mockResolvedValue({ ...login, tokensValidAfterTime });
+  await users(itsBank).doc(payer.userId).update({ loginChangedAt: 0 });
   await expect(payer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
-  twoDaysUnnoticed.mockRestore();
   await actAs(itsBank, payer.userId);
 
   const held = "can't be paid until 16 Jan 2026 at 10am";

@@ -32,7 +32,7 @@ export interface UserRecord extends Stoppable {
    * sessions, so whatever changes the login on purpose writes this too.
    */
   loginChangedAt?: Instant;
-  /** When their password was last replaced without the old one, on the business clock. */
+  /** When we last found their password replaced without the old one, on the business clock. */
   passwordResetAt?: Instant;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };
