@@ -152,7 +152,9 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
   // The reset goes unnoticed for two days, which don't count towards the wait.
   const login = await itsBank.auth.getUser(loginIdOf(payer.userId));
   const tokensValidAfterTime = new Date(Date.now() - 2 * DAY).toUTCString();
-  vi.spyOn(itsBank.auth, 'getUser').mockResolvedValue({ ...login, tokensValidAfterTime });
+  vi.spyOn(itsBank.auth, 'getUsers').mockResolvedValue({
+    users: [{ ...login, tokensValidAfterTime }],
+  });
   await users(itsBank).doc(payer.userId).update({ loginChangedAt: 0 });
   await expect(payer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
   await actAs(itsBank, payer.userId);
