@@ -61,7 +61,9 @@ export function usePhoneReducesMotion(): boolean {
  * Where the app's display setting and the phone's differ, the larger text or lesser motion is used.
  */
 export function ThemeProvider({ children }: PropsWithChildren) {
-  const display = useAppSelector(state => state.display);
+  // A new theme redraws every mounted screen, so a setting is deferred until the tap that chose it
+  // has been drawn. A new width is not, or the old layout would be drawn in it first.
+  const display = useDeferredValue(useAppSelector(state => state.display));
   const { fontScale, width } = useWindowDimensions();
   const textScale = Math.min(
     Math.max(TEXT_SCALES[display.textSize], fontScale),
@@ -73,7 +75,5 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     () => themeFor(textScale, isNarrow, reduceMotion),
     [textScale, isNarrow, reduceMotion],
   );
-  // A new theme redraws every mounted screen, so it is deferred until the tap that chose it has
-  // been drawn.
-  return <ThemeContext value={useDeferredValue(theme)}>{children}</ThemeContext>;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
