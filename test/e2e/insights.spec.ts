@@ -88,6 +88,10 @@ test('a note survives a stray tap and a failed save, and is then found @insights
   await phone.tap('Close');
   await phone.shows('Discard your changes?');
   await phone.check('transaction-note-discard');
+  // "Discard" is wider than a third of a small phone, and must still be on one line.
+  await page.setViewportSize({ width: 320, height: 640 });
+  const linesOf = label => label.clientHeight / parseFloat(getComputedStyle(label).lineHeight);
+  expect(await phone.text('Discard').evaluate(linesOf)).toBe(1);
   await phone.tap('Keep writing');
 
   await page.route(callUrl('setNote'), route => route.abort());

@@ -14,14 +14,18 @@ export const BranchRow = memo(function BranchRow(props: Hit & { calendar: Branch
   const navigation = useNavigation();
   const now = useNow();
   const namesTown = keyOf(branch.name).includes(keyOf(branch.town ?? ''));
+  const address = formatAddress({
+    ...branch,
+    town: namesTown ? null : branch.town,
+    // A no-break space keeps the postcode on one line.
+    postcode: branch.postcode?.replace(' ', '\u00a0') ?? null,
+  });
   return (
     <Row
       crowded
       emblem={{ icon: 'account-balance', tone: 'green' }}
       title={branch.name}
-      subtitle={
-        formatAddress(namesTown ? { ...branch, town: null } : branch) || 'Address not known'
-      }
+      subtitle={address || 'Address not known'}
       pill={branchStatus(branch, calendar, now)}
       figure={miles === undefined ? undefined : formatMiles(miles)}
       // Pushed, so that Back returns to the closed branch that suggested this one.

@@ -4,7 +4,7 @@ import { useLastHome } from '../../hooks/useHome';
 import { Row } from '../ui';
 
 /** The way out of the current account, or else of savings, and the date that avoids the next fee. */
-export function CloseAccountRow() {
+export function CloseAccountRow({ crowded }: { crowded?: boolean }) {
   const navigation = useNavigation();
   const home = useLastHome();
   const account = [home?.current?.account, home?.savings?.account].find(
@@ -14,6 +14,7 @@ export function CloseAccountRow() {
   if (!account) return null;
   return (
     <Row
+      crowded={crowded}
       emblem={{ icon: 'logout', tone: 'grey' }}
       title={account.closing ? 'Your account is closing' : 'Close your account'}
       subtitle={account.closing ? 'See what is left to do' : closeBy}

@@ -2,7 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../theme';
 
-/** The lesser action takes a third and the main one the rest. At large text they stack. */
+/**
+ * The lesser action takes a third, or more if its label needs it, and the main one the rest. At
+ * large text they stack.
+ */
 export function ButtonPair({
   children: [lesser, main],
 }: {
@@ -11,8 +14,8 @@ export function ButtonPair({
   const { tw, isLargeText } = useTheme();
   return (
     <View style={tw`${isLargeText ? 'gap-2' : 'flex-row gap-3'}`}>
-      <View style={!isLargeText && tw`flex-1`}>{lesser}</View>
-      <View style={!isLargeText && tw`flex-2`}>{main}</View>
+      <View style={!isLargeText && tw`min-w-1/3`}>{lesser}</View>
+      <View style={!isLargeText && tw`flex-1`}>{main}</View>
     </View>
   );
 }

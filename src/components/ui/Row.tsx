@@ -34,6 +34,7 @@ interface RowProps extends Partial<
   singleTap?: boolean;
 }
 
+/** A status of several words ends its line, or a sort code after it would be split over two. */
 const withStatus = ({ label, tone }: Status, subtitle?: string) => (
   <>
     <Text variant="smallStrong" color={TONES[tone].color}>
@@ -41,7 +42,7 @@ const withStatus = ({ label, tone }: Status, subtitle?: string) => (
     </Text>
     {!!subtitle && (
       <>
-        {' · '}
+        {label.includes(' ') ? '\n' : ' · '}
         <Text variant="small" color="secondary">
           {subtitle}
         </Text>
@@ -49,6 +50,9 @@ const withStatus = ({ label, tone }: Status, subtitle?: string) => (
     )}
   </>
 );
+
+/** Lets an e-mail address or a file's name wrap before its "@" or a dot, and not inside a word. */
+const withBreaks = (text: string) => text.replace(/@|\.[a-z]/gi, '\u200b$&');
 
 /**
  * The list row: a card by itself, or part of one inside `Rows`. At large text the emblem is left
@@ -91,7 +95,8 @@ export function Row({
           </Text>
         )}
         <Text variant="medium" selectable={selectable}>
-          {title}
+          {/* Text that can be copied is left as it is, or the breaks would be copied with it. */}
+          {isLargeText && !selectable ? withBreaks(title) : title}
         </Text>
         {!!(status ?? subtitle) && (
           <Text variant="small" color="secondary" selectable={selectable} style={tw`-mt-0.5`}>

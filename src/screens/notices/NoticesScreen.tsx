@@ -21,7 +21,7 @@ export function NoticesScreen() {
         renderItem={notice => (
           <>
             <NoticeRow notice={notice} isNew={isNew(notice)} />
-            {notice === latestOffer && <CloseAccountRow />}
+            {notice === latestOffer && <CloseAccountRow crowded />}
           </>
         )}
         empty={
