@@ -22,6 +22,7 @@ export const colors = {
   'red-tint': '#fde8ea',
   amber: '#92400e',
   'amber-tint': '#fef3c7',
+  gold: '#b98900',
   blue: '#025fe9',
   'blue-tint': '#dbeafe',
   violet: '#7c3aed',

@@ -14,6 +14,9 @@ const THICKNESS = 30;
 const GAP = 2;
 const ROWS_IN_VIEW = 3;
 
+/** Amber, darkened for text, can't be told from orange in the ring. Gold matches its yellow tile. */
+const strokeOf = (tone: Tone) => colors[tone === 'amber' ? 'gold' : TONES[tone].color];
+
 /** Each part is one dash on the stroke of a circle. They run clockwise from the top. */
 function Ring({ parts, total }: { parts: { value: number; tone: Tone }[]; total: number }) {
   const middle = RADIUS - THICKNESS / 2;
@@ -27,7 +30,7 @@ function Ring({ parts, total }: { parts: { value: number; tone: Tone }[]; total:
             key={n}
             r={middle}
             fill="none"
-            stroke={colors[TONES[tone].color]}
+            stroke={strokeOf(tone)}
             strokeWidth={THICKNESS}
             strokeDasharray={[
               Math.max(lengthOf(value) - gap, lengthOf(value) / 2),
