@@ -42,11 +42,18 @@ export function parsePounds(typed: string): ParsedAmount {
 }
 
 const CURRENCIES_BY_SIGN: Record<string, string[]> = {
+  '£': ['GBP'],
   $: ['AUD', 'CAD', 'HKD', 'MXN', 'NZD', 'SGD', 'USD'],
   '€': ['EUR'],
   '¥': ['CNY', 'JPY'],
   '₹': ['INR'],
 };
+
+/** Drops the currency's own sign from the start. Another currency's stays, to be refused. */
+export const withoutSign = (typed: string, code: string): string =>
+  typed.replace(/^\s*([£$€¥₹])\s*/, (start, sign: string) =>
+    CURRENCIES_BY_SIGN[sign]?.includes(code) ? '' : start,
+  );
 
 /** Reads an amount of a foreign currency, to decimal text. Another currency's sign is refused. */
 export function parseForeign(

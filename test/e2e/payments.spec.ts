@@ -144,6 +144,7 @@ test.describe('@payments', () => {
     await phone.tap('Go back for a new quote');
     await phone.radio('They receive').click();
     await phone.fill('Amount in EUR', '€500');
+    await expect(phone.field('Amount in EUR')).toHaveValue('500');
     await phone.check('pay-abroad-amount');
     await phone.tap('Get a quote');
     await phone.shows('500.00 EUR', '£429.48');

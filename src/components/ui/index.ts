@@ -1,4 +1,4 @@
-export { AmountField, DecimalField } from './AmountField';
+export { AmountField } from './AmountField';
 export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { ButtonPair } from './ButtonPair';

@@ -6,7 +6,6 @@ import { OnlineAction } from '../../components/payments/OnlineAction';
 import { NAME_CHECKS, PAYEE_EMBLEMS } from '../../components/payments/paymentLook';
 import {
   AmountField,
-  DecimalField,
   Dropdown,
   type Option,
   Pill,
@@ -75,8 +74,10 @@ export function PayAmountScreen({ navigation, route }: ScreenProps<'PayAmount'>)
           hint={isAbroad ? 'In pounds, before our fee' : undefined}
         />
       ) : (
-        <DecimalField
+        <AmountField
+          key="received"
           {...form.field('amountReceived')}
+          currency={payee.currency}
           label={`Amount in ${payee.currency}`}
           hint="We send exactly this, and show you its cost first"
           // At large text, three letters would leave no room for the figure.
