@@ -7,7 +7,7 @@ export const WAIT_WORDS: Record<Wait, string> = {
   freeze: "It can't close during a freeze. Message us and we'll tell you what happens next.",
   payOut: 'Your money is on its way. The account closes when it arrives.',
   pending: "We'll close it once nothing is pending.",
-  debt: "It's below zero. We'll close it once you've paid in what you owe.",
+  debt: "The account is below zero. We'll close it once you've paid in what you owe.",
   stop: "Payments are stopped. We'll close it once the stop is lifted.",
   destination: 'Tell us where to send your money.',
   release: 'The balance is over your daily limit, so two of our team must release it.',

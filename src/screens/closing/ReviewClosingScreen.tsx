@@ -16,7 +16,7 @@ import type { ScreenProps } from '../../types/navigation';
 
 const CONSEQUENCES = {
   current:
-    "From now you can't make payments or pay in cheques, and no monthly fee falls due. You can change your mind until the money leaves, which may be within a minute. Any fees that you skipped are then due. Money sent to a closed account goes back, so tell your customers.",
+    "From now you can't make payments or pay in cheques, and no monthly fee falls due. You can change your mind until the money leaves, which may be within a minute. If you do, any fees that you skipped fall due. Money sent to a closed account goes back, so tell your customers.",
   savings:
     "From now you can't move money in or out. You can change your mind until the money leaves, which may be within a minute.",
 };
