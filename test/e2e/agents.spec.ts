@@ -67,6 +67,7 @@ test.describe('@agents', () => {
     await phone.tap('Send');
     await phone.tap(/^Marriage certificate.pdf/);
     await expect(page.getByTitle(pdf.name)).toBeVisible();
+    await phone.check('document');
     await phone.tap('Back');
     await phone.tap('Attach a file');
     await phone.choose('Choose a photo or screenshot', {

@@ -60,4 +60,5 @@ test('a customer totals a tax year, sees a waived month, and gets a PDF @fees-pa
   );
   await phone.tap('Share');
   expect(pdfText(await readFile(await (await shared).path()))).toMatch(/Total +£27.50/);
+  await phone.check('fee-statement');
 });

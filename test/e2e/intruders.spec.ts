@@ -31,6 +31,7 @@ test.describe('@recovery', () => {
     await phone.fill('Password', PASSWORD);
     await phone.tap('Text me a code');
     await phone.shows(/3 tries left/);
+    await phone.check('unlock-code');
     await phone.enterCode(customer);
     await phone.shows('£25,000.00');
   });
@@ -54,7 +55,9 @@ test.describe('@recovery', () => {
     await phone.check('payment-password');
     expect(await world.textsTo(customer.mobile)).toEqual([]);
     await phone.askForCode();
-    await phone.enterCode(customer, 'Pay £400.00');
+    await phone.fillCode(customer);
+    await phone.check('payment-code');
+    await phone.tap('Pay £400.00');
     await phone.tap('Done');
 
     await customer.call('stopPayments', {});

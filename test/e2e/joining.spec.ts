@@ -40,7 +40,10 @@ test('from Welcome to Home, through "more info needed" @joining', async ({ phone
   await phone.shows('You need to be 18 or over to apply');
   await phone.check('apply-step-1');
   await form.personal();
-  await form.next(2);
+  await phone.tap('Next');
+  await phone.fillCode(form.person);
+  await phone.check('apply-code');
+  await phone.tap('Confirm');
   await form.business();
   await phone.check('apply-step-2');
   await form.next(3);
@@ -130,7 +133,9 @@ test('an applicant with no session gets back, sees a decline and applies again @
   await form.details();
   await phone.check('find-application');
   await phone.tap('Text me a code');
-  await phone.enterCode(form.person);
+  await phone.fillCode(form.person);
+  await phone.check('find-application-code');
+  await phone.tap('Confirm');
   await phone.shows('Submitted');
   await phone.check('home-applicant');
   await phone.tap(/Your current account application/);

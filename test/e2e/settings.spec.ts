@@ -19,7 +19,9 @@ async function signInWithBiometrics(phone, world) {
   await open(phone, 'Security', /^Biometrics/);
   await toggle(phone, 'Use Face ID').click();
   await phone.askForCode();
-  await phone.enterCode(customer, 'Turn on Face ID');
+  await phone.fillCode(customer);
+  await phone.check('biometrics-code');
+  await phone.tap('Turn on Face ID');
   await expect(toggle(phone, 'Use Face ID')).toBeChecked();
   return customer;
 }
