@@ -2,7 +2,7 @@ import type { Loan } from '../../../domain/products/loan';
 import type { Emblem, Status } from '../ui';
 
 export const SAVINGS_EMBLEM: Emblem = { icon: 'savings', tone: 'green' };
-export const LOAN_EMBLEM: Emblem = { icon: 'request-quote', tone: 'violet' };
+export const LOAN_EMBLEM: Emblem = { icon: 'currency-pound', tone: 'violet' };
 
 export const LOAN_STATUSES: Record<Loan['status'], Status & { meaning: string }> = {
   applied: { label: 'Applied', tone: 'blue', meaning: "We'll tell you when we've decided." },
