@@ -35,7 +35,12 @@ export const PLANTED_FAULTS = [
     /returnedPayment .* expected 0, found 1/,
     ({ books }) => (entryWhere(books, ({ cause }) => cause === 'returnedPayment').amountPence += 1),
   ],
-  [/in interest/, ({ books }) => postAgain(books, ({ cause }) => cause === 'interest')],
+  // A single extra penny can itself earn enough to round the total due up by a penny.
+  [
+    /in interest/,
+    ({ books }) =>
+      postAgain(books, ({ cause, amountPence }) => cause === 'interest' && amountPence > 1),
+  ],
   [/under 14 days' notice/, ({ diary }) => delete diary.find(({ cutOn }) => cutOn).cutOn],
   [
     /left while payments were stopped/,
