@@ -5,13 +5,13 @@ import { useOnline } from '../../hooks/useOnline';
 import type { PagedReading } from '../../hooks/useRead';
 import { useRowsInView } from '../../hooks/useRowsInView';
 import { useTheme } from '../../theme';
-import { Button, Rows, Section } from '../ui';
+import { Button, ROW_HEIGHT, Rows, Section } from '../ui';
 import { Freshness } from './Freshness';
 import { NotLoaded } from './Loaded';
 import { Problem } from './Problem';
 import { usePullToRefresh } from './usePullToRefresh';
 
-const HEIGHTS = { titleBar: 60, heading: 40, row: 56 };
+const HEIGHTS = { titleBar: 60, heading: 40 };
 
 interface PagedListProps<Item> {
   reading: PagedReading<Item>;
@@ -37,7 +37,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const startsCard = (index: number) => headingAt(index) !== headingAt(index - 1);
   const rowsInView = useRowsInView(
     data ?? [],
-    (_item, index) => HEIGHTS.row + (headingOf && startsCard(index) ? HEIGHTS.heading : 0),
+    (_item, index) => ROW_HEIGHT + (headingOf && startsCard(index) ? HEIGHTS.heading : 0),
     HEIGHTS.titleBar + otherHeight,
   );
 

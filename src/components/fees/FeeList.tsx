@@ -4,7 +4,7 @@ import { useFeeHistory } from '../../hooks/useFees';
 import { alongWith, type Reading } from '../../hooks/useRead';
 import { CloseAccountRow } from '../closing/CloseAccountRow';
 import { PagedList, Placeholder, PriceListRow } from '../common';
-import { Row, Rows } from '../ui';
+import { Row, ROW_HEIGHT, Rows } from '../ui';
 import { AnnouncedPrices } from './AnnouncedPrices';
 import { ComingFees } from './ComingFees';
 import { FeeHistoryRow } from './FeeHistoryRow';
@@ -12,7 +12,6 @@ import { FeeSummary } from './FeeSummary';
 import { Shortfall } from './Shortfall';
 
 const HEADER_HEIGHT = 400;
-const COMING_FEE_HEIGHT = 56;
 
 /** The fees ahead, from Home's answer, above the charges and refunds so far. */
 export function FeeList({ current, home }: { current: CurrentAccount; home: Reading<unknown> }) {
@@ -40,7 +39,7 @@ export function FeeList({ current, home }: { current: CurrentAccount; home: Read
           <ComingFees current={current} />
         </>
       }
-      otherHeight={HEADER_HEIGHT + current.comingFees.length * COMING_FEE_HEIGHT}
+      otherHeight={HEADER_HEIGHT + current.comingFees.length * ROW_HEIGHT}
       headingOf={() => 'Charges and refunds'}
       renderItem={item => <FeeHistoryRow item={item} />}
       empty={

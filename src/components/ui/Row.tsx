@@ -9,6 +9,9 @@ import { type Status, StatusPill } from './StatusPill';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
+/** The least that a row takes, as `min-h-14` below sets it. Lists use it to count the rows in view. */
+export const ROW_HEIGHT = 56;
+
 interface RowProps extends Partial<
   Pick<TappableProps, 'onPress' | 'role' | 'aria-checked' | 'disabled'>
 > {

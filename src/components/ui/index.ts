@@ -12,7 +12,7 @@ export { type Emblem, Icon, type IconName, IconTile } from './Icon';
 export { Badge, IconButton, withUnread } from './IconButton';
 export { Pill, PillRow } from './Pill';
 export { Question } from './Question';
-export { Row } from './Row';
+export { Row, ROW_HEIGHT } from './Row';
 export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Spinner } from './Spinner';

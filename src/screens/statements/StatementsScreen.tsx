@@ -7,7 +7,7 @@ import { accountTitle } from '../../../domain/statements/model';
 import type { IsoMonth } from '../../../domain/time/calendar';
 import { formatMonth } from '../../../domain/time/format';
 import { Loaded, Placeholder, Screen } from '../../components/common';
-import { Row, Rows, Section } from '../../components/ui';
+import { Row, ROW_HEIGHT, Rows, Section } from '../../components/ui';
 import { useRowsInView } from '../../hooks/useRowsInView';
 import { useStatements } from '../../hooks/useStatements';
 
@@ -25,7 +25,6 @@ function StatementRow({ listed, month }: { listed: ListedAccount; month: IsoMont
   );
 }
 
-const ROW_HEIGHT = 56;
 const TITLES_HEIGHT = 90;
 
 function Years({ listed }: { listed: ListedAccount }) {
