@@ -161,8 +161,15 @@ test.describe('@support', () => {
     const customer = await world.addCustomer();
     for (let n = 1; n <= 30; n += 1) await say(customer, `Question ${n}`);
     for (let n = 31; n <= 50; n += 1) await reply(world.agent, customer, `Reply ${n}`);
+    const answerThread = await phone.holdCalls('getSupportThread');
+    const answerDesk = await phone.holdCalls('getSupportDesk');
     await phone.signIn(customer);
     await openThread(phone);
+    await phone.shows('Loading your messages');
+    answerThread();
+    await expect(phone.text('20 new messages')).toBeInViewport();
+    answerDesk();
+    await phone.shows(/^Open /);
     await expect(phone.text('20 new messages')).toBeInViewport();
     await expect.poll(() => unreadOf(customer)).not.toContain(31);
     expect(await unreadOf(customer)).toContain(41);

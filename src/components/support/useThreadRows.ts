@@ -13,11 +13,12 @@ function useNewSeqs(thread: Thread | undefined): number[] {
   const unread = thread?.unreadSeqs ?? [];
   const lastOwn = thread?.messages.filter(({ fromAgent }) => !fromAgent).at(-1)?.seq;
   const [held, setHeld] = useState({ lastOwn, seqs: unread });
-  if (held.lastOwn !== lastOwn) setHeld({ lastOwn, seqs: unread });
-  else if (unread.some(seq => !held.seqs.includes(seq))) {
-    setHeld({ lastOwn, seqs: union(held.seqs, unread) });
-  }
-  return held.seqs;
+  const hasWrittenBack = held.lastOwn !== lastOwn;
+  if (!hasWrittenBack && unread.every(seq => held.seqs.includes(seq))) return held.seqs;
+  const seqs = hasWrittenBack ? unread : union(held.seqs, unread);
+  setHeld({ lastOwn, seqs });
+  // The line must arrive in the same render as its replies, or the list would scroll to the last one.
+  return seqs;
 }
 
 /** The thread and the outbox as one list, newest first. */

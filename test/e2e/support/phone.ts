@@ -92,14 +92,20 @@ export function phoneOn(page, world) {
       await phone.tap('Text me a code');
     },
 
+    /** Keeps one call, or all of them, from the bank until what this returns is called. */
+    async holdCalls(name) {
+      let release;
+      const released = new Promise(resolve => (release = resolve));
+      await page.route(callUrl(name), route => released.then(() => route.fallback()));
+      return release;
+    },
+
     /**
      * Opens a screen whose first read finds that the bank takes the session to be idle. Calls are
      * held until then, or one made in the background could lock the app before the tap.
      */
     async openWhenIdle(open) {
-      let release;
-      const isIdle = new Promise(resolve => (release = resolve));
-      await page.route(callUrl(), route => isIdle.then(() => route.fallback()));
+      const release = await phone.holdCalls();
       await open();
       await world.passSecurityTime(IDLE_LOCK);
       release();
