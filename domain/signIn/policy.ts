@@ -49,7 +49,7 @@ export const MOST_DEVICES = 10;
 /** How long a typed password stands, which is long enough to ask for a second code. */
 export const PASSWORD_PROOF_LIFE = 10 * MINUTE;
 
-/** After a password is reset by e-mail, a payee who is newer than this can't be paid for this long. */
+/** For this long from the alert of a password reset, a payee who is newer than this can't be paid. */
 export const WAIT_AFTER_RESET = DAY;
 
 /** Biometrics open the offline cache for this long after the bank last answered the session. */

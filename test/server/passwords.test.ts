@@ -11,6 +11,7 @@ import { closingRequest } from '../support/closing';
 import { addCustomer } from '../support/customers';
 import { letPasswordAge, passwordTokenOf, resetPassword } from '../support/passwords';
 import { addPayer, noticeTitles } from '../support/payments';
+import { migrate } from '../support/releasedBank';
 import {
   accountOf,
   byPassword,
@@ -142,6 +143,30 @@ test('changing the password takes the old one, and keeps only the phone that cha
   expect((await users(bank).doc(customer.userId).get()).data().passwordResetAt).toBeUndefined();
 });
 
+/** The bank finds a reset of two days ago, with `known` as its last record of the login. */
+async function noticeOldReset(itsBank, payer, known) {
+  const daysAgo = days => new Date(Date.now() - days * DAY).toUTCString();
+  const login = await itsBank.auth.getUser(loginIdOf(payer.userId));
+  vi.spyOn(itsBank.auth, 'getUsers').mockResolvedValue({
+    users: [{ ...login, metadata: { creationTime: daysAgo(9) }, tokensValidAfterTime: daysAgo(2) }],
+  });
+  await users(itsBank).doc(payer.userId).update(known);
+  await outcomeOf(payer.call('beginUnlock', {}));
+  await actAs(itsBank, payer.userId);
+  expect(await noticeTitles(payer)).toContain('Your password has changed');
+}
+
+test.each([
+  ['under 1.0.0 holds up no new payee', DAY, 'answered'],
+  ['since the upgrade from 1.0.0 starts its wait at the alert', 3 * DAY, 'against_rules'],
+])('an old reset made %s', async (_title, upgradedAgo, outcome) => {
+  const itsBank = await openTestBank();
+  await migrate({ ...itsBank, securityClock: { now: () => Date.now() - upgradedAgo } });
+  const payer = await addPayer(itsBank);
+  await noticeOldReset(itsBank, payer, { loginChangedAt: FieldValue.delete() });
+  expect(await outcomeOf(payer.review(400))).toBe(outcome);
+});
+
 test("a thief who resets the password can't pay a new payee for a day, and the owner can pay old ones", async () => {
   const itsBank = await openTestBank('2026-01-14T10:00Z');
   const payer = await addPayer(itsBank);
@@ -149,15 +174,7 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
   const { payee: mule } = await payer.call('addPayee', OWN_ACCOUNTS.nia);
   const signed = await payer.signed(await payer.review(900_000, mule.id));
   itsBank.clock.advance(5 * MINUTE);
-  // The reset goes unnoticed for two days, which don't count towards the wait.
-  const login = await itsBank.auth.getUser(loginIdOf(payer.userId));
-  const tokensValidAfterTime = new Date(Date.now() - 2 * DAY).toUTCString();
-  vi.spyOn(itsBank.auth, 'getUsers').mockResolvedValue({
-    users: [{ ...login, tokensValidAfterTime }],
-  });
-  await users(itsBank).doc(payer.userId).update({ loginChangedAt: 0 });
-  await expect(payer.call('beginUnlock', {})).rejects.toMatchObject(THROWN_OUT);
-  await actAs(itsBank, payer.userId);
+  await noticeOldReset(itsBank, payer, { loginChangedAt: 0 });
 
   const held = "can't be paid until 16 Jan 2026 at 10am";
   await expect(payer.call('confirmPayment', signed)).rejects.toThrow(held);

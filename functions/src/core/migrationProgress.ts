@@ -16,3 +16,9 @@ export const progressDoc = (bank: Bank) =>
 /** For a query that would miss documents which this migration has yet to reach. */
 export const isMigrated = async (bank: Bank, id: string): Promise<boolean> =>
   (await readOne(progressDoc(bank)))?.[id]?.isFinished ?? false;
+
+/** Whether this release was running by then. Its first migration dates the upgrade from 1.0.0. */
+export async function wasUpgradedBy(bank: Bank, instant: Instant): Promise<boolean> {
+  const progress = Object.values((await readOne(progressDoc(bank))) ?? {});
+  return progress.some(({ firstPassEndedAt = Infinity }) => firstPassEndedAt <= instant);
+}

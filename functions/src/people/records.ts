@@ -32,7 +32,7 @@ export interface UserRecord extends Stoppable {
    * sessions, so whatever changes the login on purpose writes this too.
    */
   loginChangedAt?: Instant;
-  /** When we last found their password replaced without the old one, on the business clock. */
+  /** When the wait that follows their latest password reset began, on the business clock. */
   passwordResetAt?: Instant;
   businessId: string | null;
   accountIds: { current?: string; savings?: string };

@@ -2,7 +2,7 @@
 // it last knew the login to have changed, and compares the two whenever that matters.
 import { Refusal } from '../../../domain/core/refusal';
 import { PASSWORD_PROOF_LIFE } from '../../../domain/signIn/policy';
-import { SECOND } from '../../../domain/time/clock';
+import { type Instant, SECOND } from '../../../domain/time/clock';
 import {
   changedAtOf,
   type Login,
@@ -13,10 +13,20 @@ import {
 import { editSessions, type SessionRecord } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
+import { wasUpgradedBy } from '../core/migrationProgress';
 import { transact } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { type UserRecord, users } from '../people/records';
 import { proofStateOf, saveProofState } from './proofState';
+
+/**
+ * When the wait to pay anyone new starts. That is with the alert, or a thief could sit it out before
+ * the customer was told. But 1.0.0 gave no alert, so a reset from its time counts from when it was made.
+ */
+async function startOfWait(bank: Bank, changedAt: Instant, known: Instant | undefined) {
+  const isFromOldRelease = known === undefined && !(await wasUpgradedBy(bank, changedAt));
+  return bank.clock.now() - (isFromOldRelease ? Date.now() - changedAt : 0);
+}
 
 /**
  * Ends the sessions and any sign-in that the old password began, and tells the customer. `changedIn` is
@@ -37,9 +47,10 @@ export function recordPasswordChange(bank: Bank, userId: string, login: Login, c
     const isKept = ({ id, createdAt }: SessionRecord) =>
       changedIn ? id === changedIn : known === undefined && createdAt >= changedAt + SECOND;
     (await editSessions(tx, bank, userId)).end('passwordChanged', session => !isKept(session));
-    // Dated from the alert below, or a thief could sit out the wait before the customer was told.
-    const passwordResetAt = bank.clock.now();
-    tx.update(ref, { loginChangedAt: changedAt, ...(!changedIn && { passwordResetAt }) });
+    tx.update(ref, {
+      loginChangedAt: changedAt,
+      ...(!changedIn && { passwordResetAt: await startOfWait(bank, changedAt, known) }),
+    });
     saveProofState(tx, bank, { ...proofState, code: null, challenge: null });
     // A password alone can give the login another address, which Firebase dates in the same way.
     const what = login.email === user?.email ? 'password' : 'sign-in e-mail address';

@@ -39,7 +39,7 @@ export function ForgottenPasswordScreen({ navigation, route }: ScreenProps<'Forg
         <>
           <Greeting
             title="Reset your password"
-            text="We'll e-mail you a link to choose a new one. For up to a day afterwards, you can't pay anyone new."
+            text="We'll e-mail you a link to choose a new one. For up to a day after you next sign in, you can't pay anyone new."
           />
           <EmailField {...form.field('email')} enterKeyHint="send" onSubmitEditing={form.submit} />
           <Problem error={form.error} />
