@@ -6,7 +6,7 @@ import type { Bank } from '../core/bank';
 import { derivedId } from '../core/derivedId';
 import { type CombinedRead, documentAt, type Tx } from '../core/documents';
 
-interface BlockedPayees {
+export interface BlockedPayees {
   all: BlockedPayee[];
   refuse(payee: Payee): void;
   add(tx: Tx, payee: Payee): void;

@@ -14,11 +14,11 @@ import { priceVersions } from '../prices/records';
 import { transactUnlessPasswordChanged } from '../signIn/passwordChanges';
 import { spendProof } from '../signIn/proof';
 import { proofStateOf } from '../signIn/proofState';
-import { refuseNewPayeeAfterReset } from './afterReset';
 import { attemptOf } from './attempts';
 import { purposeOf, refuseIfExpired } from './authorise';
 import { blockedPayeesOf } from './blockedPayees';
-import { nominate, requireAllowedPayee } from './nominated';
+import { requireMayPay } from './mayPay';
+import { nominate } from './nominated';
 import { handOver, payeeBookOf, submitPayment } from './submit';
 
 async function confirm(
@@ -51,9 +51,7 @@ async function confirm(
   const paidTodayPence = usage?.paidPence ?? 0;
   const limitPence = accountPricesOn(book.account, versions, ukDate(now)).dailyPaymentLimitPence;
   requireMayLeave(book.account, { ...payment, allowance: { limitPence, paidTodayPence } });
-  requireAllowedPayee(book.account, payment.payee);
-  blocked.refuse(payment.payee);
-  refuseNewPayeeAfterReset(user, payment.payee, now);
+  requireMayPay({ user, account: book.account, blocked }, payment.payee, now);
   const payeeBook = await payeeBookOf(tx, bank, payment);
   const offered = { purpose: purposeOf(payment), proof, publicKey: session.publicKey };
   const wrongProof = spendProof(tx, bank, { ...proofState, challenge: payment.challenge }, offered);

@@ -15,9 +15,8 @@ import { readAll } from '../core/documents';
 import { connected } from '../core/providers';
 import { businesses, type UserRecord } from '../people/records';
 import { priceVersions } from '../prices/records';
-import { refuseNewPayeeAfterReset } from './afterReset';
 import { blockedPayeesOf } from './blockedPayees';
-import { requireAllowedPayee } from './nominated';
+import { requireMayPay } from './mayPay';
 import { lastPaymentTo, payeesOf, payments, readRates, reviewExpiry } from './records';
 import { speltFor } from './spelling';
 import { newPayment } from './submit';
@@ -67,9 +66,7 @@ export async function review(
   if (account.kind === 'savings' && current && isStayingOpen(current)) {
     throw new Refusal('against_rules', 'Payments are made from your current account.');
   }
-  requireAllowedPayee(account, payee);
-  blocked.refuse(payee);
-  refuseNewPayeeAfterReset(user, payee, now);
+  requireMayPay({ user, account, blocked }, payee, now);
   if (!payee.coppiceAccountId) connected(bank, 'network');
 
   const prices = accountPricesOn(account, versions, ukDate(now));
