@@ -45,3 +45,7 @@ export function checkAtOtherBank(asked: NameQuestion): NameVerdict {
   const accountType = known === personal ? 'personal' : 'business';
   return checkAgainst({ names: [known.name], accountType }, asked);
 }
+
+/** A specimen photo has no code line of its own, so this makes one from its deposit's id. */
+export const sampleCodeLine = (chequeId: string): string =>
+  String(BigInt(`0x${chequeId}`)).slice(-20);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { sampleCodeLine } from '../otherBanks';
 import type { AreaSeed } from './areaSeed';
 import { LAUNCH_PRICES } from './fees';
 import type { AccountHolder } from './people';
@@ -17,7 +18,7 @@ export const sampleDeposit = ({ accountId }: AccountHolder, amountPence: number)
 /** The input of `clearCheque`, with a code line that only this cheque has. */
 export const sampleClearing = (chequeId: string) => ({
   chequeId,
-  codeLine: String(BigInt(`0x${chequeId}`)).slice(-20),
+  codeLine: sampleCodeLine(chequeId),
 });
 
 export const chequeSeed: AreaSeed = {
@@ -28,7 +29,7 @@ export const chequeSeed: AreaSeed = {
       chequeId: await deposit(18_000),
       reason: "It hasn't been signed.",
     });
-    await agent.call('clearCheque', { chequeId: await deposit(64_000) });
+    await agent.call('clearCheque', sampleClearing(await deposit(64_000)));
     await deposit(32_550);
   },
 };

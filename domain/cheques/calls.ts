@@ -57,13 +57,13 @@ export const chequeCalls = defineCalls({
     ),
   },
   reviewCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
-  /** With any `clearedAlike`, it needs its `codeLine`, and in `earlier` any that those lack. */
+  /** `earlier` must give the code line of each of its `clearedAlike` that has none on record. */
   clearCheque: {
     access: 'agent',
     role: 'money',
     input: v.strictObject({
       chequeId: id,
-      codeLine: v.optional(codeLine),
+      codeLine,
       earlier: v.optional(
         v.pipe(v.array(v.strictObject({ chequeId: id, codeLine })), v.maxLength(MOST_COMPARED)),
       ),

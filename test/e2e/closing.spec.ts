@@ -1,6 +1,6 @@
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS, OWN_ACCOUNTS } from '../../dev/otherBanks';
-import { sampleDeposit } from '../../dev/seed/cheques';
+import { sampleClearing, sampleDeposit } from '../../dev/seed/cheques';
 import { MINUTE } from '../../domain/time/clock';
 import { closingRequest } from '../support/closing';
 import { callUrl, expect, test } from './support/journey';
@@ -66,7 +66,7 @@ test('a customer leaves before their first fee, through a rejected pay-out @clos
   await phone.shows("We'll close it once nothing is pending.");
   await page.unroute(callUrl('requestClosing'));
 
-  await world.agent.call('clearCheque', { chequeId: cheque.id });
+  await world.agent.call('clearCheque', sampleClearing(cheque.id));
   await concludePayOut('rejected');
   await phone.shows("We couldn't send your balance", 'Your £1,250.00 goes to');
   await phone.check('closing-rejected');

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { sampleDeposit } from '../../dev/seed/cheques';
+import { FieldValue } from 'firebase-admin/firestore';
+import { sampleClearing, sampleDeposit } from '../../dev/seed/cheques';
 import { announceChanges, LAUNCH_PRICES } from '../../dev/seed/fees';
 import { addAgent } from '../../dev/seed/people';
+import { cheques } from '../../functions/src/cheques/records';
 import { addCustomer, newPerson } from '../support/customers';
 import { noticeTitles } from '../support/payments';
 import { accountOf, ledgerOf, openTestBank, outcomeOf } from '../support/testBank';
@@ -15,6 +17,8 @@ beforeEach(async () => {
 
 const send = input => customer.call('depositCheque', input);
 const deposit = async pence => ({ chequeId: (await send(sampleDeposit(customer, pence))).id });
+const clear = ({ chequeId }, lines) =>
+  bank.agent.call('clearCheque', { ...sampleClearing(chequeId), ...lines });
 
 async function balances() {
   const { balancePence, availablePence } = await accountOf(bank, customer);
@@ -30,7 +34,9 @@ test('two agents clearing one cheque credit it once, and charge once in the free
   expect(await balances()).toEqual([0, 0]);
 
   const agents = [bank.agent, await addAgent(bank, newPerson())];
-  await Promise.all(agents.map(agent => agent.call('clearCheque', cheque)));
+  await Promise.all(
+    agents.map(agent => agent.call('clearCheque', sampleClearing(cheque.chequeId))),
+  );
   expect(await balances()).toEqual([63_950, 63_950]);
   expect(await ledgerOf(bank, customer)).toMatchObject([
     { causeId: cheque.chequeId, amountPence: 64_000, status: 'posted' },
@@ -52,7 +58,7 @@ test('the limits are £5,000 each and £10,000 a UK day, and a rejected cheque i
 
   for (const reason of ['Unsigned', 'Again'])
     await bank.agent.call('rejectCheque', { ...first, reason });
-  expect(await outcomeOf(bank.agent.call('clearCheque', first))).toBe('conflict');
+  expect(await outcomeOf(clear(first))).toBe('conflict');
   expect(await customer.call('getCheque', first)).toMatchObject({
     status: 'rejected',
     rejectReason: 'Unsigned',
@@ -88,18 +94,26 @@ test("a photo on anyone's live deposit is refused, and is free again if that one
   ]);
   await bank.agent.call('rejectCheque', { ...(await waiting()), reason: 'Wrong amount' });
   expect(await again(photos)).toBe('answered');
-  await bank.agent.call('clearCheque', await waiting());
+  await clear(await waiting());
   expect(await again({ frontKey: 'back' })).toBe('conflict');
   expect(await again({ frontKey: 'front' }, await addCustomer(bank))).toBe('conflict');
 });
 
-test('a cheque that is photographed again, under another name, is credited only once', async () => {
-  const [LINE, NEXT_LINE] = ['000123 20-29-59 63748472', '000124 202959 63748472'];
-  const clear = (cheque, lines) => bank.agent.call('clearCheque', { ...cheque, ...lines });
-  const first = await deposit(5000);
-  const { id } = await send({ ...sampleDeposit(customer, 5000), payerName: 'Someone Else' });
-  const raced = await Promise.all([first, { chequeId: id }].map(each => outcomeOf(clear(each))));
+const [LINE, NEXT_LINE] = ['000123 20-29-59 63748472', '000124 202959 63748472'];
+
+test('a cheque paid in to two accounts, and cleared in both at once, is credited only once', async () => {
+  const other = await addCustomer(bank);
+  const { id } = await other.call('depositCheque', sampleDeposit(other, 5000));
+  const both = [await deposit(5000), { chequeId: id }];
+  expect(await outcomeOf(bank.agent.call('clearCheque', both[0]))).toBe('invalid_input');
+  const raced = await Promise.all(both.map(each => outcomeOf(clear(each, { codeLine: LINE }))));
   expect(raced.sort()).toEqual(['answered', 'conflict']);
+});
+
+test('a cheque that 1.0.0 cleared, photographed again under another name, is not credited again', async () => {
+  const first = await clear(await deposit(5000));
+  await cheques(bank).doc(first.id).update({ codeLine: FieldValue.delete() });
+  await send({ ...sampleDeposit(customer, 5000), payerName: 'Someone Else' });
 
   const [{ id: chequeId, clearedAlike }] = (await bank.agent.call('listChequeQueue', {})).items;
   const earlier = [{ chequeId: clearedAlike[0].id, codeLine: LINE }];
@@ -120,7 +134,7 @@ test('a cheque takes its payer as its name, clears after any holiday, and is sho
   await from('Alder Homes', 5000);
   bank.clock.set('2026-12-23T10:00Z');
   const first = await from('Alder Homes Ltd', 5000);
-  await bank.agent.call('clearCheque', { chequeId: first.id });
+  await clear({ chequeId: first.id });
   await from('Alder Homes', 5001);
   await from('J Hale', 5000);
   bank.clock.set('2026-12-24T10:00Z');
@@ -145,7 +159,7 @@ test('only a charge that was shown is ever taken', async () => {
   });
   await announceChanges(bank);
   bank.clock.set('2026-04-01T09:00Z');
-  await bank.agent.call('clearCheque', cheque);
+  await clear(cheque);
   expect(await balances()).toEqual([9950, 9950]);
   await expect(deposit(10_000)).rejects.toMatchObject({
     code: 'conflict',

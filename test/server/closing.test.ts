@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { report } from '../../dev/functions/pretendNetwork';
 import { OTHER_BANKS, OWN_ACCOUNTS } from '../../dev/otherBanks';
 import { withApproval } from '../../dev/seed/approvals';
-import { sampleDeposit } from '../../dev/seed/cheques';
+import { sampleClearing, sampleDeposit } from '../../dev/seed/cheques';
 import { postSample } from '../../dev/seed/postings';
 import { SAMPLE_TERMS } from '../../dev/seed/terms';
 import { plusDays, plusMonths } from '../../domain/time/calendar';
@@ -81,7 +81,7 @@ test.each([
   await fees.runOn('2026-04-01', '2026-05-02');
   expect(await advance(customer)).toBe('pending');
 
-  await bank.agent.call('clearCheque', { chequeId: cheque.id });
+  await bank.agent.call('clearCheque', sampleClearing(cheque.id));
   expect(await advance(customer)).toBe('payOut');
   expect(sent).toMatchObject([{ amountPence, payee: OWN_ACCOUNTS.nia }]);
   expect(await outcomeOf(cancel(customer))).toBe('conflict');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { withApproval } from '../../dev/seed/approvals';
+import { sampleClearing } from '../../dev/seed/cheques';
 import { entryWith, fileOf } from '../support/branchFiles';
 import { addCustomer } from '../support/customers';
 import { noticeTitles } from '../support/payments';
@@ -51,7 +52,7 @@ test('a cheque over the app’s limit needs a second agent, and is pending until
     branchName: 'Rhyl',
     chargePence: 50,
   });
-  await bank.agent.call('clearCheque', { chequeId });
+  await bank.agent.call('clearCheque', sampleClearing(chequeId));
   expect(await available()).toBe(1_499_950);
   expect(await credit(cheque)).toMatchObject({ status: 'posted', reference: 'Rhyl branch' });
   expect(await ledgerOf(bank, customer)).toHaveLength(2);

@@ -224,7 +224,7 @@ describe('a call that is approved by amount', () => {
 
 test('the audit holds refused calls, and both agents of an approved one', async () => {
   const agent = await addAgent(bank, newPerson(), ['accounts']);
-  await outcomeOf(agent.call('clearCheque', { chequeId: 'abc' }));
+  await outcomeOf(agent.call('reviewCheque', { chequeId: 'abc' }));
   await outcomeOf(agent.call('freezeAccount', { secret: 'unchecked' }));
   await jo.call('approveCall', await ask('changeMobile', newNumber(), agent));
   await outcomeOf(customer.call('listChequeQueue', {}));
@@ -234,7 +234,7 @@ test('the audit holds refused calls, and both agents of an approved one', async 
   );
   expect(records).toHaveLength(5);
   for (const record of [
-    { call: 'clearCheque', refusal: 'not_allowed', input: '{"chequeId":"abc"}' },
+    { call: 'reviewCheque', refusal: 'not_allowed', input: '{"chequeId":"abc"}' },
     { call: 'freezeAccount', refusal: 'invalid_input', input: 'null' },
     { call: 'changeMobile', refusal: 'needs_approval' },
     { call: 'changeMobile', approvedBy: jo.userId },

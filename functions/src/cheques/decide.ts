@@ -58,13 +58,15 @@ const STEPS = {
   },
 } satisfies Record<string, (tx: Tx, book: Book, cheque: ChequeDeposit) => object>;
 
+type Decision =
+  | ({ status: 'in_review' } & Input<'reviewCheque'>)
+  | ({ status: 'cleared' } & Input<'clearCheque'>)
+  | ({ status: 'rejected' } & Input<'rejectCheque'>);
+
 /** Moves a cheque on. The same step again changes nothing, and a decision is final. */
-export async function moveCheque(
-  bank: Bank,
-  status: keyof typeof STEPS,
-  decision: Input<'clearCheque'> & { reason?: string },
-): Promise<ChequeDeposit> {
-  const { chequeId, reason: rejectReason = null } = decision;
+export async function moveCheque(bank: Bank, decision: Decision): Promise<ChequeDeposit> {
+  const { chequeId, status } = decision;
+  const rejectReason = decision.status === 'rejected' ? decision.reason : null;
   const ref = cheques(bank).doc(chequeId);
   const accountId = (await readOne(ref))?.accountId;
 
@@ -78,7 +80,7 @@ export async function moveCheque(
     if (!UNDECIDED.includes(cheque.status)) {
       throw new Refusal('conflict', `That cheque has already been ${cheque.status}.`);
     }
-    if (status === 'cleared') await requireNotCleared(tx, bank, cheque, decision);
+    if (decision.status === 'cleared') await requireNotCleared(tx, bank, cheque, decision);
     const news = STEPS[status](tx, book, cheque);
     tx.update(ref, { status, rejectReason });
     markChanged(tx, bank, cheque.ownerUserId, 'cheques');

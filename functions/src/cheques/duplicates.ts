@@ -56,21 +56,21 @@ export async function requireNotCleared(
   tx: Tx,
   bank: Bank,
   cheque: ChequeRecord,
-  { codeLine, earlier = [] }: Omit<Input<'clearCheque'>, 'chequeId'>,
+  { codeLine, earlier = [] }: Input<'clearCheque'>,
 ) {
   const alike = (await clearedLike(bank, cheque)).map(other => ({
     codeLine: earlier.find(({ chequeId }) => chequeId === other.id)?.codeLine,
     ...other,
   }));
-  if (!codeLine && alike.length === 0) return;
-  if (!codeLine || alike.some(other => !other.codeLine)) {
+  if (alike.some(other => !other.codeLine)) {
     throw new Refusal(
       'conflict',
       'A cheque for this amount has already cleared into this account. Give the code line of each, to show that this is another.',
     );
   }
-  const anywhere = await readMany(cheques(bank).where('codeLine', '==', codeLine).limit(1));
-  const same = [...alike, ...anywhere].find(other => other.codeLine === codeLine);
+  // This read takes a lock, since the cheque may be clearing into another account at this moment.
+  const anywhere = await tx.get(cheques(bank).where('codeLine', '==', codeLine).limit(1));
+  const same = anywhere.docs[0]?.data() ?? alike.find(other => other.codeLine === codeLine);
   if (same) {
     throw new Refusal(
       'conflict',

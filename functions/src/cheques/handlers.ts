@@ -38,7 +38,7 @@ export const chequeHandlers: Handlers<typeof chequeCalls> = {
     return { items: await Promise.all(withSimilar), next };
   },
 
-  reviewCheque: (bank, _agent, input) => moveCheque(bank, 'in_review', input),
-  clearCheque: (bank, _agent, input) => moveCheque(bank, 'cleared', input),
-  rejectCheque: (bank, _agent, input) => moveCheque(bank, 'rejected', input),
+  reviewCheque: (bank, _agent, input) => moveCheque(bank, { ...input, status: 'in_review' }),
+  clearCheque: (bank, _agent, input) => moveCheque(bank, { ...input, status: 'cleared' }),
+  rejectCheque: (bank, _agent, input) => moveCheque(bank, { ...input, status: 'rejected' }),
 };

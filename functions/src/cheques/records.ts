@@ -15,7 +15,7 @@ export interface ChequeRecord extends ChequeDeposit {
   businessName: string;
   /** The `counterpartyKey` of `payerName`. */
   payerKey?: string;
-  /** As an agent read it. Only a cheque that has cleared has one. */
+  /** As an agent read it. It is recorded as the cheque clears, though 1.0.0 recorded none. */
   codeLine?: string;
 }
 

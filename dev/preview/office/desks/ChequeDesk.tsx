@@ -3,6 +3,7 @@ import { CHEQUE_STATUS_LABELS } from '../../../../domain/cheques/model';
 import type { Answer } from '../../../../domain/contract';
 import { formatPence } from '../../../../domain/money/format';
 import { formatMoment } from '../../../../domain/time/format';
+import { sampleCodeLine } from '../../../otherBanks';
 import { ActionForm, type Entered } from '../ActionForm';
 import { Input } from '../inputs';
 import { asAgent, useAgentRead } from '../server';
@@ -14,7 +15,7 @@ function ChequeForm({ id: chequeId, ...cheque }: Answer<'listChequeQueue'>['item
   const clear = ({ text }: Entered) =>
     asAgent('clearCheque', {
       chequeId,
-      ...(text(chequeId) && { codeLine: text(chequeId) }),
+      codeLine: text(chequeId),
       earlier: unread.filter(text).map(id => ({ chequeId: id, codeLine: text(id) })),
     });
   return (
@@ -35,7 +36,7 @@ function ChequeForm({ id: chequeId, ...cheque }: Answer<'listChequeQueue'>['item
       {cheque.branchName && <p>The {cheque.branchName} branch has the paper cheque.</p>}
       {cheque.frontKey && <StoredPhoto mediaKey={cheque.frontKey} label="Front of the cheque" />}
       {cheque.backKey && <StoredPhoto mediaKey={cheque.backKey} label="Back of the cheque" />}
-      <Input label="Code line" name={chequeId} />
+      <Input label="Code line" name={chequeId} defaultValue={sampleCodeLine(chequeId)} />
       {unionBy(similar, clearedAlike, 'id').map(other => (
         <div key={other.id}>
           <p role="alert">
