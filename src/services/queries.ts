@@ -5,12 +5,14 @@ import type { Area } from '../../domain/core/changes';
 import { isRefusal } from '../../domain/core/refusal';
 import { withinTime } from '../../domain/time/withinTime';
 import { FRESH_FOR } from '../constants/timing';
+import { sleep } from './drain';
 import { NoAnswer } from './noAnswer';
 
 const RETRIES = 2;
 
 /** The longest that other reads wait for the one that goes first. */
 const HEAD_START_MS = 500;
+const TIME_TO_DRAW_MS = 30;
 
 /** A query's key starts with the name of its call. */
 const callOf = ({ queryKey: [name] }: Query) => (isCallName(name) ? definitionOf(name) : undefined);
@@ -44,7 +46,10 @@ export async function refreshAreas(
     callOf(query)?.watches?.some(area => areas.includes(area)) ?? false;
   await queries.cancelQueries({ predicate });
   const first = firstKey && queries.invalidateQueries({ queryKey: firstKey, predicate });
-  if (first) await withinTime(HEAD_START_MS, first).catch(noop);
+  if (first) {
+    await withinTime(HEAD_START_MS, first).catch(noop);
+    await sleep(TIME_TO_DRAW_MS);
+  }
   await queries.invalidateQueries({
     predicate: query => predicate(query) && query.queryKey[0] !== firstKey?.[0],
   });

@@ -2,7 +2,7 @@ import { isRefusal, type RefusalCode } from '../../../domain/core/refusal';
 import { cutText } from '../../../domain/text/characters';
 import { cleanText } from '../../../domain/text/clean';
 import type { Instant } from '../../../domain/time/clock';
-import type { Bank } from '../core/bank';
+import type { Bank, TransactionHook } from '../core/bank';
 import { collectionAt } from '../core/documents';
 import { withHook } from '../core/transact';
 
@@ -37,12 +37,15 @@ export async function audited<Result>(
     input: JSON.stringify(input, shortened),
     at: bank.clock.now(),
   };
-  try {
-    return await run(withHook(bank, tx => ({ beforeCommit: () => tx.set(ref, record) })));
-  } catch (error) {
-    record.refusal = isRefusal(error) ? error.code : 'error';
+  const progress = { isSaved: false };
+  const withEachCommit: TransactionHook = tx => ({
+    beforeCommit: () => tx.set(ref, record),
+    afterCommit: () => (progress.isSaved = true),
+  });
+  const result = await run(withHook(bank, withEachCommit)).catch(async (error: unknown) => {
+    await ref.set({ ...record, refusal: isRefusal(error) ? error.code : 'error' });
     throw error;
-  } finally {
-    await ref.set(record);
-  }
+  });
+  if (!progress.isSaved) await ref.set(record);
+  return result;
 }

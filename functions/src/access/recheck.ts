@@ -1,8 +1,8 @@
-import noop from 'lodash-es/noop';
 import { isRefusal } from '../../../domain/core/refusal';
-import type { Bank, TransactionHook } from '../core/bank';
-import { checkWithNextRead, type CombinedRead, readAll } from '../core/documents';
+import type { Bank } from '../core/bank';
+import type { CombinedRead } from '../core/documents';
 import { withHook } from '../core/transact';
+import { writeGuard } from '../core/writeGuard';
 import { users } from '../people/records';
 import type { Callers } from './gate';
 import { refuseIfOldPassword } from './logins';
@@ -28,23 +28,6 @@ function recheckOf(bank: Bank, caller: Caller): CombinedRead<void> | undefined {
   };
 }
 
-/** Makes the check as part of a transaction's first read, so that it costs no round trip. */
-const checkWithFirstRead =
-  (check: CombinedRead<void>): TransactionHook =>
-  tx => {
-    checkWithNextRead(tx, check);
-    let checked: Promise<unknown> | undefined;
-    return {
-      // Work that has read nothing has not made the check, and no read can start after a write.
-      beforeFirstWrite() {
-        checked = readAll(tx, {});
-        // Node would report a failure as unhandled if it came before `beforeCommit` awaits it.
-        checked.catch(noop);
-      },
-      beforeCommit: () => checked,
-    };
-  };
-
 /**
  * Runs a call whose every commit checks again that its caller's session exists, or that their password
  * has not been replaced. Either can change between the gate and the commit.
@@ -56,7 +39,7 @@ export async function whileAdmitted<Result>(
 ) {
   const recheck = recheckOf(bank, caller);
   try {
-    return await run(recheck ? withHook(bank, checkWithFirstRead(recheck)) : bank);
+    return await run(recheck ? withHook(bank, writeGuard(recheck)) : bank);
   } catch (error) {
     if (!isRefusal(error, 'session_ended') || !('session' in caller)) throw error;
     throw await whySessionEnded(bank, caller.uid, caller.session.id);

@@ -24,6 +24,7 @@ interface HookSteps {
   beforeFirstWrite?(): void;
   /** Runs once the work is done, in the order that the hooks were added. It can write, but not read. */
   beforeCommit?(commit: Commit): unknown;
+  afterCommit?(): void;
 }
 
 /**

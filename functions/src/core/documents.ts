@@ -18,10 +18,12 @@ export const collectionAt = <Stored>(bank: Bank, path: string) =>
 export const documentAt = <Stored>(bank: Bank, path: string) =>
   bank.db.doc(path) as DocumentReference<Stored>;
 
+type DataAt = <Stored>(ref: DocumentReference<Stored>) => Stored | undefined;
+
 /** Several documents that are read together and make one value. */
 export interface CombinedRead<Value> {
   refs: DocumentReference<unknown>[];
-  build(dataAt: <Stored>(ref: DocumentReference<Stored>) => Stored | undefined): Value;
+  build(dataAt: DataAt): Value;
 }
 
 /** For `readAll`: those of `refs` that exist. */
@@ -48,11 +50,31 @@ type ValueOf<Source> =
 const refsOf = (source: Readable) =>
   source === null ? [] : 'refs' in source ? source.refs : [source];
 
-const waitingChecks = new WeakMap<Tx | Firestore, CombinedRead<void>>();
+/** A read that is waiting to go along with its transaction's next one. */
+interface WaitingRead {
+  refs: DocumentReference<unknown>[];
+  join(read: Promise<DataAt>): Promise<unknown>;
+}
 
-/** Has the transaction's next `readAll` make this check too, so that it costs no round trip. */
-export function checkWithNextRead(tx: Tx, check: CombinedRead<void>): void {
-  waitingChecks.set(tx, check);
+const waitingReads = new WeakMap<Tx | Firestore, WaitingRead[]>();
+
+/** Reads `source` as part of the transaction's next `readAll`, which fails if `source` throws. */
+export const withNextRead = <Value>(tx: Tx, source: CombinedRead<Value>) =>
+  new Promise<Value>(resolve => {
+    function join(read: Promise<DataAt>) {
+      const value = read.then(dataAt => source.build(dataAt));
+      resolve(value);
+      return value;
+    }
+    waitingReads.set(tx, [...(waitingReads.get(tx) ?? []), { refs: source.refs, join }]);
+  });
+
+async function getAll(reader: Tx | Firestore, refs: DocumentReference<unknown>[]): Promise<DataAt> {
+  const snapshots: DocumentSnapshot[] =
+    refs.length > 0 ? await reader.getAll(...(refs as DocumentReference[])) : [];
+  const byPath = new Map(snapshots.map(snapshot => [snapshot.ref.path, snapshot]));
+  return <Stored>(ref: DocumentReference<Stored>) =>
+    byPath.get(ref.path)?.data() as Stored | undefined;
 }
 
 /**
@@ -63,17 +85,16 @@ export async function readAll<Sources extends Record<string, Readable>>(
   reader: Tx | Firestore,
   sources: Sources,
 ): Promise<{ [Name in keyof Sources]: ValueOf<Sources[Name]> }> {
-  const check = waitingChecks.get(reader) ?? null;
-  waitingChecks.delete(reader);
-  const refs = [check, ...Object.values(sources)].flatMap(refsOf) as DocumentReference[];
-  const snapshots: DocumentSnapshot[] = refs.length > 0 ? await reader.getAll(...refs) : [];
-  const byPath = new Map(snapshots.map(snapshot => [snapshot.ref.path, snapshot]));
-  const dataAt = <Stored>(ref: DocumentReference<Stored>) =>
-    byPath.get(ref.path)?.data() as Stored | undefined;
+  const waiting = waitingReads.get(reader) ?? [];
+  waitingReads.delete(reader);
+  const read = getAll(reader, [
+    ...waiting.flatMap(({ refs }) => refs),
+    ...Object.values(sources).flatMap(refsOf),
+  ]);
+  const [dataAt] = await Promise.all([read, ...waiting.map(each => each.join(read))]);
   const valueOf = (source: Readable) =>
     source === null ? undefined : 'refs' in source ? source.build(dataAt) : dataAt(source);
 
-  check?.build(dataAt);
   return Object.fromEntries(
     Object.entries(sources).map(([name, source]) => [name, valueOf(source)]),
   ) as { [Name in keyof Sources]: ValueOf<Sources[Name]> };

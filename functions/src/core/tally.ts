@@ -4,12 +4,13 @@ import type { CallLimit, RateLimit } from '../../../domain/core/limits';
 import { isRefusal, Refusal } from '../../../domain/core/refusal';
 import type { Instant } from '../../../domain/time/clock';
 import { formatWait } from '../../../domain/time/format';
-import type { Bank, TransactionHook } from './bank';
+import type { Bank } from './bank';
 import { derivedId } from './derivedId';
 import { collectionAt, type CombinedRead, readAll, type Tx } from './documents';
 import { deletedAfter, type Expiring } from './expiry';
 import { inTurn } from './inTurn';
 import { transact, withHook } from './transact';
+import { writeGuard } from './writeGuard';
 
 export interface Tally {
   /** Counts one more and gives the time that it is counted at, or throws `rate_limited`. */
@@ -78,14 +79,13 @@ export async function withinLimit<Result>(
   key: TallyKey,
   run: (bank: Bank) => Promise<Result>,
 ): Promise<Result> {
-  const sources = { tally: tallyOf(bank, limit, key) };
-  const readTally = async (tx: Tx) => (await readAll(tx, sources)).tally;
-  const countIfChanged: TransactionHook = async tx => {
-    const tally = await readTally(tx);
-    return { beforeFirstWrite: () => tally.count(tx) };
-  };
-  if (limit.counts === 'changes') return run(withHook(bank, countIfChanged));
+  const source = tallyOf(bank, limit, key);
+  if (limit.counts === 'changes') {
+    const countIfChanged = writeGuard(source, (tx, tally) => tally.count(tx));
+    return run(withHook(bank, countIfChanged));
+  }
 
+  const readTally = async (tx: Tx) => (await readAll(tx, { tally: source })).tally;
   const countedAt = await inTurn(bank, derivedId(...key), () =>
     transact(bank, async tx => (await readTally(tx)).count(tx)),
   );

@@ -71,7 +71,7 @@ async function runWithHooks<Result>(bank: Bank, firestoreTx: Tx, work: Work<Resu
 
   const change = progress.hasWritten && !(result instanceof Refusal) ? { result } : null;
   for (const hook of hooks) await hook.beforeCommit?.({ moved: pending.moved, change });
-  return result;
+  return { result, hooks };
 }
 
 const lostRaceToCreate = (error: unknown) =>
@@ -86,10 +86,11 @@ export async function transact<Result>(
   work: Work<Result>,
 ): Promise<Exclude<Result, Refusal>> {
   const attempt = () => bank.db.runTransaction(tx => runWithHooks(bank, tx, work));
-  const result = await attempt().catch((error: unknown) => {
+  const { result, hooks } = await attempt().catch((error: unknown) => {
     if (lostRaceToCreate(error)) return attempt();
     throw error;
   });
+  for (const hook of hooks) hook.afterCommit?.();
   if (result instanceof Refusal) throw result;
   return result as Exclude<Result, Refusal>;
 }

@@ -15,7 +15,7 @@ export const supportHandlers: Handlers<typeof supportCalls> = {
   ...deskHandlers,
 
   getSupportThread: (bank, { user }, { beforeSeq, fromSeq }) =>
-    readThread(bank, user.id, beforeSeq, fromSeq),
+    readThread(bank, user, beforeSeq, fromSeq),
   getConversation: (bank, { user }, { beforeSeq }) => getConversation(bank, user, beforeSeq),
 
   sendSupportMessage: (bank, { user }, { id, body, about, ...files }) =>

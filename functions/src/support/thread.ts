@@ -5,7 +5,7 @@ import { isFraud } from '../../../domain/cases/model';
 import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
-import { type CombinedRead, readAll, readMany, type Tx } from '../core/documents';
+import { type CombinedRead, readAll, readMany, readOne, type Tx } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
 import { unreadOf, type UserRecord, users } from '../people/records';
@@ -34,7 +34,15 @@ const EMPTY_THREAD: Omit<ThreadRecord, 'userId' | 'customerName'> = {
   complaintDueAt: null,
 };
 
-/** For `readAll`. Every customer has a thread, though it is stored only once it is used. */
+/** Every customer has a thread, though it is stored only once it is used. */
+const threadFor = ({ id, fullName }: UserRecord, stored?: ThreadRecord): ThreadRecord => ({
+  ...EMPTY_THREAD,
+  ...stored,
+  userId: id,
+  customerName: fullName,
+});
+
+/** For `readAll`. */
 export function threadOf(bank: Bank, userId: string): CombinedRead<OpenThread> {
   const [userRef, threadRef] = [users(bank).doc(userId), threads(bank).doc(userId)];
   return {
@@ -42,7 +50,7 @@ export function threadOf(bank: Bank, userId: string): CombinedRead<OpenThread> {
     build(dataAt) {
       const user = dataAt(userRef);
       if (!user) throw notFound('customer');
-      const before = { ...EMPTY_THREAD, ...dataAt(threadRef), userId, customerName: user.fullName };
+      const before = threadFor(user, dataAt(threadRef));
       return { bank, user, before, thread: cloneDeep(before) };
     },
   };
@@ -73,19 +81,18 @@ export function saveThread(tx: Tx, { bank, user, thread, before }: OpenThread): 
 }
 
 /** A thread with its latest page of messages, or with the page before `beforeSeq`. */
-export async function readThread(bank: Bank, userId: string, beforeSeq?: number, fromSeq = 0) {
-  const newest = messagesOf(bank, userId)
+export async function readThread(bank: Bank, user: UserRecord, beforeSeq?: number, fromSeq = 0) {
+  const newest = messagesOf(bank, user.id)
     .where('seq', '>=', fromSeq)
     .orderBy('seq', 'desc')
     .limit(PAGE_SIZE);
-  const [{ open }, page] = await Promise.all([
-    readAll(bank.db, { open: threadOf(bank, userId) }),
+  const [stored, page] = await Promise.all([
+    readOne(threads(bank).doc(user.id)),
     readMany(beforeSeq === undefined ? newest : newest.where('seq', '<', beforeSeq)),
   ]);
-  const { user, thread } = open;
+  const thread = threadFor(user, stored);
   return {
     ...thread,
-    user,
     messages: page.reverse(),
     unreadSeqs: thread.unread.map(({ seq }) => seq),
   };
