@@ -58,7 +58,7 @@ export const holdingReply = (each: Case, reason: string): string =>
   ].join('\n\n');
 
 export const lateAdvice = ({ kind }: Case): string =>
-  `We're sorry, and we're still working on it. ${kind === 'complaint' ? OMBUDSMAN_NOW : 'You can complain about the delay: choose "Make a complaint" in Help.'}`;
+  `We're sorry, and we're still working on it. ${kind === 'complaint' ? OMBUDSMAN_NOW : 'You can complain about the delay.'}`;
 
 export const lateText = (each: Case): string =>
-  `We should have answered ${caseName(each)} by ${formatDate(each.dueOn)}. ${lateAdvice(each)}`;
+  `We should have answered ${caseName(each)} by ${formatDate(each.dueOn)}. ${lateAdvice(each)}${each.kind === 'complaint' ? '' : ' Choose "Make a complaint" in Help.'}`;

@@ -4,7 +4,7 @@ import { useLastUpdated } from '../../hooks/useLastUpdated';
 import { DetailCard } from '../ui';
 
 /** The available balance and what is left of the daily limit. */
-export function Funds({ accountId }: { accountId: string }) {
+export function Funds({ accountId, showsAge = true }: { accountId: string; showsAge?: boolean }) {
   const home = useHome();
   const lastUpdated = useLastUpdated(home);
   const { current, savings } = home.data ?? {};
@@ -16,7 +16,7 @@ export function Funds({ accountId }: { accountId: string }) {
         Available: formatPence(source.account.availablePence),
         'Daily limit left':
           source.allowanceLeftPence !== undefined && formatPence(source.allowanceLeftPence),
-        'Last updated': lastUpdated,
+        'Last updated': showsAge && lastUpdated,
       }}
     />
   );

@@ -35,7 +35,7 @@ function Payees({ title, kind, accountId, children }: PayeeListProps & { account
       <Screen title={title}>
         <Freshness reading={home} />
         <InstructionCards only="payment" />
-        <Funds accountId={accountId} />
+        <Funds accountId={accountId} showsAge={false} />
         <Placeholder
           icon="cloud-off"
           title="Connect to pay"
