@@ -10,6 +10,7 @@ import { useToday } from '../../hooks/useBankTime';
 import { useMyBranch } from '../../hooks/useBranches';
 import { useBranchSearch } from '../../hooks/useBranchSearch';
 import type { Reading } from '../../hooks/useRead';
+import { useRowsInView } from '../../hooks/useRowsInView';
 import { useTheme } from '../../theme';
 import { Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
@@ -23,6 +24,8 @@ import { SearchMeaning } from './SearchMeaning';
 
 const CREDIT =
   'Miles are in a straight line. Contains OS data and National Statistics data © Crown copyright and database right 2017 and 2025, and Royal Mail data © Royal Mail copyright and database right 2017 and 2025, under the Open Government Licence v3.';
+
+const LEAST_HEIGHTS = { row: 92, aboveList: 180 };
 
 interface BranchResultsProps {
   reading: Reading<Directory>;
@@ -42,11 +45,15 @@ export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
   const today = useToday();
   const refreshControl = usePullToRefresh(reading.retry);
   const list = useRef<FlatList<Hit>>(null);
+  const hasScrolled = useRef(false);
   const isFiltered = filters.length > 0;
+  const showsMine = mine && !query.trim() && !position;
+  const taken = LEAST_HEIGHTS.aboveList + (showsMine ? LEAST_HEIGHTS.row : 0);
+  const rowsInView = useRowsInView(found.hits, () => LEAST_HEIGHTS.row, taken);
   const holiday = filters.includes('openNow') ? directory.calendar.holidays[today] : undefined;
 
   useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    if (hasScrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query, position]);
 
   function causeOfNone() {
@@ -66,9 +73,10 @@ export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
           <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
         </Rows>
       )}
-      initialNumToRender={7}
+      initialNumToRender={rowsInView}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
+      onScroll={() => (hasScrolled.current = true)}
       onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={tw`px-4 pb-8`}
       refreshControl={refreshControl}
@@ -87,7 +95,7 @@ export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
           </PillRow>
           <Freshness reading={reading} />
           {children}
-          {mine && !query.trim() && !position && (
+          {showsMine && (
             <Section title="Your branch">
               <BranchRow branch={mine} calendar={directory.calendar} />
             </Section>

@@ -50,8 +50,12 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       </Rows>
     );
     if (!isFirst) return part;
-    return (
-      <View style={tw`pt-3`}>{heading ? <Section title={heading}>{part}</Section> : part}</View>
+    return heading ? (
+      <Section title={heading} classes="pt-4">
+        {part}
+      </Section>
+    ) : (
+      <View style={tw`pt-3`}>{part}</View>
     );
   }
 

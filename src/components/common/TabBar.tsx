@@ -4,7 +4,7 @@ import { isStayingOpen } from '../../../domain/accounts/status';
 import { useRead } from '../../hooks/useRead';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
-import { Badge, Icon, type IconName, Tappable, withUnread } from '../ui';
+import { Badged, Icon, type IconName, Tappable, withUnread } from '../ui';
 
 /** On a small phone "Transactions" needs extra width. Help gets the same, to keep Pay central. */
 const TABS = [
@@ -51,21 +51,18 @@ export function TabBar() {
             aria-selected={isCurrent}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route}
-            classes={`flex-1 ${isWide ? 'min-w-19' : ''} items-center pt-2 pb-1.5 rounded-control`}
+            classes={`flex-1 ${isWide ? 'min-w-19' : ''} h-16 items-center justify-end gap-[5px] pb-1.5 rounded-control`}
             onPress={() =>
               route === 'Pay' ? navigation.navigate(route) : navigation.dispatch(switchTo(route))
             }
           >
-            <View style={tw`h-8.5 justify-center`}>
-              {route === 'Pay' ? (
-                <PayDisc classes="w-13 h-8" />
-              ) : (
-                <View>
-                  <Icon name={icon} color={color} />
-                  <Badge count={unread} />
-                </View>
-              )}
-            </View>
+            {route === 'Pay' ? (
+              <PayDisc classes="w-13 h-8 -my-1" />
+            ) : (
+              <Badged count={unread}>
+                <Icon name={icon} color={color} />
+              </Badged>
+            )}
             {/* As in the platforms' own tab bars, the labels keep their size so that all fit. */}
             <Text
               allowFontScaling={false}

@@ -12,19 +12,18 @@ export function MenuSection({ title, tiled, destinations }: MenuGroup) {
   return (
     <Section title={title}>
       {tiled && textScale === 1 && destinations.length % 3 === 0 ? (
-        <View style={tw`flex-row flex-wrap -m-1`}>
+        <View style={tw`flex-row flex-wrap gap-2`}>
           {destinations.map(({ label, route, ...emblem }) => (
-            <View key={route} style={tw`w-1/3 p-1`}>
-              <Tappable
-                classes={`${CARD} grow items-center gap-1 px-1 pt-3 pb-2`}
-                onPress={() => open(route)}
-              >
-                <IconTile {...emblem} />
-                <Text variant="captionStrong" centred>
-                  {label}
-                </Text>
-              </Tappable>
-            </View>
+            <Tappable
+              key={route}
+              classes={`${CARD} w-[30%] grow items-center gap-1 px-1 pt-3 pb-2`}
+              onPress={() => open(route)}
+            >
+              <IconTile {...emblem} />
+              <Text variant="captionStrong" centred>
+                {label}
+              </Text>
+            </Tappable>
           ))}
         </View>
       ) : (

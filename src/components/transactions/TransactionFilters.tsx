@@ -8,7 +8,7 @@ import { CATEGORY_LOOKS } from '../../constants/categories';
 import { useToday } from '../../hooks/useBankTime';
 import { useTheme } from '../../theme';
 import {
-  Badge,
+  Badged,
   Button,
   ButtonPair,
   Field,
@@ -85,10 +85,9 @@ export function FilterButton(props: FilterProps) {
           setIsOpen(true);
         }}
       >
-        <View>
+        <Badged count={applied}>
           <Icon name="tune" color={applied > 0 ? 'green' : 'secondary'} />
-          <Badge count={applied} />
-        </View>
+        </Badged>
       </Tappable>
       {isOpen && <FilterSheet {...props} onClose={() => setIsOpen(false)} />}
     </>

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { Text, View } from 'react-native';
 import { type Color, useTheme } from '../../theme';
 import { Icon, type IconName } from './Icon';
@@ -27,26 +28,28 @@ export function IconButton(props: IconButtonProps) {
       onPress={onPress}
       classes={`items-center justify-center rounded-full ${outlined ? 'bg-card border border-line' : ''}`}
     >
-      <View>
+      <Badged count={unread}>
         <Icon name={icon} color={color} size={26} />
-        <Badge count={unread} />
-      </View>
+      </Badged>
     </Control>
   );
 }
 
-/** A count on the corner of an icon. It keeps the icon's size, and the control's label repeats it. */
-export function Badge({ count }: { count: number }) {
+/** Puts a count on the corner of an icon. It keeps the icon's size, and the control's label repeats it. */
+export function Badged({ count, children }: PropsWithChildren<{ count: number }>) {
   const { tw } = useTheme();
-  if (count <= 0) return null;
+  if (count <= 0) return children;
   return (
-    <View
-      aria-hidden
-      style={tw`absolute -top-2 -right-3 h-5 min-w-5 px-1 rounded-full bg-red items-center justify-center`}
-    >
-      <Text allowFontScaling={false} style={tw`font-heavy text-[12px] text-card`}>
-        {count > 9 ? '9+' : count}
-      </Text>
+    <View>
+      {children}
+      <View
+        aria-hidden
+        style={tw`absolute -top-2 -right-3 h-5 min-w-5 px-1 rounded-full bg-red items-center justify-center`}
+      >
+        <Text allowFontScaling={false} style={tw`font-heavy text-[12px] text-card`}>
+          {count > 9 ? '9+' : count}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -88,31 +88,39 @@ export function Row({
       {figure}
     </Text>
   );
+  const hasOnlyTitle = !label && !subtitle && !status && !pill && !(isLargeText && figureText);
+  const titleText = (
+    <Text variant="medium" selectable={selectable} style={hasOnlyTitle && tw`flex-1`}>
+      {/* Text that can be copied is left as it is, or the breaks would be copied with it. */}
+      {isLargeText && !selectable ? withBreaks(title) : title}
+    </Text>
+  );
   const content = (
     <>
       {emblem && hasRoom && <IconTile icon={emblem.icon} tone={emblem.tone} />}
-      <View style={tw`flex-1`}>
-        {!!label && (
-          <Text variant="small" color="secondary" style={tw`-mb-0.5`}>
-            {label}
-          </Text>
-        )}
-        <Text variant="medium" selectable={selectable}>
-          {/* Text that can be copied is left as it is, or the breaks would be copied with it. */}
-          {isLargeText && !selectable ? withBreaks(title) : title}
-        </Text>
-        {!!(status ?? subtitle) && (
-          <Text variant="small" color="secondary" selectable={selectable} style={tw`-mt-0.5`}>
-            {status ? withStatus(status, subtitle) : subtitle}
-          </Text>
-        )}
-        {pill && (
-          <View style={tw`pt-1`}>
-            <StatusPill label={pill.label} tone={pill.tone} />
-          </View>
-        )}
-        {isLargeText && figureText}
-      </View>
+      {hasOnlyTitle ? (
+        titleText
+      ) : (
+        <View style={tw`flex-1`}>
+          {!!label && (
+            <Text variant="small" color="secondary" style={tw`-mb-0.5`}>
+              {label}
+            </Text>
+          )}
+          {titleText}
+          {!!(status ?? subtitle) && (
+            <Text variant="small" color="secondary" selectable={selectable} style={tw`-mt-0.5`}>
+              {status ? withStatus(status, subtitle) : subtitle}
+            </Text>
+          )}
+          {pill && (
+            <View style={tw`pt-1`}>
+              <StatusPill label={pill.label} tone={pill.tone} />
+            </View>
+          )}
+          {isLargeText && figureText}
+        </View>
+      )}
       {!isLargeText && figureText}
       {trailing ? (
         <View style={tw`min-w-12 -my-2 -mx-3 items-center`}>{trailing}</View>

@@ -8,9 +8,15 @@ interface SectionProps {
   title: string;
   /** At the far end of the heading, such as "See all". */
   link?: { label: string; onPress(): void };
+  classes?: string;
 }
 
-export function Section({ title, link, children }: PropsWithChildren<SectionProps>) {
+export function Section({
+  title,
+  link,
+  classes = 'pt-1',
+  children,
+}: PropsWithChildren<SectionProps>) {
   const { tw } = useTheme();
   const heading = (
     <Text role="heading" variant="label" color="label" style={tw`shrink px-0.5`}>
@@ -18,7 +24,7 @@ export function Section({ title, link, children }: PropsWithChildren<SectionProp
     </Text>
   );
   return (
-    <View style={tw`gap-2 pt-1`}>
+    <View style={tw`gap-2 ${classes}`}>
       {link ? (
         <View style={tw`flex-row items-end justify-between`}>
           {heading}

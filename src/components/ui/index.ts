@@ -9,7 +9,7 @@ export { Detail, DetailCard } from './Detail';
 export { Dropdown } from './Dropdown';
 export { Field, inputBox, NO_RING } from './Field';
 export { type Emblem, Icon, type IconName, IconTile } from './Icon';
-export { Badge, IconButton, withUnread } from './IconButton';
+export { Badged, IconButton, withUnread } from './IconButton';
 export { Pill, PillRow } from './Pill';
 export { Question } from './Question';
 export { Row, ROW_HEIGHT } from './Row';
