@@ -37,6 +37,28 @@ body,
   box-shadow: inset 0 0 0 2px var(--card);
 }
 
+/* A phone keeps a covered screen laid out. The navigator's `display: none` would throw that away. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  position: absolute;
+  inset: 0;
+  z-index: -1;
+  content-visibility: hidden;
+}
+
+/* What the pretend camera is pointed at. */
+.specimen {
+  margin: auto 0;
+  padding: 22% 0;
+  background: var(--selected);
+  color: var(--title);
+  font: 24px monospace;
+  text-align: center;
+}
+.specimen.blurred {
+  filter: blur(3px);
+}
+
 .desk {
   display: flex;
   gap: 24px;

@@ -1,5 +1,5 @@
 import memoize from 'lodash-es/memoize';
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useImperativeHandle } from 'react';
 import type { Camera, Photo, ViewfinderProps } from '../../../src/types/camera';
 import { colors } from '../../../tailwind.config';
 import { condition } from './conditions';
@@ -32,21 +32,16 @@ const drawPhoto = memoize((quality: string): Photo => {
 const SHUTTER_MS = 100;
 
 /** A real camera answers after the tap, not inside it. */
-const photoAfter = (ms: number) =>
-  new Promise(done => setTimeout(done, ms)).then(() => drawPhoto(condition('camera')));
+const takePhoto = () =>
+  new Promise(done => setTimeout(done, SHUTTER_MS)).then(() => drawPhoto(condition('camera')));
 
 function Viewfinder({ ref, onReady }: ViewfinderProps) {
-  const [scene, setScene] = useState<Photo>();
-  useImperativeHandle(ref, () => ({ takePhoto: () => photoAfter(SHUTTER_MS) }));
-  useEffect(() => {
-    photoAfter(0).then(setScene).then(onReady);
-  }, [onReady]);
+  useImperativeHandle(ref, () => ({ takePhoto }));
+  useEffect(onReady, [onReady]);
   return (
-    <img
-      alt=""
-      src={scene?.uri}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'contain' }}
-    />
+    <div aria-hidden className={`specimen ${condition('camera')}`}>
+      SPECIMEN
+    </div>
   );
 }
 

@@ -16,14 +16,17 @@ function keepFocus(screen: HTMLElement) {
   screen.addEventListener('focusin', ({ target }) => {
     if (target instanceof HTMLElement) last = target;
   });
-  const observer = new ResizeObserver(() => {
+  function restore() {
     const hasAppeared = !wasShown && screen.checkVisibility();
     wasShown = screen.checkVisibility();
     if (!isTabbing || !hasAppeared || screen.contains(document.activeElement)) return;
     (last?.isConnected ? last : screen.querySelector<HTMLElement>('[tabindex="0"]'))?.focus();
-  });
-  observer.observe(screen);
-  return () => observer.disconnect();
+  }
+
+  // The first hears of a new screen before it is drawn, and the second of one that is uncovered.
+  const observers = [new ResizeObserver(restore), new IntersectionObserver(restore)];
+  for (const observer of observers) observer.observe(screen);
+  return () => observers.forEach(observer => observer.disconnect());
 }
 
 const AvoidingView: Keyboard['AvoidingView'] = props => {
