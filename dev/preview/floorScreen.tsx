@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { CommonActions, StackActions } from '@react-navigation/native';
 import { Screen } from '../../src/components/common';
 import { Row, Text } from '../../src/components/ui';
 import { navigationRef } from '../../src/navigation/navigationRef';
@@ -21,7 +21,8 @@ const FloorMenuScreen = () => (
 
 /**
  * Adds the screen that the benchmark compares every other with. Like them, it opens at a tap on a
- * row. The menu with that row opens when the window gets a "floormenu" event.
+ * row. The menu with that row opens when the window gets a "floormenu" event, and
+ * "floordone" closes both.
  */
 export function addFloorScreen(): void {
   Object.assign(routes, {
@@ -29,4 +30,5 @@ export function addFloorScreen(): void {
     FloorMenu: { screen: FloorMenuScreen, when: EVERYONE },
   });
   addEventListener('floormenu', () => open('FloorMenu'));
+  addEventListener('floordone', () => navigationRef.dispatch(StackActions.pop(2)));
 }

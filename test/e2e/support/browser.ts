@@ -8,6 +8,8 @@ export const launchOptions = (...args: string[]) => ({
   args: [
     '--disable-gpu',
     '--disable-quic',
+    // A phone sends no CORS preflight before a call, so nor does this.
+    '--disable-web-security',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
     ...args,
   ],
