@@ -22,7 +22,8 @@ export default defineConfig({
   reporter: 'list',
   use: {
     baseURL: process.env.PREVIEW_URL,
-    launchOptions: launchOptions(),
+    // A journey's page is closed before V8's optimising compilers could repay their cost.
+    launchOptions: launchOptions('--js-flags=--no-opt --no-maglev'),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     locale: 'en-GB',

@@ -44,7 +44,7 @@ function badValuesFor({ path, schema }) {
   }
 }
 
-let bank, customer, callers;
+let bank, customer, callers, before;
 
 beforeAll(async () => {
   bank = await openTestBank();
@@ -57,14 +57,14 @@ beforeAll(async () => {
     customer: inScript(customer),
     agent: inScript(bank.agent),
   };
+  before = await everyDocument(bank);
 });
 
 const call = (name, input) => serve(bank, name, callers[contract[name].access], input);
 
 test.each(CALL_NAMES)(
-  '%s refuses a bad value in any field, before it reads or changes anything',
+  '%s refuses a bad value in any field, before it reads anything',
   async name => {
-    const before = await everyDocument(bank);
     for (const field of fieldsOf(contract[name].input)) {
       for (const value of badValuesFor(field)) {
         let refusal;
@@ -80,9 +80,12 @@ test.each(CALL_NAMES)(
         expect(reads).toBeLessThanOrEqual(GATE_READS);
       }
     }
-    expect(await everyDocument(bank)).toEqual(before);
   },
 );
+
+test('none of those refusals changed anything', async () => {
+  expect(await everyDocument(bank)).toEqual(before);
+});
 
 test.each(CALL_NAMES)(
   '%s answers or refuses unknown ids and awkward text, and never breaks',

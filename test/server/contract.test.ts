@@ -80,7 +80,7 @@ test('whoMayCall.ts has a row for each call in the contract, in alphabetical ord
 describe.each(Object.entries(WHO_MAY_CALL))('%s', (name, needed) => {
   const access = ROLES.includes(needed) ? 'agent' : needed;
 
-  test(`refuses everyone below ${needed}, and malformed input, and changes nothing`, async () => {
+  test(`refuses everyone below ${needed}, and malformed input`, async () => {
     const outcomes = {};
     for (const who of Object.keys(REFUSED[access]))
       outcomes[who] = await outcomeOf(serve(bank, name, callers[who], {}));
@@ -98,6 +98,9 @@ describe.each(Object.entries(WHO_MAY_CALL))('%s', (name, needed) => {
         message: expect.stringMatching(/^[A-Z].{8,}/),
       });
     }
-    expect(await everyDocument(bank)).toEqual(before);
   });
+});
+
+test('none of those refusals changed anything', async () => {
+  expect(await everyDocument(bank)).toEqual(before);
 });

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { emulatedServices } from '../../dev/functions/emulatedServices';
-import { openForBusiness } from '../../dev/seed/areas';
 import { loginIdOf } from '../../functions/src/access/logins';
 import { startSession } from '../../functions/src/access/sessions';
 import { accounts } from '../../functions/src/accounts/records';
@@ -9,6 +8,7 @@ import { transactionsOf } from '../../functions/src/ledger/records';
 import { serve } from '../../functions/src/serve';
 import { takeExemptIndexesNeeded } from './exemptions';
 import { DECLARED_INDEXES, indexesUsedBy } from './indexes';
+import { openBank } from './openBank';
 
 const opened = [];
 
@@ -46,7 +46,7 @@ export async function openTestBank(iso = '2026-01-15T10:00Z') {
     sms: { send: async text => void texts.push(text) },
   };
   opened.push(bank);
-  return Object.assign(bank, { agent: await openForBusiness(bank) });
+  return Object.assign(bank, { agent: await openBank(bank, iso) });
 }
 
 export const VISITOR = { uid: 'visitor', provider: 'anonymous', sessionId: null };

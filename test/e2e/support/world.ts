@@ -1,8 +1,8 @@
 import { controls } from '../../../dev/functions/controls';
 import { clocksAhead, writeOffsets } from '../../../dev/functions/movableClock';
 import { latestTexts } from '../../../dev/functions/smsInbox';
-import { openForBusiness } from '../../../dev/seed/areas';
 import { addCustomer } from '../../support/customers';
+import { openBank } from '../../support/openBank';
 
 /** The bank behind the preview, emptied, with its business clock running on from `start`. */
 export async function freshWorld(services, start = Date.now()) {
@@ -13,7 +13,7 @@ export async function freshWorld(services, start = Date.now()) {
 
   return {
     bank,
-    agent: await openForBusiness(bank),
+    agent: await openBank(bank, start),
     addCustomer: options => addCustomer(bank, options),
     runJobs: () => controls.runJobs(bank),
 
