@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineCalls } from '../core/define';
 import { cursor, id, pageOf, pence, photoKey, positivePence, reason, uuid } from '../core/fields';
-import { chequeSchema, codeLine, MOST_COMPARED, payerName } from './model';
+import { chequeSchema, codeLine, MOST_EARLIER_LINES, payerName } from './model';
 
 const oneCheque = v.strictObject({ chequeId: id });
 
@@ -49,15 +49,13 @@ export const chequeCalls = defineCalls({
         businessName: v.string(),
         /** Recent cheques into the same account, from the same payer and for the same amount. */
         similar: v.array(chequeSchema),
-        /** Those for the same amount that have cleared, whoever they are said to be from. */
-        clearedAlike: v.array(
-          v.object({ ...chequeSchema.entries, codeLine: v.optional(v.string()) }),
-        ),
+        /** Those for the same amount, from any payer, that cleared with no code line on record. */
+        clearedAlike: v.array(chequeSchema),
       }),
     ),
   },
   reviewCheque: { access: 'agent', role: 'money', input: oneCheque, output: chequeSchema },
-  /** `earlier` must give the code line of each of its `clearedAlike` that has none on record. */
+  /** `earlier` must give the code line of each of its `clearedAlike`. */
   clearCheque: {
     access: 'agent',
     role: 'money',
@@ -65,7 +63,10 @@ export const chequeCalls = defineCalls({
       chequeId: id,
       codeLine,
       earlier: v.optional(
-        v.pipe(v.array(v.strictObject({ chequeId: id, codeLine })), v.maxLength(MOST_COMPARED)),
+        v.pipe(
+          v.array(v.strictObject({ chequeId: id, codeLine })),
+          v.maxLength(MOST_EARLIER_LINES),
+        ),
       ),
     }),
     output: chequeSchema,

@@ -27,6 +27,9 @@ export const codeLine = v.pipe(typedCode(NOT_A_CODE_LINE), v.regex(/^\d{20}$/, N
 /** How many earlier cheques an agent is shown beside one that is waiting. */
 export const MOST_COMPARED = 3;
 
+/** How many earlier cheques' code lines one clearing can give. */
+export const MOST_EARLIER_LINES = 500;
+
 export const chequeSchema = v.object({
   id,
   accountId: id,

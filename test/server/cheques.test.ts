@@ -111,20 +111,27 @@ test('a cheque paid in to two accounts, and cleared in both at once, is credited
 });
 
 test('a cheque that 1.0.0 cleared, photographed again under another name, is not credited again', async () => {
-  const first = await clear(await deposit(5000));
-  await cheques(bank).doc(first.id).update({ codeLine: FieldValue.delete() });
+  for (let month = 1; month <= 5; month += 1) {
+    bank.clock.set(`2026-0${month}-20T10:00Z`);
+    await clear(await deposit(5000));
+  }
+  for (const ref of await cheques(bank).listDocuments())
+    await ref.update({ codeLine: FieldValue.delete() });
   await send({ ...sampleDeposit(customer, 5000), payerName: 'Someone Else' });
 
   const [{ id: chequeId, clearedAlike }] = (await bank.agent.call('listChequeQueue', {})).items;
-  const earlier = [{ chequeId: clearedAlike[0].id, codeLine: LINE }];
-  await expect(clear({ chequeId }, { codeLine: NEXT_LINE })).rejects.toThrow('code line of each');
+  const newer = clearedAlike.slice(0, 4).map(({ id }) => sampleClearing(id));
+  const earlier = [...newer, { chequeId: clearedAlike[4].id, codeLine: LINE }];
+  await expect(clear({ chequeId }, { codeLine: LINE, earlier: newer })).rejects.toThrow(
+    'code line of each',
+  );
   await expect(clear({ chequeId }, { codeLine: '00012320295963748472', earlier })).rejects.toThrow(
     'Reject this deposit',
   );
-  expect(await balances()).toEqual([4950, 4950]);
+  expect(await balances()).toEqual([5 * 4950, 5 * 4950]);
 
   await clear({ chequeId }, { codeLine: NEXT_LINE, earlier });
-  expect(await balances()).toEqual([9900, 9900]);
+  expect(await balances()).toEqual([6 * 4950, 6 * 4950]);
   for (const codeLine of [LINE, NEXT_LINE])
     await expect(clear(await deposit(7000), { codeLine })).rejects.toThrow('Reject this deposit');
 });

@@ -1,4 +1,4 @@
-import { MOST_COMPARED, UNDECIDED } from '../../../domain/cheques/model';
+import { MOST_COMPARED, MOST_EARLIER_LINES, UNDECIDED } from '../../../domain/cheques/model';
 import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
 import { DAY } from '../../../domain/time/clock';
@@ -44,9 +44,17 @@ export async function similarTo(bank: Bank, cheque: ChequeRecord): Promise<Chequ
   return found.filter(({ id }) => id !== cheque.id).slice(0, MOST_COMPARED);
 }
 
-/** The payer's name is left out, because someone who pays a cheque in twice can type another. */
-export const clearedLike = (bank: Bank, cheque: ChequeRecord): Promise<ChequeRecord[]> =>
-  readMany(recentForSameAmount(bank, cheque).where('status', '==', 'cleared').limit(MOST_COMPARED));
+/**
+ * Cheques for the same amount that 1.0.0 cleared, with no code line. The payer's name is left out,
+ * because someone who pays a cheque in twice can type another.
+ */
+export async function clearedLike(bank: Bank, cheque: ChequeRecord): Promise<ChequeRecord[]> {
+  const cleared = recentForSameAmount(bank, cheque).where('status', '==', 'cleared');
+  const [latest] = await readMany(cleared.limit(1));
+  // A clearing records all of their lines at once, so if one has its line, so have the rest.
+  if (!latest || latest.codeLine) return [];
+  return (await readMany(cleared.limit(MOST_EARLIER_LINES))).filter(({ codeLine }) => !codeLine);
+}
 
 /**
  * Refuses a cheque that may have cleared already, until code lines show that it is another one, and

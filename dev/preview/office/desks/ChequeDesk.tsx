@@ -11,7 +11,7 @@ import { StoredPhoto } from '../StoredPhoto';
 
 function ChequeForm({ id: chequeId, ...cheque }: Answer<'listChequeQueue'>['items'][number]) {
   const { similar, clearedAlike } = cheque;
-  const unread = clearedAlike.filter(other => !other.codeLine).map(({ id }) => id);
+  const unread = clearedAlike.map(({ id }) => id);
   const clear = ({ text }: Entered) =>
     asAgent('clearCheque', {
       chequeId,
