@@ -11,7 +11,6 @@ import { closingRequest } from '../support/closing';
 import { addCustomer } from '../support/customers';
 import { letPasswordAge, passwordTokenOf, resetPassword } from '../support/passwords';
 import { addPayer, noticeTitles } from '../support/payments';
-import { migrate } from '../support/releasedBank';
 import {
   accountOf,
   byPassword,
@@ -161,8 +160,12 @@ test.each([
   ['since the upgrade from 1.0.0 starts its wait at the alert', 3 * DAY, 'against_rules'],
 ])('an old reset made %s', async (_title, upgradedAgo, outcome) => {
   const itsBank = await openTestBank();
-  await migrate({ ...itsBank, securityClock: { now: () => Date.now() - upgradedAgo } });
   const payer = await addPayer(itsBank);
+  await payer.review(100);
+  const securityClock = { now: () => Date.now() - upgradedAgo };
+  expect(await jobs.migrate.run({ ...itsBank, securityClock, stopAt: 0 })).toMatchObject({
+    unfinished: true,
+  });
   await noticeOldReset(itsBank, payer, { loginChangedAt: FieldValue.delete() });
   expect(await outcomeOf(payer.review(400))).toBe(outcome);
 });

@@ -3,6 +3,7 @@ import type { Bank } from './bank';
 import { documentAt, readOne } from './documents';
 
 export interface Progress {
+  startedAt?: Instant;
   firstPassEndedAt?: Instant;
   secondPassEndedAt?: Instant;
   /** Both passes have ended, and no document is waiting to be tried again. */
@@ -17,8 +18,8 @@ export const progressDoc = (bank: Bank) =>
 export const isMigrated = async (bank: Bank, id: string): Promise<boolean> =>
   (await readOne(progressDoc(bank)))?.[id]?.isFinished ?? false;
 
-/** Whether this release was running by then. Its first migration dates the upgrade from 1.0.0. */
+/** Whether this release was running by then. Its first migration starts within a minute of a deploy. */
 export async function wasUpgradedBy(bank: Bank, instant: Instant): Promise<boolean> {
   const progress = Object.values((await readOne(progressDoc(bank))) ?? {});
-  return progress.some(({ firstPassEndedAt = Infinity }) => firstPassEndedAt <= instant);
+  return progress.some(({ startedAt = Infinity }) => startedAt <= instant);
 }

@@ -75,6 +75,8 @@ export async function runMigrations(bank: Bank, list: Migration[]): Promise<Swee
   for (const migration of unfinished) {
     const pass = passDue(progress[migration.id] ?? {}, bank.securityClock.now());
     if (!pass) continue;
+    if (!progress[migration.id])
+      await record(migration.id, { startedAt: bank.securityClock.now() });
     const report = await makePass(bank, list, migration, pass);
     reports.push(report);
     if (report.unfinished) return totalOf(reports);
