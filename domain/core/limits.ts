@@ -41,4 +41,6 @@ export const CALL_LIMITS = {
   answers: { most: 30, windowMs: HOUR, what: 'answers', counts: 'changes' },
   detailChanges: { most: 10, windowMs: DAY, what: 'changes to your details', counts: 'changes' },
   agentUpdates: { most: 600, windowMs: HOUR, what: 'updates to customers', counts: 'changes' },
+  // Firebase Auth is changed outside any commit, so these must be counted first.
+  loginChanges: { most: 600, windowMs: HOUR, what: 'changes to sign-ins', counts: 'calls' },
 } as const satisfies Record<string, CallLimit>;

@@ -11,12 +11,13 @@ const forCustomer = {
   output: nothing,
 } as const;
 
+const changingLogin = { ...forCustomer, approval: 'always', limit: 'loginChanges' } as const;
+
 /** How agents get a customer back in, and anyone else out. */
 export const recoveryCalls = defineCalls({
-  restoreSignIn: { ...forCustomer, approval: 'always' },
+  restoreSignIn: changingLogin,
   changeEmail: {
-    ...forCustomer,
-    approval: 'always',
+    ...changingLogin,
     input: v.strictObject({ userId: id, email: emailAddress, reason }),
   },
   endSessions: forCustomer,

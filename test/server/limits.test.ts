@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import countBy from 'lodash-es/countBy';
 import range from 'lodash-es/range';
+import { PASSWORD } from '../../dev/logins';
 import { OTHER_BANKS } from '../../dev/otherBanks';
+import { withApproval } from '../../dev/seed/approvals';
 import { sampleDeposit } from '../../dev/seed/cheques';
 import { CALL_NAMES, contract } from '../../domain/contract';
 import { CALL_LIMITS } from '../../domain/core/limits';
@@ -9,6 +11,7 @@ import { DAY, HOUR, MINUTE } from '../../domain/time/clock';
 import { readAll } from '../../functions/src/core/documents';
 import { tallyOf } from '../../functions/src/core/tally';
 import { transact } from '../../functions/src/core/transact';
+import { loginOpenedBy } from '../support/passwords';
 import { addPayer } from '../support/payments';
 import { everyDocument, openTestBank, outcomeOf } from '../support/testBank';
 
@@ -103,6 +106,14 @@ test('past its limit, a call asks no provider and says how long to wait', async 
   expect(await outcomeOf(check(payer))).toBe('rate_limited');
   bank.securityClock.advance(1);
   expect(await outcomeOf(check(payer))).toBe('answered');
+});
+
+test("past its limit, restoring a sign-in leaves the customer's password as it was", async () => {
+  const { userId, email } = await addPayer(bank);
+  await useUp(bank.agent, 'restoreSignIn');
+  const restore = withApproval(bank, 'restoreSignIn', { userId, reason: 'Checked by phone' });
+  await expect(restore).rejects.toThrow('too many changes to sign-ins');
+  expect(await loginOpenedBy(bank, email, PASSWORD)).toBeDefined();
 });
 
 test('simultaneous calls do not pass a limit', async () => {
