@@ -222,18 +222,20 @@ describe('a call that is approved by amount', () => {
   });
 });
 
-test('the audit holds refused calls, and both agents of an approved one', async () => {
+test('the audit holds reads, refused calls, and both agents of an approved one', async () => {
   const agent = await addAgent(bank, newPerson(), ['accounts']);
   await outcomeOf(agent.call('reviewCheque', { chequeId: 'abc' }));
   await outcomeOf(agent.call('freezeAccount', { secret: 'unchecked' }));
   await jo.call('approveCall', await ask('changeMobile', newNumber(), agent));
   await outcomeOf(customer.call('listChequeQueue', {}));
+  await agent.call('getSupportCase', { userId: customer.userId });
 
   const records = await readMany(
     auditRecords(bank).where('agentId', 'in', [agent.userId, customer.userId]),
   );
-  expect(records).toHaveLength(5);
+  expect(records).toHaveLength(6);
   for (const record of [
+    { call: 'getSupportCase', input: JSON.stringify({ userId: customer.userId }) },
     { call: 'reviewCheque', refusal: 'not_allowed', input: '{"chequeId":"abc"}' },
     { call: 'freezeAccount', refusal: 'invalid_input', input: 'null' },
     { call: 'changeMobile', refusal: 'needs_approval' },

@@ -135,6 +135,7 @@ export async function sweep<Stored>(
       report.done += docs.length;
     } catch (error) {
       if (docs.length > 1) {
+        logger.warn(`Trying ${docs.length} from ${docs[0]?.ref.path} one at a time`, error);
         for (const doc of docs) await attempt([doc]);
       } else {
         report.failed += 1;
