@@ -18,11 +18,16 @@ export function useUnreadReplies(): number {
 }
 
 /** As much of the thread as has been loaded. */
-export function useThread(): Reading<Thread> {
+export function useThread(): Reading<Thread> & { isUpdating: boolean } {
   const runtime = useRuntime();
   const { options, stateOf } = useReadSetUp(...THREAD_KEY, {});
   const query = useQuery({ ...options, queryFn: () => readLatest(runtime) });
-  return { ...stateOf(query), data: query.data, updatedAt: query.data?.serverTime };
+  return {
+    ...stateOf(query),
+    data: query.data,
+    updatedAt: query.data?.serverTime,
+    isUpdating: query.isFetching,
+  };
 }
 
 /** The thread as a PDF. It is made afresh each time that it is opened. */

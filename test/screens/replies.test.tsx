@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import range from 'lodash-es/range';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, FlatList } from 'react-native';
 import { SECOND } from '../../domain/time/clock';
 import { pass } from './support/renderApp';
 import { appWithAgent, openThread, press } from './support/thread';
@@ -107,4 +107,20 @@ test('a reply is not missed because an earlier page came in after it', async () 
   await openThread();
   await pass(SECOND);
   expect(screen.getByText('The latest')).toBeVisible();
+});
+
+test('a cached thread stays at its "new messages" line when opening it brings more', async () => {
+  const scrollToIndex = jest.spyOn(FlatList.prototype, 'scrollToIndex').mockReturnValue();
+  const { network, reply } = await appWithAgent();
+  await reply('One');
+  await openThread();
+  await press('Back');
+  network.lagMs = 2 * SECOND;
+  await reply('Two');
+  await reply('Three');
+  await openThread();
+  await pass(5 * SECOND);
+  await pass(SECOND);
+  expect(screen.getByText('3 new messages')).toBeVisible();
+  expect(scrollToIndex).toHaveBeenLastCalledWith(expect.objectContaining({ index: 3 }));
 });

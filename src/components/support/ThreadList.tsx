@@ -1,11 +1,10 @@
-import { useIsFetching } from '@tanstack/react-query';
 import { FlatList, View } from 'react-native';
 import { earlierThan } from '../../../domain/support/messages';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
 import { useReadMarks } from '../../hooks/useReadMarks';
 import { useThread } from '../../hooks/useSupport';
-import { readEarlier, THREAD_KEY } from '../../services/threadService';
+import { readEarlier } from '../../services/threadService';
 import { useTheme } from '../../theme';
 import { Freshness, NotLoaded, Placeholder, Problem } from '../common';
 import { Button, IconButton } from '../ui';
@@ -41,8 +40,7 @@ export function ThreadList() {
   const thread = reading.data;
   const rows = useThreadRows(thread);
   const readMarks = useReadMarks(thread);
-  const isUpdating = useIsFetching({ queryKey: THREAD_KEY }) > 0;
-  const { listProps, isScrolledBack, goToLatest } = useThreadScroll(rows, isUpdating);
+  const { listProps, isScrolledBack, goToLatest } = useThreadScroll(rows, reading.isUpdating);
   const unread = thread?.unreadSeqs.length ?? 0;
   const earlier = useAction(readEarlier);
   const hasEarlier = earlierThan(thread?.messages ?? []) !== undefined;

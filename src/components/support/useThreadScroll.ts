@@ -30,16 +30,21 @@ export function useThreadScroll(rows: ThreadRow[], isUpdating: boolean) {
   );
 
   // Where to scroll is decided as the rows arrive, because adding them moves the list by itself.
-  const [held, setHeld] = useState({ hasNewLine: false, lastReply: null as string | null });
+  const [held, setHeld] = useState({
+    isOpening: true,
+    hasNewLine: false,
+    lastReply: null as string | null,
+  });
   const [targetKey, setTargetKey] = useState<string | null>(null);
   const hasNewLine = newLine >= 0;
+  const isOpening = held.isOpening && isUpdating;
   // A cached thread is left at its end until it is up to date, so that new replies can move it.
-  const isStillOpening = isUpdating && !hasNewLine && held.lastReply === null;
-  if (!isStillOpening && (held.hasNewLine !== hasNewLine || held.lastReply !== lastReply)) {
-    setHeld({ hasNewLine, lastReply });
-    if (!isScrolledBack && !targetKey)
-      setTargetKey(hasNewLine && !held.hasNewLine ? 'new' : lastReply);
-  }
+  const mayMove = hasNewLine || !isOpening;
+  if (mayMove && (held.hasNewLine !== hasNewLine || held.lastReply !== lastReply)) {
+    setHeld({ isOpening, hasNewLine, lastReply });
+    const showsLine = hasNewLine && (held.isOpening || !held.hasNewLine);
+    if (!isScrolledBack && !targetKey) setTargetKey(showsLine ? 'new' : lastReply);
+  } else if (held.isOpening !== isOpening) setHeld({ ...held, isOpening });
   const target = rows.findIndex(({ key }) => key === targetKey);
   if (targetKey && target < 0) setTargetKey(null);
   const wasMeasured = useRef(false);
