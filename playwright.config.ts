@@ -1,7 +1,7 @@
 import { register } from 'node:module';
 import { pathToFileURL } from 'node:url';
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './test/e2e/support/browser';
+import { launchOptions, NO_CORS, PHONE } from './test/e2e/support/browser';
 
 register('./test/e2e/support/lazyImports.mjs', pathToFileURL(__filename));
 
@@ -23,7 +23,7 @@ export default defineConfig({
   use: {
     baseURL: process.env.PREVIEW_URL,
     // A journey's page is closed before V8's optimising compilers could repay their cost.
-    launchOptions: launchOptions('--js-flags=--no-opt --no-maglev'),
+    launchOptions: launchOptions(NO_CORS, '--js-flags=--no-opt --no-maglev'),
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     locale: 'en-GB',

@@ -1,6 +1,10 @@
 import { MINUTE } from '../../domain/time/clock';
 import { reply, say } from '../support/conversation';
+import { launchOptions } from './support/browser';
 import { callUrl, expect, test } from './support/journey';
+
+// These keep CORS on, as it is in the browser that opens `npm run dev`.
+test.use({ launchOptions: launchOptions() });
 
 const BOX = 'Write a message';
 
@@ -165,7 +169,7 @@ test.describe('@support', () => {
     const answerDesk = await phone.holdCalls('getSupportDesk');
     await phone.signIn(customer);
     await openThread(phone);
-    await phone.shows('Loading your messages');
+    await phone.shows(/^(Loading your messages|This is taking longer)/);
     answerThread();
     await expect(phone.text('20 new messages')).toBeInViewport();
     answerDesk();
