@@ -101,9 +101,13 @@ test("a photo on anyone's live deposit is refused, and is free again if that one
 
 const [LINE, NEXT_LINE] = ['000123 20-29-59 63748472', '000124 202959 63748472'];
 
-test('a cheque paid in to two accounts, and cleared in both at once, is credited only once', async () => {
-  const other = await addCustomer(bank);
-  const { id } = await other.call('depositCheque', sampleDeposit(other, 5000));
+test.each([
+  ['the same account', () => customer],
+  ['another account', () => addCustomer(bank)],
+])('a cheque paid in again to %s is credited once, even in a race', async (_where, holder) => {
+  const other = await holder();
+  const again = { ...sampleDeposit(other, 5000), payerName: 'Someone Else' };
+  const { id } = await other.call('depositCheque', again);
   const both = [await deposit(5000), { chequeId: id }];
   expect(await outcomeOf(bank.agent.call('clearCheque', both[0]))).toBe('invalid_input');
   const raced = await Promise.all(both.map(each => outcomeOf(clear(each, { codeLine: LINE }))));

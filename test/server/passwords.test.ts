@@ -142,7 +142,10 @@ test('changing the password takes the old one, and keeps only the phone that cha
   expect((await users(bank).doc(customer.userId).get()).data().passwordResetAt).toBeUndefined();
 });
 
-/** The bank finds a reset of two days ago, with `known` as its last record of the login. */
+/**
+ * The bank finds a reset of two days ago, with `known` as its last record of the login. Gives the
+ * answer or refusal of the call that found it.
+ */
 async function noticeOldReset(itsBank, payer, known) {
   const daysAgo = days => new Date(Date.now() - days * DAY).toUTCString();
   const login = await itsBank.auth.getUser(loginIdOf(payer.userId));
@@ -150,9 +153,10 @@ async function noticeOldReset(itsBank, payer, known) {
     users: [{ ...login, metadata: { creationTime: daysAgo(9) }, tokensValidAfterTime: daysAgo(2) }],
   });
   await users(itsBank).doc(payer.userId).update(known);
-  await outcomeOf(payer.call('beginUnlock', {}));
+  const outcome = await payer.call('beginUnlock', {}).catch(refusal => refusal);
   await actAs(itsBank, payer.userId);
   expect(await noticeTitles(payer)).toContain('Your password has changed');
+  return outcome;
 }
 
 test.each([
@@ -177,7 +181,7 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
   const { payee: mule } = await payer.call('addPayee', OWN_ACCOUNTS.nia);
   const signed = await payer.signed(await payer.review(900_000, mule.id));
   itsBank.clock.advance(5 * MINUTE);
-  await noticeOldReset(itsBank, payer, { loginChangedAt: 0 });
+  expect(await noticeOldReset(itsBank, payer, { loginChangedAt: 0 })).toMatchObject(THROWN_OUT);
 
   const held = "can't be paid until 16 Jan 2026 at 10am";
   await expect(payer.call('confirmPayment', signed)).rejects.toThrow(held);
