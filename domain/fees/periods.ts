@@ -1,4 +1,3 @@
-import memoize from 'lodash-es/memoize';
 import { daysBetween, type IsoDate, plusDays, plusMonths } from '../time/calendar';
 import type { FeeTerms } from './schedule';
 
@@ -11,29 +10,21 @@ export interface FeePeriod {
 }
 
 /**
- * An account's periods, by how many months after its opening day each ends. Counting from that day
- * means that a short month never drags later ones forward. Home asks for each period several times
- * over, so the latest account's are kept.
+ * The periods that fall due on or after `since`, without end. Each is counted from the opening day,
+ * so that a short month never drags later ones forward.
  */
-const periodsOf = memoize((openedAt: IsoDate): ((month: number) => FeePeriod) => {
-  periodsOf.cache.clear?.();
-  return memoize((month: number) => ({
-    from: plusDays(plusMonths(openedAt, month - 1), 1),
-    to: plusMonths(openedAt, month),
-  }));
-});
-
-/** The periods that fall due on or after `since`, without end. */
 export function* feePeriodsFrom(
   { openedAt, feeFreeUntil }: FeeTerms,
   since: IsoDate,
 ): Generator<FeePeriod, never> {
   // Starting near `since` keeps an old account as quick to bill as a new one.
   const monthsGone = Math.floor(daysBetween(openedAt, since) / LONGEST_MONTH_DAYS);
-  const periodAt = periodsOf(openedAt);
+  let previousEnd = plusMonths(openedAt, monthsGone - 1);
   for (let month = monthsGone; ; month += 1) {
-    const { from, to } = periodAt(month);
-    if (to >= since && to > (feeFreeUntil ?? openedAt)) yield { from, to };
+    const to = plusMonths(openedAt, month);
+    if (to >= since && to > (feeFreeUntil ?? openedAt))
+      yield { from: plusDays(previousEnd, 1), to };
+    previousEnd = to;
   }
 }
 
