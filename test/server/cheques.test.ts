@@ -140,6 +140,21 @@ test('a cheque that 1.0.0 cleared, photographed again under another name, is not
     await expect(clear(await deposit(7000), { codeLine })).rejects.toThrow('Reject this deposit');
 });
 
+test('nor is one that 1.0.0 clears during the upgrade, after a later one has its code line', async () => {
+  const older = await deposit(5000);
+  bank.clock.advance(1);
+  await clear(await deposit(5000), { codeLine: NEXT_LINE });
+  await clear(older);
+  await cheques(bank).doc(older.chequeId).update({ codeLine: FieldValue.delete() });
+
+  const again = await deposit(5000);
+  await expect(clear(again, { codeLine: LINE })).rejects.toThrow('code line of each');
+  await expect(
+    clear(again, { codeLine: LINE, earlier: [{ ...older, codeLine: LINE }] }),
+  ).rejects.toThrow('Reject this deposit');
+  expect(await balances()).toEqual([2 * 4950, 2 * 4950]);
+});
+
 test('a cheque takes its payer as its name, clears after any holiday, and is shown with its like', async () => {
   const from = (payerName, pence) => send({ ...sampleDeposit(customer, pence), payerName });
   await from('Alder Homes', 5000);

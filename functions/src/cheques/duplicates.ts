@@ -4,7 +4,7 @@ import { Refusal } from '../../../domain/core/refusal';
 import { DAY } from '../../../domain/time/clock';
 import { formatMoment } from '../../../domain/time/format';
 import type { Bank } from '../core/bank';
-import { readMany, type Tx } from '../core/documents';
+import { readCount, readMany, type Tx } from '../core/documents';
 import { type ChequeRecord, cheques } from './records';
 
 /** Banks seldom honour a cheque that is more than six months old. */
@@ -50,9 +50,9 @@ export async function similarTo(bank: Bank, cheque: ChequeRecord): Promise<Chequ
  */
 export async function clearedLike(bank: Bank, cheque: ChequeRecord): Promise<ChequeRecord[]> {
   const cleared = recentForSameAmount(bank, cheque).where('status', '==', 'cleared');
-  const [latest] = await readMany(cleared.limit(1));
-  // A clearing records all of their lines at once, so if one has its line, so have the rest.
-  if (!latest || latest.codeLine) return [];
+  // No query can ask for a missing field, but an order leaves out the documents that lack it.
+  const [all, withLines] = await Promise.all([cleared, cleared.orderBy('codeLine')].map(readCount));
+  if (all === withLines) return [];
   return (await readMany(cleared.limit(MOST_EARLIER_LINES))).filter(({ codeLine }) => !codeLine);
 }
 

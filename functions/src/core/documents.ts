@@ -104,3 +104,5 @@ export const readOne = async <Stored>(ref: DocumentReference<Stored>) => (await 
 
 export const readMany = async <Stored>(query: Query<Stored>) =>
   (await query.get()).docs.map(doc => doc.data());
+
+export const readCount = async (query: Query<unknown>) => (await query.count().get()).data().count;

@@ -2,7 +2,7 @@ import sumBy from 'lodash-es/sumBy';
 import { type IsoDate, plusDays } from '../../../domain/time/calendar';
 import type { Transaction } from '../../../domain/transactions/model';
 import type { Bank } from '../core/bank';
-import { readMany } from '../core/documents';
+import { readCount, readMany } from '../core/documents';
 import { resultsOf } from '../core/paging';
 import { transactionsOf } from '../ledger/records';
 import { postedBetween } from '../ledger/sums';
@@ -51,14 +51,11 @@ export async function readLines(
     .where('status', '==', 'posted')
     .orderBy('postedAt', 'desc');
   const inPeriod = postedBetween(posted, period);
-  const [counted, [lastBefore]] = await Promise.all([
-    inPeriod
-      .limit(most + 1)
-      .count()
-      .get(),
+  const [count, [lastBefore]] = await Promise.all([
+    readCount(inPeriod.limit(most + 1)),
     readMany(postedBetween(posted, { to: plusDays(period.from, -1) }).limit(1)),
   ]);
-  if (counted.data().count > most) return null;
+  if (count > most) return null;
 
   const entries: Line[] = [];
   for await (const entry of resultsOf(inPeriod.select(...LINE_FIELDS), LINES_A_READ))
