@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { BANK } from '../../../domain/accounts/bankDetails';
 import type { Account } from '../../../domain/accounts/model';
-import { notFound, Refusal } from '../../../domain/core/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import { newFeeAccount } from '../../../domain/fees/billing';
 import { pricesOn } from '../../../domain/fees/prices';
 import { latestEdition } from '../../../domain/fees/publishing';
@@ -10,6 +10,7 @@ import { passesModulusCheck } from '../../../domain/payments/modulus';
 import { type Bank, today } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
+import { knownUser } from '../people/knownUser';
 import { users } from '../people/records';
 import { priceVersions } from '../prices/records';
 import { accountNumbers, type AccountRecord, accounts } from './records';
@@ -40,8 +41,10 @@ async function unusedNumber(tx: Tx, bank: Bank): Promise<string> {
 export async function openAccount(tx: Tx, bank: Bank, opening: Opening): Promise<AccountRecord> {
   const { userId, businessId, kind, internalSwitch, hadAccountBefore = false } = opening;
   const userRef = users(bank).doc(userId);
-  const { user, prices } = await readAll(tx, { user: userRef, prices: priceVersions(bank) });
-  if (!user) throw notFound('customer');
+  const { user, prices } = await readAll(tx, {
+    user: knownUser(bank, userId),
+    prices: priceVersions(bank),
+  });
   const formerId = user.accountIds[kind];
   const { former } = await readAll(tx, { former: formerId ? accounts(bank).doc(formerId) : null });
   if (former && former.status !== 'closed') {

@@ -1,13 +1,12 @@
 import { mayBeExtended } from '../../../domain/cases/deadlines';
 import { type Case, type Dispute, isLate } from '../../../domain/cases/model';
 import { caseName, holdingReply } from '../../../domain/cases/wording';
-import { notFound, Refusal } from '../../../domain/core/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { caseCalls } from '../../../domain/support/caseCalls';
 import type { Handlers } from '../access/handler';
 import { type Bank, today } from '../core/bank';
-import { readOne } from '../core/documents';
 import { readPage } from '../core/paging';
-import { users } from '../people/records';
+import { readUser } from '../people/knownUser';
 import { casesOf, readCase } from '../support/records';
 import { changeCase, deadlineOf, ofKind, saveCase } from './cases';
 import { complaintHandlers } from './complaints';
@@ -35,8 +34,7 @@ export const caseHandlers: Handlers<typeof caseCalls> = {
     reportProblem(bank, { user, sessionId: session.id }, report),
 
   async recordProblem(bank, { staff }, { userId, ...report }) {
-    const user = await readOne(users(bank).doc(userId));
-    if (!user) throw notFound('customer');
+    const user = await readUser(bank.db, bank, userId);
     return reportProblem(bank, { user, takenBy: staff.firstName }, report);
   },
 

@@ -1,14 +1,14 @@
-import { notFound } from '../../../domain/core/refusal';
 import type { customerCalls } from '../../../domain/customers/calls';
 import type { Handlers } from '../access/handler';
 import { deviceOf, latestSessions } from '../access/sessions';
 import { accounts } from '../accounts/records';
 import { applications } from '../applications/records';
-import { allOf, readAll, readMany, readOne } from '../core/documents';
+import { allOf, readAll, readMany } from '../core/documents';
 import { PAGE_SIZE, readPage } from '../core/paging';
 import { payeesOf } from '../payments/records';
 import { removePayee } from '../payments/savedPayees';
-import { businesses, users } from '../people/records';
+import { readUser } from '../people/knownUser';
+import { businesses } from '../people/records';
 import { readTransactions } from '../transactions/list';
 import { creditCustomer } from './credit';
 import { amendCustomer, changeOwnDetails } from './details';
@@ -22,8 +22,7 @@ export const customerHandlers: Handlers<typeof customerCalls> = {
   findCustomers: (bank, _agent, { query }) => findCustomers(bank, query),
 
   async getCustomer(bank, _agent, { userId }) {
-    const user = await readOne(users(bank).doc(userId));
-    if (!user) throw notFound('customer');
+    const user = await readUser(bank.db, bank, userId);
     const applicationIds = Object.values(user.applicationIds ?? {});
     const [{ business = null, applied }, held, sessions] = await Promise.all([
       readAll(bank.db, {

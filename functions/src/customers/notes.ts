@@ -1,11 +1,11 @@
-import { notFound, Refusal } from '../../../domain/core/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { AgentNote, customerCalls } from '../../../domain/customers/calls';
 import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';
 import { collectionAt, readAll } from '../core/documents';
 import { readPage } from '../core/paging';
 import { transact } from '../core/transact';
-import { users } from '../people/records';
+import { knownUser } from '../people/knownUser';
 
 /** Kept apart from the thread, so that nothing which shows or prints the thread can include one. */
 const notesOn = (bank: Bank, userId: string) =>
@@ -19,11 +19,10 @@ export const noteHandlers = {
   addCustomerNote: (bank, agent, { userId, id, body }) =>
     transact(bank, async tx => {
       const ref = notesOn(bank, userId).doc(id);
-      const { customer, first } = await readAll(tx, {
-        customer: users(bank).doc(userId),
+      const { first } = await readAll(tx, {
+        customer: knownUser(bank, userId),
         first: ref,
       });
-      if (!customer) throw notFound('customer');
       if (first?.body === body) return first;
       if (first) throw new Refusal('conflict', 'A different note was saved with that id.');
       const { id: agentId, fullName: agentName } = agent.user;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { RateLimit } from '../../../domain/core/limits';
-import { notFound, Refusal } from '../../../domain/core/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import type { recoveryCalls } from '../../../domain/recovery/calls';
 import { DAY } from '../../../domain/time/clock';
 import { isAddressTaken, saveLogin } from '../access/addresses';
@@ -13,18 +13,13 @@ import { readAll, type Tx } from '../core/documents';
 import { tallyOf } from '../core/tally';
 import { transact } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
+import { readUser } from '../people/knownUser';
 import { users } from '../people/records';
 import { proofStateOf, saveProofState } from '../signIn/proofState';
 import { liftLockOut } from '../signIn/sendCode';
 
 /** Without it, one agent who had learnt a password could guess codes without end. */
 const LOCK_OUTS_LIFTED: RateLimit = { most: 3, windowMs: DAY, what: 'lifted lock-outs' };
-
-async function readUser(reader: Tx | Bank['db'], bank: Bank, userId: string) {
-  const { user } = await readAll(reader, { user: users(bank).doc(userId) });
-  if (!user) throw notFound('customer');
-  return user;
-}
 
 const tell = (tx: Tx, bank: Bank, userId: string, title: string, body: string) =>
   raiseSecurityAlert(tx, bank, userId, { id: `recovery_${randomUUID()}`, title, body });

@@ -1,24 +1,22 @@
 import { randomUUID } from 'node:crypto';
-import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll } from '../core/documents';
 import { transact } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
+import { knownUser } from '../people/knownUser';
 import { users } from '../people/records';
 import { proofStateOf, saveProofState } from '../signIn/proofState';
 
 export const changeMobile = (bank: Bank, userId: string, mobile: string) =>
   transact(bank, async tx => {
-    const userRef = users(bank).doc(userId);
     const { user, proofState } = await readAll(tx, {
-      user: userRef,
+      user: knownUser(bank, userId),
       proofState: proofStateOf(bank, userId),
     });
-    if (!user) throw notFound('customer');
     if (user.mobile === mobile) return {};
 
-    tx.update(userRef, { mobile });
+    tx.update(users(bank).doc(userId), { mobile });
     // Cancels any code that was texted to the old number.
     saveProofState(tx, bank, { ...proofState, code: null });
     markChanged(tx, bank, userId, 'profile');

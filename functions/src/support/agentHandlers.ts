@@ -1,5 +1,5 @@
 import { needsAgentToLift } from '../../../domain/accounts/stop';
-import { notFound, Refusal } from '../../../domain/core/refusal';
+import { Refusal } from '../../../domain/core/refusal';
 import { openCasesIn } from '../../../domain/support/agentCalls';
 import type { supportCalls } from '../../../domain/support/calls';
 import type { Handlers } from '../access/handler';
@@ -8,7 +8,8 @@ import type { Bank } from '../core/bank';
 import { readAll, readMany, readOne } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
-import { businesses, users } from '../people/records';
+import { readUser } from '../people/knownUser';
+import { businesses } from '../people/records';
 import { addBankMessage, repeatOf, tellCustomer } from './messages';
 import { readQueue } from './queue';
 import { messagesOf, type ThreadRecord } from './records';
@@ -40,8 +41,7 @@ export const agentHandlers = {
   listSupportQueue: (bank, _agent, { queue, cursor }) => readQueue(bank, queue, cursor),
 
   async getSupportCase(bank, _agent, { userId, beforeSeq }) {
-    const user = await readOne(users(bank).doc(userId));
-    if (!user) throw notFound('customer');
+    const user = await readUser(bank.db, bank, userId);
     const [thread, business, held] = await Promise.all([
       readThread(bank, user, beforeSeq),
       user.businessId ? readOne(businesses(bank).doc(user.businessId)) : null,

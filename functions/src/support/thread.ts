@@ -2,13 +2,13 @@ import cloneDeep from 'lodash-es/cloneDeep';
 import isEqual from 'lodash-es/isEqual';
 import { needsAgentToLift } from '../../../domain/accounts/stop';
 import { isFraud } from '../../../domain/cases/model';
-import { notFound } from '../../../domain/core/refusal';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { type CombinedRead, readAll, readMany, readOne, type Tx } from '../core/documents';
 import { PAGE_SIZE } from '../core/paging';
 import { transact } from '../core/transact';
-import { unreadOf, type UserRecord, users } from '../people/records';
+import { knownUser } from '../people/knownUser';
+import { unreadOf, type UserRecord } from '../people/records';
 import { messagesOf, type ThreadRecord, threads } from './records';
 import { textIfLeftUnread } from './reminders';
 
@@ -44,12 +44,11 @@ const threadFor = ({ id, fullName }: UserRecord, stored?: ThreadRecord): ThreadR
 
 /** For `readAll`. */
 export function threadOf(bank: Bank, userId: string): CombinedRead<OpenThread> {
-  const [userRef, threadRef] = [users(bank).doc(userId), threads(bank).doc(userId)];
+  const [customer, threadRef] = [knownUser(bank, userId), threads(bank).doc(userId)];
   return {
-    refs: [userRef, threadRef],
+    refs: [...customer.refs, threadRef],
     build(dataAt) {
-      const user = dataAt(userRef);
-      if (!user) throw notFound('customer');
+      const user = customer.build(dataAt);
       const before = threadFor(user, dataAt(threadRef));
       return { bank, user, before, thread: cloneDeep(before) };
     },
