@@ -10,6 +10,5 @@ export type RouteTable<Params> = {
   [Name in keyof Params & RouteName]: {
     screen: ComponentType<ScreenProps<Name>>;
     when: SignInState[];
-    isTab?: boolean;
   };
 };

@@ -22,8 +22,7 @@ const NoMatches = ({ onClear }: { onClear(): void }) => (
   </Placeholder>
 );
 
-/** Of the search field and the tab bar. */
-const OTHER_HEIGHT = 120;
+const SEARCH_HEIGHT = 56;
 
 interface MatchesProps {
   accountId: string;
@@ -43,7 +42,7 @@ const Matches = memo(function Matches(props: MatchesProps) {
       accountId={accountId}
       filter={filter}
       header={<FilterPills filter={chosen} onChange={onChoose} />}
-      otherHeight={OTHER_HEIGHT}
+      otherHeight={SEARCH_HEIGHT}
       empty={isFiltering(filter) ? <NoMatches onClear={onClear} /> : empty}
     />
   );

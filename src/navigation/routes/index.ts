@@ -1,5 +1,5 @@
 import type { RouteTable } from '../routeTable';
-import { type AccountParams, accountRoutes } from './accountRoutes';
+import { Tabs } from '../Tabs';
 import { type ApplicationParams, applicationRoutes } from './applicationRoutes';
 import { type BranchParams, branchRoutes } from './branchRoutes';
 import { type CaseParams, caseRoutes } from './caseRoutes';
@@ -16,8 +16,7 @@ import { type StatementParams, statementRoutes } from './statementRoutes';
 import { type SupportParams, supportRoutes } from './supportRoutes';
 import { type TransactionParams, transactionRoutes } from './transactionRoutes';
 
-export type RouteParams = AccountParams &
-  ApplicationParams &
+export type RouteParams = { Tabs: undefined } & ApplicationParams &
   BranchParams &
   CaseParams &
   ChequeParams &
@@ -34,7 +33,7 @@ export type RouteParams = AccountParams &
   TransactionParams;
 
 export const routes: RouteTable<RouteParams> = {
-  ...accountRoutes,
+  Tabs: { screen: Tabs, when: ['signedIn'] },
   ...applicationRoutes,
   ...branchRoutes,
   ...caseRoutes,

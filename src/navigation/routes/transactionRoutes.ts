@@ -8,6 +8,6 @@ export type TransactionParams = {
 };
 
 export const transactionRoutes: RouteTable<TransactionParams> = {
-  Transactions: { screen: TransactionsScreen, when: ['signedIn'], isTab: true },
+  Transactions: { screen: TransactionsScreen, when: ['signedIn'] },
   Transaction: { screen: TransactionScreen, when: ['signedIn'] },
 };
