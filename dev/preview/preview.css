@@ -46,11 +46,6 @@ body,
   content-visibility: hidden;
 }
 
-/* The tab navigator only puts its other tabs behind, where the Tab key would still reach them. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
-  content-visibility: hidden;
-}
-
 /* What the pretend camera is pointed at. */
 .specimen {
   margin: auto 0;

@@ -1,13 +1,13 @@
 import { hasOpenAccount, type Home } from '../../domain/home/calls';
 import type { Emblem } from '../components/ui';
-import type { PlainRoute, TabName } from '../types/navigation';
+import type { PlainRoute } from '../types/navigation';
 
-export interface Destination<Route = PlainRoute> extends Emblem {
+export interface Destination extends Emblem {
   label: string;
-  route: Route;
+  route: PlainRoute;
 }
 
-export const HOME_BUTTONS: Destination<PlainRoute | TabName>[] = [
+export const HOME_BUTTONS: Destination[] = [
   { label: 'Pay', route: 'Pay', icon: 'send', tone: 'green' },
   { label: 'Deposit cheque', route: 'DepositCheque', icon: 'photo-camera', tone: 'blue' },
   { label: 'Insights', route: 'Insights', icon: 'insights', tone: 'violet' },

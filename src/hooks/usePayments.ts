@@ -36,7 +36,7 @@ export const useIsSendingPayment = () =>
 export function useConfirmPayment(payment: Payment) {
   const navigation = useNavigation();
   return useAction(async (runtime, code: string | null) => {
-    const [, ...steps] = openScreens();
+    const steps = openScreens().filter(({ name }) => name !== 'Home');
     const isStep = ({ key }: { key: string }) => steps.some(step => step.key === key);
     const proof: Proof | null = code ? { by: 'code', code } : await signPayment(runtime, payment);
     if (!proof) return;

@@ -18,7 +18,6 @@ import type { Instant } from '../../domain/time/clock';
 import { FRESH_FOR } from '../constants/timing';
 import { useAppSelector } from '../store';
 import { selectIsUnlocked } from '../store/sessionSlice';
-import { useIsCovered } from './useIsCovered';
 import { useRuntime } from './useRuntime';
 
 /** A read as a screen sees it. `data` may be from the cache while `error` says why. */
@@ -69,13 +68,12 @@ export function useReadSetUp(
 ) {
   const { call, queries } = useRuntime();
   const isUnlocked = useAppSelector(selectIsUnlocked);
-  const isCovered = useIsCovered();
   const queryKey: QueryKey = [name, input];
   return {
     call,
     options: {
       queryKey,
-      enabled: enabled && !isCovered && (isUnlocked || definitionOf(name).access === 'visitor'),
+      enabled: enabled && (isUnlocked || definitionOf(name).access === 'visitor'),
       ...(transient && { meta: { transient }, gcTime: FRESH_FOR }),
       ...(neverFresh && { staleTime: 0 }),
     },

@@ -1,4 +1,4 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { CommonActions, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform, View, type ViewStyle } from 'react-native';
 import { CoveredContext } from '../hooks/useIsCovered';
@@ -6,7 +6,6 @@ import { useAppSelector } from '../store';
 import { selectIsLocked, selectUserId } from '../store/sessionSlice';
 import { colors, useTheme } from '../theme';
 import { navigationRef } from './navigationRef';
-import { putTabsBeneath } from './replaceScreens';
 import { RouteStack } from './RouteStack';
 
 /** iOS destroys the native views under `display: none`, and their scroll positions with them. */
@@ -28,6 +27,20 @@ function useSignOutCount(isSignedIn: boolean): number {
   return seen.count;
 }
 
+/**
+ * Signing in removes Welcome from the stack. A screen that stays open, as an application does, gets
+ * Home beneath it.
+ */
+function putHomeBeneath(): void {
+  const routes = navigationRef.getRootState()?.routes;
+  if (!routes || routes[0]?.name === 'Home') return;
+  navigationRef.dispatch(
+    CommonActions.reset({
+      routes: [{ name: 'Home' }, ...routes.map(({ key, name, params }) => ({ key, name, params }))],
+    }),
+  );
+}
+
 /** While locked, the main stack is hidden but stays mounted, so unlocking returns to it intact. */
 export function RootNavigator() {
   const { tw } = useTheme();
@@ -46,7 +59,7 @@ export function RootNavigator() {
           <NavigationContainer
             key={signOutCount}
             ref={navigationRef}
-            onStateChange={isSignedIn ? putTabsBeneath : undefined}
+            onStateChange={isSignedIn ? putHomeBeneath : undefined}
             {...container}
           >
             <RouteStack signInState={isSignedIn ? 'signedIn' : 'signedOut'} />

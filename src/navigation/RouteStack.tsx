@@ -9,7 +9,7 @@ const Stack = createNativeStackNavigator();
 
 const FIRST_ROUTE: Record<SignInState, RouteName> = {
   signedOut: 'Welcome',
-  signedIn: 'Tabs',
+  signedIn: 'Home',
   locked: 'Locked',
 };
 
@@ -23,13 +23,13 @@ export const RouteStack = memo(function RouteStack({ signInState }: { signInStat
     >
       {Object.entries(routes)
         .filter(([, route]) => route.when.includes(signInState))
-        .map(([name, { screen }]) => (
+        .map(([name, { screen, isTab }]) => (
           <Stack.Screen
             key={name}
             name={name}
             // Each table has already matched its screens to their parameters.
             component={screen as ComponentType}
-            options={{ animation: name === 'Tabs' || reduceMotion ? 'none' : 'default' }}
+            options={{ animation: isTab || reduceMotion ? 'none' : 'default' }}
           />
         ))}
     </Stack.Navigator>

@@ -3,22 +3,12 @@ import type { Target } from '../types/navigation';
 import { navigationRef } from './navigationRef';
 
 /** The screens of the main stack, from the bottom up. */
-export const openScreens = () => navigationRef.getRootState()?.routes ?? [];
-
-function setScreens(routes: { name: string; params?: object }[]): void {
-  const state = navigationRef.getRootState();
-  if (state)
-    navigationRef.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
-}
-
-/**
- * Signing in removes Welcome from the stack. A screen that stays open, as an application does, gets
- * the tabs beneath it.
- */
-export function putTabsBeneath(): void {
-  const screens = openScreens();
-  if (screens[0]?.name !== 'Tabs') setScreens([{ name: 'Tabs' }, ...screens]);
-}
+export const openScreens = () =>
+  (navigationRef.getRootState()?.routes ?? []).map(({ key, name, params }) => ({
+    key,
+    name,
+    params,
+  }));
 
 /**
  * Closes the screens that `matches` picks, and puts `target` where the topmost was. Unlike
@@ -35,7 +25,7 @@ export function replaceScreens(
     if (!matches(screen)) return [screen];
     return target && screen === topmost ? [{ name: target[0], params: target[1] }] : [];
   });
-  setScreens(routes);
+  navigationRef.dispatch(CommonActions.reset({ routes }));
 }
 
 /** `replaceScreens` for one screen, which moves on when its call is answered. */

@@ -10,5 +10,6 @@ export type RouteTable<Params> = {
   [Name in keyof Params & RouteName]: {
     screen: ComponentType<ScreenProps<Name>>;
     when: SignInState[];
+    isTab?: boolean;
   };
 };

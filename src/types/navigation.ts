@@ -3,9 +3,6 @@ import type { RouteParams } from '../navigation/routes';
 
 export type RouteName = keyof RouteParams;
 
-/** Only a tab can go to another by name. Help and Transactions are routes too, to open over a task. */
-export type TabName = 'Home' | 'Transactions' | 'Help' | 'More';
-
 /** The routes that need no parameters. */
 export type PlainRoute = {
   [Name in RouteName]: undefined extends RouteParams[Name] ? Name : never;

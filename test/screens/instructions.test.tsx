@@ -121,7 +121,7 @@ describe('while a payment is slow to confirm', () => {
     fireEvent.changeText(screen.getByLabelText('Amount'), '12');
     await pass(SLOW);
     expect(screen.getByLabelText('Amount').props.value).toBe('12');
-    await pressEach('Back', 'Back');
+    await open('Home');
     expect(screen.getByText('Your payment is on its way')).toBeVisible();
   });
 });
@@ -138,7 +138,7 @@ test('a slow name check replaces its own form, and not a screen opened over it',
   await open('MakeComplaint');
   await pass(SLOW);
   const screens = navigationRef.getRootState().routes.map(({ name }) => name);
-  expect(screens).toEqual(['Tabs', 'PayAmount', 'MakeComplaint']);
+  expect(screens).toEqual(['Home', 'PayAmount', 'MakeComplaint']);
 });
 
 test('a slow sign-in opens no screen for someone who has left it', async () => {
@@ -218,7 +218,7 @@ test.each([
   await open(route);
   await pass(SLOW);
   expect(navigationRef.getRootState().routes.map(({ name }) => name)).not.toContain('MoveSavings');
-  act(() => navigationRef.navigate('Tabs', undefined, { pop: true }));
+  act(() => navigationRef.navigate('Home', undefined, { pop: true }));
   await pass(10);
   expect(screen.queryAllByText('£12.00 into savings')).toHaveLength(cards);
 });

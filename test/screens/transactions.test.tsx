@@ -4,8 +4,28 @@ import { Rows } from '../../src/components/ui';
 import { CATEGORY_LOOKS } from '../../src/constants/categories';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { colors } from '../../src/theme';
-import { homeWith, TIMBER } from './support/home';
+import { homeWith } from './support/home';
 import { pass, renderApp } from './support/renderApp';
+
+const TIMBER = {
+  id: 'current_payment_one_amount',
+  accountId: 'current',
+  cause: 'payment',
+  causeId: 'one',
+  leg: 'amount',
+  direction: 'out',
+  amountPence: 4000,
+  counterparty: 'Fenland Timber',
+  reference: 'Order 7',
+  category: 'supplies',
+  userCategory: false,
+  note: null,
+  carbonKg: 23.8,
+  status: 'posted',
+  postedAt: Date.parse('2026-01-14T10:00Z'),
+  balanceAfterPence: 6000,
+  period: null,
+};
 
 async function openAt(route, params, answers) {
   const app = await renderApp({ answers: { getHome: () => homeWith(), ...answers } });

@@ -1,6 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
 import memoize from 'lodash-es/memoize';
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useOnline } from '../../hooks/useOnline';
 import type { PagedReading } from '../../hooks/useRead';
@@ -33,8 +32,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
   const { tw } = useTheme();
   const isOnline = useOnline();
   const refreshControl = usePullToRefresh(reading.retry);
-  const list = useRef<FlatList<Item>>(null);
-  useScrollToTop(list);
 
   const headingAt = memoize((index: number) => data?.[index] && (headingOf?.(data[index]) ?? ''));
   const startsCard = (index: number) => headingAt(index) !== headingAt(index - 1);
@@ -64,7 +61,6 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
 
   return (
     <FlatList
-      ref={list}
       tabIndex={0}
       data={data}
       keyExtractor={item => item.id}

@@ -1,9 +1,10 @@
-import { useRoute, useScrollToTop } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactNode, type RefObject, useRef } from 'react';
+import { useRoute } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode, Ref } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
+import { TabBar } from './TabBar';
 import { TitleBar } from './TitleBar';
 import { usePullToRefresh } from './usePullToRefresh';
 
@@ -12,6 +13,7 @@ interface ScreenProps {
   title?: string;
   /** The main action. It is pinned at the foot, unless large text would leave no room above it. */
   footer?: ReactNode;
+  isTab?: boolean;
   /** Part of Help, and so without the Help button that every other title bar has. */
   isHelp?: boolean;
   /** An `IconButton` for the end of the title bar. */
@@ -19,21 +21,21 @@ interface ScreenProps {
   white?: boolean;
   /** False when the child is a list that scrolls by itself. */
   scrolls?: boolean;
-  scrollRef?: RefObject<ScrollView | null>;
+  scrollRef?: Ref<ScrollView>;
   onRefresh?(): Promise<void>;
 }
 
-/** The frame of every route: safe areas, title bar, keyboard and pinned footer. */
+/** The frame of every route: safe areas, title bar, keyboard, pinned footer and tab bar. */
 export function Screen(props: PropsWithChildren<ScreenProps>) {
-  const ownScrollRef = useRef<ScrollView>(null);
   const {
     title,
     footer,
+    isTab = false,
     isHelp,
     action,
     white,
     scrolls = true,
-    scrollRef = ownScrollRef,
+    scrollRef,
     onRefresh,
     children,
   } = props;
@@ -42,7 +44,6 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
   const route = useRoute();
   const insets = useSafeAreaInsets();
   const refreshControl = usePullToRefresh(onRefresh);
-  useScrollToTop(scrollRef);
   const isPinned = !!footer && !(isLargeText && scrolls);
   const foot = `bg-card ${white ? '' : 'border-t border-line'}`;
 
@@ -50,7 +51,9 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
     <keyboard.AvoidingView
       style={[tw`flex-1 ${white ? 'bg-card' : 'bg-page'}`, { paddingTop: insets.top }]}
     >
-      {title !== undefined && <TitleBar title={title} hasHelp={!isHelp} action={action} />}
+      {title !== undefined && (
+        <TitleBar title={title} isTab={isTab} hasHelp={!isHelp} action={action} />
+      )}
       {scrolls ? (
         <keyboard.ScrollView
           ref={scrollRef}
@@ -67,9 +70,10 @@ export function Screen(props: PropsWithChildren<ScreenProps>) {
       )}
       <View
         testID={`${route.name}-foot`}
-        style={[isPinned && tw.style(foot), { paddingBottom: insets.bottom }]}
+        style={[(isPinned || isTab) && tw.style(foot), { paddingBottom: insets.bottom }]}
       >
         {isPinned && <View style={tw`gap-2 px-4 py-3`}>{footer}</View>}
+        {isTab && <TabBar />}
       </View>
     </keyboard.AvoidingView>
   );

@@ -1,10 +1,9 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { Text, View } from 'react-native';
 import { isStayingOpen } from '../../../domain/accounts/status';
 import { useRead } from '../../hooks/useRead';
 import { useUnreadReplies } from '../../hooks/useSupport';
 import { useTheme } from '../../theme';
-import type { TabName } from '../../types/navigation';
 import { Badged, Icon, type IconName, Tappable, withUnread } from '../ui';
 
 /** On a small phone "Transactions" needs extra width. Help gets the same, to keep Pay central. */
@@ -15,33 +14,32 @@ const TABS = [
   { route: 'Help', icon: 'chat-bubble-outline', isWide: true },
   { route: 'More', icon: 'menu', isWide: false },
 ] as const satisfies {
-  route: TabName | 'Pay';
+  route: keyof ReactNavigation.RootParamList;
   icon: IconName;
   isWide: boolean;
 }[];
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+/** Leaves Home mounted at the bottom of the stack, with at most this one tab above it. */
+const switchTo =
+  (name: string) =>
+  ({ routes }: { routes: { name: string; key: string }[] }) => {
+    const home = routes.find(route => route.name === 'Home') ?? { name: 'Home' };
+    const tab = routes.find(route => route.name === name) ?? { name };
+    return CommonActions.reset({ routes: name === 'Home' ? [home] : [home, tab] });
+  };
+
+export function TabBar() {
   const { tw } = useTheme();
-  const current = state.routes[state.index];
+  const navigation = useNavigation();
+  const current = useRoute().name;
   const replies = useUnreadReplies();
   const account = useRead('getHome', {}, { enabled: false }).data?.current?.account;
   const canPay = account && isStayingOpen(account);
   const tabs = TABS.filter(({ route }) => route !== 'Pay' || canPay);
-
-  function open(route: string) {
-    // The tab that is showing hears this, and scrolls to its top.
-    if (route === current?.name)
-      navigation.emit({ type: 'tabPress', target: current.key, canPreventDefault: true });
-    else navigation.navigate(route);
-  }
-
   return (
-    <View
-      role="tablist"
-      style={[tw`flex-row bg-card border-t border-line`, { paddingBottom: insets.bottom }]}
-    >
+    <View role="tablist" style={tw`flex-row`}>
       {tabs.map(({ route, icon, isWide }) => {
-        const isCurrent = route === current?.name;
+        const isCurrent = route === current;
         const color = isCurrent ? 'green' : 'secondary';
         const font = isCurrent ? 'font-heading' : 'font-regular';
         const unread = route === 'Help' ? replies : 0;
@@ -54,7 +52,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={route}
             classes={`flex-1 ${isWide ? 'min-w-19' : ''} h-16 items-center justify-end gap-[5px] pb-1.5 rounded-control`}
-            onPress={() => open(route)}
+            onPress={() =>
+              route === 'Pay' ? navigation.navigate(route) : navigation.dispatch(switchTo(route))
+            }
           >
             {route === 'Pay' ? (
               <PayDisc classes="w-13 h-8 -my-1" />

@@ -7,18 +7,19 @@ import { IconButton, Text } from '../ui';
 
 interface TitleBarProps {
   title: string;
+  isTab: boolean;
   hasHelp: boolean;
   action?: ReactNode;
 }
 
-export const TitleBar = memo(function TitleBar({ title, hasHelp, action }: TitleBarProps) {
+export const TitleBar = memo(function TitleBar({ title, isTab, hasHelp, action }: TitleBarProps) {
   const { tw, isLargeText } = useTheme();
   const navigation = useNavigation();
   const unread = useUnreadReplies();
   const { key } = useRoute();
-  const isTab = useNavigationState(state => state.type === 'tab');
-  const isFirst = useNavigationState(state => state.routes[0]?.key === key);
-  const hasBack = !isTab && !isFirst;
+  const depth = useNavigationState(state => state.routes.findIndex(route => route.key === key));
+  // A tab has no Back button, because the tab bar leads back to Home.
+  const hasBack = depth > (isTab ? 1 : 0);
   return (
     <View style={tw`flex-row items-center min-h-15 py-1 pr-1 ${hasBack ? 'pl-1' : 'pl-4'}`}>
       {hasBack && <IconButton icon="chevron-left" label="Back" onPress={navigation.goBack} />}

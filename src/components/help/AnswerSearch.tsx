@@ -67,7 +67,7 @@ const CommonQuestions = memo(function CommonQuestions() {
   const others = ANSWER_IDS.filter(id => !COMMON_ANSWER_IDS.includes(id));
   const ids = showsAll ? [...COMMON_ANSWER_IDS, ...others] : COMMON_ANSWER_IDS;
   // A customer's cases push all but the first questions out of sight, so the rest are drawn later.
-  const drawn = useDeferredValue(Infinity, useAppSelector(selectIsUnlocked) ? 3 : Infinity);
+  const drawn = useDeferredValue(Infinity, useAppSelector(selectIsUnlocked) ? 2 : Infinity);
   return (
     <Section title="Common questions">
       <AnswerRows ids={ids.slice(0, drawn)} />

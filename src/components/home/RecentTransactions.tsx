@@ -10,11 +10,12 @@ import { Rows, Section } from '../ui';
 export function RecentTransactions({ transactions }: { transactions: Transaction[] }) {
   const navigation = useNavigation();
   const today = useToday();
-  // The list opens afresh over Home, since the tab may have been left with a search in it.
-  const seeAll = () => navigation.getParent()?.navigate('Transactions');
   if (transactions.length === 0) return <NoTransactions />;
   return (
-    <Section title="Recent" link={{ label: 'See all', onPress: seeAll }}>
+    <Section
+      title="Recent"
+      link={{ label: 'See all', onPress: () => navigation.navigate('Transactions') }}
+    >
       <Rows>
         {transactions.map(item => (
           <TransactionRow

@@ -22,7 +22,8 @@ const NoMatches = ({ onClear }: { onClear(): void }) => (
   </Placeholder>
 );
 
-const SEARCH_HEIGHT = 56;
+/** Of the search field and the tab bar. */
+const OTHER_HEIGHT = 120;
 
 interface MatchesProps {
   accountId: string;
@@ -42,7 +43,7 @@ const Matches = memo(function Matches(props: MatchesProps) {
       accountId={accountId}
       filter={filter}
       header={<FilterPills filter={chosen} onChange={onChoose} />}
-      otherHeight={SEARCH_HEIGHT}
+      otherHeight={OTHER_HEIGHT}
       empty={isFiltering(filter) ? <NoMatches onClear={onClear} /> : empty}
     />
   );

@@ -1,5 +1,5 @@
 import type { RouteTable } from '../routeTable';
-import { Tabs } from '../Tabs';
+import { type AccountParams, accountRoutes } from './accountRoutes';
 import { type ApplicationParams, applicationRoutes } from './applicationRoutes';
 import { type BranchParams, branchRoutes } from './branchRoutes';
 import { type CaseParams, caseRoutes } from './caseRoutes';
@@ -16,7 +16,8 @@ import { type StatementParams, statementRoutes } from './statementRoutes';
 import { type SupportParams, supportRoutes } from './supportRoutes';
 import { type TransactionParams, transactionRoutes } from './transactionRoutes';
 
-export type RouteParams = { Tabs: undefined } & ApplicationParams &
+export type RouteParams = AccountParams &
+  ApplicationParams &
   BranchParams &
   CaseParams &
   ChequeParams &
@@ -33,7 +34,7 @@ export type RouteParams = { Tabs: undefined } & ApplicationParams &
   TransactionParams;
 
 export const routes: RouteTable<RouteParams> = {
-  Tabs: { screen: Tabs, when: ['signedIn'] },
+  ...accountRoutes,
   ...applicationRoutes,
   ...branchRoutes,
   ...caseRoutes,

@@ -20,7 +20,7 @@ export type SupportParams = {
 };
 
 export const supportRoutes: RouteTable<SupportParams> = {
-  Help: { screen: HelpScreen, when: EVERYONE },
+  Help: { screen: HelpScreen, when: EVERYONE, isTab: true },
   Answer: { screen: AnswerScreen, when: EVERYONE },
   Messages: { screen: MessagesScreen, when: ['signedIn'] },
   AddPhoto: { screen: AddPhotoScreen, when: ['signedIn'] },

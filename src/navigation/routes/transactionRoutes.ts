@@ -8,6 +8,6 @@ export type TransactionParams = {
 };
 
 export const transactionRoutes: RouteTable<TransactionParams> = {
-  Transactions: { screen: TransactionsScreen, when: ['signedIn'] },
+  Transactions: { screen: TransactionsScreen, when: ['signedIn'], isTab: true },
   Transaction: { screen: TransactionScreen, when: ['signedIn'] },
 };

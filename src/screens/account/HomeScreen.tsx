@@ -29,7 +29,7 @@ const AccountSummary = ({ home, current }: { home: Home; current: CurrentAccount
 export function HomeScreen() {
   const reading = useHome();
   return (
-    <Screen onRefresh={reading.retry}>
+    <Screen isTab onRefresh={reading.retry}>
       {reading.data && <HomeHeader home={reading.data} />}
       <UnsentMessages hasLink />
       <Loaded reading={reading} what="your account">

@@ -1,22 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { BelowTheFold, Screen } from '../../components/common';
 import { MenuSection } from '../../components/more/MenuSection';
 import { SignOutButton } from '../../components/signIn/SignOutButton';
 import { Row } from '../../components/ui';
 import { moreMenu } from '../../constants/menu';
 import { useHome } from '../../hooks/useHome';
+import type { ScreenProps } from '../../types/navigation';
 
 const GROUPS_IN_VIEW = 3;
 
-export function MoreScreen() {
-  const navigation = useNavigation();
+export function MoreScreen({ navigation }: ScreenProps<'More'>) {
   const home = useHome().data;
   const hasAccount = [home?.current, home?.savings].some(
     each => each && each.account.status !== 'closed',
   );
   const groups = moreMenu(home).map(group => <MenuSection key={group.title} {...group} />);
   return (
-    <Screen title="More">
+    <Screen isTab title="More">
       {!!home?.businessName && (
         <Row
           emblem={{ icon: 'store', tone: 'green' }}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
 import { HelpCases } from '../../components/cases/HelpCases';
 import { Freshness, PriceListRow, Screen } from '../../components/common';
@@ -10,14 +9,14 @@ import { usePaymentStop } from '../../hooks/useStops';
 import { useDesk } from '../../hooks/useSupport';
 import { useAppSelector } from '../../store';
 import { selectIsUnlocked } from '../../store/sessionSlice';
+import type { ScreenProps } from '../../types/navigation';
 
-export function HelpScreen() {
-  const navigation = useNavigation();
+export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
   const isUnlocked = useAppSelector(selectIsUnlocked);
   const desk = useDesk();
   const stop = usePaymentStop();
   return (
-    <Screen isHelp title="Help" onRefresh={desk.retry}>
+    <Screen isHelp isTab={isUnlocked} title="Help" onRefresh={desk.retry}>
       <AnswerSearch>
         <Row
           emblem={{ icon: 'gpp-maybe', tone: 'red' }}

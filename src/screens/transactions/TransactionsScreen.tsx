@@ -16,7 +16,7 @@ export function TransactionsScreen() {
   const home = useHome();
   const account = (home.data?.current ?? home.data?.savings)?.account;
   return (
-    <Screen title="Transactions" scrolls={!account}>
+    <Screen isTab title="Transactions" scrolls={!account}>
       {account && (
         <TransactionSearch
           accountId={account.id}

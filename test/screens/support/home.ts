@@ -36,23 +36,3 @@ export const homeWith = (balancePence = 10_000) => ({
     recent: [],
   },
 });
-
-export const TIMBER = {
-  id: 'current_payment_one_amount',
-  accountId: 'current',
-  cause: 'payment',
-  causeId: 'one',
-  leg: 'amount',
-  direction: 'out',
-  amountPence: 4000,
-  counterparty: 'Fenland Timber',
-  reference: 'Order 7',
-  category: 'supplies',
-  userCategory: false,
-  note: null,
-  carbonKg: 23.8,
-  status: 'posted',
-  postedAt: Date.parse('2026-01-14T10:00Z'),
-  balanceAfterPence: 6000,
-  period: null,
-};
