@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { OWN_ACCOUNTS } from '../../dev/otherBanks';
 import { actAs } from '../../dev/seed/actor';
+import { withApproval } from '../../dev/seed/approvals';
 import { DAY, HOUR, MINUTE, SECOND } from '../../domain/time/clock';
 import { loginIdOf } from '../../functions/src/access/logins';
 import { sessionsOf } from '../../functions/src/access/sessions';
@@ -8,7 +9,7 @@ import { jobs } from '../../functions/src/jobs';
 import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { closingRequest } from '../support/closing';
-import { addCustomer } from '../support/customers';
+import { addCustomer, newPerson } from '../support/customers';
 import { letPasswordAge, passwordTokenOf, resetPassword } from '../support/passwords';
 import { addPayer, noticeTitles } from '../support/payments';
 import {
@@ -193,6 +194,17 @@ test("a thief who resets the password can't pay a new payee for a day, and the o
   await expect(payer.quote(400)).rejects.toThrow('Your password was reset');
   itsBank.clock.advance(HOUR);
   expect(await outcomeOf(payer.review(400, mule.id))).toBe('answered');
+});
+
+test("an agent's change of address hides no reset that came before it", async () => {
+  const payer = await addPayer(bank);
+  const { userId } = payer;
+  await resetPassword(bank, payer);
+  await withApproval(bank, 'changeEmail', { userId, email: newPerson().email, reason: 'By phone' });
+
+  await actAs(bank, userId);
+  expect(await noticeTitles(payer)).toContain('Your password has changed');
+  await expect(payer.review(400)).rejects.toThrow('Your password was reset');
 });
 
 test('a deleted login ends no session, so its owner can still message us', async () => {

@@ -15,6 +15,7 @@ import { transact } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { readUser } from '../people/knownUser';
 import { users } from '../people/records';
+import { noticePasswordChange } from '../signIn/passwordChanges';
 import { proofStateOf, saveProofState } from '../signIn/proofState';
 import { liftLockOut } from '../signIn/sendCode';
 
@@ -62,6 +63,12 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
   },
 
   async changeEmail(bank, _agent, { userId, email }) {
+    // The new address will be the login's latest change, and would hide a reset made before it.
+    await noticePasswordChange(
+      bank,
+      await readUser(bank.db, bank, userId),
+      await readLogin(bank, userId),
+    );
     const { hasPassword } = await transact(bank, async tx => {
       const user = await readUser(tx, bank, userId);
       if (user.email === email) return user;
@@ -77,7 +84,6 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
 
     const login = await saveLogin(bank, userId, { email });
     return transact(bank, async tx => {
-      // Recording this change would hide a password reset that had not yet ended the old sessions.
       await signOutEverywhere(tx, bank, userId);
       tx.update(users(bank).doc(userId), { loginChangedAt: changedAtOf(login) });
       return {};
