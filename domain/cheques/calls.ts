@@ -47,7 +47,7 @@ export const chequeCalls = defineCalls({
       v.object({
         ...chequeSchema.entries,
         businessName: v.string(),
-        /** Recent cheques into the same account, from the same payer and for the same amount. */
+        /** The customer's recent cheques from the same payer and for the same amount. */
         similar: v.array(chequeSchema),
         /** Those for the same amount, from any payer, that cleared with no code line on record. */
         clearedAlike: v.array(chequeSchema),

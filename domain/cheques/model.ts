@@ -28,7 +28,7 @@ export const codeLine = v.pipe(typedCode(NOT_A_CODE_LINE), v.regex(/^\d{20}$/, N
 export const MOST_COMPARED = 3;
 
 /** How many earlier cheques' code lines one clearing can give. */
-export const MOST_EARLIER_LINES = 500;
+export const MOST_EARLIER_LINES = 5000;
 
 export const chequeSchema = v.object({
   id,

@@ -155,6 +155,25 @@ test('nor is one that 1.0.0 clears during the upgrade, after a later one has its
   expect(await balances()).toEqual([2 * 4950, 2 * 4950]);
 });
 
+test('nor is one in an account that has since been closed, behind hundreds that are like it', async () => {
+  const first = await deposit(5000);
+  await clear(first);
+  const ref = cheques(bank).doc(first.chequeId);
+  const model = (await ref.get()).data();
+  const batch = bank.db.batch().update(ref, { accountId: 'closed', codeLine: FieldValue.delete() });
+  for (let n = 1; n <= 501; n += 1) {
+    const like = { ...model, id: `like${n}`, createdAt: model.createdAt + n };
+    batch.create(cheques(bank).doc(like.id), like);
+  }
+  await batch.commit();
+
+  const again = await deposit(5000);
+  await expect(clear(again, { codeLine: LINE })).rejects.toThrow('code line of each');
+  await expect(
+    clear(again, { codeLine: LINE, earlier: [{ ...first, codeLine: LINE }] }),
+  ).rejects.toThrow('Reject this deposit');
+});
+
 test('a cheque takes its payer as its name, clears after any holiday, and is shown with its like', async () => {
   const from = (payerName, pence) => send({ ...sampleDeposit(customer, pence), payerName });
   await from('Alder Homes', 5000);

@@ -1,4 +1,4 @@
-import { MOST_COMPARED, MOST_EARLIER_LINES, UNDECIDED } from '../../../domain/cheques/model';
+import { MOST_COMPARED, UNDECIDED } from '../../../domain/cheques/model';
 import type { Input } from '../../../domain/contract';
 import { Refusal } from '../../../domain/core/refusal';
 import { DAY } from '../../../domain/time/clock';
@@ -26,9 +26,10 @@ export async function requireUnusedPhotos(bank: Bank, photoKeys: string[]) {
   );
 }
 
-const recentForSameAmount = (bank: Bank, { accountId, amountPence, createdAt }: ChequeRecord) =>
+/** The customer's own, so those in an account that they have since closed count too. */
+const recentForSameAmount = (bank: Bank, { ownerUserId, amountPence, createdAt }: ChequeRecord) =>
   cheques(bank)
-    .where('accountId', '==', accountId)
+    .where('ownerUserId', '==', ownerUserId)
     .where('amountPence', '==', amountPence)
     .where('createdAt', '>=', createdAt - RECENT)
     .orderBy('createdAt', 'desc');
@@ -53,7 +54,7 @@ export async function clearedLike(bank: Bank, cheque: ChequeRecord): Promise<Che
   // No query can ask for a missing field, but an order leaves out the documents that lack it.
   const [all, withLines] = await Promise.all([cleared, cleared.orderBy('codeLine')].map(readCount));
   if (all === withLines) return [];
-  return (await readMany(cleared.limit(MOST_EARLIER_LINES))).filter(({ codeLine }) => !codeLine);
+  return (await readMany(cleared)).filter(({ codeLine }) => !codeLine);
 }
 
 /**
@@ -73,7 +74,7 @@ export async function requireNotCleared(
   if (alike.some(other => !other.codeLine)) {
     throw new Refusal(
       'conflict',
-      'A cheque for this amount has already cleared into this account. Give the code line of each, to show that this is another.',
+      'A cheque for this amount has already cleared for this customer. Give the code line of each, to show that this is another.',
     );
   }
   // This read takes a lock, since the cheque may be clearing into another account at this moment.
