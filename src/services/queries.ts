@@ -12,6 +12,8 @@ const RETRIES = 2;
 
 /** The longest that other reads wait for the one that goes first. */
 const HEAD_START_MS = 500;
+
+/** They also wait for its answer to be drawn, which starting them would hold up. */
 const TIME_TO_DRAW_MS = 30;
 
 /** A query's key starts with the name of its call. */
