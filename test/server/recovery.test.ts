@@ -4,9 +4,10 @@ import { withApproval } from '../../dev/seed/approvals';
 import { loginIdOf } from '../../functions/src/access/logins';
 import { jobs } from '../../functions/src/jobs';
 import { serve } from '../../functions/src/serve';
+import { messagesOf } from '../../functions/src/support/records';
 import { comeBack } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
-import { loginOpenedBy } from '../support/passwords';
+import { loginOpenedBy, resetPassword } from '../support/passwords';
 import { byPassword, lastCode, openTestBank, outcomeOf } from '../support/testBank';
 
 let bank, customer, about;
@@ -65,6 +66,14 @@ test("a new address signs in with the same password, unless it is another custom
   expect(await loginOpenedBy(bank, customer.email, PASSWORD)).toBeUndefined();
   expect(await session()).toBe('session_ended');
   expect(await textsToCustomer()).toEqual([expect.stringContaining('e-mail address has changed')]);
+});
+
+test('a refused change of address is not reported as made, though it finds a reset', async () => {
+  await resetPassword(bank, customer);
+  const taken = { ...about, email: (await addCustomer(bank)).email };
+  expect(await outcomeOf(withApproval(bank, 'changeEmail', taken))).toBe('conflict');
+  expect(await session()).toBe('session_ended');
+  expect((await messagesOf(bank, customer.userId).get()).size).toBe(0);
 });
 
 test("an applicant's address can be changed, and that gives them no sign-in", async () => {

@@ -9,6 +9,9 @@ export const withHook = (bank: Bank, hook: TransactionHook): Bank => ({
   hooks: [...(bank.hooks ?? []), hook],
 });
 
+/** For what the bank does of its own accord during a call, which is no part of that call's change. */
+export const withoutHooks = (bank: Bank): Bank => ({ ...bank, hooks: [] });
+
 /** What a transaction's work leaves for `transact` to deal with before the commit. */
 interface Pending {
   writes: Map<string, () => Promise<void>>;

@@ -11,7 +11,7 @@ import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
 import { tallyOf } from '../core/tally';
-import { transact } from '../core/transact';
+import { transact, withoutHooks } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { readUser } from '../people/knownUser';
 import { users } from '../people/records';
@@ -65,7 +65,7 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
   async changeEmail(bank, _agent, { userId, email }) {
     // The new address will be the login's latest change, and would hide a reset made before it.
     await noticePasswordChange(
-      bank,
+      withoutHooks(bank),
       await readUser(bank.db, bank, userId),
       await readLogin(bank, userId),
     );
