@@ -3,6 +3,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import {
   closeSync,
+  existsSync,
   mkdirSync,
   mkdtempSync,
   openSync,
@@ -64,13 +65,16 @@ export function launchEmulators(folder: string, ports: Ports, args: string[]) {
   process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${ports.firestore}`;
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${ports.auth}`;
 
-  const output = () => readFileSync(logPath, 'utf8');
-  const stopped = exited.then(
-    () => new SetUpProblem(`The emulators stopped:\n${output().slice(-LOG_TAIL)}`),
-  );
+  const stopped = exited.then(() => {
+    // Firestore says why it stopped only in a log of its own.
+    const tails = [logPath, join(folder, 'firestore-debug.log')]
+      .filter(existsSync)
+      .map(path => readFileSync(path, 'utf8').slice(-LOG_TAIL));
+    return new SetUpProblem(['The emulators stopped:', ...tails].join('\n'));
+  });
 
   async function untilReady() {
-    while (!output().includes(READY)) {
+    while (!readFileSync(logPath, 'utf8').includes(READY)) {
       const problem = await Promise.race([stopped, sleep(LOOK_EVERY)]);
       if (problem) throw problem;
     }
