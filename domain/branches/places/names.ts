@@ -62,12 +62,17 @@ export function indexNames(names: Name[]) {
   const all = [...names].sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)));
   const keys = all.map(({ key }) => key);
   const letters = Int32Array.from(keys, lettersOf);
-  const between = (from: string, to: string) =>
-    all.slice(sortedIndex(keys, from), sortedIndex(keys, to));
+  const byKey = new Map<string, Name[]>();
+  for (const name of all) byKey.set(name.key, [...(byKey.get(name.key) ?? []), name]);
   return {
     all,
-    exactly: (key: string) => between(key, `${key} `),
-    startingWith: (key: string) => between(key, `${key}\uffff`),
+    exactly: (key: string): readonly Name[] => byKey.get(key) ?? [],
+    startingWith(key: string): Name[] {
+      const first = sortedIndex(keys, key);
+      let end = first;
+      while (keys[end]?.startsWith(key)) end += 1;
+      return all.slice(first, end);
+    },
     /**
      * The names that lack at most `lacking` of a key's letters, and use at most `adding` others. It
      * rules out nearly all of them far more quickly than comparing spellings does.
