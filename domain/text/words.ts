@@ -1,11 +1,14 @@
 import deburr from 'lodash-es/deburr';
 import { firstCharacterOf } from './characters';
 import { cleanText, isPlainAscii, withoutInvisibles } from './clean';
+import { lazyPattern } from './patterns';
 
 const APOSTROPHES = /['‘’ʼ`´]/g;
 
 /** Hebrew and Arabic vowel marks, and the Arabic stretching stroke, are as optional as accents. */
 const VOWEL_POINTS = /[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0640|\u0670/g;
+
+const wordInAnyScript = lazyPattern(String.raw`(?!\p{M})[\p{L}\p{N}\p{M}]+`, 'gu');
 
 /** `deburr` drops accents, and also spells the letters that have none to drop: ł, ø, ß, æ. */
 const withPlainLetters = (text: string) =>
@@ -21,8 +24,10 @@ const withPlainLetters = (text: string) =>
 export function plainWords(text: string): string[] {
   const joined = text.replace(APOSTROPHES, '');
   // The branch finder folds thousands of place names as it opens, and nearly all are plain already.
-  const plain = isPlainAscii(joined) ? joined.toLowerCase() : withPlainLetters(joined);
-  return plain.replaceAll('&', ' and ').match(/(?!\p{M})[\p{L}\p{N}\p{M}]+/gu) ?? [];
+  const [plain, word] = isPlainAscii(joined)
+    ? [joined.toLowerCase(), /[a-z\d]+/g]
+    : [withPlainLetters(joined), wordInAnyScript()];
+  return plain.replaceAll('&', ' and ').match(word) ?? [];
 }
 
 /** A name's plain words without "and", which is as often written "&" or "+", or left out. */

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { quotedName } from '../../domain/signIn/wording';
+import { quotedName } from '../../domain/text/quotedName';
 
 test.each([
   ['Fenland Timber Ltd', '"Fenland Timber Ltd"'],

@@ -2,7 +2,7 @@ import { Refusal } from '../../../domain/core/refusal';
 import { formatPence } from '../../../domain/money/format';
 import type { paymentCalls } from '../../../domain/payments/calls';
 import type { Payment } from '../../../domain/payments/model';
-import { quotedName } from '../../../domain/signIn/wording';
+import { quotedName } from '../../../domain/text/quotedName';
 import type { Instant } from '../../../domain/time/clock';
 import type { Handlers } from '../access/handler';
 import type { Bank } from '../core/bank';

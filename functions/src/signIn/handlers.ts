@@ -1,5 +1,6 @@
 import type { signInCalls } from '../../../domain/signIn/calls';
-import { deviceTag, quotedName } from '../../../domain/signIn/wording';
+import { deviceTag } from '../../../domain/signIn/wording';
+import { quotedName } from '../../../domain/text/quotedName';
 import type { Handlers } from '../access/handler';
 import { changedAtOf } from '../access/logins';
 import { editSessions, grantOf } from '../access/sessions';
