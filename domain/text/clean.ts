@@ -1,7 +1,7 @@
 // The one rule for text from outside: customers, agents, the payment network and branch files.
 // Callers refuse or cut text by its length first, so that none of this runs on a huge input.
+// Keep the patterns as literals: Babel expands their Unicode properties, which Hermes may lack.
 import { cutText } from './characters';
-import { lazyPattern } from './patterns';
 
 /**
  * Half an emoji, as a cut-off paste leaves, is not UTF-8, so Firestore can't store it. The shorter
@@ -15,24 +15,20 @@ const LINE_BREAK = /\r\n|[\r\v\f\u0085\u2028\u2029]/g;
 const GAP = /[\t\u2800]/g;
 
 /** Controls other than the line feed, direction marks, and whatever else draws nothing. */
-const invisible = lazyPattern(
-  String.raw`(?!\n)[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\p{Noncharacter_Code_Point}\ufffc]`,
-  'gu',
-);
+const INVISIBLE =
+  /(?!\n)[\p{Cc}\p{Cf}\p{Default_Ignorable_Code_Point}\p{Noncharacter_Code_Point}\ufffc]/gu;
 
 /**
  * Where an invisible character changes what is drawn, and so stays. In order: the tags of the Welsh,
  * English or Scottish flag; a keycap; an emoji's selector, and its joiner to the next emoji; and a
  * joiner inside an Arabic-script or Indic word, where it is part of the spelling.
  */
-const shaped = lazyPattern(
-  String.raw`(\u{1f3f4}\u{e0067}\u{e0062}[\u{e0061}-\u{e007a}]{3}\u{e007f}|[#*\d]\ufe0f\u20e3|\p{Extended_Pictographic}(?:\ufe0e|\ufe0f|\p{Emoji_Modifier})?(?:\u200d(?=\p{Extended_Pictographic}))?|[\u0900-\u0dff\u0620-\u06d5](?:\u200c|\u200d)(?=[\u0900-\u0dff\u0620-\u06d5]))`,
-  'u',
-);
+const SHAPED =
+  /(\u{1f3f4}\u{e0067}\u{e0062}[\u{e0061}-\u{e007a}]{3}\u{e007f}|[#*\d]\ufe0f\u20e3|\p{Extended_Pictographic}(?:\ufe0e|\ufe0f|\p{Emoji_Modifier})?(?:\u200d(?=\p{Extended_Pictographic}))?|[\u0900-\u0dff\u0620-\u06d5](?:\u200c|\u200d)(?=[\u0900-\u0dff\u0620-\u06d5]))/u;
 
 export const isPlainAscii = (text: string): boolean => !/[^ -~]/.test(text);
 
-export const withoutInvisibles = (text: string): string => text.replace(invisible(), '');
+export const withoutInvisibles = (text: string): string => text.replace(INVISIBLE, '');
 
 /** Well-formed and composed, with no control, direction or invisible characters. Lines stay. */
 export function cleanText(text: string): string {
@@ -43,7 +39,7 @@ export function cleanText(text: string): string {
       .replace(HALF_A_CHARACTER, '\ufffd')
       .replace(LINE_BREAK, '\n')
       .replace(GAP, ' ')
-      .split(shaped())
+      .split(SHAPED)
       // `split` puts what it captured at the odd places.
       .map((part, n) => (n % 2 === 1 ? part : withoutInvisibles(part)))
       .join('')

@@ -1,14 +1,13 @@
 import deburr from 'lodash-es/deburr';
 import { firstCharacterOf } from './characters';
 import { cleanText, isPlainAscii, withoutInvisibles } from './clean';
-import { lazyPattern } from './patterns';
 
 const APOSTROPHES = /['‘’ʼ`´]/g;
 
 /** Hebrew and Arabic vowel marks, and the Arabic stretching stroke, are as optional as accents. */
 const VOWEL_POINTS = /[\u0591-\u05bd]|[\u05c1\u05c2]|[\u064b-\u065f]|\u0640|\u0670/g;
 
-const wordInAnyScript = lazyPattern(String.raw`(?!\p{M})[\p{L}\p{N}\p{M}]+`, 'gu');
+const WORD_IN_ANY_SCRIPT = /(?!\p{M})[\p{L}\p{N}\p{M}]+/gu;
 
 /** `deburr` drops accents, and also spells the letters that have none to drop: ł, ø, ß, æ. */
 const withPlainLetters = (text: string) =>
@@ -26,7 +25,7 @@ export function plainWords(text: string): string[] {
   // The branch finder folds thousands of place names as it opens, and nearly all are plain already.
   const [plain, word] = isPlainAscii(joined)
     ? [joined.toLowerCase(), /[a-z\d]+/g]
-    : [withPlainLetters(joined), wordInAnyScript()];
+    : [withPlainLetters(joined), WORD_IN_ANY_SCRIPT];
   return plain.replaceAll('&', ' and ').match(word) ?? [];
 }
 
