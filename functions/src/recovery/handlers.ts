@@ -11,11 +11,11 @@ import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
 import { readAll, type Tx } from '../core/documents';
 import { tallyOf } from '../core/tally';
-import { transact, withoutHooks } from '../core/transact';
+import { transact } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { readUser } from '../people/knownUser';
 import { users } from '../people/records';
-import { noticePasswordChange } from '../signIn/passwordChanges';
+import { loginOf, noticePasswordChange } from '../signIn/passwordChanges';
 import { proofStateOf, saveProofState } from '../signIn/proofState';
 import { liftLockOut } from '../signIn/sendCode';
 
@@ -64,11 +64,8 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
 
   async changeEmail(bank, _agent, { userId, email }) {
     // The new address will be the login's latest change, and would hide a reset made before it.
-    await noticePasswordChange(
-      withoutHooks(bank),
-      await readUser(bank.db, bank, userId),
-      await readLogin(bank, userId),
-    );
+    const before = await readUser(bank.db, bank, userId);
+    await noticePasswordChange(bank, before, await loginOf(bank, before));
     const { hasPassword } = await transact(bank, async tx => {
       const user = await readUser(tx, bank, userId);
       if (user.email === email) return user;

@@ -14,7 +14,7 @@ import { editSessions, type SessionRecord } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { readAll, type Tx } from '../core/documents';
 import { wasUpgradedBy } from '../core/migrationProgress';
-import { transact } from '../core/transact';
+import { transact, withoutHooks } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { type UserRecord, users } from '../people/records';
 import { proofStateOf, saveProofState } from './proofState';
@@ -69,12 +69,13 @@ function hasUnnoticedChange({ loginChangedAt }: UserRecord, login: Login | undef
   return changedAtOf(login) > known;
 }
 
-const loginOf = async (bank: Bank, user: UserRecord) =>
+export const loginOf = async (bank: Bank, user: UserRecord) =>
   user.hasPassword ? readLogin(bank, user.id) : undefined;
 
 /** Acts on a change that the bank did not make itself, such as a reset by e-mail. */
 export async function noticePasswordChange(bank: Bank, user: UserRecord, login: Login | undefined) {
-  if (login && hasUnnoticedChange(user, login)) await recordPasswordChange(bank, user.id, login);
+  if (!login || !hasUnnoticedChange(user, login)) return;
+  await recordPasswordChange(withoutHooks(bank), user.id, login);
 }
 
 /** Throws unless the token shows that this user's present password was typed a moment ago. */
