@@ -15,6 +15,7 @@ import { addPayer, noticeTitles } from '../support/payments';
 import {
   accountOf,
   byPassword,
+  inSession,
   lastCode,
   newPhone,
   openTestBank,
@@ -141,6 +142,42 @@ test('changing the password takes the old one, and keeps only the phone that cha
   await phone.call('keepAlive', { idleMs: 0 });
   expect(await noticeTitles(phone)).toEqual(['Your password has changed']);
   expect((await users(bank).doc(customer.userId).get()).data().passwordResetAt).toBeUndefined();
+});
+
+describe('a change of password that Firebase has, but the bank has yet to record', () => {
+  async function changeUntil(customer, phone, meanwhile) {
+    const auth = Object.assign(Object.create(bank.auth), {
+      updateUser: (...change) => bank.auth.updateUser(...change).finally(meanwhile),
+    });
+    await letPasswordAge(bank, customer);
+    const change = {
+      passwordToken: passwordTokenOf(bank, customer),
+      newPassword: 'a brand new one',
+    };
+    return serve({ ...bank, auth }, 'changePassword', inSession(phone), change);
+  }
+
+  test('is not taken for a reset by a call that arrives just then', async () => {
+    const customer = await addCustomer(bank);
+    const phone = await newPhone(bank, customer);
+    const touch = () => outcomeOf(phone.call('keepAlive', { idleMs: 0 }));
+    await changeUntil(customer, phone, async () => expect(await touch()).toBe('busy'));
+
+    expect(await touch()).toBe('answered');
+    expect((await users(bank).doc(customer.userId).get()).data().passwordResetAt).toBeUndefined();
+    await resetPassword(bank, customer);
+    expect(await touch()).toBe('session_ended');
+  });
+
+  test('is noticed a minute later, if its call died', async () => {
+    const customer = await addCustomer(bank);
+    const phone = await newPhone(bank, customer);
+    const die = () => Promise.reject(new Error('The server stopped'));
+    await expect(changeUntil(customer, phone, die)).rejects.toThrow('The server stopped');
+
+    bank.securityClock.advance(MINUTE);
+    await expect(phone.call('keepAlive', { idleMs: 0 })).rejects.toMatchObject(THROWN_OUT);
+  });
 });
 
 /**

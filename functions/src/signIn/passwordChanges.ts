@@ -1,5 +1,6 @@
 // Firebase Auth tells the bank nothing when a password is reset. So the bank keeps the moment at which
 // it last knew the login to have changed, and compares the two whenever that matters.
+import { FieldValue } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
 import { PASSWORD_PROOF_LIFE } from '../../../domain/signIn/policy';
 import { type Instant, SECOND } from '../../../domain/time/clock';
@@ -42,6 +43,10 @@ export function recordPasswordChange(bank: Bank, userId: string, login: Login, c
     });
     const known = user?.loginChangedAt;
     if (!changedIn && known !== undefined && known >= changedAt) return;
+    // This may be the customer's own change or a reset, so nothing is done until that is known.
+    if (!changedIn && (user?.passwordChangingUntil ?? 0) > bank.securityClock.now()) {
+      throw new Refusal('busy', 'Your password is being changed. Try again in a minute.');
+    }
 
     // Release 1.0.0 noticed no change, so some of its sessions may have begun with the new password.
     const isKept = ({ id, createdAt }: SessionRecord) =>
@@ -49,6 +54,7 @@ export function recordPasswordChange(bank: Bank, userId: string, login: Login, c
     (await editSessions(tx, bank, userId)).end('passwordChanged', session => !isKept(session));
     tx.update(ref, {
       loginChangedAt: changedAt,
+      passwordChangingUntil: FieldValue.delete(),
       ...(!changedIn && { passwordResetAt: await startOfWait(bank, changedAt, known) }),
     });
     saveProofState(tx, bank, { ...proofState, code: null, challenge: null });
