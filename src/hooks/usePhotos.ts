@@ -9,14 +9,17 @@ import { useDevice, useRuntime } from './useRuntime';
 /** Asks for the camera, and again on return from the phone's settings. Undefined while asking. */
 export function useCameraPermission() {
   const { camera, links } = useDevice();
-  const [isAllowed, setIsAllowed] = useState<boolean>();
+  const [isAllowed, setIsAllowed] = useState<boolean | undefined>(
+    () => camera.hasPermission() || undefined,
+  );
   // Android's prompt leaves and re-enters the app too, so asking at every return would loop.
   const isInSettings = useRef(false);
 
   useEffect(() => {
     function ask() {
       isInSettings.current = false;
-      camera.requestPermission().then(setIsAllowed, () => setIsAllowed(false));
+      if (camera.hasPermission()) setIsAllowed(true);
+      else camera.requestPermission().then(setIsAllowed, () => setIsAllowed(false));
     }
     ask();
     const returning = AppState.addEventListener('change', state => {

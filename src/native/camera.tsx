@@ -57,8 +57,8 @@ function Viewfinder({ ref, facing, onReady, onError }: ViewfinderProps) {
 
 export const camera: Camera = {
   Viewfinder,
-  requestPermission: async () =>
-    VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission(),
+  hasPermission: () => VisionCamera.cameraPermissionStatus === 'authorized',
+  requestPermission: () => VisionCamera.requestCameraPermission(),
   async readGrey(photo, width) {
     const image = await Images.loadFromFileAsync(pathOf(photo.uri));
     const scaled = await image.resizeAsync(width, Math.round((photo.height * width) / photo.width));

@@ -26,6 +26,8 @@ export interface ViewfinderProps {
 }
 
 export interface Camera {
+  /** Whether the customer has already allowed it. */
+  hasPermission(): boolean;
   /** Asks if the phone still lets us, and says whether the camera may be used. */
   requestPermission(): Promise<boolean>;
   /** Fills its parent. */

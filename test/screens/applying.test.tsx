@@ -130,20 +130,38 @@ test("an upload that ends after its step was left can't reach whichever draft is
   expect(storage.get('coppice.state')).not.toContain('late-key');
 });
 
+function Viewfinder({ ref, onReady }) {
+  useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: 'file:///tmp/new.jpg' }) }));
+  useEffect(onReady, [onReady]);
+  return null;
+}
+
+test('a camera that is already allowed opens without waiting to ask', async () => {
+  const requestPermission = jest.fn();
+  await openDraft(
+    { idDoc: { ...ANSWERS.idDoc, key: null } },
+    {
+      backend: { media: {} },
+      device: { camera: { Viewfinder, hasPermission: () => true, requestPermission } },
+    },
+  );
+  fireEvent.press(screen.getByRole('button', { name: 'Retake ID photo' }));
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeVisible();
+  await pass(10);
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
 onBothPlatforms(() => {
   test('a photo that is not yet accepted outlasts a lock, and then replaces the old file', async () => {
-    function Viewfinder({ ref, onReady }) {
-      useImperativeHandle(ref, () => ({ takePhoto: async () => ({ uri: 'file:///tmp/new.jpg' }) }));
-      useEffect(onReady, [onReady]);
-      return null;
-    }
     const put = jest.fn(async () => 'new-key');
     const { device, storage } = await openDraft(
       { idDoc: { ...ANSWERS.idDoc, key: null } },
       {
         slices: { biometrics: { label: 'Touch ID' } },
         backend: { media: { put } },
-        device: { camera: { Viewfinder, requestPermission: async () => true } },
+        device: {
+          camera: { Viewfinder, hasPermission: () => false, requestPermission: async () => true },
+        },
       },
     );
     await press('Retake ID photo');

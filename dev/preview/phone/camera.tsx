@@ -47,7 +47,8 @@ function Viewfinder({ ref, onReady }: ViewfinderProps) {
 
 export const browserCamera: Camera = {
   Viewfinder,
-  requestPermission: async () => condition('camera') !== 'refused',
+  hasPermission: () => condition('camera') !== 'refused',
+  requestPermission: async () => browserCamera.hasPermission(),
 
   async readGrey(photo, width) {
     const height = Math.round((photo.height * width) / photo.width);

@@ -61,7 +61,7 @@ export async function renderApp({
     keyboard: { Provider: Fragment, AvoidingView: View, ScrollView },
     ...asyncMocks('copyText', 'shareText'),
     biometrics: asyncMocks('label', 'enrol', 'sign', 'forget'),
-    camera: asyncMocks('requestPermission', 'readGrey'),
+    camera: { hasPermission: () => false, ...asyncMocks('requestPermission', 'readGrey') },
     files: {
       ...asyncMocks('pick', 'remove', 'clear'),
       keep: jest.fn(async uri => uri.split('/').at(-1)),
