@@ -2,8 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Input } from '../../domain/contract';
 import type { Thread } from '../../domain/support/messages';
 import { readLatest, THREAD_KEY } from '../services/threadService';
-import { useAppSelector } from '../store';
-import { selectIsUnlocked } from '../store/sessionSlice';
+import { useLastHome } from './useHome';
 import { type Reading, useRead, useReadSetUp } from './useRead';
 import { useRuntime } from './useRuntime';
 import { usePdf } from './useStatements';
@@ -12,10 +11,7 @@ import { usePdf } from './useStatements';
 export const useDesk = () => useRead('getSupportDesk', {});
 
 /** Help's badge, from what Home has already read. */
-export function useUnreadReplies(): number {
-  const home = useRead('getHome', {}, { enabled: false }).data;
-  return useAppSelector(selectIsUnlocked) && home ? home.unread.replies : 0;
-}
+export const useUnreadReplies = (): number => useLastHome()?.unread.replies ?? 0;
 
 /** As much of the thread as has been loaded. */
 export function useThread(): Reading<Thread> & { isUpdating: boolean } {

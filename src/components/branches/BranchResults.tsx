@@ -4,6 +4,7 @@ import { FlatList, Keyboard, View } from 'react-native';
 import { type Filter, FILTERS } from '../../../domain/branches/filters';
 import type { Directory } from '../../../domain/branches/model';
 import type { Point } from '../../../domain/branches/places/distance';
+import { explain } from '../../../domain/branches/search/explain';
 import type { Hit } from '../../../domain/branches/search/nearest';
 import { closedFor } from '../../../domain/branches/wording';
 import { useToday } from '../../hooks/useBankTime';
@@ -12,7 +13,7 @@ import { useBranchSearch } from '../../hooks/useBranchSearch';
 import type { Reading } from '../../hooks/useRead';
 import { useRowsInView } from '../../hooks/useRowsInView';
 import { useTheme } from '../../theme';
-import { Freshness } from '../common';
+import { BelowTheFold, Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
 import { Callout, Pill, PillRow, Rows, Section, Text } from '../ui';
 import { FILTER_LABELS } from './branchLook';
@@ -25,7 +26,7 @@ import { SearchMeaning } from './SearchMeaning';
 const CREDIT =
   'Miles are in a straight line. Contains OS data and National Statistics data © Crown copyright and database right 2017 and 2025, and Royal Mail data © Royal Mail copyright and database right 2017 and 2025, under the Open Government Licence v3.';
 
-const LEAST_HEIGHTS = { row: 92, aboveList: 180 };
+const LEAST_HEIGHTS = { row: 92, aboveList: 180, explanation: 56 };
 
 interface BranchResultsProps {
   reading: Reading<Directory>;
@@ -48,7 +49,11 @@ export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
   const hasScrolled = useRef(false);
   const isFiltered = filters.length > 0;
   const showsMine = mine && !query.trim() && !position;
-  const taken = LEAST_HEIGHTS.aboveList + (showsMine ? LEAST_HEIGHTS.row : 0);
+  const explanation = explain(found, isFiltered);
+  const taken =
+    LEAST_HEIGHTS.aboveList +
+    (showsMine ? LEAST_HEIGHTS.row : 0) +
+    (explanation ? LEAST_HEIGHTS.explanation : 0);
   const rowsInView = useRowsInView(found.hits, () => LEAST_HEIGHTS.row, taken);
   const holiday = filters.includes('openNow') ? directory.calendar.holidays[today] : undefined;
 
@@ -108,20 +113,22 @@ export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
               text="Our branches in England and Wales are shut today."
             />
           )}
-          <SearchMeaning found={found} isFiltered={isFiltered} onChoose={choose} />
+          <SearchMeaning found={found} explanation={explanation} onChoose={choose} />
         </View>
       }
       ListEmptyComponent={
         <NoBranches cause={causeOfNone()} holiday={holiday} onClearFilters={() => setFilters([])} />
       }
       ListFooterComponent={
-        <View style={tw`gap-3 pt-3`}>
-          {found.hits.length > 0 && <CounterRow />}
-          <DirectoryAge reading={reading} />
-          <Text variant="caption" color="secondary" centred>
-            {CREDIT}
-          </Text>
-        </View>
+        <BelowTheFold mayBeInView={rowsInView >= found.hits.length}>
+          <View style={tw`gap-3 pt-3`}>
+            {found.hits.length > 0 && <CounterRow />}
+            <DirectoryAge reading={reading} />
+            <Text variant="caption" color="secondary" centred>
+              {CREDIT}
+            </Text>
+          </View>
+        </BelowTheFold>
       }
     />
   );

@@ -1,18 +1,17 @@
 import type { Place } from '../../../domain/branches/places/names';
 import type { Found } from '../../../domain/branches/search';
-import { choiceLabel, explain } from '../../../domain/branches/search/explain';
+import { choiceLabel } from '../../../domain/branches/search/explain';
 import { Callout, Pill, PillRow, Section } from '../ui';
 
 interface SearchMeaningProps {
   found: Found;
-  isFiltered: boolean;
+  explanation: string | null;
   onChoose(place: Place): void;
 }
 
 /** Says how the search was understood, and offers the other places that it could mean. */
-export function SearchMeaning({ found, isFiltered, onChoose }: SearchMeaningProps) {
+export function SearchMeaning({ found, explanation, onChoose }: SearchMeaningProps) {
   const { choices } = found;
-  const explanation = explain(found, isFiltered);
   return (
     <>
       {choices.length > 0 && (

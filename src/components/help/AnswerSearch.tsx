@@ -71,7 +71,7 @@ const CommonQuestions = memo(function CommonQuestions() {
   return (
     <Section title="Common questions">
       <AnswerRows ids={ids.slice(0, drawn)} />
-      {!showsAll && (
+      {!showsAll && drawn >= ids.length && (
         <Button label="Show all questions" kind="link" onPress={() => setShowsAll(true)} />
       )}
     </Section>

@@ -1,6 +1,6 @@
 import { FindBranchRow } from '../../components/branches/FindBranchRow';
 import { HelpCases } from '../../components/cases/HelpCases';
-import { Freshness, PriceListRow, Screen } from '../../components/common';
+import { BelowTheFold, Freshness, PriceListRow, Screen } from '../../components/common';
 import { AnswerSearch } from '../../components/help/AnswerSearch';
 import { MessagesCard } from '../../components/support/MessagesCard';
 import { CallUsRow } from '../../components/support/PhoneRows';
@@ -32,7 +32,9 @@ export function HelpScreen({ navigation }: ScreenProps<'Help'>) {
         </Rows>
         {isUnlocked && <HelpCases />}
       </AnswerSearch>
-      <PriceListRow />
+      <BelowTheFold mayBeInView={!isUnlocked}>
+        <PriceListRow />
+      </BelowTheFold>
     </Screen>
   );
 }
