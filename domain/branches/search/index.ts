@@ -1,4 +1,5 @@
 import minBy from 'lodash-es/minBy';
+import sortBy from 'lodash-es/sortBy';
 import uniqWith from 'lodash-es/uniqWith';
 import { cutText } from '../../text/characters';
 import { plainWords } from '../../text/words';
@@ -35,9 +36,6 @@ export type Search = (query: string, options?: SearchOptions) => Found;
 const isSamePlace = (a: Place, b: Place) =>
   a.name === b.name && milesFrom(a, b.point) <= LOCALITY_MILES;
 
-const byMiles = ({ miles: a = Number.MAX_VALUE }: Hit, { miles: b = Number.MAX_VALUE }: Hit) =>
-  a - b;
-
 /** Indexes a directory, and gives the function that searches it. */
 export function createSearch(branches: Branch[]): Search {
   const network = indexNetwork(branches);
@@ -46,7 +44,7 @@ export function createSearch(branches: Branch[]): Search {
   function hitsAround({ point }: Place, leading: Branch[], keep: BranchTest): Hit[] {
     const first = leading.filter(keep).map(branch => hitFrom(point, branch));
     const isOther = (branch: Branch) => !leading.includes(branch) && keep(branch);
-    return [...first.sort(byMiles), ...(point ? nearestTo(point, branches, isOther) : [])];
+    return [...sortBy(first, 'miles'), ...(point ? nearestTo(point, branches, isOther) : [])];
   }
 
   /**
