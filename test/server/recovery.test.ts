@@ -1,13 +1,15 @@
 import { PASSWORD } from '../../dev/logins';
 import { addApplicant } from '../../dev/seed/applications';
 import { withApproval } from '../../dev/seed/approvals';
-import { loginIdOf } from '../../functions/src/access/logins';
+import { MINUTE } from '../../domain/time/clock';
+import { loginIdOf, readLogin } from '../../functions/src/access/logins';
 import { jobs } from '../../functions/src/jobs';
+import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { messagesOf } from '../../functions/src/support/records';
 import { comeBack } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
-import { loginOpenedBy, resetPassword } from '../support/passwords';
+import { letPasswordAge, loginOpenedBy, resetPassword } from '../support/passwords';
 import { byPassword, lastCode, openTestBank, outcomeOf } from '../support/testBank';
 
 let bank, customer, about;
@@ -66,6 +68,44 @@ test("a new address signs in with the same password, unless it is another custom
   expect(await loginOpenedBy(bank, customer.email, PASSWORD)).toBeUndefined();
   expect(await session()).toBe('session_ended');
   expect(await textsToCustomer()).toEqual([expect.stringContaining('e-mail address has changed')]);
+});
+
+describe('a change that Firebase has, but the bank has yet to record', () => {
+  const CHANGES = [
+    ['changeEmail', 'updateUser'],
+    ['restoreSignIn', 'createUser'],
+  ];
+  const inputOf = name => (name === 'changeEmail' ? { ...about, email: newPerson().email } : about);
+
+  async function changeUntil(name, input, method, meanwhile) {
+    const auth = Object.assign(Object.create(bank.auth), {
+      [method]: (...change) => bank.auth[method](...change).finally(meanwhile),
+    });
+    await letPasswordAge(bank, customer);
+    return withApproval(bank, name, input, { ...bank, auth });
+  }
+
+  test.each(CHANGES)('by %s is not taken for a reset just then', async (name, method) => {
+    const touch = vi.fn(() => outcomeOf(customer.call('keepAlive', { idleMs: 0 })));
+    await changeUntil(name, inputOf(name), method, touch);
+
+    expect(touch).toHaveResolvedWith('busy');
+    expect(await session()).toBe('session_ended');
+    expect(await textsToCustomer()).toEqual([expect.not.stringContaining('password has changed')]);
+    const user = (await users(bank).doc(customer.userId).get()).data();
+    expect([user.passwordResetAt, user.loginChangingUntil]).toEqual([undefined, undefined]);
+  });
+
+  test.each(CHANGES)('by %s can be repeated a minute after its call died', async (name, method) => {
+    const input = inputOf(name);
+    const die = () => Promise.reject(new Error('Cut off'));
+    await expect(changeUntil(name, input, method, die)).rejects.toThrow('Cut off');
+
+    bank.securityClock.advance(MINUTE);
+    await withApproval(bank, name, input);
+    expect(await session()).toBe('session_ended');
+    expect((await readLogin(bank, customer.userId)).email).toBe(input.email ?? customer.email);
+  });
 });
 
 test('a refused change of address is not reported as made, though it finds a reset', async () => {

@@ -32,8 +32,8 @@ export interface UserRecord extends Stoppable {
    * sessions, so whatever changes the login on purpose writes this too.
    */
   loginChangedAt?: Instant;
-  /** Until then, on the security clock, a call that is changing their password may yet record it. */
-  passwordChangingUntil?: Instant;
+  /** Until then, on the security clock, a call that is changing their login may yet record it. */
+  loginChangingUntil?: Instant;
   /** When the wait that follows their latest password reset began, on the business clock. */
   passwordResetAt?: Instant;
   businessId: string | null;

@@ -5,7 +5,7 @@ import type { recoveryCalls } from '../../../domain/recovery/calls';
 import { DAY } from '../../../domain/time/clock';
 import { isAddressTaken, saveLogin } from '../access/addresses';
 import type { Handlers } from '../access/handler';
-import { changedAtOf, readLogin } from '../access/logins';
+import { readLogin } from '../access/logins';
 import { endSessions } from '../access/sessions';
 import type { Bank } from '../core/bank';
 import { markChanged } from '../core/changes';
@@ -15,7 +15,12 @@ import { transact } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { readUser } from '../people/knownUser';
 import { users } from '../people/records';
-import { loginOf, noticePasswordChange } from '../signIn/passwordChanges';
+import {
+  beginLoginChange,
+  endLoginChange,
+  loginOf,
+  noticePasswordChange,
+} from '../signIn/passwordChanges';
 import { proofStateOf, saveProofState } from '../signIn/proofState';
 import { liftLockOut } from '../signIn/sendCode';
 
@@ -42,6 +47,7 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
         'They have no sign-in yet. They can use Find your application.',
       );
     }
+    await transact(bank, async tx => beginLoginChange(tx, bank, userId));
     // It is made afresh, so that nothing which an intruder attached to the old one is left.
     const old = await readLogin(bank, userId);
     if (old) await bank.auth.deleteUser(old.uid);
@@ -50,7 +56,7 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
     return transact(bank, async tx => {
       await endSessions(tx, bank, userId, 'byBank');
       liftLockOut(tx, bank, user);
-      tx.update(users(bank).doc(userId), { loginChangedAt: changedAtOf(login) });
+      endLoginChange(tx, bank, userId, login);
       tell(
         tx,
         bank,
@@ -79,10 +85,11 @@ export const recoveryHandlers: Handlers<typeof recoveryCalls> = {
     });
     if (!hasPassword || (await readLogin(bank, userId))?.email === email) return {};
 
+    await transact(bank, async tx => beginLoginChange(tx, bank, userId));
     const login = await saveLogin(bank, userId, { email });
     return transact(bank, async tx => {
       await signOutEverywhere(tx, bank, userId);
-      tx.update(users(bank).doc(userId), { loginChangedAt: changedAtOf(login) });
+      endLoginChange(tx, bank, userId, login);
       return {};
     });
   },

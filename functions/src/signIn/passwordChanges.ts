@@ -3,7 +3,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 import { Refusal } from '../../../domain/core/refusal';
 import { PASSWORD_PROOF_LIFE } from '../../../domain/signIn/policy';
-import { type Instant, SECOND } from '../../../domain/time/clock';
+import { type Instant, MINUTE, SECOND } from '../../../domain/time/clock';
 import {
   changedAtOf,
   type Login,
@@ -19,6 +19,25 @@ import { transact, withoutHooks } from '../core/transact';
 import { raiseSecurityAlert } from '../notices/securityAlert';
 import { type UserRecord, users } from '../people/records';
 import { proofStateOf, saveProofState } from './proofState';
+
+/** Cloud Functions gives up on a call after this long. */
+const LONGEST_CALL = MINUTE;
+
+/**
+ * Commit this before the bank changes a login itself, so that no check takes the change for a reset. If
+ * the call dies before `endLoginChange`, the change is noticed as a reset would be.
+ */
+export function beginLoginChange(tx: Tx, bank: Bank, userId: string) {
+  const loginChangingUntil = bank.securityClock.now() + LONGEST_CALL;
+  tx.update(users(bank).doc(userId), { loginChangingUntil });
+}
+
+export function endLoginChange(tx: Tx, bank: Bank, userId: string, login: Login) {
+  tx.update(users(bank).doc(userId), {
+    loginChangedAt: changedAtOf(login),
+    loginChangingUntil: FieldValue.delete(),
+  });
+}
 
 /**
  * When the wait to pay anyone new starts. That is with the alert, or a thief could sit it out before
@@ -43,20 +62,17 @@ export function recordPasswordChange(bank: Bank, userId: string, login: Login, c
     });
     const known = user?.loginChangedAt;
     if (!changedIn && known !== undefined && known >= changedAt) return;
-    // This may be the customer's own change or a reset, so nothing is done until that is known.
-    if (!changedIn && (user?.passwordChangingUntil ?? 0) > bank.securityClock.now()) {
-      throw new Refusal('busy', 'Your password is being changed. Try again in a minute.');
+    // This may be the bank's own change or a reset, so nothing is done until that is known.
+    if (!changedIn && (user?.loginChangingUntil ?? 0) > bank.securityClock.now()) {
+      throw new Refusal('busy', 'The sign-in details are being changed. Try again in a minute.');
     }
 
     // Release 1.0.0 noticed no change, so some of its sessions may have begun with the new password.
     const isKept = ({ id, createdAt }: SessionRecord) =>
       changedIn ? id === changedIn : known === undefined && createdAt >= changedAt + SECOND;
     (await editSessions(tx, bank, userId)).end('passwordChanged', session => !isKept(session));
-    tx.update(ref, {
-      loginChangedAt: changedAt,
-      passwordChangingUntil: FieldValue.delete(),
-      ...(!changedIn && { passwordResetAt: await startOfWait(bank, changedAt, known) }),
-    });
+    endLoginChange(tx, bank, userId, login);
+    if (!changedIn) tx.update(ref, { passwordResetAt: await startOfWait(bank, changedAt, known) });
     saveProofState(tx, bank, { ...proofState, code: null, challenge: null });
     // A password alone can give the login another address, which Firebase dates in the same way.
     const what = login.email === user?.email ? 'password' : 'sign-in e-mail address';
