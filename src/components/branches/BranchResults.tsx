@@ -15,7 +15,7 @@ import { useRowsInView } from '../../hooks/useRowsInView';
 import { useTheme } from '../../theme';
 import { BelowTheFold, Freshness } from '../common';
 import { usePullToRefresh } from '../common/usePullToRefresh';
-import { Callout, Pill, PillRow, Rows, Section, Text } from '../ui';
+import { Callout, CardSlice, Pill, PillRow, Section, Text } from '../ui';
 import { FILTER_LABELS } from './branchLook';
 import { BranchRow } from './BranchRow';
 import { CounterRow } from './CounterRow';
@@ -74,9 +74,9 @@ export function BranchResults(props: PropsWithChildren<BranchResultsProps>) {
       data={found.hits}
       keyExtractor={({ branch }) => branch.id}
       renderItem={({ item: { branch, miles }, index }) => (
-        <Rows isFirst={index === 0} isLast={index + 1 === found.hits.length}>
+        <CardSlice isFirst={index === 0} isLast={index + 1 === found.hits.length}>
           <BranchRow branch={branch} miles={miles} calendar={directory.calendar} />
-        </Rows>
+        </CardSlice>
       )}
       initialNumToRender={rowsInView}
       windowSize={5}

@@ -5,7 +5,8 @@ import { useOnline } from '../../hooks/useOnline';
 import type { PagedReading } from '../../hooks/useRead';
 import { useRowsInView } from '../../hooks/useRowsInView';
 import { useTheme } from '../../theme';
-import { Button, ROW_HEIGHT, Rows, Section } from '../ui';
+import { Button, CardSlice, ROW_HEIGHT, Section } from '../ui';
+import { BelowTheFold } from './BelowTheFold';
 import { Freshness } from './Freshness';
 import { NotLoaded } from './Loaded';
 import { Problem } from './Problem';
@@ -45,9 +46,9 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     const heading = headingAt(index);
     const isFirst = startsCard(index);
     const part = (
-      <Rows isFirst={isFirst} isLast={startsCard(index + 1)}>
+      <CardSlice isFirst={isFirst} isLast={startsCard(index + 1)}>
         {renderItem(item)}
-      </Rows>
+      </CardSlice>
     );
     if (!isFirst) return part;
     return heading ? (
@@ -84,16 +85,18 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
       }
       ListFooterComponent={
         hasMore ? (
-          <View style={tw`gap-2 pt-2`}>
-            <Problem error={error} />
-            <Button
-              label={isOnline ? 'Show more' : 'Connect to see more'}
-              kind="link"
-              busy={isLoadingMore}
-              disabled={!isOnline}
-              onPress={loadMore}
-            />
-          </View>
+          <BelowTheFold mayBeInView={rowsInView >= (data?.length ?? 0)}>
+            <View style={tw`gap-2 pt-2`}>
+              <Problem error={error} />
+              <Button
+                label={isOnline ? 'Show more' : 'Connect to see more'}
+                kind="link"
+                busy={isLoadingMore}
+                disabled={!isOnline}
+                onPress={loadMore}
+              />
+            </View>
+          </BelowTheFold>
         ) : null
       }
     />

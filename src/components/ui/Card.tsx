@@ -17,21 +17,27 @@ const FrameContext = createContext(CARD);
 /** The classes that frame a row or card: a card of its own, or a hairline inside `Rows`. */
 export const useFrame = () => useContext(FrameContext);
 
-interface RowsProps {
-  /** A virtualised list draws the card one row at a time, and says which rows are its ends. */
-  isFirst?: boolean;
-  isLast?: boolean;
-}
-
 /** One card, shared by every `Row`, `Choice` and `Card` inside it and parted by hairlines. */
-export function Rows({ isFirst = true, isLast = true, children }: PropsWithChildren<RowsProps>) {
+export function Rows({ children }: PropsWithChildren) {
   const { tw } = useTheme();
-  const ends = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'border-b rounded-b-card' : ''}`;
   return (
-    <View style={tw`bg-card border-t border-l border-r border-line overflow-hidden ${ends}`}>
+    <View style={tw`${CARD} overflow-hidden`}>
       <FrameContext value={PART_OF_CARD}>{children}</FrameContext>
     </View>
   );
+}
+
+const SLICE = 'bg-card border-t border-l border-r border-line -outline-offset-2';
+
+interface CardSliceProps {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** In a virtualised list, has one `Row` or `Choice` draw its own slice of the card that they share. */
+export function CardSlice({ isFirst, isLast, children }: PropsWithChildren<CardSliceProps>) {
+  const ends = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'border-b rounded-b-card' : ''}`;
+  return <FrameContext value={`${SLICE} ${ends}`}>{children}</FrameContext>;
 }
 
 interface CardProps {

@@ -9,7 +9,7 @@ import { useIsCovered } from '../../hooks/useIsCovered';
 import { useDevice } from '../../hooks/useRuntime';
 import { useTheme } from '../../theme';
 import { IdleWarning } from '../signIn/IdleWarning';
-import { Rows } from './Card';
+import { CardSlice } from './Card';
 import { Choice, type Option, type PickerProps } from './Choice';
 import { Field, inputBox } from './Field';
 import { Icon } from './Icon';
@@ -111,7 +111,7 @@ function OpenList<Value extends string>(props: PickerProps<Value> & { onClose():
       }}
       ListEmptyComponent={NoMatch}
       renderListItem={item => (
-        <Rows
+        <CardSlice
           isFirst={item.value === matches[0]?.value}
           isLast={item.value === matches.at(-1)?.value}
         >
@@ -124,7 +124,7 @@ function OpenList<Value extends string>(props: PickerProps<Value> & { onClose():
               onClose();
             }}
           />
-        </Rows>
+        </CardSlice>
       )}
     />
   );

@@ -3,7 +3,7 @@ export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { ButtonPair } from './ButtonPair';
 export { Callout } from './Callout';
-export { Card, CARD, FigureCard, Rows } from './Card';
+export { Card, CARD, CardSlice, FigureCard, Rows } from './Card';
 export { Choice, type Option, RadioCards } from './Choice';
 export { Detail, DetailCard } from './Detail';
 export { Dropdown } from './Dropdown';
