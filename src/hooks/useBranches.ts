@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import type { Directory } from '../../domain/branches/model';
 import { type Place, spotAt } from '../../domain/branches/places/names';
 import { pointOfAddress } from '../../domain/branches/places/postcodes';
@@ -10,9 +10,10 @@ import { selectIsUnlocked } from '../store/sessionSlice';
 import { useHome } from './useHome';
 import { type Reading, useReadSetUp } from './useRead';
 
-/** The directory. Each screen that opens asks whether it has changed, which costs very little. */
+/** The directory. Each screen that opens draws what is held, and then asks whether it has changed. */
 export function useDirectory(): Reading<Directory> {
-  const { call, options, stateOf } = useReadSetUp('listBranches', {}, {});
+  const isDrawn = useDeferredValue(true, false);
+  const { call, options, stateOf } = useReadSetUp('listBranches', {}, { enabled: isDrawn });
   const query = useQuery({
     ...options,
     queryFn: ({ client, queryKey }) =>

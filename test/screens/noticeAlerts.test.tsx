@@ -42,9 +42,9 @@ test('Home alone is enough to ask permission once and schedule the reminders', a
   const { backend, notifications, storage } = await renderWithInbox();
   expect(backend.call.mock.calls.map(([name]) => name)).toEqual([
     'getHome',
-    'listBranches',
     'getSupportDesk',
     'getPriceList',
+    'listBranches',
   ]);
   expect(notifications.requestPermission).toHaveBeenCalledTimes(1);
   expect(notifications.scheduleOnly).toHaveBeenLastCalledWith([

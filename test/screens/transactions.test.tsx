@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Rows } from '../../src/components/ui';
+import { CardSlice } from '../../src/components/ui';
 import { CATEGORY_LOOKS } from '../../src/constants/categories';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { colors } from '../../src/theme';
@@ -76,7 +76,7 @@ test("a day's rows share one card, even across two pages", async () => {
   expect(screen.getAllByText('Fri 9 Jan')).toHaveLength(1);
   const ends = screen
     .UNSAFE_getByType(FlatList)
-    .findAllByType(Rows)
+    .findAllByType(CardSlice)
     .map(({ props }) => [props.isFirst, props.isLast]);
   expect(ends).toEqual([
     [true, false],
