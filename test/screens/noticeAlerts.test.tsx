@@ -141,3 +141,16 @@ test('a notification that launches the app opens its screen', async () => {
   await renderWithInbox({ device: { notifications } });
   expect(screen.getByText('45 days left')).toBeVisible();
 });
+
+test('a notice and the way to close the account share one card', async () => {
+  const { raise } = await renderWithInbox();
+  await raise({ offersClosing: true });
+  fireEvent.press(screen.getByRole('button', { name: /^Notices/ }));
+  await pass(SECOND);
+  expect(screen.getByRole('button', { name: /Ends in 30 days/ })).not.toHaveStyle({
+    borderBottomWidth: 1,
+  });
+  expect(screen.getByRole('button', { name: /Close your account/ })).not.toHaveStyle({
+    borderTopLeftRadius: 16,
+  });
+});

@@ -17,6 +17,7 @@ const HEIGHTS = { titleBar: 60, heading: 40 };
 interface PagedListProps<Item> {
   reading: PagedReading<Item>;
   what: string;
+  /** One `Row`, or several inside `Rows`. */
   renderItem(item: Item): ReactElement;
   /** Neighbours with the same heading share a card beneath it. */
   headingOf?(item: Item): string;

@@ -21,7 +21,7 @@ export const useFrame = () => useContext(FrameContext);
 export function Rows({ children }: PropsWithChildren) {
   const { tw } = useTheme();
   return (
-    <View style={tw`${CARD} overflow-hidden`}>
+    <View style={tw`${useFrame()} overflow-hidden`}>
       <FrameContext value={PART_OF_CARD}>{children}</FrameContext>
     </View>
   );
@@ -34,7 +34,7 @@ interface CardSliceProps {
   isLast: boolean;
 }
 
-/** In a virtualised list, has one `Row` or `Choice` draw its own slice of the card that they share. */
+/** In a virtualised list, has one `Row`, `Choice` or `Rows` draw its own slice of a shared card. */
 export function CardSlice({ isFirst, isLast, children }: PropsWithChildren<CardSliceProps>) {
   const ends = `${isFirst ? 'rounded-t-card' : ''} ${isLast ? 'border-b rounded-b-card' : ''}`;
   return <FrameContext value={`${SLICE} ${ends}`}>{children}</FrameContext>;

@@ -4,6 +4,7 @@ import { CloseAccountRow } from '../../components/closing/CloseAccountRow';
 import { PagedList, Placeholder, Screen } from '../../components/common';
 import { NoticeRow } from '../../components/notices/NoticeRow';
 import { NotificationsOff } from '../../components/notices/NotificationsOff';
+import { Rows } from '../../components/ui';
 import { useToday } from '../../hooks/useBankTime';
 import { useInbox } from '../../hooks/useNotices';
 
@@ -18,12 +19,16 @@ export function NoticesScreen() {
         what="your notices"
         header={<NotificationsOff />}
         headingOf={({ raisedAt }) => formatDayHeading(ukDate(raisedAt), today)}
-        renderItem={notice => (
-          <>
-            <NoticeRow notice={notice} isNew={isNew(notice)} />
-            {notice === latestOffer && <CloseAccountRow crowded />}
-          </>
-        )}
+        renderItem={notice => {
+          const row = <NoticeRow notice={notice} isNew={isNew(notice)} />;
+          if (notice !== latestOffer) return row;
+          return (
+            <Rows>
+              {row}
+              <CloseAccountRow crowded />
+            </Rows>
+          );
+        }}
         empty={
           <Placeholder
             icon="notifications-none"
