@@ -1,4 +1,4 @@
-import { stat } from '@dr.pogodin/react-native-fs';
+import { moveFile, stat } from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -6,12 +6,20 @@ import {
   pick,
   types,
 } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { FileKind, PickedFile } from '../types/files';
 import { pathOf, removeCached } from './files';
 
 /** Leaves a screenshot as it is, and brings a 48-megapixel photo well under the size limit. */
 const LONGEST_SIDE = 4096;
+
+/** Android turns every photo but a PNG into a JPEG, yet leaves it a name such as ".heic". */
+async function trulyNamed(uri: string): Promise<string> {
+  if (Platform.OS !== 'android' || /\.(jpg|png)$/.test(uri)) return uri;
+  await moveFile(pathOf(uri), `${pathOf(uri)}.jpg`);
+  return `${uri}.jpg`;
+}
 
 /** Both phones' photo pickers run outside the app, so they need no permission. */
 async function pickPhoto(): Promise<PickedFile | null> {
@@ -26,7 +34,7 @@ async function pickPhoto(): Promise<PickedFile | null> {
   if (didCancel) return null;
   const { uri, fileSize = 0 } = assets?.[0] ?? {};
   if (!uri) throw new Error(`The photo picker failed: ${errorCode}`);
-  return { uri, name: 'Photo', sizeBytes: fileSize, isKindAsked: true };
+  return { uri: await trulyNamed(uri), name: 'Photo', sizeBytes: fileSize, isKindAsked: true };
 }
 
 function noneIfCancelled(error: unknown): [] {
