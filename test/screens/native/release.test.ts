@@ -42,3 +42,8 @@ test("our PDF view on Android is built on the same viewer as react-native-pdf's"
     viewerIn('node_modules/react-native-pdf/android/build.gradle'),
   );
 });
+
+test("our PDF view on Android is registered last, and so replaces the library's", () =>
+  expect(
+    readFileSync('android/app/src/main/java/uk/co/coppice/app/MainApplication.kt', 'utf8'),
+  ).toContain('packages + SafePdfPackage()'));
