@@ -45,7 +45,13 @@ function LiveCamera({ facing, onTaken }: CameraViewProps) {
       <View style={tw`${CAMERA_FRAME} bg-charcoal`}>
         <camera.Viewfinder ref={shutter} facing={facing} onReady={onReady} onError={onError} />
       </View>
-      <Button label="Take photo" icon="photo-camera" busy={state !== 'ready'} onPress={take} />
+      <Button
+        label="Take photo"
+        icon="photo-camera"
+        disabled={state === 'starting'}
+        busy={state === 'taking'}
+        onPress={take}
+      />
     </>
   );
 }
