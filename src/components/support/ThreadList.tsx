@@ -2,7 +2,6 @@ import { FlatList, View } from 'react-native';
 import { earlierThan } from '../../../domain/support/messages';
 import { useAction } from '../../hooks/useAction';
 import { useOnline } from '../../hooks/useOnline';
-import { useReadMarks } from '../../hooks/useReadMarks';
 import { useThread } from '../../hooks/useSupport';
 import { readEarlier } from '../../services/threadService';
 import { useTheme } from '../../theme';
@@ -11,6 +10,7 @@ import { Button, IconButton } from '../ui';
 import { DeskLine } from './DeskLine';
 import { MessageBubble } from './MessageBubble';
 import { OutgoingBubble } from './OutgoingBubble';
+import { ReadMarks, useIdsInView } from './ReadMarks';
 import { ThreadLine } from './ThreadLine';
 import type { ThreadRow } from './threadRows';
 import { useThreadRows } from './useThreadRows';
@@ -39,7 +39,7 @@ export function ThreadList() {
   const reading = useThread();
   const thread = reading.data;
   const rows = useThreadRows(thread);
-  const readMarks = useReadMarks(thread);
+  const { idsInView, viewProps } = useIdsInView();
   const { listProps, isScrolledBack, goToLatest } = useThreadScroll(rows, reading.isUpdating);
   const unread = thread?.unreadSeqs.length ?? 0;
   const earlier = useAction(readEarlier);
@@ -79,9 +79,10 @@ export function ThreadList() {
 
   return (
     <>
+      <ReadMarks thread={thread} idsInView={idsInView} />
       {!isLargeText && <DeskLine />}
       <FlatList
-        {...readMarks}
+        {...viewProps}
         {...listProps}
         inverted
         role="log"

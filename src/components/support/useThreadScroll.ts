@@ -3,7 +3,7 @@ import type { FlatList, NativeScrollEvent } from 'react-native';
 import { useRowsInView } from '../../hooks/useRowsInView';
 import type { ThreadRow } from './threadRows';
 
-const LEAST_HEIGHTS = { message: 78, outgoing: 78, date: 32, new: 32, titleAndComposer: 132 };
+const LEAST_HEIGHTS = { message: 78, outgoing: 78, date: 32, new: 32, aroundList: 172 };
 const MEASURE_WAIT_MS = 50;
 const NEAR_THE_END = 80;
 
@@ -69,7 +69,7 @@ export function useThreadScroll(rows: ThreadRow[], isUpdating: boolean) {
   const rowsInView = useRowsInView(
     rows,
     ({ kind }) => LEAST_HEIGHTS[kind],
-    LEAST_HEIGHTS.titleAndComposer,
+    LEAST_HEIGHTS.aroundList,
   );
   const listProps = {
     ref,
