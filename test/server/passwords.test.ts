@@ -10,7 +10,7 @@ import { users } from '../../functions/src/people/records';
 import { serve } from '../../functions/src/serve';
 import { closingRequest } from '../support/closing';
 import { addCustomer, newPerson } from '../support/customers';
-import { letPasswordAge, passwordTokenOf, resetPassword } from '../support/passwords';
+import { letPasswordAge, passwordTokenOf, pausingAfter, resetPassword } from '../support/passwords';
 import { addPayer, noticeTitles } from '../support/payments';
 import {
   accountOf,
@@ -146,15 +146,13 @@ test('changing the password takes the old one, and keeps only the phone that cha
 
 describe('a change of password that Firebase has, but the bank has yet to record', () => {
   async function changeUntil(customer, phone, meanwhile) {
-    const auth = Object.assign(Object.create(bank.auth), {
-      updateUser: (...change) => bank.auth.updateUser(...change).finally(meanwhile),
-    });
     await letPasswordAge(bank, customer);
     const change = {
       passwordToken: passwordTokenOf(bank, customer),
       newPassword: 'a brand new one',
     };
-    return serve({ ...bank, auth }, 'changePassword', inSession(phone), change);
+    const paused = pausingAfter(bank, 'updateUser', meanwhile);
+    return serve(paused, 'changePassword', inSession(phone), change);
   }
 
   test('is not taken for a reset by a call that arrives just then', async () => {

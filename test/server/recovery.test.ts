@@ -9,7 +9,7 @@ import { serve } from '../../functions/src/serve';
 import { messagesOf } from '../../functions/src/support/records';
 import { comeBack } from '../support/applicants';
 import { addCustomer, newPerson } from '../support/customers';
-import { letPasswordAge, loginOpenedBy, resetPassword } from '../support/passwords';
+import { letPasswordAge, loginOpenedBy, pausingAfter, resetPassword } from '../support/passwords';
 import { byPassword, lastCode, openTestBank, outcomeOf } from '../support/testBank';
 
 let bank, customer, about;
@@ -78,11 +78,8 @@ describe('a change that Firebase has, but the bank has yet to record', () => {
   const inputOf = name => (name === 'changeEmail' ? { ...about, email: newPerson().email } : about);
 
   async function changeUntil(name, input, method, meanwhile) {
-    const auth = Object.assign(Object.create(bank.auth), {
-      [method]: (...change) => bank.auth[method](...change).finally(meanwhile),
-    });
     await letPasswordAge(bank, customer);
-    return withApproval(bank, name, input, { ...bank, auth });
+    return withApproval(bank, name, input, pausingAfter(bank, method, meanwhile));
   }
 
   test.each(CHANGES)('by %s is not taken for a reset just then', async (name, method) => {

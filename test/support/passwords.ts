@@ -14,6 +14,14 @@ export async function resetPassword(bank, customer, password = 'a brand new pass
   await bank.auth.updateUser(loginIdOf(customer.userId), { password });
 }
 
+/** The same bank, but `meanwhile` runs once Auth's `method` has taken effect, and before it answers. */
+export const pausingAfter = (bank, method, meanwhile) => ({
+  ...bank,
+  auth: Object.assign(Object.create(bank.auth), {
+    [method]: (...change) => bank.auth[method](...change).finally(meanwhile),
+  }),
+});
+
 /** The id of the Auth user that these details open, if any. */
 export async function loginOpenedBy({ projectId }, email, password) {
   const response = await fetch(
